@@ -1,0 +1,5 @@
+import { execSync } from 'node:child_process';
+
+import { launchOptions } from './chromium';
+
+if (!launchOptions.executablePath) execSync('playwright install chromium', { stdio: 'inherit' });
