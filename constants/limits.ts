@@ -1,0 +1,36 @@
+export const LIMITS = {
+  minLengthMm: 1,
+  maxLengthMm: 20_000,
+  /** A gently bowed front has a radius far beyond any length. */
+  maxRadiusMm: 1_000_000,
+  maxAllowanceMm: 1_000,
+  piecesPerProject: 100,
+  sidesPerProject: 1_500,
+  cutoutsPerProject: 300,
+  photosPerProject: 100,
+  bytesPerDocument: 1_000_000,
+  sidesPerPiece: 100,
+  diagonalsPerPiece: 30,
+  seamsPerPiece: 30,
+  textLength: 2_000,
+  projects: 5_000,
+} as const;
+
+export const TOLERANCE = {
+  /** An outline whose ends are this near is closed. */
+  closingMm: 1,
+  /** Sides within this of parallel count as one direction. */
+  parallelDeg: 10,
+  /** A corner freed by more than this may hide a typo. */
+  freedCornerDeg: 3,
+  diagonalMissMm: 3,
+  angleMissDeg: 0.3,
+  /** A corner this near to 90° is shown as square. */
+  squareDeg: 0.005,
+  /** Less stone than this beside a sink or hob is a doubt. */
+  narrowStoneMm: 50,
+  /** A seam this near to an inside corner moves onto it. */
+  seamSnapMm: 5,
+  /** Points this near are one point to the saw. */
+  touchMm: 0.01,
+} as const;

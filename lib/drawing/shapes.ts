@@ -1,0 +1,107 @@
+import type { Box } from '@/lib/geometry/box';
+import type { Point } from '@/lib/geometry/point';
+import type { Span } from '@/lib/geometry/span';
+import type { Cutout, Diagonal, EdgeKind, Piece, Seam, Segment } from '@/lib/model/piece';
+
+/** Something on a piece that can be selected or be at fault. A corner has the id of the side that starts there. */
+export type Feature = { kind: 'side' | 'corner' | 'diagonal' | 'cutout' | 'seam'; id: string };
+
+export type Finding = {
+  kind:
+    | 'empty'
+    | 'open'
+    | 'gap'
+    | 'crossing'
+    | 'freed-corner'
+    | 'missed'
+    | 'misfit'
+    | 'guess'
+    | 'starting-size'
+    | 'narrow';
+  /** A sentence with the numbers, without the piece's name. */
+  message: string;
+  at?: Point;
+  feature?: Feature;
+};
+
+/** A side as measured, corner to corner, in the direction in which it was drawn. */
+export type SolvedSide = Span & {
+  segment: Segment;
+  /** A, B, C… */
+  letter: string;
+  /** The unit normal of the chord that points out of the stone. */
+  outward: Point;
+  /** The angle inside the stone at the side's first corner; absent at the start of an open outline. */
+  cornerDeg?: number;
+  /** Measured, or following from what was measured. Otherwise the length is still a guess. */
+  fixed: boolean;
+};
+
+export type SolvedOutline = {
+  sides: SolvedSide[];
+  /** 1 when drawn anticlockwise, -1 when clockwise. */
+  winding: 1 | -1;
+  closed: boolean;
+  /** From the last side's end to the first point, when they do not meet. */
+  gap?: Span;
+  diagonals: (Span & { diagonal: Diagonal })[];
+  faults: Finding[];
+};
+
+/** An edge that the saw cuts. Loops of them run anticlockwise, with the stone on the left. */
+export type CutEdge = Span & {
+  finish: EdgeKind;
+  /** The side, the corner (a radius, a chamfer or a step between allowances) or the seam that it comes from. */
+  origin: Feature;
+};
+
+/** A side after allowances, in the drawn direction: corner to corner, as if no radius or chamfer were there. */
+export type FinishedSide = Span & { solved: SolvedSide };
+
+export type PlacedCutout = {
+  cutout: Cutout;
+  /** "Sink", "Hob 2"… */
+  name: string;
+  centre: Point;
+  /** Unit vectors along the reference side, and from it into the stone. */
+  along: Point;
+  inward: Point;
+  loop: Span[];
+};
+
+/** Runs from its reference side across the stone. */
+export type PlacedSeam = Span & { seam: Seam };
+
+export type Part = {
+  /** Names the part within its piece, through resizing. */
+  key: string;
+  edges: CutEdge[];
+  cutouts: PlacedCutout[];
+  box: Box;
+  areaMm2: number;
+};
+
+export type Splash = {
+  key: string;
+  side: SolvedSide;
+  /** The finished edge that it stands on, with the stone on the left. This length is the one priced. */
+  edge: Span;
+  /** As cut: less the thickness where it butts against a longer one. */
+  lengthMm: number;
+  heightMm: number;
+};
+
+/** Everything that follows from a piece. With a fault, it holds as much as could be worked out. */
+export type FinishedPiece = {
+  piece: Piece;
+  outline: SolvedOutline;
+  sides: FinishedSide[];
+  /** The whole finished loop, before seams. Empty unless the outline is closed and sound. */
+  edges: CutEdge[];
+  cutouts: PlacedCutout[];
+  seams: PlacedSeam[];
+  /** Largest first. */
+  parts: Part[];
+  splashes: Splash[];
+  faults: Finding[];
+};

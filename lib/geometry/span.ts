@@ -1,0 +1,79 @@
+import {
+  advance,
+  bearing,
+  distance,
+  dot,
+  leftOf,
+  midpoint,
+  minus,
+  rotate,
+  towards,
+  unitAt,
+  wrapAngle,
+  type Point,
+} from './point';
+
+/** A straight line (sweep 0) or a circular arc. A positive sweep runs anticlockwise and bulges to the right. */
+export type Span = { from: Point; to: Point; sweep: number };
+
+export const line = (from: Point, to: Point): Span => ({ from, to, sweep: 0 });
+export const chordOf = (span: Span): number => distance(span.from, span.to);
+export const radiusOf = (arc: Span): number => chordOf(arc) / (2 * Math.abs(Math.sin(arc.sweep / 2)));
+export const riseOf = (arc: Span): number => (chordOf(arc) / 2) * Math.abs(Math.tan(arc.sweep / 4));
+export const lengthOf = (span: Span): number =>
+  span.sweep ? radiusOf(span) * Math.abs(span.sweep) : chordOf(span);
+
+export const centreOf = (arc: Span): Point =>
+  advance(
+    midpoint(arc.from, arc.to),
+    leftOf(towards(arc.from, arc.to)),
+    chordOf(arc) / 2 / Math.tan(arc.sweep / 2),
+  );
+
+/** The point at a fraction of the way along. */
+export const pointAt = (span: Span, fraction: number): Point =>
+  span.sweep
+    ? rotate(span.from, span.sweep * fraction, centreOf(span))
+    : advance(span.from, minus(span.to, span.from), fraction);
+
+export const directionAt = (span: Span, fraction: number): Point =>
+  unitAt(bearing(span.from, span.to) + span.sweep * (fraction - 0.5));
+
+/** How far along the foot of a point lies; below 0 or above 1 beyond the ends. */
+export function fractionAt(span: Span, point: Point): number {
+  if (!span.sweep) {
+    const run = minus(span.to, span.from);
+    return dot(minus(point, span.from), run) / (dot(run, run) || 1);
+  }
+  const centre = centreOf(span);
+  return 0.5 + wrapAngle(bearing(centre, point) - bearing(centre, span.from) - span.sweep / 2) / span.sweep;
+}
+
+/** The same line or circle between two other points on it. */
+export const respan = <S extends Span>(span: S, from: Point, to: Point): S => ({
+  ...span,
+  from,
+  to,
+  sweep: span.sweep && span.sweep * (fractionAt(span, to) - fractionAt(span, from)),
+});
+
+export const reverseSpan = <S extends Span>(span: S): S => ({
+  ...span,
+  from: span.to,
+  to: span.from,
+  sweep: 0 - span.sweep,
+});
+
+/** Moves both ends. The move must keep shape and hand: a shift, a turn or an even scaling. */
+export const moveSpan = <S extends Span>(span: S, move: (point: Point) => Point): S => ({
+  ...span,
+  from: move(span.from),
+  to: move(span.to),
+});
+
+export function sweepForRadius(chord: number, radius: number, major: boolean): number {
+  const minor = 2 * Math.asin(Math.min(1, chord / (2 * radius)));
+  return major ? 2 * Math.PI - minor : minor;
+}
+
+export const sweepForRise = (chord: number, rise: number): number => 4 * Math.atan2(2 * rise, chord);

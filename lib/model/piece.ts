@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import { idField, sourceField } from './fields';
+
+const edgeKindSchema = z.enum(['plain', 'polished', 'mitre45', 'backsplash']);
+
+const cornerAngleSchema = z.union([
+  z.object({ degrees: z.number() }),
+  /** A leg along each side and the distance across; `reflex` for an inside corner. */
+  z.object({ legsMm: z.tuple([z.number(), z.number()]), acrossMm: z.number(), reflex: z.boolean() }),
+]);
+
+const treatmentSchema = z.object({ kind: z.enum(['radius', 'chamfer']), sizeMm: z.number() });
+
+/** A side, and the corner at which it starts: a corner goes by the id of that side. */
+const segmentSchema = z.object({
+  id: idField,
+  pieceId: idField,
+  order: z.int(),
+  /** As drawn, in millimetres with y up. Measurements move the solved outline, not these. */
+  x1: z.number(),
+  y1: z.number(),
+  x2: z.number(),
+  y2: z.number(),
+  /** Corner to corner; for an arc, its chord. Absent while the side is derived. */
+  measuredMm: z.number().optional(),
+  source: sourceField,
+  curved: z.boolean(),
+  /** Which side of the direction of travel an arc lies on. */
+  bulge: z.enum(['left', 'right']).optional(),
+  /** An arc is shaped by one of: a typed radius (with `major`), a typed rise, or the sweep it was drawn with. */
+  radiusMm: z.number().optional(),
+  major: z.boolean().optional(),
+  riseMm: z.number().optional(),
+  sweepDeg: z.number().optional(),
+  edge: edgeKindSchema,
+  backsplashHeightMm: z.number().optional(),
+  /** Outward for an overhang, negative for a fitting gap. */
+  allowanceMm: z.number().optional(),
+  cornerAngle: cornerAngleSchema.optional(),
+  /** The angle at which the user accepted a corner that the measurements had moved far. */
+  cornerConfirmedDeg: z.number().optional(),
+  cornerTreatment: treatmentSchema.optional(),
+});
+
+const diagonalSchema = z.object({
+  id: idField,
+  cornerIds: z.tuple([idField, idField]),
+  measuredMm: z.number(),
+  source: sourceField,
+});
+
+/** A place along a side as measured, counted from its first corner or from its last. */
+const stationSchema = z.object({ sideId: idField, alongMm: z.number(), fromEnd: z.boolean() });
+
+const cutoutSchema = stationSchema.extend({
+  id: idField,
+  kind: z.enum(['sink', 'hob', 'hole']),
+  /** From the side to the near edge; for a hole, to its centre. */
+  setbackMm: z.number(),
+  /** Along the side. A hole's diameter is both its width and its depth. */
+  widthMm: z.number(),
+  depthMm: z.number(),
+  radiusMm: z.number(),
+  /** False until a size is entered or confirmed. */
+  sized: z.boolean(),
+  /** The cut-out that a tap hole moves with. */
+  tiedToId: idField.optional(),
+});
+
+const seamSchema = stationSchema.extend({ id: idField });
+
+const placementSchema = z.object({
+  slabPhotoId: idField,
+  slabX: z.number(),
+  slabY: z.number(),
+  rotationDeg: z.number(),
+});
+
+export const pieceSchema = z.object({
+  id: idField,
+  projectId: idField,
+  name: z.string(),
+  note: z.string().optional(),
+  /** Whether the outline was drawn closed. Measurements may still leave a gap. */
+  closed: z.boolean(),
+  /** A regular polygon, edited by its number of sides and one length. */
+  regular: z.boolean().optional(),
+  segments: z.array(segmentSchema),
+  diagonals: z.array(diagonalSchema),
+  cutouts: z.array(cutoutSchema),
+  seams: z.array(seamSchema),
+  /** Where each part and back splash lies on a slab, by its key. */
+  placements: z.record(z.string(), placementSchema),
+});
+
+export type EdgeKind = z.infer<typeof edgeKindSchema>;
+export type CornerAngle = z.infer<typeof cornerAngleSchema>;
+export type Treatment = z.infer<typeof treatmentSchema>;
+export type Segment = z.infer<typeof segmentSchema>;
+export type Diagonal = z.infer<typeof diagonalSchema>;
+export type Station = z.infer<typeof stationSchema>;
+export type Cutout = z.infer<typeof cutoutSchema>;
+export type Seam = z.infer<typeof seamSchema>;
+export type Placement = z.infer<typeof placementSchema>;
+export type Piece = z.infer<typeof pieceSchema>;

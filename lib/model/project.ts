@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { deliverySchema } from './delivery';
+import { idField, timeField } from './fields';
+import { photoSchema } from './photo';
+import { pieceSchema } from './piece';
+import { quoteLineSchema, quoteSchema } from './quote';
+import { slabPhotoSchema } from './slab';
+
+export const projectSchema = z.object({
+  id: idField,
+  clientId: idField,
+  title: z.string(),
+  kind: z.enum(['kitchen', 'staircase', 'window', 'room', 'other']),
+  folder: z.enum(['working', 'contract']),
+  status: z.enum(['draft', 'measured', 'quoted', 'sent', 'accepted']),
+  thicknessMm: z.int(),
+  material: z.string().optional(),
+  siteAddress: z.string().optional(),
+  createdAt: timeField,
+  updatedAt: timeField,
+  /** Goes up with every drawing change, so that a delivery can tell whether it is out of date. */
+  drawingRevision: z.int(),
+  pieces: z.array(pieceSchema),
+  photos: z.array(photoSchema),
+  slabPhotos: z.array(slabPhotoSchema),
+  quoteLines: z.array(quoteLineSchema),
+  quote: quoteSchema.optional(),
+  deliveries: z.array(deliverySchema),
+});
+
+export type Project = z.infer<typeof projectSchema>;
+
+export const blankProject = (id: string, clientId: string, now: string): Project => ({
+  id,
+  clientId,
+  title: 'Kitchen top',
+  kind: 'kitchen',
+  folder: 'working',
+  status: 'draft',
+  thicknessMm: 20,
+  createdAt: now,
+  updatedAt: now,
+  drawingRevision: 0,
+  pieces: [],
+  photos: [],
+  slabPhotos: [],
+  quoteLines: [],
+  deliveries: [],
+});

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/constants/limits';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+
+import { writeCount } from './length';
+
+export const readText = (typed: string): Outcome<string> =>
+  typed.trim().length <= LIMITS.textLength
+    ? accept(typed.trim())
+    : refuse(`Keep this to ${writeCount(LIMITS.textLength)} characters or fewer.`);
+
+export const readName = (typed: string): Outcome<string> =>
+  andThen(readText(typed), (text) => (text ? accept(text) : refuse('Enter a name.')));
+
+/** An address, or nothing. Takes one out of `Name <address>` or a mailto: link, as pasted from elsewhere. */
+export const readEmail = (typed: string): Outcome<string> =>
+  andThen(readText(typed), (text) => {
+    const address = (/^[^<>]*<([^<>]*)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').trim();
+    return !text ||
+      z.email({ pattern: /^[^\s@,;<>"]+@([^\s@,;<>".]+\.)+[^\s@,;<>".]{2,}$/ }).safeParse(address).success
+      ? accept(address)
+      : refuse('Enter one e-mail address, such as name@example.com.');
+  });
+
+/** For headers, labels and titles, where a line break or a control character would change the meaning. */
+export const oneLine = (text: string): string => text.replace(/[\s\u0000-\u001f\u007f\u0085]+/g, ' ').trim();
