@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Project } from '@/lib/model/project';
+
+export type WizardStep = 'info' | 'pieces' | 'photos' | 'slab' | 'review';
+
+export type HomeRoutes = { Library: undefined; Sketch: undefined; Prices: undefined; Settings: undefined };
+
+export type Routes = {
+  Home: NavigatorScreenParams<HomeRoutes> | undefined;
+  Clients: undefined;
+  Client: { clientId: string };
+  ClientForm: { clientId?: string };
+  Folder: { folder: Project['folder'] };
+  NewProject: undefined;
+  Project: { projectId: string; step?: WizardStep };
+  /** `validate` opens on the list of what is wrong. */
+  Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean };
+  Quote: { projectId: string };
+  PriceForm: { workingTypeId?: string };
+  Send: { projectId: string; recipient: 'production' | 'client' };
+  SlabLayout: { projectId: string; slabPhotoId: string };
+  SketchPad: { sketchId: string };
+  Laser: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's interface
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,114 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+
+import { shiftViewport, type Viewport } from '@/lib/figure/viewport';
+import type { Point } from '@/lib/geometry/point';
+
+/** A one-finger drag that the canvas's owner has taken. Points are on screen. */
+export type Drag = { move: (at: Point) => void; drop: (at: Point) => void; cancel: () => void };
+
+export type CanvasTouches = {
+  onTap?: (at: Point, view: Viewport) => void;
+  /** Asked where a drag began. With no answer, the drag pans. */
+  grab?: (at: Point, view: Viewport) => Drag | undefined;
+};
+
+type Surroundings = CanvasTouches & { view: Viewport; fitScale: number; onView: (view: Viewport) => void };
+type Motion = { x: number; y: number; zoom: number };
+
+export type CanvasGestures = {
+  gesture: ComposedGesture;
+  /** How the picture is moved while fingers are down. Nothing is rendered until they lift. */
+  motion: SharedValue<Motion>;
+  follow: (surroundings: Surroundings) => void;
+  zoomAt: (factor: number, at: Point) => void;
+  settle: () => void;
+};
+
+const AT_REST: Motion = { x: 0, y: 0, zoom: 1 };
+const SLOP = 8;
+const [LEAST_ZOOM, MOST_ZOOM] = [0.1, 200];
+
+export function createCanvasGestures(): CanvasGestures {
+  const motion = makeMutable(AT_REST);
+  let around: Surroundings;
+  let moved = AT_REST;
+  let start: Point;
+  let drag: Drag | undefined;
+  let [panning, pinching] = [false, false];
+
+  const show = (next: Motion): void => {
+    moved = next;
+    motion.set(next);
+  };
+  const zoomAt = (wanted: number, at: Point): void => {
+    const { view, fitScale } = around;
+    const now = (view.scale * moved.zoom) / fitScale;
+    const factor =
+      Math.min(Math.max(MOST_ZOOM, now), Math.max(Math.min(LEAST_ZOOM, now), now * wanted)) / now;
+    const [x, y] = [at.x - view.width / 2, at.y - view.height / 2];
+    show({ x: x + (moved.x - x) * factor, y: y + (moved.y - y) * factor, zoom: moved.zoom * factor });
+  };
+  const settle = (): void => {
+    if (!panning && !pinching && moved !== AT_REST)
+      around.onView(shiftViewport(around.view, moved, moved.zoom));
+  };
+  const letGo = (): void => {
+    drag?.cancel();
+    drag = undefined;
+  };
+
+  // Callbacks stay on the JavaScript thread, since they call geometry and the store.
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(SLOP)
+    .averageTouches(true)
+    .onBegin(({ x, y }) => {
+      start = { x, y };
+    })
+    .onStart(({ numberOfPointers }) => {
+      panning = true;
+      drag = numberOfPointers === 1 && !pinching ? around.grab?.(start, around.view) : undefined;
+    })
+    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+      if (numberOfPointers > 1) letGo();
+      if (drag) drag.move({ x, y });
+      else show({ ...moved, x: moved.x + changeX, y: moved.y + changeY });
+    })
+    .onEnd(({ x, y }, lifted) => {
+      if (lifted) drag?.drop({ x, y });
+      else drag?.cancel();
+      drag = undefined;
+      panning = false;
+      settle();
+    });
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(() => {
+      pinching = true;
+      letGo();
+    })
+    .onChange(({ scaleChange, focalX, focalY }) => zoomAt(scaleChange, { x: focalX, y: focalY }))
+    .onEnd(() => {
+      pinching = false;
+      settle();
+    });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(SLOP)
+    .maxDuration(2000)
+    .onEnd(({ x, y }, lifted) => {
+      if (lifted) around.onTap?.({ x, y }, around.view);
+    });
+
+  return {
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+    motion,
+    follow: (surroundings) => {
+      if (moved !== AT_REST && surroundings.view !== around.view) show(AT_REST);
+      around = surroundings;
+    },
+    zoomAt,
+    settle,
+  };
+}

@@ -1,0 +1,118 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { space, tint } from '@/constants/theme';
+import { watchWheel } from '@/lib/device/wheel';
+import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/viewport';
+import type { Box } from '@/lib/geometry/box';
+import type { Point } from '@/lib/geometry/point';
+
+import { IconButton } from '../button';
+import { createCanvasGestures, type CanvasTouches } from './canvas-gestures';
+
+export type CanvasHandle = {
+  /** Brings a point into view, if the user has zoomed or panned away from it. */
+  reveal: (point: Point) => void;
+};
+
+type Props = CanvasTouches & {
+  label: string;
+  /** Fitted to the frame until the user pans or zooms. */
+  bounds: Box;
+  margin: number;
+  children: (view: Viewport) => ReactNode;
+  /** Sits in the lower right corner, opposite the zoom buttons. */
+  corner?: ReactNode;
+  ref?: Ref<CanvasHandle>;
+};
+
+const BUTTON_ZOOM = 1.6;
+const WHEEL_REST_MS = 150;
+const BUTTONS_HEIGHT = 28;
+
+/** The surface under the editor, the sketch and the slab: pan, pinch, wheel, tap and drag. */
+export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, grab, ref }: Props): ReactNode {
+  const surface = useRef<View>(null);
+  const [frame, setFrame] = useState<Frame>();
+  const [chosen, setChosen] = useState<Viewport>();
+  const [{ gesture, motion, follow, zoomAt, settle }] = useState(createCanvasGestures);
+  const fitted = frame && fitAboveButtons(bounds, frame, margin);
+  const view = chosen && frame ? reframe(chosen, frame) : fitted;
+
+  useLayoutEffect(() => {
+    if (view && fitted) follow({ view, fitScale: fitted.scale, onView: setChosen, onTap, grab });
+  }, [view, fitted, follow, onTap, grab]);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    return watchWheel(surface.current as View, (factor, at) => {
+      zoomAt(factor, at);
+      clearTimeout(timer);
+      timer = setTimeout(settle, WHEEL_REST_MS);
+    });
+  }, [zoomAt, settle]);
+  useImperativeHandle(ref, () => ({
+    reveal: (point) => {
+      if (!chosen || !view) return;
+      const { x, y } = toScreen(view, point);
+      const hidden = Math.min(x, y, view.width - x, view.height - y) < margin;
+      if (hidden) setChosen({ ...view, centre: point });
+    },
+  }));
+  const moving = useAnimatedStyle(() => {
+    const { x, y, zoom } = motion.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
+  });
+  const zoom = (factor: number): void => {
+    if (!view) return;
+    zoomAt(factor, { x: view.width / 2, y: view.height / 2 });
+    settle();
+  };
+
+  return (
+    <View ref={surface} style={styles.canvas}>
+      <GestureDetector gesture={gesture}>
+        <View
+          role="group"
+          aria-label={label}
+          collapsable={false}
+          onLayout={({ nativeEvent: { layout } }) => {
+            // A covered screen is laid out with no size in a browser.
+            if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
+          }}
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, moving]}>{view && children(view)}</Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.zoom}>
+        <IconButton icon="zoom-out" label="Zoom out" tone="textFaint" onPress={() => zoom(1 / BUTTON_ZOOM)} />
+        <IconButton icon="zoom-in" label="Zoom in" tone="textFaint" onPress={() => zoom(BUTTON_ZOOM)} />
+        {chosen && <IconButton icon="maximize" label="Fit to view" onPress={() => setChosen(undefined)} />}
+      </View>
+      <View style={styles.corner}>{corner}</View>
+    </View>
+  );
+}
+
+const reframe = (view: Viewport, frame: Frame): Viewport => ({ ...view, ...frame });
+
+function fitAboveButtons(bounds: Box, frame: Frame, margin: number): Viewport {
+  const { centre, scale } = fitViewport(bounds, { ...frame, height: frame.height - BUTTONS_HEIGHT }, margin);
+  return { ...frame, scale, centre: { x: centre.x, y: centre.y - BUTTONS_HEIGHT / 2 / scale } };
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: tint.surface },
+  zoom: { position: 'absolute', left: 0, bottom: 0, flexDirection: 'row' },
+  corner: { position: 'absolute', right: space.xs, bottom: space.xs, flexDirection: 'row', gap: space.xs },
+});

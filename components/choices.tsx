@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size, space, tint } from '@/constants/theme';
+
+import { Tap } from './tap';
+import { Words } from './words';
+
+export type Choice<T> = { value: T; label: string };
+
+type Props<T> = {
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T | undefined;
+  onChoose: (value: T) => void;
+};
+
+/** One of a few, side by side. The chosen one is filled. */
+export function Choices<T>({ label, choices, value, onChoose }: Props<T>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.label}
+          role="radio"
+          label={choice.label}
+          on={choice.value === value}
+          onPress={() => onChoose(choice.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+type ChipProps = { label: string; onPress: () => void; role?: 'radio' | 'checkbox' | 'button'; on?: boolean };
+
+export function Chip({ on, ...tap }: ChipProps): ReactNode {
+  return (
+    <Tap {...tap} aria-checked={on} style={[styles.chip, on && styles.on]}>
+      <Words
+        as="control"
+        tone={on ? 'onInk' : 'text'}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {tap.label}
+      </Words>
+    </Tap>
+  );
+}
+
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  chip: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: size.corner,
+    borderWidth: size.hairline,
+    borderColor: tint.rule,
+    backgroundColor: tint.surface,
+  },
+  on: { backgroundColor: tint.ink, borderColor: tint.ink },
+  label: { fontSize: 16, lineHeight: 19, textAlign: 'center' },
+});

@@ -1,0 +1,134 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+
+import { serif, size, tint } from '@/constants/theme';
+import type { Source } from '@/lib/model/fields';
+import type { Outcome } from '@/lib/model/outcome';
+
+import { Words } from '../words';
+
+/** One number on the keypad's panel. */
+export type Measure = {
+  /** Names the field to a screen reader, and tells it from the others. */
+  label: string;
+  /** Shown above the field in place of the label. */
+  caption?: string;
+  value: string;
+  placeholder?: string;
+  /** Only a length in millimetres takes a laser reading. */
+  unit: 'mm' | '°' | '';
+  /** Shown faintly: worked out, not entered. */
+  derived?: boolean;
+  enter: (typed: string, source: Source) => Outcome<unknown>;
+};
+
+type Props = {
+  measure: Measure;
+  leading: boolean;
+  active: boolean;
+  typed?: string;
+  /** Goes up with each keypad press, which takes the focus in a browser. */
+  presses: number;
+  flashing: boolean;
+  onFocus: () => void;
+  onType: (text: string) => void;
+  onSubmit: () => void;
+};
+
+/** A real text input, so that a hardware keyboard and a meter in keyboard mode work, with the system keyboard kept down. */
+export function MeasureField({
+  measure,
+  leading,
+  active,
+  typed,
+  presses,
+  flashing,
+  ...on
+}: Props): ReactNode {
+  const input = useRef<TextInput>(null);
+  const { label, caption = label, value, unit, derived } = measure;
+  useEffect(() => {
+    if (active) input.current?.focus();
+  }, [active, presses, measure]);
+  const untouched = typed === undefined;
+  return (
+    <View style={[styles.field, leading && styles.leading]}>
+      <Words
+        as="caption"
+        tone={active ? 'ink' : undefined}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        aria-hidden
+        style={styles.caption}
+      >
+        {caption}
+      </Words>
+      <View style={[styles.line, active && styles.activeLine]}>
+        {flashing && <Animated.View exiting={FadeOut} testID="reading-flash" style={styles.flash} />}
+        <TextInput
+          ref={input}
+          aria-label={label}
+          value={typed ?? value}
+          placeholder={measure.placeholder}
+          placeholderTextColor={tint.textFaint}
+          selection={active && untouched ? { start: 0, end: value.length } : undefined}
+          selectionColor={tint.washDeep}
+          showSoftInputOnFocus={false}
+          inputMode="none"
+          autoComplete="off"
+          autoCorrect={false}
+          contextMenuHidden
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          maxFontSizeMultiplier={1.1}
+          onFocus={on.onFocus}
+          onChangeText={on.onType}
+          onSubmitEditing={on.onSubmit}
+          style={[
+            styles.input,
+            leading && styles.leadingInput,
+            active && styles.activeInput,
+            derived && untouched && styles.derived,
+          ]}
+        />
+        {(leading || unit === '°') && (
+          <Words as="detail" maxFontSizeMultiplier={1.1} aria-hidden>
+            {unit}
+          </Words>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  leading: { flex: 2 },
+  caption: { letterSpacing: 0.8 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: size.hairline,
+    borderColor: tint.rule,
+  },
+  activeLine: { borderColor: tint.ink },
+  flash: { position: 'absolute', inset: 0, backgroundColor: tint.washDeep },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: size.touch,
+    padding: 0,
+    paddingTop: 4,
+    fontFamily: serif.regular,
+    fontSize: 20,
+    color: tint.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    // Keeps the text above the flash in a browser.
+    position: 'relative',
+  },
+  leadingInput: { fontFamily: serif.bold, fontSize: 32 },
+  activeInput: { color: tint.ink },
+  derived: { color: tint.textFaint },
+});

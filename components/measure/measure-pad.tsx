@@ -1,0 +1,144 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import type { Source } from '@/lib/model/fields';
+
+import { useLaserReading } from '../laser/use-laser-reading';
+import { useQuestions } from '../questions';
+import type { Committer } from '../saving-box';
+import { FaultText } from '../words';
+import { Keypad } from './keypad';
+import { MeasureField, type Measure } from './measure-field';
+
+export type PadProps = {
+  /** What is being measured. When it changes, the pad starts afresh on the first field. */
+  subject: string;
+  measures: Measure[];
+  /** Next walks through the fields, and only calls `onNext` after the last. */
+  walk?: boolean;
+  nextLabel?: string;
+  onNext: () => void;
+  onPrevious?: () => void;
+  /** Controls between the fields and the keys. */
+  children?: ReactNode;
+  ref?: Ref<PadHandle>;
+};
+
+export type PadHandle = Committer & { focus: (label: string) => void; discard: () => void };
+
+type Typing = { subject: string; label?: string; typed?: string; fault?: string };
+
+const FLASH_MS = 600;
+
+function afterKey(typed: string | undefined, value: string, key: string): string {
+  if (key === 'erase') return typed?.slice(0, -1) ?? '';
+  if (key !== 'sign') return (typed ?? '') + key;
+  const text = typed ?? value;
+  return text.startsWith('-') ? text.slice(1) : `-${text}`;
+}
+
+/** Number fields over the app's own keypad. The first key overwrites; Next, another field or leaving saves. */
+export function MeasurePad({
+  subject,
+  measures,
+  walk,
+  nextLabel = 'Next',
+  onNext,
+  onPrevious,
+  children,
+  ref,
+}: PadProps): ReactNode {
+  const { report } = useQuestions();
+  const [latest, setTyping] = useState<Typing>({ subject });
+  const [presses, setPresses] = useState(0);
+  const [flashing, setFlashing] = useState(false);
+  if (latest.subject !== subject) setTyping({ subject });
+  const typing = latest.subject === subject ? latest : { subject };
+  const index = Math.max(
+    0,
+    measures.findIndex(({ label }) => label === typing.label),
+  );
+  const active = measures[index];
+
+  const focus = (label: string): void => setTyping({ subject, label });
+  const enter = (text: string, source: Source): boolean => {
+    const outcome = active.enter(text, source);
+    setTyping({ subject, label: active.label, fault: outcome.ok ? undefined : outcome.reason });
+    return outcome.ok;
+  };
+  const commit = (): boolean => typing.typed === undefined || enter(typing.typed, 'manual');
+  const step = (by: 1 | -1): void => {
+    if (!commit()) return;
+    const neighbour = walk ? measures[index + by] : undefined;
+    if (neighbour) focus(neighbour.label);
+    else if (by > 0) onNext();
+    else onPrevious?.();
+  };
+  const press = (key: string): void => {
+    setPresses((count) => count + 1);
+    if (key === 'next' || key === 'previous') step(key === 'next' ? 1 : -1);
+    else
+      setTyping((now) => ({ subject, label: active.label, typed: afterKey(now.typed, active.value, key) }));
+  };
+  useImperativeHandle(ref, () => ({ commit, focus, discard: () => focus(active.label) }));
+
+  // The keys take one function for good, so that typing does not render them again.
+  const latestPress = useRef(press);
+  useLayoutEffect(() => {
+    latestPress.current = press;
+  });
+  const [onKey] = useState(() => (key: string) => latestPress.current(key));
+
+  useLaserReading(active.unit === 'mm', (mm) => setFlashing(enter(String(mm), 'laser')));
+  useEffect(() => {
+    if (!flashing) return;
+    const timer = setTimeout(() => setFlashing(false), FLASH_MS);
+    return () => clearTimeout(timer);
+  }, [flashing]);
+
+  const leave = useEffectEvent(() => {
+    if (typing.typed) report(active.enter(typing.typed, 'manual'));
+  });
+  useEffect(() => () => leave(), []);
+
+  return (
+    <View style={styles.pad}>
+      <View style={styles.fields}>
+        {measures.map((measure, place) => (
+          <MeasureField
+            key={measure.label}
+            measure={measure}
+            leading={place === 0 && measures.length < 5}
+            active={measure === active}
+            typed={measure === active ? typing.typed : undefined}
+            presses={presses}
+            flashing={flashing && measure === active}
+            onFocus={() => {
+              if (measure !== active && commit()) focus(measure.label);
+            }}
+            onType={(typed) => setTyping({ subject, label: measure.label, typed })}
+            onSubmit={() => step(1)}
+          />
+        ))}
+      </View>
+      <FaultText>{typing.fault}</FaultText>
+      {children}
+      <Keypad nextLabel={walk && index < measures.length - 1 ? 'Next' : nextLabel} onKey={onKey} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { gap: 6 },
+  fields: { flexDirection: 'row', gap: space.sm + space.xs, paddingBottom: 2 },
+});

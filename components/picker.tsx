@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
+
+import { lettering, size, space, tint } from '@/constants/theme';
+
+import type { Choice } from './choices';
+import { Entry } from './entry';
+import { Icon } from './icon';
+import { Words } from './words';
+
+type Props<T> = {
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T | undefined;
+  onChoose: (value: T) => void;
+};
+
+/** One of many. The library's list has no roles and cannot scroll inside a page, so it opens as a modal of entries. */
+export function Picker<T extends string>({ label, choices, value, onChoose }: Props<T>): ReactNode {
+  const [open, setOpen] = useState(false);
+  const chosen = choices.find((choice) => choice.value === value);
+  const renderChoice = ({ item, isSelected }: RenderListItemPropsInterface<T>): ReactNode => (
+    <Entry
+      title={item.label ?? ''}
+      trail={isSelected && <Icon name="check" />}
+      onPress={() => {
+        setOpen(false);
+        onChoose(item.value as T);
+      }}
+    />
+  );
+  return (
+    <View style={styles.field}>
+      <Words as="caption" aria-hidden>
+        {label}
+      </Words>
+      <DropDownPicker<T>
+        open={open}
+        setOpen={setOpen}
+        items={[...choices]}
+        value={value ?? null}
+        setValue={() => {}}
+        placeholder="Choose"
+        listMode="MODAL"
+        modalTitle={label}
+        modalProps={{ 'aria-label': label }}
+        props={{ role: 'button', 'aria-label': `${label}: ${chosen?.label ?? 'choose'}` }}
+        renderListItem={(item) => <>{renderChoice(item)}</>}
+        ArrowDownIconComponent={() => <Icon name="chevron-down" />}
+        ArrowUpIconComponent={() => <Icon name="chevron-up" />}
+        CloseIconComponent={() => (
+          <View role="button" aria-label="Close" style={styles.close}>
+            <Icon name="x" tone="textSoft" />
+          </View>
+        )}
+        style={styles.box}
+        textStyle={styles.text}
+        modalTitleStyle={lettering.title}
+        searchContainerStyle={styles.head}
+        modalContentContainerStyle={styles.modal}
+        flatListProps={{ contentContainerStyle: styles.list }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: { minHeight: 48, paddingHorizontal: 12, borderColor: tint.rule, borderRadius: size.corner },
+  text: { fontSize: lettering.body.fontSize, color: tint.text },
+  close: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  head: { paddingLeft: space.md, borderBottomColor: tint.hairline },
+  modal: { backgroundColor: tint.page },
+  list: { width: '100%', maxWidth: size.readable, alignSelf: 'center', paddingHorizontal: space.md },
+});

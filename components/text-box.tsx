@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { lettering, size, space, tint } from '@/constants/theme';
+
+import { FaultText, Words } from './words';
+
+export type TextBoxProps = Omit<TextInputProps, 'style'> & { label: string; fault?: string };
+
+/** A labelled input with its error beside it. */
+export function TextBox({ label, fault, multiline, ...input }: TextBoxProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Words as="caption" aria-hidden>
+        {label}
+      </Words>
+      <TextInput
+        aria-label={label}
+        multiline={multiline}
+        returnKeyType={multiline ? undefined : 'done'}
+        placeholderTextColor={tint.textFaint}
+        maxFontSizeMultiplier={1.6}
+        {...input}
+        style={[styles.input, multiline && styles.tall, fault !== undefined && styles.wrong]}
+      />
+      <FaultText>{fault}</FaultText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    fontSize: lettering.body.fontSize,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 12,
+    color: tint.text,
+    backgroundColor: tint.surface,
+    borderWidth: size.hairline,
+    borderColor: tint.rule,
+    borderRadius: size.corner,
+    outlineColor: tint.ink,
+  },
+  tall: { minHeight: 96, textAlignVertical: 'top' },
+  wrong: { borderColor: tint.fault },
+});

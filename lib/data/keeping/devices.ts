@@ -1,0 +1,32 @@
+import type { Outcome } from '@/lib/model/outcome';
+
+export type KeyStore = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+};
+
+/** Paths are relative to the document folder, or to the cache when they start with `cache/`. */
+export type FileStore = {
+  /** Makes the folders on the way. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects when the file is missing. */
+  read(path: string): Promise<Uint8Array>;
+  /** Removes a file or a whole folder; a missing one is no error. */
+  remove(path: string): Promise<void>;
+  /** An address that an image view or another app can open. */
+  locate(path: string): Promise<string>;
+};
+
+export type PhotoSource = 'camera' | 'library';
+export type PickedPhoto = { uri: string; takenAt?: string };
+export type Jpeg = { bytes: Uint8Array; widthPx: number; heightPx: number };
+
+export type PhotoDevice = {
+  /** Empty when cancelled; refused when permission is. */
+  pick(source: PhotoSource, most: number): Promise<Outcome<PickedPhoto[]>>;
+  /** Upright, and shrunk if need be to `longSidePx`. */
+  encode(uri: string, longSidePx: number): Promise<Jpeg>;
+};
+
+export type KeepingDevices = { storage: KeyStore; files: FileStore; photos: PhotoDevice };

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const laserSlice = createSlice({ name: 'laser', initialState: {}, reducers: {} });

@@ -1,0 +1,2 @@
+/** Browsers have no light haptic. */
+export function tick(): void {}

@@ -1,0 +1,3 @@
+import type { LaserDevices } from '@/lib/data/laser/devices';
+
+export const laserDevices = {} as LaserDevices;

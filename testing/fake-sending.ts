@@ -1,0 +1,3 @@
+import type { SendingDevices } from '@/lib/data/sending/devices';
+
+export const fakeSendingDevices = (): SendingDevices => ({}) as SendingDevices;

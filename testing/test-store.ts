@@ -1,0 +1,19 @@
+import type { Devices } from '@/lib/data/devices';
+import { createAppStore, type AppStore } from '@/lib/data/store';
+
+import { fakeKeepingDevices } from './fake-keeping';
+import { fakeLaserDevices } from './fake-laser';
+import { fakeSendingDevices } from './fake-sending';
+import { countingIds } from './ids';
+
+/** The real store on devices that live in memory, ready for work. */
+export async function startTestStore(devices: Partial<Devices> = {}): Promise<AppStore> {
+  return createAppStore({
+    ...fakeKeepingDevices(),
+    ...fakeSendingDevices(),
+    ...fakeLaserDevices(),
+    newId: countingIds(),
+    now: () => new Date('2027-01-06T09:00:00Z'),
+    ...devices,
+  });
+}
