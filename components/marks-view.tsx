@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path, Svg, Text } from 'react-native-svg';
+
+import { attributesOf, type Mark } from '@/lib/figure/marks';
+import type { Frame } from '@/lib/figure/viewport';
+
+type Props = {
+  marks: readonly Mark[];
+  frame: Frame;
+  /** Names the picture to a screen reader. */
+  label?: string;
+  /** Shows the frame this many times its size. */
+  zoom?: number;
+};
+
+export function MarksView({ marks, frame: { width, height }, label, zoom = 1 }: Props): ReactNode {
+  return (
+    <View role={label ? 'img' : undefined} aria-label={label} style={styles.untouchable}>
+      <Svg width={width * zoom} height={height * zoom} viewBox={`0 0 ${width} ${height}`}>
+        {marks.map((mark, index) =>
+          mark.kind === 'path' ? (
+            <Path key={index} {...attributesOf(mark)} />
+          ) : (
+            <Text key={index} {...attributesOf(mark)}>
+              {mark.text}
+            </Text>
+          ),
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+// Touches belong to the canvas beneath, which finds what was hit in tested code.
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none', userSelect: 'none' } });

@@ -1,0 +1,18 @@
+import { attributesOf, type Mark } from '@/lib/figure/marks';
+import type { Frame } from '@/lib/figure/viewport';
+
+import { html, type Html } from './html';
+
+const hyphenated = (name: string): string => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+
+// prettier-ignore
+function element(mark: Mark): Html {
+  const attributes = Object.entries(attributesOf(mark)).map(
+    ([name, value]) => value !== undefined && html` ${hyphenated(name)}="${value}"`,
+  );
+  return mark.kind === 'path' ? html`<path${attributes}/>` : html`<text${attributes}>${mark.text}</text>`;
+}
+
+// prettier-ignore
+export const toSvg = (marks: readonly Mark[], { width, height }: Frame): Html =>
+  html`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${marks.map(element)}</svg>`;
