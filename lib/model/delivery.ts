@@ -2,13 +2,23 @@ import { z } from 'zod';
 
 import { timeField } from './fields';
 
-/** A package that went out. */
+const packedFileSchema = z.object({
+  name: z.string(),
+  /** A path in the file store. */
+  uri: z.string(),
+  bytes: z.int(),
+});
+
+/** The last package that went to a recipient. A project lists the latest first. */
 export const deliverySchema = z.object({
   sentAt: timeField,
   recipient: z.enum(['production', 'client']),
+  /** Empty when it was shared with no address at hand. */
   address: z.string(),
   drawingRevision: z.int(),
-  files: z.array(z.object({ name: z.string(), uri: z.string() })),
+  files: z.array(packedFileSchema),
 });
 
+export type PackedFile = z.infer<typeof packedFileSchema>;
 export type Delivery = z.infer<typeof deliverySchema>;
+export type Recipient = Delivery['recipient'];
