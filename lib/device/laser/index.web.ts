@@ -1,0 +1,5 @@
+import type { LaserDevices } from '@/lib/data/laser/devices';
+
+import { createSimulatedMeter } from './simulated-meter';
+
+export const laserDevices: LaserDevices = createSimulatedMeter();

@@ -1,0 +1,68 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import type { Characteristic } from 'react-native-ble-plx';
+
+import { ENABLING_COMMAND, isEnabledReply, isFromRearEdge, isMeasurement } from '@/lib/laser/bosch';
+import { LEICA_UNIT_CHARACTERISTIC, sameUuid, type MeterProfile } from '@/lib/laser/profiles';
+
+/** What one maker's meters need beyond having their frames decoded. */
+type Manners = {
+  /** Runs after subscribing, and says whether the meter is ready. A reading before that is stale. */
+  greet: (closed: () => boolean) => Promise<boolean>;
+  /** Sees every frame, and says whether it is worth decoding. */
+  admit: (frame: Uint8Array) => boolean;
+  caution: (reading: Uint8Array) => Promise<string | undefined>;
+};
+
+const ENABLING_PAUSE_MS = 500;
+const ENABLING_TRIES = 10;
+const STALE_WITHIN_MS = 1000;
+const LAST_METRIC_UNIT = 3;
+
+const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
+export function boschManners(carrier: Characteristic): Manners {
+  const command = fromByteArray(ENABLING_COMMAND);
+  let answered = false;
+  let previous: string | undefined;
+  return {
+    // Nothing says when the subscription is in place, so the command is repeated until its reply is heard.
+    greet: async (closed) => {
+      await pause(ENABLING_PAUSE_MS);
+      for (let tries = 0; tries < ENABLING_TRIES && !answered && !closed(); tries++) {
+        if (carrier.isWritableWithResponse) await carrier.writeWithResponse(command);
+        else await carrier.writeWithoutResponse(command);
+        await pause(ENABLING_PAUSE_MS);
+      }
+      return answered;
+    },
+    admit: (frame) => {
+      answered ||= isEnabledReply(frame) || isMeasurement(frame);
+      if (!isMeasurement(frame) || frame.join() === previous) return false;
+      previous = frame.join();
+      return true;
+    },
+    caution: async (reading) =>
+      isFromRearEdge(reading) ? undefined : 'The meter is not measuring from its rear edge.',
+  };
+}
+
+export function leicaManners(profile: MeterProfile, offered: Characteristic[]): Manners {
+  // Newer models number their units differently.
+  const unit =
+    profile.format === 'leica-0101'
+      ? offered.find(({ uuid, isReadable }) => isReadable && sameUuid(uuid, LEICA_UNIT_CHARACTERISTIC))
+      : undefined;
+  return {
+    // A DISTO may resend its previous measurement on being subscribed to.
+    greet: () => pause(STALE_WITHIN_MS).then(() => true),
+    admit: () => true,
+    caution: async () => {
+      // The reading has been given already, and a unit that cannot be read is no reason to doubt it.
+      const code = await unit?.read().catch(() => undefined);
+      const [low = 0, high = 0] = toByteArray(code?.value ?? '');
+      return low + 256 * high > LAST_METRIC_UNIT
+        ? 'The meter may not be showing a length in metres. Compare its display.'
+        : undefined;
+    },
+  };
+}
