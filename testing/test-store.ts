@@ -1,4 +1,5 @@
 import type { Devices } from '@/lib/data/devices';
+import { openLibrary } from '@/lib/data/keeping/start';
 import { createAppStore, type AppStore } from '@/lib/data/store';
 
 import { fakeKeepingDevices } from './fake-keeping';
@@ -8,7 +9,7 @@ import { countingIds } from './ids';
 
 /** The real store on devices that live in memory, ready for work. */
 export async function startTestStore(devices: Partial<Devices> = {}): Promise<AppStore> {
-  return createAppStore({
+  const store = createAppStore({
     ...fakeKeepingDevices(),
     ...fakeSendingDevices(),
     ...fakeLaserDevices(),
@@ -16,4 +17,6 @@ export async function startTestStore(devices: Partial<Devices> = {}): Promise<Ap
     now: () => new Date('2027-01-06T09:00:00Z'),
     ...devices,
   });
+  await store.dispatch(openLibrary());
+  return store;
 }

@@ -1,6 +1,7 @@
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 
+import { checkLimits } from './keeping/limits';
 import { projectChanged } from './projects';
 import { applyStatusRule } from './status';
 import type { Thunk } from './store';
@@ -13,7 +14,9 @@ export const changeProject =
     if (!before) return refuse('This project is no longer open.');
     const changed = change(before);
     if (!changed.ok || changed.value === before) return changed;
-    const after = { ...applyStatusRule(before, changed.value), updatedAt: now().toISOString() };
+    const checked = checkLimits(before, changed.value);
+    if (!checked.ok) return checked;
+    const after = { ...applyStatusRule(before, checked.value), updatedAt: now().toISOString() };
     dispatch(projectChanged(after));
     return accept(after);
   };

@@ -1,13 +1,45 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Sketch } from '@/lib/model/sketch';
+import { LIMITS } from '@/constants/limits';
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+import { sketchSchema, type Sketch } from '@/lib/model/sketch';
+
+import { deleteRecord } from './keeping/deleting';
+import { openRecord } from './keeping/library';
+import { storedBytes, UNSTORABLE } from './keeping/limits';
+import { followStorage, type OpenRecords } from './keeping/open-records';
+import type { Thunk } from './store';
 
 export const sketchesSlice = createSlice({
   name: 'sketches',
-  initialState: {} as Record<string, Sketch | undefined>,
+  initialState: {} as OpenRecords<'sketches'>,
   reducers: {
-    sketchChanged: (state, { payload }: PayloadAction<Sketch>) => ({ ...state, [payload.id]: payload }),
+    sketchChanged(state, { payload }: PayloadAction<Sketch>) {
+      state[payload.id] = payload;
+    },
   },
+  extraReducers: followStorage('sketches'),
 });
 
 export const { sketchChanged } = sketchesSlice.actions;
+
+export const saveSketch =
+  (sketch: Sketch): Thunk<Outcome<Sketch>> =>
+  (dispatch, _, { keeper }) => {
+    const { id, projectId = '', clientId = '' } = sketch;
+    if (keeper.isDeleted({ collection: 'sketches', id })) return refuse('This sketch has been deleted.');
+    if (
+      keeper.isDeleted({ collection: 'projects', id: projectId }) ||
+      keeper.isDeleted({ collection: 'clients', id: clientId })
+    )
+      return refuse('That project or client has been deleted.');
+    if (storedBytes(sketch) > LIMITS.bytesPerDocument)
+      return refuse('A sketch holds up to 1 MB of lines. Start another sketch for the rest.');
+    if (!sketchSchema.safeParse(sketch).success) return refuse(UNSTORABLE);
+    dispatch(sketchChanged(sketch));
+    return accept(sketch);
+  };
+
+export const openSketch = (id: string): Thunk<Promise<Outcome<Sketch>>> => openRecord('sketches', id);
+
+export const deleteSketch = (id: string): Thunk<Promise<Outcome<undefined>>> => deleteRecord('sketches', id);

@@ -10,6 +10,9 @@ import {
 import { clientsSlice } from './clients';
 import type { Devices } from './devices';
 import { historySlice } from './drawing/history';
+import { Keeper } from './keeping/keeper';
+import { saveChanges } from './keeping/saving';
+import { librarySlice } from './keeping/slice';
 import { laserSlice } from './laser/slice';
 import { pricesSlice } from './prices';
 import { projectsSlice } from './projects';
@@ -17,6 +20,7 @@ import { settingsSlice } from './settings';
 import { sketchesSlice } from './sketches';
 
 const reducer = combineSlices(
+  librarySlice,
   clientsSlice,
   projectsSlice,
   sketchesSlice,
@@ -26,14 +30,21 @@ const reducer = combineSlices(
   laserSlice,
 );
 
-export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<AppState, Devices, UnknownAction>;
-export type AppStore = Omit<Store<AppState>, 'dispatch'> & { dispatch: AppDispatch };
-export type Thunk<Result = void> = ThunkAction<Result, AppState, Devices, UnknownAction>;
+type Extra = Devices & { keeper: Keeper };
 
-export const createAppStore = (devices: Devices): AppStore =>
-  configureStore({
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, Extra, UnknownAction>;
+export type AppStore = Omit<Store<AppState>, 'dispatch'> & { dispatch: AppDispatch };
+export type Thunk<Result = void> = ThunkAction<Result, AppState, Extra, UnknownAction>;
+
+/** Nothing is read or saved until `openLibrary` is dispatched. */
+export function createAppStore(devices: Devices): AppStore {
+  const keeper = new Keeper(devices, () => store);
+  const thunk = { extraArgument: { ...devices, keeper } };
+  const store: AppStore = configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: devices }, immutableCheck: false, serializableCheck: false }),
+      defaults({ thunk, immutableCheck: false, serializableCheck: false }).concat(saveChanges(keeper)),
   });
+  return store;
+}

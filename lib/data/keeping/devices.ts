@@ -16,6 +16,8 @@ export type FileStore = {
   remove(path: string): Promise<void>;
   /** An address that an image view or another app can open. */
   locate(path: string): Promise<string>;
+  /** Removes what was put in the cache before this time. */
+  sweepCache(before: Date): Promise<void>;
 };
 
 export type PhotoSource = 'camera' | 'library';
@@ -27,6 +29,14 @@ export type PhotoDevice = {
   pick(source: PhotoSource, most: number): Promise<Outcome<PickedPhoto[]>>;
   /** Upright, and shrunk if need be to `longSidePx`. */
   encode(uri: string, longSidePx: number): Promise<Jpeg>;
+  /** What the camera took while Android had shut the app down. It is given once. */
+  recover(): Promise<PickedPhoto[]>;
 };
 
-export type KeepingDevices = { storage: KeyStore; files: FileStore; photos: PhotoDevice };
+export type KeepingDevices = {
+  storage: KeyStore;
+  files: FileStore;
+  photos: PhotoDevice;
+  /** Resolves once no other copy of the app is using the storage, and calls `onWait` if one is. */
+  claimStorage(onWait: () => void): Promise<void>;
+};

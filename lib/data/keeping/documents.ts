@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import type { KeyStore } from './devices';
+
+const FORMAT = 1;
+/** iOS replaces only values longer than 1,024 characters in one step. */
+const LEAST_LENGTH = 1025;
+/** Some Android phones write a larger value and then cannot read it. */
+const MOST_BYTES = 2 ** 20;
+
+const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
+const encoder = new TextEncoder();
+
+export const byteLength = (text: string): number => encoder.encode(text).length;
+
+export type ReadFault = 'missing' | 'unread' | 'damaged' | 'newer';
+export type Reading<T> = { ok: true; value: T } | { ok: false; fault: ReadFault };
+
+const FAULT_WORDS: Record<ReadFault, string> = {
+  missing: 'is missing from this device.',
+  unread: 'could not be read. Nothing has been changed. Try again, or restart the app.',
+  damaged: 'is damaged and cannot be opened. It has been left as it is.',
+  newer: 'was saved by a newer version of the app. Update the app to open it.',
+};
+
+export const explainFault = (subject: string, fault: ReadFault): string => `${subject} ${FAULT_WORDS[fault]}`;
+
+function parse<T>(text: string, schema: z.ZodType<T>): Reading<T> {
+  try {
+    const { format, value } = envelopeSchema.parse(JSON.parse(text));
+    return format > FORMAT ? { ok: false, fault: 'newer' } : { ok: true, value: schema.parse(value) };
+  } catch {
+    return { ok: false, fault: 'damaged' };
+  }
+}
+
+/** Versioned JSON over the three storage calls. */
+export class Documents {
+  /** After a failed read, iOS answers null for that key. */
+  private readonly failed = new Set<string>();
+
+  constructor(private readonly storage: KeyStore) {}
+
+  async read<T>(key: string, schema: z.ZodType<T>): Promise<Reading<T>> {
+    try {
+      const text = await this.storage.getItem(key);
+      if (text !== null) return parse(text, schema);
+    } catch {
+      this.failed.add(key);
+    }
+    return { ok: false, fault: this.failed.has(key) ? 'unread' : 'missing' };
+  }
+
+  async write(key: string, value: unknown): Promise<void> {
+    const text = JSON.stringify({ format: FORMAT, value }).padEnd(LEAST_LENGTH);
+    // A character is three bytes at most, so a short text needs no count.
+    if (text.length * 3 > MOST_BYTES && byteLength(text) > MOST_BYTES)
+      throw new Error(`${key} is too large.`);
+    await this.storage.setItem(key, text);
+  }
+
+  remove(key: string): Promise<void> {
+    return this.storage.removeItem(key);
+  }
+
+  /** Keeps a copy of a damaged document, so that its key can be used again. */
+  async setAside(key: string): Promise<void> {
+    const text = await this.storage.getItem(key);
+    if (text !== null) await this.storage.setItem(`damaged:${key}`, text.padEnd(LEAST_LENGTH));
+  }
+}

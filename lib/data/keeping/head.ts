@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { idField } from '@/lib/model/fields';
+
+import { COLLECTIONS } from './records';
+import { projectRowSchema, type RowLists } from './rows';
+
+const RECENT_PROJECTS = 5;
+
+const refSchema = z.object({ collection: z.enum(COLLECTIONS), id: idField });
+
+const summarySchema = z.object({
+  counts: z.object({ clients: z.int(), working: z.int(), contract: z.int() }),
+  recent: z.array(projectRowSchema.extend({ clientName: z.string() })),
+});
+
+export const headSchema = z.object({
+  summary: summarySchema,
+  /** The last quote number given out, by year. */
+  quoteCounter: z.record(z.string(), z.int()),
+  /** Records whose rows may be out of date. */
+  dirty: z.array(refSchema),
+  /** Records that are deleted, but whose rows, files or documents may still be there. */
+  trash: z.array(refSchema),
+  /** Keys other than records' that have been written. If one reads as empty, it is lost and not new. */
+  written: z.array(z.string()),
+  /** False for a head made afresh, until every page has been looked for. */
+  surveyed: z.boolean(),
+  /** Where the photo now being taken belongs. */
+  cameraFolder: z.string().optional(),
+});
+
+export type Head = z.infer<typeof headSchema>;
+export type Summary = z.infer<typeof summarySchema>;
+
+export const FRESH_HEAD: Head = {
+  summary: { counts: { clients: 0, working: 0, contract: 0 }, recent: [] },
+  quoteCounter: {},
+  dirty: [],
+  trash: [],
+  written: [],
+  surveyed: false,
+};
+
+/** What the Library tab shows before any list has been read. Takes projects newest first. */
+export function summarise({ clients, projects }: RowLists): Summary {
+  const working = projects.filter(({ folder }) => folder === 'working').length;
+  return {
+    counts: { clients: clients.length, working, contract: projects.length - working },
+    recent: projects.slice(0, RECENT_PROJECTS).map((row) => ({
+      ...row,
+      clientName: clients.find(({ id }) => id === row.clientId)?.name ?? '',
+    })),
+  };
+}
+
+/** Raises the counter past every number in use, for a head that was lost. */
+export function recountQuotes(counter: Head['quoteCounter'], { projects }: RowLists): Head['quoteCounter'] {
+  const raised = { ...counter };
+  for (const { quoteNumber } of projects) {
+    const [, year, serial] = /^(\d{4})-(\d+)/.exec(quoteNumber ?? '') ?? [];
+    if (year) raised[year] = Math.max(raised[year] ?? 0, Number(serial));
+  }
+  return raised;
+}

@@ -1,0 +1,60 @@
+import { LIMITS } from '@/constants/limits';
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+import { pieceSchema, type Piece } from '@/lib/model/piece';
+import { projectSchema, type Project } from '@/lib/model/project';
+import { writeCount } from '@/lib/units/length';
+
+import { byteLength } from './documents';
+
+const total = <T>(items: T[], count: (item: T) => number): number =>
+  items.reduce((sum, item) => sum + count(item), 0);
+
+const COUNTS: { noun: string; most: number; count: (project: Project) => number }[] = [
+  { noun: 'pieces', most: LIMITS.piecesPerProject, count: ({ pieces }) => pieces.length },
+  {
+    noun: 'sides',
+    most: LIMITS.sidesPerProject,
+    count: ({ pieces }) => total(pieces, (p) => p.segments.length),
+  },
+  {
+    noun: 'cut-outs',
+    most: LIMITS.cutoutsPerProject,
+    count: ({ pieces }) => total(pieces, (p) => p.cutouts.length),
+  },
+  { noun: 'photos', most: LIMITS.photosPerProject, count: ({ photos }) => photos.length },
+];
+
+export const overLimit = (most: number, noun: string): string =>
+  `A project holds up to ${writeCount(most)} ${noun}. Start another project for the rest.`;
+
+export const UNSTORABLE = 'That change could not be stored, so it was not made.';
+
+export const storedBytes = (value: unknown): number => byteLength(JSON.stringify(value));
+
+/** An edit replaces one piece, so only that one is measured again. */
+const pieceBytes = new WeakMap<Piece, number>();
+
+function bytesOfPiece(piece: Piece): number {
+  const bytes = pieceBytes.get(piece) ?? storedBytes(piece) + ','.length;
+  pieceBytes.set(piece, bytes);
+  return bytes;
+}
+
+const FIELDS = Object.keys(projectSchema.shape) as (keyof Project)[];
+
+/** One value that the schema rejects, such as NaN, would make the whole project unreadable once stored. */
+const readsBack = (before: Project, after: Project): boolean =>
+  FIELDS.every((field) =>
+    field === 'pieces'
+      ? after.pieces.every((piece) => before.pieces.includes(piece) || pieceSchema.safeParse(piece).success)
+      : after[field] === before[field] || projectSchema.shape[field].safeParse(after[field]).success,
+  );
+
+/** Refuses a change that takes a project past a limit, or that could not be read back. */
+export function checkLimits(before: Project, after: Project): Outcome<Project> {
+  const passed = COUNTS.find(({ most, count }) => count(after) > most);
+  if (passed) return refuse(overLimit(passed.most, passed.noun));
+  if (!readsBack(before, after)) return refuse(UNSTORABLE);
+  const bytes = storedBytes({ ...after, pieces: [] }) + total(after.pieces, bytesOfPiece);
+  return bytes > LIMITS.bytesPerDocument ? refuse(overLimit(1, 'MB of drawings and text')) : accept(after);
+}
