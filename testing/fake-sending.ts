@@ -1,3 +1,40 @@
-import type { SendingDevices } from '@/lib/data/sending/devices';
+import type { LocatedFile, MailMessage, MailResult, SendingDevices } from '@/lib/data/sending/devices';
+import type { PrintJob } from '@/lib/documents/html';
+import type { Scene } from '@/lib/figure/marks';
 
-export const fakeSendingDevices = (): SendingDevices => ({}) as SendingDevices;
+export type FakeSending = SendingDevices & {
+  /** What the mail app answers next. */
+  mailbox: { result: MailResult };
+  mailed: MailMessage[];
+  shared: LocatedFile[];
+  opened: LocatedFile[];
+  printed: PrintJob[];
+  captured: Scene[];
+};
+
+/** A "PDF" holds its document's HTML and a "PNG" its scene's JSON, so that tests can read them. */
+export function fakeSendingDevices(): FakeSending {
+  const fake: FakeSending = {
+    mailbox: { result: 'sent' },
+    mailed: [],
+    shared: [],
+    opened: [],
+    printed: [],
+    captured: [],
+    composeMail: async (message) => {
+      if (fake.mailbox.result !== 'no-mail-app') fake.mailed.push(message);
+      return fake.mailbox.result;
+    },
+    shareFile: async (file) => void fake.shared.push(file),
+    openFile: async (file) => void fake.opened.push(file),
+    printPdf: async (job) => {
+      fake.printed.push(job);
+      return Buffer.from(job.html);
+    },
+    capturePng: async (scene) => {
+      fake.captured.push(scene);
+      return Buffer.from(JSON.stringify(scene));
+    },
+  };
+  return fake;
+}

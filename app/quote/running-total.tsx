@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Entry } from '@/components/entry';
+import { Icon } from '@/components/icon';
+import { Words } from '@/components/words';
+import { faultyPieces } from '@/lib/drawing/cut-list';
+import type { Project } from '@/lib/model/project';
+import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
+import { counted } from '@/lib/units/count';
+import { writeMoney } from '@/lib/units/money-display';
+
+import { useQuote } from './use-quote';
+
+function stateOf(project: Project, { standing, unpriced }: PricedQuote): string {
+  const faulty = faultyPieces(project).length;
+  if (faulty > 0) return `Without ${counted(faulty, 'unfinished piece')}`;
+  if (unpriced.length > 0) return `${counted(unpriced.length, 'line')} with no price`;
+  if (!project.quote) return 'Not saved yet';
+  return standing === 'saved' ? `Saved as ${quoteName(project.quote)}` : 'Changed since it was saved';
+}
+
+/** The total as the drawing stands, and the way to the quote. */
+export function RunningTotal({ project }: { project: Project }): ReactNode {
+  const navigation = useNavigation();
+  const priced = useQuote(project);
+  const total = writeMoney(priced.total, priced.currency);
+  return (
+    <Entry
+      title="Quote"
+      label={`Quote, ${total}`}
+      detail={stateOf(project, priced)}
+      trail={
+        <>
+          <Words as="title" tone="ink">
+            {total}
+          </Words>
+          <Icon name="chevron-right" tone="textFaint" />
+        </>
+      }
+      onPress={() => navigation.navigate('Quote', { projectId: project.id })}
+    />
+  );
+}

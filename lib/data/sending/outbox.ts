@@ -1,0 +1,60 @@
+import { mimeTypeOf } from '@/lib/documents/file-names';
+import type { Scene } from '@/lib/figure/marks';
+import type { PackedFile } from '@/lib/model/delivery';
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+
+import type { Devices } from '../devices';
+import type { Thunk } from '../store';
+import type { LocatedFile } from './devices';
+
+/** A share sheet that cannot open says so at once. One that did open may never say that it has closed. */
+const SHARE_OPENS_MS = 1500;
+
+/** Turns what a device throws into a refusal that starts with `failure`. */
+export async function attempt<T>(failure: string, work: () => Promise<T>): Promise<Outcome<T>> {
+  try {
+    return accept(await work());
+  } catch (error) {
+    return refuse(`${failure} ${error instanceof Error ? error.message : ''}`.trim());
+  }
+}
+
+/** Each file has a fresh folder: Android hands a mail app a link to it, which may be read much later. */
+export async function putInOutbox(
+  { files, newId }: Devices,
+  name: string,
+  content: Uint8Array,
+): Promise<PackedFile> {
+  if (content.length === 0) throw new Error(`${name} came out empty.`);
+  const uri = `cache/${newId()}/${name}`;
+  await files.write(uri, content);
+  return { name, uri, bytes: content.length };
+}
+
+export const locateFile = async ({ files }: Devices, { uri, name }: PackedFile): Promise<LocatedFile> => ({
+  uri: await files.locate(uri),
+  name,
+  mimeType: mimeTypeOf(name),
+});
+
+export async function scenePng({ files, capturePng }: Devices, scene: Scene): Promise<Uint8Array> {
+  return capturePng(scene, scene.photo && (await files.locate(scene.photo.path)));
+}
+
+export async function openShareSheet(devices: Devices, file: PackedFile): Promise<void> {
+  const located = await locateFile(devices, file);
+  await new Promise<void>((opened, failed) => {
+    const timer = setTimeout(opened, SHARE_OPENS_MS);
+    devices
+      .shareFile(located)
+      .then(opened, failed)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const openPackedFile =
+  (file: PackedFile): Thunk<Promise<Outcome<void>>> =>
+  (_, __, devices) =>
+    attempt(`${file.name} could not be opened.`, async () =>
+      devices.openFile(await locateFile(devices, file)),
+    );

@@ -1,0 +1,31 @@
+import { strToU8 } from 'fflate';
+
+import { safeFileName } from '@/lib/documents/file-names';
+import type { Scene } from '@/lib/figure/marks';
+import { accept, type Outcome } from '@/lib/model/outcome';
+
+import type { Devices } from '../devices';
+import type { Thunk } from '../store';
+import { attempt, openShareSheet, putInOutbox, scenePng } from './outbox';
+
+/** Android throws if a share sheet is opened over another, as a double tap would. */
+const sharing = new WeakSet<Devices>();
+
+const shareOne =
+  (name: string, make: (devices: Devices) => Promise<Uint8Array>): Thunk<Promise<Outcome<unknown>>> =>
+  async (_, __, devices) => {
+    if (sharing.has(devices)) return accept(undefined);
+    sharing.add(devices);
+    const shared = await attempt('The file could not be shared.', async () =>
+      openShareSheet(devices, await putInOutbox(devices, safeFileName(name), await make(devices))),
+    );
+    sharing.delete(devices);
+    return shared;
+  };
+
+/** One PNG to the share sheet, or as a download in the browser. The name includes its extension. */
+export const shareScene = (scene: Scene, fileName: string): Thunk<Promise<Outcome<unknown>>> =>
+  shareOne(fileName, (devices) => scenePng(devices, scene));
+
+export const shareText = (text: string, fileName: string): Thunk<Promise<Outcome<unknown>>> =>
+  shareOne(fileName, async () => strToU8(text));

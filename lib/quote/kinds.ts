@@ -1,0 +1,28 @@
+import type { AppliesTo, Unit } from '@/lib/model/quote';
+
+/** A kind of work whose quantity follows from the drawing. */
+export type DrawnKind = Exclude<AppliesTo, 'manual'>;
+
+/** In the order of the quote's lines. */
+export const KINDS: Record<AppliesTo, { name: string; unit: Unit; counts: string }> = {
+  area: { name: 'Area', unit: 'm2', counts: 'The area of the finished parts. Cut-outs do not reduce it.' },
+  straight: {
+    name: 'Straight cut',
+    unit: 'm',
+    counts: 'Plain and polished straight edges, and both sides of a seam.',
+  },
+  mitre45: { name: '45° cut', unit: 'm', counts: 'Mitred edges, straight or curved.' },
+  curved: { name: 'Curved cut', unit: 'm', counts: 'Curved sides and rounded corners.' },
+  polished: { name: 'Polishing', unit: 'm', counts: 'Polished edges, on top of their cut.' },
+  backsplash: { name: 'Back splash', unit: 'm2', counts: 'Length × height of each back splash.' },
+  cutout: { name: 'Sink and hob cut-outs', unit: 'piece', counts: 'Each sink and hob cut-out.' },
+  hole: { name: 'Holes', unit: 'piece', counts: 'Each round hole.' },
+  manual: {
+    name: 'Manual line',
+    unit: 'piece',
+    counts: 'Added to a quote by hand, such as fitting or transport.',
+  },
+};
+
+export const ALL_KINDS = Object.keys(KINDS) as AppliesTo[];
+export const DRAWN_KINDS = ALL_KINDS.filter((kind) => kind !== 'manual');
