@@ -30,8 +30,13 @@ export const nearestOn = (span: Span, point: Point): Point =>
 
 export const distanceTo = (span: Span, point: Point): number => distance(point, nearestOn(span, point));
 
-export const encloses = (loop: readonly Span[], point: Point): boolean =>
-  new Polygon(loop.map(flatSpan)).contains(flatPoint(point));
+/** Prepares a loop for many tests of whether a point is in it or on it. */
+export function encloser(loop: readonly Span[]): (point: Point) => boolean {
+  const region = new Polygon(loop.map(flatSpan));
+  return (point) => region.contains(flatPoint(point));
+}
+
+export const encloses = (loop: readonly Span[], point: Point): boolean => encloser(loop)(point);
 
 /** The narrowest place between two sets of spans, if it is under `within`. */
 export function narrowest(

@@ -14,7 +14,7 @@ export function best<T>(items: readonly T[], score: (item: T) => number): T | un
   let top = -Infinity;
   for (const item of items) {
     const points = score(item);
-    if (points > top + 1e-12) [winner, top] = [item, points];
+    if (points > top + 1e-9) [winner, top] = [item, points];
   }
   return winner;
 }

@@ -1,0 +1,114 @@
+import { TOLERANCE } from '@/constants/limits';
+import {
+  bearing,
+  distance,
+  leftOf,
+  times,
+  toDegrees,
+  toRadians,
+  towards,
+  wrapAngle,
+  type Point,
+} from '@/lib/geometry/point';
+import { line } from '@/lib/geometry/span';
+import type { Piece } from '@/lib/model/piece';
+
+import { degreesOf, drawnSpans, letterOf, sweepOf, windingOf } from '../drawn';
+import type { SolvedOutline, SolvedSide } from '../shapes';
+import { facingSides } from './facing';
+import { freeCorners } from './free-corners';
+import { outlineFaults } from './outline-faults';
+import { shareAngles } from './share-angles';
+import { fixedByClosing, shareLengths } from './share-lengths';
+import { pointsOf, traverseOf, type Readings } from './traverse';
+
+const NOTHING_DRAWN: SolvedOutline = {
+  sides: [],
+  winding: -1,
+  closed: false,
+  diagonals: [],
+  faults: [{ kind: 'empty', message: 'Not closed: nothing is drawn yet.' }],
+};
+
+/** The start of an open outline is no corner, and nor are the two points of a circle. */
+const isCorner = ({ closed, segments }: Piece, index: number): boolean =>
+  closed ? segments.length > 2 : index > 0;
+
+function readingsOf(piece: Piece, winding: 1 | -1): Readings {
+  const { segments, closed } = piece;
+  return {
+    closed,
+    lengths: segments.map(({ measuredMm }) => measuredMm),
+    turns: segments.map(({ cornerAngle }, index) =>
+      cornerAngle && isCorner(piece, index) ? winding * toRadians(180 - degreesOf(cornerAngle)) : undefined,
+    ),
+    diagonals: piece.diagonals.map(({ cornerIds, measuredMm }) => {
+      const [a, b] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
+      return { from: Math.min(a, b), to: Math.max(a, b), mm: measuredMm };
+    }),
+  };
+}
+
+const freesCorners = ({ closed, diagonals, lengths, turns }: Readings): boolean =>
+  diagonals.length > 0 ||
+  (closed && !lengths.includes(undefined) && turns.some((turn) => turn !== undefined));
+
+/** Takes off the noise of sines and cosines, so that a rectangle's corners are whole numbers. */
+const clean = ({ x, y }: Point): Point => ({
+  x: Math.round(x * 1e9) / 1e9 + 0,
+  y: Math.round(y * 1e9) / 1e9 + 0,
+});
+
+function solve(piece: Piece): SolvedOutline {
+  if (piece.segments.length === 0) return NOTHING_DRAWN;
+  const drawn = drawnSpans(piece);
+  const winding = windingOf(drawn);
+  const readings = readingsOf(piece, winding);
+  const facing = piece.closed ? facingSides(drawn, winding) : [];
+  const held = shareLengths(shareAngles(traverseOf(drawn), readings, facing), readings, facing);
+  const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
+  const fixed = freed?.fixed ?? fixedByClosing(held, readings);
+
+  const points = pointsOf(freed?.traverse ?? held).map(clean);
+  const last = drawn.length;
+  const closed = piece.closed && distance(points[0], points[last]) <= TOLERANCE.closingMm + 1e-6;
+  // Taken before the ends are joined, so that a millimetre on a short last side is not read as a skew.
+  const headings = drawn.map((_, index) => bearing(points[index], points[index + 1]));
+  if (closed) points[last] = points[0];
+  const insideDegrees = (turn: number): number => 180 - winding * toDegrees(wrapAngle(turn));
+
+  const sides = piece.segments.map((segment, index): SolvedSide => {
+    const [from, to] = [points[index], points[index + 1]];
+    const turn = headings[index] - headings[(index || last) - 1];
+    return {
+      from,
+      to,
+      sweep: sweepOf(segment, distance(from, to)),
+      segment,
+      letter: letterOf(index),
+      outward: times(leftOf(towards(from, to)), -winding),
+      cornerDeg: isCorner(piece, index) ? insideDegrees(turn) : undefined,
+      fixed: fixed[index],
+    };
+  });
+  const outline = {
+    sides,
+    winding,
+    closed,
+    gap: closed ? undefined : line(points[last], points[0]),
+    diagonals: readings.diagonals.map(({ from, to }, index) => ({
+      ...line(points[from], points[to]),
+      diagonal: piece.diagonals[index],
+    })),
+  };
+  return { ...outline, faults: outlineFaults(outline, piece.closed, held.turns.map(insideDegrees)) };
+}
+
+const solved = new WeakMap<Piece, SolvedOutline>();
+
+/** The outline that the measurements give. It always starts from the drawn one, so their order never matters. */
+export function solveOutline(piece: Piece): SolvedOutline {
+  const outline = solved.get(piece) ?? solve(piece);
+  solved.set(piece, outline);
+  return outline;
+}
