@@ -1,0 +1,41 @@
+import { TOLERANCE } from '@/constants/limits';
+import { narrowest } from '@/lib/geometry/contact';
+import { chordOf, pointAt } from '@/lib/geometry/span';
+import { writeMm } from '@/lib/units/length';
+
+import type { Finding, FinishedPiece, PlacedCutout, SolvedSide } from './shapes';
+
+const guess = (side: SolvedSide): Finding => ({
+  kind: 'guess',
+  message: `Side ${side.letter} (${writeMm(chordOf(side))} mm) has not been measured.`,
+  at: pointAt(side, 0.5),
+  feature: { kind: 'side', id: side.segment.id },
+});
+
+function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
+  const size =
+    cutout.kind === 'hole'
+      ? `Ø${writeMm(cutout.widthMm)}`
+      : `${writeMm(cutout.widthMm)} × ${writeMm(cutout.depthMm)}`;
+  const message = `${name} is still at its starting size, ${size} mm.`;
+  return { kind: 'starting-size', message, at: centre, feature: { kind: 'cutout', id: cutout.id } };
+}
+
+const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
+  parts.flatMap(({ edges, cutouts }) => {
+    const large = cutouts.filter(({ cutout }) => cutout.kind !== 'hole');
+    return large.flatMap(({ cutout, name, loop }, index): Finding[] => {
+      const beside = [...edges, ...large.slice(0, index).flatMap((other) => other.loop)];
+      const narrow = narrowest(loop, beside, TOLERANCE.narrowStoneMm - TOLERANCE.touchMm);
+      if (!narrow || narrow.mm < TOLERANCE.touchMm) return [];
+      const message = `Only ${writeMm(narrow.mm)} mm of stone is left beside the ${name.toLowerCase()}.`;
+      return [{ kind: 'narrow', message, at: narrow.at, feature: { kind: 'cutout', id: cutout.id } }];
+    });
+  });
+
+/** What deserves a second look before the job is sent. None of it blocks. */
+export const doubtsOf = (finished: FinishedPiece): Finding[] => [
+  ...narrowStone(finished),
+  ...finished.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
+  ...finished.outline.sides.filter(({ fixed }) => !fixed).map(guess),
+];
