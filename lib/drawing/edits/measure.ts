@@ -1,0 +1,99 @@
+import { LIMITS } from '@/constants/limits';
+import { chordOf } from '@/lib/geometry/span';
+import type { Source } from '@/lib/model/fields';
+import { accept, andThen, refuse } from '@/lib/model/outcome';
+import type { Diagonal, Piece } from '@/lib/model/piece';
+import { checkCornerAngle } from '@/lib/units/angle';
+import { checkLength, writeMm } from '@/lib/units/length';
+
+import { solveOutline } from '../solve/solve-outline';
+import { ANGLE_UNMEASURED, onSide, patchSide, UNMEASURED, type PieceEdit } from './change';
+
+const NO_CORNER = refuse('Only a corner between two sides has an angle.');
+
+export const measureSide = (sideId: string, mm: number, source: Source = 'manual'): PieceEdit =>
+  onSide(sideId, (piece, side) =>
+    andThen(checkLength(mm), (measuredMm) => patchSide(piece, side, { measuredMm, source })),
+  );
+
+/** Takes the derived length, as it is shown, for a measured one. */
+export const confirmSide = (sideId: string): PieceEdit =>
+  onSide(sideId, (piece, side, newId) => measureSide(sideId, Number(writeMm(chordOf(side))))(piece, newId));
+
+export const clearSide = (sideId: string): PieceEdit =>
+  onSide(sideId, (piece, side) => patchSide(piece, side, UNMEASURED));
+
+export const measureAngle = (cornerId: string, typed: number): PieceEdit =>
+  onSide(cornerId, (piece, side) => {
+    if (side.cornerDeg === undefined) return NO_CORNER;
+    // A protractor held into an inside corner reads the air, not the stone.
+    const readInAir = piece.closed && side.cornerDeg > 225 && typed < 135;
+    return andThen(checkCornerAngle(typed), (degrees) =>
+      patchSide(piece, side, {
+        ...ANGLE_UNMEASURED,
+        cornerAngle: { degrees: readInAir ? 360 - degrees : degrees },
+      }),
+    );
+  });
+
+export const measureAngleByLegs = (cornerId: string, legsMm: [number, number], acrossMm: number): PieceEdit =>
+  onSide(cornerId, (piece, side) => {
+    if (side.cornerDeg === undefined) return NO_CORNER;
+    const outOfRange = [...legsMm, acrossMm].map((mm) => checkLength(mm)).find(({ ok }) => !ok);
+    if (outOfRange && !outOfRange.ok) return outOfRange;
+    const [least, most] = [Math.abs(legsMm[0] - legsMm[1]), legsMm[0] + legsMm[1]];
+    if (acrossMm <= least || acrossMm > most) {
+      return refuse(
+        `With those legs, the distance across must be between ${writeMm(least)} and ${writeMm(most)} mm.`,
+      );
+    }
+    return patchSide(piece, side, {
+      ...ANGLE_UNMEASURED,
+      cornerAngle: { legsMm, acrossMm, reflex: side.cornerDeg > 180 },
+    });
+  });
+
+export const clearAngle = (cornerId: string): PieceEdit =>
+  onSide(cornerId, (piece, side) => patchSide(piece, side, ANGLE_UNMEASURED));
+
+/** Accepts a corner that the measurements have moved far, for as long as it stays at this angle. */
+export const confirmCorner = (cornerId: string): PieceEdit =>
+  onSide(cornerId, (piece, side) => patchSide(piece, side, { cornerConfirmedDeg: side.cornerDeg }));
+
+export const diagonalBetween = (piece: Piece, a: string, b: string): Diagonal | undefined =>
+  piece.diagonals.find(({ cornerIds }) => cornerIds.includes(a) && cornerIds.includes(b));
+
+/** The side that joins two corners, if they are neighbours. */
+export function sideBetween({ segments, closed }: Piece, a: string, b: string): string | undefined {
+  const nextOf = (index: number): string | undefined =>
+    (segments[index + 1] ?? (closed ? segments[0] : undefined))?.id;
+  return segments.find(
+    ({ id }, index) => (id === a && nextOf(index) === b) || (id === b && nextOf(index) === a),
+  )?.id;
+}
+
+export const measureDiagonal =
+  (a: string, b: string, mm: number, source: Source = 'manual'): PieceEdit =>
+  (piece, newId) => {
+    const corners = solveOutline(piece).sides.filter(({ segment }) => segment.id === a || segment.id === b);
+    if (corners.length !== 2) return refuse('A diagonal needs two different corners.');
+    const sideId = sideBetween(piece, a, b);
+    if (sideId) return measureSide(sideId, mm, source)(piece, newId);
+    const earlier = diagonalBetween(piece, a, b);
+    if (!earlier && piece.diagonals.length >= LIMITS.diagonalsPerPiece) {
+      return refuse(`A piece can have up to ${LIMITS.diagonalsPerPiece} diagonals.`);
+    }
+    return andThen(checkLength(mm), (measuredMm) =>
+      accept({
+        ...piece,
+        diagonals: earlier
+          ? piece.diagonals.map((each) => (each === earlier ? { ...each, measuredMm, source } : each))
+          : [...piece.diagonals, { id: newId(), cornerIds: [a, b], measuredMm, source }],
+      }),
+    );
+  };
+
+export const removeDiagonal =
+  (diagonalId: string): PieceEdit =>
+  (piece) =>
+    accept({ ...piece, diagonals: piece.diagonals.filter(({ id }) => id !== diagonalId) });
