@@ -1,16 +1,26 @@
 import { z } from 'zod';
 
-import { idField, pointField, timeField } from './fields';
+import { idField, pointField, sourceField, timeField } from './fields';
+
+const strokeSchema = z.object({
+  /** In the photo's own pixels, y down. */
+  points: z.array(pointField).min(2),
+  /** A length in millimetres. */
+  label: z.string().optional(),
+  source: sourceField.optional(),
+});
 
 export const sketchSchema = z.object({
   id: idField,
   projectId: idField.optional(),
+  /** A project's sketch names the project's client too. */
   clientId: idField.optional(),
   photoUri: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),
-  strokes: z.array(z.object({ points: z.array(pointField), label: z.string().optional() })),
+  strokes: z.array(strokeSchema),
   createdAt: timeField,
 });
 
+export type Stroke = z.infer<typeof strokeSchema>;
 export type Sketch = z.infer<typeof sketchSchema>;
