@@ -1,0 +1,49 @@
+import * as fc from 'fast-check';
+
+import { boxesMeet } from '@/lib/geometry/box';
+import { sketchOf, straight } from '@/testing/sketches';
+
+import { pixelAt, sketchBounds, sketchLabels, sketchScene, strokeAt } from './sketch';
+import { fitViewport } from './viewport';
+
+// Four pixels to the point.
+const view = fitViewport(sketchBounds(sketchOf([])), { width: 512, height: 384 }, 0);
+
+test('the top left of the screen is the top left of the photo', () => {
+  expect(pixelAt(view, { x: 10, y: 20 })).toEqual({ x: 40, y: 80 });
+});
+
+test('the scene holds the whole photo, with each label on its line', () => {
+  const sketch = sketchOf([straight(0, 320, 2048, 320, '850'), straight(320, 640, 320, 1280, '1200')]);
+  const { frame, photo, marks } = sketchScene(sketch);
+  expect(frame).toEqual({ width: 640, height: 480 });
+  expect(photo).toEqual({ path: sketch.photoUri, box: { minX: 0, minY: 0, maxX: 640, maxY: 480 } });
+  expect(marks.filter(({ kind }) => kind === 'text')).toMatchObject([
+    { text: '850', x: 320, y: 100 },
+    { text: '1200', x: expect.closeTo(100), y: 300 },
+  ]);
+});
+
+test('labels stay whole and apart, wherever a few lines are drawn', () => {
+  const x = fc.integer({ min: 0, max: 2048 });
+  const y = fc.integer({ min: 0, max: 1536 });
+  const ends = fc.tuple(x, y, x, y).filter(([x1, y1, x2, y2]) => x1 !== x2 || y1 !== y2);
+  fc.assert(
+    fc.property(fc.array(ends, { minLength: 1, maxLength: 5 }), (lines) => {
+      const labels = sketchLabels(sketchOf(lines.map((at) => straight(...at, '19999.5'))), view);
+      expect(labels).toHaveLength(lines.length);
+      labels.forEach(({ box }, index) => {
+        expect(Math.min(box.minX, box.minY, 512 - box.maxX, 384 - box.maxY)).toBeGreaterThanOrEqual(0);
+        expect(labels.slice(0, index).some((other) => boxesMeet(box, other.box))).toBe(false);
+      });
+    }),
+  );
+});
+
+test('a touch finds a label before a line, and nothing far from both', () => {
+  const sketch = sketchOf([straight(400, 400, 1200, 400, '850'), straight(840, 0, 840, 1200)]);
+  expect(strokeAt(sketch, view, { x: 210, y: 105 })).toBe(0);
+  expect(strokeAt(sketch, view, { x: 225, y: 250 })).toBe(1);
+  expect(strokeAt(sketch, view, { x: 400, y: 300 })).toBeUndefined();
+  expect(strokeAt(sketchOf([]), view, { x: 1, y: 1 })).toBeUndefined();
+});

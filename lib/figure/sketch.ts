@@ -1,0 +1,150 @@
+import { boxesMeet, boxOfPoints, type Box } from '@/lib/geometry/box';
+import { distanceTo } from '@/lib/geometry/contact';
+import { advance, distance, leftOf, towards, type Point } from '@/lib/geometry/point';
+import { chordOf, line, type Span } from '@/lib/geometry/span';
+import type { Sketch, Stroke } from '@/lib/model/sketch';
+
+import { rounded, type Mark, type Scene } from './marks';
+import { fitViewport, fromScreen, toScreen, type Viewport } from './viewport';
+
+/** A label's text and where it stands. `anchor` is the point of the line that it belongs to. */
+type Plate = { text: string; anchor: Point; centre: Point; box: Box };
+type Label = Plate & { index: number };
+
+const LABEL_SIZE = 16;
+const LABEL_HEIGHT = 24;
+const DIGIT_WIDTH = 0.6 * LABEL_SIZE;
+const LABEL_PADDING = 6;
+const EDGE_GAP = 2;
+/** Where along its line a label is tried, and then how many steps to the side. */
+const FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
+const SIDE_STEPS = [0, 1, -1, 2, -2, 3, -3];
+const TOUCH_REACH = 22;
+const SCENE_LONG_SIDE = 640;
+const SCENE_LEAST_SIDE = 96;
+
+// A photo's pixels count downwards, and a viewport upwards.
+const flip = ({ x, y }: Point): Point => ({ x, y: -y });
+export const pixelAt = (view: Viewport, onScreen: Point): Point => flip(fromScreen(view, onScreen));
+const shown = (view: Viewport, pixel: Point): Point => toScreen(view, flip(pixel));
+
+const cornersOf = ({ widthPx, heightPx }: Sketch): Point[] => [
+  { x: 0, y: 0 },
+  { x: widthPx, y: heightPx },
+];
+export const sketchBounds = (sketch: Sketch): Box => boxOfPoints(cornersOf(sketch).map(flip));
+export const photoBox = (sketch: Sketch, view: Viewport): Box =>
+  boxOfPoints(cornersOf(sketch).map((corner) => shown(view, corner)));
+
+const legsOf = ({ points }: Stroke, view: Viewport): Span[] =>
+  points.slice(1).map((to, index) => line(shown(view, points[index]), shown(view, to)));
+
+const pathThrough = (points: Point[]): string =>
+  `M${points.map(({ x, y }) => `${rounded(x)} ${rounded(y)}`).join('L')}`;
+
+/** Dark on a light halo, so that it shows on any photo. */
+const haloed = (d: string, width: number): Mark[] => [
+  { kind: 'path', d, stroke: 'surface', width: width + 3 },
+  { kind: 'path', d, stroke: 'ink', width },
+];
+
+export function strokeMarks({ points }: Stroke, view: Viewport, selected = false): Mark[] {
+  const onScreen = points.map((point) => shown(view, point));
+  const ends = [onScreen[0], onScreen[onScreen.length - 1]];
+  const dots = ends.map((end) => pathThrough([end, { ...end, x: end.x + 0.1 }])).join('');
+  const [lineHalo, lineCore] = haloed(pathThrough(onScreen), selected ? 4.5 : 2.5);
+  const [dotHalo, dotCore] = haloed(dots, selected ? 11 : 7);
+  return [lineHalo, dotHalo, lineCore, dotCore];
+}
+
+function stationAt(legs: Span[], along: number): { anchor: Point; sideways: Point } {
+  let [place, left] = [0, along];
+  while (place < legs.length - 1 && left > chordOf(legs[place])) left -= chordOf(legs[place++]);
+  const direction = towards(legs[place].from, legs[place].to);
+  return { anchor: advance(legs[place].from, direction, left), sideways: leftOf(direction) };
+}
+
+const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
+
+/** The first place that is clear of the labels before it, and none for a line that is out of view. */
+function placeLabel(text: string, legs: Span[], view: Viewport, taken: Plate[]): Plate | undefined {
+  const [halfWidth, halfHeight] = [(text.length * DIGIT_WIDTH) / 2 + LABEL_PADDING, LABEL_HEIGHT / 2];
+  const length = legs.reduce((sum, leg) => sum + chordOf(leg), 0);
+  const inView = { minX: 0, minY: 0, maxX: view.width, maxY: view.height };
+  const stations = FRACTIONS.map((fraction) => stationAt(legs, fraction * length)).filter(({ anchor }) =>
+    boxesMeet(inView, boxOfPoints([anchor]), EDGE_GAP),
+  );
+  // A label would hide the whole of a short line.
+  const places = SIDE_STEPS.slice(length < 3 * halfWidth ? 1 : 0).flatMap((steps) =>
+    stations.map(({ anchor, sideways }): Plate => {
+      const step = Math.abs(sideways.x) * halfWidth + Math.abs(sideways.y) * halfHeight + halfHeight;
+      const wanted = advance(anchor, sideways, steps * step);
+      const x = clamp(wanted.x, halfWidth + EDGE_GAP, view.width - halfWidth - EDGE_GAP);
+      const y = clamp(wanted.y, halfHeight + EDGE_GAP, view.height - halfHeight - EDGE_GAP);
+      const box = { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+      return { text, anchor, centre: { x, y }, box };
+    }),
+  );
+  return (
+    places.find(({ box }) => !taken.some((other) => boxesMeet(box, other.box, EDGE_GAP))) ?? places.at(0)
+  );
+}
+
+export function sketchLabels({ strokes }: Sketch, view: Viewport): Label[] {
+  const labels: Label[] = [];
+  strokes.forEach((stroke, index) => {
+    const plate = stroke.label && placeLabel(stroke.label, legsOf(stroke, view), view, labels);
+    if (plate) labels.push({ ...plate, index });
+  });
+  return labels;
+}
+
+function labelMarks({ text, centre, box }: Label, selected: boolean): Mark[] {
+  const corners = [
+    { x: box.minX, y: box.minY },
+    { x: box.maxX, y: box.minY },
+    { x: box.maxX, y: box.maxY },
+    { x: box.minX, y: box.maxY },
+  ];
+  const [ground, figure] = selected ? (['ink', 'surface'] as const) : (['surface', 'ink'] as const);
+  return [
+    { kind: 'path', d: `${pathThrough(corners)}Z`, fill: ground, stroke: figure, width: 1.5 },
+    { kind: 'text', text, ...centre, size: LABEL_SIZE, tone: figure, bold: true },
+  ];
+}
+
+/** The lines, and above all of them the labels, each on a plate of its own. */
+export function sketchFigure(sketch: Sketch, view: Viewport, selected?: number): Mark[] {
+  const labels = sketchLabels(sketch, view);
+  return [
+    ...sketch.strokes.flatMap((stroke, index) => strokeMarks(stroke, view, index === selected)),
+    ...labels.flatMap(({ anchor, centre }) =>
+      distance(anchor, centre) ? haloed(pathThrough([anchor, centre]), 1) : [],
+    ),
+    ...labels.flatMap((label) => labelMarks(label, label.index === selected)),
+  ];
+}
+
+/** The line whose label was touched, or else the nearest line within a thumb's reach. */
+export function strokeAt(sketch: Sketch, view: Viewport, at: Point): number | undefined {
+  const touched = sketchLabels(sketch, view).find(({ box }) => boxesMeet(box, boxOfPoints([at])));
+  if (touched) return touched.index;
+  const distances = sketch.strokes.map((stroke) =>
+    Math.min(...legsOf(stroke, view).map((leg) => distanceTo(leg, at))),
+  );
+  const least = Math.min(...distances);
+  return least <= TOUCH_REACH ? distances.indexOf(least) : undefined;
+}
+
+/** The whole photo with its lines. A narrow photo gets a border, so that there is room for a label. */
+export function sketchScene(sketch: Sketch): Scene {
+  const scale = SCENE_LONG_SIDE / Math.max(sketch.widthPx, sketch.heightPx);
+  const side = (px: number): number => Math.max(SCENE_LEAST_SIDE, Math.round(px * scale));
+  const frame = { width: side(sketch.widthPx), height: side(sketch.heightPx) };
+  const view = fitViewport(sketchBounds(sketch), frame, 0);
+  return {
+    frame,
+    marks: sketchFigure(sketch, view),
+    photo: { path: sketch.photoUri, box: photoBox(sketch, view) },
+  };
+}
