@@ -1,5 +1,105 @@
-import type { ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 
-export function PriceFormScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { Button } from '@/components/button';
+import { Page } from '@/components/page';
+import { Picker } from '@/components/picker';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { TextBox } from '@/components/text-box';
+import { Words } from '@/components/words';
+import { checkUnused, deleteWorkingType, saveWorkingType } from '@/lib/data/quote/price-list';
+import type { WorkingType } from '@/lib/model/quote';
+import type { PriceEntry } from '@/lib/quote/forms';
+import { ALL_KINDS, KINDS } from '@/lib/quote/kinds';
+import { typesOfKind } from '@/lib/quote/working-types';
+import { UNIT_NAMES } from '@/lib/units/money-display';
+
+import { UnitChoices } from './unit-choices';
+
+const KIND_CHOICES = ALL_KINDS.map((value) => ({ value, label: KINDS[value].name }));
+
+/** Starts on the first kind of work that has no price, so that a new list is filled by typing prices alone. */
+const nextEntry = (prices: readonly WorkingType[]): PriceEntry => ({
+  name: '',
+  appliesTo: ALL_KINDS.find((kind) => typesOfKind(prices, kind).length === 0) ?? 'manual',
+  unit: 'piece',
+  price: '',
+});
+
+export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { confirm, report } = useQuestions();
+  const prices = useAppSelector((state) => state.prices);
+  const currency = useAppSelector((state) => state.settings.currency);
+  const [old] = useState(prices.find(({ id }) => id === route.params.workingTypeId));
+  const [start] = useState(old ?? nextEntry(prices));
+  const [entry, setEntry] = useState<PriceEntry>(start);
+  const [faults, setFaults] = useState<{ name?: string; price?: string }>({});
+  const [done, setDone] = useState(false);
+
+  usePreventRemove(!done && (entry.name !== start.name || entry.price !== start.price), ({ data }) => {
+    void confirm('Discard this price?', undefined, 'Discard').then(
+      (yes) => yes && navigation.dispatch(data.action),
+    );
+  });
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+
+  const change = (fields: Partial<PriceEntry>): void => {
+    setEntry({ ...entry, ...fields });
+    setFaults({});
+  };
+  const save = async (): Promise<void> => {
+    const measuresOther = old && (old.appliesTo !== entry.appliesTo || old.unit !== entry.unit);
+    if (done || (measuresOther && !report(await dispatch(checkUnused(old))))) return;
+    const checked = dispatch(saveWorkingType(entry, old?.id));
+    setFaults(checked.faults);
+    setDone(checked.value !== undefined);
+  };
+  const remove = async (type: WorkingType): Promise<void> => {
+    if (report(await dispatch(checkUnused(type))) && (await confirm(`Delete “${type.name}”?`)))
+      setDone(report(await dispatch(deleteWorkingType(type))));
+  };
+
+  const kind = KINDS[entry.appliesTo];
+  const manual = entry.appliesTo === 'manual';
+  return (
+    <Page
+      title={old ? 'Edit price' : 'New price'}
+      bar={<Button grow label="Save price" look="filled" onPress={() => void save()} />}
+    >
+      <Picker
+        label="Applies to"
+        choices={KIND_CHOICES}
+        value={entry.appliesTo}
+        onChoose={(appliesTo) => change({ appliesTo, unit: KINDS[appliesTo].unit })}
+      />
+      <Words as="detail">{kind.counts}</Words>
+      {manual && <UnitChoices value={entry.unit} onChoose={(unit) => change({ unit })} />}
+      <TextBox
+        label={`Price per ${UNIT_NAMES[manual ? entry.unit : kind.unit]}, ${currency}`}
+        inputMode="decimal"
+        value={entry.price}
+        fault={faults.price}
+        onChangeText={(price) => change({ price })}
+        onSubmitEditing={() => void save()}
+      />
+      <TextBox
+        label="Name"
+        placeholder={manual ? 'Fitting, transport…' : kind.name}
+        value={entry.name}
+        fault={faults.name}
+        onChangeText={(name) => change({ name })}
+      />
+      {!manual && (
+        <Words as="detail">
+          With several prices for the same work, a quote takes the one named like the project’s material.
+        </Words>
+      )}
+      {old && <Button label="Delete price" icon="trash-2" look="danger" onPress={() => void remove(old)} />}
+    </Page>
+  );
 }

@@ -29,3 +29,6 @@ export const writeQuantity = (quantity: string, unit: Unit): string =>
 
 export const writeCurrencySign = (currency: string): string =>
   write('0', 0, 0, currency).replace(/[\s\d\u0660\u06f0\u200e\u200f]/g, '');
+
+/** As a field shows it for editing: with no grouping, which could not be read back. */
+export const typedQuantity = (quantity: string): string => String(Number(quantity));

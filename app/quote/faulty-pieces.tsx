@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Entry, EntryGroup } from '@/components/entry';
+import { Icon } from '@/components/icon';
+import { Words } from '@/components/words';
+import { faultyPieces } from '@/lib/drawing/cut-list';
+import type { Project } from '@/lib/model/project';
+
+/** The pieces that block the DXF, the rendering and the quote, each a tap away from its fault. */
+export function FaultyPieces({ project }: { project: Project }): ReactNode {
+  const navigation = useNavigation();
+  const faulty = faultyPieces(project);
+  if (faulty.length === 0) return null;
+  return (
+    <EntryGroup caption="To finish before quoting or export">
+      {faulty.map(({ piece, faults: [{ message }] }) => (
+        <Entry
+          key={piece.id}
+          title={piece.name}
+          label={`${piece.name}: ${message}`}
+          lead={<Icon name="alert-circle" tone="fault" />}
+          detail={
+            <Words as="detail" tone="fault">
+              {message}
+            </Words>
+          }
+          trail={<Icon name="chevron-right" tone="textFaint" />}
+          onPress={() =>
+            navigation.navigate('Editor', { projectId: project.id, pieceId: piece.id, validate: true })
+          }
+        />
+      ))}
+    </EntryGroup>
+  );
+}
