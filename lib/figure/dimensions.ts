@@ -1,0 +1,177 @@
+import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { around, sum } from '@/lib/geometry/loop';
+import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
+import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
+
+import type { Drafter, LabelOptions, Wording } from './drafter';
+import { BAND_WIDTH } from './edge-marks';
+import { holds, outwardAt, spanOnScreen } from './screen-spans';
+import { alongside, either, exactly, LEVEL, roundAbout, seenStretch, UPRIGHT, type Spots } from './spots';
+import { sideOnScreen, type Scope } from './stone';
+import { toScreen } from './viewport';
+import { FIGURES, overallText } from './wording';
+
+export type Reach = {
+  /** The rows outside the span in which a dimension line may lie, best first. */
+  rows: readonly number[];
+  /** How far away a label on a leader may be. */
+  leaders: readonly number[];
+  clearance?: number;
+};
+
+const INSIDE = [-7];
+const OVERHANG = 34;
+const LEADER_FROM = 12;
+
+/** The first wording that finds room. */
+export const writeAny = (
+  drafter: Drafter,
+  wordings: readonly Wording[],
+  spots: Spots,
+  options?: LabelOptions,
+): boolean => wordings.some((wording) => drafter.write(wording, spots, options));
+
+export const bandOf = ({ segment }: SolvedSide): number => (segment.edge === 'backsplash' ? BAND_WIDTH : 0);
+
+/**
+ * Labels a span on screen: on a dimension line if it is long enough, else beside it, inside it or on a leader.
+ * Wordings go from the best to the most compact.
+ */
+export function dimension(
+  drafter: Drafter,
+  span: Span,
+  wordings: readonly Wording[],
+  { rows, leaders, clearance = 0 }: Reach,
+  options?: LabelOptions,
+): boolean {
+  const seen = seenStretch(drafter.room, span);
+  if (!seen) return false;
+  const [middle, outward] = [pointAt(seen, 0.5), outwardAt(seen, 0.5)];
+  const anchor = advance(middle, outward, clearance);
+  const compactFirst = [...wordings].reverse();
+  const close = either(
+    alongside(span, { gaps: [5], clearance, overhang: OVERHANG }),
+    alongside(span, { gaps: INSIDE, overhang: 6 }),
+    roundAbout(anchor, outward, { gaps: [4], leaderFrom: LEADER_FROM, fan: 1 }),
+  );
+  const far = either(
+    roundAbout(anchor, outward, { gaps: leaders, leaderFrom: 0, fan: 5 }),
+    roundAbout(middle, times(outward, -1), { gaps: leaders, leaderFrom: 0, fan: 3 }),
+  );
+  return (
+    writeAny(
+      drafter,
+      wordings,
+      alongside(span, { gaps: span.sweep ? [8] : rows, clearance, ruled: true }),
+      options,
+    ) ||
+    writeAny(drafter, compactFirst, close, options) ||
+    writeAny(drafter, compactFirst, far, options)
+  );
+}
+
+export type CornerOnScreen = { at: Point; outward: Point };
+
+/** The corner at which side `index` starts. A radius or chamfer is pointed at where it is cut. */
+export function cornerOnScreen(scope: Scope, sides: readonly Span[], index: number): CornerOnScreen {
+  const [before, after] = [around(sides, index, -1), sides[index]].map((side) => sideOnScreen(scope, side));
+  const turned = scope.finished.outline.winding < 0;
+  const both = plus(outwardAt(before, turned ? 0 : 1), outwardAt(after, turned ? 1 : 0));
+  return { at: toScreen(scope.view, sides[index].from), outward: towards(ORIGIN, both) };
+}
+
+export function writeAngle(
+  drafter: Drafter,
+  { at, outward }: CornerOnScreen,
+  wording: Wording,
+  leaders: readonly number[],
+  options?: LabelOptions,
+): boolean {
+  const inward = times(outward, -1);
+  const spots = either(
+    roundAbout(at, inward, { gaps: [5, 10, 16], leaderFrom: 20, fan: 1 }),
+    roundAbout(at, outward, { gaps: [7, ...leaders], leaderFrom: LEADER_FROM, fan: 5 }),
+    roundAbout(at, inward, { gaps: leaders, leaderFrom: 0, fan: 3 }),
+  );
+  return holds(drafter.room, at) && drafter.write(wording, spots, options);
+}
+
+/** Names the radius, chamfer or step that is cut at a corner. */
+export function writeCornerCut(
+  { drafter, view, finished }: Scope,
+  cornerId: string,
+  wording: Wording,
+  leaders: readonly number[],
+  options?: LabelOptions,
+): boolean {
+  const edge = finished.edges.find(({ origin }) => origin.kind === 'corner' && origin.id === cornerId);
+  const seen = edge && seenStretch(drafter.room, spanOnScreen(view, edge));
+  if (!seen) return false;
+  const [at, outward] = [pointAt(seen, 0.5), outwardAt(seen, 0.5)];
+  const spots = [outward, times(outward, -1)].flatMap((way) => [
+    roundAbout(at, way, { gaps: [6], leaderFrom: LEADER_FROM, fan: 1 }),
+    roundAbout(at, way, { gaps: leaders, leaderFrom: 0, fan: 5 }),
+  ]);
+  return drafter.write(wording, either(spots[0], spots[2], spots[1], spots[3]), options);
+}
+
+/** Inside a cut-out if there is room, else beside it on a leader. */
+export function writeCutout(
+  { drafter, view }: Scope,
+  { cutout, centre, along }: PlacedCutout,
+  wordings: readonly Wording[],
+  leaders: readonly number[],
+  options: LabelOptions = {},
+): boolean {
+  const feature: Feature = { kind: 'cutout', id: cutout.id };
+  const at = toScreen(view, centre);
+  if (!holds(drafter.room, at)) return false;
+  const [width, depth] = [cutout.widthMm * view.scale, cutout.depthMm * view.scale];
+  const inside: Spots = (size, room) =>
+    Math.min(width, depth) > size.height && Math.max(width, depth) > size.width
+      ? exactly(at, LEVEL, UPRIGHT)(size, room)
+      : [];
+  const beside = [1, -1].map((sign) => {
+    const way = { x: sign * along.x, y: -sign * along.y };
+    const rings = { gaps: [4, ...leaders], leaderFrom: LEADER_FROM, fan: 5, free: true };
+    return roundAbout(advance(at, way, width / 2), way, rings);
+  });
+  return (
+    writeAny(drafter, wordings, inside, { feature, ...options }) ||
+    (leaders.length > 0 && writeAny(drafter, wordings, either(...beside), { feature, ...options }))
+  );
+}
+
+const PART_SLIDES = [0.5, 0.3, 0.7, 0.15, 0.85, 0.07, 0.93];
+
+/** Each part's number and overall size, on its stone. */
+export function writeParts({ drafter, view, finished }: Scope): void {
+  finished.parts.forEach((part, index) => {
+    const edges = part.edges
+      .flatMap((edge) => seenStretch(drafter.room, spanOnScreen(view, edge)) ?? [])
+      .sort((a, b) => lengthOf(b) - lengthOf(a));
+    const middleDepth = (1.3 * part.areaMm2 * view.scale) / sum(part.edges, lengthOf);
+    const spots: Spots = function* (size) {
+      for (const depth of [middleDepth, size.height / 2 + 6])
+        for (const edge of edges.slice(0, 4))
+          for (const slide of PART_SLIDES) {
+            const [foot, outward] = [pointAt(edge, slide), outwardAt(edge, slide)];
+            const at = advance(foot, outward, -depth);
+            for (const along of [LEVEL, UPRIGHT])
+              yield { at, along, tether: line(advance(foot, outward, -2), at) };
+          }
+    };
+    const number = { ...FIGURES.part, text: 'number' in part ? part.number : `Part ${index + 1}` };
+    writeAny(drafter, [[number, { ...FIGURES.note, text: overallText(part) }], [number]], spots);
+  });
+}
+
+/** Each back splash's number, on the stone in front of it. */
+export function writeSplashNumbers({ drafter, view, finished }: Scope): void {
+  for (const splash of finished.splashes)
+    if ('number' in splash)
+      drafter.write(
+        [{ ...FIGURES.quiet, size: 10, text: splash.number }],
+        alongside(spanOnScreen(view, splash.edge), { gaps: [-3] }),
+      );
+}

@@ -1,0 +1,63 @@
+import { around } from '@/lib/geometry/loop';
+import { advance, cross, distance, dot, minus } from '@/lib/geometry/point';
+import { directionAt, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
+import type { EdgeKind } from '@/lib/model/piece';
+
+import type { Pen } from './pen';
+import { offsetSpan, outwardAt, stretchesIn, written } from './screen-spans';
+
+export type MarkedEdge = Span & { finish: EdgeKind };
+
+export const EDGE_NAMES: Record<EdgeKind, string> = {
+  plain: 'Plain',
+  polished: 'Polished',
+  mitre45: '45° mitre',
+  backsplash: 'Back splash',
+};
+
+export const BAND_WIDTH = 6;
+const HATCH_STEP = 4.5;
+const MITRE_INSET = 4;
+
+/** How far a band's outer line runs on, in band widths, to meet the next band. Nothing if there is none. */
+function overrun(before: MarkedEdge, after: MarkedEdge): number | undefined {
+  if (before.finish !== after.finish || distance(before.to, after.from) > 0.5) return undefined;
+  const [a, b] = [directionAt(before, 1), directionAt(after, 0)];
+  return Math.max(-2, Math.min(2, Math.tan(-Math.atan2(cross(a, b), dot(a, b)) / 2)));
+}
+
+function drawBand(pen: Pen, edge: Span, atStart?: number, atEnd?: number): void {
+  const width = BAND_WIDTH * pen.weight;
+  const { from, to, sweep } = offsetSpan(edge, width);
+  const outer = {
+    from: advance(from, directionAt(edge, 0), -width * (atStart ?? 0)),
+    to: advance(to, directionAt(edge, 1), width * (atEnd ?? 0)),
+    sweep,
+  };
+  pen.stroke('hatch', outer);
+  if (atStart === undefined) pen.stroke('hatch', line(edge.from, outer.from));
+  if (atEnd === undefined) pen.stroke('hatch', line(edge.to, outer.to));
+  for (const stretch of stretchesIn(pen.clip, edge)) {
+    const length = lengthOf(stretch);
+    const last = length - width * (1 - Math.min(1, atEnd ?? 0));
+    for (let along = 0; along < length && along <= last; along += HATCH_STEP * Math.sqrt(pen.weight)) {
+      const foot = pointAt(stretch, along / length);
+      const head = advance(
+        advance(foot, outwardAt(stretch, along / length), width),
+        directionAt(stretch, along / length),
+        width,
+      );
+      pen.add('hatch', `M${written(foot)}l${written(minus(head, foot))}`);
+    }
+  }
+}
+
+/** The app's one vocabulary of edge marks. The edges are on screen, in order round the stone. */
+export function drawEdges(pen: Pen, edges: readonly MarkedEdge[]): void {
+  edges.forEach((edge, index) => {
+    pen.stroke(edge.finish === 'polished' ? 'polished' : 'plain', edge);
+    if (edge.finish === 'mitre45') pen.stroke('mitre', offsetSpan(edge, -MITRE_INSET * pen.weight));
+    if (edge.finish === 'backsplash')
+      drawBand(pen, edge, overrun(around(edges, index, -1), edge), overrun(edge, around(edges, index, 1)));
+  });
+}

@@ -1,0 +1,211 @@
+import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { middleOf } from '@/lib/geometry/box';
+import { nearestOn } from '@/lib/geometry/contact';
+import type { Point } from '@/lib/geometry/point';
+import { chordOf, line, pointAt, type Span } from '@/lib/geometry/span';
+import type { Station } from '@/lib/model/piece';
+import { writeDegrees } from '@/lib/units/angle';
+import { writeMm } from '@/lib/units/length';
+
+import { alongSide, setbackFrom } from './cutout-position';
+import {
+  bandOf,
+  cornerOnScreen,
+  dimension,
+  writeAngle,
+  writeCornerCut,
+  writeCutout,
+  type Reach,
+} from './dimensions';
+import type { LabelOptions, Wording } from './drafter';
+import { spansOf } from './editor-marks';
+import { outwardAt, spanOnScreen } from './screen-spans';
+import { alongside, either, LEVEL, roundAbout, seenStretch, type Spots } from './spots';
+import { sideOnScreen, type Scope } from './stone';
+import {
+  angleText,
+  bracketed,
+  cutoutSizeText,
+  enteredMm,
+  FIGURES,
+  isCircle,
+  joined,
+  radiusText,
+  styleOf,
+  treatmentText,
+} from './wording';
+
+/** A feature to label, and how it stands out. */
+export type Subject = { feature: Feature; chosen: boolean; faulty: boolean };
+
+const ROWS = [11, 5, 28];
+const LEADERS = [14, 28];
+/** With more sides than this, leaders would tangle: short sides wait for the user to zoom in. */
+const FEW_SIDES = 16;
+const MOST_CLEARANCE = 10;
+/** Keeps a pinned label above the canvas's buttons. */
+const PIN_MARGIN = { side: 4, bottom: 56 };
+
+const leadersFor = ({ finished }: Scope, { chosen, faulty }: Subject): number[] =>
+  chosen || faulty || finished.outline.sides.length <= FEW_SIDES ? LEADERS : [];
+
+const optionsFor = ({ feature, chosen, faulty }: Subject): LabelOptions => ({
+  feature,
+  tag: chosen ? (faulty ? 'faultTag' : 'tag') : undefined,
+});
+
+const toned = ({ faulty }: Subject, wording: Wording): Wording =>
+  faulty ? wording.map((row) => ({ ...row, tone: 'fault' })) : wording;
+
+const pinned =
+  ({ x, y }: Point): Spots =>
+  (size, room) => {
+    const [across, down] = [size.width / 2 + PIN_MARGIN.side, size.height / 2 + PIN_MARGIN.side];
+    const at = {
+      x: Math.max(across, Math.min(room.maxX - across, x)),
+      y: Math.max(down, Math.min(room.maxY - PIN_MARGIN.bottom - down, y)),
+    };
+    return [{ at, along: LEVEL }];
+  };
+
+/** What is selected is always labelled: over lines if it must be, and at the canvas's edge if it is out of view. */
+function insist(scope: Scope, subject: Subject, wording: Wording): void {
+  const [span] = spansOf(scope, subject.feature);
+  if (!subject.chosen || !span) return;
+  const { room } = scope.drafter;
+  const seen = seenStretch(room, span);
+  const near = seen ? pointAt(seen, 0.5) : nearestOn(span, middleOf(room));
+  const beside = roundAbout(near, outwardAt(span, 0.5), { gaps: seen ? [16] : [], leaderFrom: 0 });
+  scope.drafter.write(wording, either(beside, pinned(near)), { ...optionsFor(subject), overLines: true });
+}
+
+function sideWordings({ finished }: Scope, side: SolvedSide): Wording[] {
+  const round = isCircle(finished);
+  const sign = round ? 'Ø' : '';
+  const length = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
+  const cut = finished.sides.find(({ solved }) => solved.segment.id === side.segment.id);
+  const differs = cut && Math.abs(chordOf(cut) - chordOf(side)) >= 0.05;
+  const more = joined(' · ', !round && radiusText(side), differs && `cut ${sign}${writeMm(chordOf(cut))}`);
+  if (!more) return [[length]];
+  return [
+    [{ ...length, text: `${length.text} · ${more}` }],
+    [length, { ...FIGURES.quiet, size: 10, text: more }],
+  ];
+}
+
+function reachFor(scope: Scope, subject: Subject, side: SolvedSide): Reach {
+  const overhang = Math.max(0, side.segment.allowanceMm ?? 0) * scope.view.scale;
+  const clearance = bandOf(side) + (overhang > MOST_CLEARANCE + ROWS[2] ? 0 : overhang);
+  return { rows: ROWS, leaders: leadersFor(scope, subject), clearance };
+}
+
+function labelSide(scope: Scope, subject: Subject, side: SolvedSide): void {
+  const wordings = sideWordings(scope, side).map((wording) => toned(subject, wording));
+  const write = (tried: Wording[]): boolean =>
+    dimension(
+      scope.drafter,
+      sideOnScreen(scope, side),
+      tried,
+      reachFor(scope, subject, side),
+      optionsFor(subject),
+    );
+  const bare = wordings[wordings.length - 1].slice(0, 1);
+  if (!write(wordings) && !(wordings.length > 1 && write([bare]))) insist(scope, subject, bare);
+}
+
+function labelCorner(scope: Scope, subject: Subject, index: number): void {
+  const { sides } = scope.finished.outline;
+  const { cornerDeg, segment } = sides[index];
+  const leaders = leadersFor(scope, subject);
+  const wanted = subject.chosen || subject.faulty;
+  const angle = wanted && cornerDeg !== undefined ? `${writeDegrees(cornerDeg)}°` : angleText(cornerDeg);
+  if (angle && sides.length > 2) {
+    const wording = toned(subject, [
+      { ...(segment.cornerAngle ? FIGURES.strong : FIGURES.quiet), text: angle },
+    ]);
+    if (
+      !writeAngle(scope.drafter, cornerOnScreen(scope, sides, index), wording, leaders, optionsFor(subject))
+    )
+      insist(scope, subject, wording);
+  }
+  if (!segment.cornerTreatment) return;
+  const wording = [{ ...FIGURES.note, text: treatmentText(segment.cornerTreatment) }];
+  writeCornerCut(scope, segment.id, wording, leaders, { feature: subject.feature });
+}
+
+/** The distance along the side as measured, which is the one that was typed. Gives the side. */
+function writeStation(
+  scope: Scope,
+  subject: Subject,
+  station: Station,
+  point: Point,
+): SolvedSide | undefined {
+  const side = scope.finished.outline.sides.find(({ segment }) => segment.id === station.sideId);
+  if (!side) return undefined;
+  const { run, mm, foot } = alongSide(side, station, point);
+  const wording = [{ ...FIGURES.part, size: 12, text: writeMm(mm) }];
+  if (chordOf(run) > 0.05)
+    dimension(scope.drafter, sideOnScreen(scope, run), [wording], reachFor(scope, subject, side));
+  scope.drafter.thin('centreLine', spanOnScreen(scope.view, line(point, foot)));
+  return side;
+}
+
+function labelCutout(scope: Scope, subject: Subject, placed: PlacedCutout): void {
+  const { cutout, name, centre } = placed;
+  const label = cutout.kind === 'hole' ? cutoutSizeText(cutout) : name;
+  const wording = toned(subject, [{ ...FIGURES.quiet, text: label }]);
+  const sized =
+    cutout.kind === 'hole' ? [] : [[...wording, { ...FIGURES.quiet, text: cutoutSizeText(cutout) }]];
+  const leaders =
+    subject.chosen || subject.faulty || cutout.kind !== 'hole' ? leadersFor(scope, subject) : [];
+  if (!writeCutout(scope, placed, [...(subject.chosen ? [] : sized), wording], leaders, optionsFor(subject)))
+    insist(scope, subject, wording);
+  const side = subject.chosen ? writeStation(scope, subject, cutout, centre) : undefined;
+  if (!side) return;
+  const setback = setbackFrom(side, placed);
+  const run = spanOnScreen(scope.view, setback.run);
+  scope.drafter.rule('chosen', run);
+  const beside = roundAbout(pointAt(run, 0.5), outwardAt(run, 0.5), {
+    gaps: [3, ...LEADERS],
+    leaderFrom: 12,
+    free: true,
+  });
+  scope.drafter.write([{ ...FIGURES.part, size: 12, text: writeMm(setback.mm) }], beside);
+}
+
+/** On the line itself, as for a diagonal or a gap. */
+export function writeOnLine(scope: Scope, span: Span, wording: Wording, options?: LabelOptions): boolean {
+  const seen = seenStretch(scope.drafter.room, span);
+  if (!seen) return false;
+  const beside = roundAbout(pointAt(seen, 0.5), outwardAt(seen, 0.5), {
+    gaps: [6, ...LEADERS, 44],
+    leaderFrom: 12,
+    free: true,
+  });
+  const spots = either(alongside(span, { gaps: [0] }), beside);
+  return (
+    scope.drafter.write(wording, spots, options) ||
+    scope.drafter.write(wording, spots, { ...options, overLines: true })
+  );
+}
+
+export function labelFeature(scope: Scope, subject: Subject): void {
+  const { kind, id } = subject.feature;
+  const { outline, cutouts, seams } = scope.finished;
+  const index = outline.sides.findIndex(({ segment }) => segment.id === id);
+  if (kind === 'side' && index >= 0) labelSide(scope, subject, outline.sides[index]);
+  if (kind === 'corner' && index >= 0) labelCorner(scope, subject, index);
+  const placed = kind === 'cutout' && cutouts.find(({ cutout }) => cutout.id === id);
+  if (placed) labelCutout(scope, subject, placed);
+  const diagonal = kind === 'diagonal' && outline.diagonals.find((each) => each.diagonal.id === id);
+  if (diagonal) {
+    const wording = toned(subject, [{ ...FIGURES.strong, text: writeMm(diagonal.diagonal.measuredMm) }]);
+    if (!writeOnLine(scope, spanOnScreen(scope.view, diagonal), wording, optionsFor(subject)))
+      insist(scope, subject, wording);
+  }
+  const seam = kind === 'seam' && subject.chosen && seams.find((each) => each.seam.id === id);
+  if (seam) {
+    insist(scope, subject, [{ ...FIGURES.strong, text: 'Seam' }]);
+    writeStation(scope, subject, seam.seam, seam.from);
+  }
+}

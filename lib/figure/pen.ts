@@ -1,0 +1,70 @@
+import type { Box } from '@/lib/geometry/box';
+import type { Point } from '@/lib/geometry/point';
+import type { Span } from '@/lib/geometry/span';
+
+import type { PathMark, PathStyle } from './marks';
+import { grown, holds, pathOf, ringPath, stretchesIn } from './screen-spans';
+
+/** Every kind of line and fill in a drawing, from the bottom up. */
+const NIBS = {
+  stone: { fill: 'wash' },
+  opening: { fill: 'surface' },
+  glow: { stroke: 'washDeep', width: 12 },
+  faultGlow: { stroke: 'fault', width: 8, opacity: 0.25 },
+  hatch: { stroke: 'textSoft', width: 0.7 },
+  witness: { stroke: 'rule', width: 0.7 },
+  dimension: { stroke: 'textFaint', width: 0.7 },
+  centreLine: { stroke: 'textFaint', width: 0.7, dash: '8 3 2 3' },
+  measured: { stroke: 'textFaint', width: 1, dash: '2 3' },
+  mitre: { stroke: 'text', width: 1, dash: '5 3' },
+  seam: { stroke: 'ink', width: 1.6, dash: '9 3 2 3' },
+  plain: { stroke: 'text', width: 1.1 },
+  polished: { stroke: 'ink', width: 3 },
+  doubt: { stroke: 'textSoft', width: 1.2, dash: '3 3' },
+  chosen: { stroke: 'ink', width: 1.2 },
+  fault: { stroke: 'fault', width: 2 },
+  gap: { stroke: 'fault', width: 2, dash: '4 3' },
+  corner: { fill: 'surface', stroke: 'textSoft', width: 1 },
+  handle: { fill: 'surface', stroke: 'ink', width: 2 },
+  dot: { fill: 'textFaint' },
+  backing: { fill: 'surface', opacity: 0.9 },
+  tag: { fill: 'ink', stroke: 'ink', width: 6 },
+  faultTag: { fill: 'fault', stroke: 'fault', width: 6 },
+} satisfies Record<string, PathStyle>;
+
+export type Nib = keyof typeof NIBS;
+
+/** Gathers all that one nib draws into one path, so that a drawing is a dozen paths however many sides it has. */
+export type Pen = {
+  /** Lines are cut off here, a little beyond what can be seen. */
+  clip: Box;
+  /** Thins lines and narrows edge marks for a small picture. */
+  weight: number;
+  add: (nib: Nib, d: string) => void;
+  stroke: (nib: Nib, span: Span) => void;
+  ring: (nib: Nib, at: Point, radius: number) => void;
+  marks: () => PathMark[];
+};
+
+const BLEED = 16;
+
+export function createPen(room: Box, weight = 1): Pen {
+  const clip = grown(room, BLEED);
+  const paths: Partial<Record<Nib, string>> = {};
+  const add: Pen['add'] = (nib, d) => {
+    paths[nib] = (paths[nib] ?? '') + d;
+  };
+  return {
+    clip,
+    weight,
+    add,
+    stroke: (nib, span) => add(nib, stretchesIn(clip, span).map(pathOf).join('')),
+    ring: (nib, at, radius) => add(nib, holds(clip, at) ? ringPath(at, radius) : ''),
+    marks: () =>
+      (Object.entries(NIBS) as [Nib, PathStyle][]).flatMap(([nib, style]) => {
+        const d = paths[nib];
+        const width = style.width && Math.round(style.width * weight * 100) / 100;
+        return d ? [{ kind: 'path' as const, ...style, width, d }] : [];
+      }),
+  };
+}

@@ -1,0 +1,101 @@
+import type { Box } from '@/lib/geometry/box';
+import { advance, leftOf, type Point } from '@/lib/geometry/point';
+import { centreOf, directionAt, fractionAt, pointAt, radiusOf, type Span } from '@/lib/geometry/span';
+
+import { rounded } from './marks';
+import { toScreen, type Frame, type Viewport } from './viewport';
+
+export const boxOfFrame = ({ width, height }: Frame): Box => ({
+  minX: 0,
+  minY: 0,
+  maxX: width,
+  maxY: height,
+});
+
+export const grown = ({ minX, minY, maxX, maxY }: Box, by: number): Box => ({
+  minX: minX - by,
+  minY: minY - by,
+  maxX: maxX + by,
+  maxY: maxY + by,
+});
+
+export const holds = (box: Box, { x, y }: Point): boolean =>
+  x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
+
+/** Turning y over reverses every sweep. */
+export const spanOnScreen = <S extends Span>(view: Viewport, span: S): S => ({
+  ...span,
+  from: toScreen(view, span.from),
+  to: toScreen(view, span.to),
+  sweep: 0 - span.sweep,
+});
+
+/** Out of the stone, for a span on screen that ran anticlockwise round it in the drawing. */
+export const outwardAt = (span: Span, fraction: number): Point => leftOf(directionAt(span, fraction));
+
+export const offsetSpan = (span: Span, outward: number): Span => ({
+  from: advance(span.from, outwardAt(span, 0), outward),
+  to: advance(span.to, outwardAt(span, 1), outward),
+  sweep: span.sweep,
+});
+
+export const stretchOf = (span: Span, start: number, end: number): Span => ({
+  from: pointAt(span, start),
+  to: pointAt(span, end),
+  sweep: span.sweep * (end - start),
+});
+
+/** How far along a span's line or circle it crosses `x = level` or `y = level`. */
+function crossingsOfLevel(span: Span, axis: 'x' | 'y', level: number): number[] {
+  if (!span.sweep) return [(level - span.from[axis]) / (span.to[axis] - span.from[axis])];
+  const centre = centreOf(span);
+  const half = Math.sqrt(radiusOf(span) ** 2 - (level - centre[axis]) ** 2);
+  return [half, -half].map((aside) =>
+    fractionAt(span, axis === 'x' ? { x: level, y: centre.y + aside } : { x: centre.x + aside, y: level }),
+  );
+}
+
+/** The stretches of a span inside a box, so that work never grows with the zoom. */
+export function stretchesIn(box: Box, span: Span): Span[] {
+  if (!span.sweep && holds(box, span.from) && holds(box, span.to)) return [span];
+  const cuts = [
+    ...crossingsOfLevel(span, 'x', box.minX),
+    ...crossingsOfLevel(span, 'x', box.maxX),
+    ...crossingsOfLevel(span, 'y', box.minY),
+    ...crossingsOfLevel(span, 'y', box.maxY),
+  ].filter((fraction) => fraction > 0 && fraction < 1);
+  const stops = [0, ...cuts.sort((a, b) => a - b), 1];
+  return stops
+    .slice(1)
+    .flatMap((end, index) =>
+      holds(box, pointAt(span, (stops[index] + end) / 2)) ? [stretchOf(span, stops[index], end)] : [],
+    );
+}
+
+/** An arc in equal lengths that each turn by `mostTurn` at most. */
+export function divided(span: Span, mostTurn: number): Span[] {
+  const count = Math.ceil(Math.abs(span.sweep) / mostTurn);
+  if (count <= 1) return [span];
+  return Array.from({ length: count }, (_, index) => stretchOf(span, index / count, (index + 1) / count));
+}
+
+export const written = ({ x, y }: Point): string => `${rounded(x)} ${rounded(y)}`;
+
+/** Arcs go in quarters at most: near a half circle, rounding the ends would move the centre visibly. */
+function continuation(span: Span): string {
+  if (!span.sweep) return `L${written(span.to)}`;
+  const radius = rounded(radiusOf(span));
+  return divided(span, 1.6)
+    .map(({ to }) => `A${radius} ${radius} 0 0 ${span.sweep > 0 ? 1 : 0} ${written(to)}`)
+    .join('');
+}
+
+export const pathOf = (span: Span): string => `M${written(span.from)}${continuation(span)}`;
+
+export const loopPath = (loop: readonly Span[]): string =>
+  loop.length > 0 ? `M${written(loop[0].from)}${loop.map(continuation).join('')}Z` : '';
+
+export function ringPath({ x, y }: Point, radius: number): string {
+  const half = `a${radius} ${radius} 0 0 0`;
+  return `M${written({ x: x - radius, y })}${half} ${2 * radius} 0${half} ${-2 * radius} 0Z`;
+}

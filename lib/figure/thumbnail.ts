@@ -1,0 +1,23 @@
+import type { FinishedPiece } from '@/lib/drawing/shapes';
+import { heightOf, widthOf } from '@/lib/geometry/box';
+import { best } from '@/lib/geometry/loop';
+
+import type { Mark } from './marks';
+import { createPen } from './pen';
+import { boxOfFrame } from './screen-spans';
+import { drawStone, extentOf } from './stone';
+import { fitViewport, type Frame } from './viewport';
+
+export const THUMBNAIL: Frame = { width: 72, height: 52 };
+
+const MARGIN = 5;
+const WEIGHT = 0.65;
+
+/** The largest piece, by which a job is known at a glance. */
+export function thumbnailFigure(pieces: readonly FinishedPiece[], frame: Frame): Mark[] {
+  const largest = best(pieces, (piece) => widthOf(extentOf(piece)) * heightOf(extentOf(piece)));
+  if (!largest) return [];
+  const pen = createPen(boxOfFrame(frame), WEIGHT);
+  drawStone(pen, fitViewport(extentOf(largest), frame, MARGIN), largest);
+  return pen.marks();
+}
