@@ -161,7 +161,7 @@ export function writeParts({ drafter, view, finished }: Scope): void {
               yield { at, along, tether: line(advance(foot, outward, -2), at) };
           }
     };
-    const number = { ...FIGURES.part, text: 'number' in part ? part.number : `Part ${index + 1}` };
+    const number = { ...FIGURES.part, text: 'number' in part ? String(part.number) : `Part ${index + 1}` };
     writeAny(drafter, [[number, { ...FIGURES.note, text: overallText(part) }], [number]], spots);
   });
 }
