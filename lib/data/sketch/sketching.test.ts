@@ -1,0 +1,68 @@
+import type { Outcome } from '@/lib/model/outcome';
+import { fakeKeepingDevices } from '@/testing/fake-keeping';
+import { fakeSendingDevices } from '@/testing/fake-sending';
+import { straight } from '@/testing/sketches';
+import { startTestStore } from '@/testing/test-store';
+
+import { saveClient } from '../clients';
+import { flushSaves, listRows } from '../keeping/library';
+import { createProject } from '../projects';
+import { openSketch } from '../sketches';
+import { changeStrokes, drawToScale, fileSketch, sendSketch, startSketch } from './sketching';
+import { addStroke, labelStroke } from './strokes';
+
+function valueOf<T>(outcome: Outcome<T>): NonNullable<T> {
+  if (!outcome.ok) throw new Error(outcome.reason);
+  return outcome.value!;
+}
+
+async function labelledSketch() {
+  const [keeping, sending] = [fakeKeepingDevices(), fakeSendingDevices()];
+  const { dispatch, getState } = await startTestStore({ ...keeping, ...sending });
+  const client = valueOf(dispatch(saveClient({ name: 'Rossi' })));
+  const { id } = valueOf(await dispatch(startSketch('camera')));
+  dispatch(changeStrokes(id, (sketch) => addStroke(sketch, straight(10, 10, 900, 10).points, 1)));
+  dispatch(changeStrokes(id, (sketch) => labelStroke(sketch, 0, '850', 'laser')));
+  return { keeping, sending, dispatch, getState, client, id };
+}
+
+test('lines, labels and filing are there after a restart', async () => {
+  const { keeping, dispatch, client, id } = await labelledSketch();
+  dispatch(fileSketch(id, { clientId: client.id }));
+  await dispatch(flushSaves());
+  const restarted = await startTestStore(keeping);
+  expect(valueOf(await restarted.dispatch(openSketch(id)))).toMatchObject({
+    clientId: client.id,
+    strokes: [{ ...straight(10, 10, 900, 10, '850'), source: 'laser' }],
+  });
+});
+
+test('a refused or unchanged label leaves the lines as they are', async () => {
+  const { dispatch, getState, id } = await labelledSketch();
+  const { strokes } = getState().sketches[id]!;
+  expect(dispatch(changeStrokes(id, (sketch) => labelStroke(sketch, 0, '25000', 'laser'))).ok).toBe(false);
+  dispatch(changeStrokes(id, (sketch) => labelStroke(sketch, 0, '850', 'laser')));
+  expect(getState().sketches[id]!.strokes).toBe(strokes);
+});
+
+test('sending shares one PNG of the photo and its labels', async () => {
+  const { sending, dispatch, getState, id } = await labelledSketch();
+  await dispatch(sendSketch(id));
+  expect(sending.shared).toMatchObject([{ name: expect.stringMatching(/^Sketch_2027-01-0[\d-]+\.png$/) }]);
+  expect(sending.captured[0].photo?.path).toBe(getState().sketches[id]!.photoUri);
+  expect(sending.captured[0].marks).toContainEqual(expect.objectContaining({ text: '850' }));
+});
+
+test('drawing to scale adds an empty piece to the project, and files the sketch there', async () => {
+  const { dispatch, getState, client, id } = await labelledSketch();
+  const project = valueOf(dispatch(createProject(client.id)));
+  const piece = valueOf(await dispatch(drawToScale(id, { projectId: project.id })));
+  expect(getState().projects[project.id]?.pieces).toEqual([{ ...piece, segments: [] }]);
+  expect(getState().sketches[id]).toMatchObject({ projectId: project.id, clientId: client.id });
+});
+
+test('drawing to scale for a client starts a project', async () => {
+  const { dispatch, client, id } = await labelledSketch();
+  const { projectId } = valueOf(await dispatch(drawToScale(id, { clientId: client.id })));
+  expect(valueOf(await dispatch(listRows('projects')))).toMatchObject([{ id: projectId, clientId: client.id }]);
+});

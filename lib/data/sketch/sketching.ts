@@ -1,0 +1,75 @@
+import { format } from 'date-fns';
+
+import { fileName } from '@/lib/documents/file-names';
+import { sketchScene } from '@/lib/figure/sketch';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import type { Piece } from '@/lib/model/piece';
+import type { Sketch } from '@/lib/model/sketch';
+
+import { addPiece } from '../drawing/pieces';
+import type { PhotoSource } from '../keeping/devices';
+import { importPhoto } from '../keeping/import-photos';
+import { openRecord } from '../keeping/library';
+import { sketchFolder } from '../keeping/records';
+import { createProject } from '../projects';
+import { shareScene } from '../sending/share-one';
+import { saveSketch } from '../sketches';
+import type { Thunk } from '../store';
+
+/** Where a sketch is filed: under a project and its client, under a client alone, or nowhere. */
+export type Filing = Pick<Sketch, 'projectId' | 'clientId'>;
+
+const withSketch =
+  <T>(sketchId: string, work: (sketch: Sketch) => Thunk<T>): Thunk<T | Outcome<never>> =>
+  (dispatch, getState) => {
+    const sketch = getState().sketches[sketchId];
+    return sketch ? dispatch(work(sketch)) : refuse('This sketch is no longer open.');
+  };
+
+/** Undefined when the user backs out of the camera or the library. */
+export const startSketch =
+  (source: PhotoSource): Thunk<Promise<Outcome<Sketch | undefined>>> =>
+  async (dispatch, _, { newId, now }) => {
+    const id = newId();
+    return andThen(await dispatch(importPhoto(source, sketchFolder(id))), (photo): Outcome<Sketch | undefined> => {
+      if (!photo) return accept(undefined);
+      const { uri: photoUri, widthPx, heightPx } = photo;
+      return dispatch(saveSketch({ id, photoUri, widthPx, heightPx, strokes: [], createdAt: now().toISOString() }));
+    });
+  };
+
+export type StrokeChange = (sketch: Sketch) => Outcome<Sketch['strokes']>;
+export type StrokeStep = { before: Sketch['strokes']; after: Sketch['strokes'] };
+
+export const changeStrokes = (sketchId: string, change: StrokeChange): Thunk<Outcome<StrokeStep>> =>
+  withSketch(
+    sketchId,
+    (sketch) => (dispatch) =>
+      andThen(change(sketch), (after) =>
+        andThen(dispatch(saveSketch({ ...sketch, strokes: after })), () => accept({ before: sketch.strokes, after })),
+      ),
+  );
+
+export const fileSketch = (sketchId: string, { projectId, clientId }: Filing): Thunk<Outcome<Sketch>> =>
+  withSketch(sketchId, (sketch) => saveSketch({ ...sketch, projectId, clientId }));
+
+export const sendSketch = (sketchId: string): Thunk<Promise<Outcome<unknown>> | Outcome<never>> =>
+  withSketch(sketchId, (sketch) =>
+    shareScene(sketchScene(sketch), fileName(['Sketch', format(sketch.createdAt, 'yyyy-MM-dd-HHmm')], 'png')),
+  );
+
+/** Adds a freeform piece to the project and files the sketch there. Given a client alone, it starts a project. */
+export const drawToScale =
+  (sketchId: string, { projectId, clientId }: Filing): Thunk<Promise<Outcome<Piece>>> =>
+  async (dispatch) => {
+    const project = projectId
+      ? await dispatch(openRecord('projects', projectId))
+      : clientId
+        ? dispatch(createProject(clientId))
+        : refuse('Choose a project first.');
+    return andThen(project, ({ id, clientId: owner }) =>
+      andThen(dispatch(fileSketch(sketchId, { projectId: id, clientId: owner })), () =>
+        dispatch(addPiece(id, 'freeform')),
+      ),
+    );
+  };
