@@ -5,6 +5,7 @@ import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 
 import type { Drafter, LabelOptions, Wording } from './drafter';
 import { BAND_WIDTH } from './edge-marks';
+import type { Nib } from './pen';
 import { holds, outwardAt, spanOnScreen } from './screen-spans';
 import { alongside, either, exactly, LEVEL, roundAbout, seenStretch, UPRIGHT, type Spots } from './spots';
 import { sideOnScreen, type Scope } from './stone';
@@ -17,6 +18,8 @@ export type Reach = {
   /** How far away a label on a leader may be. */
   leaders: readonly number[];
   clearance?: number;
+  /** Joins the dimension line to the span, as on paper. */
+  witnessed?: boolean;
 };
 
 const INSIDE = [-7];
@@ -41,7 +44,7 @@ export function dimension(
   drafter: Drafter,
   span: Span,
   wordings: readonly Wording[],
-  { rows, leaders, clearance = 0 }: Reach,
+  { rows, leaders, clearance = 0, witnessed }: Reach,
   options?: LabelOptions,
 ): boolean {
   const seen = seenStretch(drafter.room, span);
@@ -62,12 +65,22 @@ export function dimension(
     writeAny(
       drafter,
       wordings,
-      alongside(span, { gaps: span.sweep ? [8] : rows, clearance, ruled: true }),
+      alongside(span, { gaps: span.sweep ? [8] : rows, clearance, ruled: witnessed ? 'witnessed' : 'bare' }),
       options,
     ) ||
     writeAny(drafter, compactFirst, close, options) ||
     writeAny(drafter, compactFirst, far, options)
   );
+}
+
+/** A short distance drawn where it lies, such as a setback, with its figure beside it. */
+export function writeRun(drafter: Drafter, run: Span, wording: Wording, nib: Nib): void {
+  const [middle, aside] = [pointAt(run, 0.5), outwardAt(run, 0.5)];
+  const across: Spots = ({ width }) =>
+    [1, -1].map((sign) => ({ at: advance(middle, aside, sign * (width / 2 + 3)), along: aside }));
+  const led = roundAbout(middle, aside, { gaps: [14, 28], leaderFrom: 0, free: true });
+  drafter.rule(nib, run);
+  drafter.write(wording, either(alongside(run, { gaps: [0], overhang: -12 }), across, led));
 }
 
 export type CornerOnScreen = { at: Point; outward: Point };

@@ -2,7 +2,7 @@ import type { Feature } from '@/lib/drawing/shapes';
 import { boxesMeet, boxOf, type Box } from '@/lib/geometry/box';
 import { polygon, sum } from '@/lib/geometry/loop';
 import { advance, leftOf, rotate, times, toDegrees, towards, type Point } from '@/lib/geometry/point';
-import { chordOf, line, type Span } from '@/lib/geometry/span';
+import { line, type Span } from '@/lib/geometry/span';
 
 import type { Mark, TextMark, TextStyle } from './marks';
 import { createPen, type Nib, type Pen } from './pen';
@@ -44,8 +44,6 @@ const TAG_PADDING = 8;
 /** Half the stroke that rounds a tag's corners. */
 const TAG_RIM = 3;
 const TICK = 3.5;
-/** A dimension line nearer than this to its side needs no witness lines. */
-const NEAR = 30;
 
 /** Reads from the left or, when nearly upright, from below. */
 function readable(along: Point): Point {
@@ -110,10 +108,8 @@ export function createDrafter(room: Box, covered: readonly Box[] = [], weight = 
     }
     if (!ruled) return;
     rule(nib, ruled.line);
-    for (const end of ['from', 'to'] as const) {
-      const witness = line(ruled.of[end], ruled.line[end]);
-      if (chordOf(witness) > NEAR) thin('witness', witness);
-    }
+    const { of, line: track } = ruled;
+    if (of) for (const end of ['from', 'to'] as const) thin('witness', line(of[end], track[end]));
   }
 
   const write: Drafter['write'] = (wording, spots, { feature, tag, overLines } = {}) => {

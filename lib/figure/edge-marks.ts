@@ -21,7 +21,8 @@ const MITRE_INSET = 4;
 
 /** How far a band's outer line runs on, in band widths, to meet the next band. Nothing if there is none. */
 function overrun(before: MarkedEdge, after: MarkedEdge): number | undefined {
-  if (before.finish !== after.finish || distance(before.to, after.from) > 0.5) return undefined;
+  if (before === after || before.finish !== after.finish || distance(before.to, after.from) > 0.5)
+    return undefined;
   const [a, b] = [directionAt(before, 1), directionAt(after, 0)];
   return Math.max(-2, Math.min(2, Math.tan(-Math.atan2(cross(a, b), dot(a, b)) / 2)));
 }

@@ -1,4 +1,5 @@
 import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { isCircle } from '@/lib/drawing/templates';
 import { middleOf } from '@/lib/geometry/box';
 import { nearestOn } from '@/lib/geometry/contact';
 import type { Point } from '@/lib/geometry/point';
@@ -7,7 +8,7 @@ import type { Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
-import { alongSide, setbackFrom } from './cutout-position';
+import { stationOn, setbackFrom } from './cutout-position';
 import {
   bandOf,
   cornerOnScreen,
@@ -15,6 +16,7 @@ import {
   writeAngle,
   writeCornerCut,
   writeCutout,
+  writeRun,
   type Reach,
 } from './dimensions';
 import type { LabelOptions, Wording } from './drafter';
@@ -28,7 +30,6 @@ import {
   cutoutSizeText,
   enteredMm,
   FIGURES,
-  isCircle,
   joined,
   radiusText,
   styleOf,
@@ -80,7 +81,7 @@ function insist(scope: Scope, subject: Subject, wording: Wording): void {
 }
 
 function sideWordings({ finished }: Scope, side: SolvedSide): Wording[] {
-  const round = isCircle(finished);
+  const round = isCircle(finished.piece);
   const sign = round ? 'Ø' : '';
   const length = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
   const cut = finished.sides.find(({ solved }) => solved.segment.id === side.segment.id);
@@ -142,7 +143,7 @@ function writeStation(
 ): SolvedSide | undefined {
   const side = scope.finished.outline.sides.find(({ segment }) => segment.id === station.sideId);
   if (!side) return undefined;
-  const { run, mm, foot } = alongSide(side, station, point);
+  const { run, mm, foot } = stationOn(side, station, point);
   const wording = [{ ...FIGURES.part, size: 12, text: writeMm(mm) }];
   if (chordOf(run) > 0.05)
     dimension(scope.drafter, sideOnScreen(scope, run), [wording], reachFor(scope, subject, side));
@@ -163,14 +164,8 @@ function labelCutout(scope: Scope, subject: Subject, placed: PlacedCutout): void
   const side = subject.chosen ? writeStation(scope, subject, cutout, centre) : undefined;
   if (!side) return;
   const setback = setbackFrom(side, placed);
-  const run = spanOnScreen(scope.view, setback.run);
-  scope.drafter.rule('chosen', run);
-  const beside = roundAbout(pointAt(run, 0.5), outwardAt(run, 0.5), {
-    gaps: [3, ...LEADERS],
-    leaderFrom: 12,
-    free: true,
-  });
-  scope.drafter.write([{ ...FIGURES.part, size: 12, text: writeMm(setback.mm) }], beside);
+  const figure = [{ ...FIGURES.part, size: 12, text: writeMm(setback.mm) }];
+  writeRun(scope.drafter, spanOnScreen(scope.view, setback.run), figure, 'chosen');
 }
 
 /** On the line itself, as for a diagonal or a gap. */

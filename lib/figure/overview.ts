@@ -1,4 +1,5 @@
 import type { ListedPiece } from '@/lib/drawing/cut-list';
+import { isCircle } from '@/lib/drawing/templates';
 import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
 import { chordOf } from '@/lib/geometry/span';
@@ -17,22 +18,13 @@ import {
 import { createDrafter } from './drafter';
 import { cornerText, finishedAngle } from './finished-corners';
 import type { Mark, TextStyle } from './marks';
-import { boxOfFrame, spanOnScreen } from './screen-spans';
+import { boxOfFrame, spanOnScreen, viewInto } from './screen-spans';
 import { shelve, type Shelving } from './shelves';
 import { exactly, LEVEL } from './spots';
 import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from './stone';
 import { clipText } from './text-fit';
-import { fromScreen, type Frame, type Viewport } from './viewport';
-import {
-  angleText,
-  bracketed,
-  cutoutSizeText,
-  FIGURES,
-  isCircle,
-  joined,
-  radiusText,
-  styleOf,
-} from './wording';
+import type { Frame } from './viewport';
+import { angleText, bracketed, cutoutSizeText, FIGURES, joined, radiusText, styleOf } from './wording';
 
 /** What surrounds each piece, in points. */
 type Setting = { margin: number; caption: number; leastWidth: number; dimensioned: boolean };
@@ -67,7 +59,7 @@ function layOut(boxes: readonly Box[], frame: Frame, setting: Setting): Layout {
 
 function writeSizes(scope: Scope<ListedPiece>): void {
   const { drafter, finished } = scope;
-  const round = isCircle(finished);
+  const round = isCircle(finished.piece);
   const sides = finished.sides
     .slice(0, round ? 1 : undefined)
     .sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
@@ -108,10 +100,7 @@ function writeSizes(scope: Scope<ListedPiece>): void {
 
 function drawCell(finished: ListedPiece, cell: Box, { scale, setting }: Layout): Mark[] {
   const drafter = createDrafter(cell, [], setting.dimensioned ? 1 : 0.65);
-  const { x, y } = middleOf(cell);
-  // A window of no size has the piece's middle at the origin, from where it is moved to the cell's.
-  const centred: Viewport = { width: 0, height: 0, scale, centre: middleOf(extentOf(finished)) };
-  const view = { ...centred, centre: fromScreen(centred, { x: -x, y: setting.caption / 2 - y }) };
+  const view = viewInto({ ...cell, maxY: cell.maxY - setting.caption }, middleOf(extentOf(finished)), scale);
   const scope = { drafter, view, finished };
   drawStone(drafter.pen, view, finished);
   if (finished.outline.gap) drafter.pen.stroke('gap', spanOnScreen(view, finished.outline.gap));
@@ -120,7 +109,7 @@ function drawCell(finished: ListedPiece, cell: Box, { scale, setting }: Layout):
     const numbers =
       parts.length > 0 && joined('–', parts[0].number, parts.length > 1 && around(parts, 0, -1).number);
     const text = clipText(joined(' ', numbers, piece.name), NAME, widthOf(cell) - 6);
-    const at = { x, y: cell.maxY - setting.caption / 2 - (setting === ROOMY ? 8 : 0) };
+    const at = { x: middleOf(cell).x, y: cell.maxY - setting.caption / 2 - (setting === ROOMY ? 8 : 0) };
     drafter.write([{ ...NAME, text, tone: faults.length > 0 ? 'fault' : NAME.tone }], exactly(at, LEVEL));
   }
   if (setting.dimensioned) {

@@ -1,4 +1,4 @@
-import type { Box } from '@/lib/geometry/box';
+import { middleOf, type Box } from '@/lib/geometry/box';
 import { advance, leftOf, type Point } from '@/lib/geometry/point';
 import { centreOf, directionAt, fractionAt, pointAt, radiusOf, type Span } from '@/lib/geometry/span';
 
@@ -21,6 +21,12 @@ export const grown = ({ minX, minY, maxX, maxY }: Box, by: number): Box => ({
 
 export const holds = (box: Box, { x, y }: Point): boolean =>
   x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
+
+/** A window that shows `centre` in the middle of one box on a larger sheet. */
+export function viewInto(box: Box, centre: Point, scale: number): Viewport {
+  const { x, y } = middleOf(box);
+  return { width: 2 * x, height: 2 * y, centre, scale };
+}
 
 /** Turning y over reverses every sweep. */
 export const spanOnScreen = <S extends Span>(view: Viewport, span: S): S => ({

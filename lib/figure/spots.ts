@@ -15,8 +15,8 @@ export type Spot = {
   tether?: Span;
   /** A line to draw from what is labelled. */
   leader?: Span;
-  /** A dimension line to draw, and the span that it measures. */
-  rule?: { line: Span; of: Span };
+  /** A dimension line to draw, and the span to join it to with witness lines. */
+  rule?: { line: Span; of?: Span };
 };
 
 /** The places for a label of a given size, best first. */
@@ -40,7 +40,7 @@ type Rows = {
   /** What lies outside the span, such as a back splash, and must be stepped over. */
   clearance?: number;
   /** Draws a dimension line through the label, if the span is straight. */
-  ruled?: boolean;
+  ruled?: 'bare' | 'witnessed';
   /** How much longer than the span the label may be. */
   overhang?: number;
 };
@@ -64,7 +64,8 @@ export const alongside = (span: Span, { gaps, clearance = 0, ruled, overhang = 0
           at,
           along: directionAt(track, fraction),
           tether: gap ? line(foot, at) : undefined,
-          rule: ruled && !span.sweep ? { line: track, of: span } : undefined,
+          rule:
+            ruled && !span.sweep ? { line: track, of: ruled === 'witnessed' ? span : undefined } : undefined,
         };
       }
     }

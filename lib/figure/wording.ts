@@ -1,5 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
-import type { FinishedPiece, Part, SolvedSide } from '@/lib/drawing/shapes';
+import type { Part, SolvedSide } from '@/lib/drawing/shapes';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
 import type { Cutout, Treatment } from '@/lib/model/piece';
@@ -26,12 +26,6 @@ export const joined = (separator: string, ...texts: (string | false | undefined)
   texts.filter(Boolean).join(separator);
 
 export const bracketed = (side: SolvedSide, text: string): string => (isMeasured(side) ? text : `(${text})`);
-
-/** Two half circles, which are known by their diameter. */
-export const isCircle = ({ outline: { sides } }: FinishedPiece): boolean =>
-  sides.length === 2 &&
-  sides.every(({ sweep }) => Math.abs(sweep - sides[0].sweep) < 1e-6 && sweep !== 0) &&
-  Math.abs(Math.abs(sides[0].sweep) - Math.PI) < 1e-6;
 
 /** A side's length as it was entered, or as it follows. */
 export const enteredMm = (side: SolvedSide): number => side.segment.measuredMm ?? chordOf(side);

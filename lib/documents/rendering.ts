@@ -1,0 +1,50 @@
+import { cutList } from '@/lib/drawing/cut-list';
+import type { Scene } from '@/lib/figure/marks';
+import { overviewFigure } from '@/lib/figure/overview';
+import { grown } from '@/lib/figure/screen-spans';
+import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/title-block';
+import { joined } from '@/lib/figure/wording';
+import { sum } from '@/lib/geometry/loop';
+import type { Client } from '@/lib/model/client';
+import type { Project } from '@/lib/model/project';
+import { writeArea } from '@/lib/units/area';
+import { counted } from '@/lib/units/count';
+
+import { writeDay } from './dates';
+import { requireSound } from './dxf';
+
+const [LEAST_WIDTH, MOST_WIDTH] = [1024, 2048];
+/** The width wanted for each piece along one side of a square of them. */
+const WIDTH_PER_PIECE = 340;
+
+/** The title block's cells that every drawing of a job shares. */
+export const jobCells = (project: Project, client: Client, date: Date): TitleCell[] => [
+  { caption: 'Client', text: client.name, share: 0.9 },
+  { caption: 'Project', text: project.title, share: 1.15 },
+  { caption: `Material · ${project.thicknessMm} mm`, text: project.material || 'Not given', share: 0.9 },
+  { caption: 'mm · seen from above', text: writeDay(date), share: 0.95 },
+];
+
+/** The whole job at one scale. A larger job gets a larger frame, so its lettering is smaller in the PNG. */
+export function renderingScene(project: Project, client: Client, date: Date): Scene {
+  requireSound(project);
+  const pieces = cutList(project);
+  const wanted = Math.round(WIDTH_PER_PIECE * Math.sqrt(pieces.length));
+  const width = Math.max(LEAST_WIDTH, Math.min(MOST_WIDTH, wanted));
+  const frame = { width, height: Math.round(width / Math.SQRT2) };
+  const room = grown({ minX: 0, minY: 0, maxX: width, maxY: frame.height - FOOT_HEIGHT }, -12);
+  const parts = pieces.flatMap((piece) => piece.parts);
+  const remark = joined(
+    ' · ',
+    'Finished sizes',
+    counted(parts.length, 'part'),
+    `${writeArea(sum(parts, ({ areaMm2 }) => areaMm2))} m²`,
+  );
+  return {
+    frame,
+    marks: [
+      ...overviewFigure(pieces, frame, room),
+      ...sheetFurniture(frame, jobCells(project, client, date), remark),
+    ],
+  };
+}

@@ -1,0 +1,102 @@
+import type { ListedPiece } from '@/lib/drawing/cut-list';
+import type { FinishedSide } from '@/lib/drawing/shapes';
+import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/cutout-position';
+import { EDGE_NAMES } from '@/lib/figure/edge-marks';
+import { cornerName, cornerText, finishedAngle } from '@/lib/figure/finished-corners';
+import type { Table } from '@/lib/figure/tables';
+import { bracketed, cutoutSizeText, joined, overallText, radiusText, sizeText } from '@/lib/figure/wording';
+import type { Point } from '@/lib/geometry/point';
+import { chordOf, lengthOf, riseOf } from '@/lib/geometry/span';
+import type { Station } from '@/lib/model/piece';
+import { writeDegrees } from '@/lib/units/angle';
+import { writeArea } from '@/lib/units/area';
+import { writeMm } from '@/lib/units/length';
+
+import { layerName } from './dxf';
+
+const datumOf = ({ sweep, solved }: FinishedSide): string =>
+  `${sweep ? 'the chord of' : 'side'} ${solved.letter}`;
+
+function placeText(listed: ListedPiece, station: Station, point: Point): string {
+  const index = sideIndexOf(listed, station);
+  const { mm } = stationOn(listed.sides[index], station, point);
+  const corner = cornerName(listed, index + (station.fromEnd ? 1 : 0));
+  return `${writeMm(Math.abs(mm))} ${mm < -0.05 ? 'beyond' : 'from'} corner ${corner}`;
+}
+
+const partRows = ({ parts, piece }: ListedPiece): string[][] =>
+  parts.map((part) => [
+    part.number,
+    `${overallText(part)} · ${writeArea(part.areaMm2)} m²\n${layerName(part.number, piece.name)}`,
+  ]);
+
+const cutoutRows = (listed: ListedPiece): string[][] =>
+  listed.cutouts.map((placed) => {
+    const { cutout, name, centre } = placed;
+    const side = listed.sides[sideIndexOf(listed, cutout)];
+    const part = listed.parts.length > 1 && listed.parts.find(({ cutouts }) => cutouts.includes(placed));
+    const lines = [
+      joined(', ', cutoutSizeText(cutout), part && `in ${part.number}`),
+      `Centre ${placeText(listed, cutout, centre)}`,
+      `${cutout.kind === 'hole' ? 'Centre' : 'Near edge'} ${writeMm(setbackFrom(side, placed).mm)} from ${datumOf(side)}`,
+    ];
+    return [name, lines.join('\n')];
+  });
+
+const seamRows = (listed: ListedPiece): string[][] =>
+  listed.seams.map((placed) => {
+    const { seam } = placed;
+    const parts = listed.parts.filter(({ edges }) => edges.some(({ origin }) => origin.id === seam.id));
+    const side = listed.sides[sideIndexOf(listed, seam)];
+    return [
+      parts.map(({ number }) => number).join('\n'),
+      `${writeMm(chordOf(placed))} long, square to ${datumOf(side)}\n${placeText(listed, seam, placed.from)}`,
+    ];
+  });
+
+const splashRows = ({ splashes }: ListedPiece): string[][] =>
+  splashes.map(({ number, side, edge, lengthMm, heightMm }) => {
+    const shortened = lengthOf(edge) - lengthMm;
+    const remark = joined(
+      ', ',
+      edge.sweep !== 0 && `follows ${radiusText(edge)}`,
+      shortened > 0.05 && `${writeMm(shortened)} short, to butt at the corner`,
+    );
+    return [
+      number,
+      joined(
+        '\n',
+        `${sizeText(lengthMm, heightMm)} on side ${side.letter}`,
+        remark && remark[0].toUpperCase() + remark.slice(1),
+      ),
+    ];
+  });
+
+const sideRows = (listed: ListedPiece): string[][] =>
+  listed.sides.flatMap((side, index) => {
+    const { letter, segment } = side.solved;
+    const angle = finishedAngle(listed, index);
+    const corner = joined(' ', angle !== undefined && `${writeDegrees(angle)}°`, cornerText(listed, index));
+    const row = [letter, bracketed(side.solved, writeMm(chordOf(side))), EDGE_NAMES[segment.edge], corner];
+    if (!side.sweep) return [row];
+    const bulge = side.sweep * listed.outline.winding > 0 ? 'outward' : 'inward';
+    return [row, ['', `Arc ${radiusText(side)}, rise ${writeMm(riseOf(side))} ${bulge}`]];
+  });
+
+/** What a sheet says in words. The sides are listed only where the drawing could not label them all. */
+export const shopTables = (listed: ListedPiece, withSides: boolean): Table[] => [
+  { caption: 'Note', starts: [0], rows: listed.piece.note ? [[listed.piece.note]] : [] },
+  {
+    caption: 'Parts and their layers',
+    starts: [0, 34],
+    rows: listed.parts.length > 1 ? partRows(listed) : [],
+  },
+  { caption: 'Seams', starts: [0, 34], rows: seamRows(listed) },
+  { caption: 'Cut-outs and holes', starts: [0, 52], rows: cutoutRows(listed) },
+  { caption: 'Back splashes', starts: [0, 34], rows: splashRows(listed) },
+  {
+    caption: 'Side · size · edge · first corner',
+    starts: [0, 24, 80, 152],
+    rows: withSides ? sideRows(listed) : [],
+  },
+];
