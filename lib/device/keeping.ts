@@ -1,3 +1,13 @@
 import type { KeepingDevices } from '@/lib/data/keeping/devices';
 
-export const keepingDevices = {} as KeepingDevices;
+import { encodePhoto } from './encode-photo';
+import { files } from './files';
+import { pickPhoto, recoverPhotos } from './pick-photo';
+import { claimStorage, storage } from './storage';
+
+export const keepingDevices: KeepingDevices = {
+  storage,
+  claimStorage,
+  files,
+  photos: { pick: pickPhoto, recover: recoverPhotos, encode: encodePhoto },
+};

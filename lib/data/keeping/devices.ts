@@ -6,6 +6,8 @@ export type KeyStore = {
   removeItem(key: string): Promise<void>;
 };
 
+export const CACHE = 'cache/';
+
 /** Paths are relative to the document folder, or to the cache when they start with `cache/`. */
 export type FileStore = {
   /** Makes the folders on the way. */
@@ -19,6 +21,10 @@ export type FileStore = {
   /** Removes what was put in the cache before this time. */
   sweepCache(before: Date): Promise<void>;
 };
+
+export const JPEG_QUALITY = 0.75;
+export const CAMERA_REFUSED =
+  'The app is not allowed to use the camera. Allow it in the system settings, or choose a photo from the library.';
 
 export type PhotoSource = 'camera' | 'library';
 export type PickedPhoto = { uri: string; takenAt?: string };
