@@ -3,21 +3,30 @@ import { Newsreader_600SemiBold } from '@expo-google-fonts/newsreader/600SemiBol
 import Feather from '@expo/vector-icons/Feather';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { CaptureHost } from '@/components/capture-host';
+import { CatchThrow } from '@/components/catch-throw';
 import { LaserLink } from '@/components/laser/laser-link';
 import { QuestionHost } from '@/components/questions';
+import { useAppSelector } from '@/components/store-hooks';
+import { TopStrip } from '@/components/top-strip';
+import { tint } from '@/constants/theme';
+import { openLibrary } from '@/lib/data/keeping/start';
 import { createAppStore } from '@/lib/data/store';
 import { keepingDevices } from '@/lib/device/keeping';
 import { laserDevices } from '@/lib/device/laser';
 import { sendingDevices } from '@/lib/device/sending';
 
 import { Navigator } from './navigator';
+import { SaveWatch } from './start/save-watch';
+import { LibraryShut, ScreenFailed } from './start/stop-pages';
 
 const store = createAppStore({
   ...keepingDevices,
@@ -27,19 +36,40 @@ const store = createAppStore({
   now: () => new Date(),
 });
 
+void preventAutoHideAsync();
+void setBackgroundColorAsync(tint.page);
+void store.dispatch(openLibrary());
+
+/** The splash stays until the fonts and the library's head are in. */
+function Opened(): ReactNode {
+  const [fontsIn, fontFault] = useFonts({ Newsreader_500Medium, Newsreader_600SemiBold, ...Feather.font });
+  const phase = useAppSelector((state) => state.library.phase);
+  const ready = (fontsIn || fontFault !== null) && phase !== 'starting';
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+  if (!ready) return null;
+  if (phase !== 'open') return <LibraryShut cause={phase} />;
+  return (
+    <CatchThrow instead={(reset) => <ScreenFailed onBack={reset} />}>
+      <CaptureHost />
+      <LaserLink />
+      <QuestionHost>
+        <TopStrip strip={<SaveWatch />}>
+          <Navigator />
+        </TopStrip>
+      </QuestionHost>
+    </CatchThrow>
+  );
+}
+
 export function Root(): ReactNode {
-  const [fontsIn] = useFonts({ Newsreader_500Medium, Newsreader_600SemiBold, ...Feather.font });
-  if (!fontsIn) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Provider store={store}>
           <StatusBar style="dark" />
-          <CaptureHost />
-          <LaserLink />
-          <QuestionHost>
-            <Navigator />
-          </QuestionHost>
+          <Opened />
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

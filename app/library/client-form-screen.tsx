@@ -1,5 +1,69 @@
-import type { ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 
-export function ClientFormScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { Button } from '@/components/button';
+import { Page } from '@/components/page';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { EMAIL_INPUT } from '@/components/text-inputs';
+import { TextBox, type TextBoxProps } from '@/components/text-box';
+import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/clients';
+
+const FIELDS: ({ field: keyof ClientFields } & TextBoxProps)[] = [
+  { field: 'name', label: 'Name', autoCapitalize: 'words', autoCorrect: false },
+  { field: 'company', label: 'Company', autoCapitalize: 'words', autoCorrect: false },
+  { field: 'phone', label: 'Phone', inputMode: 'tel' },
+  { field: 'email', label: 'E-mail', ...EMAIL_INPUT },
+  { field: 'notes', label: 'Notes', multiline: true },
+];
+
+export function ClientFormScreen({ navigation, route }: RouteProps<'ClientForm'>): ReactNode {
+  const { clientId } = route.params;
+  const dispatch = useAppDispatch();
+  const { confirm } = useQuestions();
+  const stored = useAppSelector((state) => state.clients[clientId ?? '']);
+  const [typed, setTyped] = useState<ClientFields>(stored ?? { name: '' });
+  const [tried, setTried] = useState(false);
+  const saved = useRef(false);
+
+  const changed = FIELDS.some(({ field }) => (typed[field] ?? '').trim() !== (stored?.[field] ?? ''));
+  usePreventRemove(changed, ({ data }) => {
+    if (saved.current) return navigation.dispatch(data.action);
+    void confirm('Leave without saving?', 'What you have typed will be lost.', 'Discard').then((leave) => {
+      if (leave) navigation.dispatch(data.action);
+    });
+  });
+
+  const faultOf = (field: keyof ClientFields): string | undefined => {
+    const read = CLIENT_READERS[field](typed[field] ?? '');
+    return tried && !read.ok ? read.reason : undefined;
+  };
+  const save = (): void => {
+    if (saved.current) return;
+    setTried(true);
+    const client = dispatch(saveClient(typed, clientId));
+    if (!client.ok) return;
+    saved.current = true;
+    if (clientId) navigation.goBack();
+    else navigation.replace('Client', { clientId: client.value.id });
+  };
+
+  return (
+    <Page
+      title={clientId ? 'Edit client' : 'New client'}
+      bar={<Button grow label="Save client" look="filled" onPress={save} />}
+    >
+      {FIELDS.map(({ field, ...box }) => (
+        <TextBox
+          key={field}
+          {...box}
+          autoFocus={field === 'name' && !clientId}
+          value={typed[field] ?? ''}
+          fault={faultOf(field)}
+          onChangeText={(text) => setTyped((fields) => ({ ...fields, [field]: text }))}
+        />
+      ))}
+    </Page>
+  );
 }

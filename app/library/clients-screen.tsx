@@ -1,5 +1,36 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
-export function ClientsScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { IconButton } from '@/components/button';
+import { Page } from '@/components/page';
+import { useRows } from '@/components/use-rows';
+import { findClients } from '@/lib/data/search';
+import { counted } from '@/lib/units/count';
+
+import { ClientEntry, NoClients, NoMatch } from './entries';
+import { RowList } from './row-list';
+import { SearchBox } from './search-box';
+
+export function ClientsScreen({ navigation }: RouteProps<'Clients'>): ReactNode {
+  const { rows, fault } = useRows('clients');
+  const [query, setQuery] = useState('');
+  const sought = useDeferredValue(query);
+  return (
+    <Page
+      title="Clients"
+      caption={rows && counted(rows.length, 'client')}
+      body="list"
+      actions={
+        <IconButton icon="plus" label="Add client" onPress={() => navigation.navigate('ClientForm', {})} />
+      }
+    >
+      <SearchBox label="Search clients" query={query} onChange={setQuery} />
+      <RowList
+        rows={rows && findClients(rows, sought)}
+        fault={fault}
+        empty={rows?.length ? <NoMatch /> : <NoClients />}
+        entry={(row) => <ClientEntry row={row} />}
+      />
+    </Page>
+  );
 }

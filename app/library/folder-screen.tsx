@@ -1,5 +1,43 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
-export function FolderScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { Button } from '@/components/button';
+import { EmptyNote } from '@/components/empty-note';
+import { Page } from '@/components/page';
+import { useRows } from '@/components/use-rows';
+import { findProjects } from '@/lib/data/search';
+import { counted } from '@/lib/units/count';
+
+import { NoMatch, ProjectEntry } from './entries';
+import { RowList } from './row-list';
+import { SearchBox } from './search-box';
+
+export const FOLDER_NAMES = { working: 'Workings', contract: 'Contracts' } as const;
+
+export function FolderScreen({ navigation, route }: RouteProps<'Folder'>): ReactNode {
+  const { folder } = route.params;
+  const projects = useRows('projects');
+  const clients = useRows('clients');
+  const [query, setQuery] = useState('');
+  const sought = useDeferredValue(query);
+  const rows = projects.rows?.filter((row) => row.folder === folder);
+  const none =
+    folder === 'working' ? (
+      <EmptyNote text="No workings yet – start a project">
+        <Button label="New project" icon="plus" onPress={() => navigation.navigate('NewProject')} />
+      </EmptyNote>
+    ) : (
+      <EmptyNote text="No contracts yet – set a project’s folder to Contract under Project info" />
+    );
+  return (
+    <Page title={FOLDER_NAMES[folder]} caption={rows && counted(rows.length, 'project')} body="list">
+      <SearchBox label={`Search ${FOLDER_NAMES[folder].toLowerCase()}`} query={query} onChange={setQuery} />
+      <RowList
+        rows={rows && findProjects(rows, clients.rows ?? [], sought)}
+        fault={projects.fault}
+        empty={rows?.length ? <NoMatch /> : none}
+        entry={(row) => <ProjectEntry row={row} />}
+      />
+    </Page>
+  );
 }

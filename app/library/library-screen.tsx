@@ -1,5 +1,120 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Entry, EntryGroup } from '@/components/entry';
+import { Icon, type IconName } from '@/components/icon';
+import { Page } from '@/components/page';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { useRows } from '@/components/use-rows';
+import { Words } from '@/components/words';
+import { space } from '@/constants/theme';
+import { tidyLibrary } from '@/lib/data/keeping/library';
+import { findClients, findProjects } from '@/lib/data/search';
+
+import { ClientEntry, NoClients, NoMatch, ProjectEntry } from './entries';
+import { FOLDER_NAMES } from './folder-screen';
+import { ProjectPicture } from './project-picture';
+import { RowList } from './row-list';
+import { SearchBox } from './search-box';
+
+type FolderProps = { name: string; icon: IconName; count: number; onPress: () => void };
+
+function FolderEntry({ name, icon, count, onPress }: FolderProps): ReactNode {
+  return (
+    <Entry
+      title={name}
+      label={`${name}, ${count}`}
+      lead={<Icon name={icon} />}
+      trail={
+        <>
+          <Words as="title">{count}</Words>
+          <Icon name="chevron-right" tone="textFaint" size={17} />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** Everything here comes from the library's head, so it shows before any list is read. */
+function Overview(): ReactNode {
+  const navigation = useNavigation();
+  const { counts, recent } = useAppSelector((state) => state.library.summary);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.overview}>
+      <EntryGroup>
+        <FolderEntry
+          name="Clients"
+          icon="users"
+          count={counts.clients}
+          onPress={() => navigation.navigate('Clients')}
+        />
+        {(['working', 'contract'] as const).map((folder) => (
+          <FolderEntry
+            key={folder}
+            name={FOLDER_NAMES[folder]}
+            icon={folder === 'working' ? 'edit-3' : 'file-text'}
+            count={counts[folder]}
+            onPress={() => navigation.navigate('Folder', { folder })}
+          />
+        ))}
+      </EntryGroup>
+      {counts.clients === 0 && <NoClients />}
+      {recent.length > 0 && (
+        <EntryGroup caption="Recent">
+          {recent.map((row) => (
+            <ProjectEntry key={row.id} row={row} lead={<ProjectPicture projectId={row.id} />} />
+          ))}
+        </EntryGroup>
+      )}
+    </ScrollView>
+  );
+}
+
+function Findings({ query }: { query: string }): ReactNode {
+  const clients = useRows('clients');
+  const projects = useRows('projects');
+  const rows = clients.rows &&
+    projects.rows && [
+      ...findClients(clients.rows, query),
+      ...findProjects(projects.rows, clients.rows, query),
+    ];
+  return (
+    <RowList
+      rows={rows}
+      fault={clients.fault ?? projects.fault}
+      empty={<NoMatch />}
+      entry={(row) => ('title' in row ? <ProjectEntry row={row} /> : <ClientEntry row={row} />)}
+    />
+  );
+}
 
 export function LibraryScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [query, setQuery] = useState('');
+  const sought = useDeferredValue(query.trim());
+  useFocusEffect(useCallback(() => void dispatch(tidyLibrary()), [dispatch]));
+  return (
+    <Page
+      home
+      title="Library"
+      body="list"
+      actions={
+        <Button
+          label="New project"
+          icon="plus"
+          look="filled"
+          onPress={() => navigation.navigate('NewProject')}
+        />
+      }
+    >
+      <SearchBox label="Search clients and projects" query={query} onChange={setQuery} />
+      {sought ? <Findings query={sought} /> : <Overview />}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ overview: { gap: space.lg, paddingBottom: space.lg } });

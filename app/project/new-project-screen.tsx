@@ -1,5 +1,94 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function NewProjectScreen(): ReactNode {
-  return null;
+import { ClientEntry } from '@/app/library/entries';
+import { RowList } from '@/app/library/row-list';
+import type { RouteProps } from '@/app/routes';
+import { Button } from '@/components/button';
+import { Page } from '@/components/page';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch } from '@/components/store-hooks';
+import { TextBox } from '@/components/text-box';
+import { useRows } from '@/components/use-rows';
+import { Words } from '@/components/words';
+import { space } from '@/constants/theme';
+import { saveClient } from '@/lib/data/clients';
+import { createProject } from '@/lib/data/projects';
+import { findClients, fold } from '@/lib/data/search';
+import { oneLine } from '@/lib/units/text';
+
+/** Typing a name narrows the list of clients; Next takes the name as a new client's. */
+export function NewProjectScreen({ navigation }: RouteProps<'NewProject'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { ask, report } = useQuestions();
+  const { rows, fault } = useRows('clients');
+  const [name, setName] = useState('');
+  const [nameFault, setNameFault] = useState<string>();
+  const sought = useDeferredValue(name);
+  const matches = rows && findClients(rows, sought);
+
+  const startFor = (clientId: string): void => {
+    // A second tap may land before the wizard has replaced this screen.
+    if (!navigation.isFocused()) return;
+    const project = dispatch(createProject(clientId));
+    if (project.ok) navigation.replace('Project', { projectId: project.value.id, step: 'info' });
+    else report(project);
+  };
+  const addClient = (): void => {
+    if (!navigation.isFocused()) return;
+    const client = dispatch(saveClient({ name }));
+    if (client.ok) startFor(client.value.id);
+    else setNameFault(client.reason);
+  };
+  const next = async (): Promise<void> => {
+    const wanted = fold(oneLine(name));
+    const namesake = findClients(rows ?? [], name).find((row) => fold(row.name) === wanted);
+    if (!namesake) return addClient();
+    const answer = await ask({
+      title: `${namesake.name} is already a client`,
+      message: [namesake.company, namesake.phone, namesake.email].filter(Boolean).join(' · '),
+      answers: [
+        { label: 'Use this client', value: () => startFor(namesake.id), look: 'filled' },
+        { label: 'Add another of that name', value: addClient },
+      ],
+    });
+    answer?.();
+  };
+
+  return (
+    <Page
+      title="New project"
+      caption="Who is it for?"
+      body="list"
+      bar={<Button grow label="Next" look="filled" onPress={() => void next()} />}
+    >
+      <View style={styles.name}>
+        <TextBox
+          label="Client name"
+          autoFocus
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          value={name}
+          fault={nameFault}
+          onChangeText={(text) => {
+            setName(text);
+            setNameFault(undefined);
+          }}
+          onSubmitEditing={() => void next()}
+        />
+      </View>
+      <RowList
+        rows={matches}
+        fault={fault}
+        header={matches?.length ? <Words as="caption">Or choose a client</Words> : undefined}
+        empty={
+          <Words as="detail">The client is added to your library. Phone and e-mail can follow later.</Words>
+        }
+        entry={(row) => <ClientEntry row={row} onPress={() => startFor(row.id)} />}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ name: { paddingVertical: space.md } });

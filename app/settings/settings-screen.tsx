@@ -1,5 +1,97 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Entry, EntryGroup } from '@/components/entry';
+import { Icon } from '@/components/icon';
+import { Page } from '@/components/page';
+import { SavingBox, type Committer } from '@/components/saving-box';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import type { TextBoxProps } from '@/components/text-box';
+import { EMAIL_INPUT } from '@/components/text-inputs';
+import { Words } from '@/components/words';
+import { space } from '@/constants/theme';
+import { typeSetting, type TypedSetting } from '@/lib/data/settings';
+
+type BoxProps = Omit<TextBoxProps, 'value'> & { field: TypedSetting; eager?: boolean };
+
+function SettingBox({ field, ...box }: BoxProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const value = useAppSelector((state) => state.settings[field]);
+  const input = useRef<Committer>(null);
+  // On a phone, changing tabs neither blurs nor unmounts the field.
+  useFocusEffect(useCallback(() => () => void input.current?.commit(), []));
+  return (
+    <SavingBox
+      {...box}
+      ref={input}
+      value={String(value)}
+      save={(typed) => dispatch(typeSetting(field, typed))}
+    />
+  );
+}
+
+function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <Words as="title" role="heading" aria-level={2} style={styles.heading}>
+      {children}
+    </Words>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const meter = useAppSelector(({ settings }) =>
+    settings.laserDeviceId ? (settings.laserDeviceName ?? 'Paired') : 'None paired',
+  );
+  return (
+    <Page home title="Settings">
+      <EntryGroup>
+        <Entry
+          title="Laser device"
+          detail={meter}
+          lead={<Icon name="bluetooth" />}
+          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          onPress={() => navigation.navigate('Laser')}
+        />
+        <Entry
+          title="Units"
+          lead={<Icon name="maximize-2" />}
+          trail={
+            <Words as="item" tone="textSoft">
+              mm
+            </Words>
+          }
+        />
+      </EntryGroup>
+      <SettingBox field="productionEmail" label="Production e-mail" {...EMAIL_INPUT} />
+      <Heading>Company</Heading>
+      <SettingBox eager field="companyName" label="Company name" autoCapitalize="words" autoCorrect={false} />
+      <SettingBox eager multiline field="companyAddress" label="Company address" autoCapitalize="words" />
+      <SettingBox eager field="companyPhone" label="Company phone" inputMode="tel" />
+      <SettingBox
+        eager
+        field="taxNumber"
+        label="Tax number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Heading>Quotes</Heading>
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <SettingBox field="defaultTaxRate" label="Default tax (%)" inputMode="decimal" selectTextOnFocus />
+        </View>
+        <View style={styles.half}>
+          <SettingBox field="quoteValidDays" label="Valid for (days)" inputMode="numeric" selectTextOnFocus />
+        </View>
+      </View>
+      <SettingBox eager multiline field="terms" label="Terms" />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+});

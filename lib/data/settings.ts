@@ -1,6 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Outcome } from '@/lib/model/outcome';
 import { FRESH_SETTINGS, type Settings } from '@/lib/model/settings';
+import { readCount } from '@/lib/units/count';
+import { readTaxRate } from '@/lib/units/money';
+import { readEmail, readText } from '@/lib/units/text';
+
+import type { Thunk } from './store';
+
+const MOST_VALID_DAYS = 365;
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -11,3 +19,25 @@ export const settingsSlice = createSlice({
 });
 
 export const { settingsChanged } = settingsSlice.actions;
+
+/** The rule of each setting that is typed on the Settings tab. */
+const READERS = {
+  companyName: readText,
+  companyAddress: readText,
+  companyPhone: readText,
+  taxNumber: readText,
+  terms: readText,
+  productionEmail: readEmail,
+  defaultTaxRate: readTaxRate,
+  quoteValidDays: (typed: string) => readCount(typed.replace(/\s*days?\s*$/i, ''), 1, MOST_VALID_DAYS),
+} satisfies { [Field in keyof Settings]?: (typed: string) => Outcome<Settings[Field]> };
+
+export type TypedSetting = keyof typeof READERS;
+
+export const typeSetting =
+  (field: TypedSetting, typed: string): Thunk<Outcome<unknown>> =>
+  (dispatch) => {
+    const read = READERS[field](typed);
+    if (read.ok) dispatch(settingsChanged({ [field]: read.value }));
+    return read;
+  };

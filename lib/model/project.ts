@@ -31,10 +31,19 @@ export const projectSchema = z.object({
 
 export type Project = z.infer<typeof projectSchema>;
 
+/** A project's title starts as the name of its type. */
+export const KIND_NAMES: Record<Project['kind'], string> = {
+  kitchen: 'Kitchen top',
+  staircase: 'Staircase',
+  window: 'Window',
+  room: 'Room',
+  other: 'Other',
+};
+
 export const blankProject = (id: string, clientId: string, now: string): Project => ({
   id,
   clientId,
-  title: 'Kitchen top',
+  title: KIND_NAMES.kitchen,
   kind: 'kitchen',
   folder: 'working',
   status: 'draft',

@@ -14,8 +14,15 @@ export const flushSaves =
 /** Saves, and brings the counts, recent projects and lists up to date. It reads nothing if nothing has changed. */
 export const tidyLibrary =
   (): Thunk<Promise<boolean>> =>
-  (_, __, { keeper }) =>
-    keeper.isTidy() ? keeper.save() : keeper.tidy();
+  async (_, __, { keeper }) => {
+    const saved = await keeper.save();
+    return keeper.isTidy() ? saved : keeper.tidy();
+  };
+
+export const locateFile =
+  (path: string): Thunk<Promise<string>> =>
+  (_, __, { files }) =>
+    files.locate(path);
 
 export const openRecord =
   <C extends Collection>(collection: C, id: string): Thunk<Promise<Outcome<Records[C]>>> =>

@@ -66,6 +66,7 @@ export const ROW_OF: { [C in Collection]: (record: Records[C]) => Rows[C] } = {
     siteAddress: project.siteAddress && clip(project.siteAddress),
     updatedAt: project.updatedAt,
     workingTypeIds: [...new Set(project.quoteLines.flatMap(({ workingTypeId }) => workingTypeId ?? []))],
+    quoteNumber: project.quote?.number,
   }),
   sketches: ({ id, projectId, clientId, photoUri, createdAt }) => ({
     id,

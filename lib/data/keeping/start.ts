@@ -4,6 +4,7 @@ import { workingTypeSchema } from '@/lib/model/quote';
 import { settingsSchema } from '@/lib/model/settings';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
+import { recoverCameraPhoto } from '../photos';
 import { pricesChanged } from '../prices';
 import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
@@ -49,6 +50,7 @@ const catchUp =
   (): Thunk<Promise<void>> =>
   async (dispatch, _, { files, now }) => {
     await dispatch(tidyLibrary());
+    await dispatch(recoverCameraPhoto());
     // A cache that cannot be swept today is swept another day.
     await Promise.allSettled([files.sweepCache(new Date(now().getTime() - EXPORT_LIFE_MS))]);
   };

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { Choices } from '@/components/choices';
+import { Entry } from '@/components/entry';
+import { Icon } from '@/components/icon';
+import { Picker } from '@/components/picker';
+import { useQuestions } from '@/components/questions';
+import { SavingBox, type Committer } from '@/components/saving-box';
+import { useAppDispatch } from '@/components/store-hooks';
+import { useDeleting } from '@/components/use-deleting';
+import { space } from '@/constants/theme';
+import { changeProject } from '@/lib/data/change-project';
+import { setFolder, setKind, setNote, setThickness, setTitle } from '@/lib/data/project-info';
+import type { Outcome } from '@/lib/model/outcome';
+import { KIND_NAMES, projectSchema, type Project } from '@/lib/model/project';
+
+import { WizardPage, type StepProps } from './wizard-page';
+
+const KINDS = projectSchema.shape.kind.options.map((value) => ({ value, label: KIND_NAMES[value] }));
+const FOLDERS = [
+  { value: 'working', label: 'Working' },
+  { value: 'contract', label: 'Contract' },
+] as const;
+const USUAL_THICKNESSES = [12, 20, 30, 40].map((value) => ({ value, label: `${value} mm` }));
+
+export function InfoStep({ project, client }: StepProps): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const askToDelete = useDeleting();
+  const thickness = useRef<Committer>(null);
+  const edit = (change: (project: Project) => Outcome<Project>): Outcome<Project> =>
+    dispatch(changeProject(project.id, change));
+  const remove = async (): Promise<void> => {
+    if (await askToDelete('projects', project.id, project.title)) navigation.goBack();
+  };
+  return (
+    <WizardPage
+      project={project}
+      step="info"
+      actions={
+        <IconButton icon="trash-2" tone="fault" label="Delete project" onPress={() => void remove()} />
+      }
+    >
+      <SavingBox
+        eager
+        label="Title"
+        selectTextOnFocus
+        value={project.title}
+        save={(typed) => edit(setTitle(typed))}
+      />
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <Picker
+            label="Type"
+            choices={KINDS}
+            value={project.kind}
+            onChoose={(kind) => report(edit(setKind(kind)))}
+          />
+        </View>
+        <View style={styles.half}>
+          <Picker
+            label="Folder"
+            choices={FOLDERS}
+            value={project.folder}
+            onChoose={(folder) => report(edit(setFolder(folder)))}
+          />
+        </View>
+      </View>
+      <SavingBox
+        label="Material"
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={project.material ?? ''}
+        save={(typed) => edit(setNote('material', typed))}
+      />
+      <View style={styles.thickness}>
+        <SavingBox
+          ref={thickness}
+          label="Thickness (mm)"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={String(project.thicknessMm)}
+          save={(typed) => edit(setThickness(typed))}
+        />
+        <Choices
+          label="Usual thicknesses"
+          choices={USUAL_THICKNESSES}
+          value={project.thicknessMm}
+          onChoose={(mm) => {
+            thickness.current?.commit();
+            report(edit(setThickness(String(mm))));
+          }}
+        />
+      </View>
+      <SavingBox
+        eager
+        multiline
+        label="Site address"
+        autoCapitalize="words"
+        value={project.siteAddress ?? ''}
+        save={(typed) => edit(setNote('siteAddress', typed))}
+      />
+      <Entry
+        title={client.name}
+        label={`Edit client ${client.name}`}
+        detail={
+          [client.phone, client.email].filter(Boolean).join(' · ') || 'Add a phone number or e-mail address'
+        }
+        lead={<Icon name="user" />}
+        trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+        onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}
+      />
+    </WizardPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+  thickness: { gap: space.sm },
+});

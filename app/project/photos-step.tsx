@@ -1,0 +1,125 @@
+import { format } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { EmptyNote } from '@/components/empty-note';
+import { PhotoSourceButtons } from '@/components/photo-source-buttons';
+import { useQuestions } from '@/components/questions';
+import { SavingBox } from '@/components/saving-box';
+import { Sheet } from '@/components/sheet';
+import { useAppDispatch } from '@/components/store-hooks';
+import { StoredImage } from '@/components/stored-image';
+import { Tap } from '@/components/tap';
+import { Words } from '@/components/words';
+import { size, space, tint } from '@/constants/theme';
+import { addPhotos, captionPhoto, deletePhoto, movePhoto } from '@/lib/data/photos';
+import type { Photo } from '@/lib/model/photo';
+
+import { WizardPage, type StepProps } from './wizard-page';
+
+type Props = { photo: Photo; number: number; last: boolean; onView: () => void };
+
+function PhotoEntry({ photo, number, last, onView }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { confirm, report } = useQuestions();
+  const move = (by: 1 | -1): void => void report(dispatch(movePhoto(photo.projectId, photo.id, by)));
+  const remove = async (): Promise<void> => {
+    if (await confirm(`Delete photo ${number}?`, photo.caption)) report(await dispatch(deletePhoto(photo)));
+  };
+  return (
+    <View style={styles.entry}>
+      <Tap label={`View photo ${number}`} onPress={onView}>
+        <StoredImage path={photo.uri} label={`Photo ${number}`} style={styles.small} />
+      </Tap>
+      <View style={styles.beside}>
+        <SavingBox
+          eager
+          label={`Caption ${number}`}
+          value={photo.caption ?? ''}
+          save={(typed) => dispatch(captionPhoto(photo.projectId, photo.id, typed))}
+        />
+        <View style={styles.tools}>
+          <Words as="detail" style={styles.beside}>
+            {format(photo.takenAt, 'd MMM')}
+          </Words>
+          <IconButton
+            icon="arrow-up"
+            label={`Move photo ${number} up`}
+            disabled={number === 1}
+            onPress={() => move(-1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={`Move photo ${number} down`}
+            disabled={last}
+            onPress={() => move(1)}
+          />
+          <IconButton
+            icon="trash-2"
+            tone="fault"
+            label={`Delete photo ${number}`}
+            onPress={() => void remove()}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function PhotosStep({ project }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [viewed, setViewed] = useState<Photo>();
+  return (
+    <>
+      <WizardPage project={project} step="photos" body="list">
+        <View style={styles.sources}>
+          <PhotoSourceButtons onPick={(source) => dispatch(addPhotos(project.id, source))} />
+        </View>
+        <FlatList
+          data={project.photos}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <PhotoEntry
+              photo={item}
+              number={index + 1}
+              last={index === project.photos.length - 1}
+              onView={() => setViewed(item)}
+            />
+          )}
+          ListEmptyComponent={
+            <EmptyNote text="No photos yet – show production the walls, the units and the way in" />
+          }
+          windowSize={5}
+          // Android takes the focus from a field whose row is clipped by the keyboard.
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+        />
+      </WizardPage>
+      {viewed && (
+        <Sheet title={viewed.caption ?? 'Photo'} onClose={() => setViewed(undefined)}>
+          <StoredImage
+            path={viewed.uri}
+            label={viewed.caption ?? 'Photo'}
+            style={{ aspectRatio: viewed.widthPx / viewed.heightPx }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { paddingVertical: space.md },
+  entry: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingTop: 12,
+    paddingBottom: space.sm,
+    borderTopWidth: size.hairline,
+    borderColor: tint.hairline,
+  },
+  small: { width: 108, height: 108, borderRadius: size.corner },
+  beside: { flex: 1 },
+  tools: { flexDirection: 'row', alignItems: 'center' },
+});

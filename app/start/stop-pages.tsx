@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { EmptyNote } from '@/components/empty-note';
+import { useAppDispatch } from '@/components/store-hooks';
+import { Words } from '@/components/words';
+import { space, tint } from '@/constants/theme';
+import { explainFault, type ReadFault } from '@/lib/data/keeping/documents';
+import { openLibrary } from '@/lib/data/keeping/start';
+
+function StopPage({
+  title,
+  text,
+  children,
+}: {
+  title: string;
+  text: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View role="main" style={styles.page}>
+      <Words as="title" role="heading">
+        {title}
+      </Words>
+      <EmptyNote text={text}>{children}</EmptyNote>
+    </View>
+  );
+}
+
+export function LibraryShut({ cause }: { cause: ReadFault | 'elsewhere' }): ReactNode {
+  const dispatch = useAppDispatch();
+  return cause === 'elsewhere' ? (
+    <StopPage
+      title="Open in another tab"
+      text="Carry on there, or close that tab and this one will take over."
+    />
+  ) : (
+    <StopPage title="The library did not open" text={explainFault('The library', cause)}>
+      {cause === 'unread' && (
+        <Button label="Try again" look="filled" onPress={() => void dispatch(openLibrary())} />
+      )}
+    </StopPage>
+  );
+}
+
+export function ScreenFailed({ onBack }: { onBack: () => void }): ReactNode {
+  return (
+    <StopPage
+      title="Something went wrong"
+      text="This screen could not be shown. What you have entered is kept."
+    >
+      <Button label="Back to the Library" look="filled" onPress={onBack} />
+    </StopPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+    backgroundColor: tint.page,
+  },
+});

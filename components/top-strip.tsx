@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+type Props = {
+  strip: ReactNode;
+  /** Saves a jump while the strip is first measured. */ height?: number;
+  children: ReactNode;
+};
+
+/**
+ * Puts a strip under the status bar. The pages keep the whole screen and take the strip as safe area, because
+ * keyboard avoidance misjudges a page that starts lower down.
+ */
+export function TopStrip({ strip, height = 0, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [measured, setMeasured] = useState(height);
+  const { top, left, right } = insets;
+  return (
+    <View style={styles.fill}>
+      <View
+        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height)}
+        style={[styles.strip, { top, left, right }]}
+      >
+        {strip}
+      </View>
+      <SafeAreaInsetsContext value={{ ...insets, top: top + measured }}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, strip: { position: 'absolute', zIndex: 1 } });

@@ -1,0 +1,43 @@
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import { KIND_NAMES, type Project } from '@/lib/model/project';
+import { readLength, type LengthRange } from '@/lib/units/length';
+import { readText } from '@/lib/units/text';
+
+type Edit = (project: Project) => Outcome<Project>;
+
+const THICKNESS: LengthRange = { noun: 'a thickness', minMm: 1, maxMm: 500 };
+
+/** A project is never without a title: an empty one goes back to the name of its type. */
+export const setTitle =
+  (typed: string): Edit =>
+  (project) =>
+    andThen(readText(typed), (title) => accept({ ...project, title: title || KIND_NAMES[project.kind] }));
+
+/** A title that the user has not changed follows the type. */
+export const setKind =
+  (kind: Project['kind']): Edit =>
+  (project) =>
+    accept({
+      ...project,
+      kind,
+      title: project.title === KIND_NAMES[project.kind] ? KIND_NAMES[kind] : project.title,
+    });
+
+export const setFolder =
+  (folder: Project['folder']): Edit =>
+  (project) =>
+    accept({ ...project, folder });
+
+export const setThickness =
+  (typed: string): Edit =>
+  (project) =>
+    andThen(readLength(typed, THICKNESS), (thicknessMm) =>
+      Number.isInteger(thicknessMm)
+        ? accept({ ...project, thicknessMm })
+        : refuse('Enter the thickness in whole millimetres.'),
+    );
+
+export const setNote =
+  (field: 'material' | 'siteAddress', typed: string): Edit =>
+  (project) =>
+    andThen(readText(typed), (text) => accept({ ...project, [field]: text || undefined }));
