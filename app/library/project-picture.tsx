@@ -1,19 +1,29 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CatchThrow } from '@/components/catch-throw';
 import { Icon } from '@/components/icon';
+import { Thumbnail } from '@/components/thumbnail';
+import { useRecord } from '@/components/use-record';
+import { THUMBNAIL } from '@/lib/figure/thumbnail';
 
+/** A project's thumbnail. It is not redrawn behind the editor, and one that cannot be drawn leaves the list whole. */
 export function ProjectPicture({ projectId }: { projectId: string }): ReactNode {
+  const { record } = useRecord('projects', projectId);
+  const inView = useIsFocused();
+  const [shown, setShown] = useState(record);
+  if (inView && shown !== record) setShown(record);
   return (
-    <CatchThrow instead={() => null}>
-      <View key={projectId} style={styles.frame}>
-        <Icon name="edit-3" tone="rule" />
-      </View>
-    </CatchThrow>
+    <View style={styles.frame}>
+      {shown?.pieces.length === 0 && <Icon name="edit-3" tone="rule" />}
+      {shown && shown.pieces.length > 0 && (
+        <CatchThrow instead={() => null}>
+          <Thumbnail pieces={shown.pieces} thicknessMm={shown.thicknessMm} />
+        </CatchThrow>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { width: 72, height: 52, alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ frame: { ...THUMBNAIL, alignItems: 'center', justifyContent: 'center' } });
