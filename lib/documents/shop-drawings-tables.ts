@@ -96,7 +96,7 @@ export const shopTables = (listed: ListedPiece, withSides: boolean): Table[] => 
   { caption: 'Back splashes', starts: [0, 34], rows: splashRows(listed) },
   {
     caption: 'Side · size · edge · first corner',
-    starts: [0, 24, 80, 152],
+    starts: [0, 28, 84, 154],
     rows: withSides ? sideRows(listed) : [],
   },
 ];

@@ -1,12 +1,13 @@
 import { cutList, type ListedPiece } from '@/lib/drawing/cut-list';
 import type { Mark } from '@/lib/figure/marks';
-import { grown } from '@/lib/figure/screen-spans';
+import { boxOfFrame, grown } from '@/lib/figure/screen-spans';
 import { shopFigure } from '@/lib/figure/shop-figure';
 import { extentOf } from '@/lib/figure/stone';
 import { COLUMN_WIDTH, columnMarks, flowTables, type Column } from '@/lib/figure/tables';
 import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/title-block';
-import type { Frame } from '@/lib/figure/viewport';
+import { fitViewport, type Frame } from '@/lib/figure/viewport';
 import { joined, overallText } from '@/lib/figure/wording';
+import { best } from '@/lib/geometry/loop';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 
@@ -21,30 +22,46 @@ export const SHEET: Frame = { width: 1108, height: 748 };
 
 const MARGIN_MM = 10;
 const BODY_HEIGHT = SHEET.height - FOOT_HEIGHT;
-const COLUMNS_BESIDE_DRAWING = 2;
-const COLUMNS_ALONE = Math.floor(SHEET.width / COLUMN_WIDTH);
+const COLUMNS_ACROSS = Math.floor(SHEET.width / COLUMN_WIDTH);
+const USUAL_MARGIN = 64;
 
-const columnsFrom = (left: number, columns: readonly Column[]): Mark[] =>
+/** A way to share the sheet: the drawing has the upper left, and the tables start at `left`, `top`. */
+type Division = { drawing: Frame; left: number; top: number; columns: number };
+
+const beside = (columns: number): Division => {
+  const left = SHEET.width - columns * COLUMN_WIDTH;
+  return { drawing: { width: left, height: BODY_HEIGHT }, left, top: 1, columns };
+};
+
+const beneath = (height: number): Division => {
+  const top = BODY_HEIGHT - height;
+  return { drawing: { width: SHEET.width, height: top }, left: 1, top, columns: COLUMNS_ACROSS };
+};
+
+const DIVISIONS = [...[0, 1, 2].map(beside), ...[130, 200, 300].map(beneath)];
+
+const columnsAt = (columns: readonly Column[], left: number, top: number): Mark[] =>
   columns.flatMap((column, index) =>
-    columnMarks(column, { minX: left + index * COLUMN_WIDTH, minY: 1, maxY: BODY_HEIGHT }),
+    columnMarks(column, { minX: left + index * COLUMN_WIDTH, minY: top, maxY: BODY_HEIGHT }),
   );
 
-/** The drawing gives up width a column at a time. What still does not fit goes on further sheets. */
-function bodiesOf(listed: ListedPiece): Mark[][] {
-  const flow = (withSides: boolean): Column[] => flowTables(shopTables(listed, withSides), BODY_HEIGHT);
-  for (let beside = Math.min(flow(false).length, COLUMNS_BESIDE_DRAWING); ; beside++) {
-    const left = SHEET.width - beside * COLUMN_WIDTH;
-    const { marks, complete } = shopFigure(
-      listed,
-      grown({ minX: 0, minY: 0, maxX: left, maxY: BODY_HEIGHT }, -5),
-    );
-    const columns = flow(!complete);
-    if (columns.length > beside && beside < COLUMNS_BESIDE_DRAWING) continue;
-    const bodies = [[...marks, ...columnsFrom(left, columns.slice(0, beside))]];
-    for (let start = beside; start < columns.length; start += COLUMNS_ALONE)
-      bodies.push(columnsFrom(1, columns.slice(start, start + COLUMNS_ALONE)));
-    return bodies;
-  }
+/** The division that leaves the piece largest. Tables that fit in none go on sheets of their own. */
+function bodiesOf(listed: ListedPiece, withSides = false): Mark[][] {
+  const tables = shopTables(listed, withSides);
+  const fitting = DIVISIONS.filter(
+    ({ top, columns }) => flowTables(tables, BODY_HEIGHT - top).length <= columns,
+  );
+  const division = best(fitting, ({ drawing }) => fitViewport(extentOf(listed), drawing, USUAL_MARGIN).scale);
+  const { drawing, left, top, columns } = division ?? DIVISIONS[0];
+  const { marks, complete } = shopFigure(listed, grown(boxOfFrame(drawing), -5));
+  if (!complete && !withSides) return bodiesOf(listed, true);
+
+  const flowed = flowTables(tables, BODY_HEIGHT - top);
+  const bodies = [[...marks, ...columnsAt(flowed.slice(0, columns), left, top)]];
+  if (top > 1) bodies[0].push({ kind: 'path', d: `M1 ${top}H${SHEET.width - 1}`, stroke: 'rule' });
+  for (let start = columns; start < flowed.length; start += COLUMNS_ACROSS)
+    bodies.push(columnsAt(flowed.slice(start, start + COLUMNS_ACROSS), 1, 1));
+  return bodies;
 }
 
 function layersCell({ parts, splashes, piece }: ListedPiece): TitleCell {
@@ -54,7 +71,7 @@ function layersCell({ parts, splashes, piece }: ListedPiece): TitleCell {
   return {
     caption: 'DXF layers',
     text: joined(', ', listedParts, splashes.length > 0 && SPLASH_LAYER),
-    share: 1.3,
+    share: 1.45,
     code: true,
   };
 }

@@ -1,4 +1,5 @@
 import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { middleOf } from '@/lib/geometry/box';
 import { around, sum } from '@/lib/geometry/loop';
 import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
 import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
@@ -53,7 +54,7 @@ export function dimension(
   const anchor = advance(middle, outward, clearance);
   const compactFirst = [...wordings].reverse();
   const close = either(
-    alongside(span, { gaps: [5], clearance, overhang: OVERHANG }),
+    alongside(span, { gaps: [5, 9], clearance, overhang: OVERHANG }),
     alongside(span, { gaps: INSIDE, overhang: 6 }),
     roundAbout(anchor, outward, { gaps: [4], leaderFrom: LEADER_FROM, fan: 1 }),
   );
@@ -61,13 +62,14 @@ export function dimension(
     roundAbout(anchor, outward, { gaps: leaders, leaderFrom: 0, fan: 5 }),
     roundAbout(middle, times(outward, -1), { gaps: leaders, leaderFrom: 0, fan: 3 }),
   );
+  const ruled = alongside(span, {
+    gaps: span.sweep ? [8] : rows,
+    clearance,
+    ruled: witnessed ? 'witnessed' : 'bare',
+  });
   return (
-    writeAny(
-      drafter,
-      wordings,
-      alongside(span, { gaps: span.sweep ? [8] : rows, clearance, ruled: witnessed ? 'witnessed' : 'bare' }),
-      options,
-    ) ||
+    writeAny(drafter, wordings, ruled, options) ||
+    writeAny(drafter, compactFirst, ruled, { ...options, leeway: 'crossing' }) ||
     writeAny(drafter, compactFirst, close, options) ||
     writeAny(drafter, compactFirst, far, options)
   );
@@ -79,8 +81,9 @@ export function writeRun(drafter: Drafter, run: Span, wording: Wording, nib: Nib
   const across: Spots = ({ width }) =>
     [1, -1].map((sign) => ({ at: advance(middle, aside, sign * (width / 2 + 3)), along: aside }));
   const led = roundAbout(middle, aside, { gaps: [14, 28], leaderFrom: 0, free: true });
+  const beyond = roundAbout(run.from, towards(run.to, run.from), { gaps: [7], leaderFrom: 0, fan: 1 });
   drafter.rule(nib, run);
-  drafter.write(wording, either(alongside(run, { gaps: [0], overhang: -12 }), across, led));
+  drafter.write(wording, either(alongside(run, { gaps: [0], overhang: -12 }), across, beyond, led));
 }
 
 export type CornerOnScreen = { at: Point; outward: Point };
@@ -144,20 +147,25 @@ export function writeCutout(
     Math.min(width, depth) > size.height && Math.max(width, depth) > size.width
       ? exactly(at, LEVEL, UPRIGHT)(size, room)
       : [];
-  const beside = [1, -1].map((sign) => {
-    const way = { x: sign * along.x, y: -sign * along.y };
-    const rings = { gaps: [4, ...leaders], leaderFrom: LEADER_FROM, fan: 5, free: true };
-    return roundAbout(advance(at, way, width / 2), way, rings);
-  });
+  const beside = (free: boolean): Spots =>
+    either(
+      ...[1, -1].map((sign) => {
+        const way = { x: sign * along.x, y: -sign * along.y };
+        const rings = { gaps: free ? leaders : [4, ...leaders], leaderFrom: LEADER_FROM, fan: 5, free };
+        return roundAbout(advance(at, way, width / 2), way, rings);
+      }),
+    );
+  const outside = cutout.kind === 'hole' ? wordings : wordings.slice(-1);
   return (
     writeAny(drafter, wordings, inside, { feature, ...options }) ||
-    (leaders.length > 0 && writeAny(drafter, wordings, either(...beside), { feature, ...options }))
+    (leaders.length > 0 &&
+      [false, true].some((free) => writeAny(drafter, outside, beside(free), { feature, ...options })))
   );
 }
 
 const PART_SLIDES = [0.5, 0.3, 0.7, 0.15, 0.85, 0.07, 0.93];
 
-/** Each part's number and overall size, on its stone. */
+/** Each part's overall size on its stone, under its number if there are several. */
 export function writeParts({ drafter, view, finished }: Scope): void {
   finished.parts.forEach((part, index) => {
     const edges = part.edges
@@ -175,7 +183,10 @@ export function writeParts({ drafter, view, finished }: Scope): void {
           }
     };
     const number = { ...FIGURES.part, text: 'number' in part ? String(part.number) : `Part ${index + 1}` };
-    writeAny(drafter, [[number, { ...FIGURES.note, text: overallText(part) }], [number]], spots);
+    const size = { ...FIGURES.note, text: overallText(part) };
+    const middle = exactly(toScreen(view, middleOf(part.box)), LEVEL);
+    if (finished.parts.length > 1) writeAny(drafter, [[number, size], [number]], spots);
+    else drafter.write([{ ...size, size: 10 }], part.edges.length <= 4 ? middle : spots);
   });
 }
 

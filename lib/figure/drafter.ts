@@ -6,7 +6,7 @@ import { line, type Span } from '@/lib/geometry/span';
 
 import type { Mark, TextMark, TextStyle } from './marks';
 import { createPen, type Nib, type Pen } from './pen';
-import { createPlacer, type Placer } from './placer';
+import { createPlacer, type Leeway, type Placer } from './placer';
 import { passageThrough, type Plot } from './plots';
 import { loopPath, stretchOf } from './screen-spans';
 import type { Spot, Spots } from './spots';
@@ -19,8 +19,7 @@ export type LabelOptions = {
   feature?: Feature;
   /** Fills the label, as for what is selected. */
   tag?: 'tag' | 'faultTag';
-  /** May lie over lines, on a backing. */
-  overLines?: boolean;
+  leeway?: Leeway;
 };
 
 export type Labelled = { marks: Mark[]; labels: { feature: Feature; box: Box }[] };
@@ -112,18 +111,18 @@ export function createDrafter(room: Box, covered: readonly Box[] = [], weight = 
     if (of) for (const end of ['from', 'to'] as const) thin('witness', line(of[end], track[end]));
   }
 
-  const write: Drafter['write'] = (wording, spots, { feature, tag, overLines } = {}) => {
+  const write: Drafter['write'] = (wording, spots, { feature, tag, leeway } = {}) => {
     const padding = tag ? TAG_PADDING : 0;
     const width = Math.max(...wording.map((row) => textWidth(row.text, row))) + PADDING + padding;
     const height = sum(wording, ({ size }) => size * LEADING) + padding * 0.75;
-    const placed = place({ width, height }, spots, overLines);
+    const placed = place({ width, height }, spots, leeway);
     if (!placed) return false;
     const { plot, spot } = placed;
     plots.push(plot);
     texts.push(...lettered(wording, spot, tag !== undefined));
     if (feature) labels.push({ feature, box: plot.box });
     if (tag) pen.add(tag, outlineOf(plot, TAG_RIM));
-    else if (overLines) pen.add('backing', outlineOf(plot, 0));
+    else if (leeway === 'any') pen.add('backing', outlineOf(plot, 0));
     drawLines(spot, tag ? 'chosen' : 'dimension');
     return true;
   };

@@ -1,5 +1,4 @@
 import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
-import { isCircle } from '@/lib/drawing/templates';
 import { middleOf } from '@/lib/geometry/box';
 import { nearestOn } from '@/lib/geometry/contact';
 import type { Point } from '@/lib/geometry/point';
@@ -30,6 +29,7 @@ import {
   cutoutSizeText,
   enteredMm,
   FIGURES,
+  isRound,
   joined,
   radiusText,
   styleOf,
@@ -77,15 +77,15 @@ function insist(scope: Scope, subject: Subject, wording: Wording): void {
   const seen = seenStretch(room, span);
   const near = seen ? pointAt(seen, 0.5) : nearestOn(span, middleOf(room));
   const beside = roundAbout(near, outwardAt(span, 0.5), { gaps: seen ? [16] : [], leaderFrom: 0 });
-  scope.drafter.write(wording, either(beside, pinned(near)), { ...optionsFor(subject), overLines: true });
+  scope.drafter.write(wording, either(beside, pinned(near)), { ...optionsFor(subject), leeway: 'any' });
 }
 
 function sideWordings({ finished }: Scope, side: SolvedSide): Wording[] {
-  const round = isCircle(finished.piece);
+  const round = isRound(finished);
   const sign = round ? 'Ø' : '';
   const length = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
   const cut = finished.sides.find(({ solved }) => solved.segment.id === side.segment.id);
-  const differs = cut && Math.abs(chordOf(cut) - chordOf(side)) >= 0.05;
+  const differs = cut && Math.abs(chordOf(cut) - chordOf(side)) >= 0.5;
   const more = joined(' · ', !round && radiusText(side), differs && `cut ${sign}${writeMm(chordOf(cut))}`);
   if (!more) return [[length]];
   return [
@@ -174,13 +174,13 @@ export function writeOnLine(scope: Scope, span: Span, wording: Wording, options?
   if (!seen) return false;
   const beside = roundAbout(pointAt(seen, 0.5), outwardAt(seen, 0.5), {
     gaps: [6, ...LEADERS, 44],
-    leaderFrom: 12,
+    leaderFrom: 20,
     free: true,
   });
   const spots = either(alongside(span, { gaps: [0] }), beside);
   return (
     scope.drafter.write(wording, spots, options) ||
-    scope.drafter.write(wording, spots, { ...options, overLines: true })
+    scope.drafter.write(wording, spots, { ...options, leeway: 'any' })
   );
 }
 

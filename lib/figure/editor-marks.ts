@@ -1,9 +1,11 @@
 import type { Feature, Finding } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
-import { advance } from '@/lib/geometry/point';
+import { advance, type Point } from '@/lib/geometry/point';
 import { chordOf, directionAt, line, type Span } from '@/lib/geometry/span';
 
+import type { Nib } from './pen';
 import { spanOnScreen } from './screen-spans';
+import { LEVEL } from './spots';
 import type { Scope } from './stone';
 import { toScreen } from './viewport';
 
@@ -14,6 +16,12 @@ const [CORNER, HANDLE, FAULT_RING] = [2.5, 5, 10];
 /** Corner handles nearer together than this would hide the outline. */
 const CROWDED = 9;
 const ARM = 18;
+
+/** A ring that labels keep off. */
+function encircle({ drafter }: Scope, nib: Nib, at: Point, radius: number): void {
+  drafter.pen.ring(nib, at, radius);
+  drafter.avoid(line(advance(at, LEVEL, -radius), advance(at, LEVEL, radius)), 2 * radius);
+}
 
 export const isFault = ({ kind }: Finding): boolean => !DOUBTS.includes(kind);
 
@@ -53,13 +61,13 @@ export function drawHandles(scope: Scope, selected: Feature | undefined): void {
   });
   const last = sides.at(-1);
   if (last && !closed && !finished.piece.closed)
-    drafter.pen.ring('handle', toScreen(view, last.to), HANDLE + 1);
+    encircle(scope, 'handle', toScreen(view, last.to), HANDLE + 1);
   if (!selected) return;
   const spans = spansOf(scope, selected);
   for (const span of spans) drafter.pen.stroke('glow', span);
   if (selected.kind === 'cutout' || spans.length === 0) return;
-  drafter.pen.ring('handle', spans[0].from, HANDLE);
-  if (selected.kind !== 'corner') drafter.pen.ring('handle', spans[0].to, HANDLE);
+  encircle(scope, 'handle', spans[0].from, HANDLE);
+  if (selected.kind !== 'corner') encircle(scope, 'handle', spans[0].to, HANDLE);
 }
 
 /** A guessed side has its brackets and a cut-out at its starting size its dashes, so neither needs a ring. */
@@ -67,15 +75,14 @@ export function drawFindings(scope: Scope, findings: readonly Finding[]): void {
   const { drafter, view, finished } = scope;
   const { gap, sides } = finished.outline;
   const isGap = ({ kind }: Finding): boolean => kind === 'gap' || kind === 'open';
-  if (gap && sides.length > 1)
-    drafter.pen.stroke(findings.some(isGap) ? 'gap' : 'doubt', spanOnScreen(view, gap));
+  if (gap && sides.length > 1) drafter.thin(findings.some(isGap) ? 'gap' : 'doubt', spanOnScreen(view, gap));
   for (const finding of findings) {
     const { kind, at, feature } = finding;
-    if (kind === 'narrow' && at) drafter.pen.ring('doubt', toScreen(view, at), FAULT_RING);
+    if (kind === 'narrow' && at) encircle(scope, 'doubt', toScreen(view, at), FAULT_RING);
     if (!isFault(finding)) continue;
     // A gap too small to see is ringed; a wide one shows itself.
-    const plain = isGap(finding) && (!gap || chordOf(gap) * view.scale > FAULT_RING);
-    if (at && !plain && feature?.kind !== 'cutout') drafter.pen.ring('fault', toScreen(view, at), FAULT_RING);
+    const plain = isGap(finding) && (!gap || chordOf(gap) * view.scale > 2 * FAULT_RING);
+    if (at && !plain && feature?.kind !== 'cutout') encircle(scope, 'fault', toScreen(view, at), FAULT_RING);
     if (feature && !isGap(finding))
       for (const span of spansOf(scope, feature)) {
         drafter.pen.stroke('faultGlow', span);

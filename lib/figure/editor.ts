@@ -1,6 +1,5 @@
 import type { ListedPiece } from '@/lib/drawing/cut-list';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
-import { isCircle } from '@/lib/drawing/templates';
 import type { Box } from '@/lib/geometry/box';
 import { chordOf } from '@/lib/geometry/span';
 import { writeMm } from '@/lib/units/length';
@@ -20,7 +19,7 @@ import {
 import { boxOfFrame } from './screen-spans';
 import { drawStone, fenceStone, sideOnScreen, type Scope } from './stone';
 import type { Frame, Viewport } from './viewport';
-import { FIGURES, isMeasured } from './wording';
+import { FIGURES, isRound, isMeasured } from './wording';
 
 /** The zoom buttons and Validate, which lie over the canvas's lower corners. */
 const buttonsOver = ({ width, height }: Frame): Box[] => [
@@ -34,7 +33,7 @@ function featuresOf(finished: FinishedPiece, selected: Feature | undefined): Fea
   const ranked = [...sides].sort(
     (a, b) => Number(isMeasured(b)) - Number(isMeasured(a)) || Math.round(chordOf(b) - chordOf(a)),
   );
-  const labelled = isCircle(finished.piece) ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
+  const labelled = isRound(finished) ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
   return [
     ...labelled.map(({ segment }): Feature => ({ kind: 'side', id: segment.id })),
     ...finished.cutouts.map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),

@@ -1,5 +1,4 @@
 import type { ListedPiece } from '@/lib/drawing/cut-list';
-import { isCircle } from '@/lib/drawing/templates';
 import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
 import { chordOf } from '@/lib/geometry/span';
@@ -24,16 +23,25 @@ import { exactly, LEVEL } from './spots';
 import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from './stone';
 import { clipText } from './text-fit';
 import type { Frame } from './viewport';
-import { angleText, bracketed, cutoutSizeText, FIGURES, joined, radiusText, styleOf } from './wording';
+import {
+  angleText,
+  bracketed,
+  cutoutSizeText,
+  FIGURES,
+  isRound,
+  joined,
+  radiusText,
+  styleOf,
+} from './wording';
 
-/** What surrounds each piece, in points. */
-type Setting = { margin: number; caption: number; leastWidth: number; dimensioned: boolean };
+/** What surrounds each piece, in points. `drop` is from the piece down to its name. */
+type Setting = { margin: number; caption: number; drop: number; leastWidth: number; dimensioned: boolean };
 
-const ROOMY: Setting = { margin: 46, caption: 16, leastWidth: 190, dimensioned: true };
-const TIGHT: Setting = { margin: 30, caption: 14, leastWidth: 110, dimensioned: true };
-const NAMED: Setting = { margin: 7, caption: 13, leastWidth: 64, dimensioned: false };
-const BARE: Setting = { margin: 2, caption: 0, leastWidth: 0, dimensioned: false };
-const NAME: TextStyle = { size: 11, tone: 'textSoft' };
+const ROOMY: Setting = { margin: 46, caption: 16, drop: 39, leastWidth: 190, dimensioned: true };
+const TIGHT: Setting = { margin: 30, caption: 14, drop: 37, leastWidth: 110, dimensioned: true };
+const NAMED: Setting = { margin: 7, caption: 13, drop: 11, leastWidth: 64, dimensioned: false };
+const BARE: Setting = { margin: 2, caption: 0, drop: 0, leastWidth: 0, dimensioned: false };
+const NAME: TextStyle = { size: 11, tone: 'ink', bold: true };
 const REACH = { rows: [9, 4, 26], leaders: [14, 26] };
 
 type Layout = Shelving & { scale: number; cells: Frame[]; setting: Setting };
@@ -47,19 +55,21 @@ function layOut(boxes: readonly Box[], frame: Frame, setting: Setting): Layout {
     }));
     return { ...shelve(cells, 0, frame.width), scale, cells, setting };
   };
+  const fits = ({ width, height }: Frame): boolean => width <= frame.width && height <= frame.height;
   let [fitting, tooLarge] = [0, frame.width / Math.max(1, ...boxes.map(widthOf))];
   for (let step = 0; step < 16; step++) {
     const middle = (fitting + tooLarge) / 2;
-    const { width, height } = at(middle);
-    if (width <= frame.width && height <= frame.height) fitting = middle;
+    if (fits(at(middle))) fitting = middle;
     else tooLarge = middle;
   }
-  return at(fitting);
+  // Just short of the limit, nearly equal pieces such as treads fall into equal rows.
+  const eased = at(fitting * 0.97);
+  return fits(eased) ? eased : at(fitting);
 }
 
 function writeSizes(scope: Scope<ListedPiece>): void {
   const { drafter, finished } = scope;
-  const round = isCircle(finished.piece);
+  const round = isRound(finished);
   const sides = finished.sides
     .slice(0, round ? 1 : undefined)
     .sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
@@ -109,13 +119,12 @@ function drawCell(finished: ListedPiece, cell: Box, { scale, setting }: Layout):
     const numbers =
       parts.length > 0 && joined('–', parts[0].number, parts.length > 1 && around(parts, 0, -1).number);
     const text = clipText(joined(' ', numbers, piece.name), NAME, widthOf(cell) - 6);
-    const at = { x: middleOf(cell).x, y: cell.maxY - setting.caption / 2 - (setting === ROOMY ? 8 : 0) };
+    const at = { x: middleOf(cell).x, y: cell.maxY - setting.caption - setting.margin + setting.drop };
     drafter.write([{ ...NAME, text, tone: faults.length > 0 ? 'fault' : NAME.tone }], exactly(at, LEVEL));
   }
-  if (setting.dimensioned) {
-    fenceStone(scope);
-    writeSizes(scope);
-  }
+  fenceStone(scope);
+  if (setting.dimensioned) writeSizes(scope);
+  else if (setting.caption > 0) writeParts(scope);
   return drafter.finish().marks;
 }
 

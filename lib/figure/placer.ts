@@ -1,11 +1,14 @@
 import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { cross } from '@/lib/geometry/point';
-import type { Span } from '@/lib/geometry/span';
+import { radiusOf, type Span } from '@/lib/geometry/span';
 
 import { plotAt, plotOfLine, plotsMeet, type Plot } from './plots';
 import { divided, holds, stretchesIn } from './screen-spans';
 import { LEVEL, type Spot, type Spots } from './spots';
 import type { Frame } from './viewport';
+
+/** What a label may lie over when nothing clear is left: dimension lines that run across it, or any line. */
+export type Leeway = 'crossing' | 'any';
 
 /** Finds room for labels, first come first served. None leaves the room or covers another. */
 export type Placer = {
@@ -13,15 +16,18 @@ export type Placer = {
   fence: (span: Span, width?: number) => void;
   /** A thin line, which labels keep off. */
   avoid: (span: Span, width?: number) => void;
-  /** `overLines` gives up keeping off lines. */
-  place: (size: Frame, spots: Spots, overLines?: boolean) => { spot: Spot; plot: Plot } | undefined;
+  place: (size: Frame, spots: Spots, leeway?: Leeway) => { spot: Spot; plot: Plot } | undefined;
 };
 
-const CHORD_TURN = 0.3;
-const RULE_SPACING = 9;
+/** How far the chords that stand in for an arc may stray from it. */
+const STRAY = 0.75;
+const RULE_SPACING = 18;
 
 const meetsAny = (plot: Plot, others: readonly Plot[]): boolean =>
   others.some((other) => plotsMeet(plot, other));
+
+const parallelTo = ({ along }: Plot, others: readonly Plot[]): Plot[] =>
+  others.filter((other) => Math.abs(cross(along, other.along)) < 0.5);
 
 /** Short of its ends, so that dimension lines may follow on from each other. */
 function laneOf(rule: Span): Plot {
@@ -36,10 +42,12 @@ export function createPlacer(room: Box, covered: readonly Box[]): Placer {
   const labels: Plot[] = [];
   const fences: Plot[] = [];
   const lines: Plot[] = [];
-  const lanes: Plot[] = [];
+  const rules: Plot[] = [];
   const plotsOf = (span: Span, width = 0): Plot[] =>
     stretchesIn(room, span).flatMap((seen) =>
-      divided(seen, CHORD_TURN).map((chord) => plotOfLine(chord, width)),
+      divided(seen, span.sweep ? Math.sqrt((8 * STRAY) / radiusOf(span)) : 1).map((chord) =>
+        plotOfLine(chord, width),
+      ),
     );
 
   const isFree = (plot: Plot): boolean =>
@@ -48,30 +56,27 @@ export function createPlacer(room: Box, covered: readonly Box[]): Placer {
     !meetsAny(plot, labels) &&
     !meetsAny(plot, buttons);
 
-  function isClear(plot: Plot, { tether, leader, rule }: Spot): boolean {
+  function isClear(plot: Plot, { tether, leader, rule }: Spot, crossing: boolean): boolean {
     if (meetsAny(plot, fences) || meetsAny(plot, lines)) return false;
+    if (meetsAny(plot, crossing ? parallelTo(plot, rules) : rules)) return false;
     if (tether && meetsAny(plotOfLine(tether), fences)) return false;
     if (leader && meetsAny(plotOfLine(leader), labels)) return false;
     if (!rule) return true;
     const lane = laneOf(rule.line);
-    const shares = (other: Plot): boolean =>
-      Math.abs(cross(lane.along, other.along)) < 0.1 && plotsMeet(lane, other);
-    return !lanes.some(shares) && !meetsAny(plotOfLine(rule.line), labels);
+    if (meetsAny(lane, parallelTo(lane, rules))) return false;
+    return !meetsAny(plotOfLine(rule.line), crossing ? parallelTo(lane, labels) : labels);
   }
 
   return {
     fence: (span, width) => fences.push(...plotsOf(span, width)),
     avoid: (span, width) => lines.push(...plotsOf(span, width)),
-    place: (size, spots, overLines) => {
+    place: (size, spots, leeway) => {
       for (const spot of spots(size, room)) {
         const plot = plotAt(spot.at, spot.along, size);
-        if (!isFree(plot) || !(overLines || isClear(plot, spot))) continue;
+        if (!isFree(plot) || !(leeway === 'any' || isClear(plot, spot, leeway === 'crossing'))) continue;
         labels.push(plot);
         if (spot.leader) lines.push(plotOfLine(spot.leader));
-        if (spot.rule) {
-          lines.push(plotOfLine(spot.rule.line));
-          lanes.push(laneOf(spot.rule.line));
-        }
+        if (spot.rule) rules.push(plotOfLine(spot.rule.line));
         return { spot, plot };
       }
       return undefined;

@@ -1,9 +1,8 @@
 import type { ListedPiece } from '@/lib/drawing/cut-list';
 import type { FinishedSide, PlacedCutout } from '@/lib/drawing/shapes';
-import { isCircle } from '@/lib/drawing/templates';
 import { heightOf, widthOf, type Box } from '@/lib/geometry/box';
-import type { Point } from '@/lib/geometry/point';
-import { chordOf, line, riseOf } from '@/lib/geometry/span';
+import { advance, type Point } from '@/lib/geometry/point';
+import { chordOf, line, pointAt, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
 import { writeMm } from '@/lib/units/length';
 
@@ -22,7 +21,7 @@ import {
 import { createDrafter, type Wording } from './drafter';
 import { cornerText, finishedAngle } from './finished-corners';
 import type { Mark } from './marks';
-import { spanOnScreen, viewInto } from './screen-spans';
+import { holds, spanOnScreen, viewInto } from './screen-spans';
 import { alongside } from './spots';
 import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from './stone';
 import { fitViewport } from './viewport';
@@ -31,6 +30,7 @@ import {
   bracketed,
   cutoutSizeText,
   FIGURES,
+  isRound,
   joined,
   radiusText,
   sizeText,
@@ -91,18 +91,18 @@ function writeStations(sheet: Sheet, side: FinishedSide): void {
   const located = finished.cutouts.filter(({ cutout }) => cutout.sideId === side.solved.segment.id);
   for (const { cutout, centre } of located)
     drafter.thin('centreLine', spanOnScreen(view, line(centre, stationOn(side, cutout, centre).foot)));
-  if (side.sweep && (located.length > 0 || !isCircle(finished.piece)))
+  if (side.sweep && (located.length > 0 || !isRound(finished)))
     drafter.thin('centreLine', spanOnScreen(view, line(side.from, side.to)));
 }
 
-function sideWordings({ splashes, piece }: ListedPiece, side: FinishedSide): Wording[] {
+function sideWordings(finished: ListedPiece, side: FinishedSide): Wording[] {
   const { solved } = side;
-  const round = isCircle(piece);
+  const round = isRound(finished);
   const length = bracketed(solved, joined('', round && 'Ø', writeMm(chordOf(side))));
   const arc = side.sweep !== 0 && !round;
   const main = { ...styleOf(solved), text: joined(' ', solved.letter, arc && 'chord', length) };
   const curve = arc && `${radiusText(side)} · rise ${writeMm(riseOf(side))}`;
-  const splash = splashes.find((each) => each.side.segment.id === solved.segment.id);
+  const splash = finished.splashes.find((each) => each.side.segment.id === solved.segment.id);
   const stacked = (more: string): Wording => (more ? [main, { ...FIGURES.note, text: more }] : [main]);
   const whole = joined(
     ' · ',
@@ -172,8 +172,14 @@ function writeOpening(sheet: Sheet, placed: PlacedCutout): void {
 }
 
 function draw(finished: ListedPiece, room: Box, lettersOnly: boolean): ShopFigure & { missed: number } {
-  const margin = MARGIN + ROW * Math.max(0, ...finished.sides.map((side) => stationRows(finished, side)));
-  const fitted = fitViewport(extentOf(finished), { width: widthOf(room), height: heightOf(room) }, margin);
+  const extent = extentOf(finished);
+  const nearby = Math.max(widthOf(extent), heightOf(extent)) / 8;
+  // A side that faces into an L or a U has its rows of dimensions there, and needs no margin for them.
+  const outer = finished.sides.filter(
+    (side) => !holds(extent, advance(pointAt(side, 0.5), side.solved.outward, nearby)),
+  );
+  const margin = MARGIN + ROW * Math.max(0, ...outer.map((side) => stationRows(finished, side)));
+  const fitted = fitViewport(extent, { width: widthOf(room), height: heightOf(room) }, margin);
   const view = viewInto(room, fitted.centre, fitted.scale);
   const drafter = createDrafter(room);
   const sheet = { drafter, view, finished };

@@ -29,7 +29,7 @@ const SLIDES = [0.5, 0.25, 0.75, 0, 1];
 const TURNS = [0, 1, -1, 2, -2, 3, -3, 4].map((eighths) => (eighths * Math.PI) / 4);
 const END_ROOM = 4;
 /** A tether starts this far out, clear of the line that it leaves. */
-const SLACK = 2;
+const SLACK = 3.5;
 
 export const seenStretch = (room: Box, span: Span): Span | undefined =>
   best(stretchesIn(room, span), lengthOf);

@@ -2,31 +2,35 @@ import { oneLine } from '@/lib/units/text';
 
 import { CAPTION_SPACING, type TextStyle } from './marks';
 
-/** Widths in ems, rounded up from Helvetica Bold. Nothing can be measured before it is drawn, or in plain Node. */
-const WIDTHS: [RegExp, number][] = [
-  [/[ .,:;'|!/ijlI·]/, 0.3],
-  [/[()\-ftr°]/, 0.39],
-  [/[0-9acekszvxy–]/, 0.56],
-  [/[mwMW@%&…ÆŒæœ]/, 0.96],
-  [/[ -@[-~×²ß-ÿ]/, 0.62],
-  [/[ -\u024f]/, 0.77],
-  [/[ -\ud7ff]/, 1.05],
-];
-const WIDEST = 1.4;
-const known = new Map<string, number>();
+type Ems = { regular: number; bold: number };
 
-function emsOf(letter: string): number {
+/** Helvetica's widths, rounded up. Text cannot be measured before it is drawn, nor in plain Node. */
+const WIDTHS: [RegExp, Ems][] = [
+  [/[ijl']/, { regular: 0.24, bold: 0.28 }],
+  [/[ .,:;|!/ftI·]/, { regular: 0.3, bold: 0.32 }],
+  [/[()\-r°]/, { regular: 0.35, bold: 0.4 }],
+  [/[0-9acekszvxy_–]/, { regular: 0.56, bold: 0.56 }],
+  [/[mwMW@%…ÆŒæœ]/, { regular: 0.95, bold: 0.98 }],
+  [/[ -%(-?[-~×²ß-ÿ]/, { regular: 0.58, bold: 0.62 }],
+  [/[ -\u024f]/, { regular: 0.73, bold: 0.75 }],
+  [/[ -\ud7ff]/, { regular: 1, bold: 1.05 }],
+];
+const WIDEST: Ems = { regular: 1.4, bold: 1.4 };
+const known = new Map<string, Ems>();
+
+function emsOf(letter: string): Ems {
   let ems = known.get(letter);
-  if (ems === undefined) {
+  if (!ems) {
     ems = WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? WIDEST;
     known.set(letter, ems);
   }
   return ems;
 }
 
-export function textWidth(text: string, { size, face }: TextStyle): number {
+export function textWidth(text: string, { size, bold, face }: TextStyle): number {
+  const between = face === 'caption' ? CAPTION_SPACING : 0;
   let width = 0;
-  for (const letter of text) width += emsOf(letter) * size + (face === 'caption' ? CAPTION_SPACING : 0);
+  for (const letter of text) width += emsOf(letter)[bold ? 'bold' : 'regular'] * size + between;
   return width;
 }
 

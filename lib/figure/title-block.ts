@@ -1,4 +1,5 @@
 import { sum } from '@/lib/geometry/loop';
+import { oneLine } from '@/lib/units/text';
 
 import { LEGEND_HEIGHT, legendMarks } from './legend';
 import { rounded, type Mark, type TextStyle } from './marks';
@@ -13,7 +14,7 @@ const BLOCK_HEIGHT = 58;
 const PADDING = 12;
 const LARGE: TextStyle = { size: 18, tone: 'text', face: 'serif' };
 const SMALL: TextStyle = { ...LARGE, size: 13 };
-const CODE: TextStyle = { size: 10.5, tone: 'text' };
+const CODE: TextStyle = { size: 10, tone: 'text' };
 
 /** What the legend and the title block take from the foot of a sheet. */
 export const FOOT_HEIGHT = BLOCK_HEIGHT + LEGEND_HEIGHT;
@@ -31,7 +32,7 @@ function cellMarks({ caption, text, code }: TitleCell, x: number, top: number, w
   const heading = write(caption.toUpperCase(), CAPTION, 15);
   if (!code && textWidth(text, LARGE) <= width) return [heading, write(text, LARGE, 36)];
   const style = code ? CODE : SMALL;
-  const [first = '', ...rest] = wrapText(text, style, width);
+  const [first = '', ...rest] = wrapText(oneLine(text), style, width);
   return rest.length > 0
     ? [heading, write(first, style, 31), write(rest.join(' '), style, 46)]
     : [heading, write(first, style, 36)];

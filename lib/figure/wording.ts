@@ -1,5 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
-import type { Part, SolvedSide } from '@/lib/drawing/shapes';
+import type { FinishedPiece, Part, SolvedSide } from '@/lib/drawing/shapes';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
 import type { Cutout, Treatment } from '@/lib/model/piece';
@@ -26,6 +26,10 @@ export const joined = (separator: string, ...texts: (string | false | undefined)
   texts.filter(Boolean).join(separator);
 
 export const bracketed = (side: SolvedSide, text: string): string => (isMeasured(side) ? text : `(${text})`);
+
+/** Two half circles, however they were drawn. They are known by their diameter. */
+export const isRound = ({ outline: { sides, closed, winding } }: FinishedPiece): boolean =>
+  closed && sides.length === 2 && sides.every(({ sweep }) => Math.abs(sweep - winding * Math.PI) < 1e-6);
 
 /** A side's length as it was entered, or as it follows. */
 export const enteredMm = (side: SolvedSide): number => side.segment.measuredMm ?? chordOf(side);
