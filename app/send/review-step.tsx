@@ -1,11 +1,117 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
+import { FaultyPieces } from '@/app/quote/faulty-pieces';
+import { RunningTotal } from '@/app/quote/running-total';
+import { useQuote } from '@/app/quote/use-quote';
+import { Button } from '@/components/button';
+import { EmptyNote } from '@/components/empty-note';
+import { Entry, EntryGroup } from '@/components/entry';
+import { Icon } from '@/components/icon';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch } from '@/components/store-hooks';
+import { Words } from '@/components/words';
+import { space } from '@/constants/theme';
+import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
+import { exportDxf } from '@/lib/data/sending/share-one';
+import { finishPieces } from '@/lib/drawing/cut-list';
+import type { Delivery } from '@/lib/model/delivery';
+import { drawnQuantity } from '@/lib/quote/quantities';
+import { writeAmount, writeCurrencySign, writeMeasure } from '@/lib/units/money-display';
 
-export function ReviewStep({ project }: StepProps): ReactNode {
+import { Deliveries, DeliverySheet } from './deliveries';
+import { Overview } from './overview';
+import { PreviewSheet } from './preview-sheet';
+import { useOfferedItems } from './use-offered-items';
+import { usePacker } from './use-packer';
+
+function Headline({ caption, value }: { caption: string; value: string }): ReactNode {
   return (
-    <WizardPage project={project} step="review">
-      {null}
-    </WizardPage>
+    <View accessible role="group" aria-label={`${caption}: ${value}`}>
+      <Words as="numeral">{value}</Words>
+      <Words as="caption">{caption}</Words>
+    </View>
   );
 }
+
+export function ReviewStep({ project, client }: StepProps): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const priced = useQuote(project);
+  const offered = useOfferedItems(project, priced);
+  const { packer, progress } = usePacker(project.id);
+  const [previewed, setPreviewed] = useState<Item>();
+  const [delivery, setDelivery] = useState<Delivery>();
+
+  const { id: projectId, pieces } = project;
+  const toSend = (): void => navigation.navigate('Send', { projectId, recipient: 'production' });
+  return (
+    <>
+      <WizardPage
+        project={project}
+        step="review"
+        finish={<Button label="Export / Send" icon="send" look="filled" onPress={toSend} />}
+      >
+        {pieces.length === 0 ? (
+          <EmptyNote text="There is nothing to review yet.">
+            <Button
+              label="Draw a piece"
+              onPress={() => navigation.navigate('Project', { projectId, step: 'pieces' })}
+            />
+          </EmptyNote>
+        ) : (
+          <View style={styles.bleed}>
+            <Overview drawing={project} />
+          </View>
+        )}
+        <View style={styles.headlines}>
+          <Headline caption={pieces.length === 1 ? 'Piece' : 'Pieces'} value={String(pieces.length)} />
+          <Headline caption="Area m²" value={writeMeasure(drawnQuantity(finishPieces(project), 'area'))} />
+          <Headline
+            caption={`Total ${writeCurrencySign(priced.currency)}`}
+            value={writeAmount(priced.total)}
+          />
+        </View>
+        <FaultyPieces project={project} />
+        <Deliveries project={project} onOpen={setDelivery} />
+        <EntryGroup caption="Package">
+          {offered.map(({ item, detail, blocked }) =>
+            item === 'quote' ? (
+              <RunningTotal key={item} project={project} />
+            ) : (
+              <Entry
+                key={item}
+                title={ITEM_TITLES[item]}
+                label={`Preview ${ITEM_TITLES[item]}`}
+                detail={blocked ? 'Once every piece is finished' : detail}
+                trail={!blocked && <Icon name="eye" tone="textFaint" />}
+                onPress={blocked ? undefined : () => setPreviewed(item)}
+              />
+            ),
+          )}
+        </EntryGroup>
+        <Button
+          label="Export DXF"
+          icon="share"
+          onPress={() => void dispatch(exportDxf({ project, client })).then(report)}
+        />
+      </WizardPage>
+      {previewed && (
+        <PreviewSheet
+          {...{ project, packer, progress }}
+          item={previewed}
+          onClose={() => setPreviewed(undefined)}
+        />
+      )}
+      {delivery && <DeliverySheet delivery={delivery} onClose={() => setDelivery(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -space.md, marginTop: -space.md },
+  headlines: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+});

@@ -1,5 +1,181 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function SendScreen(): ReactNode {
-  return null;
+import { FaultyPieces } from '@/app/quote/faulty-pieces';
+import { useQuote } from '@/app/quote/use-quote';
+import type { RouteProps } from '@/app/routes';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Choices, type Choice } from '@/components/choices';
+import { EntryGroup } from '@/components/entry';
+import { Page } from '@/components/page';
+import { useQuestions } from '@/components/questions';
+import { SavingBox, type Committer } from '@/components/saving-box';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { EMAIL_INPUT } from '@/components/text-inputs';
+import { WithProject } from '@/components/with-project';
+import { space } from '@/constants/theme';
+import { saveQuote } from '@/lib/data/quote/quoting';
+import { HEAVY_BYTES, USUAL_ITEMS, type Item } from '@/lib/data/sending/items';
+import { bytesOf } from '@/lib/data/sending/packer';
+import { addressOf, rememberAddress, sendPackage, type Order } from '@/lib/data/sending/send-package';
+import { writeBytes } from '@/lib/documents/file-names';
+import type { Client } from '@/lib/model/client';
+import type { Recipient } from '@/lib/model/delivery';
+import type { Project } from '@/lib/model/project';
+import { needsSaving } from '@/lib/quote/issue';
+import { writeMoney } from '@/lib/units/money-display';
+
+import { Doubts } from './doubts';
+import { ItemEntry } from './item-entry';
+import { PreviewSheet } from './preview-sheet';
+import { useOfferedItems } from './use-offered-items';
+import { usePacked } from './use-packed';
+import { usePacker } from './use-packer';
+import { useSendQuestions } from './use-send-questions';
+
+const RECIPIENTS: Choice<Recipient>[] = [
+  { value: 'production', label: 'Production' },
+  { value: 'client', label: 'Client' },
+];
+const PHOTO_FORMS: Choice<Item>[] = [
+  { value: 'photo-list', label: 'Photos as a PDF' },
+  { value: 'photo-images', label: 'Photos as images' },
+];
+
+type Props = { project: Project; client: Client; first: Recipient; onSent: () => void };
+
+function SendPage({ project, client, first, onSent }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const questions = useSendQuestions();
+  const settings = useAppSelector((state) => state.settings);
+  const priced = useQuote(project);
+  const offered = useOfferedItems(project, priced);
+  const { packer, progress } = usePacker(project.id);
+  const addressBox = useRef<Committer>(null);
+  const [now] = useState(() => new Date());
+  const [recipient, setRecipient] = useState(first);
+  const [ticks, setTicks] = useState(USUAL_ITEMS);
+  const [photoForm, setPhotoForm] = useState<Item>('photo-list');
+  const [previewed, setPreviewed] = useState<Item>();
+  const [sending, setSending] = useState(false);
+
+  const formOf = (item: Item): Item => (item === 'photo-list' ? photoForm : item);
+  const isTicked = (item: Item): boolean => ticks[recipient].includes(item);
+  const items = offered.filter(({ item }) => isTicked(item)).map(({ item }) => formOf(item));
+  const packed = usePacked(packer, project, items);
+  const files = items.flatMap((item) => (packed[item]?.ok ? packed[item].value : []));
+  const bytes = bytesOf(files);
+  const quoteUnsaved =
+    offered.some(({ item, blocked }) => item === 'quote' && isTicked(item) && !blocked) &&
+    needsSaving(project, priced, now);
+
+  const toggle = (item: Item): void => {
+    const others = ticks[recipient].filter((other) => other !== item);
+    setTicks({ ...ticks, [recipient]: isTicked(item) ? others : [...others, item] });
+  };
+  const send = async (route: Order['route']): Promise<void> => {
+    if (!addressBox.current?.commit()) return;
+    setSending(true);
+    const sent = await dispatch(sendPackage(packer, { recipient, items, route }, questions));
+    setSending(false);
+    if (report(sent) && sent.ok && sent.value) onSent();
+  };
+
+  return (
+    <>
+      <Page
+        title="Send"
+        caption={progress ?? `${client.name} · ${project.title}`}
+        bar={
+          <>
+            <Button grow label="Share instead" disabled={sending} onPress={() => void send('share')} />
+            <Button
+              grow
+              label="Send"
+              icon="send"
+              look="filled"
+              disabled={sending}
+              onPress={() => void send('mail')}
+            />
+          </>
+        }
+      >
+        <FaultyPieces project={project} />
+        <View style={[styles.form, sending && styles.held]}>
+          <Choices
+            label="Recipient"
+            choices={RECIPIENTS}
+            value={recipient}
+            onChoose={(chosen) => addressBox.current?.commit() && setRecipient(chosen)}
+          />
+          <SavingBox
+            key={recipient}
+            ref={addressBox}
+            label={recipient === 'client' ? 'Client’s e-mail' : 'Production e-mail'}
+            placeholder="name@example.com"
+            {...EMAIL_INPUT}
+            value={addressOf({ client, settings }, recipient)}
+            save={(typed) => dispatch(rememberAddress(client, recipient, typed))}
+          />
+          {quoteUnsaved && (
+            <Banner
+              text={`The quote of ${writeMoney(priced.total, priced.currency)} has to be saved before it is sent.`}
+              action={{ label: 'Save quote', onPress: () => report(dispatch(saveQuote(project.id))) }}
+            />
+          )}
+          {bytes > HEAVY_BYTES && (
+            <Banner
+              fault
+              text={`Some mail servers refuse over ${writeBytes(HEAVY_BYTES)}. Leave something out, or share instead.`}
+            />
+          )}
+          <Doubts project={project} />
+          <EntryGroup caption={progress ?? (bytes > 0 ? `Package · ${writeBytes(bytes)}` : 'Package')}>
+            {offered.map((offer) => (
+              <ItemEntry
+                key={offer.item}
+                offered={offer}
+                packed={isTicked(offer.item) ? packed[formOf(offer.item)] : undefined}
+                ticked={isTicked(offer.item)}
+                onTick={() => toggle(offer.item)}
+                onPreview={() => setPreviewed(formOf(offer.item))}
+              />
+            ))}
+          </EntryGroup>
+          {items.includes(photoForm) && (
+            <Choices
+              label="Form of the photo list"
+              choices={PHOTO_FORMS}
+              value={photoForm}
+              onChoose={setPhotoForm}
+            />
+          )}
+        </View>
+      </Page>
+      {previewed && (
+        <PreviewSheet
+          {...{ project, packer, progress }}
+          item={previewed}
+          onClose={() => setPreviewed(undefined)}
+        />
+      )}
+    </>
+  );
 }
+
+export function SendScreen({ route: { params }, navigation }: RouteProps<'Send'>): ReactNode {
+  const leave = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  return (
+    <WithProject projectId={params.projectId}>
+      {(project, client) => (
+        <SendPage project={project} client={client} first={params.recipient} onSent={leave} />
+      )}
+    </WithProject>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md }, held: { pointerEvents: 'none' } });

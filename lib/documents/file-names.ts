@@ -27,6 +27,13 @@ export const fileName = (parts: readonly (string | undefined)[], extension: stri
       .join('_') || 'File'
   }.${extension}`;
 
+export type Named = { client: { name: string }; project: { title: string } };
+
+export const packageName = ({ client, project }: Named, extension: string, what: string): string =>
+  fileName([client.name, project.title, what], extension);
+
+export const dxfName = (named: Named): string => packageName(named, 'dxf', 'Drawing');
+
 /** The same for a whole name, such as "Sketch 6 Jan.png". */
 export function safeFileName(name: string): string {
   const dot = name.lastIndexOf('.');

@@ -5,7 +5,7 @@ import { writeMm } from '@/lib/units/length';
 
 import { DRAWN_KINDS, type DrawnKind } from './kinds';
 
-const ARC_STEPS = 64;
+export const ARC_STEPS = 64;
 /** Far below any measurement, and far above the binary noise that could tip an exact half downwards. */
 const NOISE = 1e-6;
 

@@ -23,9 +23,11 @@ export const writeAmount = (amount: string): string => write(amount, 2, 2);
 export const writeMoney = (amount: string, currency: string): string => write(amount, 2, 2, currency);
 export const writeTaxRate = (rate: string): string => `${write(rate, 0, 3)}%`;
 
+export const writeMeasure = (quantity: string): string => write(quantity, 2, 3);
+
 /** "7.20 m", "4.334 m²", or a bare "2" for pieces. */
 export const writeQuantity = (quantity: string, unit: Unit): string =>
-  unit === 'piece' ? write(quantity, 0, 3) : `${write(quantity, 2, 3)} ${UNIT_NAMES[unit]}`;
+  unit === 'piece' ? write(quantity, 0, 3) : `${writeMeasure(quantity)} ${UNIT_NAMES[unit]}`;
 
 export const writeCurrencySign = (currency: string): string =>
   write('0', 0, 0, currency).replace(/[\s\d\u0660\u06f0\u200e\u200f]/g, '');

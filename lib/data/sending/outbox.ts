@@ -4,6 +4,7 @@ import type { PackedFile } from '@/lib/model/delivery';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Devices } from '../devices';
+import { CACHE } from '../keeping/devices';
 import type { Thunk } from '../store';
 import type { LocatedFile } from './devices';
 
@@ -26,7 +27,7 @@ export async function putInOutbox(
   content: Uint8Array,
 ): Promise<PackedFile> {
   if (content.length === 0) throw new Error(`${name} came out empty.`);
-  const uri = `cache/${newId()}/${name}`;
+  const uri = `${CACHE}${newId()}/${name}`;
   await files.write(uri, content);
   return { name, uri, bytes: content.length };
 }

@@ -1,8 +1,11 @@
 import { strToU8 } from 'fflate';
 
-import { safeFileName } from '@/lib/documents/file-names';
+import { jobDxf } from '@/lib/documents/dxf';
+import { dxfName, safeFileName } from '@/lib/documents/file-names';
+import type { Parties } from '@/lib/documents/letterhead';
+import { blockage } from '@/lib/drawing/cut-list';
 import type { Scene } from '@/lib/figure/marks';
-import { accept, type Outcome } from '@/lib/model/outcome';
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Devices } from '../devices';
 import type { Thunk } from '../store';
@@ -29,3 +32,13 @@ export const shareScene = (scene: Scene, fileName: string): Thunk<Promise<Outcom
 
 export const shareText = (text: string, fileName: string): Thunk<Promise<Outcome<unknown>>> =>
   shareOne(fileName, async () => strToU8(text));
+
+/** The DXF alone. It marks nothing as sent. */
+export const exportDxf =
+  (parties: Pick<Parties, 'project' | 'client'>): Thunk<Promise<Outcome<unknown>>> =>
+  async (dispatch) => {
+    const blocked = blockage(parties.project);
+    return blocked
+      ? refuse(`The DXF cannot be exported yet.\n${blocked}`)
+      : dispatch(shareText(jobDxf(parties.project), dxfName(parties)));
+  };

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Sheet } from '@/components/sheet';
+import { StoredImage } from '@/components/stored-image';
+import { FaultText, Words } from '@/components/words';
+import { tint } from '@/constants/theme';
+import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
+import type { Packer } from '@/lib/data/sending/packer';
+import { stoneLayers } from '@/lib/documents/dxf';
+import { mimeTypeOf } from '@/lib/documents/file-names';
+import { stonesOf } from '@/lib/drawing/slab-stones';
+import type { Project } from '@/lib/model/project';
+
+import { FileEntry } from './file-entry';
+import { Overview } from './overview';
+import { usePacked } from './use-packed';
+
+/** More would hold too many pictures in memory; each can still be opened. */
+const PICTURES_SHOWN = 8;
+
+type Props = { project: Project; packer: Packer; item: Item; progress?: string; onClose: () => void };
+
+/** An item's files as they would be sent. */
+export function PreviewSheet({ project, packer, item, progress, onClose }: Props): ReactNode {
+  const packed = usePacked(packer, project, [item])[item];
+  return (
+    <Sheet title={ITEM_TITLES[item]} onClose={onClose}>
+      {!packed && <Words role="status">{progress ?? 'Making the files…'}</Words>}
+      {packed?.ok === false && <FaultText>{packed.reason}</FaultText>}
+      {packed?.ok && item === 'dxf' && (
+        <>
+          <Overview drawing={project} />
+          <Words as="detail">{`Layers: ${stoneLayers(stonesOf(project))
+            .map(({ name }) => name)
+            .join(', ')}`}</Words>
+        </>
+      )}
+      {packed?.ok &&
+        packed.value.map((file, index) => (
+          <View key={file.uri}>
+            {index < PICTURES_SHOWN && mimeTypeOf(file.name).startsWith('image/') && (
+              <StoredImage path={file.uri} label={file.name} fit="contain" style={styles.picture} />
+            )}
+            <FileEntry file={file} />
+          </View>
+        ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 1.41, backgroundColor: tint.surface },
+});

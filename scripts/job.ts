@@ -1,0 +1,59 @@
+// Replays job files through the store, and writes each one's DXF and quote: npm run job -- OUT_DIR JOB.json...
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { saveQuote } from '@/lib/data/quote/quoting';
+import { createPacker, packAll } from '@/lib/data/sending/packer';
+import { andThen } from '@/lib/model/outcome';
+import { priceQuote } from '@/lib/quote/price-quote';
+import { fakeKeepingDevices } from '@/testing/fake-keeping';
+import { startTestStore } from '@/testing/test-store';
+
+import { replayJob } from './replay-job';
+import type { Job } from './replay-pieces';
+
+async function run(job: Job, out: string): Promise<object> {
+  const keeping = fakeKeepingDevices();
+  const { dispatch, getState } = await startTestStore(keeping);
+  const quoted = andThen(replayJob(dispatch, job), (projectId) => dispatch(saveQuote(projectId)));
+  if (!quoted.ok) return { refused: quoted.reason };
+
+  const packer = dispatch(createPacker(quoted.value.id, () => {}));
+  const packed = await packAll(packer, ['dxf', 'quote']);
+  if (!packed.ok) return { refused: packed.reason };
+  // The stand-in printer's "PDF" is the HTML that it was given.
+  const [dxf, quote] = packed.value;
+  writeFileSync(`${out}.dxf`, await keeping.files.read(dxf.uri));
+  writeFileSync(`${out}.quote.html`, await keeping.files.read(quote.uri));
+
+  const { lines, subtotal, tax, total } = priceQuote(quoted.value, getState());
+  return {
+    lines: lines.map(({ appliesTo, quantity, total }) => ({ appliesTo, quantity, total })),
+    subtotal,
+    tax,
+    total,
+  };
+}
+
+async function main([folder, ...files]: string[]): Promise<void> {
+  if (files.length === 0) throw new Error('Usage: npm run job -- OUT_DIR JOB.json...');
+  mkdirSync(folder, { recursive: true });
+  for (const file of files) {
+    const out = join(folder, basename(file, '.json'));
+    try {
+      writeFileSync(
+        `${out}.json`,
+        JSON.stringify(await run(JSON.parse(readFileSync(file, 'utf8')), out), null, 2),
+      );
+    } catch (error) {
+      fail(`${file}: ${String(error)}`);
+    }
+  }
+}
+
+function fail(error: unknown): void {
+  console.error(String(error));
+  process.exitCode = 1;
+}
+
+main(process.argv.slice(2)).catch(fail);
