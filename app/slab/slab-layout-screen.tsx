@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-export function SlabLayoutScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { EmptyNote } from '@/components/empty-note';
+import { Page } from '@/components/page';
+import { WithProject } from '@/components/with-project';
+import { isCalibrated } from '@/lib/model/slab';
+
+import { CalibrationPage } from './calibration-page';
+import { LayoutPage } from './layout-page';
+
+export function SlabLayoutScreen({ route: { params } }: RouteProps<'SlabLayout'>): ReactNode {
+  const [recalibrating, setRecalibrating] = useState(false);
+  return (
+    <WithProject projectId={params.projectId}>
+      {(project, client) => {
+        const slab = project.slabPhotos.find(({ id }) => id === params.slabPhotoId);
+        if (!slab)
+          return (
+            <Page title="Slab layout">
+              <EmptyNote text="This slab has been deleted" />
+            </Page>
+          );
+        return isCalibrated(slab) && !recalibrating ? (
+          <LayoutPage
+            project={project}
+            client={client}
+            slab={slab}
+            onCalibrate={() => setRecalibrating(true)}
+          />
+        ) : (
+          <CalibrationPage project={project} slab={slab} onDone={() => setRecalibrating(false)} />
+        );
+      }}
+    </WithProject>
+  );
 }

@@ -1,11 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
+import { IconButton } from '@/components/button';
+import { EmptyNote } from '@/components/empty-note';
+import { Entry, EntryGroup } from '@/components/entry';
+import { PhotoSourceButtons } from '@/components/photo-source-buttons';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch } from '@/components/store-hooks';
+import { StoredImage } from '@/components/stored-image';
+import { Words } from '@/components/words';
+import { space } from '@/constants/theme';
+import type { PhotoSource } from '@/lib/data/keeping/devices';
+import { addSlab, deleteSlab } from '@/lib/data/slab/slabs';
+import { layoutOf, slabName, troublesOf } from '@/lib/drawing/slab-layout';
+import { stonesOf } from '@/lib/drawing/slab-stones';
+import { sizeText } from '@/lib/figure/wording';
+import type { Outcome } from '@/lib/model/outcome';
+import type { Project } from '@/lib/model/project';
+import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
+
+function SlabDetail({ project, slab }: { project: Project; slab: SlabPhoto }): ReactNode {
+  if (!isCalibrated(slab)) return 'Not calibrated yet';
+  const layout = layoutOf(stonesOf(project), slab);
+  const stones = layout.map(({ number }) => number).join(', ') || 'nothing placed yet';
+  return (
+    <>
+      {`${sizeText(slab.widthMm, slab.heightMm)} mm · ${stones} `}
+      <Words as="detail" tone="fault">
+        {troublesOf(layout)}
+      </Words>
+    </>
+  );
+}
 
 export function SlabStep({ project }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { confirm, report } = useQuestions();
+  const open = ({ id }: SlabPhoto): void =>
+    navigation.navigate('SlabLayout', { projectId: project.id, slabPhotoId: id });
+  const add = async (source: PhotoSource): Promise<Outcome<unknown>> => {
+    const added = await dispatch(addSlab(project.id, source));
+    if (added.ok && added.value) open(added.value);
+    return added;
+  };
+  const remove = async (slab: SlabPhoto): Promise<void> => {
+    const message = 'Its photo and the positions on it are deleted. The pieces stay.';
+    if (await confirm(`Delete ${slabName(project, slab)}?`, message))
+      report(await dispatch(deleteSlab(slab)));
+  };
   return (
     <WizardPage project={project} step="slab">
-      {null}
+      <PhotoSourceButtons onPick={add} />
+      {project.slabPhotos.length === 0 ? (
+        <EmptyNote text="Optional – photograph a slab square on, then lay the pieces on it to see where the veins fall" />
+      ) : (
+        <EntryGroup>
+          {project.slabPhotos.map((slab) => (
+            <Entry
+              key={slab.id}
+              title={slabName(project, slab)}
+              detail={<SlabDetail project={project} slab={slab} />}
+              lead={<StoredImage path={slab.photoUri} label="Slab photo" style={styles.photo} />}
+              onPress={() => open(slab)}
+              aside={
+                <IconButton
+                  icon="trash-2"
+                  tone="fault"
+                  label={`Delete ${slabName(project, slab)}`}
+                  onPress={() => void remove(slab)}
+                />
+              }
+            />
+          ))}
+        </EntryGroup>
+      )}
     </WizardPage>
   );
 }
+
+const styles = StyleSheet.create({ photo: { width: 88, height: 52, borderRadius: space.xs } });

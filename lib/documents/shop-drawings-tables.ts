@@ -48,10 +48,13 @@ const seamRows = (listed: ListedPiece): string[][] =>
     const { seam } = placed;
     const parts = listed.parts.filter(({ edges }) => edges.some(({ origin }) => origin.id === seam.id));
     const side = listed.sides[sideIndexOf(listed, seam)];
-    return [
-      parts.map(({ number }) => number).join('\n'),
-      `${writeMm(chordOf(placed))} long, square to ${datumOf(side)}\n${placeText(listed, seam, placed.from)}`,
+    const between = parts.map(({ number }) => number).join(' and ');
+    const lines = [
+      `${writeMm(chordOf(placed))} long, between ${between}`,
+      `Square to ${datumOf(side)}`,
+      placeText(listed, seam, placed.from),
     ];
+    return ['Seam', lines.join('\n')];
   });
 
 const splashRows = ({ splashes }: ListedPiece): string[][] =>
@@ -91,7 +94,7 @@ export const shopTables = (listed: ListedPiece, withSides: boolean): Table[] => 
     starts: [0, 34],
     rows: listed.parts.length > 1 ? partRows(listed) : [],
   },
-  { caption: 'Seams', starts: [0, 34], rows: seamRows(listed) },
+  { caption: 'Seams', starts: [0, 52], rows: seamRows(listed) },
   { caption: 'Cut-outs and holes', starts: [0, 52], rows: cutoutRows(listed) },
   { caption: 'Back splashes', starts: [0, 34], rows: splashRows(listed) },
   {

@@ -46,7 +46,7 @@ const columnsAt = (columns: readonly Column[], left: number, top: number): Mark[
   );
 
 /** The division that leaves the piece largest. Tables that fit in none go on sheets of their own. */
-function bodiesOf(listed: ListedPiece, withSides = false): Mark[][] {
+function bodiesOf(listed: ListedPiece, withSides = false): { bodies: Mark[][]; withSides: boolean } {
   const tables = shopTables(listed, withSides);
   const fitting = DIVISIONS.filter(
     ({ top, columns }) => flowTables(tables, BODY_HEIGHT - top).length <= columns,
@@ -61,7 +61,7 @@ function bodiesOf(listed: ListedPiece, withSides = false): Mark[][] {
   if (top > 1) bodies[0].push({ kind: 'path', d: `M1 ${top}H${SHEET.width - 1}`, stroke: 'rule' });
   for (let start = columns; start < flowed.length; start += COLUMNS_ACROSS)
     bodies.push(columnsAt(flowed.slice(start, start + COLUMNS_ACROSS), 1, 1));
-  return bodies;
+  return { bodies, withSides };
 }
 
 function layersCell({ parts, splashes, piece }: ListedPiece): TitleCell {
@@ -79,8 +79,10 @@ function layersCell({ parts, splashes, piece }: ListedPiece): TitleCell {
 /** Each piece's sheet, followed by any that its tables run on to. Throws if a piece is at fault. */
 export function shopSheets(project: Project, client: Client, date: Date): Mark[][] {
   requireSound(project);
-  return cutList(project).flatMap((listed, index, all) =>
-    bodiesOf(listed).map((body, sheet, bodies) => {
+  return cutList(project).flatMap((listed, index, all) => {
+    const { bodies, withSides } = bodiesOf(listed);
+    const corners = withSides ? 'corners as listed' : 'unmarked corners are square';
+    return bodies.map((body, sheet) => {
       const caption = joined(
         ' · ',
         `Piece ${index + 1} of ${all.length}`,
@@ -91,10 +93,10 @@ export function shopSheets(project: Project, client: Client, date: Date): Mark[]
         layersCell(listed),
         ...jobCells(project, client, date),
       ];
-      const remark = `Finished sizes · unmarked corners are square · overall ${overallText({ box: extentOf(listed) })}`;
+      const remark = `Finished sizes · ${corners} · overall ${overallText({ box: extentOf(listed) })}`;
       return [...body, ...sheetFurniture(SHEET, cells, remark)];
-    }),
-  );
+    });
+  });
 }
 
 export const shopDrawings = (project: Project, client: Client, date: Date): PrintJob =>

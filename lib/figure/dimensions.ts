@@ -1,14 +1,24 @@
 import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { middleOf } from '@/lib/geometry/box';
-import { around, sum } from '@/lib/geometry/loop';
+import { around } from '@/lib/geometry/loop';
 import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
-import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
+import { pointAt, type Span } from '@/lib/geometry/span';
 
 import type { Drafter, LabelOptions, Wording } from './drafter';
 import { BAND_WIDTH } from './edge-marks';
 import type { Nib } from './pen';
 import { holds, outwardAt, spanOnScreen } from './screen-spans';
-import { alongside, either, exactly, LEVEL, roundAbout, seenStretch, UPRIGHT, type Spots } from './spots';
+import {
+  alongside,
+  either,
+  exactly,
+  LEVEL,
+  onStone,
+  roundAbout,
+  seenStretch,
+  UPRIGHT,
+  type Spots,
+} from './spots';
 import { sideOnScreen, type Scope } from './stone';
 import { toScreen } from './viewport';
 import { FIGURES, overallText } from './wording';
@@ -73,6 +83,17 @@ export function dimension(
     writeAny(drafter, compactFirst, close, options) ||
     writeAny(drafter, compactFirst, far, options)
   );
+}
+
+/** A letter that stands for a side. It stays level, since a turned Z is an N, and on the stone, clear of narrow notches. */
+export function writeLetter(drafter: Drafter, span: Span, letter: string, leaders: readonly number[]): void {
+  const [middle, outward] = [pointAt(span, 0.5), outwardAt(span, 0.5)];
+  const ways = [times(outward, -1), outward];
+  const spots = either(
+    ...ways.map((way) => roundAbout(middle, way, { gaps: [2.5, 8], leaderFrom: LEADER_FROM, fan: 1 })),
+    ...ways.map((way) => roundAbout(middle, way, { gaps: leaders, leaderFrom: 0, fan: 3 })),
+  );
+  drafter.write([{ ...FIGURES.strong, text: letter }], spots);
 }
 
 /** A short distance drawn where it lies, such as a setback, with its figure beside it. */
@@ -163,25 +184,10 @@ export function writeCutout(
   );
 }
 
-const PART_SLIDES = [0.5, 0.3, 0.7, 0.15, 0.85, 0.07, 0.93];
-
 /** Each part's overall size on its stone, under its number if there are several. */
 export function writeParts({ drafter, view, finished }: Scope): void {
   finished.parts.forEach((part, index) => {
-    const edges = part.edges
-      .flatMap((edge) => seenStretch(drafter.room, spanOnScreen(view, edge)) ?? [])
-      .sort((a, b) => lengthOf(b) - lengthOf(a));
-    const middleDepth = (1.3 * part.areaMm2 * view.scale) / sum(part.edges, lengthOf);
-    const spots: Spots = function* (size) {
-      for (const depth of [middleDepth, size.height / 2 + 6])
-        for (const edge of edges.slice(0, 4))
-          for (const slide of PART_SLIDES) {
-            const [foot, outward] = [pointAt(edge, slide), outwardAt(edge, slide)];
-            const at = advance(foot, outward, -depth);
-            for (const along of [LEVEL, UPRIGHT])
-              yield { at, along, tether: line(advance(foot, outward, -2), at) };
-          }
-    };
+    const spots = onStone(part.edges.map((edge) => spanOnScreen(view, edge)));
     const number = { ...FIGURES.part, text: 'number' in part ? String(part.number) : `Part ${index + 1}` };
     const size = { ...FIGURES.note, text: overallText(part) };
     const middle = exactly(toScreen(view, middleOf(part.box)), LEVEL);

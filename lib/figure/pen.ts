@@ -9,6 +9,9 @@ import { grown, holds, pathOf, ringPath, stretchesIn } from './screen-spans';
 const NIBS = {
   stone: { fill: 'wash' },
   opening: { fill: 'surface' },
+  offcut: { fill: 'surface', opacity: 0.6 },
+  halo: { stroke: 'surface', width: 4.5, opacity: 0.9 },
+  wideHalo: { stroke: 'surface', width: 8 },
   glow: { stroke: 'washDeep', width: 12 },
   faultGlow: { stroke: 'fault', width: 8, opacity: 0.25 },
   hatch: { stroke: 'textSoft', width: 0.7 },
@@ -23,6 +26,7 @@ const NIBS = {
   doubt: { stroke: 'textSoft', width: 1.2, dash: '3 3' },
   chosen: { stroke: 'ink', width: 1.2 },
   fault: { stroke: 'fault', width: 2 },
+  misplaced: { stroke: 'fault', width: 3.2 },
   gap: { stroke: 'fault', width: 2, dash: '4 3' },
   corner: { fill: 'surface', stroke: 'textSoft', width: 1 },
   handle: { fill: 'surface', stroke: 'ink', width: 2 },

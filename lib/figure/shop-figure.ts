@@ -15,6 +15,7 @@ import {
   writeAny,
   writeCornerCut,
   writeCutout,
+  writeLetter,
   writeParts,
   writeRun,
 } from './dimensions';
@@ -125,7 +126,7 @@ function writeSide(sheet: Sheet, side: FinishedSide, lettersOnly: boolean): bool
     witnessed: true,
   };
   if (!lettersOnly && dimension(drafter, span, sideWordings(finished, side), reach)) return true;
-  dimension(drafter, span, [[{ ...FIGURES.strong, text: side.solved.letter }]], { ...reach, rows: [] });
+  writeLetter(drafter, span, side.solved.letter, LEADERS);
   return false;
 }
 

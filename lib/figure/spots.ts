@@ -1,5 +1,5 @@
 import type { Box } from '@/lib/geometry/box';
-import { best } from '@/lib/geometry/loop';
+import { best, signedArea, sum } from '@/lib/geometry/loop';
 import { advance, rotate, type Point } from '@/lib/geometry/point';
 import { directionAt, fractionAt, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 
@@ -109,4 +109,23 @@ export const exactly =
 export const either = (...choices: Spots[]): Spots =>
   function* (size, room) {
     for (const spots of choices) yield* spots(size, room);
+  };
+
+const STONE_SLIDES = [0.5, 0.3, 0.7, 0.15, 0.85, 0.07, 0.93];
+
+/** Inside a loop on screen, reached from its longest edges: half way across the stone, or else close to an edge. */
+export const onStone = (loop: readonly Span[]): Spots =>
+  function* (size, room) {
+    const edges = loop
+      .flatMap((edge) => seenStretch(room, edge) ?? [])
+      .sort((a, b) => lengthOf(b) - lengthOf(a));
+    const halfWay = (1.3 * Math.abs(signedArea(loop))) / sum(loop, lengthOf);
+    for (const along of [LEVEL, UPRIGHT])
+      for (const depth of [halfWay, size.height / 2 + 6])
+        for (const edge of edges.slice(0, 4))
+          for (const slide of STONE_SLIDES) {
+            const [foot, outward] = [pointAt(edge, slide), outwardAt(edge, slide)];
+            const at = advance(foot, outward, -depth);
+            yield { at, along, tether: line(advance(foot, outward, -SLACK), at) };
+          }
   };

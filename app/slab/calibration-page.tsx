@@ -1,0 +1,138 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/banner';
+import type { Drag } from '@/components/canvas/canvas-gestures';
+import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
+import type { Measure } from '@/components/measure/measure-field';
+import { MeasurePad } from '@/components/measure/measure-pad';
+import { Page } from '@/components/page';
+import { useAppDispatch } from '@/components/store-hooks';
+import { size, space } from '@/constants/theme';
+import { calibrateSlab } from '@/lib/data/slab/slabs';
+import { checkCorners } from '@/lib/drawing/slab-calibration';
+import { slabName } from '@/lib/drawing/slab-layout';
+import { cornersFigure } from '@/lib/figure/slab';
+import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
+import { distance, minus, plus, type Point } from '@/lib/geometry/point';
+import type { Project } from '@/lib/model/project';
+import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
+import { readLength, writeMm } from '@/lib/units/length';
+
+import { SlabPicture } from './slab-picture';
+
+type Props = { project: Project; slab: SlabPhoto; onDone: () => void };
+type Size = Pick<SlabPhoto, 'widthMm' | 'heightMm'>;
+
+const PROMPTS = [
+  'Tap one corner of the slab.',
+  'Now tap the opposite corner.',
+  'Drag a corner to adjust it, and enter the slab’s real size.',
+];
+
+export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const [corners, setCorners] = useState<Point[]>(isCalibrated(slab) ? [slab.corner1, slab.corner2] : []);
+  const [real, setReal] = useState<Size>({ widthMm: slab.widthMm, heightMm: slab.heightMm });
+  // The keypad enters the height and asks to calibrate in one go, before the state has caught up.
+  const entered = useRef(real);
+  const [fault, setFault] = useState<string>();
+
+  // The canvas counts y up from the photo's foot, and pixels count down from its top.
+  const extent = { minX: 0, minY: 0, maxX: slab.widthPx, maxY: slab.heightPx };
+  const shown = (view: Viewport, { x, y }: Point): Point => toScreen(view, { x, y: slab.heightPx - y });
+  const pixelAt = (view: Viewport, at: Point): Point => {
+    const { x, y } = fromScreen(view, at);
+    const within = (value: number, most: number): number => Math.round(Math.max(0, Math.min(most, value)));
+    return { x: within(x, slab.widthPx), y: within(slab.heightPx - y, slab.heightPx) };
+  };
+  const nearest = (view: Viewport, at: Point): number =>
+    corners.length > 1 && distance(shown(view, corners[1]), at) < distance(shown(view, corners[0]), at)
+      ? 1
+      : 0;
+  const put = (index: number, pixel: Point): void => {
+    const next = Object.assign([...corners], { [index]: pixel });
+    const checked = next.length > 1 ? checkCorners(next[0], next[1]) : undefined;
+    setFault(checked?.ok === false ? checked.reason : undefined);
+    if (checked?.ok !== false) setCorners(next);
+  };
+  const grab = (from: Point, view: Viewport): Drag | undefined => {
+    const index = nearest(view, from);
+    const start = corners.at(index);
+    if (!start || distance(shown(view, start), from) > size.touch / 2) return undefined;
+    const move = (at: Point): void => put(index, pixelAt(view, plus(shown(view, start), minus(at, from))));
+    return { move, drop: move, cancel: () => setCorners(corners) };
+  };
+
+  const measure = (label: string, field: keyof Size): Measure => ({
+    label,
+    value: real[field] === undefined ? '' : writeMm(real[field]),
+    unit: 'mm',
+    enter: (typed) => {
+      const length = readLength(typed);
+      if (length.ok) entered.current = { ...entered.current, [field]: length.value };
+      setReal(entered.current);
+      return length;
+    },
+  });
+  const calibrate = (): void => {
+    const { widthMm, heightMm } = entered.current;
+    if (!widthMm || !heightMm) return setFault('Enter the slab’s real width and height.');
+    const saved = dispatch(
+      calibrateSlab(slab, { corner1: corners[0], corner2: corners[1], widthMm, heightMm }),
+    );
+    if (saved.ok) onDone();
+    else setFault(saved.reason);
+  };
+
+  return (
+    <Page
+      title="Calibrate"
+      caption={slabName(project, slab)}
+      body="full"
+      onBack={isCalibrated(slab) ? onDone : undefined}
+    >
+      <Banner fault={fault !== undefined} text={fault ?? PROMPTS[corners.length]} />
+      <ZoomCanvas
+        label="Slab calibration"
+        bounds={extent}
+        margin={space.md}
+        onTap={(at, view) => put(corners.length < 2 ? corners.length : nearest(view, at), pixelAt(view, at))}
+        grab={grab}
+      >
+        {(view) => (
+          <SlabPicture
+            slab={slab}
+            extent={extent}
+            view={view}
+            marks={cornersFigure(
+              corners.map((corner) => shown(view, corner)),
+              view,
+            )}
+          />
+        )}
+      </ZoomCanvas>
+      {corners.length > 1 && (
+        <View style={styles.panel}>
+          <MeasurePad
+            subject={slab.id}
+            measures={[measure('Slab width', 'widthMm'), measure('Slab height', 'heightMm')]}
+            walk
+            nextLabel="Done"
+            onNext={calibrate}
+          />
+        </View>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '100%',
+    maxWidth: size.readable,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,68 @@
+import { photoExtent } from '@/lib/drawing/slab-calibration';
+import { layoutOf, slabName, troublesOf } from '@/lib/drawing/slab-layout';
+import { rectangleOf, stonesOf } from '@/lib/drawing/slab-stones';
+import type { Mark, Scene, TextStyle } from '@/lib/figure/marks';
+import { boxOnScreen, slabFigure } from '@/lib/figure/slab';
+import { clipText } from '@/lib/figure/text-fit';
+import { fitViewport } from '@/lib/figure/viewport';
+import { joined, sizeText } from '@/lib/figure/wording';
+import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
+import type { Project } from '@/lib/model/project';
+import type { CalibratedSlab } from '@/lib/model/slab';
+
+import { requireSound, stoneLayers } from './dxf';
+import { writeDxf } from './dxf-writer';
+
+const SLAB_LAYER = { name: 'SLAB', colour: 8 };
+const WIDTH = 1024;
+const MARGIN = 20;
+const FOOT = 58;
+const TITLE: TextStyle = { size: 18, tone: 'text', face: 'serif' };
+const DETAIL: TextStyle = { size: 12, tone: 'textSoft' };
+
+/** The slab's lower left corner is the origin. Throws if a piece is at fault. */
+export function slabDxf(project: Project, slab: CalibratedSlab): string {
+  requireSound(project);
+  const outline = { ...SLAB_LAYER, spans: rectangleOf(slab.widthMm, slab.heightMm) };
+  return writeDxf([outline, ...stoneLayers(layoutOf(stonesOf(project), slab))]);
+}
+
+/** The stones on the slab's photo, over a line that names them or says what is wrong. */
+export function slabScene(project: Project, slab: CalibratedSlab): Scene {
+  const layout = layoutOf(stonesOf(project), slab);
+  const shown = boxOf([...rectangleOf(slab.widthMm, slab.heightMm), ...layout.flatMap(({ edges }) => edges)]);
+  const height = Math.round(
+    Math.min(WIDTH - FOOT, ((WIDTH - 2 * MARGIN) * heightOf(shown)) / widthOf(shown) + 2 * MARGIN),
+  );
+  const view = fitViewport(shown, { width: WIDTH, height }, MARGIN);
+  const troubles = troublesOf(layout);
+  const write = (text: string, style: TextStyle, down: number): Mark => ({
+    kind: 'text',
+    ...style,
+    text: clipText(text, style, WIDTH - 2 * MARGIN),
+    x: MARGIN,
+    y: height + down,
+    anchor: 'start',
+  });
+  const names = layout.map(({ number, piece }) => `${number} ${piece.name}`);
+  return {
+    frame: { width: WIDTH, height: height + FOOT },
+    photo: { path: slab.photoUri, box: boxOnScreen(view, photoExtent(slab)) },
+    marks: [
+      ...slabFigure(slab, layout, view),
+      { kind: 'path', d: `M0 ${height}h${WIDTH}v${FOOT}H0Z`, fill: 'surface' },
+      write(
+        joined(
+          ' · ',
+          slabName(project, slab),
+          `${sizeText(slab.widthMm, slab.heightMm)} mm`,
+          project.material,
+          project.title,
+        ),
+        TITLE,
+        20,
+      ),
+      troubles ? write(troubles, { ...DETAIL, tone: 'fault' }, 42) : write(names.join(' · '), DETAIL, 42),
+    ],
+  };
+}
