@@ -1,0 +1,42 @@
+import { changeProject } from '@/lib/data/change-project';
+import type { Devices } from '@/lib/data/devices';
+import { addPhotos } from '@/lib/data/photos';
+import type { AppStore } from '@/lib/data/store';
+import { accept } from '@/lib/model/outcome';
+import type { Project } from '@/lib/model/project';
+import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
+import { replayJob } from '@/scripts/replay-job';
+import type { Job } from '@/scripts/replay-pieces';
+
+import { fakeKeepingDevices, type FakeKeeping } from './fake-keeping';
+import { fakeSendingDevices, type FakeSending } from './fake-sending';
+import { must } from './jobs';
+import { startTestStore } from './test-store';
+
+export type JobStore = AppStore & {
+  projectId: string;
+  keeping: FakeKeeping;
+  sending: FakeSending;
+  project: () => Project;
+  priced: () => PricedQuote;
+  amend: (fields: Partial<Project>) => void;
+  takePhotos: (count: number) => Promise<void>;
+};
+
+/** The store with one job entered, its prices too, for a client named Rossi. */
+export async function startJobStore(job: Job, devices: Partial<Devices> = {}): Promise<JobStore> {
+  const [keeping, sending] = [fakeKeepingDevices(), fakeSendingDevices()];
+  const store = await startTestStore({ ...keeping, ...sending, ...devices });
+  const projectId = must(replayJob(store.dispatch, job, 'Rossi'));
+  const project = (): Project => store.getState().projects[projectId] as Project;
+  return {
+    ...store,
+    ...{ projectId, keeping, sending, project },
+    priced: () => priceQuote(project(), store.getState()),
+    amend: (fields) =>
+      void must(store.dispatch(changeProject(projectId, (old) => accept({ ...old, ...fields })))),
+    async takePhotos(count) {
+      for (let taken = 0; taken < count; taken++) must(await store.dispatch(addPhotos(projectId, 'camera')));
+    },
+  };
+}
