@@ -1,5 +1,175 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-export function SketchPadScreen(): ReactNode {
-  return null;
+import type { RouteProps } from '@/app/routes';
+import { Button, IconButton } from '@/components/button';
+import { Choices, type Choice } from '@/components/choices';
+import { LaserBanner } from '@/components/laser/laser-banner';
+import { LaserIndicator } from '@/components/laser/laser-indicator';
+import { MeasurePad, type PadHandle } from '@/components/measure/measure-pad';
+import { Page } from '@/components/page';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch } from '@/components/store-hooks';
+import { WithSketch } from '@/components/with-sketch';
+import { Words } from '@/components/words';
+import { size, space, tint } from '@/constants/theme';
+import { drawToScale, fileSketch, sendSketch, type Filing } from '@/lib/data/sketch/sketching';
+import { addStroke, labelStroke, removeStroke } from '@/lib/data/sketch/strokes';
+import type { Point } from '@/lib/geometry/point';
+import type { Sketch } from '@/lib/model/sketch';
+
+import { FilingSheet, type FilingPurpose } from './filing-sheet';
+import { SketchCanvas, type SketchTool } from './sketch-canvas';
+import { useFilingName } from './use-filing-name';
+import { useSketchEdits } from './use-sketch-edits';
+
+const TOOLS: Choice<SketchTool>[] = [
+  { value: 'straight', label: 'Straight' },
+  { value: 'freehand', label: 'Freehand' },
+  { value: 'pan', label: 'Pan' },
+];
+
+function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { confirm, report } = useQuestions();
+  const wide = useWindowDimensions().width >= size.wide;
+  const nameOf = useFilingName();
+  const { change, undo } = useSketchEdits(sketch);
+  const pad = useRef<PadHandle>(null);
+  const [tool, setTool] = useState<SketchTool>('straight');
+  const [selected, setSelected] = useState<number>();
+  const [asking, setAsking] = useState<FilingPurpose>();
+  const [busy, setBusy] = useState(false);
+  const stroke = selected === undefined ? undefined : sketch.strokes.at(selected);
+
+  const committed = (): boolean => pad.current?.commit() ?? true;
+  const select = (index: number | undefined): void => {
+    if (committed()) setSelected(index);
+  };
+  const draw = (trace: Point[], slackPx: number): void => {
+    const labelled = committed();
+    const step = change((now) => addStroke(now, trace, slackPx));
+    // A refused length keeps the keypad, and its message, on the line that it was meant for.
+    if (report(step) && step.ok && labelled) setSelected(step.value.before.length);
+  };
+  const takeBack = (): void => {
+    pad.current?.discard();
+    if (undo) report(undo());
+  };
+  const deleteLine = async (index: number): Promise<void> => {
+    if (!committed()) return;
+    setSelected(undefined);
+    if (await confirm(`Delete line ${index + 1}?`)) report(change((now) => removeStroke(now, index)));
+    else setSelected(index);
+  };
+  const send = async (): Promise<void> => {
+    setBusy(true);
+    report(await dispatch(sendSketch(sketch.id)));
+    setBusy(false);
+  };
+  const openEditor = async (filing: Filing): Promise<void> => {
+    setBusy(true);
+    const piece = await dispatch(drawToScale(sketch.id, filing));
+    setBusy(false);
+    if (report(piece) && piece.ok)
+      navigation.navigate('Editor', {
+        projectId: piece.value.projectId,
+        pieceId: piece.value.id,
+        sketchId: sketch.id,
+      });
+  };
+  const file = (filing: Filing): void => {
+    setAsking(undefined);
+    if (asking === 'draw') void openEditor(filing);
+    else report(dispatch(fileSketch(sketch.id, filing)));
+  };
+
+  return (
+    <>
+      <Page
+        title="Sketch"
+        caption={nameOf(sketch)}
+        body="full"
+        actions={
+          <>
+            <LaserIndicator onPress={() => navigation.navigate('Laser')} />
+            {selected !== undefined && stroke && (
+              <IconButton
+                icon="trash-2"
+                tone="fault"
+                label="Delete line"
+                onPress={() => void deleteLine(selected)}
+              />
+            )}
+            <IconButton icon="corner-up-left" label="Undo" disabled={!undo} onPress={takeBack} />
+          </>
+        }
+      >
+        <LaserBanner />
+        <View style={[styles.fill, wide && styles.beside]}>
+          <SketchCanvas sketch={sketch} tool={tool} selected={selected} onSelect={select} onTrace={draw} />
+          <View style={[styles.panel, wide ? styles.side : styles.below]}>
+            <Choices label="Tool" choices={TOOLS} value={tool} onChoose={setTool} />
+            {selected !== undefined && stroke ? (
+              <MeasurePad
+                ref={pad}
+                subject={`line ${selected}`}
+                measures={[
+                  {
+                    label: 'Length',
+                    caption: `Line ${selected + 1}${stroke.source === 'laser' ? ' · laser' : ''}`,
+                    value: stroke.label ?? '',
+                    unit: 'mm',
+                    enter: (typed, source) => change((now) => labelStroke(now, selected, typed, source)),
+                  },
+                ]}
+                nextLabel="Done"
+                onNext={() => setSelected(undefined)}
+                onPrevious={() => setSelected((selected || sketch.strokes.length) - 1)}
+              />
+            ) : (
+              <>
+                <Words as="detail" style={styles.hint}>
+                  {sketch.strokes.length
+                    ? 'Drag to draw a line. Tap one to change its length.'
+                    : 'Drag across the photo to draw a line.'}
+                </Words>
+                <View style={styles.buttons}>
+                  <Button grow label="Save to…" onPress={() => setAsking('save')} />
+                  <Button
+                    grow
+                    label="Draw to scale"
+                    disabled={busy}
+                    onPress={() => (sketch.projectId ? void openEditor(sketch) : setAsking('draw'))}
+                  />
+                  <Button grow look="filled" label="Send" disabled={busy} onPress={() => void send()} />
+                </View>
+              </>
+            )}
+          </View>
+        </View>
+      </Page>
+      {asking && (
+        <FilingSheet purpose={asking} filing={sketch} onChoose={file} onClose={() => setAsking(undefined)} />
+      )}
+    </>
+  );
 }
+
+export function SketchPadScreen({ route }: RouteProps<'SketchPad'>): ReactNode {
+  return (
+    <WithSketch sketchId={route.params.sketchId}>{(sketch) => <SketchPad sketch={sketch} />}</WithSketch>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  panel: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderColor: tint.rule },
+  below: { borderTopWidth: size.hairline },
+  side: { width: 380, borderLeftWidth: size.hairline },
+  hint: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', gap: 6 },
+});

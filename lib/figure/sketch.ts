@@ -4,16 +4,17 @@ import { advance, distance, leftOf, towards, type Point } from '@/lib/geometry/p
 import { chordOf, line, type Span } from '@/lib/geometry/span';
 import type { Sketch, Stroke } from '@/lib/model/sketch';
 
-import { rounded, type Mark, type Scene } from './marks';
+import type { Mark, Scene } from './marks';
+import { boxOfFrame, grown, holds, written } from './screen-spans';
+import { textWidth } from './text-fit';
 import { fitViewport, fromScreen, toScreen, type Viewport } from './viewport';
 
 /** A label's text and where it stands. `anchor` is the point of the line that it belongs to. */
 type Plate = { text: string; anchor: Point; centre: Point; box: Box };
 type Label = Plate & { index: number };
 
-const LABEL_SIZE = 16;
+const LABEL_STYLE = { size: 16, tone: 'ink', bold: true } as const;
 const LABEL_HEIGHT = 24;
-const DIGIT_WIDTH = 0.6 * LABEL_SIZE;
 const LABEL_PADDING = 6;
 const EDGE_GAP = 2;
 /** Where along its line a label is tried, and then how many steps to the side. */
@@ -39,8 +40,7 @@ export const photoBox = (sketch: Sketch, view: Viewport): Box =>
 const legsOf = ({ points }: Stroke, view: Viewport): Span[] =>
   points.slice(1).map((to, index) => line(shown(view, points[index]), shown(view, to)));
 
-const pathThrough = (points: Point[]): string =>
-  `M${points.map(({ x, y }) => `${rounded(x)} ${rounded(y)}`).join('L')}`;
+const pathThrough = (points: Point[]): string => `M${points.map(written).join('L')}`;
 
 /** Dark on a light halo, so that it shows on any photo. */
 const haloed = (d: string, width: number): Mark[] => [
@@ -68,11 +68,11 @@ const clamp = (value: number, least: number, most: number): number => Math.max(l
 
 /** The first place that is clear of the labels before it, and none for a line that is out of view. */
 function placeLabel(text: string, legs: Span[], view: Viewport, taken: Plate[]): Plate | undefined {
-  const [halfWidth, halfHeight] = [(text.length * DIGIT_WIDTH) / 2 + LABEL_PADDING, LABEL_HEIGHT / 2];
+  const [halfWidth, halfHeight] = [textWidth(text, LABEL_STYLE) / 2 + LABEL_PADDING, LABEL_HEIGHT / 2];
   const length = legs.reduce((sum, leg) => sum + chordOf(leg), 0);
-  const inView = { minX: 0, minY: 0, maxX: view.width, maxY: view.height };
+  const inView = grown(boxOfFrame(view), EDGE_GAP);
   const stations = FRACTIONS.map((fraction) => stationAt(legs, fraction * length)).filter(({ anchor }) =>
-    boxesMeet(inView, boxOfPoints([anchor]), EDGE_GAP),
+    holds(inView, anchor),
   );
   // A label would hide the whole of a short line.
   const places = SIDE_STEPS.slice(length < 3 * halfWidth ? 1 : 0).flatMap((steps) =>
@@ -109,7 +109,7 @@ function labelMarks({ text, centre, box }: Label, selected: boolean): Mark[] {
   const [ground, figure] = selected ? (['ink', 'surface'] as const) : (['surface', 'ink'] as const);
   return [
     { kind: 'path', d: `${pathThrough(corners)}Z`, fill: ground, stroke: figure, width: 1.5 },
-    { kind: 'text', text, ...centre, size: LABEL_SIZE, tone: figure, bold: true },
+    { kind: 'text', text, ...centre, ...LABEL_STYLE, tone: figure },
   ];
 }
 
@@ -127,7 +127,7 @@ export function sketchFigure(sketch: Sketch, view: Viewport, selected?: number):
 
 /** The line whose label was touched, or else the nearest line within a thumb's reach. */
 export function strokeAt(sketch: Sketch, view: Viewport, at: Point): number | undefined {
-  const touched = sketchLabels(sketch, view).find(({ box }) => boxesMeet(box, boxOfPoints([at])));
+  const touched = sketchLabels(sketch, view).find(({ box }) => holds(box, at));
   if (touched) return touched.index;
   const distances = sketch.strokes.map((stroke) =>
     Math.min(...legsOf(stroke, view).map((leg) => distanceTo(leg, at))),

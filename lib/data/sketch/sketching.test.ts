@@ -64,5 +64,7 @@ test('drawing to scale adds an empty piece to the project, and files the sketch 
 test('drawing to scale for a client starts a project', async () => {
   const { dispatch, client, id } = await labelledSketch();
   const { projectId } = valueOf(await dispatch(drawToScale(id, { clientId: client.id })));
-  expect(valueOf(await dispatch(listRows('projects')))).toMatchObject([{ id: projectId, clientId: client.id }]);
+  expect(valueOf(await dispatch(listRows('projects')))).toMatchObject([
+    { id: projectId, clientId: client.id },
+  ]);
 });

@@ -31,11 +31,16 @@ export const startSketch =
   (source: PhotoSource): Thunk<Promise<Outcome<Sketch | undefined>>> =>
   async (dispatch, _, { newId, now }) => {
     const id = newId();
-    return andThen(await dispatch(importPhoto(source, sketchFolder(id))), (photo): Outcome<Sketch | undefined> => {
-      if (!photo) return accept(undefined);
-      const { uri: photoUri, widthPx, heightPx } = photo;
-      return dispatch(saveSketch({ id, photoUri, widthPx, heightPx, strokes: [], createdAt: now().toISOString() }));
-    });
+    return andThen(
+      await dispatch(importPhoto(source, sketchFolder(id))),
+      (photo): Outcome<Sketch | undefined> => {
+        if (!photo) return accept(undefined);
+        const { uri: photoUri, widthPx, heightPx } = photo;
+        return dispatch(
+          saveSketch({ id, photoUri, widthPx, heightPx, strokes: [], createdAt: now().toISOString() }),
+        );
+      },
+    );
   };
 
 export type StrokeChange = (sketch: Sketch) => Outcome<Sketch['strokes']>;
@@ -46,7 +51,9 @@ export const changeStrokes = (sketchId: string, change: StrokeChange): Thunk<Out
     sketchId,
     (sketch) => (dispatch) =>
       andThen(change(sketch), (after) =>
-        andThen(dispatch(saveSketch({ ...sketch, strokes: after })), () => accept({ before: sketch.strokes, after })),
+        andThen(dispatch(saveSketch({ ...sketch, strokes: after })), () =>
+          accept({ before: sketch.strokes, after }),
+        ),
       ),
   );
 

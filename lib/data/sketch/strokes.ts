@@ -50,14 +50,21 @@ export function addStroke(sketch: Sketch, trace: Point[], slackPx: number): Outc
 }
 
 /** Nothing typed takes the label off. The same lines come back if nothing changes, so that no undo step is spent. */
-export function labelStroke({ strokes }: Sketch, index: number, typed: string, source: Source): Outcome<Stroke[]> {
+export function labelStroke(
+  { strokes }: Sketch,
+  index: number,
+  typed: string,
+  source: Source,
+): Outcome<Stroke[]> {
   const relabel = (next: Omit<Stroke, 'points'>): Outcome<Stroke[]> => {
     const old = strokes.at(index);
     return !old || (old.label === next.label && old.source === next.source)
       ? accept(strokes)
       : accept(strokes.map((stroke, at) => (at === index ? { points: old.points, ...next } : stroke)));
   };
-  return typed.trim() ? andThen(readLength(typed), (mm) => relabel({ label: writeMm(mm), source })) : relabel({});
+  return typed.trim()
+    ? andThen(readLength(typed), (mm) => relabel({ label: writeMm(mm), source }))
+    : relabel({});
 }
 
 export const removeStroke = (sketch: Sketch, index: number): Outcome<Stroke[]> =>

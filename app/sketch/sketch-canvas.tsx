@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Drag } from '@/components/canvas/canvas-gestures';
+import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
+import { MarksView } from '@/components/marks-view';
+import { StoredImage } from '@/components/stored-image';
+import { space } from '@/constants/theme';
+import { ontoPhoto } from '@/lib/data/sketch/strokes';
+import { photoBox, pixelAt, sketchBounds, sketchFigure, strokeAt, strokeMarks } from '@/lib/figure/sketch';
+import type { Viewport } from '@/lib/figure/viewport';
+import type { Point } from '@/lib/geometry/point';
+import type { Sketch } from '@/lib/model/sketch';
+
+export type SketchTool = 'straight' | 'freehand' | 'pan';
+
+type Props = {
+  sketch: Sketch;
+  tool: SketchTool;
+  selected?: number;
+  onSelect: (index: number | undefined) => void;
+  /** In the photo's pixels, with the number of them that make one point on screen. */
+  onTrace: (trace: Point[], slackPx: number) => void;
+};
+
+const describe = ({ strokes }: Sketch): string =>
+  strokes.length ? `Lines: ${strokes.map(({ label }) => label ?? 'no length').join(', ')}` : 'No lines yet';
+
+function Picture({
+  sketch,
+  view,
+  selected,
+}: {
+  sketch: Sketch;
+  view: Viewport;
+  selected?: number;
+}): ReactNode {
+  const { minX, minY } = photoBox(sketch, view);
+  // Scaled rather than resized, so that zooming does not load the photo again.
+  const placed = {
+    width: sketch.widthPx,
+    height: sketch.heightPx,
+    transform: [{ translateX: minX }, { translateY: minY }, { scale: view.scale }],
+  };
+  return (
+    <>
+      <StoredImage
+        path={sketch.photoUri}
+        label="Photo under the sketch"
+        fit="fill"
+        style={[styles.photo, placed]}
+      />
+      <MarksView marks={sketchFigure(sketch, view, selected)} frame={view} label={describe(sketch)} />
+    </>
+  );
+}
+
+export function SketchCanvas({ sketch, tool, selected, onSelect, onTrace }: Props): ReactNode {
+  const [drawing, setDrawing] = useState<Point[]>();
+  const grab = (start: Point, view: Viewport): Drag => {
+    const trace = [pixelAt(view, start)];
+    const extend = (at: Point): void => {
+      trace[tool === 'straight' ? 1 : trace.length] = pixelAt(view, at);
+    };
+    return {
+      move: (at) => {
+        extend(at);
+        setDrawing(trace.map((point) => ontoPhoto(sketch, point)));
+      },
+      drop: (at) => {
+        extend(at);
+        setDrawing(undefined);
+        onTrace(trace, 1 / view.scale);
+      },
+      cancel: () => setDrawing(undefined),
+    };
+  };
+  return (
+    <ZoomCanvas
+      label="Sketch"
+      bounds={sketchBounds(sketch)}
+      margin={space.sm + space.xs}
+      grab={tool === 'pan' ? undefined : grab}
+      onTap={(at, view) => onSelect(strokeAt(sketch, view, at))}
+    >
+      {(view) => (
+        <>
+          <Picture sketch={sketch} view={view} selected={selected} />
+          {drawing && (
+            <View style={styles.drawing}>
+              <MarksView marks={strokeMarks({ points: drawing }, view)} frame={view} />
+            </View>
+          )}
+        </>
+      )}
+    </ZoomCanvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },
+  drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

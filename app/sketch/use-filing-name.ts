@@ -1,0 +1,16 @@
+import { useRows } from '@/components/use-rows';
+import type { Filing } from '@/lib/data/sketch/sketching';
+
+/** Says in words where a sketch is filed. Nothing while the lists are being read. */
+export function useFilingName(): (filing: Filing) => string | undefined {
+  const { rows: projects } = useRows('projects');
+  const { rows: clients } = useRows('clients');
+  return ({ projectId, clientId }) => {
+    if (!clientId) return 'No project or client';
+    const names = [
+      clients?.find(({ id }) => id === clientId)?.name,
+      projects?.find(({ id }) => id === projectId)?.title,
+    ];
+    return names.filter(Boolean).join(' · ') || undefined;
+  };
+}
