@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { size, space, tint } from '@/constants/theme';
+import { size, tint } from '@/constants/theme';
 
 import { Tap } from './tap';
 import { Words } from './words';
@@ -56,10 +56,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
+
   chip: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderRadius: size.corner,
     borderWidth: size.hairline,
     borderColor: tint.rule,

@@ -8,6 +8,8 @@ import { Words } from './words';
 
 type Props = {
   title: string;
+  /** The title is a whole sentence, set plain and never cut short. */
+  sentence?: boolean;
   /** Plain text, or `Words` for a part in another tone. */
   detail?: ReactNode;
   /** What a screen reader says; the title, unless that would leave something out. */
@@ -22,12 +24,22 @@ type Props = {
 };
 
 /** A line of a list, closed by a hairline. */
-export function Entry({ title, detail, label, lead, trail, aside, onPress, ticked }: Props): ReactNode {
+export function Entry({
+  title,
+  sentence,
+  detail,
+  label,
+  lead,
+  trail,
+  aside,
+  onPress,
+  ticked,
+}: Props): ReactNode {
   const content = (
     <>
       {lead}
       <View style={styles.text}>
-        <Words as="item" numberOfLines={2}>
+        <Words as={sentence ? 'body' : 'item'} numberOfLines={sentence ? undefined : 2}>
           {title}
         </Words>
         {detail ? (

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, tint } from '@/constants/theme';
 
 import { IconButton } from './button';
+import { Icon } from './icon';
+import { Tap } from './tap';
 import { Words } from './words';
 
 type Props = {
@@ -14,6 +16,8 @@ type Props = {
   /** A tab's own page: a large title and no way back. */
   home?: boolean;
   onBack?: () => void;
+  /** Makes the title a button, with this label. */
+  menu?: { label: string; onPress: () => void };
   actions?: ReactNode;
   /** Stays at the bottom, under the thumb. */
   bar?: ReactNode;
@@ -27,6 +31,7 @@ export function Page({
   caption,
   home,
   onBack,
+  menu,
   actions,
   bar,
   body = 'scroll',
@@ -40,6 +45,27 @@ export function Page({
     paddingRight: right,
     paddingBottom: home ? 0 : bottom,
   };
+  const titles = (
+    <>
+      <View style={styles.titleLine}>
+        <Words
+          as={home ? 'display' : 'title'}
+          role={menu ? undefined : 'heading'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Words>
+        {menu && <Icon name="chevron-down" size={16} />}
+      </View>
+      {caption ? (
+        <Words as="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={menu && styles.tight}>
+          {caption}
+        </Words>
+      ) : null}
+    </>
+  );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.fill, insets]}>
@@ -48,21 +74,13 @@ export function Page({
             {!home && (
               <IconButton icon="chevron-left" label="Go back" onPress={onBack ?? navigation.goBack} />
             )}
-            <View style={styles.fill}>
-              <Words
-                as={home ? 'display' : 'title'}
-                role="heading"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {title}
-              </Words>
-              {caption ? (
-                <Words as="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                  {caption}
-                </Words>
-              ) : null}
-            </View>
+            {menu ? (
+              <Tap {...menu} style={styles.titles}>
+                {titles}
+              </Tap>
+            ) : (
+              <View style={styles.titles}>{titles}</View>
+            )}
             {actions}
           </View>
         </View>
@@ -89,6 +107,10 @@ export function Page({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: tint.page },
   fill: { flex: 1 },
+  titles: { flex: 1, justifyContent: 'center' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  title: { flexShrink: 1 },
+  tight: { letterSpacing: 0.6 },
   readable: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
   gutter: { paddingHorizontal: space.md },
   ruled: { borderBottomWidth: size.hairline, borderColor: tint.hairline },

@@ -1,4 +1,8 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  type ComposedGesture,
+  type PanGestureChangeEventPayload,
+} from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import { shiftViewport, type Viewport } from '@/lib/figure/viewport';
@@ -14,6 +18,8 @@ export type CanvasTouches = {
 };
 
 type Surroundings = CanvasTouches & { view: Viewport; fitScale: number; onView: (view: Viewport) => void };
+type Fingers = Point & { numberOfPointers: number };
+type Pinch = { scaleChange: number; focalX: number; focalY: number };
 type Motion = { x: number; y: number; zoom: number };
 
 export type CanvasGestures = {
@@ -58,48 +64,62 @@ export function createCanvasGestures(): CanvasGestures {
     drag = undefined;
   };
 
-  // Callbacks stay on the JavaScript thread, since they call geometry and the store.
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(SLOP)
-    .averageTouches(true)
-    .onBegin(({ x, y }) => {
+  // Held in an object because Reanimated's compiler turns a callback written in place into a worklet,
+  // which works on copies of the variables above. These call geometry and the store, on the JavaScript thread.
+  const on = {
+    touch: ({ x, y }: Point): void => {
       start = { x, y };
-    })
-    .onStart(({ numberOfPointers }) => {
+    },
+    panStart: ({ numberOfPointers }: Fingers): void => {
       panning = true;
       drag = numberOfPointers === 1 && !pinching ? around.grab?.(start, around.view) : undefined;
-    })
-    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+    },
+    panChange: ({
+      x,
+      y,
+      changeX,
+      changeY,
+      numberOfPointers,
+    }: Fingers & PanGestureChangeEventPayload): void => {
       if (numberOfPointers > 1) letGo();
       if (drag) drag.move({ x, y });
       else show({ ...moved, x: moved.x + changeX, y: moved.y + changeY });
-    })
-    .onEnd(({ x, y }, lifted) => {
+    },
+    panEnd: ({ x, y }: Point, lifted: boolean): void => {
       if (lifted) drag?.drop({ x, y });
       else drag?.cancel();
       drag = undefined;
       panning = false;
       settle();
-    });
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onStart(() => {
+    },
+    pinchStart: (): void => {
       pinching = true;
       letGo();
-    })
-    .onChange(({ scaleChange, focalX, focalY }) => zoomAt(scaleChange, { x: focalX, y: focalY }))
-    .onEnd(() => {
+    },
+    pinchChange: ({ scaleChange, focalX, focalY }: Pinch): void =>
+      zoomAt(scaleChange, { x: focalX, y: focalY }),
+    pinchEnd: (): void => {
       pinching = false;
       settle();
-    });
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(SLOP)
-    .maxDuration(2000)
-    .onEnd(({ x, y }, lifted) => {
+    },
+    tap: ({ x, y }: Point, lifted: boolean): void => {
       if (lifted) around.onTap?.({ x, y }, around.view);
-    });
+    },
+  };
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(SLOP)
+    .averageTouches(true)
+    .onBegin(on.touch)
+    .onStart(on.panStart)
+    .onChange(on.panChange)
+    .onEnd(on.panEnd);
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(on.pinchStart)
+    .onChange(on.pinchChange)
+    .onEnd(on.pinchEnd);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(SLOP).maxDuration(2000).onEnd(on.tap);
 
   return {
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),

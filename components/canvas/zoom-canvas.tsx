@@ -12,6 +12,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { space, tint } from '@/constants/theme';
+import { KEEP_FOCUS } from '@/lib/device/keep-focus';
 import { watchWheel } from '@/lib/device/wheel';
 import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/viewport';
 import type { Box } from '@/lib/geometry/box';
@@ -38,7 +39,7 @@ type Props = CanvasTouches & {
 
 const BUTTON_ZOOM = 1.6;
 const WHEEL_REST_MS = 150;
-const BUTTONS_HEIGHT = 28;
+const BUTTONS_HEIGHT = 36;
 
 /** The surface under the editor, the sketch and the slab: pan, pinch, wheel, tap and drag. */
 export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, grab, ref }: Props): ReactNode {
@@ -79,7 +80,7 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
   };
 
   return (
-    <View ref={surface} style={styles.canvas}>
+    <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
       <GestureDetector gesture={gesture}>
         <View
           role="group"

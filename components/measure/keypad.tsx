@@ -9,7 +9,7 @@ import { Words } from '../words';
 
 // Columns, top to bottom. On a short phone a row is given back to the drawing.
 const TALL = [
-  ['7', '4', '1', 'sign'],
+  ['7', '4', '1', 'spare'],
   ['8', '5', '2', '0'],
   ['9', '6', '3', '.'],
   ['erase', 'previous', 'next'],
@@ -19,53 +19,62 @@ const SHORT = [
   ['8', '5', '2'],
   ['9', '6', '3'],
   ['erase', '0', '.'],
-  ['previous', 'next'],
+  ['spare', 'previous', 'next'],
 ];
 const SHORT_BELOW = 720;
 
-const NAMED: Record<string, { label: string; icon?: IconName; face?: string }> = {
-  sign: { label: 'Plus or minus', face: '±' },
+const NAMED: Record<string, { label: string; icon?: IconName }> = {
   '.': { label: 'Decimal point' },
   erase: { label: 'Backspace', icon: 'delete' },
   previous: { label: 'Previous', icon: 'chevron-left' },
 };
 
-type Props = { nextLabel: string; onKey: (key: string) => void };
+export const SIGN_LABEL = 'Plus or minus';
 
-export const Keypad = memo(function Keypad({ nextLabel, onKey }: Props): ReactNode {
+type Props = { nextLabel: string; spareLabel?: string; onKey: (key: string) => void };
+
+export const Keypad = memo(function Keypad({ nextLabel, spareLabel, onKey }: Props): ReactNode {
   const short = useWindowDimensions().height < SHORT_BELOW;
+  const words: Record<string, string | undefined> = { next: nextLabel, spare: spareLabel };
   return (
     <View style={styles.pad}>
       {(short ? SHORT : TALL).map((column) => (
         <View key={column[0]} style={styles.column}>
-          {column.map((key) => {
-            const next = key === 'next';
-            const { label, icon, face } = NAMED[key] ?? { label: next ? nextLabel : key };
-            return (
-              <Tap
-                key={key}
-                label={label}
-                onPress={() => onKey(key)}
-                style={[styles.key, !short && styles.tallKey, next && styles.next]}
-              >
-                {icon ? (
-                  <Icon name={icon} tone="text" />
-                ) : (
-                  <Words
-                    as="item"
-                    tone={next ? 'onInk' : 'text'}
-                    maxFontSizeMultiplier={1.2}
-                    style={!next && styles.digit}
-                  >
-                    {face ?? (next ? nextLabel : key)}
-                  </Words>
-                )}
-              </Tap>
-            );
-          })}
+          {column.map((name) => (
+            <Key key={name} name={name} word={words[name]} short={short} onKey={onKey} />
+          ))}
         </View>
       ))}
     </View>
+  );
+});
+
+type KeyProps = { name: string; word?: string; short: boolean; onKey: Props['onKey'] };
+
+const Key = memo(function Key({ name, word, short, onKey }: KeyProps): ReactNode {
+  if (name === 'spare' && !word) return <View style={styles.blank} />;
+  const next = name === 'next';
+  const { label = word ?? name, icon } = NAMED[name] ?? {};
+  const face = word === SIGN_LABEL ? '±' : (word ?? name);
+  return (
+    <Tap
+      label={label}
+      onPress={() => onKey(name)}
+      style={[styles.key, !short && styles.tallKey, next && styles.next]}
+    >
+      {icon ? (
+        <Icon name={icon} tone="text" />
+      ) : (
+        <Words
+          as="control"
+          tone={next ? 'onInk' : face.length > 1 ? 'ink' : 'text'}
+          maxFontSizeMultiplier={1.1}
+          style={face.length === 1 ? styles.digit : !next && styles.word}
+        >
+          {face}
+        </Words>
+      )}
+    </Tap>
   );
 });
 
@@ -80,7 +89,10 @@ const styles = StyleSheet.create({
     borderColor: tint.hairline,
     backgroundColor: tint.surface,
   },
+  blank: { height: size.touch },
   tallKey: { minHeight: 48 },
   next: { flexGrow: 1, backgroundColor: tint.ink, borderColor: tint.ink },
-  digit: { fontSize: 25, lineHeight: 32 },
+  word: { fontSize: 14 },
+  // Newsreader's numerals sit high on their line.
+  digit: { fontSize: 25, lineHeight: 32, paddingTop: 5 },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { serif, size, tint } from '@/constants/theme';
@@ -20,6 +20,10 @@ export type Measure = {
   unit: 'mm' | '°' | '';
   /** Shown faintly: worked out, not entered. */
   derived?: boolean;
+  /** May be negative, so the keypad's spare key is ±. */
+  signed?: boolean;
+  /** What the spare key does otherwise, such as Confirm or Clear. */
+  spare?: { label: string; onPress: () => void };
   enter: (typed: string, source: Source) => Outcome<unknown>;
 };
 
@@ -28,8 +32,6 @@ type Props = {
   leading: boolean;
   active: boolean;
   typed?: string;
-  /** Goes up with each keypad press, which takes the focus in a browser. */
-  presses: number;
   flashing: boolean;
   onFocus: () => void;
   onType: (text: string) => void;
@@ -37,20 +39,13 @@ type Props = {
 };
 
 /** A real text input, so that a hardware keyboard and a meter in keyboard mode work, with the system keyboard kept down. */
-export function MeasureField({
-  measure,
-  leading,
-  active,
-  typed,
-  presses,
-  flashing,
-  ...on
-}: Props): ReactNode {
+export function MeasureField({ measure, leading, active, typed, flashing, ...on }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const { label, caption = label, value, unit, derived } = measure;
   useEffect(() => {
     if (active) input.current?.focus();
-  }, [active, presses, measure]);
+  }, [active, measure]);
+  const shown = typed ?? value;
   const untouched = typed === undefined;
   return (
     <View style={[styles.field, leading && styles.leading]}>
@@ -69,10 +64,11 @@ export function MeasureField({
         <TextInput
           ref={input}
           aria-label={label}
-          value={typed ?? value}
+          value={shown}
           placeholder={measure.placeholder}
           placeholderTextColor={tint.textFaint}
           selection={active && untouched ? { start: 0, end: value.length } : undefined}
+          selectTextOnFocus
           selectionColor={tint.washDeep}
           showSoftInputOnFocus={false}
           inputMode="none"
@@ -87,15 +83,31 @@ export function MeasureField({
           onSubmitEditing={on.onSubmit}
           style={[
             styles.input,
-            leading && styles.leadingInput,
+            styles.number,
+            leading && styles.leadingNumber,
             active && styles.activeInput,
             derived && untouched && styles.derived,
           ]}
         />
-        {(leading || unit === '°') && (
-          <Words as="detail" maxFontSizeMultiplier={1.1} aria-hidden>
-            {unit}
-          </Words>
+        {shown !== '' && (leading || unit === '°') && (
+          // An unseen copy of the number puts the unit right after it.
+          <View aria-hidden style={styles.unit}>
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={[styles.number, leading && styles.leadingNumber, styles.unseen]}
+            >
+              {shown}
+            </Text>
+            <Words
+              as={unit === '°' ? 'item' : 'detail'}
+              tone="textSoft"
+              maxFontSizeMultiplier={1.1}
+              style={unit === 'mm' && styles.mm}
+            >
+              {unit}
+            </Words>
+          </View>
         )}
       </View>
     </View>
@@ -120,15 +132,24 @@ const styles = StyleSheet.create({
     height: size.touch,
     padding: 0,
     paddingTop: 4,
-    fontFamily: serif.regular,
-    fontSize: 20,
     color: tint.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
     // Keeps the text above the flash in a browser.
     position: 'relative',
   },
-  leadingInput: { fontFamily: serif.bold, fontSize: 32 },
+  number: { fontFamily: serif.regular, fontSize: 20 },
+  unit: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  unseen: { opacity: 0 },
+  mm: { marginLeft: 5, marginTop: 10 },
+  leadingNumber: { fontFamily: serif.bold, fontSize: 32 },
   activeInput: { color: tint.ink },
   derived: { color: tint.textFaint },
 });

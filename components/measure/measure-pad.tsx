@@ -11,13 +11,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { KEEP_FOCUS } from '@/lib/device/keep-focus';
 import type { Source } from '@/lib/model/fields';
 
 import { useLaserReading } from '../laser/use-laser-reading';
 import { useQuestions } from '../questions';
 import type { Committer } from '../saving-box';
 import { FaultText } from '../words';
-import { Keypad } from './keypad';
+import { Keypad, SIGN_LABEL } from './keypad';
 import { MeasureField, type Measure } from './measure-field';
 
 export type PadProps = {
@@ -26,6 +27,8 @@ export type PadProps = {
   measures: Measure[];
   /** Next walks through the fields, and only calls `onNext` after the last. */
   walk?: boolean;
+  /** No field is more important than the others, so none is set large. */
+  even?: boolean;
   nextLabel?: string;
   onNext: () => void;
   onPrevious?: () => void;
@@ -42,7 +45,7 @@ const FLASH_MS = 600;
 
 function afterKey(typed: string | undefined, value: string, key: string): string {
   if (key === 'erase') return typed?.slice(0, -1) ?? '';
-  if (key !== 'sign') return (typed ?? '') + key;
+  if (key !== 'spare') return (typed ?? '') + key;
   const text = typed ?? value;
   return text.startsWith('-') ? text.slice(1) : `-${text}`;
 }
@@ -52,6 +55,7 @@ export function MeasurePad({
   subject,
   measures,
   walk,
+  even,
   nextLabel = 'Next',
   onNext,
   onPrevious,
@@ -60,7 +64,6 @@ export function MeasurePad({
 }: PadProps): ReactNode {
   const { report } = useQuestions();
   const [latest, setTyping] = useState<Typing>({ subject });
-  const [presses, setPresses] = useState(0);
   const [flashing, setFlashing] = useState(false);
   if (latest.subject !== subject) setTyping({ subject });
   const typing = latest.subject === subject ? latest : { subject };
@@ -70,13 +73,19 @@ export function MeasurePad({
   );
   const active = measures[index];
 
-  const focus = (label: string): void => setTyping({ subject, label });
+  // One touch can ask for a commit twice before React renders. The second must not enter the number again.
+  const spent = useRef<Typing>(undefined);
+  const focus = (label: string): void => {
+    spent.current = typing;
+    setTyping({ subject, label });
+  };
   const enter = (text: string, source: Source): boolean => {
     const outcome = active.enter(text, source);
+    spent.current = typing;
     setTyping({ subject, label: active.label, fault: outcome.ok ? undefined : outcome.reason });
     return outcome.ok;
   };
-  const commit = (): boolean => typing.typed === undefined || enter(typing.typed, 'manual');
+  const commit = (): boolean => !typing.typed || spent.current === typing || enter(typing.typed, 'manual');
   const step = (by: 1 | -1): void => {
     if (!commit()) return;
     const neighbour = walk ? measures[index + by] : undefined;
@@ -84,9 +93,15 @@ export function MeasurePad({
     else if (by > 0) onNext();
     else onPrevious?.();
   };
+  // What has been typed is saved first; confirming it then changes nothing, and clearing it clears it.
+  const pressSpare = (): void => {
+    if (!commit()) return;
+    focus(active.label);
+    active.spare?.onPress();
+  };
   const press = (key: string): void => {
-    setPresses((count) => count + 1);
     if (key === 'next' || key === 'previous') step(key === 'next' ? 1 : -1);
+    else if (key === 'spare' && !active.signed) pressSpare();
     else
       setTyping((now) => ({ subject, label: active.label, typed: afterKey(now.typed, active.value, key) }));
   };
@@ -107,21 +122,20 @@ export function MeasurePad({
   }, [flashing]);
 
   const leave = useEffectEvent(() => {
-    if (typing.typed) report(active.enter(typing.typed, 'manual'));
+    if (typing.typed && spent.current !== typing) report(active.enter(typing.typed, 'manual'));
   });
   useEffect(() => () => leave(), []);
 
   return (
-    <View style={styles.pad}>
-      <View style={styles.fields}>
+    <View {...KEEP_FOCUS} style={styles.pad}>
+      <View style={[styles.fields, measures.length > 3 && styles.crowded]}>
         {measures.map((measure, place) => (
           <MeasureField
             key={measure.label}
             measure={measure}
-            leading={place === 0 && measures.length < 5}
+            leading={place === 0 && !even}
             active={measure === active}
             typed={measure === active ? typing.typed : undefined}
-            presses={presses}
             flashing={flashing && measure === active}
             onFocus={() => {
               if (measure !== active && commit()) focus(measure.label);
@@ -133,7 +147,11 @@ export function MeasurePad({
       </View>
       <FaultText>{typing.fault}</FaultText>
       {children}
-      <Keypad nextLabel={walk && index < measures.length - 1 ? 'Next' : nextLabel} onKey={onKey} />
+      <Keypad
+        nextLabel={walk && index < measures.length - 1 ? 'Next' : nextLabel}
+        spareLabel={active.signed ? SIGN_LABEL : active.spare?.label}
+        onKey={onKey}
+      />
     </View>
   );
 }
@@ -141,4 +159,5 @@ export function MeasurePad({
 const styles = StyleSheet.create({
   pad: { gap: 6 },
   fields: { flexDirection: 'row', gap: space.sm + space.xs, paddingBottom: 2 },
+  crowded: { gap: 6 },
 });

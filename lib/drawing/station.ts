@@ -28,3 +28,10 @@ export const stationAt = (side: SolvedSide, point: Point, fromEnd: boolean): Sta
   alongMm: turned(side, alongSide(side, point), fromEnd),
   fromEnd,
 });
+
+/** What a side's first and last end are called, as the drawing lies. */
+export function endNames({ from, to }: SolvedSide): [string, string] {
+  const run = minus(to, from);
+  if (Math.abs(run.x) >= Math.abs(run.y)) return run.x > 0 ? ['left', 'right'] : ['right', 'left'];
+  return run.y > 0 ? ['bottom', 'top'] : ['top', 'bottom'];
+}

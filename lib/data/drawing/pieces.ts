@@ -1,4 +1,6 @@
 import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { lossesBetween } from '@/lib/drawing/edits/losses';
+import { redraw } from '@/lib/drawing/edits/redraw';
 import { copyPiece } from '@/lib/drawing/edits/whole-piece';
 import { freeName, usualName } from '@/lib/drawing/piece-names';
 import { pieceFromOutline, pieceFromTemplate, type Template } from '@/lib/drawing/templates';
@@ -7,15 +9,16 @@ import type { NewId } from '@/lib/model/fields';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
-import { readText } from '@/lib/units/text';
-import { redraw } from '@/lib/drawing/edits/redraw';
+import { oneLine, readName, readText } from '@/lib/units/text';
 
 import { changeProject } from '../change-project';
-import type { Thunk } from '../store';
+import type { AppState, Thunk } from '../store';
 import { changePieces } from './undo';
 
 const GONE = refuse('That piece is no longer there.');
 
+const pieceIn = (state: AppState, projectId: string, pieceId: string): Piece | undefined =>
+  state.projects[projectId]?.pieces.find(({ id }) => id === pieceId);
 const namesIn = (pieces: Piece[]): string[] => pieces.map(({ name }) => name);
 const withPiece = (pieces: Piece[], changed: Piece): Piece[] =>
   pieces.map((each) => (each.id === changed.id ? changed : each));
@@ -47,7 +50,7 @@ export const addOutline = (projectId: string, name: string, points: Point[]): Th
 export const editPiece =
   (projectId: string, pieceId: string, edit: PieceEdit): Thunk<Outcome<Piece>> =>
   (dispatch, getState, { newId }) => {
-    const piece = getState().projects[projectId]?.pieces.find(({ id }) => id === pieceId);
+    const piece = pieceIn(getState(), projectId, pieceId);
     if (!piece) return GONE;
     return andThen(edit(piece, newId), (edited) =>
       edited === piece
@@ -56,6 +59,14 @@ export const editPiece =
             accept(edited),
           ),
     );
+  };
+
+/** What an edit would clear of the user's entries, without making it. */
+export const rehearseEdit =
+  (projectId: string, pieceId: string, edit: PieceEdit): Thunk<Outcome<string[]>> =>
+  (_, getState, { newId }) => {
+    const piece = pieceIn(getState(), projectId, pieceId);
+    return piece ? andThen(edit(piece, newId), (edited) => accept(lossesBetween(piece, edited))) : GONE;
   };
 
 /** The copies follow the original, numbered on from it. */
@@ -79,15 +90,31 @@ export const duplicatePiece =
 export const deletePiece = (projectId: string, pieceId: string): Thunk<Outcome<Project>> =>
   changePieces(projectId, ({ pieces }) => accept(pieces.filter(({ id }) => id !== pieceId)));
 
-/** A note is text, saved at each keystroke, and no step of the drawing's undo. */
-export const notePiece = (projectId: string, pieceId: string, typed: string): Thunk<Outcome<Project>> =>
+/** Names and notes are text, saved at each keystroke, and no step of the drawing's undo. */
+const describePiece = (
+  projectId: string,
+  pieceId: string,
+  words: Outcome<Partial<Piece>>,
+): Thunk<Outcome<Project>> =>
   changeProject(projectId, (project) =>
-    andThen(readText(typed), (note) =>
+    andThen(words, (patch) =>
       accept({
         ...project,
-        pieces: project.pieces.map((each) =>
-          each.id === pieceId ? { ...each, note: note || undefined } : each,
-        ),
+        pieces: project.pieces.map((each) => (each.id === pieceId ? { ...each, ...patch } : each)),
       }),
     ),
+  );
+
+export const namePiece = (projectId: string, pieceId: string, typed: string): Thunk<Outcome<Project>> =>
+  describePiece(
+    projectId,
+    pieceId,
+    andThen(readName(oneLine(typed)), (name) => accept({ name })),
+  );
+
+export const notePiece = (projectId: string, pieceId: string, typed: string): Thunk<Outcome<Project>> =>
+  describePiece(
+    projectId,
+    pieceId,
+    andThen(readText(typed), (note) => accept({ note: note || undefined })),
   );

@@ -29,11 +29,12 @@ export const changePieces =
     return outcome;
   };
 
-/** Notes and slab positions are no drawing edits, so they stay as they are now. */
+/** Names, notes and slab positions are no drawing edits, so they stay as they are now. */
 const restore = (earlier: Piece[], now: Piece[]): Piece[] =>
   earlier.map((piece) => {
-    const { note, placements } = now.find(({ id }) => id === piece.id) ?? piece;
-    return note === piece.note && placements === piece.placements ? piece : { ...piece, note, placements };
+    const { name, note, placements } = now.find(({ id }) => id === piece.id) ?? piece;
+    const untouched = name === piece.name && note === piece.note && placements === piece.placements;
+    return untouched ? piece : { ...piece, name, note, placements };
   });
 
 /** Gives the piece that changed, if it is still there, so that the editor can show it. */

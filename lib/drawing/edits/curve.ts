@@ -20,7 +20,7 @@ export const RISE_RANGE: LengthRange = {
 };
 
 export const radiusRange = (side: SolvedSide): LengthRange => ({
-  noun: 'a radius of at least half the chord:',
+  noun: 'a radius of at least half the chord,',
   minMm: Math.ceil((chordOf(side) - CHORD_SLACK_MM) * 5 + 1e-6) / 10,
   maxMm: LIMITS.maxRadiusMm,
 });

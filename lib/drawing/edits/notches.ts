@@ -11,7 +11,7 @@ import { solveOutline } from '../solve/solve-outline';
 import { ANGLE_UNMEASURED, onSide, type PieceEdit } from './change';
 import { redrawInPlace, sidesAsShown } from './redraw';
 
-export type Notch = { alongMm: number; widthMm: number; depthMm: number; outward: boolean };
+export type Notch = { alongMm: number; widthMm: number; depthMm: number; outward: boolean; fromEnd: boolean };
 
 /** A new measured side with the finish and allowance of the one that it is in. */
 const within = (
@@ -32,8 +32,11 @@ const within = (
 const leftOver = ({ measuredMm }: Segment, takenMm: number): number | undefined =>
   measuredMm && Math.round((measuredMm - takenMm) * 1e6) / 1e6;
 
-/** A notch into a side, as for a pillar, or a bump-out from it. `alongMm` is from its first corner to the near edge. */
-export const notchSide = (sideId: string, { alongMm, widthMm, depthMm, outward }: Notch): PieceEdit =>
+/** A notch into a side, as for a pillar, or a bump-out from it. `alongMm` is from a corner to its near edge. */
+export const notchSide = (
+  sideId: string,
+  { alongMm, widthMm, depthMm, outward, fromEnd }: Notch,
+): PieceEdit =>
   onSide(sideId, (piece, side, newId) =>
     andThen(sidesAsShown(piece), (shown) => {
       if (side.sweep) return refuse('Only a straight side takes a notch or a bump-out.');
@@ -44,14 +47,16 @@ export const notchSide = (sideId: string, { alongMm, widthMm, depthMm, outward }
         );
       }
       const along = towards(side.from, side.to);
-      const [a, d] = [alongMm, alongMm + widthMm].map((mm) => advance(side.from, along, mm));
+      const startMm = fromEnd ? chordOf(side) - alongMm - widthMm : alongMm;
+      const restMm = leftOver(whole, alongMm + widthMm);
+      const [a, d] = [startMm, startMm + widthMm].map((mm) => advance(side.from, along, mm));
       const [b, c] = [a, d].map((point) => advance(point, side.outward, outward ? depthMm : -depthMm));
       const parts: Segment[] = [
-        { ...drawnBetween(whole, side.from, a), measuredMm: alongMm, source: 'manual' },
+        { ...drawnBetween(whole, side.from, a), measuredMm: fromEnd ? restMm : alongMm, source: 'manual' },
         within(whole, newId(), a, b, depthMm),
         within(whole, newId(), b, c, widthMm),
         within(whole, newId(), c, d, depthMm),
-        within(whole, newId(), d, side.to, leftOver(whole, alongMm + widthMm)),
+        within(whole, newId(), d, side.to, fromEnd ? alongMm : restMm),
       ];
       return redrawInPlace(
         piece,

@@ -1,7 +1,6 @@
 import type { Point } from '@/lib/geometry/point';
 import { accept, andThen } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
-import { oneLine, readName } from '@/lib/units/text';
 
 import { drawnBetween, endOf, startOf, withSegments } from '../drawn';
 import { ANGLE_UNMEASURED, UNMEASURED, type PieceEdit } from './change';
@@ -11,11 +10,6 @@ const moved = (piece: Piece, move: (point: Point) => Point): Piece => ({
   ...piece,
   segments: piece.segments.map((each) => drawnBetween(each, move(startOf(each)), move(endOf(each)))),
 });
-
-export const renamePiece =
-  (typed: string): PieceEdit =>
-  (piece) =>
-    andThen(readName(oneLine(typed)), (name) => accept(name === piece.name ? piece : { ...piece, name }));
 
 /** Left for right. The sides keep their order, so everything that refers to them stays in place. */
 export const mirrorPiece: PieceEdit = (piece) => {

@@ -1,0 +1,68 @@
+import { distanceTo } from '@/lib/geometry/contact';
+import { best } from '@/lib/geometry/loop';
+import { midpoint, type Point } from '@/lib/geometry/point';
+import { chordOf, pointAt } from '@/lib/geometry/span';
+
+import { cornerName } from './drawn';
+import type { PieceEdit } from './edits/change';
+import { removeCutout } from './edits/cutouts';
+import { removeDiagonal } from './edits/measure';
+import { deleteCorner, deleteSide } from './edits/outline';
+import { removeSeam } from './edits/seams';
+import type { Feature, FinishedPiece, SolvedSide } from './shapes';
+import { sideById, stationPoint } from './station';
+
+export type Landmark = { feature: Feature; name: string; at: Point };
+
+/** Everything on a piece that can be selected, with its name and its place. */
+export function landmarksOf({
+  piece,
+  outline: { sides, diagonals },
+  cutouts,
+  seams,
+}: FinishedPiece): Landmark[] {
+  const corner = (id: string): string => cornerName(sideById(sides, id).segment.order, sides.length);
+  return [
+    ...sides.flatMap((side): Landmark[] => {
+      const { id, order } = side.segment;
+      const name = piece.closed || order > 0 ? `Corner ${cornerName(order, sides.length)}` : 'First point';
+      return [
+        { feature: { kind: 'side', id }, name: `Side ${side.letter}`, at: pointAt(side, 0.5) },
+        { feature: { kind: 'corner', id }, name, at: side.from },
+      ];
+    }),
+    ...diagonals.map(({ diagonal: { id, cornerIds }, from, to }): Landmark => ({
+      feature: { kind: 'diagonal', id },
+      name: `Diagonal ${cornerIds.map(corner).join(' to ')}`,
+      at: midpoint(from, to),
+    })),
+    ...cutouts.map(({ cutout: { id }, name, centre }): Landmark => ({
+      feature: { kind: 'cutout', id },
+      name,
+      at: centre,
+    })),
+    ...piece.seams.map((seam, index): Landmark => {
+      const span = seams.find((placed) => placed.seam === seam);
+      const at = span ? midpoint(span.from, span.to) : stationPoint(sideById(sides, seam.sideId), seam);
+      return { feature: { kind: 'seam', id: seam.id }, name: `Seam ${index + 1}`, at };
+    }),
+  ];
+}
+
+const REMOVALS: Record<Feature['kind'], (id: string) => PieceEdit> = {
+  side: deleteSide,
+  corner: deleteCorner,
+  diagonal: removeDiagonal,
+  cutout: removeCutout,
+  seam: removeSeam,
+};
+
+export const removeFeature = ({ kind, id }: Feature): PieceEdit => REMOVALS[kind](id);
+
+/** The side that something put down at a point is measured from: a near, long one, and a front rather than a wall. */
+export function referenceSide(sides: SolvedSide[], point: Point): SolvedSide | undefined {
+  const handicapMm = (side: SolvedSide): number =>
+    (side.segment.edge === 'backsplash' ? 400 : side.segment.edge === 'plain' ? 100 : 0) +
+    (chordOf(side) < 700 ? 400 : 0);
+  return best(sides, (side) => -distanceTo(side, point) - handicapMm(side));
+}
