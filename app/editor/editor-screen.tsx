@@ -1,5 +1,34 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
-export function EditorScreen(): ReactNode {
+import type { RouteProps } from '@/app/routes';
+import { WithProject } from '@/components/with-project';
+import { cutList } from '@/lib/drawing/cut-list';
+
+import { PieceEditor } from './piece-editor';
+
+function Leave({ onLeave }: { onLeave: () => void }): null {
+  useEffect(onLeave, [onLeave]);
   return null;
+}
+
+export function EditorScreen({ route: { params }, navigation }: RouteProps<'Editor'>): ReactNode {
+  return (
+    <WithProject projectId={params.projectId}>
+      {(project) => {
+        const listed = cutList(project).find(({ piece }) => piece.id === params.pieceId);
+        return listed ? (
+          <PieceEditor
+            key={params.pieceId}
+            project={project}
+            finished={listed}
+            sketchId={params.sketchId}
+            validating={params.validate ?? false}
+            onPiece={(pieceId) => navigation.setParams({ pieceId, validate: false })}
+          />
+        ) : (
+          <Leave onLeave={navigation.goBack} />
+        );
+      }}
+    </WithProject>
+  );
 }

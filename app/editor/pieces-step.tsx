@@ -1,11 +1,93 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
+import { RunningTotal } from '@/app/quote/running-total';
+import { IconButton } from '@/components/button';
+import { Entry } from '@/components/entry';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch } from '@/components/store-hooks';
+import { Thumbnail } from '@/components/thumbnail';
+import { Words } from '@/components/words';
+import { space } from '@/constants/theme';
+import { addPiece } from '@/lib/data/drawing/pieces';
+import { finishPiece } from '@/lib/drawing/finish';
+import { stateOfPiece } from '@/lib/drawing/summary';
+import type { Template } from '@/lib/drawing/templates';
+import type { Piece } from '@/lib/model/piece';
 
-export function PiecesStep({ project }: StepProps): ReactNode {
+import { PieceSheet } from './piece-sheet';
+import { TemplateTiles } from './template-tiles';
+import { UndoButtons } from './undo-buttons';
+
+type RowProps = { piece: Piece; thicknessMm: number; onMore: (pieceId: string) => void };
+
+function PieceEntry({ piece, thicknessMm, onMore }: RowProps): ReactNode {
+  const navigation = useNavigation();
+  const finished = finishPiece(piece, thicknessMm);
+  const state = stateOfPiece(finished);
   return (
-    <WizardPage project={project} step="pieces">
-      {null}
-    </WizardPage>
+    <Entry
+      title={piece.name}
+      label={`${piece.name}, ${state}`}
+      detail={
+        <Words as="detail" tone={finished.faults.length > 0 ? 'fault' : undefined}>
+          {state}
+        </Words>
+      }
+      lead={<Thumbnail pieces={[piece]} thicknessMm={thicknessMm} />}
+      aside={
+        <IconButton
+          icon="more-horizontal"
+          label={`More for ${piece.name}`}
+          onPress={() => onMore(piece.id)}
+        />
+      }
+      onPress={() => navigation.navigate('Editor', { projectId: piece.projectId, pieceId: piece.id })}
+    />
   );
 }
+
+export function PiecesStep({ project }: StepProps): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const [openId, setOpenId] = useState<string>();
+  const opened = project.pieces.find(({ id }) => id === openId);
+  const add = (template: Template): void => {
+    // A second tap can land while the editor is sliding in.
+    if (!navigation.isFocused()) return;
+    const added = dispatch(addPiece(project.id, template));
+    if (report(added) && added.ok)
+      navigation.navigate('Editor', { projectId: project.id, pieceId: added.value.id });
+  };
+  return (
+    <>
+      <WizardPage
+        project={project}
+        step="pieces"
+        body="list"
+        actions={<UndoButtons projectId={project.id} />}
+      >
+        <FlatList
+          data={project.pieces}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <PieceEntry piece={item} thicknessMm={project.thicknessMm} onMore={setOpenId} />
+          )}
+          ListFooterComponent={
+            <View style={styles.adding}>
+              <Words as="caption">{project.pieces.length ? 'Add a piece' : 'Start from a shape'}</Words>
+              <TemplateTiles onChoose={add} />
+            </View>
+          }
+        />
+        {project.pieces.length > 0 && <RunningTotal project={project} />}
+      </WizardPage>
+      {opened && <PieceSheet piece={opened} onClose={() => setOpenId(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ adding: { gap: space.sm, paddingVertical: space.md } });

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import type { IconName } from '@/components/icon';
+import { MeasurePad, type PadProps } from '@/components/measure/measure-pad';
+import { size, tint } from '@/constants/theme';
+
+import type { Editor } from '../use-editor';
+
+type Props = Omit<PadProps, 'ref'> & {
+  editor: Editor;
+  /** A last, square control in the row of chips. */
+  more?: { label: string; icon: IconName; onPress: () => void };
+};
+
+/** The keypad with one row of chips, so that every panel is as tall as the next and the drawing keeps still. */
+export function EditorPad({ editor: { attachPad, commit }, more, children, ...pad }: Props): ReactNode {
+  return (
+    <MeasurePad {...pad} ref={attachPad}>
+      <View style={styles.row}>
+        <View style={styles.chips}>{children}</View>
+        {more && <IconButton {...more} onPress={() => commit() && more.onPress()} style={styles.more} />}
+      </View>
+    </MeasurePad>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6, minHeight: size.touch },
+  chips: { flex: 1, justifyContent: 'center' },
+  more: { borderWidth: size.hairline, borderColor: tint.rule, borderRadius: size.corner },
+});

@@ -1,0 +1,104 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+
+import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
+import { MarksView } from '@/components/marks-view';
+import { doubtsOf } from '@/lib/drawing/doubts';
+import { finishPiece } from '@/lib/drawing/finish';
+import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
+import { sideById } from '@/lib/drawing/station';
+import { editorFigure } from '@/lib/figure/editor';
+import { pickFeature, REACH } from '@/lib/figure/pick';
+import { toolMarks } from '@/lib/figure/tool-marks';
+import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
+import { boxOf, type Box } from '@/lib/geometry/box';
+import type { Point } from '@/lib/geometry/point';
+import { line } from '@/lib/geometry/span';
+
+import { grabFeature } from './canvas-drags';
+import { tapCanvas, type Touch } from './canvas-taps';
+import { LandmarkTargets } from './landmark-targets';
+import type { Editor } from './use-editor';
+
+const MARGIN = 44;
+/** The empty sheet that an outline is tapped out on. It keeps still while the outline fits on it. */
+const SHEET = line({ x: -200, y: 200 }, { x: 3200, y: -2200 });
+
+const isDrawing = ({ tool, finished }: Editor): boolean =>
+  (tool.name === 'line' || tool.name === 'arc') && !finished.piece.closed;
+
+const boundsOf = ({ outline, sides, cutouts }: FinishedPiece, drawing: boolean): Box =>
+  boxOf([
+    ...outline.sides,
+    ...sides,
+    ...cutouts.flatMap(({ loop }) => loop),
+    ...(drawing || sides.length === 0 ? [SHEET] : []),
+  ]);
+
+function shownPiece({ finished, trial }: Editor, thicknessMm: number): FinishedPiece {
+  let count = 0;
+  const tried = trial?.(finished.piece, () => `trial-${count++}`);
+  return tried?.ok ? finishPiece(tried.value, thicknessMm) : finished;
+}
+
+/** The points that the tool in hand has been given. */
+function heldPoints({ tool, finished: { outline } }: Editor): Point[] {
+  if (tool.name === 'dimension')
+    return tool.cornerIds.flatMap((id) => sideById(outline.sides, id)?.from ?? []);
+  return 'start' in tool && tool.start && outline.sides.length === 0 ? [tool.start] : [];
+}
+
+type Props = { editor: Editor; thicknessMm: number; corner: ReactNode };
+
+export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
+  const canvas = useRef<CanvasHandle>(null);
+  const { finished, tool } = editor;
+  const shown = shownPiece(editor, thicknessMm);
+  const findings = [...shown.faults, ...doubtsOf(shown)];
+  const selected = tool.name === 'select' ? editor.selected : undefined;
+  const figureIn = (view: Viewport): ReturnType<typeof editorFigure> =>
+    editorFigure(shown, view, { selected: selected?.feature, findings });
+
+  const [x, y] = [selected?.at.x, selected?.at.y];
+  useEffect(() => {
+    if (x !== undefined && y !== undefined) canvas.current?.reveal({ x, y });
+  }, [x, y]);
+
+  const touchAt = (at: Point, view: Viewport, again?: Feature): Touch => ({
+    at: fromScreen(view, at),
+    reachMm: REACH / view.scale,
+    pick: (...kinds) =>
+      pickFeature(finished, figureIn(view).labels, view, at, {
+        kinds: kinds.length ? kinds : undefined,
+        selected: again,
+      }),
+  });
+
+  return (
+    <ZoomCanvas
+      ref={canvas}
+      label={`Drawing of ${finished.piece.name}`}
+      bounds={boundsOf(finished, isDrawing(editor))}
+      margin={isDrawing(editor) ? MARGIN / 2 : MARGIN}
+      corner={corner}
+      onTap={(at, view) => tapCanvas(editor, touchAt(at, view, selected?.feature))}
+      grab={(at, view) => grabFeature(editor, pickFeature(finished, [], view, at), at, view)}
+    >
+      {(view) => (
+        <>
+          <MarksView marks={[...figureIn(view).marks, ...toolMarks(heldPoints(editor), view)]} frame={view} />
+          <LandmarkTargets
+            landmarks={editor.landmarks}
+            view={view}
+            onActivate={({ feature, at }) =>
+              tapCanvas(editor, {
+                ...touchAt(toScreen(view, at), view),
+                pick: (...kinds) =>
+                  kinds.length === 0 || kinds.includes(feature.kind) ? feature : undefined,
+              })
+            }
+          />
+        </>
+      )}
+    </ZoomCanvas>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/button';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { redoDrawing, selectHistory, undoDrawing } from '@/lib/data/drawing/undo';
+
+type Props = { projectId: string; before?: () => void; onChanged?: (pieceId: string) => void };
+
+export function UndoButtons({ projectId, before, onChanged }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const canUndo = useAppSelector((state) => selectHistory(state, projectId).past.length > 0);
+  const canRedo = useAppSelector((state) => selectHistory(state, projectId).future.length > 0);
+  const travel = (step: typeof undoDrawing): void => {
+    before?.();
+    const outcome = dispatch(step(projectId));
+    if (report(outcome) && outcome.ok && outcome.value) onChanged?.(outcome.value.id);
+  };
+  return (
+    <>
+      <IconButton
+        icon="corner-up-left"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={() => travel(undoDrawing)}
+      />
+      <IconButton
+        icon="corner-up-right"
+        label="Redo"
+        disabled={!canRedo}
+        onPress={() => travel(redoDrawing)}
+      />
+    </>
+  );
+}

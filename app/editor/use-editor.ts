@@ -1,0 +1,133 @@
+import { useRef, useState } from 'react';
+
+import type { PadHandle } from '@/components/measure/measure-pad';
+import { useQuestions } from '@/components/questions';
+import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { editPiece, rehearseEdit } from '@/lib/data/drawing/pieces';
+import { settingsChanged } from '@/lib/data/settings';
+import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { landmarksOf, removeFeature, type Landmark } from '@/lib/drawing/features';
+import type { Feature, Finding, FinishedPiece } from '@/lib/drawing/shapes';
+import { sameFeature } from '@/lib/figure/pick';
+import { best } from '@/lib/geometry/loop';
+import { distance, type Point } from '@/lib/geometry/point';
+import type { Outcome } from '@/lib/model/outcome';
+import type { Cutout, Piece } from '@/lib/model/piece';
+import type { Settings } from '@/lib/model/settings';
+
+/** The tool in hand, with what it has been given so far. */
+export type Tool =
+  | { name: 'select'; form?: 'legs' | 'notch' | 'bump-out' }
+  | { name: 'line' | 'arc'; start?: Point; typing?: boolean }
+  | { name: 'dimension'; cornerIds: string[] }
+  | { name: 'cutout'; kind: Cutout['kind'] | 'sink-and-tap' }
+  | { name: 'seam' }
+  | { name: 'delete' | 'square' };
+
+export type EditorSheet = 'piece' | 'findings' | 'more';
+
+export type Editor = {
+  finished: FinishedPiece;
+  landmarks: Landmark[];
+  tool: Tool;
+  /** Falls back to the first side when what was selected is gone. */
+  selected?: Landmark;
+  /** An edit shown on the canvas but not made: a drag in progress, or a notch being sized. */
+  trial?: PieceEdit;
+  sheet?: EditorSheet;
+  lastUsed: Settings['lastUsed'];
+  attachPad: (pad: PadHandle | null) => void;
+  /** Saves what is half typed. When that is refused, nothing else should happen. */
+  commit: () => boolean;
+  discard: () => void;
+  focusField: (label: string) => void;
+  take: (tool: Tool) => void;
+  select: (feature: Feature | undefined) => void;
+  /** Takes the user to a fault or a doubt. */
+  show: (finding: Finding) => void;
+  open: (sheet: EditorSheet | undefined) => void;
+  tryOut: (edit: PieceEdit | undefined) => void;
+  apply: (edit: PieceEdit) => Outcome<Piece>;
+  /** For a tap: saves what is typed first, and shows a refusal. */
+  act: (edit: PieceEdit) => Piece | undefined;
+  /** As `act`, but first says which entries the edit would clear. */
+  propose: (edit: PieceEdit, verb: string) => Promise<Piece | undefined>;
+  remove: (landmark: Landmark) => Promise<void>;
+  remember: (sizes: Partial<Settings['lastUsed']>) => void;
+};
+
+const clearing = (losses: string[]): string | undefined =>
+  losses.length ? `This clears ${losses.join('; ')}.` : undefined;
+
+export function useEditor(finished: FinishedPiece, validating: boolean): Editor {
+  const { projectId, id: pieceId, closed } = finished.piece;
+  const dispatch = useAppDispatch();
+  const { report, confirm } = useQuestions();
+  const lastUsed = useAppSelector((state) => state.settings.lastUsed);
+  const pad = useRef<PadHandle>(null);
+  const [tool, setTool] = useState<Tool>(closed ? { name: 'select' } : { name: 'line' });
+  const [feature, setFeature] = useState<Feature>();
+  const [trial, setTrial] = useState<{ edit: PieceEdit }>();
+  const [sheet, setSheet] = useState<EditorSheet | undefined>(validating ? 'findings' : undefined);
+  const landmarks = landmarksOf(finished);
+
+  const commit = (): boolean => pad.current?.commit() ?? true;
+  const take = (next: Tool): void => {
+    if (commit()) setTool(next);
+  };
+  const apply = (edit: PieceEdit): Outcome<Piece> => dispatch(editPiece(projectId, pieceId, edit));
+  const make = (edit: PieceEdit): Piece | undefined => {
+    const outcome = apply(edit);
+    return report(outcome) && outcome.ok ? outcome.value : undefined;
+  };
+  const lossesOf = (edit: PieceEdit): string[] | undefined => {
+    const outcome = dispatch(rehearseEdit(projectId, pieceId, edit));
+    return report(outcome) && outcome.ok ? outcome.value : undefined;
+  };
+
+  return {
+    finished,
+    landmarks,
+    tool,
+    selected: landmarks.find((landmark) => sameFeature(landmark.feature, feature)) ?? landmarks[0],
+    trial: trial?.edit,
+    sheet,
+    lastUsed,
+    attachPad: (handle) => {
+      pad.current = handle;
+    },
+    commit,
+    discard: () => pad.current?.discard(),
+    focusField: (label) => pad.current?.focus(label),
+    take,
+    select: (next) => {
+      setFeature(next);
+      setTool({ name: 'select' });
+    },
+    show: ({ feature: at, at: point }) => {
+      const nearest = point && best(landmarks, (landmark) => -distance(landmark.at, point));
+      setFeature(at ?? nearest?.feature);
+      setTool({ name: 'select' });
+    },
+    open: setSheet,
+    tryOut: (edit) => setTrial(edit && { edit }),
+    apply,
+    act: (edit) => (commit() ? make(edit) : undefined),
+    propose: async (edit, verb) => {
+      const losses = lossesOf(edit);
+      return losses && (losses.length === 0 || (await confirm(`${verb}?`, clearing(losses), verb)))
+        ? make(edit)
+        : undefined;
+    },
+    remove: async ({ feature: doomed, name }) => {
+      const edit = removeFeature(doomed);
+      const losses = lossesOf(edit);
+      const outlineGoes = doomed.kind === 'side' || doomed.kind === 'corner';
+      const title = `Delete ${name.charAt(0).toLowerCase()}${name.slice(1)}?`;
+      if (!losses || !(await confirm(title, clearing(outlineGoes || losses.length > 1 ? losses : []))))
+        return;
+      if (make(edit)) setTool({ name: 'select' });
+    },
+    remember: (sizes) => dispatch(settingsChanged({ lastUsed: { ...lastUsed, ...sizes } })),
+  };
+}

@@ -1,0 +1,89 @@
+import { expect, type Page } from '@playwright/test';
+
+import { button, centre, choose, field, key, tap } from './touch';
+
+export const canvas = (page: Page) => page.getByRole('group', { name: /^Drawing of/ });
+
+/** Taps the canvas where a side, corner or cut-out is, as a finger would. */
+export async function touch(page: Page, name: string) {
+  // The drawing is fitted anew a frame after the panel changes height.
+  await page.evaluate(() => new Promise((done) => setTimeout(() => requestAnimationFrame(done), 60)));
+  const { x, y } = await centre(button(page, name));
+  await page.touchscreen.tap(x, y);
+}
+
+/** Types each number and presses Next after it. A null only moves on. */
+export async function enter(page: Page, ...numbers: (number | null)[]) {
+  for (const number of numbers) {
+    if (number !== null) await key(page, number);
+    await tap(page, 'Next');
+  }
+}
+
+export async function retype(page: Page, label: string, number: number) {
+  await field(page, label).tap();
+  await key(page, number);
+}
+
+export async function drawRectangle(page: Page, width: number, depth: number) {
+  await tap(page, 'Rectangle');
+  await enter(page, width, depth);
+  await tap(page, 'Go back');
+}
+
+/** The two walls with splashes and the two polished fronts of an L, from its side A. */
+export async function measureCornerTop(page: Page, depth: number, end: 'Plain' | 'Polished') {
+  await choose(page, 'Splash');
+  await enter(page, 3000);
+  if (end !== 'Plain') await choose(page, end);
+  await enter(page, depth);
+  for (let front = 0; front < 2; front++) {
+    await choose(page, 'Polished');
+    await enter(page, null);
+  }
+  await enter(page, depth);
+  await choose(page, 'Splash');
+  await key(page, 2000);
+}
+
+export async function treatCorner(page: Page, corner: string, kind: 'Radius' | 'Chamfer', mm: number) {
+  await touch(page, `Corner ${corner}`);
+  await choose(page, kind);
+  await key(page, mm);
+}
+
+/** The Worktop of the reference kitchen. */
+export async function drawWorktop(page: Page) {
+  await tap(page, 'L-shape');
+  await measureCornerTop(page, 620, 'Polished');
+  await treatCorner(page, 'B/C', 'Radius', 30);
+  await treatCorner(page, 'C/D', 'Radius', 10);
+  await choose(page, 'Cut-out');
+  await touch(page, 'Side C');
+  await key(page, 1000);
+  await choose(page, 'Cut-out');
+  await choose(page, 'Hob');
+  await touch(page, 'Side D');
+  await key(page, 750);
+  await tap(page, 'Go back');
+}
+
+export async function drawKitchen(page: Page) {
+  await drawWorktop(page);
+  await tap(page, 'Rectangle', /name, note and copies$/);
+  await field(page, 'Name').fill('Island');
+  await tap(page, 'Close');
+  for (const [edge, mm] of [
+    ['Polished', 1800],
+    ['45° mitre', 900],
+    ['Polished', null],
+    ['Polished', null],
+  ] as const) {
+    await choose(page, edge);
+    await enter(page, mm);
+  }
+  await treatCorner(page, 'D/A', 'Radius', 50);
+  await treatCorner(page, 'C/D', 'Chamfer', 40);
+  await tap(page, 'Go back');
+  await expect(button(page, /^Island, Closed/)).toBeVisible();
+}
