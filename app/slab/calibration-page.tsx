@@ -15,6 +15,7 @@ import { slabName } from '@/lib/drawing/slab-layout';
 import { cornersFigure } from '@/lib/figure/slab';
 import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
 import { distance, minus, plus, type Point } from '@/lib/geometry/point';
+import type { Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
 import { readLength, writeMm } from '@/lib/units/length';
@@ -29,6 +30,8 @@ const PROMPTS = [
   'Now tap the opposite corner.',
   'Drag a corner to adjust it, and enter the slab’s real size.',
 ];
+
+const written = (mm: number | undefined): string => (mm === undefined ? '' : writeMm(mm));
 
 export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const dispatch = useAppDispatch();
@@ -64,17 +67,26 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
     return { move, drop: move, cancel: () => setCorners(corners) };
   };
 
-  const measure = (label: string, field: keyof Size): Measure => ({
-    label,
-    value: real[field] === undefined ? '' : writeMm(real[field]),
-    unit: 'mm',
-    enter: (typed) => {
-      const length = readLength(typed);
-      if (length.ok) entered.current = { ...entered.current, [field]: length.value };
-      setReal(entered.current);
-      return length;
+  const enter = (field: keyof Size, typed: string): Outcome<number> => {
+    const length = readLength(typed);
+    if (length.ok) entered.current = { ...entered.current, [field]: length.value };
+    setReal(entered.current);
+    return length;
+  };
+  const measures: Measure[] = [
+    {
+      label: 'Slab width',
+      value: written(real.widthMm),
+      unit: 'mm',
+      enter: (typed) => enter('widthMm', typed),
     },
-  });
+    {
+      label: 'Slab height',
+      value: written(real.heightMm),
+      unit: 'mm',
+      enter: (typed) => enter('heightMm', typed),
+    },
+  ];
   const calibrate = (): void => {
     const { widthMm, heightMm } = entered.current;
     if (!widthMm || !heightMm) return setFault('Enter the slab’s real width and height.');
@@ -114,13 +126,7 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
       </ZoomCanvas>
       {corners.length > 1 && (
         <View style={styles.panel}>
-          <MeasurePad
-            subject={slab.id}
-            measures={[measure('Slab width', 'widthMm'), measure('Slab height', 'heightMm')]}
-            walk
-            nextLabel="Done"
-            onNext={calibrate}
-          />
+          <MeasurePad subject={slab.id} measures={measures} walk nextLabel="Done" onNext={calibrate} />
         </View>
       )}
     </Page>

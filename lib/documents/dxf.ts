@@ -5,6 +5,7 @@ import { heightOf, widthOf } from '@/lib/geometry/box';
 import { sum } from '@/lib/geometry/loop';
 import { plus } from '@/lib/geometry/point';
 import type { EdgeKind } from '@/lib/model/piece';
+import { unaccented } from '@/lib/units/letters';
 
 import { writeDxf, type DxfLayer } from './dxf-writer';
 
@@ -14,16 +15,11 @@ const EDGE_COLOURS: Partial<Record<EdgeKind, number>> = { mitre45: 1, polished: 
 const [PART_COLOUR, SPLASH_COLOUR] = [7, 5];
 const GAP_MM = 100;
 const LONGEST_NAME = 30;
-/** Letters that are not an accent on another. */
-const SPELLED: Record<string, string> = { Æ: 'AE', Œ: 'OE', Ø: 'O', Ł: 'L', Đ: 'D', Ð: 'D', Þ: 'TH' };
 
 /** `P01_WORKTOP`. The number keeps layers apart, however little of the name survives in ASCII. */
 export const layerName = (number: string, pieceName: string): string =>
-  `${number} ${pieceName}`
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+  unaccented(`${number} ${pieceName}`)
     .toUpperCase()
-    .replace(/[ÆŒØŁĐÐÞ]/g, (letter) => SPELLED[letter])
     .replace(/[^A-Z0-9-]+/g, '_')
     .slice(0, LONGEST_NAME)
     .replace(/_$/, '');

@@ -1,5 +1,5 @@
 import { photoExtent } from '@/lib/drawing/slab-calibration';
-import { layoutOf, slabName, troublesOf } from '@/lib/drawing/slab-layout';
+import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/drawing/slab-layout';
 import { rectangleOf, stonesOf } from '@/lib/drawing/slab-stones';
 import type { Mark, Scene, TextStyle } from '@/lib/figure/marks';
 import { boxOnScreen, slabFigure } from '@/lib/figure/slab';
@@ -8,7 +8,7 @@ import { fitViewport } from '@/lib/figure/viewport';
 import { joined, sizeText } from '@/lib/figure/wording';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import type { Project } from '@/lib/model/project';
-import type { CalibratedSlab } from '@/lib/model/slab';
+import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
 
 import { requireSound, stoneLayers } from './dxf';
 import { writeDxf } from './dxf-writer';
@@ -19,6 +19,12 @@ const MARGIN = 20;
 const FOOT = 58;
 const TITLE: TextStyle = { size: 18, tone: 'text', face: 'serif' };
 const DETAIL: TextStyle = { size: 12, tone: 'textSoft' };
+
+/** The slabs that have something on them. */
+export function laidOutSlabs(project: Project): CalibratedSlab[] {
+  const used = new Set(stonesOf(project).map((stone) => placementOf(stone)?.slabPhotoId));
+  return project.slabPhotos.filter(isCalibrated).filter(({ id }) => used.has(id));
+}
 
 /** The slab's lower left corner is the origin. Throws if a piece is at fault. */
 export function slabDxf(project: Project, slab: CalibratedSlab): string {

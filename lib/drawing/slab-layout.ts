@@ -5,7 +5,7 @@ import { best } from '@/lib/geometry/loop';
 import { minus, plus, rotate, toRadians, type Point } from '@/lib/geometry/point';
 import type { Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
-import { isCalibrated, type CalibratedSlab, type SlabPhoto } from '@/lib/model/slab';
+import type { CalibratedSlab, SlabPhoto } from '@/lib/model/slab';
 
 import { moveStone, stonesOf, type Stone } from './slab-stones';
 
@@ -69,10 +69,4 @@ export function stoneAt(
   const under = layout.filter(({ edges }) => encloses(edges, point));
   const near = under.length > 0 ? under : layout.filter((stone) => away(stone) <= reachMm);
   return near.find(({ number }) => number === preferred) ?? best(near, (stone) => -away(stone));
-}
-
-/** The slabs that have something on them. */
-export function laidOutSlabs(project: Project): CalibratedSlab[] {
-  const used = new Set(stonesOf(project).map((stone) => placementOf(stone)?.slabPhotoId));
-  return project.slabPhotos.filter(isCalibrated).filter(({ id }) => used.has(id));
 }
