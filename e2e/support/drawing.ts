@@ -87,3 +87,23 @@ export async function drawKitchen(page: Page) {
   await tap(page, 'Go back');
   await expect(button(page, /^Island, Closed/)).toBeVisible();
 }
+
+/** The editor's own line on the piece, such as "Closed · 1.80 m²". */
+export const pieceState = (page: Page) => button(page, /name, note and copies$/);
+
+/** Taps the canvas at fractions of its width and height. */
+export async function touchAt(page: Page, across: number, down: number) {
+  const box = (await canvas(page).boundingBox())!;
+  await page.touchscreen.tap(box.x + box.width * across, box.y + box.height * down);
+}
+
+/** Every side's length, read by stepping round the piece from side A. */
+export async function readLengths(page: Page) {
+  await touch(page, 'Side A');
+  const lengths: number[] = [];
+  for (let left = await button(page, /^Side [A-Z]+$/).count(); left > 0; left--) {
+    lengths.push(Number(await field(page, 'Length').inputValue()));
+    await tap(page, 'Next');
+  }
+  return lengths;
+}

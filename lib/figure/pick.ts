@@ -40,7 +40,7 @@ function candidates(
     // A corner wins over its own sides, but leaves the middle of a short one to that side.
     const shortest = Math.min(chordOf(side), chordOf(around(outline.sides, index, -1))) * view.scale;
     const points = distance(side.from, at) * view.scale;
-    const off = points <= REACH ? points - Math.min(REACH * 0.75, shortest / 3) : Infinity;
+    const off = points <= REACH ? points - Math.min(REACH * 0.75, shortest / 5) : Infinity;
     return { feature: { kind: 'corner', id: side.segment.id } as const, off };
   });
   return [

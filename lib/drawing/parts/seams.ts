@@ -38,9 +38,8 @@ function snapTargets(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], al
     const target = run && best([run.from, run.to], (end) => -distance(end, after.from));
     if (!target) return [];
     const ends = [alongSide(side, after.from), alongSide(side, target)];
-    const near =
-      alongMm >= Math.min(...ends) - TOLERANCE.seamSnapMm &&
-      alongMm <= Math.max(...ends) + TOLERANCE.seamSnapMm;
+    const reach = TOLERANCE.seamSnapMm + TOLERANCE.touchMm;
+    const near = alongMm >= Math.min(...ends) - reach && alongMm <= Math.max(...ends) + reach;
     return near ? [target] : [];
   });
 }

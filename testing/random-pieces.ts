@@ -1,0 +1,117 @@
+import { array, boolean, constantFrom, integer, nat, record, type Arbitrary } from 'fast-check';
+
+import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { curveSide, setMajor, setRadius, setRise } from '@/lib/drawing/edits/curve';
+import { addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
+import { setAllowance, setEdge, setTreatment } from '@/lib/drawing/edits/finishes';
+import { measureAngle, measureAngleByLegs, measureDiagonal, measureSide } from '@/lib/drawing/edits/measure';
+import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
+import {
+  closeOutline,
+  deleteCorner,
+  deleteSide,
+  drawMeasured,
+  drawTo,
+  moveCorner,
+  splitSide,
+} from '@/lib/drawing/edits/outline';
+import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
+import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
+import type { SolvedSide } from '@/lib/drawing/shapes';
+import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { pieceFromTemplate, type Template } from '@/lib/drawing/templates';
+import { distance } from '@/lib/geometry/point';
+import { chordOf, pointAt } from '@/lib/geometry/span';
+import { refuse } from '@/lib/model/outcome';
+import type { Piece } from '@/lib/model/piece';
+
+import { countingIds } from './ids';
+
+type Dice = { side: SolvedSide; other: SolvedSide; id: string; n: number; flag: boolean };
+
+const along = ({ side, n }: Dice): number => Math.round((chordOf(side) * n) / 1000);
+
+/** Every kind of edit, with its numbers taken from `n` (0 to 1000). */
+const EDITS = {
+  length: ({ id, side, n }) => measureSide(id, Math.round(chordOf(side) * (0.9 + n / 5000))),
+  wildLength: ({ id, n }) => measureSide(id, n * 20),
+  angle: ({ id, side, n }) => measureAngle(id, (side.cornerDeg ?? 90) + (n - 500) / 250),
+  wildAngle: ({ id, n }) => measureAngle(id, n * 0.36),
+  legs: ({ id, n }) => measureAngleByLegs(id, [1000, 1000], 1400 + n / 40),
+  diagonal: ({ id, side, other, n }) =>
+    measureDiagonal(id, other.segment.id, distance(side.from, other.from) + (n - 500) / 50),
+  wildDiagonal: ({ id, other, n }) => measureDiagonal(id, other.segment.id, n * 8),
+  curve: ({ id }) => curveSide(id),
+  radius: ({ id, side, n }) => setRadius(id, chordOf(side) * (0.5 + n / 200)),
+  rise: ({ id, n }) => setRise(id, n / 4),
+  major: ({ id, flag }) => setMajor(id, flag),
+  edge: ({ id, n }) => setEdge(id, (['plain', 'polished', 'mitre45', 'backsplash'] as const)[n % 4], 100),
+  allowance: ({ id, n, flag }) => setAllowance(id, flag ? n % 40 : -(n % 6)),
+  treatment: ({ id, n, flag }) =>
+    setTreatment(id, { kind: flag ? 'radius' : 'chamfer', sizeMm: [10, 30, 100, 300][n % 4] }),
+  cutout: (dice) => addCutout(dice.flag ? 'sink' : 'hole', dice.id, { alongMm: along(dice) }),
+  tap: () => (piece, newId) => addTapHole(piece.cutouts[0]?.id)(piece, newId),
+  seam: (dice) => addSeam({ sideId: dice.id, alongMm: along(dice), fromEnd: dice.flag }),
+  cornerSeam: ({ id }) => addCornerSeam(id),
+  mirror: () => mirrorPiece,
+  turn: () => turnPiece,
+  drag: ({ id, side, n }) => moveCorner(id, { x: side.from.x + n - 500, y: side.from.y + (n % 100) }),
+  split: ({ id, side, n }) => splitSide(id, pointAt(side, n / 1000)),
+  notch: (dice) =>
+    notchSide(dice.id, {
+      alongMm: 1 + along(dice),
+      widthMm: 150,
+      depthMm: 60,
+      outward: dice.flag,
+      fromEnd: dice.n % 2 === 0,
+    }),
+  cornerNotch: ({ id, n }) => notchCorner(id, 50, 1 + n / 4),
+  deleteSide: ({ id }) => deleteSide(id),
+  deleteCorner: ({ id }) => deleteCorner(id),
+  drawTo: ({ n, flag }) => drawTo({ x: n * 3, y: (n * 37) % 2000 }, { curved: flag }),
+  drawMeasured: ({ n }) => drawMeasured(1 + n, 45 * (n % 8)),
+  close: ({ flag }) => closeOutline(flag),
+} satisfies Record<string, (dice: Dice) => PieceEdit>;
+
+export type EditKind = keyof typeof EDITS;
+export type Throw = { kind: EditKind; side: number; other: number; n: number; flag: boolean };
+
+export const EVERY_EDIT = Object.keys(EDITS) as EditKind[];
+
+export const editFor =
+  ({ kind, n, flag, ...places }: Throw): PieceEdit =>
+  (piece, newId) => {
+    const { sides } = solveOutline(piece);
+    if (sides.length === 0) return refuse('Nothing is drawn.');
+    const [side, other] = [places.side, places.other].map((place) => sides[place % sides.length]);
+    return EDITS[kind]({ side, other, id: side.segment.id, n, flag })(piece, newId);
+  };
+
+export const anyThrow = (kinds: EditKind[] = EVERY_EDIT): Arbitrary<Throw> =>
+  record({
+    kind: constantFrom(...kinds),
+    side: nat(23),
+    other: nat(23),
+    n: integer({ min: 0, max: 1000 }),
+    flag: boolean(),
+  });
+
+export type Recipe = { template: Template; throws: Throw[] };
+
+export const anyRecipe = (kinds: EditKind[] = EVERY_EDIT, most = 12): Arbitrary<Recipe> =>
+  record({
+    template: constantFrom<Template>('rectangle', 'l-shape', 'u-shape', 'circle', 'polygon'),
+    throws: array(anyThrow(kinds), { maxLength: most, size: 'max' }),
+  });
+
+/** Makes each edit that is not refused and that `keep` agrees to. */
+export function cook({ template, throws }: Recipe, keep: (piece: Piece) => boolean = () => true): Piece {
+  const newId = countingIds();
+  return throws.reduce(
+    (piece, each) => {
+      const outcome = editFor(each)(piece, newId);
+      return outcome.ok && keep(outcome.value) ? outcome.value : piece;
+    },
+    pieceFromTemplate('project', 'Top', template, newId),
+  );
+}
