@@ -34,7 +34,8 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
-  const wide = useWindowDimensions().width >= size.wide;
+  const { width, height } = useWindowDimensions();
+  const wide = width >= size.wide || width > height;
   const nameOf = useFilingName();
   const { change, undo } = useSketchEdits(sketch);
   const pad = useRef<PadHandle>(null);
@@ -122,6 +123,12 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
                     caption: `Line ${selected + 1}${stroke.source === 'laser' ? ' · laser' : ''}`,
                     value: stroke.label ?? '',
                     unit: 'mm',
+                    spare: stroke.label
+                      ? {
+                          label: 'Clear',
+                          onPress: () => report(change((now) => labelStroke(now, selected, '', 'manual'))),
+                        }
+                      : undefined,
                     enter: (typed, source) => change((now) => labelStroke(now, selected, typed, source)),
                   },
                 ]}

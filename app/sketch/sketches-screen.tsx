@@ -70,7 +70,7 @@ export function SketchesScreen(): ReactNode {
             </View>
           ) : undefined
         }
-        empty={<EmptyNote text="No sketches yet – take a photo and draw on it" />}
+        empty={<EmptyNote text="No sketches yet – take a photo" />}
         entry={(row) => <SketchEntry row={row} filedUnder={nameOf(row)} />}
       />
     </Page>

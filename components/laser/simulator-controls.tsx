@@ -28,7 +28,8 @@ export function SimulatorControls({ simulator, onUsed }: Props): ReactNode {
     setFault(reading.ok ? undefined : reading.reason);
     if (!reading.ok) return;
     onUsed?.();
-    simulator.send(Math.round(reading.value));
+    // Once the sheet that holds these controls has gone, and the field beneath has the focus again.
+    setTimeout(() => simulator.send(Math.round(reading.value)));
   };
   const flip = (name: keyof SimulatorSwitches): void => {
     onUsed?.();

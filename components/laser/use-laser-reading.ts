@@ -1,13 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { watchReadings } from '@/lib/data/laser/link';
 
 import { useAppDispatch } from '../store-hooks';
 
-/** The keypads of the screen in front. The last is on top, as when a sheet holds one of its own. */
-const pads: symbol[] = [];
+/** The keypads and sheets of the screen in front, from the bottom up. Only the top one can take a reading. */
+const layers: symbol[] = [];
+
+function addLayer(layer: symbol): () => void {
+  layers.push(layer);
+  return () => void layers.splice(layers.indexOf(layer), 1);
+}
+
+/** Keeps readings from the fields beneath a sheet. A layout effect, so that a keypad inside the sheet lies above it. */
+export function useLaserCover(): void {
+  useLayoutEffect(() => addLayer(Symbol()), []);
+}
 
 /** Calls back once for each reading that arrives while `listening` and while this screen is in front. */
 export function useLaserReading(listening: boolean, onReading: (mm: number) => void): void {
@@ -20,15 +30,15 @@ export function useLaserReading(listening: boolean, onReading: (mm: number) => v
   useEffect(() => {
     if (!inFront) return;
     const pad = Symbol();
-    pads.push(pad);
+    const remove = addLayer(pad);
     const stop = dispatch(
       watchReadings((mm) => {
-        if (pads.at(-1) === pad) take(mm);
+        if (layers.at(-1) === pad) take(mm);
       }),
     );
     return () => {
       stop();
-      pads.splice(pads.indexOf(pad), 1);
+      remove();
     };
   }, [dispatch, inFront]);
 }

@@ -1,4 +1,4 @@
-import { boxesMeet, boxOfPoints, type Box } from '@/lib/geometry/box';
+import { boxesMeet, boxOf, boxOfPoints, type Box } from '@/lib/geometry/box';
 import { distanceTo } from '@/lib/geometry/contact';
 import { advance, distance, leftOf, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, line, type Span } from '@/lib/geometry/span';
@@ -12,6 +12,10 @@ import { fitViewport, fromScreen, toScreen, type Viewport } from './viewport';
 /** A label's text and where it stands. `anchor` is the point of the line that it belongs to. */
 type Plate = { text: string; anchor: Point; centre: Point; box: Box };
 type Label = Plate & { index: number };
+/** A line on screen, and the box beyond which it is too far to matter to a label. */
+type Course = { legs: Span[]; reach: Box };
+/** The other lines, and the labels placed so far. */
+type Surroundings = { view: Viewport; others: Course[]; taken: Plate[] };
 
 const LABEL_STYLE = { size: 16, tone: 'ink', bold: true } as const;
 const LABEL_HEIGHT = 24;
@@ -19,7 +23,7 @@ const LABEL_PADDING = 6;
 const EDGE_GAP = 2;
 /** Where along its line a label is tried, and then how many steps to the side. */
 const FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
-const SIDE_STEPS = [0, 1, -1, 2, -2, 3, -3];
+const SIDE_STEPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
 const TOUCH_REACH = 22;
 const SCENE_LONG_SIDE = 640;
 const SCENE_LEAST_SIDE = 96;
@@ -64,10 +68,13 @@ function stationAt(legs: Span[], along: number): { anchor: Point; sideways: Poin
   return { anchor: advance(legs[place].from, direction, left), sideways: leftOf(direction) };
 }
 
+const passesBy = ({ legs, reach }: Course, point: Point): boolean =>
+  holds(reach, point) && legs.some((leg) => distanceTo(leg, point) <= LABEL_HEIGHT);
+
 const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
 
 /** The first place that is clear of the labels before it, and none for a line that is out of view. */
-function placeLabel(text: string, legs: Span[], view: Viewport, taken: Plate[]): Plate | undefined {
+function placeLabel(text: string, legs: Span[], { view, others, taken }: Surroundings): Plate | undefined {
   const [halfWidth, halfHeight] = [textWidth(text, LABEL_STYLE) / 2 + LABEL_PADDING, LABEL_HEIGHT / 2];
   const length = legs.reduce((sum, leg) => sum + chordOf(leg), 0);
   const inView = grown(boxOfFrame(view), EDGE_GAP);
@@ -76,24 +83,33 @@ function placeLabel(text: string, legs: Span[], view: Viewport, taken: Plate[]):
   );
   // A label would hide the whole of a short line.
   const places = SIDE_STEPS.slice(length < 3 * halfWidth ? 1 : 0).flatMap((steps) =>
-    stations.map(({ anchor, sideways }): Plate => {
+    stations.flatMap(({ anchor, sideways }): Plate[] => {
       const step = Math.abs(sideways.x) * halfWidth + Math.abs(sideways.y) * halfHeight + halfHeight;
       const wanted = advance(anchor, sideways, steps * step);
       const x = clamp(wanted.x, halfWidth + EDGE_GAP, view.width - halfWidth - EDGE_GAP);
       const y = clamp(wanted.y, halfHeight + EDGE_GAP, view.height - halfHeight - EDGE_GAP);
       const box = { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
-      return { text, anchor, centre: { x, y }, box };
+      const pushedBack = steps !== 0 && holds(box, anchor);
+      return pushedBack ? [] : [{ text, anchor, centre: { x, y }, box }];
     }),
   );
-  return (
-    places.find(({ box }) => !taken.some((other) => boxesMeet(box, other.box, EDGE_GAP))) ?? places.at(0)
-  );
+  const free = places.filter(({ box }) => !taken.some((other) => boxesMeet(box, other.box, EDGE_GAP)));
+  // Where two lines cross, a label would seem to belong to both.
+  const unmistakable = free
+    .slice(0, FRACTIONS.length)
+    .find(({ centre }) => !others.some((other) => passesBy(other, centre)));
+  return unmistakable ?? free.at(0) ?? places.at(0);
 }
 
 export function sketchLabels({ strokes }: Sketch, view: Viewport): Label[] {
+  const courses = strokes
+    .map((stroke) => legsOf(stroke, view))
+    .map((legs) => ({ legs, reach: grown(boxOf(legs), LABEL_HEIGHT) }));
   const labels: Label[] = [];
-  strokes.forEach((stroke, index) => {
-    const plate = stroke.label && placeLabel(stroke.label, legsOf(stroke, view), view, labels);
+  strokes.forEach(({ label }, index) => {
+    if (!label) return;
+    const others = courses.filter((course) => course !== courses[index]);
+    const plate = placeLabel(label, courses[index].legs, { view, others, taken: labels });
     if (plate) labels.push({ ...plate, index });
   });
   return labels;
