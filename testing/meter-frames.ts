@@ -1,6 +1,6 @@
 import { boschChecksum } from '@/lib/laser/bosch';
 
-export const floatBytes = (value: number): number[] => {
+const floatBytes = (value: number): number[] => {
   const view = new DataView(new ArrayBuffer(4));
   view.setFloat32(0, value, true);
   return [...new Uint8Array(view.buffer)];

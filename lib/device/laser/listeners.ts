@@ -1,6 +1,6 @@
 import type { Stop } from '@/lib/data/laser/devices';
 
-export type Listeners<T> = { add: (listener: (value: T) => void) => Stop; tell: (value: T) => void };
+type Listeners<T> = { add: (listener: (value: T) => void) => Stop; tell: (value: T) => void };
 
 export function createListeners<T>(): Listeners<T> {
   const listeners = new Set<(value: T) => void>();
