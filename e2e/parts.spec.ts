@@ -54,7 +54,8 @@ test('a sink is dragged with its tap hole, counted from either end, and at fault
   await enter(page, 1900);
   await expect(pieceState(page)).toContainText('1 fault');
   await tap(page, 'Validate', 'Sink reaches the edge of the stone.');
-  await enter(page, 1500);
+  await retype(page, 'Centre', 1500);
+  await tap(page, 'Next');
   await expect(pieceState(page)).toContainText('Closed · 1.20 m²');
   await tap(page, 'More for this cut-out', 'Delete');
   await tap(page.getByRole('dialog', { name: 'Delete sink?' }), 'Delete');

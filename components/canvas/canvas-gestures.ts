@@ -1,12 +1,13 @@
 import {
   Gesture,
   type ComposedGesture,
+  type GestureTouchEvent,
   type PanGestureChangeEventPayload,
 } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import { shiftViewport, type Viewport } from '@/lib/figure/viewport';
-import type { Point } from '@/lib/geometry/point';
+import { midpoint, ORIGIN, type Point } from '@/lib/geometry/point';
 
 /** A one-finger drag that the canvas's owner has taken. Points are on screen. */
 export type Drag = { move: (at: Point) => void; drop: (at: Point) => void; cancel: () => void };
@@ -19,7 +20,6 @@ export type CanvasTouches = {
 
 type Surroundings = CanvasTouches & { view: Viewport; fitScale: number; onView: (view: Viewport) => void };
 type Fingers = Point & { numberOfPointers: number };
-type Pinch = { scaleChange: number; focalX: number; focalY: number };
 type Motion = { x: number; y: number; zoom: number };
 
 export type CanvasGestures = {
@@ -39,7 +39,7 @@ export function createCanvasGestures(): CanvasGestures {
   const motion = makeMutable(AT_REST);
   let around: Surroundings;
   let moved = AT_REST;
-  let start: Point;
+  let [start, between] = [ORIGIN, ORIGIN];
   let drag: Drag | undefined;
   let [panning, pinching] = [false, false];
 
@@ -96,8 +96,11 @@ export function createCanvasGestures(): CanvasGestures {
       pinching = true;
       letGo();
     },
-    pinchChange: ({ scaleChange, focalX, focalY }: Pinch): void =>
-      zoomAt(scaleChange, { x: focalX, y: focalY }),
+    // The pinch's own focal point is relative to the view on phones, but to the page in a browser.
+    fingers: ({ allTouches: [first, second = first] }: GestureTouchEvent): void => {
+      if (first) between = midpoint(first, second);
+    },
+    pinchChange: ({ scaleChange }: { scaleChange: number }): void => zoomAt(scaleChange, between),
     pinchEnd: (): void => {
       pinching = false;
       settle();
@@ -116,6 +119,8 @@ export function createCanvasGestures(): CanvasGestures {
     .onEnd(on.panEnd);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
+    .onTouchesDown(on.fingers)
+    .onTouchesMove(on.fingers)
     .onStart(on.pinchStart)
     .onChange(on.pinchChange)
     .onEnd(on.pinchEnd);

@@ -12,7 +12,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { space, tint } from '@/constants/theme';
-import { KEEP_FOCUS } from '@/lib/device/keep-focus';
+import { KEEP_FOCUS, NO_CLICK } from '@/lib/device/touch-props';
 import { watchWheel } from '@/lib/device/wheel';
 import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/viewport';
 import type { Box } from '@/lib/geometry/box';
@@ -83,6 +83,7 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
     <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
       <GestureDetector gesture={gesture}>
         <View
+          {...NO_CLICK}
           role="group"
           aria-label={label}
           collapsable={false}

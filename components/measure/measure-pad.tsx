@@ -11,7 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { KEEP_FOCUS } from '@/lib/device/keep-focus';
+import { KEEP_FOCUS } from '@/lib/device/touch-props';
 import type { Source } from '@/lib/model/fields';
 
 import { useLaserReading } from '../laser/use-laser-reading';

@@ -32,6 +32,8 @@ export async function slide(page: Page, fingers: [Point, Point][], whileDown?: (
   for (let step = 1; step <= 12; step++) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / 12) });
   }
+  // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(120);
   await whileDown?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();

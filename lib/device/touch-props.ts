@@ -2,3 +2,6 @@ import type { ViewProps } from 'react-native';
 
 /** For a view whose controls must leave the length field focused. On a phone a touch never takes the focus. */
 export const KEEP_FOCUS: ViewProps = {};
+
+/** For the canvas, whose taps are gestures. Phones send no click after one. */
+export const NO_CLICK: ViewProps = {};
