@@ -28,8 +28,15 @@ function StopPage({
   );
 }
 
-export function LibraryShut({ cause }: { cause: ReadFault | 'elsewhere' }): ReactNode {
+export function LibraryShut({ cause }: { cause: ReadFault | 'elsewhere' | 'barred' }): ReactNode {
   const dispatch = useAppDispatch();
+  if (cause === 'barred')
+    return (
+      <StopPage
+        title="No storage in this browser"
+        text="Open the app at an https address or on localhost, and allow it to store data."
+      />
+    );
   return cause === 'elsewhere' ? (
     <StopPage
       title="Open in another tab"

@@ -9,7 +9,8 @@ import type { PhotoSource, PickedPhoto } from './keeping/devices';
 import { pickPhotos, storePhoto } from './keeping/import-photos';
 import { flushSaves, openRecord, tidyLibrary } from './keeping/library';
 import { overLimit } from './keeping/limits';
-import { projectFolder } from './keeping/records';
+import { noteLoose } from './keeping/loose-files';
+import { ownerOf, projectFolder } from './keeping/records';
 import { saveSketch } from './sketches';
 import type { Thunk } from './store';
 
@@ -68,10 +69,11 @@ export const movePhoto = (projectId: string, photoId: string, by: 1 | -1): Thunk
     return moved;
   });
 
-/** The file goes only once the stored project no longer names it; failing that, it goes with the project. */
+/** The file goes only once the stored project no longer names it. */
 export const deletePhoto =
   ({ projectId, id, uri }: Photo): Thunk<Promise<Outcome<Project>>> =>
   async (dispatch, _, { files }) => {
+    await dispatch(noteLoose(uri));
     const changed = dispatch(changePhotos(projectId, (photos) => photos.filter((photo) => photo.id !== id)));
     if (changed.ok && (await dispatch(flushSaves()))) await Promise.allSettled([files.remove(uri)]);
     return changed;
@@ -85,10 +87,10 @@ export const recoverCameraPhoto =
     if (!folder) return;
     keeper.amendHead({ cameraFolder: undefined });
     const picked = (await photos.recover().catch(() => [])).at(0);
-    const id = folder.split('/')[1];
-    if (picked && folder.startsWith(projectFolder(id))) {
+    const { collection, id = '' } = ownerOf(folder) ?? {};
+    if (picked && collection === 'projects') {
       if ((await dispatch(openRecord('projects', id))).ok) await dispatch(attachPhoto(id, picked));
-    } else if (picked) {
+    } else if (picked && collection === 'sketches') {
       andThen(await dispatch(storePhoto(picked, folder)), ({ uri, ...size }) =>
         dispatch(saveSketch({ id, photoUri: uri, ...size, strokes: [], createdAt: now().toISOString() })),
       );

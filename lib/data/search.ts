@@ -31,7 +31,7 @@ function textOf(row: ClientRow | ProjectRow): string {
   if (known !== undefined) return known;
   const fields =
     'name' in row
-      ? [row.name, row.company, row.email, row.phone?.replace(/[^\d+]/g, '')]
+      ? [row.name, row.company, row.email, row.phone, row.phone?.replace(/[^\d+]/g, '')]
       : [row.title, row.material, row.siteAddress, row.quoteNumber];
   const text = fold(fields.join(' '));
   folded.set(row, text);

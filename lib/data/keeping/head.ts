@@ -22,9 +22,11 @@ export const headSchema = z.object({
   dirty: z.array(refSchema),
   /** Records that are deleted, but whose rows, files or documents may still be there. */
   trash: z.array(refSchema),
+  /** Files that their record may not name, because it was about to gain or lose them. */
+  loose: z.array(z.string()),
   /** Keys other than records' that have been written. If one reads as empty, it is lost and not new. */
   written: z.array(z.string()),
-  /** False for a head made afresh, until every page has been looked for. */
+  /** False until every page has been read: for a head made afresh, and after a page would not load. */
   surveyed: z.boolean(),
   /** Where the photo now being taken belongs. */
   cameraFolder: z.string().optional(),
@@ -38,6 +40,7 @@ export const FRESH_HEAD: Head = {
   quoteCounter: {},
   dirty: [],
   trash: [],
+  loose: [],
   written: [],
   surveyed: false,
 };

@@ -2,6 +2,7 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Thunk } from '../store';
 import type { PhotoSource, PickedPhoto } from './devices';
+import { noteLoose } from './loose-files';
 
 const LONG_SIDE_PX = 2048;
 
@@ -23,10 +24,11 @@ export const pickPhotos =
 /** Re-encodes a photo, so that it is an upright JPEG of a known size, and writes it into `folder`. */
 export const storePhoto =
   ({ uri: source }: PickedPhoto, folder: string): Thunk<Promise<Outcome<StoredPhoto>>> =>
-  async (_, __, { photos, files, newId }) => {
+  async (dispatch, _, { photos, files, newId }) => {
     const jpeg = await photos.encode(source, LONG_SIDE_PX).catch(() => undefined);
     if (!jpeg) return refuse('That file could not be read as a photo. Choose a JPEG or PNG.');
     const uri = `${folder}/${newId()}.jpg`;
+    await dispatch(noteLoose(uri));
     try {
       await files.write(uri, jpeg.bytes);
     } catch {

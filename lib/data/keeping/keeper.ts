@@ -92,19 +92,20 @@ export class Keeper {
       const chosen = choose(this.pages.rows());
       if (!chosen.ok) return chosen;
       const { trash } = this.head;
+      const keys = chosen.value.map(keyOf);
       this.amendHead({ trash: [...trash, ...chosen.value] });
+      // Nothing may be added to these records while the head is being written.
+      for (const key of keys) this.deleted.add(key);
       try {
         await this.writeHead();
       } catch {
         this.amendHead({ trash });
+        for (const key of keys) this.deleted.delete(key);
         return refuse(
           'Nothing was deleted, because the device would not save. Free some space and try again.',
         );
       }
-      for (const ref of chosen.value) {
-        this.deleted.add(keyOf(ref));
-        this.unsaved.delete(keyOf(ref));
-      }
+      for (const key of keys) this.unsaved.delete(key);
       this.store().dispatch(recordsDeleted(chosen.value));
       return accept(undefined);
     });
@@ -187,23 +188,32 @@ export class Keeper {
 
     const rows = this.pages.rows();
     const summary = summarise(rows);
-    if (!this.head.surveyed)
-      this.amendHead({ surveyed: true, quoteCounter: recountQuotes(this.head.quoteCounter, rows) });
+    const surveyed = Object.keys(this.pages.faults).length === 0;
+    if (!surveyed || !this.head.surveyed)
+      this.amendHead({ surveyed, quoteCounter: recountQuotes(this.head.quoteCounter, rows) });
     if (JSON.stringify(summary) !== JSON.stringify(this.head.summary)) this.amendHead({ summary });
     this.store().dispatch(libraryChanged({ rows, summary: this.head.summary, rowFaults: this.pages.faults }));
     return shown;
+  }
+
+  /** Says whether nothing is left of a deleted record. What cannot be removed today loses nobody's work. */
+  private async erase(ref: RecordRef): Promise<boolean> {
+    try {
+      await this.devices.files.remove(folderOf(ref));
+      await this.documents.remove(keyOf(ref));
+      return this.pages.isWritable(ref);
+    } catch {
+      return false;
+    }
   }
 
   private async writeRows(): Promise<void> {
     const shown = await this.refreshRows();
     await this.writeChanges();
     await this.pages.write((key) => this.noteWritten(key));
-    for (const ref of this.head.trash) {
-      await this.devices.files.remove(folderOf(ref));
-      await this.documents.remove(keyOf(ref));
-    }
+    const trash: RecordRef[] = [];
+    for (const ref of this.head.trash) if (!(await this.erase(ref))) trash.push(ref);
     const dirty = this.head.dirty.filter((ref) => !shown.has(ref) || shown.get(ref) !== this.inMemory(ref));
-    const trash = this.head.trash.filter((ref) => !this.pages.isWritable(ref));
     if (dirty.length + trash.length < this.head.dirty.length + this.head.trash.length)
       this.amendHead({ dirty, trash });
     await this.writeHead();

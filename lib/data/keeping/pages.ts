@@ -36,7 +36,7 @@ export class RowPages {
       if (this.loaded.has(key)) return;
       if (!surveyed || mayExist.has(key)) {
         const reading = await this.documents.read<Rows[Collection][]>(key, PAGE_SCHEMAS[collection]);
-        if (reading.ok || reading.fault !== 'missing') found.push(key);
+        if (reading.ok || reading.fault === 'damaged') found.push(key);
         if (reading.ok) {
           const stored = reading.value.map((row) => [row.id, row] as const);
           this.pages.set(key, new Map([...stored, ...this.page(key)]));

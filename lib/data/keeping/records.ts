@@ -20,5 +20,11 @@ export const keyOf = ({ collection, id }: RecordRef): string => `${RECORD_KINDS[
 
 /** Whatever is stored in a record's folder is removed with the record. */
 export const folderOf = ({ collection, id }: RecordRef): string => `${collection}/${id}`;
+export function ownerOf(path: string): RecordRef | undefined {
+  const [folder, id] = path.split('/');
+  const collection = COLLECTIONS.find((name) => name === folder);
+  return collection && id ? { collection, id } : undefined;
+}
+
 export const projectFolder = (id: string): string => folderOf({ collection: 'projects', id });
 export const sketchFolder = (id: string): string => folderOf({ collection: 'sketches', id });

@@ -9,8 +9,8 @@ import type { RowLists } from './rows';
 export type Single = 'prices' | 'settings';
 
 type LibraryState = {
-  /** `elsewhere`: open in another tab. A fault keeps the whole library shut. */
-  phase: 'starting' | 'elsewhere' | 'open' | ReadFault;
+  /** `elsewhere`: open in another tab. `barred`: the browser withholds its storage. A fault keeps the whole library shut. */
+  phase: 'starting' | 'elsewhere' | 'barred' | 'open' | ReadFault;
   summary: Summary;
   /** Absent until a list is first needed. */
   rows?: RowLists;

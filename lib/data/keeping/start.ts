@@ -11,6 +11,7 @@ import type { Thunk } from '../store';
 import type { ReadFault, Reading } from './documents';
 import { FRESH_HEAD, headSchema } from './head';
 import { tidyLibrary } from './library';
+import { sweepLoose } from './loose-files';
 import { libraryChanged, type Single } from './slice';
 
 /** A mail app on Android holds only a link to an attachment, so an export has to outlive its sending. */
@@ -48,9 +49,11 @@ const readLibrary =
 /** Finishes whatever the last run left undone. */
 const catchUp =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, { files, now }) => {
+  async (dispatch, _, { keeper, files, now }) => {
+    const { loose } = keeper.head;
     await dispatch(tidyLibrary());
     await dispatch(recoverCameraPhoto());
+    await dispatch(sweepLoose(loose));
     // A cache that cannot be swept today is swept another day.
     await Promise.allSettled([files.sweepCache(new Date(now().getTime() - EXPORT_LIFE_MS))]);
   };
@@ -59,8 +62,12 @@ const catchUp =
 export const openLibrary =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { claimStorage }) => {
-    if (getState().library.phase === 'starting')
-      await claimStorage(() => dispatch(libraryChanged({ phase: 'elsewhere' })));
+    try {
+      if (getState().library.phase === 'starting')
+        await claimStorage(() => dispatch(libraryChanged({ phase: 'elsewhere' })));
+    } catch {
+      return void dispatch(libraryChanged({ phase: 'barred' }));
+    }
     await dispatch(readLibrary());
     if (getState().library.phase === 'open') await dispatch(catchUp());
   };

@@ -1,0 +1,124 @@
+import { changeProject } from '@/lib/data/change-project';
+import { saveClient } from '@/lib/data/clients';
+import { addPiece } from '@/lib/data/drawing/pieces';
+import { listRows, openRecord, tidyLibrary } from '@/lib/data/keeping/library';
+import { COLLECTIONS, keyOf, type Records } from '@/lib/data/keeping/records';
+import { ROW_OF } from '@/lib/data/keeping/rows';
+import { addPhotos } from '@/lib/data/photos';
+import { setTitle } from '@/lib/data/project-info';
+import { createProject } from '@/lib/data/projects';
+import { fileSketch, startSketch, type Filing } from '@/lib/data/sketch/sketching';
+import type { AppStore } from '@/lib/data/store';
+
+import { fakeKeepingDevices } from './fake-keeping';
+import { countingIds } from './ids';
+import { must } from './jobs';
+import { startTestStore } from './test-store';
+
+/** One phone, on which the app can be started again and again. */
+export class Phone {
+  readonly devices = fakeKeepingDevices();
+  private readonly newId = countingIds();
+  private minutes = 0;
+  store!: AppStore;
+
+  get dispatch(): AppStore['dispatch'] {
+    return this.store.dispatch;
+  }
+
+  /** Whatever the last run still had under way never lands. */
+  async start(writesLeft = Infinity): Promise<this> {
+    const { disk, storage } = this.devices;
+    disk.writesLeft = 0;
+    await new Promise(setImmediate);
+    disk.writesLeft = writesLeft;
+    storage.restart();
+    const now = (): Date => new Date(Date.UTC(2027, 0, 6, 9, this.minutes++));
+    this.store = await startTestStore({ ...this.devices, newId: this.newId, now });
+    return this;
+  }
+
+  /** A project with a piece and a photo. */
+  async addProject(clientId: string, title: string): Promise<string> {
+    const { id } = must(this.dispatch(createProject(clientId)));
+    must(this.dispatch(changeProject(id, setTitle(title))));
+    must(this.dispatch(addPiece(id, 'rectangle')));
+    must(await this.dispatch(addPhotos(id, 'library')));
+    return id;
+  }
+
+  async addSketch(filing: Filing): Promise<string> {
+    const id = must(await this.dispatch(startSketch('library')))?.id ?? '';
+    must(this.dispatch(fileSketch(id, filing)));
+    return id;
+  }
+}
+
+export type Ids = Record<'rossi' | 'weber' | 'kitchen' | 'stairs' | 'sill', string>;
+
+/** Rossi with two projects and two sketches, Weber with one project, and a sketch that is nobody's. */
+export async function phoneInUse(): Promise<{ phone: Phone } & Ids> {
+  const phone = await new Phone().start();
+  const [rossi, weber] = ['Rossi', 'Weber'].map((name) => must(phone.dispatch(saveClient({ name }))).id);
+  const kitchen = await phone.addProject(rossi, 'Kitchen');
+  const stairs = await phone.addProject(rossi, 'Stairs');
+  const sill = await phone.addProject(weber, 'Sill');
+  for (const filing of [{ projectId: kitchen, clientId: rossi }, { clientId: rossi }, {}])
+    await phone.addSketch(filing);
+  await phone.dispatch(tidyLibrary());
+  return { phone, rossi, weber, kitchen, stairs, sill };
+}
+
+export type Contents = { [C in keyof Records]: Records[C][] };
+
+async function openAll<C extends keyof Records>({ dispatch }: Phone, collection: C): Promise<Records[C][]> {
+  const records: Records[C][] = [];
+  for (const row of must(await dispatch(listRows(collection)))) {
+    const record = must(await dispatch(openRecord(collection, row.id)));
+    expect(row).toEqual(ROW_OF[collection](record));
+    records.push(record);
+  }
+  return records.sort((a, b) => a.id.localeCompare(b.id));
+}
+
+/** Opens every record, and checks that rows, counts, owners, keys and files all agree with them. */
+export async function wholeContents(phone: Phone): Promise<Contents> {
+  const contents = {
+    clients: await openAll(phone, 'clients'),
+    projects: await openAll(phone, 'projects'),
+    sketches: await openAll(phone, 'sketches'),
+  };
+  const { clients, projects, sketches } = contents;
+  const { storage, files } = phone.devices;
+
+  const keys = COLLECTIONS.flatMap((collection) =>
+    contents[collection].map(({ id }) => keyOf({ collection, id })),
+  );
+  expect([...storage.items.keys()].filter((key) => /^(client|project|sketch):/.test(key)).sort()).toEqual(
+    keys.sort(),
+  );
+
+  const named = [
+    ...sketches.map(({ photoUri }) => photoUri),
+    ...projects.flatMap(({ photos, slabPhotos, deliveries }) => [
+      ...[...photos, ...deliveries.flatMap((delivery) => delivery.files)].map(({ uri }) => uri),
+      ...slabPhotos.map(({ photoUri }) => photoUri),
+    ]),
+  ];
+  expect([...files.items.keys()].filter((path) => !path.startsWith('cache/')).sort()).toEqual(named.sort());
+
+  const ids = [...clients, ...projects].map(({ id }) => id);
+  const owners = [
+    ...projects.map(({ clientId }) => clientId),
+    ...sketches.flatMap((s) => [s.clientId, s.projectId]),
+  ];
+  expect(owners.filter((id) => id && !ids.includes(id))).toEqual([]);
+
+  const inFolder = (name: string): number => projects.filter(({ folder }) => folder === name).length;
+  expect(phone.store.getState().library.summary.counts).toEqual({
+    clients: clients.length,
+    working: inFolder('working'),
+    contract: inFolder('contract'),
+  });
+  return contents;
+}
