@@ -1,58 +1,10 @@
-import { changeProject } from '@/lib/data/change-project';
 import { saveClient } from '@/lib/data/clients';
-import { addPiece } from '@/lib/data/drawing/pieces';
 import { listRows, openRecord, tidyLibrary } from '@/lib/data/keeping/library';
 import { COLLECTIONS, keyOf, type Records } from '@/lib/data/keeping/records';
 import { ROW_OF } from '@/lib/data/keeping/rows';
-import { addPhotos } from '@/lib/data/photos';
-import { setTitle } from '@/lib/data/project-info';
-import { createProject } from '@/lib/data/projects';
-import { fileSketch, startSketch, type Filing } from '@/lib/data/sketch/sketching';
-import type { AppStore } from '@/lib/data/store';
 
-import { fakeKeepingDevices } from './fake-keeping';
-import { countingIds } from './ids';
 import { must } from './jobs';
-import { startTestStore } from './test-store';
-
-/** One phone, on which the app can be started again and again. */
-export class Phone {
-  readonly devices = fakeKeepingDevices();
-  private readonly newId = countingIds();
-  private minutes = 0;
-  store!: AppStore;
-
-  get dispatch(): AppStore['dispatch'] {
-    return this.store.dispatch;
-  }
-
-  /** Whatever the last run still had under way never lands. */
-  async start(writesLeft = Infinity): Promise<this> {
-    const { disk, storage } = this.devices;
-    disk.writesLeft = 0;
-    await new Promise(setImmediate);
-    disk.writesLeft = writesLeft;
-    storage.restart();
-    const now = (): Date => new Date(Date.UTC(2027, 0, 6, 9, this.minutes++));
-    this.store = await startTestStore({ ...this.devices, newId: this.newId, now });
-    return this;
-  }
-
-  /** A project with a piece and a photo. */
-  async addProject(clientId: string, title: string): Promise<string> {
-    const { id } = must(this.dispatch(createProject(clientId)));
-    must(this.dispatch(changeProject(id, setTitle(title))));
-    must(this.dispatch(addPiece(id, 'rectangle')));
-    must(await this.dispatch(addPhotos(id, 'library')));
-    return id;
-  }
-
-  async addSketch(filing: Filing): Promise<string> {
-    const id = must(await this.dispatch(startSketch('library')))?.id ?? '';
-    must(this.dispatch(fileSketch(id, filing)));
-    return id;
-  }
-}
+import { Phone } from './phone';
 
 export type Ids = Record<'rossi' | 'weber' | 'kitchen' | 'stairs' | 'sill', string>;
 

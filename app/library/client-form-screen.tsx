@@ -5,10 +5,13 @@ import type { RouteProps } from '@/app/routes';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { useQuestions } from '@/components/questions';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
+import { useAppDispatch } from '@/components/store-hooks';
 import { EMAIL_INPUT } from '@/components/text-inputs';
 import { TextBox, type TextBoxProps } from '@/components/text-box';
+import { Unopened } from '@/components/unopened';
+import { useRecord } from '@/components/use-record';
 import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/clients';
+import type { Client } from '@/lib/model/client';
 
 const FIELDS: ({ field: keyof ClientFields } & TextBoxProps)[] = [
   { field: 'name', label: 'Name', autoCapitalize: 'words', autoCorrect: false },
@@ -18,11 +21,12 @@ const FIELDS: ({ field: keyof ClientFields } & TextBoxProps)[] = [
   { field: 'notes', label: 'Notes', multiline: true },
 ];
 
-export function ClientFormScreen({ navigation, route }: RouteProps<'ClientForm'>): ReactNode {
-  const { clientId } = route.params;
+type Props = { stored?: Client; navigation: RouteProps<'ClientForm'>['navigation'] };
+
+function ClientForm({ stored, navigation }: Props): ReactNode {
+  const clientId = stored?.id;
   const dispatch = useAppDispatch();
   const { confirm } = useQuestions();
-  const stored = useAppSelector((state) => state.clients[clientId ?? '']);
   const [typed, setTyped] = useState<ClientFields>(stored ?? { name: '' });
   const [tried, setTried] = useState(false);
   const saved = useRef(false);
@@ -65,5 +69,15 @@ export function ClientFormScreen({ navigation, route }: RouteProps<'ClientForm'>
         />
       ))}
     </Page>
+  );
+}
+
+export function ClientFormScreen({ navigation, route }: RouteProps<'ClientForm'>): ReactNode {
+  const { clientId } = route.params;
+  const opening = useRecord('clients', clientId);
+  return clientId && !opening.record ? (
+    <Unopened collection="clients" id={clientId} {...opening} />
+  ) : (
+    <ClientForm stored={opening.record} navigation={navigation} />
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CatchThrow } from '@/components/catch-throw';
@@ -10,7 +10,13 @@ import { THUMBNAIL } from '@/lib/figure/thumbnail';
 
 /** A project's thumbnail. It is not redrawn behind the editor, and one that cannot be drawn leaves the list whole. */
 export function ProjectPicture({ projectId }: { projectId: string }): ReactNode {
-  const { record } = useRecord('projects', projectId);
+  // The project is read once its row has been painted, so that no list waits for drawings.
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPainted(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  const { record } = useRecord('projects', painted ? projectId : undefined);
   const inView = useIsFocused();
   const [shown, setShown] = useState(record);
   if (inView && shown !== record) setShown(record);

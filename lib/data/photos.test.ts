@@ -1,5 +1,6 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents, type Phone } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import type { Phone } from '@/testing/phone';
 
 import { flushSaves } from './keeping/library';
 import { addPhotos, captionPhoto, movePhoto } from './photos';

@@ -1,5 +1,6 @@
 import { must } from '@/testing/jobs';
-import { Phone, phoneInUse, wholeContents } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import { Phone } from '@/testing/phone';
 
 import { changeProject } from '../change-project';
 import { saveClient } from '../clients';

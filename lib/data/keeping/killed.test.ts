@@ -1,6 +1,7 @@
 import { accept } from '@/lib/model/outcome';
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents, type Contents, type Ids, type Phone } from '@/testing/kept-library';
+import { phoneInUse, wholeContents, type Contents, type Ids } from '@/testing/kept-library';
+import type { Phone } from '@/testing/phone';
 
 import { changeProject } from '../change-project';
 import { saveClient } from '../clients';

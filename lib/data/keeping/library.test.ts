@@ -2,7 +2,8 @@ import { LIMITS } from '@/constants/limits';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { must, piecesOfJob } from '@/testing/jobs';
-import { Phone, phoneInUse, wholeContents } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import { Phone } from '@/testing/phone';
 import { startTestStore } from '@/testing/test-store';
 
 import { changeProject } from '../change-project';
@@ -70,7 +71,12 @@ describe('limits', () => {
   const bare = { ...piece, segments: [], diagonals: [], cutouts: [], seams: [], closed: false };
   const open = (sides: number) => ({
     ...bare,
-    segments: Array.from({ length: sides }, (_, at) => ({ ...piece.segments[0], id: `${at}`, x1: at, x2: at + 1 })),
+    segments: Array.from({ length: sides }, (_, at) => ({
+      ...piece.segments[0],
+      id: `${at}`,
+      x1: at,
+      x2: at + 1,
+    })),
   });
   const spread = <T>(count: number, item: T) => [times(count - 1, item), [item]];
   const cases: [string, number, (count: number, project: Project) => Partial<Project>][] = [

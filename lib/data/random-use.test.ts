@@ -1,0 +1,176 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { Big } from 'big.js';
+import * as fc from 'fast-check';
+
+import { finishPieces } from '@/lib/drawing/cut-list';
+import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { setEdge } from '@/lib/drawing/edits/finishes';
+import { measureSide } from '@/lib/drawing/edits/measure';
+import { deleteSide } from '@/lib/drawing/edits/outline';
+import type { Project } from '@/lib/model/project';
+import { overrideQuantity } from '@/lib/quote/edits';
+import { priceQuote } from '@/lib/quote/price-quote';
+import { must } from '@/testing/jobs';
+import { wholeContents } from '@/testing/kept-library';
+import { Phone } from '@/testing/phone';
+
+import { changeProject } from './change-project';
+import { saveClient } from './clients';
+import { addPiece, deletePiece, editPiece, notePiece } from './drawing/pieces';
+import { redoDrawing, undoDrawing } from './drawing/undo';
+import { deleteRecord } from './keeping/deleting';
+import { flushSaves, listRows } from './keeping/library';
+import { addPhotos, deletePhoto } from './photos';
+import { setFolder, setNote, setThickness, setTitle } from './project-info';
+import { createProject } from './projects';
+import { deleteWorkingType, saveWorkingType } from './quote/price-list';
+import { editQuote, markAccepted, saveQuote } from './quote/quoting';
+import { recordDelivery } from './sending/deliveries';
+
+type Step = (phone: Phone, project: Project, dice: number) => unknown;
+
+const RANK = ['draft', 'measured', 'quoted', 'sent', 'accepted'];
+const one = <T>(items: readonly T[], dice: number): T | undefined => items[dice % items.length];
+const present = <T>(records: Record<string, T | undefined>) => Object.values(records) as T[];
+
+const onSide =
+  (edit: (sideId: string, dice: number) => PieceEdit): Step =>
+  ({ dispatch }, { id, pieces }, dice) => {
+    const side = one(
+      pieces.flatMap(({ segments }) => segments),
+      dice,
+    );
+    return side && dispatch(editPiece(id, side.pieceId, edit(side.id, dice)));
+  };
+
+const DRAWING: Record<string, Step> = {
+  addPiece: ({ dispatch }, { id }, dice) =>
+    dispatch(addPiece(id, one(['rectangle', 'l-shape', 'circle'] as const, dice)!)),
+  measure: onSide((sideId, dice) => measureSide(sideId, 400 + dice)),
+  edge: onSide((sideId, dice) =>
+    setEdge(sideId, one(['polished', 'mitre45', 'backsplash'] as const, dice)!, 100),
+  ),
+  deleteSide: onSide(deleteSide),
+  deletePiece: ({ dispatch }, { id, pieces }, dice) => dispatch(deletePiece(id, one(pieces, dice)?.id ?? '')),
+  undo: ({ dispatch }, { id }) => dispatch(undoDrawing(id)),
+  redo: ({ dispatch }, { id }) => dispatch(redoDrawing(id)),
+  thickness: ({ dispatch }, { id }, dice) => dispatch(changeProject(id, setThickness(`${dice % 40}`))),
+  material: ({ dispatch }, { id }, dice) =>
+    dispatch(changeProject(id, setNote('material', `Stone ${dice % 3}`))),
+};
+
+const QUOTING: Record<string, Step> = {
+  saveQuote: ({ dispatch }, { id }) => dispatch(saveQuote(id)),
+  accept: ({ dispatch }, { id }) => dispatch(markAccepted(id)),
+  override: ({ dispatch }, { id }, dice) =>
+    dispatch(editQuote(id, overrideQuantity('area', `${dice % 9}.125`))),
+  send: ({ dispatch }, { id, drawingRevision, quote, status }) =>
+    status !== 'draft' &&
+    dispatch(recordDelivery(id, { recipient: 'production', address: '', drawingRevision, files: [] }, quote)),
+  addPrice: ({ dispatch }, _, dice) =>
+    dispatch(
+      saveWorkingType({ name: `Stone ${dice % 3}`, unit: 'm2', appliesTo: 'area', price: `${dice}.35` }),
+    ),
+  deletePrice: ({ dispatch, store }, _, dice) => {
+    const type = one(store.getState().prices, dice);
+    return type && dispatch(deleteWorkingType(type));
+  },
+};
+
+const KEEPING: Record<string, Step> = {
+  title: ({ dispatch }, { id }, dice) => dispatch(changeProject(id, setTitle(`Job ${dice}`))),
+  note: ({ dispatch }, { id, pieces }, dice) =>
+    dispatch(notePiece(id, one(pieces, dice)?.id ?? '', `${dice}`)),
+  file: ({ dispatch }, { id }, dice) =>
+    dispatch(changeProject(id, setFolder(dice % 2 ? 'working' : 'contract'))),
+  addPhoto: ({ dispatch }, { id }) => dispatch(addPhotos(id, 'camera')),
+  deletePhoto: ({ dispatch }, { photos }) => photos[0] && dispatch(deletePhoto(photos[0])),
+  sketch: (phone, { id, clientId }, dice) =>
+    phone.addSketch(dice % 2 ? { projectId: id, clientId } : { clientId }),
+  addProject: ({ dispatch }, { clientId }) => dispatch(createProject(clientId)),
+  addClient: startJob,
+  deleteProject: ({ dispatch }, { id }) => dispatch(deleteRecord('projects', id)),
+  deleteClient: ({ dispatch }, { clientId }) => dispatch(deleteRecord('clients', clientId)),
+  list: ({ dispatch }) => dispatch(listRows('projects')),
+  restart,
+};
+
+const STEPS = { ...DRAWING, ...QUOTING, ...KEEPING };
+
+function startJob(phone: Phone) {
+  return phone.addProject(must(phone.dispatch(saveClient({ name: 'Rossi' }))).id, 'Job');
+}
+
+/** What comes back from storage is what was in memory. */
+async function restart(phone: Phone) {
+  const kept = () => {
+    const { clients, projects, sketches, prices } = phone.store.getState();
+    return { clients, projects, sketches, prices };
+  };
+  const before = kept();
+  expect(await phone.dispatch(flushSaves())).toBe(true);
+  await wholeContents(await phone.start());
+  expect(kept()).toEqual(before);
+}
+
+const drawingOf = ({ pieces, thicknessMm, material }: Project) =>
+  JSON.parse(JSON.stringify([pieces.map(({ segments }) => segments), thicknessMm, material]));
+
+function checkStatus(before: Project, after: Project) {
+  const closed = after.pieces.length > 0 && finishPieces(after).every(({ outline }) => outline.closed);
+  expect(after.status === 'draft').toBe(!closed);
+  if (isDeepStrictEqual(drawingOf(before), drawingOf(after))) {
+    expect(RANK.indexOf(after.status)).toBeGreaterThanOrEqual(RANK.indexOf(before.status));
+  } else {
+    expect(after.status).toBe(closed ? 'measured' : 'draft');
+    expect(after.quote?.stale).not.toBe(false);
+  }
+  if (after.status === 'quoted' || after.status === 'accepted') expect(after.quote?.stale).toBe(false);
+}
+
+function checkQuotes({ store }: Phone) {
+  const state = store.getState();
+  const projects = present(state.projects);
+  const numbers = projects.flatMap(({ quote }) => quote?.number ?? []);
+  expect(new Set(numbers).size).toBe(numbers.length);
+  for (const project of projects) {
+    const { lines, subtotal, tax, total } = priceQuote(project, state);
+    expect(lines.reduce((sum, line) => sum.plus(line.total), Big(0)).toFixed(2)).toBe(subtotal);
+    expect(Big(subtotal).plus(tax).toFixed(2)).toBe(total);
+    for (const { workingTypeId } of project.quoteLines)
+      if (workingTypeId) expect(state.prices.map(({ id }) => id)).toContain(workingTypeId);
+  }
+}
+
+const overridesOf = ({ quoteLines }: Project) =>
+  quoteLines.filter(({ overridden }) => overridden).map(({ id, quantity }) => [id, quantity]);
+
+test('random use never breaks the status, quote or cascade rules', async () => {
+  const names = [...Object.keys(STEPS), ...Object.keys(QUOTING), ...Object.keys(QUOTING)];
+  const steps = fc.array(fc.tuple(fc.constantFrom(...names), fc.nat(3), fc.nat(3000)), {
+    minLength: 30,
+    maxLength: 50,
+  });
+  const seen = new Set<string>();
+  await fc.assert(
+    fc.asyncProperty(steps, async (run) => {
+      const phone = await new Phone().start();
+      const projects = () => phone.store.getState().projects;
+      for (const [name, which, dice] of run) {
+        if (present(projects()).length === 0) await startJob(phone);
+        const before = one(present(projects()), which)!;
+        await STEPS[name](phone, before, dice);
+        checkQuotes(phone);
+        const after = projects()[before.id];
+        expect(after === undefined).toBe(name === 'deleteProject' || name === 'deleteClient');
+        if (!after) continue;
+        checkStatus(before, after);
+        if (name !== 'override') expect(overridesOf(after)).toEqual(overridesOf(before));
+        seen.add(after.status);
+      }
+      await restart(phone);
+    }),
+  );
+  expect(seen).toEqual(new Set(RANK));
+}, 120_000);
