@@ -5,6 +5,7 @@ import { size, space, tint, type Tint } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
+import { useStable } from './use-stable';
 import { Words } from './words';
 
 export type ButtonLook = 'filled' | 'outline' | 'quiet' | 'danger';
@@ -13,31 +14,44 @@ type Props = { label: string; onPress: () => void; disabled?: boolean; style?: S
 
 const TONES: Record<ButtonLook, Tint> = { filled: 'onInk', outline: 'text', quiet: 'ink', danger: 'fault' };
 
+type ButtonProps = Props & { look?: ButtonLook; icon?: IconName; grow?: boolean };
+
 export function Button({
+  label,
+  onPress,
+  disabled,
   look = 'outline',
   icon,
   grow,
   style,
-  ...tap
-}: Props & { look?: ButtonLook; icon?: IconName; grow?: boolean }): ReactNode {
+}: ButtonProps): ReactNode {
+  const press = useStable(onPress);
   return (
-    <Tap {...tap} style={[styles.button, styles[look], grow && styles.grow, style]}>
+    <Tap
+      label={label}
+      onPress={press}
+      disabled={disabled}
+      style={[styles.button, styles[look], grow && styles.grow, style]}
+    >
       {icon && <Icon name={icon} tone={look === 'outline' ? 'ink' : TONES[look]} size={17} />}
       <Words as="control" tone={TONES[look]} style={styles.label}>
-        {tap.label}
+        {label}
       </Words>
     </Tap>
   );
 }
 
 export function IconButton({
+  label,
+  onPress,
+  disabled,
   icon,
   tone,
   style,
-  ...tap
 }: Props & { icon: IconName; tone?: Tint }): ReactNode {
+  const press = useStable(onPress);
   return (
-    <Tap {...tap} style={[styles.icon, style]}>
+    <Tap label={label} onPress={press} disabled={disabled} style={[styles.icon, style]}>
       <Icon name={icon} tone={tone} size={21} />
     </Tap>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, tint } from '@/constants/theme';
 
 import { Tap } from './tap';
+import { useStable } from './use-stable';
 import { Words } from './words';
 
 export type Choice<T> = { value: T; label: string };
@@ -34,9 +35,10 @@ export function Choices<T>({ label, choices, value, onChoose }: Props<T>): React
 
 type ChipProps = { label: string; onPress: () => void; role?: 'radio' | 'checkbox' | 'button'; on?: boolean };
 
-export function Chip({ on, ...tap }: ChipProps): ReactNode {
+export function Chip({ label, onPress, role, on }: ChipProps): ReactNode {
+  const press = useStable(onPress);
   return (
-    <Tap {...tap} aria-checked={on} style={[styles.chip, on && styles.on]}>
+    <Tap label={label} onPress={press} role={role} aria-checked={on} style={[styles.chip, on && styles.on]}>
       <Words
         as="control"
         tone={on ? 'onInk' : 'text'}
@@ -44,7 +46,7 @@ export function Chip({ on, ...tap }: ChipProps): ReactNode {
         numberOfLines={2}
         style={styles.label}
       >
-        {tap.label}
+        {label}
       </Words>
     </Tap>
   );

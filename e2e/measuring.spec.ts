@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { canvas, enter, pieceState, readLengths, retype, touch, touchAt } from './support/drawing';
+import { canvas, enter, pieceState, placeOf, readLengths, retype, touch, touchAt } from './support/drawing';
 import { openStep, startProject } from './support/library';
 import { button, centre, choose, field, key, slide, tap } from './support/touch';
 
@@ -171,7 +171,7 @@ test('a freeform outline is typed side after side, opened by deleting a side, an
 test('dragging a corner or splitting a side first says which measurements it clears', async ({ page }) => {
   await tap(page, 'Rectangle');
   await enter(page, 2000, 600);
-  const corner = await centre(button(page, 'Corner B/C'));
+  const corner = await placeOf(page, 'Corner B/C');
   await slide(page, [[corner, { x: corner.x - 60, y: corner.y }]]);
   await expect(page.getByRole('dialog')).toContainText('the length of side B, 600 mm');
   await tap(page, 'Cancel');
@@ -232,7 +232,7 @@ test('a circle is sized by its diameter, and a polygon by its sides', async ({ p
 test('a piece is mirrored, turned, deleted after asking, and brought back', async ({ page }) => {
   await tap(page, 'L-shape');
   const shortEnd = async () => {
-    const [end, middle] = [await centre(button(page, 'Side B')), await centre(canvas(page))];
+    const [end, middle] = [await placeOf(page, 'Side B'), await centre(canvas(page))];
     return Math.abs(end.x - middle.x) > Math.abs(end.y - middle.y)
       ? end.x > middle.x
         ? 'right'
@@ -259,7 +259,7 @@ test('the canvas zooms about the fingers and the wheel, pans, and keeps the sele
   page,
 }) => {
   await tap(page, 'U-shape');
-  const place = () => centre(button(page, 'Corner C/D'));
+  const place = () => placeOf(page, 'Corner C/D');
   const near = async (point) => {
     await expect
       .poll(async () => Math.hypot((await place()).x - point.x, (await place()).y - point.y))

@@ -1,8 +1,17 @@
 import { expect, test } from '@playwright/test';
 
-import { canvas, enter, measureCornerTop, pieceState, retype, touch, treatCorner } from './support/drawing';
+import {
+  canvas,
+  enter,
+  measureCornerTop,
+  pieceState,
+  placeOf,
+  retype,
+  touch,
+  treatCorner,
+} from './support/drawing';
 import { startProject } from './support/library';
-import { button, centre, choose, field, key, slide, tap } from './support/touch';
+import { button, choose, field, key, slide, tap } from './support/touch';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -45,10 +54,10 @@ test('a sink is dragged with its tap hole, counted from either end, and at fault
   await choose(page, 'Cut-out');
   await touch(page, 'Side C');
   await expect(field(page, 'Centre')).toHaveValue('1000');
-  const sink = await centre(button(page, 'Sink'));
+  const sink = await placeOf(page, 'Sink');
   await slide(page, [[sink, { x: sink.x + 60, y: sink.y }]]);
   await expect(field(page, 'Centre')).toHaveValue('603');
-  expect((await centre(button(page, 'Hole'))).x).toBeCloseTo(sink.x + 60, 0);
+  expect((await placeOf(page, 'Hole')).x).toBeCloseTo(sink.x + 60, 0);
   await choose(page, 'From left');
   await expect(field(page, 'Centre')).toHaveValue('1397');
   await enter(page, 1900);

@@ -7,6 +7,7 @@ import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
 import { Page } from '@/components/page';
 import { Sheet } from '@/components/sheet';
+import { useStable } from '@/components/use-stable';
 import { size, space, tint } from '@/constants/theme';
 import type { FinishedPiece } from '@/lib/drawing/shapes';
 import { stateOfPiece } from '@/lib/drawing/summary';
@@ -39,7 +40,8 @@ export function PieceEditor({ project, finished, sketchId, validating, onPiece }
   const beside = width >= size.wide || width > height;
   const editor = useEditor(finished, validating);
   const { piece, faults } = finished;
-  const { commit, take, open, selected } = editor;
+  const { commit, open, selected } = editor;
+  const take = useStable(editor.take);
   const next = around(project.pieces, project.pieces.indexOf(piece), 1);
   const close = (): void => open(undefined);
 

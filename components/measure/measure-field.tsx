@@ -6,6 +6,7 @@ import { serif, size, tint } from '@/constants/theme';
 import type { Source } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 
+import { useStable } from '../use-stable';
 import { Words } from '../words';
 
 /** One number on the keypad's panel. */
@@ -39,11 +40,23 @@ type Props = {
 };
 
 /** A real text input, so that a hardware keyboard and a meter in keyboard mode work, with the system keyboard kept down. */
-export function MeasureField({ measure, leading, active, typed, flashing, ...on }: Props): ReactNode {
+export function MeasureField({
+  measure,
+  leading,
+  active,
+  typed,
+  flashing,
+  onFocus,
+  onType,
+  onSubmit,
+}: Props): ReactNode {
   const input = useRef<TextInput>(null);
-  const { label, caption = label, value, unit, derived } = measure;
+  const { label, caption, value, placeholder, unit, derived } = measure;
+  const focused = useStable(onFocus);
+  const changed = useStable(onType);
+  const submitted = useStable(onSubmit);
   useEffect(() => {
-    if (active) input.current?.focus();
+    if (active && !input.current?.isFocused()) input.current?.focus();
   }, [active, measure]);
   const shown = typed ?? value;
   const untouched = typed === undefined;
@@ -57,7 +70,7 @@ export function MeasureField({ measure, leading, active, typed, flashing, ...on 
         aria-hidden
         style={styles.caption}
       >
-        {caption}
+        {caption ?? label}
       </Words>
       <View style={[styles.line, active && styles.activeLine]}>
         {flashing && <Animated.View exiting={FadeOut} testID="reading-flash" style={styles.flash} />}
@@ -65,7 +78,7 @@ export function MeasureField({ measure, leading, active, typed, flashing, ...on 
           ref={input}
           aria-label={label}
           value={shown}
-          placeholder={measure.placeholder}
+          placeholder={placeholder}
           placeholderTextColor={tint.textFaint}
           selection={active && untouched ? { start: 0, end: value.length } : undefined}
           selectTextOnFocus
@@ -78,9 +91,9 @@ export function MeasureField({ measure, leading, active, typed, flashing, ...on 
           submitBehavior="submit"
           blurOnSubmit={false}
           maxFontSizeMultiplier={1.1}
-          onFocus={on.onFocus}
-          onChangeText={on.onType}
-          onSubmitEditing={on.onSubmit}
+          onFocus={focused}
+          onChangeText={changed}
+          onSubmitEditing={submitted}
           style={[
             styles.input,
             styles.number,

@@ -2,7 +2,6 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
@@ -17,6 +16,7 @@ import type { Source } from '@/lib/model/fields';
 import { useLaserReading } from '../laser/use-laser-reading';
 import { useQuestions } from '../questions';
 import type { Committer } from '../saving-box';
+import { useStable } from '../use-stable';
 import { FaultText } from '../words';
 import { Keypad, SIGN_LABEL } from './keypad';
 import { MeasureField, type Measure } from './measure-field';
@@ -107,12 +107,7 @@ export function MeasurePad({
   };
   useImperativeHandle(ref, () => ({ commit, focus, discard: () => focus(active.label) }));
 
-  // The keys take one function for good, so that typing does not render them again.
-  const latestPress = useRef(press);
-  useLayoutEffect(() => {
-    latestPress.current = press;
-  });
-  const [onKey] = useState(() => (key: string) => latestPress.current(key));
+  const onKey = useStable(press);
 
   useLaserReading(active.unit === 'mm', (mm) => setFlashing(enter(String(mm), 'laser')));
   useEffect(() => {

@@ -4,11 +4,16 @@ import { button, centre, choose, field, key, tap } from './touch';
 
 export const canvas = (page: Page) => page.getByRole('group', { name: /^Drawing of/ });
 
-/** Taps the canvas where a side, corner or cut-out is, as a finger would. */
-export async function touch(page: Page, name: string) {
+/** Where a side, corner or cut-out is on screen, once the drawing has settled. */
+export async function placeOf(page: Page, name: string) {
   // The drawing is fitted anew a frame after the panel changes height.
-  await page.evaluate(() => new Promise((done) => setTimeout(() => requestAnimationFrame(done), 60)));
-  const { x, y } = await centre(button(page, name));
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 50))));
+  await canvas(page).locator('[aria-busy="false"]').waitFor();
+  return centre(button(page, name));
+}
+
+export async function touch(page: Page, name: string) {
+  const { x, y } = await placeOf(page, name);
   await page.touchscreen.tap(x, y);
 }
 

@@ -2,12 +2,18 @@ import { finishPiece } from '@/lib/drawing/finish';
 import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 
-const shapeOf = ({ segments, diagonals, cutouts, seams }: Piece): string =>
-  JSON.stringify([segments, diagonals, cutouts, seams], (key, value: unknown) =>
-    key === 'sized' || key === 'source' ? undefined : value,
-  );
+/** Confirming a size, or taking the same length again by laser, changes nothing that is cut. */
+const textOf = (record: object): string =>
+  JSON.stringify(record, (key, value: unknown) => (key === 'sized' || key === 'source' ? undefined : value));
 
-const sameShape = (a: Piece, b: Piece): boolean => a === b || (a.id === b.id && shapeOf(a) === shapeOf(b));
+const sameRecords = (a: object[], b: object[]): boolean =>
+  a.length === b.length &&
+  a.every((record, index) => record === b[index] || textOf(record) === textOf(b[index]));
+
+const sameShape = (a: Piece, b: Piece): boolean =>
+  a === b ||
+  (a.id === b.id &&
+    (['segments', 'diagonals', 'cutouts', 'seams'] as const).every((list) => sameRecords(a[list], b[list])));
 
 const sameDrawing = (a: Project, b: Project): boolean =>
   a.thicknessMm === b.thicknessMm &&

@@ -1,5 +1,5 @@
 import { boxOf } from '@/lib/geometry/box';
-import { encloser } from '@/lib/geometry/contact';
+import { encloses } from '@/lib/geometry/contact';
 import { reverseLoop, signedArea } from '@/lib/geometry/loop';
 import { selfContact } from '@/lib/geometry/self-contact';
 import type { Span } from '@/lib/geometry/span';
@@ -24,16 +24,13 @@ function loopFault(loop: Span[], winding: 1 | -1, subject: string): Finding | un
 
 function partsOf(loops: { key: string; edges: CutEdge[] }[], cutouts: PlacedCutout[]): Part[] {
   return loops
-    .map(({ key, edges }) => {
-      const holds = loops.length > 1 && cutouts.length > 0 ? encloser(edges) : () => true;
-      return {
-        key,
-        edges,
-        cutouts: cutouts.filter(({ centre }) => holds(centre)),
-        box: boxOf(edges),
-        areaMm2: signedArea(edges),
-      };
-    })
+    .map(({ key, edges }) => ({
+      key,
+      edges,
+      cutouts: cutouts.filter(({ centre }) => loops.length === 1 || encloses(edges, centre)),
+      box: boxOf(edges),
+      areaMm2: signedArea(edges),
+    }))
     .sort((a, b) => Math.round(b.areaMm2) - Math.round(a.areaMm2));
 }
 

@@ -1,5 +1,5 @@
-import { advance, type Point } from './point';
-import { centreOf, fractionAt, radiusOf, type Span } from './span';
+import { advance, bearing, wrapAngle, type Point } from './point';
+import { centreOf, radiusOf, type Span } from './span';
 
 export type Box = { minX: number; minY: number; maxX: number; maxY: number };
 
@@ -22,19 +22,35 @@ export function boxOfPoints(points: readonly Point[]): Box {
   return box;
 }
 
-/** Includes the bulge of arcs. */
-export function boxOf(spans: readonly Span[]): Box {
-  const points: Point[] = [];
-  for (const span of spans) {
-    points.push(span.from, span.to);
-    if (!span.sweep) continue;
-    const [centre, radius] = [centreOf(span), radiusOf(span)];
-    for (const direction of COMPASS) {
-      const extreme = advance(centre, direction, radius);
-      if (Math.abs(fractionAt(span, extreme) - 0.5) < 0.5) points.push(extreme);
-    }
-  }
+function measureSpan(span: Span): Box {
+  const points = [span.from, span.to];
+  if (!span.sweep) return boxOfPoints(points);
+  const centre = centreOf(span);
+  const radius = radiusOf(span);
+  const middle = bearing(centre, span.from) + span.sweep / 2;
+  COMPASS.forEach((direction, quarter) => {
+    if (Math.abs(wrapAngle((quarter * Math.PI) / 2 - middle)) < Math.abs(span.sweep) / 2)
+      points.push(advance(centre, direction, radius));
+  });
   return boxOfPoints(points);
+}
+
+const spanBoxes = new WeakMap<Span, Box>();
+
+/** Includes the bulge of an arc. Every check starts from these, so each is worked out once. */
+export function boxOfSpan(span: Span): Box {
+  let box = spanBoxes.get(span);
+  if (!box) spanBoxes.set(span, (box = measureSpan(span)));
+  return box;
+}
+
+export function boxOf(spans: readonly Span[]): Box {
+  const corners: Point[] = [];
+  for (const span of spans) {
+    const { minX, minY, maxX, maxY } = boxOfSpan(span);
+    corners.push({ x: minX, y: minY }, { x: maxX, y: maxY });
+  }
+  return boxOfPoints(corners);
 }
 
 export const widthOf = (box: Box): number => box.maxX - box.minX;

@@ -1,7 +1,7 @@
-import { Arc, Circle, Line, Point as FlatPoint, Polygon, Segment } from '@flatten-js/core';
+import { Arc, Circle, Line, Point as FlatPoint, Segment } from '@flatten-js/core';
 
-import { boxesMeet, boxOf } from './box';
-import { advance, bearing, distance, midpoint, towards, type Point } from './point';
+import { boxesMeet, boxOf, boxOfSpan } from './box';
+import { advance, bearing, cross, distance, dot, midpoint, minus, towards, type Point } from './point';
 import { centreOf, fractionAt, pointAt, radiusOf, type Span } from './span';
 
 const flatPoint = ({ x, y }: Point): FlatPoint => new FlatPoint(x, y);
@@ -30,13 +30,22 @@ export const nearestOn = (span: Span, point: Point): Point =>
 
 export const distanceTo = (span: Span, point: Point): number => distance(point, nearestOn(span, point));
 
-/** Prepares a loop for many tests of whether a point is in it or on it. */
-export function encloser(loop: readonly Span[]): (point: Point) => boolean {
-  const region = new Polygon(loop.map(flatSpan));
-  return (point) => region.contains(flatPoint(point));
+/**
+ * Whether a point is inside a loop, by the angle that the loop turns about it. The library's polygon builds a
+ * search tree first, which took a quarter of the time allowed for an edit.
+ */
+export function encloses(loop: readonly Span[], point: Point): boolean {
+  let turned = 0;
+  for (const span of loop) {
+    const a = minus(span.from, point);
+    const b = minus(span.to, point);
+    const angle = Math.atan2(cross(a, b), dot(a, b));
+    // Seen from inside its circle, an arc always turns its own way.
+    const longWay = angle * span.sweep < 0 && distance(point, centreOf(span)) < radiusOf(span);
+    turned += longWay ? angle + Math.sign(span.sweep) * 2 * Math.PI : angle;
+  }
+  return Math.abs(turned) > Math.PI;
 }
-
-export const encloses = (loop: readonly Span[], point: Point): boolean => encloser(loop)(point);
 
 /** The narrowest place between two sets of spans, if it is under `within`. */
 export function narrowest(
@@ -47,10 +56,10 @@ export function narrowest(
   const reach = boxOf(a);
   let found: { mm: number; at: Point } | undefined;
   for (const other of b) {
-    const box = boxOf([other]);
+    const box = boxOfSpan(other);
     if (!boxesMeet(reach, box, within)) continue;
     for (const span of a) {
-      if (!boxesMeet(boxOf([span]), box, within)) continue;
+      if (!boxesMeet(boxOfSpan(span), box, within)) continue;
       const [mm, bridge] = flatSpan(span).distanceTo(flatSpan(other));
       if (mm < (found?.mm ?? within)) found = { mm, at: midpoint(bridge.ps, bridge.pe) };
     }

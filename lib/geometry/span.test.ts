@@ -1,7 +1,7 @@
 import { assert, double, integer, property, record } from 'fast-check';
 
 import { boxOf } from './box';
-import { distanceTo } from './contact';
+import { distanceTo, encloses } from './contact';
 import { polygon, signedArea } from './loop';
 import { distance } from './point';
 import { selfContact } from './self-contact';
@@ -54,6 +54,22 @@ test('an arc broken in two keeps its circle and its length, and stays in its box
       ).toBe(true);
     }),
   );
+});
+
+test('a point is inside a bowed loop just when it is inside the same loop of short chords', () => {
+  assert(
+    property(arc, point, (span, at) => {
+      const loop = [span, line(span.to, span.from)];
+      if (loop.some((edge) => distanceTo(edge, at) < 1 + radiusOf(span) * (span.sweep / 200) ** 2)) return;
+      expect(encloses(loop, at)).toBe(encloses(polygon(steps(span, 200)), at));
+    }),
+  );
+  const [left, right] = [-450, 450].map((x) => ({ x, y: 0 }));
+  const circle = [
+    { from: left, to: right, sweep: Math.PI },
+    { from: right, to: left, sweep: Math.PI },
+  ];
+  expect([0, 449, 451].map((x) => encloses(circle, { x, y: 0 }))).toEqual([true, true, false]);
 });
 
 test('a loop that crosses, touches or folds back on itself is found', () => {

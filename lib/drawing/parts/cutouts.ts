@@ -1,6 +1,6 @@
 import { TOLERANCE } from '@/constants/limits';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';
-import { encloser, encloses, narrowest } from '@/lib/geometry/contact';
+import { encloses, narrowest } from '@/lib/geometry/contact';
 import { advance, leftOf, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, line, type Span } from '@/lib/geometry/span';
 import type { Cutout } from '@/lib/model/piece';
@@ -42,8 +42,6 @@ export function placeCutouts(cutouts: Cutout[], sides: SolvedSide[]): PlacedCuto
 }
 
 export function cutoutFaults(cutouts: PlacedCutout[], edges: CutEdge[], seams: PlacedSeam[]): Finding[] {
-  if (cutouts.length === 0) return [];
-  const inStone = encloser(edges);
   const boxes = cutouts.map(({ loop }) => boxOf(loop));
   return cutouts.flatMap(({ cutout, name, centre, loop }, index): Finding[] => {
     const fault = (problem: string, at: Point): Finding[] => [
@@ -52,7 +50,7 @@ export function cutoutFaults(cutouts: PlacedCutout[], edges: CutEdge[], seams: P
     const touch = (others: Span[]): Point | undefined => narrowest(loop, others, TOLERANCE.touchMm)?.at;
     const onEdge = touch(edges);
     if (onEdge) return fault('reaches the edge of the stone', onEdge);
-    if (!inStone(loop[0].from)) return fault('lies outside the stone', centre);
+    if (!encloses(edges, loop[0].from)) return fault('lies outside the stone', centre);
     const onSeam = touch(seams);
     if (onSeam) return fault('touches a seam', onSeam);
     const other = cutouts.find(

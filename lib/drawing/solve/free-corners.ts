@@ -13,7 +13,7 @@ const CORNER_STIFFNESS = 10;
 const [FIRM, YIELDING] = [1e-7, 1e-2];
 /** Weighs a missed angle against a missed diagonal as their tolerances do. */
 const MM_PER_RADIAN = TOLERANCE.diagonalMissMm / toRadians(TOLERANCE.angleMissDeg);
-const [MOST_STEPS, LONGEST_STEP, SETTLED] = [30, 0.3, 1e-9];
+const [MOST_STEPS, LONGEST_STEP, SETTLED] = [30, 0.3, 1e-7];
 const GIVE = 1 / Math.sqrt(CORNER_STIFFNESS);
 
 function conditionsAt(traverse: Traverse, readings: Readings, derived: number[]): Condition[] {

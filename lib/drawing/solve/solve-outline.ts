@@ -10,12 +10,12 @@ import {
   wrapAngle,
   type Point,
 } from '@/lib/geometry/point';
-import { line } from '@/lib/geometry/span';
+import { line, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
 import { degreesOf, drawnSpans, letterOf, sweepOf, windingOf } from '../drawn';
 import type { SolvedOutline, SolvedSide } from '../shapes';
-import { facingSides } from './facing';
+import { facingSides, type Facing } from './facing';
 import { freeCorners } from './free-corners';
 import { outlineFaults } from './outline-faults';
 import { shareAngles } from './share-angles';
@@ -59,12 +59,21 @@ const clean = ({ x, y }: Point): Point => ({
   y: Math.round(y * 1e9) / 1e9 + 0,
 });
 
+let lastFacing: { key: string; facing: Facing[][] } | undefined;
+
+/** Entering a measurement leaves the drawn outline alone, so the answer for the piece in hand is kept. */
+function facingOf(drawn: Span[], winding: 1 | -1): Facing[][] {
+  const key = `${winding} ${drawn.map(({ from }) => `${from.x} ${from.y}`).join()}`;
+  if (lastFacing?.key !== key) lastFacing = { key, facing: facingSides(drawn, winding) };
+  return lastFacing.facing;
+}
+
 function solve(piece: Piece): SolvedOutline {
   if (piece.segments.length === 0) return NOTHING_DRAWN;
   const drawn = drawnSpans(piece);
   const winding = windingOf(drawn);
   const readings = readingsOf(piece, winding);
-  const facing = piece.closed ? facingSides(drawn, winding) : [];
+  const facing = piece.closed ? facingOf(drawn, winding) : [];
   const held = shareLengths(shareAngles(traverseOf(drawn), readings, facing), readings, facing);
   const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
   const fixed = freed?.fixed ?? fixedByClosing(held, readings);

@@ -1,0 +1,17 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+
+/** One function for good that calls the latest handler, so that a control need not render again just for a new closure. */
+export function useStable<Values extends unknown[]>(
+  handler: (...values: Values) => void,
+): (...values: Values) => void {
+  const latest = useRef(handler);
+  useLayoutEffect(() => {
+    latest.current = handler;
+  });
+  const [stable] = useState(
+    () =>
+      (...values: Values) =>
+        latest.current(...values),
+  );
+  return stable;
+}
