@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { size, space, tint } from '@/constants/theme';
 import { watchBackKey } from '@/lib/device/back-key';
 
 import { IconButton } from './button';
+import { EnclosingSheet, useStackedSheet } from './sheet-stack';
 import { Words } from './words';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -16,7 +17,9 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
  */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => watchBackKey(onClose), [onClose]);
+  const id = useId();
+  const onTop = useStackedSheet(id);
+  useEffect(() => (onTop ? watchBackKey(onClose) : undefined), [onTop, onClose]);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -34,7 +37,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           <IconButton icon="x" tone="textSoft" label="Close" onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+          <EnclosingSheet value={id}>{children}</EnclosingSheet>
         </ScrollView>
       </View>
     </KeyboardAvoidingView>

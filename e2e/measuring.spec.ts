@@ -58,7 +58,8 @@ test('14 stair treads are one tread, copied and then measured piece by piece', a
   await tap(page, 'Rectangle');
   await enter(page, 1000, 300);
   await pieceState(page).tap();
-  await field(page, 'Name').fill('Tread 1');
+  await field(page, 'Name').clear();
+  await page.keyboard.type('Tread 1');
   await field(page, 'Copies').fill('13');
   await tap(page, 'Duplicate');
   for (let tread = 2; tread <= 14; tread++) {

@@ -29,8 +29,7 @@ async function onScreen(page: Page, [across, down]: Spot) {
 }
 
 async function drawLine(page: Page, from: Spot, to: Spot, label?: number) {
-  // The finger rests before it lifts: Chromium takes a tap straight after a flick as stopping the flick.
-  await slide(page, [[await onScreen(page, from), await onScreen(page, to)]], () => page.waitForTimeout(200));
+  await slide(page, [[await onScreen(page, from), await onScreen(page, to)]]);
   await expect(field(page, 'Length')).toBeFocused();
   if (!label) return;
   await key(page, label);

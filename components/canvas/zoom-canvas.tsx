@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { space, tint } from '@/constants/theme';
+import { size, space, tint } from '@/constants/theme';
 import { KEEP_FOCUS, NO_CLICK } from '@/lib/device/touch-props';
 import { watchWheel } from '@/lib/device/wheel';
 import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/viewport';
@@ -115,6 +115,13 @@ function fitAboveButtons(bounds: Box, frame: Frame, margin: number): Viewport {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: tint.surface },
-  zoom: { position: 'absolute', left: 0, bottom: 0, flexDirection: 'row' },
+  zoom: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    backgroundColor: tint.surface,
+    borderTopRightRadius: size.corner,
+  },
   corner: { position: 'absolute', right: space.xs, bottom: space.xs, flexDirection: 'row', gap: space.xs },
 });

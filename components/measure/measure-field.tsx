@@ -32,6 +32,8 @@ type Props = {
   measure: Measure;
   leading: boolean;
   active: boolean;
+  /** Active, with nothing lying over it. */
+  focused: boolean;
   typed?: string;
   flashing: boolean;
   onFocus: () => void;
@@ -44,6 +46,7 @@ export function MeasureField({
   measure,
   leading,
   active,
+  focused,
   typed,
   flashing,
   onFocus,
@@ -52,12 +55,14 @@ export function MeasureField({
 }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const { label, caption, value, placeholder, unit, derived } = measure;
-  const focused = useStable(onFocus);
+  const entered = useStable(onFocus);
   const changed = useStable(onType);
   const submitted = useStable(onSubmit);
   useEffect(() => {
-    if (active && !input.current?.isFocused()) input.current?.focus();
-  }, [active, measure]);
+    if (focused === input.current?.isFocused()) return;
+    if (focused) input.current?.focus();
+    else input.current?.blur();
+  }, [focused, measure]);
   const shown = typed ?? value;
   const untouched = typed === undefined;
   return (
@@ -91,7 +96,7 @@ export function MeasureField({
           submitBehavior="submit"
           blurOnSubmit={false}
           maxFontSizeMultiplier={1.1}
-          onFocus={focused}
+          onFocus={entered}
           onChangeText={changed}
           onSubmitEditing={submitted}
           style={[

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
   useEffectEvent,
@@ -16,6 +17,7 @@ import type { Source } from '@/lib/model/fields';
 import { useLaserReading } from '../laser/use-laser-reading';
 import { useQuestions } from '../questions';
 import type { Committer } from '../saving-box';
+import { useUncovered } from '../sheet-stack';
 import { useStable } from '../use-stable';
 import { FaultText } from '../words';
 import { Keypad, SIGN_LABEL } from './keypad';
@@ -63,6 +65,8 @@ export function MeasurePad({
   ref,
 }: PadProps): ReactNode {
   const { report } = useQuestions();
+  const screenInFront = useIsFocused();
+  const inFront = useUncovered() && screenInFront;
   const [latest, setTyping] = useState<Typing>({ subject });
   const [flashing, setFlashing] = useState(false);
   if (latest.subject !== subject) setTyping({ subject });
@@ -109,7 +113,7 @@ export function MeasurePad({
 
   const onKey = useStable(press);
 
-  useLaserReading(active.unit === 'mm', (mm) => setFlashing(enter(String(mm), 'laser')));
+  useLaserReading(inFront && active.unit === 'mm', (mm) => setFlashing(enter(String(mm), 'laser')));
   useEffect(() => {
     if (!flashing) return;
     const timer = setTimeout(() => setFlashing(false), FLASH_MS);
@@ -130,6 +134,7 @@ export function MeasurePad({
             measure={measure}
             leading={place === 0 && !even}
             active={measure === active}
+            focused={inFront && measure === active}
             typed={measure === active ? typing.typed : undefined}
             flashing={flashing && measure === active}
             onFocus={() => {
