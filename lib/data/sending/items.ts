@@ -1,4 +1,5 @@
 import { stoneLayers } from '@/lib/documents/dxf';
+import { laidOutSlabs } from '@/lib/documents/slab';
 import { blockage } from '@/lib/drawing/cut-list';
 import { stonesOf } from '@/lib/drawing/slab-stones';
 import type { Recipient } from '@/lib/model/delivery';
@@ -14,6 +15,8 @@ export const ITEM_TITLES = {
   'photo-list': 'Photo list',
   'photo-images': 'Photo list',
   quote: 'Quote',
+  'slab-dxf': 'Slab layout DXF',
+  'slab-png': 'Slab layout picture',
   sketches: 'Sketches',
 } as const;
 
@@ -33,12 +36,15 @@ export const needsDrawing = (item: Item): boolean => !item.startsWith('photo') &
 /** What this project has to send. */
 export function offeredItems(project: Project, priced: PricedQuote, sketchCount: number): OfferedItem[] {
   const { pieces, photos, quote } = project;
+  const slabs = laidOutSlabs(project).length;
   const number = quote && priced.standing === 'saved' ? quoteName(quote) : 'Not saved';
   const details: [Item, string | false][] = [
     ['dxf', `DXF R12 · mm · ${counted(stoneLayers(stonesOf(project)).length, 'layer')}`],
     ['rendering', `Overview and ${counted(pieces.length, 'shop drawing')}`],
     ['photo-list', photos.length > 0 && counted(photos.length, 'photo')],
     ['quote', `${number} · ${writeMoney(priced.total, priced.currency)}`],
+    ['slab-dxf', slabs > 0 && counted(slabs, 'slab')],
+    ['slab-png', slabs > 0 && counted(slabs, 'slab')],
     ['sketches', sketchCount > 0 && `${sketchCount} of this project`],
   ];
   const unsound = blockage(project) !== undefined;

@@ -7,6 +7,7 @@ import { photoList, type ListedPhoto } from '@/lib/documents/photo-list';
 import { quoteDocument } from '@/lib/documents/quote-document';
 import { renderingScene } from '@/lib/documents/rendering';
 import { shopDrawings } from '@/lib/documents/shop-drawings';
+import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
 import { sketchScene } from '@/lib/figure/sketch';
 import type { Outcome } from '@/lib/model/outcome';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
@@ -99,6 +100,24 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
       packageName(packing, 'pdf', `Quote ${number}`),
       await devices.printPdf(quoteDocument(packing, priced)),
     );
+  },
+
+  async 'slab-dxf'(packing) {
+    for (const slab of laidOutSlabs(packing.project)) {
+      const number = packing.project.slabPhotos.findIndex(({ id }) => id === slab.id) + 1;
+      await packing.put(
+        packageName(packing, 'dxf', `Slab ${number}`),
+        strToU8(slabDxf(packing.project, slab)),
+      );
+    }
+  },
+
+  async 'slab-png'(packing) {
+    for (const slab of laidOutSlabs(packing.project)) {
+      const number = packing.project.slabPhotos.findIndex(({ id }) => id === slab.id) + 1;
+      const png = await scenePng(packing.devices, slabScene(packing.project, slab));
+      await packing.put(packageName(packing, 'png', `Slab ${number}`), png);
+    }
   },
 
   async sketches(packing) {
