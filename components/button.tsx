@@ -14,12 +14,19 @@ type Props = { label: string; onPress: () => void; disabled?: boolean; style?: S
 
 const TONES: Record<ButtonLook, Tint> = { filled: 'onInk', outline: 'text', quiet: 'ink', danger: 'fault' };
 
-type ButtonProps = Props & { look?: ButtonLook; icon?: IconName; grow?: boolean };
+type ButtonProps = Props & {
+  look?: ButtonLook;
+  icon?: IconName;
+  grow?: boolean;
+  /** Shown in place of a label that its row makes plain. */
+  word?: string;
+};
 
 export function Button({
   label,
   onPress,
   disabled,
+  word,
   look = 'outline',
   icon,
   grow,
@@ -34,8 +41,14 @@ export function Button({
       style={[styles.button, styles[look], grow && styles.grow, style]}
     >
       {icon && <Icon name={icon} tone={look === 'outline' ? 'ink' : TONES[look]} size={17} />}
-      <Words as="control" tone={TONES[look]} style={styles.label}>
-        {label}
+      <Words
+        as="control"
+        tone={TONES[look]}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {word ?? label}
       </Words>
     </Tap>
   );
@@ -75,6 +88,6 @@ const styles = StyleSheet.create({
   danger: framed,
   quiet: { justifyContent: 'flex-start', paddingHorizontal: 0 },
   grow: { flexGrow: 1, flexShrink: 1 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   icon: { alignItems: 'center', justifyContent: 'center' },
 });

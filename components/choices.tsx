@@ -42,7 +42,7 @@ export function Chip({ label, onPress, role, on }: ChipProps): ReactNode {
       <Words
         as="control"
         tone={on ? 'onInk' : 'text'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.05}
         numberOfLines={2}
         style={styles.label}
       >

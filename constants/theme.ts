@@ -36,9 +36,10 @@ export const serif = { regular: 'Newsreader_500Medium', bold: 'Newsreader_600Sem
 export const lettering = {
   display: { fontFamily: serif.bold, fontSize: 32, lineHeight: 40 },
   numeral: { fontFamily: serif.bold, fontSize: 28, lineHeight: 34 },
-  title: { fontFamily: serif.bold, fontSize: 21, lineHeight: 26 },
+  title: { fontFamily: serif.bold, fontSize: 21, lineHeight: 26, paddingTop: 3 },
   item: { fontFamily: serif.regular, fontSize: 18, lineHeight: 24 },
-  control: { fontFamily: serif.regular, fontSize: 17, lineHeight: 22 },
+  // Newsreader sits high on its line, which shows inside a frame.
+  control: { fontFamily: serif.regular, fontSize: 17, lineHeight: 22, paddingTop: 3 },
   body: { fontSize: 16, lineHeight: 22 },
   detail: { fontSize: 13, lineHeight: 18 },
   caption: {

@@ -36,11 +36,11 @@ function gapRemedies(editor: Editor): Action[] {
       detail: `Entered as ${writeMm(measuredMm)} mm`,
       icon: 'edit-2',
       run: () => editor.select({ kind: 'side', id }),
-    })),
-    ...suspects.map(({ letter, segment: { id } }): Action => ({
-      title: `Let side ${letter} be derived`,
-      icon: 'unlock',
-      run: () => editor.act(clearSide(id)) && editor.select({ kind: 'side', id }),
+      instead: {
+        word: 'Derive',
+        label: `Let side ${letter} be derived`,
+        run: () => editor.act(clearSide(id)) && editor.select({ kind: 'side', id }),
+      },
     })),
     {
       title: 'Measure a diagonal',

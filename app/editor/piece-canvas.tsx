@@ -53,7 +53,11 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
   const { finished, tool } = editor;
   const shown = shownPiece(editor, thicknessMm);
-  const findings = [...shown.faults, ...doubtsOf(shown)];
+  // An outline that is still being drawn is not at fault for being open.
+  const findings = [
+    ...shown.faults.filter(({ kind }) => kind !== 'open' || !isDrawing(editor)),
+    ...doubtsOf(shown),
+  ];
   const selected = tool.name === 'select' ? editor.selected : undefined;
   const figureIn = (view: Viewport): ReturnType<typeof editorFigure> =>
     editorFigure(shown, view, { selected: selected?.feature, findings });

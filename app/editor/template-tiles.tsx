@@ -30,7 +30,9 @@ export function TemplateTiles({ onChoose }: { onChoose: (template: Template) => 
               strokeLinejoin="round"
             />
           </Svg>
-          <Words as="control">{label}</Words>
+          <Words as="control" maxFontSizeMultiplier={1.2}>
+            {label}
+          </Words>
         </Tap>
       ))}
     </View>

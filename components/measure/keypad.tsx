@@ -68,7 +68,7 @@ const Key = memo(function Key({ name, word, short, onKey }: KeyProps): ReactNode
         <Words
           as="control"
           tone={next ? 'onInk' : face.length > 1 ? 'ink' : 'text'}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1}
           style={face.length === 1 ? styles.digit : !next && styles.word}
         >
           {face}

@@ -71,7 +71,7 @@ export function MeasureField({
         as="caption"
         tone={active ? 'ink' : undefined}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         aria-hidden
         style={styles.caption}
       >

@@ -34,7 +34,7 @@ function hintFor({ tool, finished: { piece } }: Editor): string {
         ? 'Tap the second corner.'
         : 'Tap two corners to measure between them.';
     case 'cutout':
-      return 'Tap the side that it is measured from, where it goes.';
+      return 'Tap the front edge, where it goes.';
     case 'seam':
       return 'Tap a side or an inside corner.';
     case 'square':
@@ -51,7 +51,7 @@ export function ToolHint({ editor }: { editor: Editor }): ReactNode {
   const { tool, finished } = editor;
   return (
     <View style={styles.hint}>
-      <Words tone="textSoft" role="status" style={styles.text}>
+      <Words tone="textSoft" role="status" maxFontSizeMultiplier={1.2} style={styles.text}>
         {hintFor(editor)}
       </Words>
       {tool.name === 'cutout' && (

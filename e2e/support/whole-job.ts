@@ -1,0 +1,32 @@
+import { expect, type Page } from '@playwright/test';
+
+import { drawWorktop } from './drawing';
+import { addPhoto, startProject } from './library';
+import { downloaded, enterPrices } from './package';
+import { field, tap } from './touch';
+
+/** The reference kitchen's prices, in the order in which the form offers them. */
+export const enterKitchenPrices = (page: Page) =>
+  enterPrices(page, '22', '150', '20', '45', '60', '22,50', '180', '85', '12');
+
+// Every finger that comes down counts, unless it lands on a digit of the keypad.
+const COUNT_TOUCHES = `window.touches = 0;
+  addEventListener('touchstart', ({ target }) => {
+    if (!/^(\\d|Decimal point)$/.test(target.closest('[aria-label]')?.ariaLabel)) touches++;
+  }, true);`;
+
+/** From the Library to a sent package: a new client, the Worktop, a photo and a saved quote. Gives the touches taken. */
+export async function sendWorktop(page: Page): Promise<number> {
+  await page.evaluate(COUNT_TOUCHES);
+  await startProject(page, 'Rossi');
+  await drawWorktop(page);
+  await tap(page, 'Next');
+  await addPhoto(page);
+  await tap(page, 'Next', 'Next', 'Export / Send');
+  await field(page, 'Production e-mail').tap();
+  await page.keyboard.insertText('saw@example.com');
+  await downloaded(page, 'Send', 'Save and send');
+  await tap(page, 'Yes, sent');
+  await expect(page.getByText('Kitchen top · sent')).toBeVisible();
+  return page.evaluate<number>('touches');
+}
