@@ -107,7 +107,7 @@ test('the projects of a damaged client still open', async ({ page }) => {
 test('a screen that throws shows a way back, and the work is still there', async ({ page }) => {
   await tap(page, 'Go back');
   await page.evaluate(() => {
-    Object.defineProperty(String.prototype, 'normalize', { value: undefined });
+    Reflect.deleteProperty(String.prototype, 'normalize');
   });
   await field(page, 'Search clients and projects').fill('rossi');
   await expect(heading(page, 'Something went wrong')).toBeVisible();

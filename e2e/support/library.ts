@@ -3,7 +3,7 @@ import { PNG } from 'pngjs';
 
 import { button, field, tap } from './touch';
 
-export type TestFile = { name: string; mimeType: string; buffer: Buffer };
+type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
 export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });

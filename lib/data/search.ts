@@ -53,7 +53,7 @@ export function findClients(clients: ClientRow[], query: string): ClientRow[] {
     .map(({ row }) => row);
 }
 
-export type NamedProjectRow = ProjectRow & { clientName: string };
+type NamedProjectRow = ProjectRow & { clientName: string };
 
 /** The projects that have every word of the query, in their own text or their client's. */
 export function findProjects(projects: ProjectRow[], clients: ClientRow[], query: string): NamedProjectRow[] {

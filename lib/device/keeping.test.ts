@@ -9,14 +9,20 @@ import { flushSaves, openRecord } from '@/lib/data/keeping/library';
 import { addPhotos } from '@/lib/data/photos';
 import { createProject } from '@/lib/data/projects';
 import type { FakeStorage } from '@/testing/fake-keeping';
-import { camera, pickerResult, resetCamera } from '@/testing/fake-picker';
+import {
+  camera,
+  fakeImageManipulator as mockManipulator,
+  fakeImagePicker as mockPicker,
+  pickerResult,
+  resetCamera,
+} from '@/testing/fake-picker';
 import { must } from '@/testing/jobs';
 import { startTestStore } from '@/testing/test-store';
 
 import { keepingDevices } from './keeping';
 
-jest.mock('expo-image-picker', () => jest.requireActual('@/testing/fake-picker').fakeImagePicker);
-jest.mock('expo-image-manipulator', () => jest.requireActual('@/testing/fake-picker').fakeImageManipulator);
+jest.mock('expo-image-picker', () => mockPicker);
+jest.mock('expo-image-manipulator', () => mockManipulator);
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { FakeStorage } = jest.requireActual('@/testing/fake-keeping');
   return { __esModule: true, default: new FakeStorage() };

@@ -7,7 +7,7 @@ import { noteLoose } from './loose-files';
 const LONG_SIDE_PX = 2048;
 
 /** `uri` is a path for the file store. */
-export type StoredPhoto = { uri: string; widthPx: number; heightPx: number };
+type StoredPhoto = { uri: string; widthPx: number; heightPx: number };
 
 /** Android may shut the app down while the camera is open, so work is saved and the photo's place noted first. */
 export const pickPhotos =
