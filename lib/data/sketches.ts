@@ -4,7 +4,6 @@ import { LIMITS } from '@/constants/limits';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { sketchSchema, type Sketch } from '@/lib/model/sketch';
 
-import { deleteRecord } from './keeping/deleting';
 import { openRecord } from './keeping/library';
 import { storedBytes, UNSTORABLE } from './keeping/limits';
 import { followStorage, type OpenRecords } from './keeping/open-records';
@@ -41,5 +40,3 @@ export const saveSketch =
   };
 
 export const openSketch = (id: string): Thunk<Promise<Outcome<Sketch>>> => openRecord('sketches', id);
-
-export const deleteSketch = (id: string): Thunk<Promise<Outcome<undefined>>> => deleteRecord('sketches', id);
