@@ -86,6 +86,6 @@ test('an accepted quote keeps its price, and its working type cannot be deleted'
   await field(page, /^Price per/).fill('200');
   await tap(page, 'Save price');
   await openTab(page, 'Library');
-  await tap(page, 'Kitchen top, accepted', 'Quote, €505.08', 'Update', 'Update prices');
+  await tap(page, 'Kitchen top, Rossi, accepted', 'Quote, €505.08', 'Update', 'Update prices');
   await expect(totals(page)).toContainText('€614.88');
 });

@@ -107,7 +107,7 @@ test('the kitchen goes to production in five touches, with every file whole', as
   expect((await lookAt(page, quote.jpegs[0], STONE)).share).toBeGreaterThan(0.01);
 
   await page.reload();
-  await tap(page, 'Reference kitchen, sent', /^Sent to production, .*saw@example.com/);
+  await tap(page, 'Reference kitchen, Rossi, sent', /^Sent to production, .*saw@example.com/);
   expect((await downloaded(page, 'Open Rossi_Reference-kitchen_Drawing.dxf')).bytes.equals(dxf)).toBe(true);
 });
 

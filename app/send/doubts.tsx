@@ -5,7 +5,17 @@ import { Entry, EntryGroup } from '@/components/entry';
 import { Icon } from '@/components/icon';
 import { finishPieces } from '@/lib/drawing/cut-list';
 import { doubtsOf } from '@/lib/drawing/doubts';
+import type { FinishedPiece } from '@/lib/drawing/shapes';
 import type { Project } from '@/lib/model/project';
+
+/** Several unmeasured sides are one sentence, so that they do not crowd out the rest. */
+function messagesOf(finished: FinishedPiece): string[] {
+  const doubts = doubtsOf(finished);
+  const guessed = finished.outline.sides.filter(({ fixed }) => !fixed).map(({ letter }) => letter);
+  if (guessed.length < 2) return doubts.map(({ message }) => message);
+  const others = doubts.filter(({ kind }) => kind !== 'guess').map(({ message }) => message);
+  return [`Sides ${guessed.join(', ')} have not been measured.`, ...others];
+}
 
 /** What deserves a second look, piece by piece. None of it holds the package back. */
 export function Doubts({ project }: { project: Project }): ReactNode {
@@ -14,7 +24,7 @@ export function Doubts({ project }: { project: Project }): ReactNode {
     .filter(({ faults }) => faults.length === 0)
     .map((finished) => ({
       piece: finished.piece,
-      messages: doubtsOf(finished).map(({ message }) => message),
+      messages: messagesOf(finished),
     }))
     .filter(({ messages }) => messages.length > 0);
   if (doubted.length === 0) return null;
@@ -23,7 +33,7 @@ export function Doubts({ project }: { project: Project }): ReactNode {
       {doubted.map(({ piece, messages }) => (
         <Entry
           key={piece.id}
-          title={messages.length > 1 ? `${piece.name} · ${messages.length} doubts` : piece.name}
+          title={piece.name}
           label={`${piece.name}: ${messages.join(' ')}`}
           lead={<Icon name="help-circle" tone="textFaint" />}
           detail={messages.join(' ')}

@@ -6,7 +6,7 @@ import { size, tint } from '@/constants/theme';
 import { cutList, type Drawing } from '@/lib/drawing/cut-list';
 import { overviewFigure } from '@/lib/figure/overview';
 
-const HEIGHT_PER_WIDTH = 0.72;
+const HEIGHT_PER_WIDTH = 0.64;
 
 /** The whole job, dimensioned, as wide as its parent. */
 export function Overview({ drawing }: { drawing: Drawing }): ReactNode {

@@ -90,7 +90,7 @@ export function mailText({ project, client, settings }: Parties, enclosures: Enc
     [
       recipient === 'production' && labelled('Client', client.name),
       labelled('Project', project.title),
-      labelled('Site', project.siteAddress),
+      labelled('Site', project.siteAddress?.replace(/[\s,]*\n/g, ', ')),
       labelled('Material', project.material || 'not stated'),
       `Thickness: ${project.thicknessMm} mm`,
       quote &&

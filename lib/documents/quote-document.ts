@@ -15,9 +15,9 @@ import { QUOTE_CSS } from './quote-style';
 import { toSvg } from './svg';
 
 /** In rows of one line of text, with room to spare: each print engine sets type a little differently. */
-const ROWS = { firstPage: 15, laterPage: 28, closing: 6 };
+const ROWS = { firstPage: 15, laterPage: 31, closing: 6 };
 const LETTERS_PER_ROW = 44;
-const DRAWING = { width: 680, height: 250 };
+const DRAWING = { width: 680, height: 225 };
 
 /** The pages are broken here, so that each has its heading and the totals never stand alone. */
 function paginate(lines: readonly PricedLine[]): PricedLine[][] {

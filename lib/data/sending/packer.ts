@@ -75,7 +75,10 @@ export const createPacker =
       if (!parties) return Promise.resolve(refuse(CLOSED));
       const blocked = needsDrawing(item) && blockage(parties.project);
       if (blocked) return Promise.resolve(refuse(blocked));
-      const [inputs, known] = [inputsOf(item, parties), made.get(item)];
+      const [inputs, known] = [
+        [...inputsOf(item, parties), item === 'sketches' && getState().sketches],
+        made.get(item),
+      ];
       if (
         known?.inputs.length === inputs.length &&
         known.inputs.every((input, index) => input === inputs[index])
