@@ -16,7 +16,6 @@ import { CatchThrow } from '@/components/catch-throw';
 import { LaserLink } from '@/components/laser/laser-link';
 import { QuestionHost } from '@/components/questions';
 import { useAppSelector } from '@/components/store-hooks';
-import { TopStrip } from '@/components/top-strip';
 import { tint } from '@/constants/theme';
 import { openLibrary } from '@/lib/data/keeping/start';
 import { createAppStore } from '@/lib/data/store';
@@ -27,6 +26,7 @@ import { sendingDevices } from '@/lib/device/sending';
 import { Navigator } from './navigator';
 import { SaveWatch } from './start/save-watch';
 import { LibraryShut, ScreenFailed } from './start/stop-pages';
+import { TopStrip } from './start/top-strip';
 
 const store = createAppStore({
   ...keepingDevices,

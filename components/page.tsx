@@ -19,6 +19,8 @@ type Props = {
   /** Makes the title a button, with this label. */
   menu?: { label: string; onPress: () => void };
   actions?: ReactNode;
+  /** Lies under the title. */
+  tabs?: ReactNode;
   /** Stays at the bottom, under the thumb. */
   bar?: ReactNode;
   /** `scroll` pads and scrolls the content; `list` leaves scrolling to a FlatList; `full` gives it the whole width. */
@@ -33,6 +35,7 @@ export function Page({
   onBack,
   menu,
   actions,
+  tabs,
   bar,
   body = 'scroll',
   children,
@@ -83,6 +86,7 @@ export function Page({
             )}
             {actions}
           </View>
+          {tabs}
         </View>
         {body === 'scroll' ? (
           <ScrollView

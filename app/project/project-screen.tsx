@@ -5,15 +5,12 @@ import type { RouteProps, WizardStep } from '@/app/routes';
 import { ReviewStep } from '@/app/send/review-step';
 import { SlabStep } from '@/app/slab/slab-step';
 import { useAppDispatch } from '@/components/store-hooks';
-import { TopStrip } from '@/components/top-strip';
 import { WithProject } from '@/components/with-project';
-import { size } from '@/constants/theme';
 import { tidyLibrary } from '@/lib/data/keeping/library';
 import type { Project } from '@/lib/model/project';
 
 import { InfoStep } from './info-step';
 import { PhotosStep } from './photos-step';
-import { StepTabs } from './step-tabs';
 import type { StepProps } from './wizard-page';
 
 const PAGES: Record<WizardStep, ComponentType<StepProps>> = {
@@ -28,33 +25,22 @@ const PAGES: Record<WizardStep, ComponentType<StepProps>> = {
 const stepFor = ({ status }: Project): WizardStep =>
   status === 'draft' || status === 'measured' ? 'pieces' : 'review';
 
-type Props = StepProps & { asked?: WizardStep; onStep: (step: WizardStep) => void };
+type Props = StepProps & { asked?: WizardStep };
 
-function Wizard({ asked, onStep, project, client }: Props): ReactNode {
+function Wizard({ asked, project, client }: Props): ReactNode {
   const [opening] = useState(stepFor(project));
-  const step = asked ?? opening;
-  const StepPage = PAGES[step];
-  return (
-    <TopStrip height={size.touch} strip={<StepTabs step={step} onStep={onStep} />}>
-      <StepPage project={project} client={client} />
-    </TopStrip>
-  );
+  const StepPage = PAGES[asked ?? opening];
+  return <StepPage project={project} client={client} />;
 }
 
-export function ProjectScreen({ navigation, route }: RouteProps<'Project'>): ReactNode {
+export function ProjectScreen({ route }: RouteProps<'Project'>): ReactNode {
   const dispatch = useAppDispatch();
   // A field saves as it unmounts, which is after the list behind it has come back into view.
   useEffect(() => () => void dispatch(tidyLibrary()), [dispatch]);
   return (
     <WithProject projectId={route.params.projectId}>
       {(project, client) => (
-        <Wizard
-          key={project.id}
-          project={project}
-          client={client}
-          asked={route.params.step}
-          onStep={(step) => navigation.setParams({ step })}
-        />
+        <Wizard key={project.id} project={project} client={client} asked={route.params.step} />
       )}
     </WithProject>
   );

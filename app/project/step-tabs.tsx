@@ -1,38 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { WizardStep } from '@/app/routes';
 import { Tap } from '@/components/tap';
 import { Words } from '@/components/words';
 import { size, space, tint } from '@/constants/theme';
 
-const TABS: [WizardStep, string][] = [
-  ['info', 'Info'],
-  ['pieces', 'Pieces'],
-  ['photos', 'Photos'],
-  ['slab', 'Slab'],
-  ['review', 'Review'],
-];
+import { STEPS } from './steps';
 
 /** Shows how far the wizard has come, and jumps to any step. */
 export function StepTabs({
-  step,
+  current,
   onStep,
 }: {
-  step: WizardStep;
-  onStep: (step: WizardStep) => void;
+  current: number;
+  onStep: (index: number) => void;
 }): ReactNode {
-  const current = TABS.findIndex(([value]) => value === step);
   return (
     <View role="tablist" aria-label="Steps" style={styles.tabs}>
-      {TABS.map(([value, label], index) => (
+      {STEPS.map(({ tab }, index) => (
         <Tap
-          key={value}
+          key={tab}
           role="tab"
-          label={label}
+          label={tab}
           aria-selected={index === current}
-          onPress={() => onStep(value)}
-          style={styles.tab}
+          onPress={() => onStep(index)}
+          style={[styles.tab, index === current && styles.current]}
         >
           <Words
             as="caption"
@@ -40,11 +32,8 @@ export function StepTabs({
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
           >
-            {label}
+            {tab}
           </Words>
-          <View
-            style={[styles.rule, index < current && styles.passed, index === current && styles.current]}
-          />
         </Tap>
       ))}
     </View>
@@ -54,14 +43,19 @@ export function StepTabs({
 const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
-    gap: space.xs,
+    marginTop: -space.xs,
     width: '100%',
     maxWidth: size.readable,
     alignSelf: 'center',
     paddingHorizontal: space.md,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6, paddingBottom: space.xs },
-  rule: { alignSelf: 'stretch', height: 3, borderRadius: 2, backgroundColor: tint.hairline },
-  passed: { backgroundColor: tint.washDeep },
-  current: { backgroundColor: tint.ink },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: space.sm,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  current: { borderColor: tint.ink },
 });

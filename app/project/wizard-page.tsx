@@ -9,15 +9,10 @@ import { Words } from '@/components/words';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 
-export type StepProps = { project: Project; client: Client };
+import { StepTabs } from './step-tabs';
+import { STEPS } from './steps';
 
-const STEPS: { step: WizardStep; title: string }[] = [
-  { step: 'info', title: 'Project info' },
-  { step: 'pieces', title: 'Pieces' },
-  { step: 'photos', title: 'Photos' },
-  { step: 'slab', title: 'Slab layout' },
-  { step: 'review', title: 'Review' },
-];
+export type StepProps = { project: Project; client: Client };
 
 type Props = {
   project: Project;
@@ -32,22 +27,28 @@ type Props = {
 export function WizardPage({ project, step, finish, ...page }: Props): ReactNode {
   const navigation = useNavigation();
   const index = STEPS.findIndex((candidate) => candidate.step === step);
-  const go = (by: number): void =>
-    navigation.navigate('Project', { projectId: project.id, step: STEPS[index + by].step });
+  const go = (to: number): void =>
+    navigation.navigate('Project', { projectId: project.id, step: STEPS[to].step });
   return (
     <Page
       {...page}
       title={STEPS[index].title}
       caption={`${project.title} · ${project.status}`}
+      tabs={<StepTabs current={index} onStep={go} />}
       bar={
         <>
-          <Button label="Back" onPress={() => (index === 0 ? navigation.goBack() : go(-1))} />
-          <Words as="caption" style={styles.count}>{`Step ${index + 1} of ${STEPS.length}`}</Words>
-          {finish ?? <Button label="Next" look="filled" onPress={() => go(1)} />}
+          <Button label="Back" onPress={() => (index === 0 ? navigation.goBack() : go(index - 1))} />
+          <Words
+            as="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.count}
+          >{`Step ${index + 1} of ${STEPS.length}`}</Words>
+          {finish ?? <Button label="Next" look="filled" onPress={() => go(index + 1)} />}
         </>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ count: { flex: 1, textAlign: 'center' } });
+const styles = StyleSheet.create({ count: { flex: 1, textAlign: 'center', letterSpacing: 0.6 } });

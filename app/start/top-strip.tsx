@@ -2,19 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-type Props = {
-  strip: ReactNode;
-  /** Saves a jump while the strip is first measured. */ height?: number;
-  children: ReactNode;
-};
+type Props = { strip: ReactNode; children: ReactNode };
 
 /**
  * Puts a strip under the status bar. The pages keep the whole screen and take the strip as safe area, because
  * keyboard avoidance misjudges a page that starts lower down.
  */
-export function TopStrip({ strip, height = 0, children }: Props): ReactNode {
+export function TopStrip({ strip, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const [measured, setMeasured] = useState(height);
+  const [measured, setMeasured] = useState(0);
   const { top, left, right } = insets;
   return (
     <View style={styles.fill}>
