@@ -4,7 +4,11 @@ import type { Project } from '@/lib/model/project';
 
 /** Confirming a size, or taking the same length again by laser, changes nothing that is cut. */
 const textOf = (record: object): string =>
-  JSON.stringify(record, (key, value: unknown) => (key === 'sized' || key === 'source' ? undefined : value));
+  JSON.stringify(
+    Object.entries(record)
+      .filter(([key, value]) => value !== undefined && key !== 'sized' && key !== 'source')
+      .sort(([a], [b]) => (a < b ? -1 : 1)),
+  );
 
 const sameRecords = (a: object[], b: object[]): boolean =>
   a.length === b.length &&
