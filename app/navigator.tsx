@@ -19,6 +19,7 @@ import { PricesScreen } from './prices/prices-screen';
 import { NewProjectScreen } from './project/new-project-screen';
 import { ProjectScreen } from './project/project-screen';
 import { QuoteScreen } from './quote/quote-screen';
+import { RestingScreen } from './resting-screen';
 import type { HomeRoutes, Routes } from './routes';
 import { SendScreen } from './send/send-screen';
 import { SettingsScreen } from './settings/settings-screen';
@@ -71,7 +72,10 @@ const CANVAS = { gestureEnabled: false };
 export function Navigator(): ReactNode {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <RestingScreen>{children}</RestingScreen>}
+      >
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="Clients" component={ClientsScreen} />
         <Stack.Screen name="Client" component={ClientScreen} />
