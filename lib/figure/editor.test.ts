@@ -1,0 +1,131 @@
+import fc from 'fast-check';
+
+import { cutList, type ListedPiece } from '@/lib/drawing/cut-list';
+import { doubtsOf } from '@/lib/drawing/doubts';
+import type { Feature } from '@/lib/drawing/shapes';
+import { boxesMeet } from '@/lib/geometry/box';
+import { pointAt } from '@/lib/geometry/span';
+import type { Piece } from '@/lib/model/piece';
+import { anySoundPiece } from '@/testing/any-piece';
+import { JOB_NAMES, pieceOf, piecesOfJob } from '@/testing/jobs';
+import { blemishesOf, textsOf } from '@/testing/read-marks';
+import { battlement } from '@/testing/shapes';
+
+import { editorFigure } from './editor';
+import { overviewFigure } from './overview';
+import { extentOf } from './stone';
+import { THUMBNAIL, thumbnailFigure } from './thumbnail';
+import { fitViewport, type Viewport } from './viewport';
+
+const PHONE = { width: 390, height: 330 };
+const FRAMES = [{ width: 360, height: 220 }, PHONE, { width: 800, height: 700 }];
+
+const listed = (piece: Piece) => cutList({ pieces: [piece], thicknessMm: 20 })[0];
+const ofJob = (name: string) => listed(piecesOfJob(name)[0]);
+const fitted = (finished: ListedPiece, frame = PHONE) => fitViewport(extentOf(finished), frame, 58);
+const drawn = (finished: ListedPiece, selected?: Feature, view: Viewport = fitted(finished)) =>
+  editorFigure(finished, view, { selected, findings: [...finished.faults, ...doubtsOf(finished)] });
+
+const featuresOf = ({ segments, diagonals, cutouts, seams }: Piece): Feature[] => [
+  ...segments.flatMap(({ id }): Feature[] => [
+    { kind: 'side', id },
+    { kind: 'corner', id },
+  ]),
+  ...diagonals.map(({ id }): Feature => ({ kind: 'diagonal', id })),
+  ...cutouts.map(({ id }): Feature => ({ kind: 'cutout', id })),
+  ...seams.map(({ id }): Feature => ({ kind: 'seam', id })),
+];
+
+test('at any zoom, labels keep apart and off the buttons, the selected one stays, and the paths stay short', () => {
+  const anyPiece = fc.oneof(anySoundPiece(100), fc.constantFrom(...JOB_NAMES.flatMap(piecesOfJob)));
+  fc.assert(
+    fc.property(
+      anyPiece,
+      fc.constantFrom(...FRAMES),
+      fc.constantFrom(0.1, 1, 1, 4, 200),
+      fc.nat(),
+      fc.nat(),
+      (piece, frame, zoom, pick, look) => {
+        const finished = listed(piece);
+        const { sides } = finished.outline;
+        const features = featuresOf(piece).filter(
+          ({ kind }) => kind !== 'corner' || (finished.outline.closed && sides.length > 2),
+        );
+        const selected = features[pick % features.length];
+        const whole = fitted(finished, frame);
+        const centre = zoom > 1 ? pointAt(sides[look % sides.length], (look % 3) / 2) : whole.centre;
+        const { marks, labels } = drawn(finished, selected, { ...whole, centre, scale: whole.scale * zoom });
+
+        expect(blemishesOf(marks, frame)).toEqual([]);
+        expect(labels.map(({ feature }) => feature)).toContainEqual(selected);
+        const validate = {
+          minX: frame.width - 90,
+          minY: frame.height - 30,
+          maxX: frame.width,
+          maxY: frame.height,
+        };
+        expect(labels.filter(({ box }) => boxesMeet(box, validate))).toEqual([]);
+        const paths = marks.filter((mark) => mark.kind === 'path');
+        expect(paths.length).toBeLessThan(24);
+        expect(paths.map(({ d }) => d).join('').length).toBeLessThan(40_000);
+      },
+    ),
+    { numRuns: 150 },
+  );
+});
+
+test.each(FRAMES)('every side of the kitchen is labelled at $width × $height', (frame) => {
+  const kitchen = ofJob('parts-kitchen');
+  const { labels } = drawn(kitchen, undefined, fitted(kitchen, frame));
+  expect(labels.filter(({ feature }) => feature.kind === 'side')).toHaveLength(6);
+});
+
+test.each([
+  ['core-resized', ['2345', '(2345)', '615', '(615)']],
+  ['core-bowed-front', ['(3000) · R5000']],
+  ['core-circle', ['(Ø900)']],
+  ['site-alcove', ['2489', '90.54°']],
+  ['site-transposed-digits', ['Gap 90 mm']],
+  ['parts-wall-to-wall', ['(2000) · cut 1994']],
+  ['parts-kitchen', ['Sink', 'Hob', 'R30', 'S01']],
+  ['parts-seam-at-the-corner', ['P01', '2400 × 600', 'P02']],
+])('%s shows %j', (name, texts) => {
+  expect(textsOf(drawn(ofJob(name)).marks)).toEqual(expect.arrayContaining(texts));
+});
+
+test('a selected cut-out shows its place from its side', () => {
+  const kitchen = ofJob('parts-kitchen');
+  const { marks } = drawn(kitchen, { kind: 'cutout', id: kitchen.piece.cutouts[0].id });
+  expect(textsOf(marks)).toEqual(expect.arrayContaining(['1000', '90']));
+});
+
+test('red is for faults, not doubts', () => {
+  const hasRed = (name: string) =>
+    drawn(ofJob(name)).marks.some((mark) => mark.kind === 'path' && mark.stroke === 'fault');
+  expect(
+    ['core-bow-tie', 'core-open-l', 'parts-sink-off-the-edge', 'site-typo-behind-a-diagonal'].every(hasRed),
+  ).toBe(true);
+  expect(hasRed('parts-kitchen')).toBe(false);
+});
+
+test('a piece with no side or one side, and a selection that is gone, draw cleanly everywhere', () => {
+  const one = pieceOf({
+    outline: [
+      [0, 0],
+      [500, 0],
+    ],
+  });
+  for (const finished of [{ ...one, segments: [] }, one].map(listed)) {
+    const { marks } = drawn(finished, { kind: 'corner', id: 'gone' });
+    expect(textsOf(marks)).toEqual(finished.sides.length > 0 ? ['(500)'] : []);
+    expect(blemishesOf(marks, PHONE)).toEqual([]);
+    expect(blemishesOf(overviewFigure([finished], PHONE), PHONE)).toEqual([]);
+    expect(blemishesOf(thumbnailFigure([finished], THUMBNAIL), THUMBNAIL)).toEqual([]);
+  }
+  expect([...overviewFigure([], PHONE), ...thumbnailFigure([], THUMBNAIL)]).toEqual([]);
+});
+
+test('a thumbnail is small enough to keep in the start-up record', () => {
+  for (const finished of [ofJob('parts-kitchen'), listed(battlement(100))])
+    expect(JSON.stringify(thumbnailFigure([finished], THUMBNAIL)).length).toBeLessThan(4000);
+});
