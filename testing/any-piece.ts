@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { finishPiece } from '@/lib/drawing/finish';
 import type { Piece } from '@/lib/model/piece';

@@ -1,4 +1,4 @@
-import DxfParser, { type IArcEntity, type IEntity, type ILineEntity } from 'dxf-parser';
+import Reader, { type IArcEntity, type IEntity, type ILineEntity } from 'dxf-parser';
 
 import { advance, unitAt, type Point } from '@/lib/geometry/point';
 import type { Span } from '@/lib/geometry/span';
@@ -20,7 +20,7 @@ function spanOf(entity: IEntity): Span {
 /** A DXF's entities by layer, as an independent reader finds them. */
 export function readDxf(text: string): Record<string, ReadSpan[]> {
   const layers: Record<string, ReadSpan[]> = {};
-  for (const entity of new DxfParser().parseSync(text)?.entities ?? [])
+  for (const entity of new Reader().parseSync(text)?.entities ?? [])
     (layers[entity.layer] ??= []).push({ ...spanOf(entity), colour: entity.colorIndex });
   return layers;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { stonesOf } from '@/lib/drawing/slab-stones';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';

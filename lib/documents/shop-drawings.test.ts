@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cutList } from '@/lib/drawing/cut-list';
 import { chordOf } from '@/lib/geometry/span';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cutList, type ListedPiece } from '@/lib/drawing/cut-list';
 import { doubtsOf } from '@/lib/drawing/doubts';

@@ -1,0 +1,115 @@
+import { readFileSync } from 'node:fs';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { tint } from '@/constants/theme';
+import { boxOf } from '@/lib/geometry/box';
+import { readDxf } from '@/testing/read-dxf';
+
+import { drawRectangle, enter } from './support/drawing';
+import { chooseFiles, heading, openStep, PHOTO_COLOUR, startProject, testPhoto } from './support/library';
+import { storedDocuments } from './support/stored';
+import { centre, slide, tap } from './support/touch';
+
+const photoOf = (page: Page) =>
+  page.getByRole('group', { name: /^Slab/ }).getByRole('img', { name: 'Slab photo' });
+const outlineOf = (page: Page) =>
+  page.getByRole('group', { name: 'Slab layout' }).locator(`path[stroke="${tint.text}"]`);
+
+async function tapPixel(page: Page, x: number, y: number) {
+  const photo = (await photoOf(page).boundingBox())!;
+  await page.touchscreen.tap(photo.x + (x * photo.width) / 1200, photo.y + (y * photo.height) / 900);
+}
+
+/** The piece as it lies on the photo on screen, in millimetres from the slab's lower left corner. */
+async function seen(page: Page) {
+  const photo = (await photoOf(page).boundingBox())!;
+  const piece = await outlineOf(page).evaluate((path) => path.getBoundingClientRect().toJSON());
+  const [across, down] = [3840 / photo.width, 2880 / photo.height];
+  return {
+    minX: (piece.left - photo.x) * across - 320,
+    maxX: (piece.right - photo.x) * across - 320,
+    minY: 2240 - (piece.bottom - photo.y) * down,
+    maxY: 2240 - (piece.top - photo.y) * down,
+  };
+}
+
+async function exported(page: Page, label: string) {
+  const download = page.waitForEvent('download');
+  await tap(page, label);
+  return readFileSync(await (await download).path());
+}
+
+const expectAccessible = async (page: Page) =>
+  expect((await new AxeBuilder({ page }).include('[role="group"]').analyze()).violations).toEqual([]);
+
+test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where it was put', async ({
+  page,
+}, info) => {
+  await page.goto('/');
+  await startProject(page, 'Rossi');
+  await drawRectangle(page, 3000, 600);
+  await openStep(page, 'Slab');
+  await chooseFiles(page, 'Take photo', testPhoto(1200, 900));
+  await expect(heading(page, 'Calibrate')).toBeVisible();
+  await tapPixel(page, 100, 200);
+  await expect(page.getByText('Now tap the opposite corner.')).toBeVisible();
+  await tapPixel(page, 1100, 700);
+  await enter(page, 3200);
+  await page.keyboard.insertText('1600');
+  await page.screenshot({ path: info.outputPath('calibrate.png') });
+  await tap(page, 'Done', /^P01 /);
+
+  // A tap is good to a point, which is about 12 mm here.
+  const centred = await seen(page);
+  expect(Math.abs(centred.maxX - centred.minX - 3000)).toBeLessThan(25);
+  expect(Math.abs(centred.maxY - centred.minY - 600)).toBeLessThan(25);
+
+  await tap(page, 'Turn 90°');
+  await expect(page.getByText('P01 leaves the slab.').last()).toBeVisible();
+  const middle = await centre(outlineOf(page));
+  await slide(page, [
+    [
+      { x: middle.x - 56, y: middle.y },
+      { x: middle.x + 1, y: middle.y - 80 },
+    ],
+  ]);
+  await expect(page.getByText('P01 leaves the slab.')).toHaveCount(0);
+  await slide(page, [
+    [
+      { x: middle.x + 80, y: middle.y },
+      { x: middle.x + 80, y: middle.y + 40 },
+    ],
+  ]);
+  await expect.poll(async () => (await seen(page)).minY).toBeLessThan(250);
+  const moved = await seen(page);
+  await page.screenshot({ path: info.outputPath('layout.png') });
+  await expectAccessible(page);
+
+  const { SLAB, ...parts } = readDxf((await exported(page, 'Export DXF')).toString());
+  expect(boxOf(SLAB)).toEqual({ minX: 0, minY: 0, maxX: 3200, maxY: 1600 });
+  const cut = boxOf(Object.values(parts)[0]);
+  expect(cut.maxX - cut.minX).toBeCloseTo(3000);
+  expect(Math.abs(cut.minY - moved.minY)).toBeLessThan(25);
+  const png = PNG.sync.read(await exported(page, 'Export PNG'));
+  const row = Math.round(png.height / 4) * png.width;
+  const stone = Array.from({ length: png.width }, (_, x) => 4 * (row + x)).filter((at) =>
+    PHOTO_COLOUR.every((part, channel) => Math.abs(png.data[at + channel] - part) < 10),
+  );
+  expect(stone.length).toBeGreaterThan(png.width / 2);
+
+  await expect.poll(async () => JSON.stringify(await storedDocuments(page))).toContain(`:${cut.minY + 300},`);
+  await page.setViewportSize({ width: 820, height: 1100 });
+  await page.reload();
+  await tap(page, /Kitchen top/);
+  await openStep(page, 'Slab');
+  await tap(page, 'Slab 1');
+  await expect(outlineOf(page)).toBeVisible();
+  const reopened = await seen(page);
+  expect(Math.hypot(reopened.minX - moved.minX, reopened.minY - moved.minY)).toBeLessThan(15);
+
+  await tap(page, 'Go back', 'Delete Slab 1', 'Delete');
+  await expect(page.getByText(/^Optional – photograph a slab/)).toBeVisible();
+});
