@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import DxfParser from 'dxf-parser';
+import Parser from 'dxf-parser';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { startJobStore } from '@/testing/job-store';
@@ -13,7 +13,7 @@ import { button, choose, field, tap } from './support/touch';
 const STONE = [0xed, 0xf1, 0xec];
 const [PORTRAIT, LANDSCAPE] = ['595 × 842', '842 × 595'];
 
-const entitiesOf = (dxf: Uint8Array) => new DxfParser().parseSync(strFromU8(dxf))!.entities;
+const entitiesOf = (dxf: Uint8Array) => new Parser().parseSync(strFromU8(dxf))!.entities;
 
 test('acceptance 7: an open L-shape blocks the DXF and is listed by name', async ({ page }) => {
   const downloads: unknown[] = [];
