@@ -7,7 +7,7 @@ import type { Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import type { CalibratedSlab, SlabPhoto } from '@/lib/model/slab';
 
-import { moveStone, stonesOf, type Stone } from './slab-stones';
+import { moveStone, type Stone } from './slab-stones';
 
 /** A stone where it lies, in millimetres from the slab's lower left corner. */
 export type LaidStone = Stone & { placement: Placement; trouble?: string };
