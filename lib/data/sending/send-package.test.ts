@@ -2,7 +2,6 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import { deleteSide } from '@/lib/drawing/edits/outline';
-import { renamePiece } from '@/lib/drawing/edits/whole-piece';
 import { must } from '@/testing/jobs';
 import { startSendJob } from '@/testing/send-job';
 
@@ -227,7 +226,7 @@ test('only the project’s own sketches go with it', async () => {
 });
 
 test('awkward names come out as plain text everywhere', async () => {
-  const { send, dispatch, client, amend, project, editIsland, sending, attached } = await start();
+  const { send, dispatch, client, amend, project, sending, attached } = await start();
   const name = "<b>O'Neil & Söhne</b>";
   must(dispatch(saveClient({ name, company: name }, client().id)));
   dispatch(settingsChanged({ companyName: name, terms: name, companyAddress: name, taxNumber: name }));
@@ -235,7 +234,7 @@ test('awkward names come out as plain text everywhere', async () => {
     title: '../Kitchen\r\nBcc: x@example.com',
     photos: project().photos.map((photo) => ({ ...photo, caption: name })),
   });
-  editIsland(() => renamePiece('台面/1'));
+  amend({ pieces: project().pieces.map((piece) => ({ ...piece, name: '台面/1' })) });
   await send();
 
   const [{ subject, body }] = sending.mailed;
