@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path, Svg, Text } from 'react-native-svg';
 
-import { attributesOf, type Mark } from '@/lib/figure/marks';
+import { VectorPicture } from '@/lib/device/vector-picture';
+import type { Mark } from '@/lib/figure/marks';
 import type { Frame } from '@/lib/figure/viewport';
 
 type Props = {
@@ -17,17 +17,12 @@ type Props = {
 export function MarksView({ marks, frame: { width, height }, label, zoom = 1 }: Props): ReactNode {
   return (
     <View role={label ? 'img' : undefined} aria-label={label} style={styles.untouchable}>
-      <Svg width={width * zoom} height={height * zoom} viewBox={`0 0 ${width} ${height}`}>
-        {marks.map((mark, index) =>
-          mark.kind === 'path' ? (
-            <Path key={index} {...attributesOf(mark)} />
-          ) : (
-            <Text key={index} {...attributesOf(mark)}>
-              {mark.text}
-            </Text>
-          ),
-        )}
-      </Svg>
+      <VectorPicture
+        marks={marks}
+        width={width * zoom}
+        height={height * zoom}
+        viewBox={`0 0 ${width} ${height}`}
+      />
     </View>
   );
 }
