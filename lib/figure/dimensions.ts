@@ -2,7 +2,7 @@ import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { middleOf } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
 import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
-import { pointAt, type Span } from '@/lib/geometry/span';
+import { lengthOf, pointAt, type Span } from '@/lib/geometry/span';
 
 import type { Drafter, LabelOptions, Wording } from './drafter';
 import { BAND_WIDTH } from './edge-marks';
@@ -34,6 +34,8 @@ export type Reach = {
 };
 
 const INSIDE = [-7];
+/** No figure fits between ticks that are nearer than this. */
+const LEAST_RULED = 20;
 const OVERHANG = 34;
 const LEADER_FROM = 12;
 
@@ -78,8 +80,9 @@ export function dimension(
     ruled: witnessed ? 'witnessed' : 'bare',
   });
   return (
-    writeAny(drafter, wordings, ruled, options) ||
-    writeAny(drafter, compactFirst, ruled, { ...options, leeway: 'crossing' }) ||
+    (lengthOf(seen) >= LEAST_RULED &&
+      (writeAny(drafter, wordings, ruled, options) ||
+        writeAny(drafter, compactFirst, ruled, { ...options, leeway: 'crossing' }))) ||
     writeAny(drafter, compactFirst, close, options) ||
     writeAny(drafter, compactFirst, far, options)
   );

@@ -1,8 +1,9 @@
 import type { Feature, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { middleOf } from '@/lib/geometry/box';
 import { nearestOn } from '@/lib/geometry/contact';
+import { around } from '@/lib/geometry/loop';
 import type { Point } from '@/lib/geometry/point';
-import { chordOf, line, pointAt, type Span } from '@/lib/geometry/span';
+import { chordOf, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
@@ -43,6 +44,8 @@ const ROWS = [11, 5, 28];
 const LEADERS = [14, 28];
 /** With more sides than this, leaders would tangle: short sides wait for the user to zoom in. */
 const FEW_SIDES = 16;
+/** In points: the shortest side that a crowded drawing labels, and the shortest that it letters too. */
+const [LEAST_LABELLED, LEAST_LETTERED] = [14, 50];
 const MOST_CLEARANCE = 10;
 /** Keeps a pinned label above the canvas's buttons. */
 const PIN_MARGIN = { side: 4, bottom: 56 };
@@ -80,18 +83,22 @@ function insist(scope: Scope, subject: Subject, wording: Wording): void {
   scope.drafter.write(wording, either(beside, pinned(near)), { ...optionsFor(subject), leeway: 'any' });
 }
 
-function sideWordings({ finished }: Scope, side: SolvedSide): Wording[] {
+/** Messages name sides by letter, so each carries its own. The bare figure is for when nothing more fits. */
+function sideWordings({ finished }: Scope, side: SolvedSide): { full: Wording[]; bare: Wording } {
   const round = isRound(finished);
   const sign = round ? 'Ø' : '';
-  const length = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
-  const cut = finished.sides.find(({ solved }) => solved.segment.id === side.segment.id);
-  const differs = cut && Math.abs(chordOf(cut) - chordOf(side)) >= 0.5;
+  const figure = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
+  const length = round ? figure : { ...figure, text: `${side.letter} ${figure.text}` };
+  const cut = finished.sides[side.segment.order];
+  const differs = Math.abs(chordOf(cut) - chordOf(side)) >= 0.5;
   const more = joined(' · ', !round && radiusText(side), differs && `cut ${sign}${writeMm(chordOf(cut))}`);
-  if (!more) return [[length]];
-  return [
-    [{ ...length, text: `${length.text} · ${more}` }],
-    [length, { ...FIGURES.quiet, size: 10, text: more }],
-  ];
+  const full = more
+    ? [
+        [{ ...length, text: `${length.text} · ${more}` }],
+        [length, { ...FIGURES.quiet, size: 10, text: more }],
+      ]
+    : [[length]];
+  return { full, bare: [figure] };
 }
 
 function reachFor(scope: Scope, subject: Subject, side: SolvedSide): Reach {
@@ -100,23 +107,29 @@ function reachFor(scope: Scope, subject: Subject, side: SolvedSide): Reach {
   return { rows: ROWS, leaders: leadersFor(scope, subject), clearance };
 }
 
+/** On a crowded drawing, a figure beside something this small could not be told from its neighbour's. */
+const isLost = (scope: Scope, subject: Subject, least: number, ...sides: SolvedSide[]): boolean =>
+  leadersFor(scope, subject).length === 0 && sides.some((side) => lengthOf(side) * scope.view.scale < least);
+
 function labelSide(scope: Scope, subject: Subject, side: SolvedSide): void {
-  const wordings = sideWordings(scope, side).map((wording) => toned(subject, wording));
+  if (isLost(scope, subject, LEAST_LABELLED, side)) return;
+  const { full, bare } = sideWordings(scope, side);
   const write = (tried: Wording[]): boolean =>
     dimension(
       scope.drafter,
       sideOnScreen(scope, side),
-      tried,
+      tried.map((wording) => toned(subject, wording)),
       reachFor(scope, subject, side),
       optionsFor(subject),
     );
-  const bare = wordings[wordings.length - 1].slice(0, 1);
-  if (!write(wordings) && !(wordings.length > 1 && write([bare]))) insist(scope, subject, bare);
+  const cramped = isLost(scope, subject, LEAST_LETTERED, side);
+  if ((cramped || !write(full)) && !write([bare])) insist(scope, subject, toned(subject, bare));
 }
 
 function labelCorner(scope: Scope, subject: Subject, index: number): void {
   const { sides } = scope.finished.outline;
   const { cornerDeg, segment } = sides[index];
+  if (isLost(scope, subject, LEAST_LABELLED, around(sides, index, -1), sides[index])) return;
   const leaders = leadersFor(scope, subject);
   const wanted = subject.chosen || subject.faulty;
   const angle = wanted && cornerDeg !== undefined ? `${writeDegrees(cornerDeg)}°` : angleText(cornerDeg);

@@ -81,12 +81,12 @@ test.each(FRAMES)('every side of the kitchen is labelled at $width × $height', 
 });
 
 test.each([
-  ['core-resized', ['2345', '(2345)', '615', '(615)']],
-  ['core-bowed-front', ['(3000) · R5000']],
+  ['core-resized', ['A 2345', 'C (2345)', 'B 615', 'D (615)']],
+  ['core-bowed-front', ['A (3000) · R5000']],
   ['core-circle', ['(Ø900)']],
   ['site-alcove', ['2489', '90.54°']],
   ['site-transposed-digits', ['Gap 90 mm']],
-  ['parts-wall-to-wall', ['(2000) · cut 1994']],
+  ['parts-wall-to-wall', ['A (2000) · cut 1994']],
   ['parts-kitchen', ['Sink', 'Hob', 'R30', 'S01']],
   ['parts-seam-at-the-corner', ['P01', '2400 × 600', 'P02']],
 ])('%s shows %j', (name, texts) => {
@@ -117,7 +117,7 @@ test('a piece with no side or one side, and a selection that is gone, draw clean
   });
   for (const finished of [{ ...one, segments: [] }, one].map(listed)) {
     const { marks } = drawn(finished, { kind: 'corner', id: 'gone' });
-    expect(textsOf(marks)).toEqual(finished.sides.length > 0 ? ['(500)'] : []);
+    expect(textsOf(marks)).toEqual(finished.sides.length > 0 ? ['A (500)'] : []);
     expect(blemishesOf(marks, PHONE)).toEqual([]);
     expect(blemishesOf(overviewFigure([finished], PHONE), PHONE)).toEqual([]);
     expect(blemishesOf(thumbnailFigure([finished], THUMBNAIL), THUMBNAIL)).toEqual([]);

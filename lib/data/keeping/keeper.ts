@@ -9,6 +9,9 @@ import { folderOf, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Re
 import type { RowLists } from './rows';
 import { libraryChanged, recordFailed, recordOpened, recordsDeleted, type Single } from './slice';
 
+/** A change is on screen before its document is turned into text. */
+const PAINT_FIRST_MS = 50;
+
 /**
  * Writes the store's changes through one queue, in an order that can be cut off anywhere: a record is marked
  * dirty in the head before it is written, and listed as trash before any part of it is removed.
@@ -20,7 +23,7 @@ export class Keeper {
   private readonly deleted = new Set<string>();
   private queue: Promise<unknown> = Promise.resolve();
   private storedHead = FRESH_HEAD;
-  private saveQueued = false;
+  private saveTimer?: ReturnType<typeof setTimeout>;
   head = FRESH_HEAD;
 
   constructor(
@@ -49,14 +52,14 @@ export class Keeper {
   noteChange(subject: RecordRef | Single): void {
     if (this.store().getState().library.phase !== 'open') return;
     this.unsaved.set(typeof subject === 'string' ? subject : keyOf(subject), subject);
-    if (!this.saveQueued) void this.save();
+    this.saveTimer ??= setTimeout(() => void this.save(), PAINT_FIRST_MS);
   }
 
   /** Says whether every change so far is now stored. */
   save(): Promise<boolean> {
-    this.saveQueued = true;
+    clearTimeout(this.saveTimer);
     return this.attempt(() => {
-      this.saveQueued = false;
+      this.saveTimer = undefined;
       return this.writeChanges();
     });
   }

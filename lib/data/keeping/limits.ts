@@ -42,11 +42,19 @@ function bytesOfPiece(piece: Piece): number {
 
 const FIELDS = Object.keys(projectSchema.shape) as (keyof Project)[];
 
+/** A piece without the sides that it already had, which have been checked. */
+function newIn(piece: Piece, before: Project): Piece {
+  const had = new Set(before.pieces.find(({ id }) => id === piece.id)?.segments);
+  return { ...piece, segments: piece.segments.filter((segment) => !had.has(segment)) };
+}
+
 /** One value that the schema rejects, such as NaN, would make the whole project unreadable once stored. */
 const readsBack = (before: Project, after: Project): boolean =>
   FIELDS.every((field) =>
     field === 'pieces'
-      ? after.pieces.every((piece) => before.pieces.includes(piece) || pieceSchema.safeParse(piece).success)
+      ? after.pieces.every(
+          (piece) => before.pieces.includes(piece) || pieceSchema.safeParse(newIn(piece, before)).success,
+        )
       : after[field] === before[field] || projectSchema.shape[field].safeParse(after[field]).success,
   );
 
