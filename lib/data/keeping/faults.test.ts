@@ -168,14 +168,15 @@ test('photos are found after the document folder has moved', async () => {
 });
 
 test('an edit made while another is being written is saved too, with no call to flush', async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   const phone = await new Phone().start();
   const { id } = must(phone.dispatch(createProject(must(phone.dispatch(saveClient({ name: 'Rossi' }))).id)));
   for (let ticks = 0; ticks < 60; ticks++) {
     void phone.dispatch(tidyLibrary());
     for (let tick = 0; tick < ticks * 3; tick++) await Promise.resolve();
     must(phone.dispatch(changeProject(id, setTitle(`Edit ${ticks}`))));
-    await jest.runAllTimersAsync();
+    jest.runAllTimers();
+    await new Promise(setImmediate);
     expect((await wholeContents(await phone.start())).projects[0].title).toBe(`Edit ${ticks}`);
     must(phone.dispatch(changeProject(id, setTitle('Between'))));
     jest.runAllTimers();
