@@ -1,4 +1,6 @@
 import {
+  createContext,
+  use,
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
@@ -19,7 +21,8 @@ import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 
 import { IconButton } from '../button';
-import { createCanvasGestures, type CanvasTouches } from './canvas-gestures';
+import { useStable } from '../use-stable';
+import { createCanvasGestures, type CanvasGestures, type CanvasTouches } from './canvas-gestures';
 
 export type CanvasHandle = {
   /** Brings a point into view, if the user has zoomed or panned away from it. */
@@ -69,33 +72,17 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
       if (hidden) setChosen({ ...view, centre: point });
     },
   }));
-  const moving = useAnimatedStyle(() => {
-    const { x, y, zoom } = motion.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
-  });
-  const zoom = (factor: number): void => {
+  const zoom = useStable((factor: number): void => {
     if (!view) return;
     zoomAt(factor, { x: view.width / 2, y: view.height / 2 });
     settle();
-  };
+  });
 
   return (
     <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
-      <GestureDetector gesture={gesture}>
-        <View
-          {...NO_CLICK}
-          role="group"
-          aria-label={label}
-          collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) => {
-            // A covered screen is laid out with no size in a browser.
-            if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
-          }}
-          style={StyleSheet.absoluteFill}
-        >
-          <Animated.View style={[StyleSheet.absoluteFill, moving]}>{view && children(view)}</Animated.View>
-        </View>
-      </GestureDetector>
+      <Picture value={view && children(view)}>
+        <Surface label={label} gesture={gesture} motion={motion} onFrame={setFrame} />
+      </Picture>
       <View style={styles.zoom}>
         <IconButton icon="zoom-out" label="Zoom out" tone="textFaint" onPress={() => zoom(1 / BUTTON_ZOOM)} />
         <IconButton icon="zoom-in" label="Zoom in" tone="textFaint" onPress={() => zoom(BUTTON_ZOOM)} />
@@ -103,6 +90,38 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
       </View>
       <View style={styles.corner}>{corner}</View>
     </View>
+  );
+}
+
+/** The picture reaches the surface by context, so that a new one does not set up the gestures again. */
+const Picture = createContext<ReactNode>(null);
+const ShownPicture = (): ReactNode => use(Picture);
+
+type SurfaceProps = Pick<CanvasGestures, 'gesture' | 'motion'> & { label: string; onFrame: (frame: Frame) => void };
+
+function Surface({ label, gesture, motion, onFrame }: SurfaceProps): ReactNode {
+  const moving = useAnimatedStyle(() => {
+    const { x, y, zoom } = motion.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        {...NO_CLICK}
+        role="group"
+        aria-label={label}
+        collapsable={false}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A covered screen is laid out with no size in a browser.
+          if (layout.width > 0) onFrame({ width: layout.width, height: layout.height });
+        }}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, moving]}>
+          <ShownPicture />
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
