@@ -16,6 +16,7 @@ import { CatchThrow } from '@/components/catch-throw';
 import { LaserLink } from '@/components/laser/laser-link';
 import { QuestionHost } from '@/components/questions';
 import { useAppSelector } from '@/components/store-hooks';
+import { TouchHold } from '@/components/touch-hold';
 import { tint } from '@/constants/theme';
 import { openLibrary } from '@/lib/data/keeping/start';
 import { createAppStore } from '@/lib/data/store';
@@ -59,6 +60,7 @@ function Opened(): ReactNode {
           <Navigator />
         </TopStrip>
       </QuestionHost>
+      <TouchHold />
     </CatchThrow>
   );
 }

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 
 import type { Outcome } from '@/lib/model/outcome';
 
 import { useQuestions } from './questions';
 import { TextBox, type TextBoxProps } from './text-box';
+import { useBackgrounding, useLeaving } from './use-leaving';
 
 /** Saves what has been typed, and says whether it was accepted. */
 export type Committer = { commit: () => boolean };
@@ -35,10 +36,8 @@ export function SavingBox({ value, save, eager, ref, ...box }: Props): ReactNode
   useImperativeHandle(ref, () => ({ commit }));
 
   // On a phone, a tap on a button leaves the screen without blurring the field.
-  const leave = useEffectEvent(() => {
-    if (typed !== undefined && !eager && !fault) report(save(typed));
-  });
-  useEffect(() => () => leave(), []);
+  useLeaving(() => typed !== undefined && !eager && !fault && report(save(typed)));
+  useBackgrounding(() => typed !== undefined && !eager && save(typed));
 
   return (
     <TextBox

@@ -1,11 +1,14 @@
 import { createContext, use, useLayoutEffect, useSyncExternalStore } from 'react';
 
+import { holdTouches } from './touch-hold';
+
 /** The open sheets, from the bottom up. */
 let open: string[] = [];
 const watchers = new Set<() => void>();
 
 function restack(next: string[]): void {
   open = next;
+  holdTouches();
   watchers.forEach((watcher) => watcher());
 }
 

@@ -204,7 +204,8 @@ test('an arc is given by its rise or its radius, and bulges either way', async (
   await enter(page, 1200, 600);
   await choose(page, 'Arc');
   await touch(page, 'Side C');
-  await retype(page, 'Rise', 100);
+  await expect(field(page, 'Rise')).toBeFocused();
+  await key(page, 100);
   await field(page, 'Radius').tap();
   await expect(field(page, 'Radius')).toHaveValue('1850');
   await expect(pieceState(page)).toContainText('Closed · 0.80 m²');

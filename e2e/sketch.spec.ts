@@ -7,7 +7,7 @@ import { canvas } from './support/drawing';
 import { pairSimulatedMeter, sendReading } from './support/laser';
 import { chooseFiles, PHOTO_COLOUR, startProject } from './support/library';
 import { storedDocuments, storedFiles } from './support/stored';
-import { button, choose, field, key, openTab, slide, tap } from './support/touch';
+import { button, choose, field, key, openTab, settled, slide, tap } from './support/touch';
 
 /** Across and down, as fractions of the photo. */
 type Spot = [number, number];
@@ -23,7 +23,7 @@ async function takePhoto(page: Page) {
 
 async function onScreen(page: Page, [across, down]: Spot) {
   // The photo is fitted again when the keypad comes or goes.
-  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 100))));
+  await settled(page);
   const box = (await page.getByRole('img', { name: 'Photo under the sketch' }).boundingBox())!;
   return { x: box.x + across * box.width, y: box.y + down * box.height };
 }

@@ -9,7 +9,7 @@ import { isCircle } from '@/lib/drawing/templates';
 import { REACH, sameFeature } from '@/lib/figure/pick';
 import { fromScreen, type Viewport } from '@/lib/figure/viewport';
 import { around } from '@/lib/geometry/loop';
-import { minus, plus, type Point } from '@/lib/geometry/point';
+import { distance, minus, plus, type Point } from '@/lib/geometry/point';
 
 import type { Editor } from './use-editor';
 
@@ -22,7 +22,9 @@ export function grabFeature(
 ): Drag | undefined {
   const { piece, outline } = editor.finished;
   const held = editor.landmarks.find((landmark) => sameFeature(landmark.feature, feature));
-  const movable = feature?.kind === 'cutout' || (feature?.kind === 'corner' && !isCircle(piece));
+  // A cut-out moves without a question, so only the one that is selected does.
+  const chosen = sameFeature(feature, editor.selected?.feature);
+  const movable = (feature?.kind === 'cutout' && chosen) || (feature?.kind === 'corner' && !isCircle(piece));
   if (!held || !movable || editor.tool.name !== 'select' || !editor.commit()) return undefined;
 
   const editAt = (touch: Point): PieceEdit => {
@@ -33,10 +35,16 @@ export function grabFeature(
     return moveCorner(feature.id, snapDraggedCorner(to, neighbours, REACH / 3 / view.scale));
   };
   const cancel = (): void => editor.tryOut(undefined);
+  let farthest = 0;
   editor.select(feature);
   return {
-    move: (touch) => editor.tryOut(editAt(touch)),
-    drop: (touch) => void editor.propose(editAt(touch), 'Move the corner').then(cancel),
+    move: (touch) => {
+      farthest = Math.max(farthest, distance(start, touch));
+      if (farthest >= REACH) editor.tryOut(editAt(touch));
+    },
+    // A tap that slipped is no drag.
+    drop: (touch) =>
+      farthest < REACH ? cancel() : void editor.propose(editAt(touch), 'Move the corner').then(cancel),
     cancel,
   };
 }

@@ -1,6 +1,6 @@
 import { inTurn } from '@/lib/drawing/edits/change';
 import { curveSide, straightenSide } from '@/lib/drawing/edits/curve';
-import { addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
+import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { measureAngle, sideBetween } from '@/lib/drawing/edits/measure';
 import { closeOutline, drawTo, splitSide } from '@/lib/drawing/edits/outline';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
@@ -9,6 +9,7 @@ import { isInsideCorner } from '@/lib/drawing/parts/seams';
 import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
 import { onGrid, snapNextCorner } from '@/lib/drawing/snap';
 import { alongSide, sideById } from '@/lib/drawing/station';
+import { isCircle } from '@/lib/drawing/templates';
 import { sameFeature } from '@/lib/figure/pick';
 import { distance, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
@@ -45,7 +46,11 @@ function reshapeSide(editor: Editor, sideId: string, at: Point, tool: 'line' | '
       : curved
         ? [straightenSide(sideId), 'Straighten the side']
         : [splitSide(sideId, at), 'Split the side'];
-  void editor.propose(edit, verb).then((piece) => piece && editor.select({ kind: 'side', id: sideId }));
+  void editor
+    .propose(edit, verb)
+    .then(
+      (piece) => piece && editor.select({ kind: 'side', id: sideId }, tool === 'arc' ? 'Rise' : undefined),
+    );
 }
 
 const draw: Handler<'line' | 'arc'> = (editor, { at, reachMm, pick }, tool) => {
@@ -85,9 +90,10 @@ const cutout: Handler<'cutout'> = (editor, { at, pick }, { kind }) => {
   const touched = pick('side');
   const side = touched ? sideById(outline.sides, touched.id) : referenceSide(outline.sides, at);
   if (!side) return;
-  const add = addCutout(kind === 'sink-and-tap' ? 'sink' : kind, side.segment.id, {
-    alongMm: roundedAlong(side, at),
-  });
+  const cut = kind === 'sink-and-tap' ? 'sink' : kind;
+  const add = isCircle(piece)
+    ? addCentredCutout(cut, side.segment.id)
+    : addCutout(cut, side.segment.id, { alongMm: roundedAlong(side, at) });
   const newest = piece.cutouts.length;
   const added = editor.act(
     kind === 'sink-and-tap'

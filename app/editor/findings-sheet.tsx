@@ -8,6 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { Words } from '@/components/words';
 import { doubtsOf } from '@/lib/drawing/doubts';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { confirmCurve } from '@/lib/drawing/edits/curve';
 import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
 import { clearSide, confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
 import { gapSuspects } from '@/lib/drawing/gap-suspects';
@@ -23,6 +24,7 @@ const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>>
   'freed-corner': confirmCorner,
   'starting-size': confirmCutoutSize,
   guess: confirmSide,
+  'guessed-curve': confirmCurve,
 };
 const SUSPECTS_SHOWN = 4;
 

@@ -40,7 +40,12 @@ function straightActions(editor: Editor, { segment: { id } }: SolvedSide): Actio
       icon: 'upload',
       run: () => editor.take({ name: 'select', form: 'bump-out' }),
     },
-    { title: 'Curve', icon: 'rotate-cw', run: () => editor.propose(curveSide(id), 'Curve the side') },
+    {
+      title: 'Curve',
+      icon: 'rotate-cw',
+      run: () =>
+        editor.propose(curveSide(id), 'Curve the side').then((piece) => piece && editor.focusField('Rise')),
+    },
   ];
 }
 

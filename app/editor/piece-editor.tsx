@@ -75,7 +75,7 @@ export function PieceEditor({ project, finished, sketchId, validating, onPiece }
         actions={
           <>
             <LaserIndicator onPress={() => navigation.navigate('Laser')} />
-            <UndoButtons projectId={project.id} before={editor.discard} onChanged={onPiece} />
+            <UndoButtons projectId={project.id} discard={editor.discard} onChanged={onPiece} />
           </>
         }
       >

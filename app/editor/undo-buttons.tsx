@@ -5,15 +5,19 @@ import { useQuestions } from '@/components/questions';
 import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
 import { redoDrawing, selectHistory, undoDrawing } from '@/lib/data/drawing/undo';
 
-type Props = { projectId: string; before?: () => void; onChanged?: (pieceId: string) => void };
+type Props = {
+  projectId: string;
+  /** Drops a half-typed number, which is then all that Undo takes back. */ discard?: () => boolean;
+  onChanged?: (pieceId: string) => void;
+};
 
-export function UndoButtons({ projectId, before, onChanged }: Props): ReactNode {
+export function UndoButtons({ projectId, discard, onChanged }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
   const canUndo = useAppSelector((state) => selectHistory(state, projectId).past.length > 0);
   const canRedo = useAppSelector((state) => selectHistory(state, projectId).future.length > 0);
   const travel = (step: typeof undoDrawing): void => {
-    before?.();
+    if (discard?.() && step === undoDrawing) return;
     const outcome = dispatch(step(projectId));
     if (report(outcome) && outcome.ok && outcome.value) onChanged?.(outcome.value.id);
   };

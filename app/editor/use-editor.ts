@@ -17,7 +17,7 @@ import type { Settings } from '@/lib/model/settings';
 
 /** The tool in hand, with what it has been given so far. */
 export type Tool =
-  | { name: 'select'; form?: 'legs' | 'notch' | 'bump-out' }
+  | { name: 'select'; form?: 'legs' | 'notch' | 'bump-out'; field?: string }
   | { name: 'line' | 'arc'; start?: Point; typing?: boolean }
   | { name: 'dimension'; cornerIds: string[] }
   | { name: 'cutout'; kind: Cutout['kind'] | 'sink-and-tap' }
@@ -39,10 +39,12 @@ export type Editor = {
   attachPad: (pad: PadHandle | null) => void;
   /** Saves what is half typed. When that is refused, nothing else should happen. */
   commit: () => boolean;
-  discard: () => void;
+  /** Drops what is half typed, and says whether there was any. */
+  discard: () => boolean;
   focusField: (label: string) => void;
   take: (tool: Tool) => void;
-  select: (feature: Feature | undefined) => void;
+  /** The panel opens on its first field, or on the one named. */
+  select: (feature: Feature | undefined, field?: string) => void;
   /** Takes the user to a fault or a doubt. */
   show: (finding: Finding) => void;
   open: (sheet: EditorSheet | undefined) => void;
@@ -97,19 +99,23 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
       pad.current = handle;
     },
     commit,
-    discard: () => pad.current?.discard(),
+    discard: () => pad.current?.discard() ?? false,
     focusField: (label) => pad.current?.focus(label),
     take,
-    select: (next) => {
+    select: (next, field) => {
       setFeature(next);
-      setTool({ name: 'select' });
+      setTool({ name: 'select', field });
     },
     show: ({ feature: at, at: point }) => {
       const nearest = point && best(landmarks, (landmark) => -distance(landmark.at, point));
       setFeature(at ?? nearest?.feature);
       setTool({ name: 'select' });
     },
-    open: setSheet,
+    open: (next) => {
+      // A notch that is still being sized is made before anything is said about the piece.
+      if (next && tool.name === 'select' && tool.form) setTool({ name: 'select' });
+      setSheet(next);
+    },
     tryOut: (edit) => setTrial(edit && { edit }),
     apply,
     act: (edit) => (commit() ? make(edit) : undefined),

@@ -21,6 +21,7 @@ import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 
 import { IconButton } from '../button';
+import { holdTouches } from '../touch-hold';
 import { useStable } from '../use-stable';
 import { createCanvasGestures, type CanvasGestures, type CanvasTouches } from './canvas-gestures';
 
@@ -64,6 +65,9 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
       timer = setTimeout(settle, WHEEL_REST_MS);
     });
   }, [zoomAt, settle]);
+  // The canvas changes height when a panel comes or goes, and everything on it moves.
+  const height = frame?.height;
+  useLayoutEffect(() => (height === undefined ? undefined : holdTouches), [height]);
   useImperativeHandle(ref, () => ({
     reveal: (point) => {
       if (!chosen || !view) return;
@@ -97,7 +101,10 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
 const Picture = createContext<ReactNode>(null);
 const ShownPicture = (): ReactNode => use(Picture);
 
-type SurfaceProps = Pick<CanvasGestures, 'gesture' | 'motion'> & { label: string; onFrame: (frame: Frame) => void };
+type SurfaceProps = Pick<CanvasGestures, 'gesture' | 'motion'> & {
+  label: string;
+  onFrame: (frame: Frame) => void;
+};
 
 function Surface({ label, gesture, motion, onFrame }: SurfaceProps): ReactNode {
   const moving = useAnimatedStyle(() => {

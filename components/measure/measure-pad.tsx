@@ -1,13 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -18,6 +10,7 @@ import { useLaserReading } from '../laser/use-laser-reading';
 import { useQuestions } from '../questions';
 import type { Committer } from '../saving-box';
 import { useUncovered } from '../sheet-stack';
+import { useBackgrounding, useLeaving } from '../use-leaving';
 import { useStable } from '../use-stable';
 import { FaultText } from '../words';
 import { Keypad, SIGN_LABEL } from './keypad';
@@ -27,6 +20,8 @@ export type PadProps = {
   /** What is being measured. When it changes, the pad starts afresh on the first field. */
   subject: string;
   measures: Measure[];
+  /** The label of the field to start on, if not the first. */
+  startOn?: string;
   /** Next walks through the fields, and only calls `onNext` after the last. */
   walk?: boolean;
   /** No field is more important than the others, so none is set large. */
@@ -39,7 +34,7 @@ export type PadProps = {
   ref?: Ref<PadHandle>;
 };
 
-export type PadHandle = Committer & { focus: (label: string) => void; discard: () => void };
+export type PadHandle = Committer & { focus: (label: string) => void; discard: () => boolean };
 
 type Typing = { subject: string; label?: string; typed?: string; fault?: string };
 
@@ -56,6 +51,7 @@ function afterKey(typed: string | undefined, value: string, key: string): string
 export function MeasurePad({
   subject,
   measures,
+  startOn,
   walk,
   even,
   nextLabel = 'Next',
@@ -73,7 +69,7 @@ export function MeasurePad({
   const typing = latest.subject === subject ? latest : { subject };
   const index = Math.max(
     0,
-    measures.findIndex(({ label }) => label === typing.label),
+    measures.findIndex(({ label }) => label === (typing.label ?? startOn)),
   );
   const active = measures[index];
 
@@ -109,7 +105,11 @@ export function MeasurePad({
     else
       setTyping((now) => ({ subject, label: active.label, typed: afterKey(now.typed, active.value, key) }));
   };
-  useImperativeHandle(ref, () => ({ commit, focus, discard: () => focus(active.label) }));
+  const discard = (): boolean => {
+    focus(active.label);
+    return Boolean(typing.typed);
+  };
+  useImperativeHandle(ref, () => ({ commit, focus, discard }));
 
   const onKey = useStable(press);
 
@@ -120,10 +120,9 @@ export function MeasurePad({
     return () => clearTimeout(timer);
   }, [flashing]);
 
-  const leave = useEffectEvent(() => {
-    if (typing.typed && spent.current !== typing) report(active.enter(typing.typed, 'manual'));
-  });
-  useEffect(() => () => leave(), []);
+  useLeaving(() => typing.typed && spent.current !== typing && report(active.enter(typing.typed, 'manual')));
+  // Saved, but left in the field: whoever comes back can finish the number.
+  useBackgrounding(() => typing.typed && active.enter(typing.typed, 'manual'));
 
   return (
     <View {...KEEP_FOCUS} style={styles.pad}>

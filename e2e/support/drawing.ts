@@ -1,13 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import { button, centre, choose, field, key, tap } from './touch';
+import { button, centre, choose, field, key, settled, tap } from './touch';
 
 export const canvas = (page: Page) => page.getByRole('group', { name: /^Drawing of/ });
 
 /** Where a side, corner or cut-out is on screen, once the drawing has settled. */
 export async function placeOf(page: Page, name: string) {
-  // The drawing is fitted anew a frame after the panel changes height.
-  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 50))));
+  await settled(page);
   await canvas(page).locator('[aria-busy="false"]').waitFor();
   return centre(button(page, name));
 }
@@ -98,6 +97,7 @@ export const pieceState = (page: Page) => button(page, /name, note and copies$/)
 
 /** Taps the canvas at fractions of its width and height. */
 export async function touchAt(page: Page, across: number, down: number) {
+  await settled(page);
   const box = (await canvas(page).boundingBox())!;
   await page.touchscreen.tap(box.x + box.width * across, box.y + box.height * down);
 }

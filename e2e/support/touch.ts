@@ -19,8 +19,15 @@ export async function key(page: Page, number: number | string) {
   for (const digit of String(number)) await tap(page, digit === '.' ? 'Decimal point' : digit);
 }
 
+/** Waits out the moment after a sheet or a panel has come or gone, in which the app takes no touch. */
+export async function settled(page: Page) {
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 50))));
+  await page.getByTestId('touch-hold').waitFor({ state: 'detached' });
+}
+
 /** Moves one or two fingers, each from its first point to its second. `whileDown` runs before they lift. */
 export async function slide(page: Page, fingers: [Point, Point][], whileDown?: () => Promise<void>) {
+  await settled(page);
   const session = await page.context().newCDPSession(page);
   const at = (part: number) =>
     fingers.map(([from, to], id) => ({

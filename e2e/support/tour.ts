@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { enter, measureCornerTop, pieceState, touch, touchAt, treatCorner } from './drawing';
 import { addPhoto, chooseFiles, openStep } from './library';
 import { downloaded, enterPrices } from './package';
-import { button, centre, choose, field, key, openTab, slide, tap } from './touch';
+import { button, centre, choose, field, key, openTab, settled, slide, tap } from './touch';
 
 type Look = (screen: string) => Promise<void>;
 export type Names = { client: string; project: string; piece: string };
@@ -102,7 +102,7 @@ async function packageScreens(page: Page, look: Look) {
   const slab = page.getByRole('img', { name: 'Slab photo' });
   await expect(page.getByRole('heading', { name: 'Calibrate' })).toBeVisible();
   for (const at of [0.08, 0.92]) {
-    await page.waitForTimeout(300);
+    await settled(page);
     const { x, y, width, height } = (await slab.boundingBox())!;
     await page.touchscreen.tap(x + width * at, y + height * at);
   }

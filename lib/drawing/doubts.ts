@@ -1,9 +1,10 @@
 import { TOLERANCE } from '@/constants/limits';
 import { narrowest } from '@/lib/geometry/contact';
-import { chordOf, pointAt } from '@/lib/geometry/span';
+import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
 import { writeMm } from '@/lib/units/length';
 
 import type { Finding, FinishedPiece, PlacedCutout, SolvedSide } from './shapes';
+import { isCircle } from './templates';
 
 const guess = (side: SolvedSide): Finding => ({
   kind: 'guess',
@@ -11,6 +12,15 @@ const guess = (side: SolvedSide): Finding => ({
   at: pointAt(side, 0.5),
   feature: { kind: 'side', id: side.segment.id },
 });
+
+const guessedCurves = ({ piece, outline }: FinishedPiece): Finding[] =>
+  outline.sides
+    .filter(({ segment: { curved, radiusMm, riseMm } }) => curved && !radiusMm && !riseMm && !isCircle(piece))
+    .map((side) => ({
+      ...guess(side),
+      kind: 'guessed-curve',
+      message: `The curve of side ${side.letter} (R${writeMm(radiusOf(side))}) has not been measured.`,
+    }));
 
 function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   const size =
@@ -36,6 +46,7 @@ const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
 /** What deserves a second look before the job is sent. None of it blocks. */
 export const doubtsOf = (finished: FinishedPiece): Finding[] => [
   ...narrowStone(finished),
+  ...guessedCurves(finished),
   ...finished.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
   ...finished.outline.sides.filter(({ fixed }) => !fixed).map(guess),
 ];

@@ -31,9 +31,9 @@ export function landmarksOf({
         { feature: { kind: 'corner', id }, name, at: side.from },
       ];
     }),
-    ...diagonals.map(({ diagonal: { id, cornerIds }, from, to }): Landmark => ({
+    ...diagonals.map(({ diagonal: { id, cornerIds, overall }, from, to }): Landmark => ({
       feature: { kind: 'diagonal', id },
-      name: `Diagonal ${cornerIds.map(corner).join(' to ')}`,
+      name: `${overall ? 'Overall length' : 'Diagonal'} ${cornerIds.map(corner).join(' to ')}`,
       at: midpoint(from, to),
     })),
     ...cutouts.map(({ cutout: { id }, name, centre }): Landmark => ({

@@ -16,6 +16,7 @@ export type Finding = {
     | 'missed'
     | 'misfit'
     | 'guess'
+    | 'guessed-curve'
     | 'starting-size'
     | 'narrow';
   /** A sentence with the numbers, without the piece's name. */

@@ -1,14 +1,16 @@
 import { LIMITS } from '@/constants/limits';
 import { advance, ORIGIN, unitAt, type Point } from '@/lib/geometry/point';
+import { chordOf } from '@/lib/geometry/span';
 import type { NewId, Source } from '@/lib/model/fields';
 import { accept, andThen } from '@/lib/model/outcome';
-import type { Piece } from '@/lib/model/piece';
+import type { Piece, Station } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
 import { drawnBetween, plainSegment, withSegments } from './drawn';
 import { inTurn, type PieceEdit } from './edits/change';
 import { measureSide } from './edits/measure';
 import { redraw } from './edits/redraw';
+import { solveOutline } from './solve/solve-outline';
 
 export type Template = 'rectangle' | 'l-shape' | 'u-shape' | 'circle' | 'polygon' | 'freeform';
 
@@ -71,11 +73,15 @@ export const isCircle = ({ closed, segments }: Piece): boolean =>
   segments.length === 2 &&
   segments.every(({ sweepDeg, bulge }) => sweepDeg === 180 && bulge === segments[0].bulge);
 
-/** A circle's diameter, or the side length of a regular polygon. */
+/** A circle's diameter, or the side length of a regular polygon. What is cut into a circle keeps its place about the centre. */
 export const measureEverySide =
   (mm: number, source: Source): PieceEdit =>
-  (piece, newId) =>
-    inTurn(...piece.segments.map(({ id }) => measureSide(id, mm, source)))(piece, newId);
+  (piece, newId) => {
+    const growth = isCircle(piece) ? (mm - chordOf(solveOutline(piece).sides[0])) / 2 : 0;
+    const shifted = <S extends Station>(station: S): S => ({ ...station, alongMm: station.alongMm + growth });
+    const centred = { ...piece, cutouts: piece.cutouts.map(shifted), seams: piece.seams.map(shifted) };
+    return inTurn(...piece.segments.map(({ id }) => measureSide(id, mm, source)))(centred, newId);
+  };
 
 /** Further sides take the length and finish of the first. */
 export const setPolygonSides =

@@ -27,12 +27,12 @@ import { sideOnScreen, type Scope } from './stone';
 import {
   angleText,
   bracketed,
+  curveText,
   cutoutSizeText,
   enteredMm,
   FIGURES,
   isRound,
   joined,
-  radiusText,
   styleOf,
   treatmentText,
 } from './wording';
@@ -91,7 +91,11 @@ function sideWordings({ finished }: Scope, side: SolvedSide): { full: Wording[];
   const length = round ? figure : { ...figure, text: `${side.letter} ${figure.text}` };
   const cut = finished.sides[side.segment.order];
   const differs = Math.abs(chordOf(cut) - chordOf(side)) >= 0.5;
-  const more = joined(' · ', !round && radiusText(side), differs && `cut ${sign}${writeMm(chordOf(cut))}`);
+  const more = joined(
+    ' · ',
+    !round && curveText(side, side),
+    differs && `cut ${sign}${writeMm(chordOf(cut))}`,
+  );
   const full = more
     ? [
         [{ ...length, text: `${length.text} · ${more}` }],
@@ -207,7 +211,12 @@ export function labelFeature(scope: Scope, subject: Subject): void {
   if (placed) labelCutout(scope, subject, placed);
   const diagonal = kind === 'diagonal' && outline.diagonals.find((each) => each.diagonal.id === id);
   if (diagonal) {
-    const wording = toned(subject, [{ ...FIGURES.strong, text: writeMm(diagonal.diagonal.measuredMm) }]);
+    const wording = toned(subject, [
+      {
+        ...FIGURES.strong,
+        text: joined(' ', writeMm(diagonal.diagonal.measuredMm), diagonal.diagonal.overall && 'overall'),
+      },
+    ]);
     if (!writeOnLine(scope, spanOnScreen(scope.view, diagonal), wording, optionsFor(subject)))
       insist(scope, subject, wording);
   }

@@ -74,11 +74,11 @@ export function editorFigure(
   const isFaulty = (feature: Feature): boolean => faults.some((fault) => sameFeature(fault.feature, feature));
   if (selected) labelFeature(scope, { feature: selected, chosen: true, faulty: isFaulty(selected) });
   writeGap(scope, emphasis);
+  if (finished.parts.length > 1) writeParts(scope);
   const others = featuresOf(finished, selected).filter((feature) => !sameFeature(selected, feature));
   for (const faulty of [true, false])
     for (const feature of others)
       if (isFaulty(feature) === faulty) labelFeature(scope, { feature, chosen: false, faulty });
-  if (finished.parts.length > 1) writeParts(scope);
   writeSplashNumbers(scope);
 
   const { marks, labels } = drafter.finish();

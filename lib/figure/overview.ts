@@ -30,7 +30,7 @@ import {
   FIGURES,
   isRound,
   joined,
-  radiusText,
+  curveText,
   styleOf,
 } from './wording';
 
@@ -77,7 +77,11 @@ function writeSizes(scope: Scope<ListedPiece>): void {
   for (const side of sides) {
     const length = bracketed(side.solved, joined('', round && 'Ø', writeMm(chordOf(side))));
     const wording = [
-      { ...styleOf(side.solved), size: 12, text: joined(' · ', length, !round && radiusText(side)) },
+      {
+        ...styleOf(side.solved),
+        size: 12,
+        text: joined(' · ', length, !round && curveText(side, side.solved)),
+      },
     ];
     dimension(drafter, sideOnScreen(scope, side), [wording], {
       ...REACH,

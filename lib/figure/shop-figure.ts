@@ -29,11 +29,11 @@ import { fitViewport } from './viewport';
 import {
   angleText,
   bracketed,
+  curveText,
   cutoutSizeText,
   FIGURES,
   isRound,
   joined,
-  radiusText,
   sizeText,
   styleOf,
 } from './wording';
@@ -102,7 +102,7 @@ function sideWordings(finished: ListedPiece, side: FinishedSide): Wording[] {
   const length = bracketed(solved, joined('', round && 'Ø', writeMm(chordOf(side))));
   const arc = side.sweep !== 0 && !round;
   const main = { ...styleOf(solved), text: joined(' ', solved.letter, arc && 'chord', length) };
-  const curve = arc && `${radiusText(side)} · rise ${writeMm(riseOf(side))}`;
+  const curve = arc && `${curveText(side, side.solved)} · rise ${writeMm(riseOf(side))}`;
   const splash = finished.splashes.find((each) => each.side.segment.id === solved.segment.id);
   const stacked = (more: string): Wording => (more ? [main, { ...FIGURES.note, text: more }] : [main]);
   const whole = joined(

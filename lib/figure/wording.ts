@@ -37,6 +37,12 @@ export const enteredMm = (side: SolvedSide): number => side.segment.measuredMm ?
 export const radiusText = (span: Span): string | undefined =>
   span.sweep ? `R${writeMm(radiusOf(span))}` : undefined;
 
+/** A side's radius, in brackets unless it or the rise was typed. */
+export function curveText(span: Span, { segment: { radiusMm, riseMm } }: SolvedSide): string | undefined {
+  const text = radiusText(span);
+  return !text || radiusMm || riseMm ? text : `(${text})`;
+}
+
 /** Nothing for a square corner, inside or out, nor where a side runs straight on. */
 export const angleText = (degrees: number | undefined): string | undefined =>
   degrees === undefined || Math.abs(degrees - 90 * Math.round(degrees / 90)) <= TOLERANCE.squareDeg

@@ -24,6 +24,8 @@ const segmentSchema = z.object({
   y2: z.number(),
   /** Corner to corner; for an arc, its chord. Absent while the side is derived. */
   measuredMm: z.number().optional(),
+  /** While derived, as long as that side: the other side of its notch. */
+  twinId: idField.optional(),
   source: sourceField,
   curved: z.boolean(),
   /** Which side of the direction of travel an arc lies on. */
@@ -46,6 +48,8 @@ const segmentSchema = z.object({
 const diagonalSchema = z.object({
   id: idField,
   cornerIds: z.tuple([idField, idField]),
+  /** Not across the stone: the length of a side as measured before it was notched. It runs from the first corner. */
+  overall: z.boolean().optional(),
   measuredMm: z.number(),
   source: sourceField,
 });

@@ -1,25 +1,44 @@
 import type { ReactNode } from 'react';
 
 import { Words } from '@/components/words';
-import { diagonalBetween, measureDiagonal, removeDiagonal } from '@/lib/drawing/edits/measure';
+import {
+  diagonalBetween,
+  measureDiagonal,
+  remeasureDiagonal,
+  removeDiagonal,
+} from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { distance } from '@/lib/geometry/point';
+import { chordOf } from '@/lib/geometry/span';
 import { writeMm } from '@/lib/units/length';
 
 import type { Editor } from '../use-editor';
 import { EditorPad } from './editor-pad';
 import { lengthMeasure } from './measures';
 
-/** The distance between two corners, which a measured one replaces. */
-export function DiagonalPanel({ editor, ends }: { editor: Editor; ends: SolvedSide[] }): ReactNode {
+/** The distance between two corners, which a measured one replaces; or the overall length of a notched side. */
+export function DiagonalPanel({
+  editor,
+  ends,
+  id,
+}: {
+  editor: Editor;
+  ends: SolvedSide[];
+  id?: string;
+}): ReactNode {
+  const { piece, outline } = editor.finished;
   const [a, b] = ends.map(({ segment }) => segment.id);
-  const measured = diagonalBetween(editor.finished.piece, a, b);
-  const drawnMm = distance(ends[0].from, ends[1].from);
+  const solved = outline.diagonals.find(
+    ({ diagonal }) => diagonal.id === (id ?? diagonalBetween(piece, a, b)?.id),
+  );
+  const measured = solved?.diagonal;
+  const drawnMm = solved ? chordOf(solved) : distance(ends[0].from, ends[1].from);
+  const label = measured?.overall ? 'Overall length' : 'Diagonal';
   const diagonal = {
-    ...lengthMeasure('Diagonal', measured?.measuredMm ?? drawnMm, (mm, source) =>
-      editor.apply(measureDiagonal(a, b, mm, source)),
+    ...lengthMeasure(label, measured?.measuredMm ?? drawnMm, (mm, source) =>
+      editor.apply(measured ? remeasureDiagonal(measured.id, mm, source) : measureDiagonal(a, b, mm, source)),
     ),
-    caption: `Diagonal · ${measured ? (measured.source === 'laser' ? 'laser' : 'typed') : 'derived'}`,
+    caption: `${label} · ${measured ? (measured.source === 'laser' ? 'laser' : 'typed') : 'derived'}`,
     derived: !measured,
     spare: measured && { label: 'Clear', onPress: () => editor.act(removeDiagonal(measured.id)) },
   };

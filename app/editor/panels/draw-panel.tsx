@@ -6,6 +6,7 @@ import { drawMeasured } from '@/lib/drawing/edits/outline';
 import { bearing, toDegrees } from '@/lib/geometry/point';
 import type { Source } from '@/lib/model/fields';
 import { andThen } from '@/lib/model/outcome';
+import type { Piece } from '@/lib/model/piece';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 
 import { afterDrawing, closeDrawing } from '../canvas-taps';
@@ -43,14 +44,18 @@ export function DrawPanel({
     signed: true,
     enter: (typed) => andThen(readHeading(typed), (degrees) => set({ heading: onCompass(degrees) })),
   };
-  const add = (): void => {
+  const add = (): Piece | undefined => {
     const { mm, source, heading: way = turnedRight } = latest();
-    if (mm === undefined) return editor.focusField('Length');
+    if (mm === undefined) return void editor.focusField('Length');
     const piece = editor.act(
       drawMeasured(mm, way, { start: tool.start, curved: tool.name === 'arc', source }),
     );
     if (piece) set({ mm: undefined, heading: undefined });
     afterDrawing(editor, piece);
+    return piece;
+  };
+  const close = (): void => {
+    if (latest().mm === undefined || add()?.closed === false) closeDrawing(editor);
   };
   return (
     <EditorPad
@@ -65,7 +70,7 @@ export function DrawPanel({
       more={{
         label: 'Close the outline',
         icon: 'check',
-        onPress: () => (latest().mm === undefined ? closeDrawing(editor) : add()),
+        onPress: close,
       }}
     >
       <Choices

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Words } from '@/components/words';
-import { measureAngleByLegs } from '@/lib/drawing/edits/measure';
+import { clearAngle, measureAngleByLegs } from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
-import { andThen } from '@/lib/model/outcome';
+import { andThen, type Outcome } from '@/lib/model/outcome';
 
 import type { Editor } from '../use-editor';
 import { EditorPad } from './editor-pad';
@@ -23,6 +23,15 @@ export function LegsPanel({ editor, side }: { editor: Editor; side: SolvedSide }
     across: known?.acrossMm,
   });
   const before = around(editor.finished.outline.sides, order, -1);
+  /** The stored angle always follows the three numbers on screen. A leg that they cannot fit clears it. */
+  const enter = (patch: Partial<typeof numbers>): Outcome<unknown> => {
+    const { before: a, after: b, across } = { ...latest(), ...patch };
+    const outcome = across === undefined ? undefined : editor.apply(measureAngleByLegs(id, [a, b], across));
+    if (!outcome || outcome.ok) return set(patch);
+    return 'across' in patch
+      ? outcome
+      : andThen(editor.apply(clearAngle(id)), () => set({ ...patch, across: undefined }));
+  };
   const leave = (): void => editor.take({ name: 'select' });
   return (
     <EditorPad
@@ -31,15 +40,9 @@ export function LegsPanel({ editor, side }: { editor: Editor; side: SolvedSide }
       walk
       nextLabel="Done"
       measures={[
-        lengthMeasure(`Leg on ${before.letter}`, numbers.before, (mm) =>
-          set({ before: mm, across: undefined }),
-        ),
-        lengthMeasure(`Leg on ${side.letter}`, numbers.after, (mm) => set({ after: mm, across: undefined })),
-        lengthMeasure('Across', numbers.across, (across) =>
-          andThen(editor.apply(measureAngleByLegs(id, [latest().before, latest().after], across)), () =>
-            set({ across }),
-          ),
-        ),
+        lengthMeasure(`Leg on ${before.letter}`, numbers.before, (mm) => enter({ before: mm })),
+        lengthMeasure(`Leg on ${side.letter}`, numbers.after, (mm) => enter({ after: mm })),
+        lengthMeasure('Across', numbers.across, (across) => enter({ across })),
       ]}
       even
       onNext={leave}

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import { Chip, ChipRow } from '@/components/choices';
 import type { Measure } from '@/components/measure/measure-field';
+import { useLeaving } from '@/components/use-leaving';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
 import type { SolvedSide } from '@/lib/drawing/shapes';
@@ -21,11 +22,10 @@ type FormProps<T> = Props & {
   latest: () => T;
   editOf: (numbers: T) => PieceEdit;
   measures: Measure[];
-  asks: boolean;
   children: ReactNode;
 };
 
-/** Shows the notch on the drawing while it is sized, and makes it on Add. */
+/** Shows the notch on the drawing while it is sized, and makes it on Add or on leaving it sized. */
 function NotchForm<T>({
   editor,
   side,
@@ -33,7 +33,6 @@ function NotchForm<T>({
   latest,
   editOf,
   measures,
-  asks,
   children,
 }: FormProps<T>): ReactNode {
   const show = useEffectEvent((shown: T | undefined) => editor.tryOut(shown && editOf(shown)));
@@ -41,26 +40,42 @@ function NotchForm<T>({
     show(numbers);
     return () => show(undefined);
   }, [numbers]);
-  const leave = (): void => editor.select({ kind: 'side', id: side.segment.id });
+  const [first] = useState(numbers);
+  const decided = useRef(false);
+  const make = (): Promise<unknown> => editor.propose(editOf(latest()), 'Make the notch');
+  const leave = (): void => {
+    decided.current = true;
+    editor.select({ kind: 'side', id: side.segment.id });
+  };
   const add = async (): Promise<void> => {
-    const edit = editOf(latest());
-    if (asks ? await editor.propose(edit, 'Notch the corner') : editor.act(edit)) leave();
+    if (decided.current) return;
+    decided.current = true;
+    if (await make()) leave();
+    else decided.current = false;
   };
   return (
-    <EditorPad
-      editor={editor}
-      subject={`notch ${side.segment.id}`}
-      walk
-      even
-      nextLabel="Add"
-      measures={measures}
-      onNext={() => void add()}
-      onPrevious={leave}
-      more={{ label: 'Cancel', icon: 'x', onPress: leave }}
-    >
-      {children}
-    </EditorPad>
+    <>
+      <EditorPad
+        editor={editor}
+        subject={`notch ${side.segment.id}`}
+        walk
+        even
+        nextLabel="Add"
+        measures={measures}
+        onNext={() => void add()}
+        more={{ label: 'Cancel', icon: 'x', onPress: leave }}
+      >
+        {children}
+      </EditorPad>
+      <OnLeaving run={() => !decided.current && latest() !== first && void make()} />
+    </>
   );
+}
+
+/** Placed after the keypad, so that it runs once the keypad has given up its last number. */
+function OnLeaving({ run }: { run: () => void }): null {
+  useLeaving(run);
+  return null;
 }
 
 export function SideNotchPanel({ editor, side, outward }: Props & { outward: boolean }): ReactNode {
@@ -74,7 +89,6 @@ export function SideNotchPanel({ editor, side, outward }: Props & { outward: boo
   return (
     <NotchForm
       {...{ editor, side, numbers, latest }}
-      asks={false}
       editOf={(notch) => notchSide(side.segment.id, { ...notch, outward })}
       measures={[
         lengthMeasure('Starts at', numbers.alongMm, (alongMm) => set({ alongMm })),
@@ -98,7 +112,6 @@ export function CornerNotchPanel({ editor, side }: Props): ReactNode {
   return (
     <NotchForm
       {...{ editor, side, numbers, latest }}
-      asks
       editOf={({ beforeMm, afterMm }) => notchCorner(side.segment.id, beforeMm, afterMm)}
       measures={[
         lengthMeasure(`Off side ${before.letter}`, numbers.beforeMm, (beforeMm) => set({ beforeMm })),

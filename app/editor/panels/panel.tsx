@@ -32,7 +32,7 @@ export function Panel({ editor }: { editor: Editor }): ReactNode {
   const seam = piece.seams.find((each) => each.id === id);
   if (seam) return <SeamPanel editor={editor} seam={seam} />;
   const diagonal = piece.diagonals.find((each) => each.id === id);
-  if (diagonal) return <DiagonalPanel editor={editor} ends={cornersOf(diagonal.cornerIds)} />;
+  if (diagonal) return <DiagonalPanel editor={editor} ends={cornersOf(diagonal.cornerIds)} id={id} />;
 
   const side = sideById(outline.sides, id);
   if (kind === 'corner' && side.cornerDeg !== undefined) {

@@ -9,14 +9,16 @@ import type { Editor } from '../use-editor';
 import { EditorPad } from './editor-pad';
 import { EndChoices } from './end-choices';
 import { lengthMeasure } from './measures';
+import { useTypedDistance } from './use-typed-distance';
 
 export function SeamPanel({ editor, seam }: { editor: Editor; seam: Seam }): ReactNode {
   const { id, sideId, alongMm, fromEnd } = seam;
   const side = sideById(editor.finished.outline.sides, sideId);
+  const { noteTyped, recount } = useTypedDistance(editor, id);
   const toSide = (): void => editor.select({ kind: 'side', id: sideId });
   const distance = {
-    ...lengthMeasure('Distance', alongMm, (mm) => editor.apply(moveSeam(id, mm)), ANY_DISTANCE),
-    caption: `Seam · along side ${side.letter}`,
+    ...lengthMeasure('Distance', alongMm, (mm) => editor.apply(moveSeam(id, noteTyped(mm))), ANY_DISTANCE),
+    caption: `Seam · ${alongMm === 0 ? 'at the corner of' : 'along'} side ${side.letter}`,
     spare: alongMm === 0 ? { label: 'Turn', onPress: () => editor.act(turnCornerSeam(id)) } : undefined,
   };
   return (
@@ -33,7 +35,11 @@ export function SeamPanel({ editor, seam }: { editor: Editor; seam: Seam }): Rea
         onPress: () => editor.selected && void editor.remove(editor.selected),
       }}
     >
-      <EndChoices side={side} fromEnd={fromEnd} onChoose={(end) => editor.act(countSeamFrom(id, end))} />
+      <EndChoices
+        side={side}
+        fromEnd={fromEnd}
+        onChoose={(end) => recount(countSeamFrom(id, end), (mm) => moveSeam(id, mm))}
+      />
     </EditorPad>
   );
 }

@@ -32,7 +32,7 @@ export const inTurn =
       accept(piece),
     );
 
-export const UNMEASURED = { measuredMm: undefined, source: 'manual' } as const;
+export const UNMEASURED = { measuredMm: undefined, twinId: undefined, source: 'manual' } as const;
 export const ANGLE_UNMEASURED = { cornerAngle: undefined, cornerConfirmedDeg: undefined } as const;
 export const ARC_UNSHAPED = {
   radiusMm: undefined,

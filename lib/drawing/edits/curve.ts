@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { toDegrees } from '@/lib/geometry/point';
-import { chordOf, sweepForRise } from '@/lib/geometry/span';
+import { chordOf, radiusOf, sweepForRise } from '@/lib/geometry/span';
 import { andThen, type Outcome } from '@/lib/model/outcome';
 import type { Piece, Segment } from '@/lib/model/piece';
 import { checkLength, type LengthRange } from '@/lib/units/length';
@@ -63,6 +63,9 @@ export const setRadius = (sideId: string, mm: number): PieceEdit =>
       curve(piece, side, { radiusMm, major: isMajor(side) }),
     ),
   );
+
+export const confirmCurve = (sideId: string): PieceEdit =>
+  onSide(sideId, (piece, side) => curve(piece, side, { radiusMm: radiusOf(side), major: isMajor(side) }));
 
 export const setRise = (sideId: string, mm: number): PieceEdit =>
   onSide(sideId, (piece, side) =>

@@ -1,7 +1,8 @@
 import { advance, dot, minus, type Point } from '@/lib/geometry/point';
+import { chordOf } from '@/lib/geometry/span';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
-import { ANY_DISTANCE, checkLength, writeMm } from '@/lib/units/length';
+import { ANY_DISTANCE, ANY_LENGTH, checkLength, writeMm, type LengthRange } from '@/lib/units/length';
 
 import { centreOffset, placeCutouts } from '../parts/cutouts';
 import type { PlacedCutout, SolvedSide } from '../shapes';
@@ -17,6 +18,14 @@ const STARTING: Record<Cutout['kind'], Required<Omit<CutoutNumbers, 'alongMm'>>>
   sink: { widthMm: 500, depthMm: 400, radiusMm: 10, setbackMm: 90 },
   hob: { widthMm: 560, depthMm: 490, radiusMm: 5, setbackMm: 60 },
   hole: { widthMm: 35, depthMm: 35, radiusMm: 0, setbackMm: 60 },
+};
+/** A setback is negative on the far side of an arc's chord, as in one half of a circle. */
+export const RANGES: Record<keyof CutoutNumbers, LengthRange> = {
+  alongMm: ANY_DISTANCE,
+  setbackMm: { ...ANY_DISTANCE, minMm: -ANY_DISTANCE.maxMm },
+  widthMm: ANY_LENGTH,
+  depthMm: ANY_LENGTH,
+  radiusMm: ANY_DISTANCE,
 };
 const TAP_BEHIND_SINK_MM = 60;
 
@@ -68,7 +77,7 @@ const onCutout =
 
 function checked(cutout: Cutout, numbers: CutoutNumbers): Outcome<Cutout> {
   for (const [name, mm] of Object.entries(numbers)) {
-    const inRange = checkLength(mm, name === 'widthMm' || name === 'depthMm' ? undefined : ANY_DISTANCE);
+    const inRange = checkLength(mm, RANGES[name as keyof CutoutNumbers]);
     if (!inRange.ok) return inRange;
   }
   const sized = cutout.sized || 'widthMm' in numbers || 'depthMm' in numbers;
@@ -95,19 +104,26 @@ export const addCutout = (
     return cutout.ok ? accept({ ...piece, cutouts: [...piece.cutouts, cutout.value] }) : cutout;
   });
 
+/** A circle has no front edge, so a cut-out starts in its middle. */
+export const addCentredCutout = (kind: Cutout['kind'], sideId: string): PieceEdit =>
+  onSide(sideId, (piece, side, newId) => {
+    const setbackMm = kind === 'hole' ? 0 : -STARTING[kind].depthMm / 2;
+    return addCutout(kind, sideId, { alongMm: chordOf(side) / 2, setbackMm })(piece, newId);
+  });
+
 export const setCutout = (cutoutId: string, numbers: CutoutNumbers): PieceEdit =>
   onCutout(cutoutId, ({ cutout }) => checked(cutout, numbers));
 
 export const confirmCutoutSize = (cutoutId: string): PieceEdit =>
   onCutout(cutoutId, ({ cutout }) => accept({ ...cutout, sized: true }));
 
-/** By dragging: to whole millimetres, and never behind its reference side or the end that it counts from. */
+/** By dragging: to whole millimetres, and never behind the end that it counts from. */
 export const moveCutout = (cutoutId: string, centre: Point): PieceEdit =>
   onCutout(cutoutId, ({ cutout }, sides) => {
     const { alongMm, setbackMm } = standAt(cutout, sideById(sides, cutout.sideId), centre, cutout.fromEnd);
     return checked(cutout, {
       alongMm: Math.max(0, Math.round(alongMm)),
-      setbackMm: Math.max(0, Math.round(setbackMm)),
+      setbackMm: Math.round(setbackMm) + 0,
     });
   });
 

@@ -13,9 +13,18 @@ import { finishPiece } from '../finish';
 import { snapNextCorner } from '../snap';
 import { solveOutline } from '../solve/solve-outline';
 import { measureEverySide, pieceFromTemplate, setPolygonSides } from '../templates';
-import { addCutout, addTapHole, countCutoutFrom, moveCutout, removeCutout, setCutout } from './cutouts';
+import { confirmCurve, curveSide } from './curve';
+import {
+  addCentredCutout,
+  addCutout,
+  addTapHole,
+  countCutoutFrom,
+  moveCutout,
+  removeCutout,
+  setCutout,
+} from './cutouts';
 import { lossesBetween } from './losses';
-import { measureSide } from './measure';
+import { measureSide, remeasureDiagonal } from './measure';
 import { notchCorner, notchSide } from './notches';
 import { closeOutline, deleteSide, drawMeasured, drawTo, moveCorner, splitSide } from './outline';
 import { copyPiece, mirrorPiece, turnPiece } from './whole-piece';
@@ -182,13 +191,57 @@ describe('notches', () => {
       notchSide(idOf(top, 0), { alongMm: 400, widthMm: 300, depthMm: 120, outward: false, fromEnd: false }),
     );
     expect(lengths(notched)).toEqual([400, 120, 300, 120, 2300, 620, 3000, 620]);
-    expect(
-      notched.segments.slice(0, 5).every(({ edge, measuredMm }) => edge === 'polished' && measuredMm),
-    ).toBe(true);
+    expect(notched.segments.slice(0, 5).every(({ edge }) => edge === 'polished')).toBe(true);
     expect(centres(notched)).toEqual(centres(top));
     expect(finishPiece(notched, 20).parts.map(({ areaMm2 }) => Math.round(areaMm2))).toEqual([
       930_000, 894_000,
     ]);
+  });
+
+  test('correcting a pillar leaves the wall as it was measured', () => {
+    const top = measuredTop();
+    const notched = edited(
+      top,
+      notchSide(idOf(top, 0), { alongMm: 400, widthMm: 250, depthMm: 120, outward: false, fromEnd: false }),
+    );
+    expect(lossesBetween(top, notched)).toEqual([]);
+    expect(doubtsOf(finishPiece(notched, 20))).toEqual([]);
+    const corrected = edited(
+      notched,
+      ...[420, 140, 270].map((mm, side) => measureSide(idOf(notched, side), mm)),
+    );
+    expect(lengths(corrected)).toEqual([420, 140, 270, 140, 2310, 620, 3000, 620]);
+    expect(
+      lengths(edited(corrected, remeasureDiagonal(notched.diagonals[0].id, 3010, 'manual'))).slice(4),
+    ).toEqual([2320, 620, 3010, 620]);
+    expect(
+      finishPiece(edited(corrected, measureSide(idOf(notched, 4), 2130)), 20).faults.map(
+        ({ message }) => message,
+      ),
+    ).toEqual([
+      'A notched side was measured as 3000 mm overall, but the other measurements make it 2820 mm.',
+    ]);
+    expect(
+      lossesBetween(notched, edited(notched, moveCorner(idOf(notched, 5), { x: 3100, y: 0 }))),
+    ).toContain('the overall length of 3000 mm');
+  });
+
+  test('correcting an ear leaves the sill as long as it was measured', () => {
+    const top = measuredTop();
+    for (const order of [
+      [0, 1],
+      [1, 0],
+    ]) {
+      const sill = edited(
+        top,
+        ...order.map((corner) =>
+          corner ? notchCorner(idOf(top, 1), 50, 150) : notchCorner(idOf(top, 0), 150, 50),
+        ),
+      );
+      expect(lengths(edited(sill, measureSide(idOf(sill, 2), 60), measureSide(idOf(sill, 6), 70)))).toEqual([
+        2870, 150, 60, 470, 3000, 470, 70, 150,
+      ]);
+    }
   });
 
   test('corner notches give a sill its ears', () => {
@@ -256,6 +309,27 @@ test('a circle is sized by its diameter, and a polygon by its sides', () => {
   );
   const octagon = edited(template('polygon'), setPolygonSides(8, 500), measureEverySide(400, 'manual'));
   expect(finishPiece(octagon, 20).parts[0].areaMm2).toBeCloseTo(2 * (1 + Math.SQRT2) * 400 ** 2);
+});
+
+test('a hole in the middle of a circle stays there when the circle grows', () => {
+  const table = template('circle');
+  const holed = edited(
+    table,
+    addCentredCutout('hole', idOf(table, 0)),
+    addCentredCutout('sink', idOf(table, 1)),
+  );
+  expect(centres(edited(holed, measureEverySide(1400, 'manual')))).toEqual([
+    [700, 0],
+    [700, 0],
+  ]);
+});
+
+test('an arc is a doubt until its radius or rise is typed or confirmed', () => {
+  const bowed = edited(measuredTop(), (piece, newId) => curveSide(idOf(piece, 0))(piece, newId));
+  const doubts = (piece) => doubtsOf(finishPiece(piece, 20)).map(({ kind }) => kind);
+  expect(doubts(bowed)).toEqual(['guessed-curve']);
+  expect(doubts(edited(bowed, confirmCurve(idOf(bowed, 0))))).toEqual([]);
+  expect(doubts(edited(template('circle'), measureEverySide(900, 'manual')))).toEqual([]);
 });
 
 test('a copy has the same finished shape, new ids, and every side derived', () => {

@@ -8,10 +8,18 @@ import { CUTOUT_NAMES } from '../parts/cutouts';
 const goneFrom = <T extends { id: string }>(before: T[], after: T[]): T[] =>
   before.filter(({ id }) => !after.some((kept) => kept.id === id));
 
-function lostFromSide(was: Segment, now: Segment | undefined, sideCount: number): string[] {
+function lostFromSide(
+  was: Segment,
+  now: Segment | undefined,
+  sideCount: number,
+  overalls: number[],
+): string[] {
   const [side, corner] = [`side ${letterOf(was.order)}`, `corner ${cornerName(was.order, sideCount)}`];
   return [
-    was.measuredMm && !now?.measuredMm && `the length of ${side}, ${writeMm(was.measuredMm)} mm`,
+    was.measuredMm &&
+      !now?.measuredMm &&
+      !overalls.includes(was.measuredMm) &&
+      `the length of ${side}, ${writeMm(was.measuredMm)} mm`,
     was.radiusMm && !now?.radiusMm && `the radius of ${side}, ${writeMm(was.radiusMm)} mm`,
     was.riseMm && !now?.riseMm && `the rise of ${side}, ${writeMm(was.riseMm)} mm`,
     was.allowanceMm && !now?.allowanceMm && `the allowance on ${side}`,
@@ -29,10 +37,12 @@ export const lossesBetween = (before: Piece, after: Piece): string[] => [
       was,
       after.segments.find(({ id }) => id === was.id),
       before.segments.length,
+      goneFrom(after.diagonals, before.diagonals).map(({ measuredMm }) => measuredMm),
     ),
   ),
   ...goneFrom(before.diagonals, after.diagonals).map(
-    ({ measuredMm }) => `the diagonal of ${writeMm(measuredMm)} mm`,
+    ({ measuredMm, overall }) =>
+      `the ${overall ? 'overall length' : 'diagonal'} of ${writeMm(measuredMm)} mm`,
   ),
   ...goneFrom(before.cutouts, after.cutouts).map(({ kind }) => `the ${CUTOUT_NAMES[kind].toLowerCase()}`),
   ...goneFrom(before.seams, after.seams).map(() => 'a seam'),

@@ -61,7 +61,9 @@ export const confirmCorner = (cornerId: string): PieceEdit =>
   onSide(cornerId, (piece, side) => patchSide(piece, side, { cornerConfirmedDeg: side.cornerDeg }));
 
 export const diagonalBetween = (piece: Piece, a: string, b: string): Diagonal | undefined =>
-  piece.diagonals.find(({ cornerIds }) => cornerIds.includes(a) && cornerIds.includes(b));
+  piece.diagonals.find(
+    ({ cornerIds, overall }) => !overall && cornerIds.includes(a) && cornerIds.includes(b),
+  );
 
 /** The side that joins two corners, if they are neighbours. */
 export function sideBetween({ segments, closed }: Piece, a: string, b: string): string | undefined {
@@ -80,18 +82,29 @@ export const measureDiagonal =
     const sideId = sideBetween(piece, a, b);
     if (sideId) return measureSide(sideId, mm, source)(piece, newId);
     const earlier = diagonalBetween(piece, a, b);
-    if (!earlier && piece.diagonals.length >= LIMITS.diagonalsPerPiece) {
+    if (earlier) return remeasureDiagonal(earlier.id, mm, source)(piece, newId);
+    if (piece.diagonals.filter(({ overall }) => !overall).length >= LIMITS.diagonalsPerPiece) {
       return refuse(`A piece can have up to ${LIMITS.diagonalsPerPiece} diagonals.`);
     }
     return andThen(checkLength(mm), (measuredMm) =>
       accept({
         ...piece,
-        diagonals: earlier
-          ? piece.diagonals.map((each) => (each === earlier ? { ...each, measuredMm, source } : each))
-          : [...piece.diagonals, { id: newId(), cornerIds: [a, b], measuredMm, source }],
+        diagonals: [...piece.diagonals, { id: newId(), cornerIds: [a, b], measuredMm, source }],
       }),
     );
   };
+
+export const remeasureDiagonal =
+  (diagonalId: string, mm: number, source: Source): PieceEdit =>
+  (piece) =>
+    andThen(checkLength(mm), (measuredMm) =>
+      accept({
+        ...piece,
+        diagonals: piece.diagonals.map((each) =>
+          each.id === diagonalId ? { ...each, measuredMm, source } : each,
+        ),
+      }),
+    );
 
 export const removeDiagonal =
   (diagonalId: string): PieceEdit =>

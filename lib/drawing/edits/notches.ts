@@ -2,18 +2,19 @@ import { LIMITS } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { advance, towards, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
-import { andThen, refuse } from '@/lib/model/outcome';
-import type { Segment } from '@/lib/model/piece';
+import type { NewId } from '@/lib/model/fields';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import type { Diagonal, Piece, Segment } from '@/lib/model/piece';
 import { writeMm } from '@/lib/units/length';
 
 import { drawnBetween, plainSegment } from '../drawn';
 import { solveOutline } from '../solve/solve-outline';
-import { ANGLE_UNMEASURED, onSide, type PieceEdit } from './change';
+import { ANGLE_UNMEASURED, onSide, UNMEASURED, type PieceEdit } from './change';
 import { redrawInPlace, sidesAsShown } from './redraw';
 
 export type Notch = { alongMm: number; widthMm: number; depthMm: number; outward: boolean; fromEnd: boolean };
 
-/** A new measured side with the finish and allowance of the one that it is in. */
+/** A new side with the finish and allowance of the one that it is in. */
 const within = (
   { edge, backsplashHeightMm, allowanceMm }: Segment,
   id: string,
@@ -28,9 +29,22 @@ const within = (
   measuredMm,
 });
 
-/** What is left of a measured side is known exactly, so the overall length still holds. */
-const leftOver = ({ measuredMm }: Segment, takenMm: number): number | undefined =>
-  measuredMm && Math.round((measuredMm - takenMm) * 1e6) / 1e6;
+/** A measured side keeps its length as an overall one, from which what is left of it is derived. */
+function overallOf(
+  { measuredMm, source }: Segment,
+  from: string,
+  to: string | undefined,
+  newId: NewId,
+): Diagonal[] {
+  return measuredMm && to ? [{ id: newId(), cornerIds: [from, to], overall: true, measuredMm, source }] : [];
+}
+
+const cornerAfter = ({ segments, closed }: Piece, { order }: Segment): string | undefined =>
+  (segments[order + 1] ?? (closed ? segments[0] : undefined))?.id;
+
+/** Adds overall lengths to a notched piece, which already has the sides that they run along. */
+const withOveralls = (outcome: Outcome<Piece>, overalls: Diagonal[]): Outcome<Piece> =>
+  andThen(outcome, (piece) => accept({ ...piece, diagonals: [...piece.diagonals, ...overalls] }));
 
 /** A notch into a side, as for a pillar, or a bump-out from it. `alongMm` is from a corner to its near edge. */
 export const notchSide = (
@@ -48,20 +62,20 @@ export const notchSide = (
       }
       const along = towards(side.from, side.to);
       const startMm = fromEnd ? chordOf(side) - alongMm - widthMm : alongMm;
-      const restMm = leftOver(whole, alongMm + widthMm);
       const [a, d] = [startMm, startMm + widthMm].map((mm) => advance(side.from, along, mm));
       const [b, c] = [a, d].map((point) => advance(point, side.outward, outward ? depthMm : -depthMm));
+      const into = within(whole, newId(), a, b, depthMm);
       const parts: Segment[] = [
-        { ...drawnBetween(whole, side.from, a), measuredMm: fromEnd ? restMm : alongMm, source: 'manual' },
-        within(whole, newId(), a, b, depthMm),
+        { ...drawnBetween(whole, side.from, a), ...UNMEASURED, measuredMm: fromEnd ? undefined : alongMm },
+        into,
         within(whole, newId(), b, c, widthMm),
-        within(whole, newId(), c, d, depthMm),
-        within(whole, newId(), d, side.to, fromEnd ? alongMm : restMm),
+        { ...within(whole, newId(), c, d), twinId: into.id },
+        within(whole, newId(), d, side.to, fromEnd ? alongMm : undefined),
       ];
-      return redrawInPlace(
-        piece,
-        shown.flatMap((each) => (each === whole ? parts : [each])),
-        [sideId],
+      const segments = shown.flatMap((each) => (each === whole ? parts : [each]));
+      return withOveralls(
+        redrawInPlace(piece, segments, [sideId]),
+        overallOf(whole, sideId, cornerAfter(piece, whole), newId),
       );
     }),
   );
@@ -85,6 +99,7 @@ export const notchCorner = (cornerId: string, beforeMm: number, afterMm: number)
       const onward = towards(after.from, after.to);
       const a = advance(after.from, towards(before.to, before.from), beforeMm);
       const [b, c] = [a, after.from].map((point) => advance(point, onward, afterMm));
+      const step = within(after.segment, newId(), a, b, afterMm);
       const segments = shown.flatMap((each): Segment[] => {
         if (each.id === cornerId) {
           const rest = {
@@ -92,18 +107,27 @@ export const notchCorner = (cornerId: string, beforeMm: number, afterMm: number)
             ...ANGLE_UNMEASURED,
             cornerTreatment: undefined,
           };
-          return [{ ...rest, measuredMm: leftOver(each, afterMm) }];
+          return [{ ...rest, ...UNMEASURED }];
         }
         if (each.id !== before.segment.id) return [each];
         return [
-          { ...drawnBetween(each, before.from, a), measuredMm: leftOver(each, beforeMm) },
-          within(after.segment, newId(), a, b, afterMm),
+          { ...drawnBetween(each, before.from, a), ...UNMEASURED },
+          step,
           within(each, newId(), b, c, beforeMm),
         ];
       });
-      const diagonals = piece.diagonals.filter(({ cornerIds }) => !cornerIds.includes(cornerId));
-      // The corner is gone, and with it its diagonals; the outline as shown no longer needs them.
-      const settled = { ...piece, segments: shown, diagonals };
-      return redrawInPlace(settled, segments, [before.segment.id, cornerId]);
+      // The corner is gone, and its diagonals with it. An overall length that started there now starts at the notch.
+      const kept = piece.diagonals.filter(
+        ({ cornerIds, overall }) => !cornerIds.includes(cornerId) || (overall && cornerIds[0] !== cornerId),
+      );
+      const restarted = piece.diagonals
+        .filter(({ cornerIds, overall }) => overall && cornerIds[0] === cornerId)
+        .map((overall): Diagonal => ({ ...overall, cornerIds: [step.id, overall.cornerIds[1]] }));
+      const settled = { ...piece, segments: shown, diagonals: kept };
+      return withOveralls(redrawInPlace(settled, segments, [before.segment.id, cornerId]), [
+        ...restarted,
+        ...overallOf(before.segment, before.segment.id, cornerId, newId),
+        ...overallOf(after.segment, step.id, cornerAfter(piece, after.segment), newId),
+      ]);
     }),
   );

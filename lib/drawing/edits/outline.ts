@@ -12,7 +12,7 @@ import {
 } from '@/lib/geometry/point';
 import { chordOf, fractionAt, pointAt, respan, type Span } from '@/lib/geometry/span';
 import type { Source } from '@/lib/model/fields';
-import { andThen, refuse } from '@/lib/model/outcome';
+import { accept, andThen, refuse } from '@/lib/model/outcome';
 import type { Segment } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
@@ -97,8 +97,12 @@ export const moveCorner = (cornerId: string, to: Point): PieceEdit =>
           ...([before, order, after].includes(index) && ANGLE_UNMEASURED),
         };
       });
-      const diagonals = piece.diagonals.filter(({ cornerIds }) => !cornerIds.includes(cornerId));
-      return andThen(redraw(piece, segments), (redrawn) => ({ ok: true, value: { ...redrawn, diagonals } }));
+      return andThen(redraw(piece, segments), (redrawn) =>
+        accept({
+          ...redrawn,
+          diagonals: redrawn.diagonals.filter(({ cornerIds }) => !cornerIds.includes(cornerId)),
+        }),
+      );
     }),
   );
 

@@ -56,9 +56,13 @@ function cornerFaults({ segment, cornerDeg, from }: SolvedSide, name: string, he
 }
 
 function diagonalFaults(span: SolvedOutline['diagonals'][number]): Finding[] {
-  const { id, measuredMm } = span.diagonal;
-  if (Math.abs(chordOf(span) - measuredMm) <= TOLERANCE.diagonalMissMm) return [];
-  const message = `A diagonal was measured as ${writeMm(measuredMm)} mm, but the other measurements make it ${writeMm(chordOf(span))} mm.`;
+  const { id, measuredMm, overall } = span.diagonal;
+  if (
+    Math.abs(chordOf(span) - measuredMm) <=
+    (overall ? TOLERANCE.closingMm + TOLERANCE.touchMm : TOLERANCE.diagonalMissMm)
+  )
+    return [];
+  const message = `${overall ? 'A notched side' : 'A diagonal'} was measured as ${writeMm(measuredMm)} mm${overall ? ' overall' : ''}, but the other measurements make it ${writeMm(chordOf(span))} mm.`;
   return [{ kind: 'missed', message, at: midpoint(span.from, span.to), feature: { kind: 'diagonal', id } }];
 }
 

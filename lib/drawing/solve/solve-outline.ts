@@ -15,9 +15,11 @@ import type { Piece } from '@/lib/model/piece';
 
 import { degreesOf, drawnSpans, letterOf, sweepOf, windingOf } from '../drawn';
 import type { SolvedOutline, SolvedSide } from '../shapes';
+import { sideById } from '../station';
 import { facingSides, type Facing } from './facing';
 import { freeCorners } from './free-corners';
 import { outlineFaults } from './outline-faults';
+import { knownLengths, overallSpan } from './overalls';
 import { shareAngles } from './share-angles';
 import { fixedByClosing, shareLengths } from './share-lengths';
 import { pointsOf, traverseOf, type Readings } from './traverse';
@@ -34,18 +36,20 @@ const NOTHING_DRAWN: SolvedOutline = {
 const isCorner = ({ closed, segments }: Piece, index: number): boolean =>
   closed ? segments.length > 2 : index > 0;
 
-function readingsOf(piece: Piece, winding: 1 | -1): Readings {
+function readingsOf(piece: Piece, drawn: Span[], winding: 1 | -1): Readings {
   const { segments, closed } = piece;
   return {
     closed,
-    lengths: segments.map(({ measuredMm }) => measuredMm),
+    lengths: knownLengths(piece, drawn),
     turns: segments.map(({ cornerAngle }, index) =>
       cornerAngle && isCorner(piece, index) ? winding * toRadians(180 - degreesOf(cornerAngle)) : undefined,
     ),
-    diagonals: piece.diagonals.map(({ cornerIds, measuredMm }) => {
-      const [a, b] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
-      return { from: Math.min(a, b), to: Math.max(a, b), mm: measuredMm };
-    }),
+    diagonals: piece.diagonals
+      .filter(({ overall }) => !overall)
+      .map(({ cornerIds, measuredMm }) => {
+        const [a, b] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
+        return { from: Math.min(a, b), to: Math.max(a, b), mm: measuredMm };
+      }),
   };
 }
 
@@ -72,7 +76,7 @@ function solve(piece: Piece): SolvedOutline {
   if (piece.segments.length === 0) return NOTHING_DRAWN;
   const drawn = drawnSpans(piece);
   const winding = windingOf(drawn);
-  const readings = readingsOf(piece, winding);
+  const readings = readingsOf(piece, drawn, winding);
   const facing = piece.closed ? facingOf(drawn, winding) : [];
   const held = shareLengths(shareAngles(traverseOf(drawn), readings, facing), readings, facing);
   const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
@@ -105,10 +109,10 @@ function solve(piece: Piece): SolvedOutline {
     winding,
     closed,
     gap: closed ? undefined : line(points[last], points[0]),
-    diagonals: readings.diagonals.map(({ from, to }, index) => ({
-      ...line(points[from], points[to]),
-      diagonal: piece.diagonals[index],
-    })),
+    diagonals: piece.diagonals.map((diagonal) => {
+      const [a, b] = diagonal.cornerIds.map((id) => sideById(sides, id).from);
+      return { ...(diagonal.overall ? overallSpan(diagonal, piece, sides) : line(a, b)), diagonal };
+    }),
   };
   return { ...outline, faults: outlineFaults(outline, piece.closed, held.turns.map(insideDegrees)) };
 }

@@ -1,0 +1,62 @@
+import { LIMITS } from '@/constants/limits';
+import { best, sum } from '@/lib/geometry/loop';
+import { advance, dot, towards } from '@/lib/geometry/point';
+import { chordOf, line, type Span } from '@/lib/geometry/span';
+import type { Diagonal, Piece } from '@/lib/model/piece';
+
+import { nearlyParallel } from './traverse';
+
+type Term = { side: number; sign: number };
+
+/** The sides between an overall length's two corners that run its way, or back. */
+function termsOf({ cornerIds }: Diagonal, { segments }: Piece, spans: Span[]): Term[] {
+  const [first, last] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
+  const way = towards(spans[first].from, spans[first].to);
+  const count = (last - first + spans.length) % spans.length;
+  return Array.from({ length: count }, (_, step) => (first + step) % spans.length).flatMap((side) => {
+    const direction = towards(spans[side].from, spans[side].to);
+    return nearlyParallel(way, direction) ? { side, sign: Math.sign(dot(way, direction)) } : [];
+  });
+}
+
+/** What an overall length comes to on an outline, as a line along its side. */
+export function overallSpan(overall: Diagonal, piece: Piece, spans: Span[]): Span {
+  const terms = termsOf(overall, piece, spans);
+  const { from, to } = spans[terms[0].side];
+  return line(
+    from,
+    advance(
+      from,
+      towards(from, to),
+      sum(terms, ({ side, sign }) => sign * chordOf(spans[side])),
+    ),
+  );
+}
+
+/**
+ * The measured lengths, and those that a notch ties to them: what is left of a side that was measured overall, and
+ * the second side of the notch itself.
+ */
+export function knownLengths(piece: Piece, drawn: Span[]): (number | undefined)[] {
+  const { segments } = piece;
+  const lengths = segments.map(
+    ({ measuredMm, twinId }) =>
+      measuredMm ?? (twinId ? segments.find(({ id }) => id === twinId)?.measuredMm : undefined),
+  );
+  const runs = piece.diagonals
+    .filter(({ overall }) => overall)
+    .map((overall) => ({ mm: overall.measuredMm, terms: termsOf(overall, piece, drawn) }))
+    .sort((a, b) => a.terms.length - b.terms.length);
+  for (const { mm, terms } of runs) {
+    const rest = best(
+      terms.filter(({ side }) => lengths[side] === undefined),
+      ({ side }) => chordOf(drawn[side]),
+    );
+    if (!rest) continue;
+    const others = sum(terms, (term) =>
+      term === rest ? 0 : term.sign * (lengths[term.side] ?? chordOf(drawn[term.side])),
+    );
+    if ((mm - others) * rest.sign >= LIMITS.minLengthMm) lengths[rest.side] = (mm - others) * rest.sign;
+  }
+  return lengths;
+}
