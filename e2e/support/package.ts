@@ -47,9 +47,11 @@ export function readPdf(bytes: Uint8Array) {
     text: [...source.matchAll(/^\((.*)\) Tj$/gm)]
       .map(([, words]) => words.replace(/\\(.)/g, '$1'))
       .join('\n'),
-    jpegs: [...source.matchAll(/DCTDecode[^]*?stream\n([^]*?)\nendstream/g)].map(([, data]) =>
-      Buffer.from(data, 'latin1'),
-    ),
+    filledShapes: source.match(/^[fB]\*$/gm)?.length ?? 0,
+    // The first is the blank strip that every PDF starts with.
+    jpegs: [...source.matchAll(/DCTDecode[^]*?stream\n([^]*?)\nendstream/g)]
+      .slice(1)
+      .map(([, data]) => Buffer.from(data, 'latin1')),
   };
 }
 
