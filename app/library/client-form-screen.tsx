@@ -1,14 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
-import { useQuestions } from '@/components/questions';
 import { useAppDispatch } from '@/components/store-hooks';
 import { EMAIL_INPUT } from '@/components/text-inputs';
 import { TextBox, type TextBoxProps } from '@/components/text-box';
 import { Unopened } from '@/components/unopened';
+import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useRecord } from '@/components/use-record';
 import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/clients';
 import type { Client } from '@/lib/model/client';
@@ -26,31 +25,24 @@ type Props = { stored?: Client; navigation: RouteProps<'ClientForm'>['navigation
 function ClientForm({ stored, navigation }: Props): ReactNode {
   const clientId = stored?.id;
   const dispatch = useAppDispatch();
-  const { confirm } = useQuestions();
   const [typed, setTyped] = useState<ClientFields>(stored ?? { name: '' });
   const [tried, setTried] = useState(false);
-  const saved = useRef(false);
 
   const changed = FIELDS.some(({ field }) => (typed[field] ?? '').trim() !== (stored?.[field] ?? ''));
-  usePreventRemove(changed, ({ data }) => {
-    if (saved.current) return navigation.dispatch(data.action);
-    void confirm('Leave without saving?', 'What you have typed will be lost.', 'Discard').then((leave) => {
-      if (leave) navigation.dispatch(data.action);
-    });
-  });
+  const { isDone, leave } = useDiscardGuard(changed, 'Leave without saving?');
 
   const faultOf = (field: keyof ClientFields): string | undefined => {
     const read = CLIENT_READERS[field](typed[field] ?? '');
     return tried && !read.ok ? read.reason : undefined;
   };
   const save = (): void => {
-    if (saved.current) return;
+    if (isDone()) return;
     setTried(true);
     const client = dispatch(saveClient(typed, clientId));
     if (!client.ok) return;
-    saved.current = true;
-    if (clientId) navigation.goBack();
-    else navigation.replace('Client', { clientId: client.value.id });
+    leave(() =>
+      clientId ? navigation.goBack() : navigation.replace('Client', { clientId: client.value.id }),
+    );
   };
 
   return (

@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
 import { Button } from '@/components/button';
@@ -8,6 +7,7 @@ import { Picker } from '@/components/picker';
 import { useQuestions } from '@/components/questions';
 import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
 import { TextBox } from '@/components/text-box';
+import { useDiscardGuard } from '@/components/use-discard-guard';
 import { Words } from '@/components/words';
 import { checkUnused, deleteWorkingType, saveWorkingType } from '@/lib/data/quote/price-list';
 import type { WorkingType } from '@/lib/model/quote';
@@ -37,16 +37,8 @@ export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>):
   const [start] = useState(old ?? nextEntry(prices));
   const [entry, setEntry] = useState<PriceEntry>(start);
   const [faults, setFaults] = useState<{ name?: string; price?: string }>({});
-  const [done, setDone] = useState(false);
-
-  usePreventRemove(!done && (entry.name !== start.name || entry.price !== start.price), ({ data }) => {
-    void confirm('Discard this price?', undefined, 'Discard').then(
-      (yes) => yes && navigation.dispatch(data.action),
-    );
-  });
-  useEffect(() => {
-    if (done) navigation.goBack();
-  }, [done, navigation]);
+  const changed = entry.name !== start.name || entry.price !== start.price;
+  const { isDone, leave } = useDiscardGuard(changed, 'Discard this price?');
 
   const change = (fields: Partial<PriceEntry>): void => {
     setEntry({ ...entry, ...fields });
@@ -54,14 +46,14 @@ export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>):
   };
   const save = async (): Promise<void> => {
     const measuresOther = old && (old.appliesTo !== entry.appliesTo || old.unit !== entry.unit);
-    if (done || (measuresOther && !report(await dispatch(checkUnused(old))))) return;
+    if ((measuresOther && !report(await dispatch(checkUnused(old)))) || isDone()) return;
     const checked = dispatch(saveWorkingType(entry, old?.id));
     setFaults(checked.faults);
-    setDone(checked.value !== undefined);
+    if (checked.value) leave(navigation.goBack);
   };
   const remove = async (type: WorkingType): Promise<void> => {
-    if (report(await dispatch(checkUnused(type))) && (await confirm(`Delete “${type.name}”?`)))
-      setDone(report(await dispatch(deleteWorkingType(type))));
+    if (!report(await dispatch(checkUnused(type))) || !(await confirm(`Delete “${type.name}”?`))) return;
+    if (report(await dispatch(deleteWorkingType(type)))) leave(navigation.goBack);
   };
 
   const kind = KINDS[entry.appliesTo];

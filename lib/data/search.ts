@@ -1,27 +1,13 @@
-import type { ClientRow, ProjectRow } from './keeping/rows';
+import { unaccented } from '@/lib/units/letters';
 
-/** Letters that Unicode does not split into a base and an accent. */
-const PLAIN: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ς: 'σ',
-};
-const UNSPLIT = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+import type { ClientRow, ProjectRow } from './keeping/rows';
 
 /** Text without case, accents or apostrophes, which keyboards type in several ways. */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
+  unaccented(text.replace(/ẞ/g, 'ß'))
     .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’`ʼ]/g, '')
-    .replace(UNSPLIT, (letter) => PLAIN[letter]);
+    .replace(/['‘’`ʼ]/g, '')
+    .replace(/ς/g, 'σ');
 
 /** A row is replaced when it changes, so its text is folded once. */
 const folded = new WeakMap<object, string>();
