@@ -10,6 +10,8 @@ export type FakeSending = SendingDevices & {
   opened: LocatedFile[];
   printed: PrintJob[];
   captured: Scene[];
+  /** The parts of the last file that was written in parts. */
+  parts: Uint8Array[];
 };
 
 /** A "PDF" holds its document's HTML and a "PNG" its scene's JSON, so that tests can read them. */
@@ -21,12 +23,17 @@ export function fakeSendingDevices(): FakeSending {
     opened: [],
     printed: [],
     captured: [],
+    parts: [],
     composeMail: async (message) => {
       if (fake.mailbox.result !== 'no-mail-app') fake.mailed.push(message);
       return fake.mailbox.result;
     },
     shareFile: async (file) => void fake.shared.push(file),
     openFile: async (file) => void fake.opened.push(file),
+    writeInParts: (_, fill) => {
+      fake.parts = [];
+      return fill((part) => fake.parts.push(part));
+    },
     printPdf: async (job) => {
       fake.printed.push(job);
       return Buffer.from(job.html);

@@ -36,6 +36,7 @@ export async function startSendJob(devices: Partial<Devices> = {}): Promise<Send
     };
     const questions = {
       sendQuote: answer('sendQuote'),
+      sendLayout: answer('sendLayout'),
       sendHeavy: answer('sendHeavy'),
       wasSent: answer('wasSent'),
     };

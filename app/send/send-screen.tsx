@@ -14,11 +14,18 @@ import { SavingBox, type Committer } from '@/components/saving-box';
 import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
 import { EMAIL_INPUT } from '@/components/text-inputs';
 import { WithProject } from '@/components/with-project';
+import { FaultText } from '@/components/words';
 import { space } from '@/constants/theme';
 import { saveQuote } from '@/lib/data/quote/quoting';
 import { HEAVY_BYTES, USUAL_ITEMS, type Item } from '@/lib/data/sending/items';
 import { bytesOf } from '@/lib/data/sending/packer';
-import { addressOf, rememberAddress, sendPackage, type Order } from '@/lib/data/sending/send-package';
+import {
+  addressOf,
+  NO_ADDRESS,
+  rememberAddress,
+  sendPackage,
+  type Order,
+} from '@/lib/data/sending/send-package';
 import { writeBytes } from '@/lib/documents/file-names';
 import type { Client } from '@/lib/model/client';
 import type { Recipient } from '@/lib/model/delivery';
@@ -60,6 +67,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
   const [photoForm, setPhotoForm] = useState<Item>('photo-list');
   const [previewed, setPreviewed] = useState<Item>();
   const [sending, setSending] = useState(false);
+  const [unaddressed, setUnaddressed] = useState<Recipient>();
 
   const formOf = (item: Item): Item => (item === 'photo-list' ? photoForm : item);
   const isTicked = (item: Item): boolean => ticks[recipient].includes(item);
@@ -76,11 +84,13 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
     setTicks({ ...ticks, [recipient]: isTicked(item) ? others : [...others, item] });
   };
   const send = async (route: Order['route']): Promise<void> => {
+    setUnaddressed(undefined);
     if (!addressBox.current?.commit()) return;
     setSending(true);
     const sent = await dispatch(sendPackage(packer, { recipient, items, route }, questions));
     setSending(false);
-    if (report(sent) && sent.ok && sent.value) onSent();
+    if (!sent.ok && sent.reason === NO_ADDRESS) setUnaddressed(recipient);
+    else if (report(sent) && sent.ok && sent.value) onSent();
   };
 
   return (
@@ -118,7 +128,9 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
             {...EMAIL_INPUT}
             value={addressOf({ client, settings }, recipient)}
             save={(typed) => dispatch(rememberAddress(client, recipient, typed))}
+            onChange={() => setUnaddressed(undefined)}
           />
+          {unaddressed === recipient && <FaultText>{NO_ADDRESS}</FaultText>}
           {quoteUnsaved && (
             <Banner
               text={`The quote of ${writeMoney(priced.total, priced.currency)} has to be saved before it is sent.`}

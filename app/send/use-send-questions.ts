@@ -20,6 +20,7 @@ export function useSendQuestions(): SendQuestions {
         ? yesOrNo('Save the quote and send it?', message, 'Save and send')
         : yesOrNo('Send a quote with unpriced lines?', message, 'Send anyway');
     },
+    sendLayout: (troubles) => yesOrNo('Send a layout that cannot be cut?', troubles, 'Send anyway'),
     sendHeavy: (bytes) =>
       yesOrNo(
         `Send ${writeBytes(bytes)} by e-mail?`,

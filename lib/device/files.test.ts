@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { files } from './files';
+import { files, writeInParts } from './files';
 
 const bytes = (...values: number[]) => Uint8Array.from(values);
 
@@ -11,6 +11,14 @@ test('a file is written with its folders, replaced, and read back', async () => 
   await files.write('projects/a/sent/1/Top #1 100%.dxf', bytes(4));
   expect([...(await files.read('projects/a/sent/1/Top #1 100%.dxf'))]).toEqual([4]);
   await expect(files.read('projects/a/none.jpg')).rejects.toThrow();
+});
+
+test('a file written in parts replaces the old one', async () => {
+  await files.write('cache/z/job.zip', bytes(9));
+  await writeInParts('cache/z/job.zip', async (write) =>
+    [bytes(1, 2), bytes(3)].forEach((part) => write(part)),
+  );
+  expect([...(await files.read('cache/z/job.zip'))]).toEqual([1, 2, 3]);
 });
 
 test('exports lie in the cache and the rest in the document folder, wherever that is today', async () => {

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { CACHE, type FileStore } from '@/lib/data/keeping/devices';
+import type { SendingDevices } from '@/lib/data/sending/devices';
 
 /** The app's own part of the cache, and those that the picker, the manipulator and printing fill. */
 const SWEPT = [CACHE, 'ImagePicker', 'ImageManipulator', 'Print'];
@@ -18,12 +19,19 @@ function sweep(folder: Directory, before: number): void {
   }
 }
 
+function emptyFileAt(path: string): File {
+  const file = fileAt(path);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+export const writeInParts: SendingDevices['writeInParts'] = async (path, fill) => {
+  const file = emptyFileAt(path);
+  await fill((part) => file.write(part, { append: true }));
+};
+
 export const files: FileStore = {
-  async write(path, bytes) {
-    const file = fileAt(path);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
-  },
+  write: async (path, bytes) => emptyFileAt(path).write(bytes),
   read: async (path) => fileAt(path).bytes(),
   async remove(path) {
     const { exists, isDirectory } = Paths.info(Paths.join(rootOf(path), path));

@@ -1,10 +1,10 @@
 import { createStore, get, promisifyRequest, set } from 'idb-keyval';
 
 import { CACHE, type FileStore } from '@/lib/data/keeping/devices';
+import type { SendingDevices } from '@/lib/data/sending/devices';
+import { mimeTypeOf } from '@/lib/documents/file-names';
 
 type StoredFile = { blob: Blob; writtenAt: number };
-
-const TYPES: Record<string, string | undefined> = { jpg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf' };
 
 const database = createStore('stone-files', 'items');
 const addresses = new Map<string, string>();
@@ -25,13 +25,21 @@ function revoke(path: string): void {
   }
 }
 
+async function store(path: string, parts: BlobPart[]): Promise<void> {
+  const file: StoredFile = { blob: new Blob(parts, { type: mimeTypeOf(path) }), writtenAt: Date.now() };
+  await set(path, file, database);
+  revoke(path);
+}
+
+/** A blob's bytes are the browser's to keep, outside the page's memory and on disk if need be. */
+export const writeInParts: SendingDevices['writeInParts'] = async (path, fill) => {
+  const parts: Blob[] = [];
+  await fill((part) => parts.push(new Blob([part as BlobPart])));
+  await store(path, parts);
+};
+
 export const files: FileStore = {
-  async write(path, bytes) {
-    const type = TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? 'application/octet-stream';
-    const file: StoredFile = { blob: new Blob([bytes as BlobPart], { type }), writtenAt: Date.now() };
-    await set(path, file, database);
-    revoke(path);
-  },
+  write: (path, bytes) => store(path, [bytes as BlobPart]),
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
   async remove(path) {
     await database('readwrite', (items) => {

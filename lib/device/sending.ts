@@ -1,8 +1,16 @@
 import type { SendingDevices } from '@/lib/data/sending/devices';
 
 import { capturePng } from './capture';
+import { writeInParts } from './files';
 import { composeMail } from './mail';
 import { printPdf } from './print';
 import { openFile, shareFile } from './share';
 
-export const sendingDevices: SendingDevices = { composeMail, shareFile, openFile, printPdf, capturePng };
+export const sendingDevices: SendingDevices = {
+  composeMail,
+  shareFile,
+  openFile,
+  writeInParts,
+  printPdf,
+  capturePng,
+};

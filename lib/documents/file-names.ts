@@ -18,7 +18,7 @@ const safePart = (text: string): string =>
     .slice(0, LONGEST_PART)
     .replace(/-$/, '');
 
-/** `Rossi_Kitchen-top_Drawing.dxf`: plain ASCII, which every mail app, archive and machine keeps as it is. */
+/** `Rossi_Kitchen-top_Drawing-mm.dxf`: plain ASCII, which every mail app, archive and machine keeps as it is. */
 export const fileName = (parts: readonly (string | undefined)[], extension: string): string =>
   `${
     parts
@@ -32,7 +32,8 @@ export type Named = { client: { name: string }; project: { title: string } };
 export const packageName = ({ client, project }: Named, extension: string, what: string): string =>
   fileName([client.name, project.title, what], extension);
 
-export const dxfName = (named: Named): string => packageName(named, 'dxf', 'Drawing');
+/** An R12 file cannot state its unit, so its name does. */
+export const dxfName = (named: Named, what = 'Drawing'): string => packageName(named, 'dxf', `${what} mm`);
 
 /** The same for a whole name, such as "Sketch 6 Jan.png". */
 export function safeFileName(name: string): string {

@@ -26,6 +26,15 @@ export function laidOutSlabs(project: Project): CalibratedSlab[] {
   return project.slabPhotos.filter(isCalibrated).filter(({ id }) => used.has(id));
 }
 
+/** A line for each slab on which a stone overlaps another or leaves the slab. */
+export const layoutTroubles = (project: Project): string =>
+  laidOutSlabs(project)
+    .flatMap((slab) => {
+      const troubles = troublesOf(layoutOf(stonesOf(project), slab));
+      return troubles ? `${slabName(project, slab)}: ${troubles}` : [];
+    })
+    .join('\n');
+
 /** The slab's lower left corner is the origin. Throws if a piece is at fault. */
 export function slabDxf(project: Project, slab: CalibratedSlab): string {
   requireSound(project);

@@ -5,6 +5,7 @@ import type { Quote } from '@/lib/model/quote';
 
 import { changeProject } from '../change-project';
 import { flushSaves } from '../keeping/library';
+import { noteLoose } from '../keeping/loose-files';
 import { projectFolder } from '../keeping/records';
 import type { Thunk } from '../store';
 import { attempt } from './outbox';
@@ -29,6 +30,8 @@ export const recordDelivery =
       ({ recipient }) => recipient === sent.recipient,
     );
     const folder = `${projectFolder(projectId)}/sent/${newId()}`;
+    const earlierFolder = earlier?.files.at(0)?.uri.replace(/\/[^/]*$/, '');
+    for (const path of [folder, earlierFolder]) if (path) await dispatch(noteLoose(path));
     const copies = await attempt('The package was sent, but its files could not be kept here.', async () => {
       const kept: PackedFile[] = [];
       for (const file of sent.files) {
@@ -44,8 +47,8 @@ export const recordDelivery =
     );
 
     // The earlier files go only once the record that named them has been replaced in storage.
-    const replaced = changed.ok && (await dispatch(flushSaves())) ? earlier?.files.at(0)?.uri : undefined;
-    const unwanted = [replaced?.replace(/\/[^/]*$/, ''), !(copies.ok && changed.ok) && folder];
+    const replaced = changed.ok && (await dispatch(flushSaves()));
+    const unwanted = [replaced && earlierFolder, !(copies.ok && changed.ok) && folder];
     await Promise.allSettled(unwanted.map(async (path) => path && files.remove(path)));
     return changed.ok
       ? copies

@@ -15,6 +15,8 @@ export type SendingDevices = {
   shareFile: (file: LocatedFile) => Promise<void>;
   /** Shows a file to the user, in whatever the platform has for it. */
   openFile: (file: LocatedFile) => Promise<void>;
+  /** Makes a file of the file store from the parts that `fill` writes, without holding them in memory. */
+  writeInParts: (path: string, fill: (write: (part: Uint8Array) => void) => Promise<void>) => Promise<void>;
   printPdf: (job: PrintJob) => Promise<Uint8Array>;
   /** `photoUri` is where the scene's photo can be loaded. */
   capturePng: (scene: Scene, photoUri?: string) => Promise<Uint8Array>;

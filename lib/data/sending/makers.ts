@@ -105,10 +105,7 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
   async 'slab-dxf'(packing) {
     for (const slab of laidOutSlabs(packing.project)) {
       const number = packing.project.slabPhotos.findIndex(({ id }) => id === slab.id) + 1;
-      await packing.put(
-        packageName(packing, 'dxf', `Slab ${number}`),
-        strToU8(slabDxf(packing.project, slab)),
-      );
+      await packing.put(dxfName(packing, `Slab ${number}`), strToU8(slabDxf(packing.project, slab)));
     }
   },
 

@@ -21,18 +21,16 @@ export async function attempt<T>(failure: string, work: () => Promise<T>): Promi
 }
 
 /** Each file has a fresh folder: Android hands a mail app a link to it, which may be read much later. */
-export async function putInOutbox(
-  { files, newId }: Devices,
-  name: string,
-  content: Uint8Array,
-): Promise<PackedFile> {
+export const outboxPath = ({ newId }: Devices, name: string): string => `${CACHE}${newId()}/${name}`;
+
+export async function putInOutbox(devices: Devices, name: string, content: Uint8Array): Promise<PackedFile> {
   if (content.length === 0) throw new Error(`${name} came out empty.`);
-  const uri = `${CACHE}${newId()}/${name}`;
-  await files.write(uri, content);
+  const uri = outboxPath(devices, name);
+  await devices.files.write(uri, content);
   return { name, uri, bytes: content.length };
 }
 
-export const locateFile = async ({ files }: Devices, { uri, name }: PackedFile): Promise<LocatedFile> => ({
+const forOtherApps = async ({ files }: Devices, { uri, name }: PackedFile): Promise<LocatedFile> => ({
   uri: await files.locate(uri),
   name,
   mimeType: mimeTypeOf(name),
@@ -43,7 +41,7 @@ export async function scenePng({ files, capturePng }: Devices, scene: Scene): Pr
 }
 
 export async function openShareSheet(devices: Devices, file: PackedFile): Promise<void> {
-  const located = await locateFile(devices, file);
+  const located = await forOtherApps(devices, file);
   await new Promise<void>((opened, failed) => {
     const timer = setTimeout(opened, SHARE_OPENS_MS);
     devices
@@ -57,5 +55,5 @@ export const openPackedFile =
   (file: PackedFile): Thunk<Promise<Outcome<void>>> =>
   (_, __, devices) =>
     attempt(`${file.name} could not be opened.`, async () =>
-      devices.openFile(await locateFile(devices, file)),
+      devices.openFile(await forOtherApps(devices, file)),
     );

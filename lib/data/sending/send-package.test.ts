@@ -17,7 +17,7 @@ import { exportDxf } from './share-one';
 const SENT = { ok: true, value: true };
 const NOT_SENT = { ok: true, value: false };
 const USUAL_FILES = [
-  'Drawing.dxf',
+  'Drawing-mm.dxf',
   'Rendering.png',
   'Shop-drawings.pdf',
   'Photos.pdf',
@@ -95,9 +95,11 @@ test('each recipient keeps only its last files, and an accepted project stays ac
 });
 
 test('several files are shared as one ZIP with the message; one goes as it is', async () => {
-  const { send, sending, read } = await start();
+  const { send, sending, read, project } = await start();
   expect(await send({ route: 'share' })).toEqual(SENT);
-  const entries = unzipSync(read(sending.shared[0].uri));
+  const entries = unzipSync(Buffer.concat(sending.parts));
+  for (const { name, uri } of project().deliveries[0].files)
+    expect([...entries[name]]).toEqual([...read(uri)]);
   expect(Object.keys(entries)).toEqual(['Message.txt', ...USUAL_FILES]);
   expect(strFromU8(entries['Message.txt'])).toContain('P02 Island');
   await send({ route: 'share', items: ['dxf'] });
@@ -240,7 +242,7 @@ test('awkward names come out as plain text everywhere', async () => {
   const [{ subject, body }] = sending.mailed;
   expect(subject).toBe(`${name} – ../Kitchen Bcc: x@example.com`);
   expect(body).toContain('P02 台面/1: 1800 × 900');
-  expect(attached()[0]).toBe('ONeil-Sohne_Kitchen-Bcc-x-example-com_Drawing.dxf');
+  expect(attached()[0]).toBe('ONeil-Sohne_Kitchen-Bcc-x-example-com_Drawing-mm.dxf');
   expect(sending.printed).toHaveLength(3);
   for (const { html } of sending.printed) {
     expect(html).not.toContain('<b>');

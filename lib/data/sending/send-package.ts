@@ -1,10 +1,9 @@
-import { strToU8, zipSync, type Zippable } from 'fflate';
-
 import { packageName } from '@/lib/documents/file-names';
 import type { Parties } from '@/lib/documents/letterhead';
-import { mailText, type MailText } from '@/lib/documents/mail-text';
+import { mailText } from '@/lib/documents/mail-text';
+import { layoutTroubles } from '@/lib/documents/slab';
 import { blockage } from '@/lib/drawing/cut-list';
-import type { PackedFile, Recipient } from '@/lib/model/delivery';
+import type { Recipient } from '@/lib/model/delivery';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import { needsSaving } from '@/lib/quote/issue';
 import type { PricedQuote } from '@/lib/quote/price-quote';
@@ -18,8 +17,9 @@ import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
 import { recordDelivery } from './deliveries';
 import { HEAVY_BYTES, needsDrawing, type Item } from './items';
-import { attempt, openShareSheet, putInOutbox } from './outbox';
+import { attempt, openShareSheet } from './outbox';
 import { bytesOf, CLOSED, packAll, partiesOf, type Packed, type Packer } from './packer';
+import { zipUp } from './zip';
 
 export type Order = { recipient: Recipient; items: readonly Item[]; route: 'mail' | 'share' };
 
@@ -27,9 +27,13 @@ export type Order = { recipient: Recipient; items: readonly Item[]; route: 'mail
 export type SendQuestions = {
   /** Asked when the quote is unsaved or has unpriced lines. Yes saves it. */
   sendQuote: (priced: PricedQuote, unsaved: boolean) => Promise<boolean>;
+  /** Asked when stones overlap or leave their slab. */
+  sendLayout: (troubles: string) => Promise<boolean>;
   sendHeavy: (bytes: number) => Promise<boolean>;
   wasSent: (address: string, route: Order['route']) => Promise<boolean>;
 };
+
+export const NO_ADDRESS = 'Enter the address to send to.';
 
 export const addressOf = (
   { client, settings }: Pick<Parties, 'client' | 'settings'>,
@@ -58,22 +62,6 @@ async function packPresent({ files }: Devices, packer: Packer, items: readonly I
   }
 }
 
-/** The share sheet takes one file and no message, so several go as a ZIP with the message inside. */
-async function asOneFile(
-  devices: Devices,
-  files: PackedFile[],
-  name: string,
-  text: MailText,
-): Promise<PackedFile> {
-  if (files.length === 1) return files[0];
-  const entries: Zippable = {
-    'Message.txt': strToU8(`${text.subject}\n\n${text.body}\n`.replace(/\n/g, '\r\n')),
-  };
-  // Pictures and PDFs are compressed already.
-  for (const file of files) entries[file.name] = await devices.files.read(file.uri);
-  return putInOutbox(devices, name, zipSync(entries, { level: 0 }));
-}
-
 const send =
   (
     packer: Packer,
@@ -87,7 +75,9 @@ const send =
     const blocked = items.some(needsDrawing) && blockage(before.project);
     if (blocked) return refuse(blocked);
     const address = addressOf(before, recipient);
-    if (route === 'mail' && !address) return refuse('Enter the address to send to.');
+    if (route === 'mail' && !address) return refuse(NO_ADDRESS);
+    const troubles = items.some((item) => item.startsWith('slab')) && layoutTroubles(before.project);
+    if (troubles && !(await ask.sendLayout(troubles))) return accept(false);
 
     if (items.includes('quote')) {
       const unsaved = needsSaving(before.project, before.priced, devices.now());
@@ -128,7 +118,10 @@ const send =
       const shared = await attempt('The package could not be shared.', async () =>
         openShareSheet(
           devices,
-          await asOneFile(devices, files, packageName(parties, 'zip', 'Package'), text),
+          // The share sheet takes one file and no message.
+          files.length === 1
+            ? files[0]
+            : await zipUp(devices, packageName(parties, 'zip', 'Package'), files, text),
         ),
       );
       if (!shared.ok) return shared;

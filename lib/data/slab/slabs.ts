@@ -9,6 +9,7 @@ import { changeProject } from '../change-project';
 import type { PhotoSource } from '../keeping/devices';
 import { importPhoto } from '../keeping/import-photos';
 import { flushSaves } from '../keeping/library';
+import { noteLoose } from '../keeping/loose-files';
 import { projectFolder } from '../keeping/records';
 import type { Thunk } from '../store';
 
@@ -64,10 +65,11 @@ export const placeStone = (stone: Stone, placement: Placement): Thunk<Outcome<Pr
 export const liftStone = (stone: Stone): Thunk<Outcome<Project>> =>
   changePieceOf(stone, (piece) => without(piece, (key) => key === stone.key));
 
-/** The file goes only once the stored project no longer names it; failing that, it goes with the project. */
+/** The file goes only once the stored project no longer names it; failing that, it goes at the next start. */
 export const deleteSlab =
   ({ projectId, id, photoUri }: SlabPhoto): Thunk<Promise<Outcome<Project>>> =>
   async (dispatch, _, { files }) => {
+    await dispatch(noteLoose(photoUri));
     const changed = dispatch(
       changeProject(projectId, (project) =>
         accept({

@@ -1,0 +1,42 @@
+import { must } from '@/testing/jobs';
+import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import type { Phone } from '@/testing/phone';
+
+import { tidyLibrary } from '../keeping/library';
+import { addSlab, deleteSlab } from '../slab/slabs';
+import { recordDelivery } from './deliveries';
+
+/** Each sets a project up, and gives the work that is then cut short. */
+const CASES: Record<
+  string,
+  (phone: Phone, projectId: string) => Promise<(restarted: Phone) => Promise<unknown>>
+> = {
+  async 'deleting a slab'({ dispatch }, projectId) {
+    const slab = must(await dispatch(addSlab(projectId, 'library')))!;
+    return (restarted) => restarted.dispatch(deleteSlab(slab));
+  },
+  async 'replacing the files last sent'(phone, projectId) {
+    const files = ['a.dxf', 'b.pdf'].map((name) => ({ name, uri: `cache/${name}`, bytes: 1 }));
+    for (const { uri } of files) await phone.devices.files.write(uri, Uint8Array.of(1));
+    const record = ({ dispatch }: Phone) =>
+      dispatch(recordDelivery(projectId, { recipient: 'client', address: '', drawingRevision: 0, files }));
+    must(await record(phone));
+    return record;
+  },
+};
+
+test.each(Object.keys(CASES))('killed at every write of %s, no file is stray or missing', async (name) => {
+  let finished = false;
+  for (let writes = 0; !finished; writes++) {
+    const { phone, kitchen } = await phoneInUse();
+    const work = await CASES[name](phone, kitchen);
+    await phone.dispatch(tidyLibrary());
+    // A restart forgets the files that the set-up noted as loose.
+    await wholeContents(await phone.start());
+    const { disk } = phone.devices;
+    disk.writesLeft = writes;
+    await work(phone);
+    finished = disk.writesLeft > 0;
+    expect((await wholeContents(await phone.start())).projects).toHaveLength(3);
+  }
+});
