@@ -11,7 +11,7 @@ import { readDxf } from '@/testing/read-dxf';
 import { drawRectangle, enter } from './support/drawing';
 import { chooseFiles, heading, openStep, PHOTO_COLOUR, startProject, testPhoto } from './support/library';
 import { storedDocuments } from './support/stored';
-import { centre, slide, tap } from './support/touch';
+import { centre, settled, slide, tap } from './support/touch';
 
 const photoOf = (page: Page) =>
   page.getByRole('group', { name: /^Slab/ }).getByRole('img', { name: 'Slab photo' });
@@ -19,6 +19,7 @@ const outlineOf = (page: Page) =>
   page.getByRole('group', { name: 'Slab layout' }).locator(`path[stroke="${tint.text}"]`);
 
 async function tapPixel(page: Page, x: number, y: number) {
+  await settled(page);
   const photo = (await photoOf(page).boundingBox())!;
   await page.touchscreen.tap(photo.x + (x * photo.width) / 1200, photo.y + (y * photo.height) / 900);
 }

@@ -54,10 +54,13 @@ function candidates(
       off: fromCutout(placed),
     })),
     ...seams.map((span) => ({ feature: { kind: 'seam', id: span.seam.id } as const, off: from(span) })),
-    ...outline.diagonals.map((span) => ({
-      feature: { kind: 'diagonal', id: span.diagonal.id } as const,
-      off: from(span) + 3,
-    })),
+    // An overall length lies along its sides, so only its label picks it.
+    ...outline.diagonals
+      .filter(({ diagonal }) => !diagonal.overall)
+      .map((span) => ({
+        feature: { kind: 'diagonal', id: span.diagonal.id } as const,
+        off: from(span) + 3,
+      })),
     ...labels.map(({ feature, box }) => ({ feature, off: pointsFromBox(box, touch) * 1.5 - 1 })),
   ]
     .filter(({ off }) => off <= REACH)
