@@ -12,7 +12,7 @@ import { Words } from './words';
 
 type Props = {
   title: string;
-  caption?: string;
+  caption?: ReactNode;
   /** A tab's own page: a large title and no way back. */
   home?: boolean;
   onBack?: () => void;

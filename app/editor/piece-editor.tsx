@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/button';
@@ -22,7 +22,7 @@ import { PieceCanvas } from './piece-canvas';
 import { PieceSheet } from './piece-sheet';
 import { ToolRow } from './tool-row';
 import { UndoButtons } from './undo-buttons';
-import { useEditor } from './use-editor';
+import { useEditor, type Editor } from './use-editor';
 
 type Props = {
   project: Project;
@@ -34,62 +34,51 @@ type Props = {
 
 const PANEL_WIDTH = 380;
 
+/** What changes with every edit reaches its place by context, so that the page around it is not rendered again. */
+type Slots = Record<'state' | 'canvas' | 'panel', ReactNode>;
+const SlotsContext = createContext<Slots | undefined>(undefined);
+const Slot = ({ name }: { name: keyof Slots }): ReactNode => use(SlotsContext)?.[name];
+
 export function PieceEditor({ project, finished, sketchId, validating, onPiece }: Props): ReactNode {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const beside = width >= size.wide || width > height;
   const editor = useEditor(finished, validating);
   const { piece, faults } = finished;
   const { commit, open, selected } = editor;
-  const take = useStable(editor.take);
   const next = around(project.pieces, project.pieces.indexOf(piece), 1);
+  const [take, discard, showPiece] = [useStable(editor.take), useStable(editor.discard), useStable(onPiece)];
+  const toMenu = useStable(() => commit() && open('piece'));
+  const toFindings = useStable(() => commit() && open('findings'));
+  const toNext = useStable(() => commit() && onPiece(next.id));
+  const toSketch = useStable(
+    () => sketchId && commit() && navigation.navigate('SketchPad', { sketchId }, { pop: false }),
+  );
   const close = (): void => open(undefined);
 
+  const [several, faulty] = [next !== piece, faults.length > 0 && piece.closed];
   const corner = (
-    <>
-      {sketchId && (
-        <IconButton
-          icon="image"
-          label="Show the sketch"
-          onPress={() => commit() && navigation.navigate('SketchPad', { sketchId }, { pop: false })}
-        />
-      )}
-      {next !== piece && (
-        <IconButton icon="skip-forward" label="Next piece" onPress={() => commit() && onPiece(next.id)} />
-      )}
-      <Button
-        label="Validate"
-        look={faults.length > 0 && piece.closed ? 'danger' : 'outline'}
-        onPress={() => commit() && open('findings')}
-        style={styles.validate}
-      />
-    </>
+    <CanvasButtons
+      onSketch={sketchId ? toSketch : undefined}
+      onNext={several ? toNext : undefined}
+      faulty={faulty}
+      onValidate={toFindings}
+    />
   );
+  const slots = {
+    state: stateOfPiece(finished),
+    canvas: <PieceCanvas editor={editor} thicknessMm={project.thicknessMm} corner={corner} />,
+    panel: <Panel editor={editor} />,
+  };
   return (
-    <>
-      <Page
-        title={piece.name}
-        caption={stateOfPiece(finished)}
-        menu={{ label: `${piece.name}: name, note and copies`, onPress: () => commit() && open('piece') }}
-        body="full"
-        actions={
-          <>
-            <LaserIndicator onPress={() => navigation.navigate('Laser')} />
-            <UndoButtons projectId={project.id} discard={editor.discard} onChanged={onPiece} />
-          </>
-        }
-      >
-        <LaserBanner />
-        <View style={[styles.body, beside && styles.bodyBeside]}>
-          <PieceCanvas editor={editor} thicknessMm={project.thicknessMm} corner={corner} />
-          <View style={beside ? styles.controlsBeside : styles.controlsBelow}>
-            <ToolRow inHand={editor.tool.name} onTake={take} />
-            <View style={styles.panel}>
-              <Panel editor={editor} />
-            </View>
-          </View>
-        </View>
-      </Page>
+    <SlotsContext value={slots}>
+      <EditorPage
+        projectId={project.id}
+        name={piece.name}
+        inHand={editor.tool.name}
+        onTake={take}
+        onMenu={toMenu}
+        discard={discard}
+        onPiece={showPiece}
+      />
       {editor.sheet === 'piece' && <PieceSheet piece={piece} onClose={close} />}
       {editor.sheet === 'findings' && <FindingsSheet editor={editor} />}
       {editor.sheet === 'more' && selected && (
@@ -97,7 +86,64 @@ export function PieceEditor({ project, finished, sketchId, validating, onPiece }
           <ActionList actions={moreActions(editor, selected)} onClose={close} />
         </Sheet>
       )}
+    </SlotsContext>
+  );
+}
+
+type ButtonsProps = { faulty: boolean; onValidate: () => void; onSketch?: () => void; onNext?: () => void };
+
+function CanvasButtons({ faulty, onValidate, onSketch, onNext }: ButtonsProps): ReactNode {
+  return (
+    <>
+      {onSketch && <IconButton icon="image" label="Show the sketch" onPress={onSketch} />}
+      {onNext && <IconButton icon="skip-forward" label="Next piece" onPress={onNext} />}
+      <Button
+        label="Validate"
+        look={faulty ? 'danger' : 'outline'}
+        onPress={onValidate}
+        style={styles.validate}
+      />
     </>
+  );
+}
+
+type PageProps = Pick<Props, 'onPiece'> &
+  Pick<Editor, 'discard'> & {
+    projectId: string;
+    name: string;
+    inHand: Editor['tool']['name'];
+    onTake: Editor['take'];
+    onMenu: () => void;
+  };
+
+function EditorPage({ projectId, name, inHand, onTake, onMenu, discard, onPiece }: PageProps): ReactNode {
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const beside = width >= size.wide || width > height;
+  return (
+    <Page
+      title={name}
+      caption={<Slot name="state" />}
+      menu={{ label: `${name}: name, note and copies`, onPress: onMenu }}
+      body="full"
+      actions={
+        <>
+          <LaserIndicator onPress={() => navigation.navigate('Laser')} />
+          <UndoButtons projectId={projectId} discard={discard} onChanged={onPiece} />
+        </>
+      }
+    >
+      <LaserBanner />
+      <View style={[styles.body, beside && styles.bodyBeside]}>
+        <Slot name="canvas" />
+        <View style={beside ? styles.controlsBeside : styles.controlsBelow}>
+          <ToolRow inHand={inHand} onTake={onTake} />
+          <View style={styles.panel}>
+            <Slot name="panel" />
+          </View>
+        </View>
+      </View>
+    </Page>
   );
 }
 

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { Path, Svg, Text } from 'react-native-svg';
 
-import { attributesOf, type Mark } from '@/lib/figure/marks';
+import { attributesOf, keyed, type Mark } from '@/lib/figure/marks';
 
 export type VectorProps = { marks: readonly Mark[]; width: number; height: number; viewBox: string };
 
 export function VectorPicture({ marks, ...frame }: VectorProps): ReactNode {
   return (
     <Svg {...frame}>
-      {marks.map((mark, index) =>
+      {keyed(marks).map(([key, mark]) =>
         mark.kind === 'path' ? (
-          <Path key={index} {...attributesOf(mark)} />
+          <Path key={key} {...attributesOf(mark)} />
         ) : (
-          <Text key={index} {...attributesOf(mark)}>
+          <Text key={key} {...attributesOf(mark)}>
             {mark.text}
           </Text>
         ),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { attributesOf } from '@/lib/figure/marks';
+import { attributesOf, keyed } from '@/lib/figure/marks';
 
 import type { VectorProps } from './vector-picture';
 
@@ -8,11 +8,11 @@ import type { VectorProps } from './vector-picture';
 export function VectorPicture({ marks, ...frame }: VectorProps): ReactNode {
   return (
     <svg {...frame} textRendering="geometricPrecision">
-      {marks.map((mark, index) =>
+      {keyed(marks).map(([key, mark]) =>
         mark.kind === 'path' ? (
-          <path key={index} {...attributesOf(mark)} />
+          <path key={key} {...attributesOf(mark)} />
         ) : (
-          <text key={index} {...attributesOf(mark)}>
+          <text key={key} {...attributesOf(mark)}>
             {mark.text}
           </text>
         ),

@@ -1,5 +1,5 @@
 import type { Feature } from '@/lib/drawing/shapes';
-import { boxesMeet, boxOf, type Box } from '@/lib/geometry/box';
+import { boxesMeet, boxOfPoints, type Box } from '@/lib/geometry/box';
 import { polygon, sum } from '@/lib/geometry/loop';
 import { advance, leftOf, rotate, times, toDegrees, towards, type Point } from '@/lib/geometry/point';
 import { line, type Span } from '@/lib/geometry/span';
@@ -69,11 +69,13 @@ function lettered(wording: Wording, { at, along }: Spot, filled: boolean): TextM
 
 /** What is left of a line outside the labels. */
 function broken(span: Span, plots: readonly Plot[]): Span[] {
-  const box = boxOf([span]);
+  const box = boxOfPoints([span.from, span.to]);
   const passages = plots
-    .flatMap((plot) => (boxesMeet(box, plot.box) ? [passageThrough(plot, span, 1)] : []))
+    .filter((plot) => boxesMeet(box, plot.box))
+    .map((plot) => passageThrough(plot, span, 1))
     .filter((passage) => passage !== undefined)
     .sort((a, b) => a[0] - b[0]);
+  if (passages.length === 0) return [span];
   const kept: Span[] = [];
   let start = 0;
   for (const [enter, leave] of [...passages, [1, 1]]) {

@@ -45,6 +45,17 @@ const BASELINE = 0.35;
 
 export const rounded = (points: number): number => Math.round(points * 10) / 10;
 
+/** Marks with keys that follow a label or a pen from one drawing to the next, so that little has to be set again. */
+export function keyed(marks: readonly Mark[]): [key: string, mark: Mark][] {
+  const seen = new Map<string, number>();
+  return marks.map((mark) => {
+    const look = mark.kind === 'text' ? mark.text : `${mark.stroke} ${mark.width} ${mark.fill}`;
+    const count = (seen.get(look) ?? 0) + 1;
+    seen.set(look, count);
+    return [`${mark.kind} ${count} ${look}`, mark];
+  });
+}
+
 type Attributes = Record<string, string | number | undefined>;
 
 /** A mark's SVG attributes, as React spells them. */

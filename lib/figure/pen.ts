@@ -62,7 +62,7 @@ export function createPen(room: Box, weight = 1): Pen {
     clip,
     weight,
     add,
-    stroke: (nib, span) => add(nib, stretchesIn(clip, span).map(pathOf).join('')),
+    stroke: (nib, span) => stretchesIn(clip, span).forEach((seen) => add(nib, pathOf(seen))),
     ring: (nib, at, radius) => add(nib, holds(clip, at) ? ringPath(at, radius) : ''),
     marks: () =>
       (Object.entries(NIBS) as [Nib, PathStyle][]).flatMap(([nib, style]) => {

@@ -23,8 +23,22 @@ export type Placer = {
 const STRAY = 0.75;
 const RULE_SPACING = 18;
 
-const meetsAny = (plot: Plot, others: readonly Plot[]): boolean =>
-  others.some((other) => plotsMeet(plot, other));
+/** The innermost loop of a redraw, so most plots are passed over by their boxes without a call. */
+function meetsAny(plot: Plot, others: readonly Plot[]): boolean {
+  const { minX, minY, maxX, maxY } = plot.box;
+  for (let index = 0; index < others.length; index++) {
+    const { box } = others[index];
+    if (
+      box.minX <= maxX &&
+      box.maxX >= minX &&
+      box.minY <= maxY &&
+      box.maxY >= minY &&
+      plotsMeet(plot, others[index])
+    )
+      return true;
+  }
+  return false;
+}
 
 const parallelTo = ({ along }: Plot, others: readonly Plot[]): Plot[] =>
   others.filter((other) => Math.abs(cross(along, other.along)) < 0.5);

@@ -1,5 +1,5 @@
-import { boxesMeet, type Box } from '@/lib/geometry/box';
-import { dot, leftOf, midpoint, minus, towards, type Point } from '@/lib/geometry/point';
+import type { Box } from '@/lib/geometry/box';
+import { cross, dot, leftOf, midpoint, minus, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, type Span } from '@/lib/geometry/span';
 
 import type { Frame } from './viewport';
@@ -19,20 +19,21 @@ export function plotAt(at: Point, along: Point, { width, height }: Frame): Plot 
   };
 }
 
-export const plotOfLine = (span: Span, height = 0): Plot =>
-  plotAt(midpoint(span.from, span.to), towards(span.from, span.to), { width: chordOf(span), height });
+export function plotOfLine(span: Span, height = 0): Plot {
+  return plotAt(midpoint(span.from, span.to), towards(span.from, span.to), { width: chordOf(span), height });
+}
 
 /** How far a rectangle reaches from its middle in a direction. */
-export const reachOf = (size: Frame, along: Point, direction: Point): number =>
-  (Math.abs(dot(along, direction)) * size.width + Math.abs(dot(leftOf(along), direction)) * size.height) / 2;
+export function reachOf(size: Frame, along: Point, direction: Point): number {
+  return (Math.abs(dot(along, direction)) * size.width + Math.abs(cross(along, direction)) * size.height) / 2;
+}
 
 /** By the separating axis test. */
 export function plotsMeet(a: Plot, b: Plot): boolean {
-  if (!boxesMeet(a.box, b.box)) return false;
   const apart = minus(b.at, a.at);
-  return [a.along, leftOf(a.along), b.along, leftOf(b.along)].every(
-    (axis) => Math.abs(dot(apart, axis)) < reachOf(a, a.along, axis) + reachOf(b, b.along, axis),
-  );
+  const overlaps = (axis: Point): boolean =>
+    Math.abs(dot(apart, axis)) < reachOf(a, a.along, axis) + reachOf(b, b.along, axis);
+  return overlaps(leftOf(a.along)) && overlaps(leftOf(b.along)) && overlaps(a.along) && overlaps(b.along);
 }
 
 /** Between which fractions of a straight span it runs through a plot, with `air` points more on every side. */

@@ -1,26 +1,39 @@
 import { middleOf, type Box } from '@/lib/geometry/box';
 import { advance, leftOf, type Point } from '@/lib/geometry/point';
-import { centreOf, directionAt, fractionAt, pointAt, radiusOf, type Span } from '@/lib/geometry/span';
+import {
+  centreOf,
+  chordOf,
+  directionAt,
+  fractionAt,
+  pointAt,
+  radiusOf,
+  type Span,
+} from '@/lib/geometry/span';
 
 import { rounded } from './marks';
 import { toScreen, type Frame, type Viewport } from './viewport';
 
-export const boxOfFrame = ({ width, height }: Frame): Box => ({
-  minX: 0,
-  minY: 0,
-  maxX: width,
-  maxY: height,
-});
+export function boxOfFrame({ width, height }: Frame): Box {
+  return {
+    minX: 0,
+    minY: 0,
+    maxX: width,
+    maxY: height,
+  };
+}
 
-export const grown = ({ minX, minY, maxX, maxY }: Box, by: number): Box => ({
-  minX: minX - by,
-  minY: minY - by,
-  maxX: maxX + by,
-  maxY: maxY + by,
-});
+export function grown({ minX, minY, maxX, maxY }: Box, by: number): Box {
+  return {
+    minX: minX - by,
+    minY: minY - by,
+    maxX: maxX + by,
+    maxY: maxY + by,
+  };
+}
 
-export const holds = (box: Box, { x, y }: Point): boolean =>
-  x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
+export function holds(box: Box, { x, y }: Point): boolean {
+  return x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
+}
 
 /** A window that shows `centre` in the middle of one box on a larger sheet. */
 export function viewInto(box: Box, centre: Point, scale: number): Viewport {
@@ -29,27 +42,35 @@ export function viewInto(box: Box, centre: Point, scale: number): Viewport {
 }
 
 /** Turning y over reverses every sweep. */
-export const spanOnScreen = <S extends Span>(view: Viewport, span: S): S => ({
-  ...span,
-  from: toScreen(view, span.from),
-  to: toScreen(view, span.to),
-  sweep: 0 - span.sweep,
-});
+export function spanOnScreen<S extends Span>(view: Viewport, span: S): S {
+  return {
+    ...span,
+    from: toScreen(view, span.from),
+    to: toScreen(view, span.to),
+    sweep: 0 - span.sweep,
+  };
+}
 
 /** Out of the stone, for a span on screen that ran anticlockwise round it in the drawing. */
-export const outwardAt = (span: Span, fraction: number): Point => leftOf(directionAt(span, fraction));
+export function outwardAt(span: Span, fraction: number): Point {
+  return leftOf(directionAt(span, fraction));
+}
 
-export const offsetSpan = (span: Span, outward: number): Span => ({
-  from: advance(span.from, outwardAt(span, 0), outward),
-  to: advance(span.to, outwardAt(span, 1), outward),
-  sweep: span.sweep,
-});
+export function offsetSpan(span: Span, outward: number): Span {
+  return {
+    from: advance(span.from, outwardAt(span, 0), outward),
+    to: advance(span.to, outwardAt(span, 1), outward),
+    sweep: span.sweep,
+  };
+}
 
-export const stretchOf = (span: Span, start: number, end: number): Span => ({
-  from: pointAt(span, start),
-  to: pointAt(span, end),
-  sweep: span.sweep * (end - start),
-});
+export function stretchOf(span: Span, start: number, end: number): Span {
+  return {
+    from: pointAt(span, start),
+    to: pointAt(span, end),
+    sweep: span.sweep * (end - start),
+  };
+}
 
 /** How far along a span's line or circle it crosses `x = level` or `y = level`. */
 function crossingsOfLevel(span: Span, axis: 'x' | 'y', level: number): number[] {
@@ -63,7 +84,9 @@ function crossingsOfLevel(span: Span, axis: 'x' | 'y', level: number): number[] 
 
 /** The stretches of a span inside a box, so that work never grows with the zoom. */
 export function stretchesIn(box: Box, span: Span): Span[] {
-  if (!span.sweep && holds(box, span.from) && holds(box, span.to)) return [span];
+  // No part of a minor arc is further from its start than its end is.
+  const reach = span.sweep ? (Math.abs(span.sweep) <= Math.PI ? chordOf(span) : Infinity) : 0;
+  if (holds(reach ? grown(box, -reach) : box, span.from) && holds(box, span.to)) return [span];
   const cuts = [
     ...crossingsOfLevel(span, 'x', box.minX),
     ...crossingsOfLevel(span, 'x', box.maxX),
@@ -85,7 +108,9 @@ export function divided(span: Span, mostTurn: number): Span[] {
   return Array.from({ length: count }, (_, index) => stretchOf(span, index / count, (index + 1) / count));
 }
 
-export const written = ({ x, y }: Point): string => `${rounded(x)} ${rounded(y)}`;
+export function written({ x, y }: Point): string {
+  return `${rounded(x)} ${rounded(y)}`;
+}
 
 /** Arcs go in quarters at most: near a half circle, rounding the ends would move the centre visibly. */
 function continuation(span: Span): string {
@@ -96,10 +121,13 @@ function continuation(span: Span): string {
     .join('');
 }
 
-export const pathOf = (span: Span): string => `M${written(span.from)}${continuation(span)}`;
+export function pathOf(span: Span): string {
+  return `M${written(span.from)}${continuation(span)}`;
+}
 
-export const loopPath = (loop: readonly Span[]): string =>
-  loop.length > 0 ? `M${written(loop[0].from)}${loop.map(continuation).join('')}Z` : '';
+export function loopPath(loop: readonly Span[]): string {
+  return loop.length > 0 ? `M${written(loop[0].from)}${loop.map(continuation).join('')}Z` : '';
+}
 
 export function ringPath({ x, y }: Point, radius: number): string {
   const half = `a${radius} ${radius} 0 0 0`;

@@ -6,15 +6,19 @@ export type Frame = { width: number; height: number };
 /** A window on the drawing: `centre` in millimetres (y up) is shown mid-frame, at `scale` points to the millimetre. */
 export type Viewport = Frame & { centre: Point; scale: number };
 
-export const toScreen = (view: Viewport, point: Point): Point => ({
-  x: view.width / 2 + (point.x - view.centre.x) * view.scale,
-  y: view.height / 2 - (point.y - view.centre.y) * view.scale,
-});
+export function toScreen(view: Viewport, point: Point): Point {
+  return {
+    x: view.width / 2 + (point.x - view.centre.x) * view.scale,
+    y: view.height / 2 - (point.y - view.centre.y) * view.scale,
+  };
+}
 
-export const fromScreen = (view: Viewport, point: Point): Point => ({
-  x: view.centre.x + (point.x - view.width / 2) / view.scale,
-  y: view.centre.y - (point.y - view.height / 2) / view.scale,
-});
+export function fromScreen(view: Viewport, point: Point): Point {
+  return {
+    x: view.centre.x + (point.x - view.width / 2) / view.scale,
+    y: view.centre.y - (point.y - view.height / 2) / view.scale,
+  };
+}
 
 /** Shows the whole box, with `margin` points clear on every side. */
 export function fitViewport(box: Box, frame: Frame, margin: number): Viewport {

@@ -53,12 +53,23 @@ export function boxOf(spans: readonly Span[]): Box {
   return boxOfPoints(corners);
 }
 
-export const widthOf = (box: Box): number => box.maxX - box.minX;
-export const heightOf = (box: Box): number => box.maxY - box.minY;
-export const middleOf = (box: Box): Point => ({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 });
+export function widthOf(box: Box): number {
+  return box.maxX - box.minX;
+}
 
-export const boxesMeet = (a: Box, b: Box, margin = 0): boolean =>
-  a.minX <= b.maxX + margin &&
-  b.minX <= a.maxX + margin &&
-  a.minY <= b.maxY + margin &&
-  b.minY <= a.maxY + margin;
+export function heightOf(box: Box): number {
+  return box.maxY - box.minY;
+}
+
+export function middleOf(box: Box): Point {
+  return { x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 };
+}
+
+export function boxesMeet(a: Box, b: Box, margin = 0): boolean {
+  return (
+    a.minX <= b.maxX + margin &&
+    b.minX <= a.maxX + margin &&
+    a.minY <= b.maxY + margin &&
+    b.minY <= a.maxY + margin
+  );
+}

@@ -2,11 +2,13 @@ import { cross, type Point } from './point';
 import { radiusOf, reverseSpan, type Span } from './span';
 
 /** The neighbour of an item in a ring, `step` places on. */
-export const around = <T>(ring: readonly T[], index: number, step: number): T =>
-  ring[(index + step + ring.length) % ring.length];
+export function around<T>(ring: readonly T[], index: number, step: number): T {
+  return ring[(index + step + ring.length) % ring.length];
+}
 
-export const sum = <T>(items: readonly T[], value: (item: T) => number): number =>
-  items.reduce((total, item) => total + value(item), 0);
+export function sum<T>(items: readonly T[], value: (item: T) => number): number {
+  return items.reduce((total, item) => total + value(item), 0);
+}
 
 /** The item with the highest score; the first of equals. */
 export function best<T>(items: readonly T[], score: (item: T) => number): T | undefined {
@@ -23,15 +25,19 @@ export function best<T>(items: readonly T[], score: (item: T) => number): T | un
  * The shoelace area in mm², positive when anticlockwise. With `steps`, each arc counts as that many chords,
  * which has a closed form: a fan of equal triangles about the centre.
  */
-export const signedArea = (loop: readonly Span[], steps?: number): number =>
-  sum(loop, (span) => {
+export function signedArea(loop: readonly Span[], steps?: number): number {
+  return sum(loop, (span) => {
     const triangle = cross(span.from, span.to) / 2;
     if (!span.sweep) return triangle;
     const fan = steps ? steps * Math.sin(span.sweep / steps) : span.sweep;
     return triangle + (radiusOf(span) ** 2 * (fan - Math.sin(span.sweep))) / 2;
   });
+}
 
-export const reverseLoop = <S extends Span>(loop: readonly S[]): S[] => loop.map(reverseSpan).reverse();
+export function reverseLoop<S extends Span>(loop: readonly S[]): S[] {
+  return loop.map(reverseSpan).reverse();
+}
 
-export const polygon = (corners: readonly Point[]): Span[] =>
-  corners.map((from, index) => ({ from, to: around(corners, index, 1), sweep: 0 }));
+export function polygon(corners: readonly Point[]): Span[] {
+  return corners.map((from, index) => ({ from, to: around(corners, index, 1), sweep: 0 }));
+}

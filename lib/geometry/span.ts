@@ -16,28 +16,46 @@ import {
 /** A straight line (sweep 0) or a circular arc. A positive sweep runs anticlockwise and bulges to the right. */
 export type Span = { from: Point; to: Point; sweep: number };
 
-export const line = (from: Point, to: Point): Span => ({ from, to, sweep: 0 });
-export const chordOf = (span: Span): number => distance(span.from, span.to);
-export const radiusOf = (arc: Span): number => chordOf(arc) / (2 * Math.abs(Math.sin(arc.sweep / 2)));
-export const riseOf = (arc: Span): number => (chordOf(arc) / 2) * Math.abs(Math.tan(arc.sweep / 4));
-export const lengthOf = (span: Span): number =>
-  span.sweep ? radiusOf(span) * Math.abs(span.sweep) : chordOf(span);
+export function line(from: Point, to: Point): Span {
+  return { from, to, sweep: 0 };
+}
 
-export const centreOf = (arc: Span): Point =>
-  advance(
+export function chordOf(span: Span): number {
+  return distance(span.from, span.to);
+}
+
+export function radiusOf(arc: Span): number {
+  return chordOf(arc) / (2 * Math.abs(Math.sin(arc.sweep / 2)));
+}
+
+export function riseOf(arc: Span): number {
+  return (chordOf(arc) / 2) * Math.abs(Math.tan(arc.sweep / 4));
+}
+
+export function lengthOf(span: Span): number {
+  return span.sweep ? radiusOf(span) * Math.abs(span.sweep) : chordOf(span);
+}
+
+export function centreOf(arc: Span): Point {
+  return advance(
     midpoint(arc.from, arc.to),
     leftOf(towards(arc.from, arc.to)),
     chordOf(arc) / 2 / Math.tan(arc.sweep / 2),
   );
+}
 
 /** The point at a fraction of the way along. */
-export const pointAt = (span: Span, fraction: number): Point =>
-  span.sweep
+export function pointAt(span: Span, fraction: number): Point {
+  return span.sweep
     ? rotate(span.from, span.sweep * fraction, centreOf(span))
     : advance(span.from, minus(span.to, span.from), fraction);
+}
 
-export const directionAt = (span: Span, fraction: number): Point =>
-  unitAt(bearing(span.from, span.to) + span.sweep * (fraction - 0.5));
+export function directionAt(span: Span, fraction: number): Point {
+  return span.sweep
+    ? unitAt(bearing(span.from, span.to) + span.sweep * (fraction - 0.5))
+    : towards(span.from, span.to);
+}
 
 /** How far along the foot of a point lies; below 0 or above 1 beyond the ends. */
 export function fractionAt(span: Span, point: Point): number {
@@ -50,30 +68,38 @@ export function fractionAt(span: Span, point: Point): number {
 }
 
 /** The same line or circle between two other points on it. */
-export const respan = <S extends Span>(span: S, from: Point, to: Point): S => ({
-  ...span,
-  from,
-  to,
-  sweep: span.sweep && span.sweep * (fractionAt(span, to) - fractionAt(span, from)),
-});
+export function respan<S extends Span>(span: S, from: Point, to: Point): S {
+  return {
+    ...span,
+    from,
+    to,
+    sweep: span.sweep && span.sweep * (fractionAt(span, to) - fractionAt(span, from)),
+  };
+}
 
-export const reverseSpan = <S extends Span>(span: S): S => ({
-  ...span,
-  from: span.to,
-  to: span.from,
-  sweep: 0 - span.sweep,
-});
+export function reverseSpan<S extends Span>(span: S): S {
+  return {
+    ...span,
+    from: span.to,
+    to: span.from,
+    sweep: 0 - span.sweep,
+  };
+}
 
 /** Moves both ends. The move must keep shape and hand: a shift, a turn or an even scaling. */
-export const moveSpan = <S extends Span>(span: S, move: (point: Point) => Point): S => ({
-  ...span,
-  from: move(span.from),
-  to: move(span.to),
-});
+export function moveSpan<S extends Span>(span: S, move: (point: Point) => Point): S {
+  return {
+    ...span,
+    from: move(span.from),
+    to: move(span.to),
+  };
+}
 
 export function sweepForRadius(chord: number, radius: number, major: boolean): number {
   const minor = 2 * Math.asin(Math.min(1, chord / (2 * radius)));
   return major ? 2 * Math.PI - minor : minor;
 }
 
-export const sweepForRise = (chord: number, rise: number): number => 4 * Math.atan2(2 * rise, chord);
+export function sweepForRise(chord: number, rise: number): number {
+  return 4 * Math.atan2(2 * rise, chord);
+}

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
-import { pieceSchema, type Piece } from '@/lib/model/piece';
+import { pieceSchema, type Piece, type Segment } from '@/lib/model/piece';
 import { projectSchema, type Project } from '@/lib/model/project';
 import { writeCount } from '@/lib/units/length';
 
@@ -31,12 +31,18 @@ export const UNSTORABLE = 'That change could not be stored, so it was not made.'
 
 export const storedBytes = (value: unknown): number => byteLength(JSON.stringify(value));
 
-/** An edit replaces one piece, so only that one is measured again. */
-const pieceBytes = new WeakMap<Piece, number>();
+/** An edit replaces one piece and few of its sides, so only those are measured again. */
+const measured = new WeakMap<Piece | Segment, number>();
 
-function bytesOfPiece(piece: Piece): number {
-  const bytes = pieceBytes.get(piece) ?? storedBytes(piece) + ','.length;
-  pieceBytes.set(piece, bytes);
+function bytesOf(record: Piece | Segment): number {
+  let bytes = measured.get(record);
+  if (bytes === undefined) {
+    const own =
+      'segments' in record
+        ? storedBytes({ ...record, segments: [] }) + total(record.segments, bytesOf)
+        : storedBytes(record);
+    measured.set(record, (bytes = own + ','.length));
+  }
   return bytes;
 }
 
@@ -63,6 +69,6 @@ export function checkLimits(before: Project, after: Project): Outcome<Project> {
   const passed = COUNTS.find(({ most, count }) => count(after) > most);
   if (passed) return refuse(overLimit(passed.most, passed.noun));
   if (!readsBack(before, after)) return refuse(UNSTORABLE);
-  const bytes = storedBytes({ ...after, pieces: [] }) + total(after.pieces, bytesOfPiece);
+  const bytes = storedBytes({ ...after, pieces: [] }) + total(after.pieces, bytesOf);
   return bytes > LIMITS.bytesPerDocument ? refuse(overLimit(1, 'MB of drawings and text')) : accept(after);
 }
