@@ -18,6 +18,7 @@ type Props<T> = {
 
 /** One of a few, side by side. The chosen one is filled. */
 export function Choices<T>({ label, choices, value, onChoose }: Props<T>): ReactNode {
+  const choose = useStable(onChoose);
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {choices.map((choice) => (
@@ -26,7 +27,7 @@ export function Choices<T>({ label, choices, value, onChoose }: Props<T>): React
           role="radio"
           label={choice.label}
           on={choice.value === value}
-          onPress={() => onChoose(choice.value)}
+          onPress={() => choose(choice.value)}
         />
       ))}
     </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/button';
 import { LaserBanner } from '@/components/laser/laser-banner';
@@ -136,12 +136,16 @@ function EditorPage({ projectId, name, inHand, onTake, onMenu, discard, onPiece 
       <LaserBanner />
       <View style={[styles.body, beside && styles.bodyBeside]}>
         <Slot name="canvas" />
-        <View style={beside ? styles.controlsBeside : styles.controlsBelow}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="always"
+          style={[styles.controls, beside ? styles.controlsBeside : styles.controlsBelow]}
+        >
           <ToolRow inHand={inHand} onTake={onTake} />
           <View style={styles.panel}>
             <Slot name="panel" />
           </View>
-        </View>
+        </ScrollView>
       </View>
     </Page>
   );
@@ -150,6 +154,8 @@ function EditorPage({ projectId, name, inHand, onTake, onMenu, discard, onPiece 
 const styles = StyleSheet.create({
   body: { flex: 1 },
   bodyBeside: { flexDirection: 'row' },
+  // Scrolls only on a phone held sideways.
+  controls: { flexGrow: 0, flexShrink: 0 },
   controlsBelow: { backgroundColor: tint.surface, borderTopWidth: size.hairline, borderColor: tint.hairline },
   controlsBeside: {
     width: PANEL_WIDTH,

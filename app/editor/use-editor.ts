@@ -39,7 +39,7 @@ export type Editor = {
   attachPad: (pad: PadHandle | null) => void;
   /** Saves what is half typed. When that is refused, nothing else should happen. */
   commit: () => boolean;
-  /** Drops what is half typed, and says whether there was any. */
+  /** Drops what is half typed, and says whether something was. */
   discard: () => boolean;
   focusField: (label: string) => void;
   take: (tool: Tool) => void;

@@ -126,7 +126,7 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
       </ZoomCanvas>
       {corners.length > 1 && (
         <View style={styles.panel}>
-          <MeasurePad subject={slab.id} measures={measures} walk nextLabel="Done" onNext={calibrate} />
+          <MeasurePad subject={slab.id} measures={measures} walk even nextLabel="Done" onNext={calibrate} />
         </View>
       )}
     </Page>

@@ -13,9 +13,9 @@ import { fitViewport, fromScreen, toScreen, type Viewport } from './viewport';
 type Plate = { text: string; anchor: Point; centre: Point; box: Box };
 type Label = Plate & { index: number };
 /** A line on screen, and the box beyond which it is too far to matter to a label. */
-type Course = { legs: Span[]; reach: Box };
+type Track = { legs: Span[]; reach: Box };
 /** The other lines, and the labels placed so far. */
-type Surroundings = { view: Viewport; others: Course[]; taken: Plate[] };
+type Surroundings = { view: Viewport; others: Track[]; taken: Plate[] };
 
 const LABEL_STYLE = { size: 16, tone: 'ink', bold: true } as const;
 const LABEL_HEIGHT = 24;
@@ -68,7 +68,7 @@ function stationAt(legs: Span[], along: number): { anchor: Point; sideways: Poin
   return { anchor: advance(legs[place].from, direction, left), sideways: leftOf(direction) };
 }
 
-const passesBy = ({ legs, reach }: Course, point: Point): boolean =>
+const passesBy = ({ legs, reach }: Track, point: Point): boolean =>
   holds(reach, point) && legs.some((leg) => distanceTo(leg, point) <= LABEL_HEIGHT);
 
 const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
@@ -102,14 +102,14 @@ function placeLabel(text: string, legs: Span[], { view, others, taken }: Surroun
 }
 
 export function sketchLabels({ strokes }: Sketch, view: Viewport): Label[] {
-  const courses = strokes
+  const tracks = strokes
     .map((stroke) => legsOf(stroke, view))
     .map((legs) => ({ legs, reach: grown(boxOf(legs), LABEL_HEIGHT) }));
   const labels: Label[] = [];
   strokes.forEach(({ label }, index) => {
     if (!label) return;
-    const others = courses.filter((course) => course !== courses[index]);
-    const plate = placeLabel(label, courses[index].legs, { view, others, taken: labels });
+    const others = tracks.filter((track) => track !== tracks[index]);
+    const plate = placeLabel(label, tracks[index].legs, { view, others, taken: labels });
     if (plate) labels.push({ ...plate, index });
   });
   return labels;

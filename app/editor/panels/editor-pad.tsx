@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/button';
 import type { IconName } from '@/components/icon';
 import { MeasurePad, type PadProps } from '@/components/measure/measure-pad';
+import { useStable } from '@/components/use-stable';
 import { size, tint } from '@/constants/theme';
 
 import type { Editor } from '../use-editor';
@@ -16,11 +17,12 @@ type Props = Omit<PadProps, 'ref'> & {
 
 /** The keypad with one row of chips, so that every panel is as tall as the next and the drawing keeps still. */
 export function EditorPad({ editor: { attachPad, commit }, more, children, ...pad }: Props): ReactNode {
+  const pressMore = useStable(() => commit() && more?.onPress());
   return (
     <MeasurePad {...pad} ref={attachPad}>
       <View style={styles.row}>
         <View style={styles.chips}>{children}</View>
-        {more && <IconButton {...more} onPress={() => commit() && more.onPress()} style={styles.more} />}
+        {more && <IconButton label={more.label} icon={more.icon} onPress={pressMore} style={styles.more} />}
       </View>
     </MeasurePad>
   );
