@@ -11,7 +11,7 @@ import { Words } from '@/components/words';
 import { size, space, tint } from '@/constants/theme';
 import { shareScene, shareText } from '@/lib/data/sending/share-one';
 import { liftStone, placeStone } from '@/lib/data/slab/slabs';
-import { packageName } from '@/lib/documents/file-names';
+import { dxfName, packageName } from '@/lib/documents/file-names';
 import { slabDxf, slabScene } from '@/lib/documents/slab';
 import { blockage } from '@/lib/drawing/cut-list';
 import { scaleDoubt } from '@/lib/drawing/slab-calibration';
@@ -70,7 +70,10 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
     const blocked = blockage(project);
     if (blocked) return void report(refuse(blocked));
     if (troubles && !(await confirm('This layout cannot be cut', troubles, 'Export anyway'))) return;
-    const file = packageName({ client, project }, extension, extension === 'dxf' ? `${name} mm` : name);
+    const file =
+      extension === 'dxf'
+        ? dxfName({ client, project }, name)
+        : packageName({ client, project }, extension, name);
     report(
       await dispatch(
         extension === 'dxf'

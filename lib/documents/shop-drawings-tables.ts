@@ -2,7 +2,8 @@ import type { ListedPiece } from '@/lib/drawing/cut-list';
 import type { FinishedSide } from '@/lib/drawing/shapes';
 import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/cutout-position';
 import { EDGE_NAMES } from '@/lib/figure/edge-marks';
-import { cornerName, cornerText, finishedAngle } from '@/lib/figure/finished-corners';
+import { cornerName } from '@/lib/drawing/drawn';
+import { cornerText, finishedAngle } from '@/lib/figure/finished-corners';
 import type { Table } from '@/lib/figure/tables';
 import { bracketed, cutoutSizeText, joined, overallText, radiusText, sizeText } from '@/lib/figure/wording';
 import type { Point } from '@/lib/geometry/point';
@@ -20,7 +21,7 @@ const datumOf = ({ sweep, solved }: FinishedSide): string =>
 function placeText(listed: ListedPiece, station: Station, point: Point): string {
   const index = sideIndexOf(listed, station);
   const { mm } = stationOn(listed.sides[index], station, point);
-  const corner = cornerName(listed, index + (station.fromEnd ? 1 : 0));
+  const corner = cornerName((index + (station.fromEnd ? 1 : 0)) % listed.sides.length, listed.sides.length);
   return `${writeMm(Math.abs(mm))} ${mm < -0.05 ? 'beyond' : 'from'} corner ${corner}`;
 }
 

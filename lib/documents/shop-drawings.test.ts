@@ -41,7 +41,7 @@ test('the kitchen’s sheet says all that is needed to make it', () => {
       'R10',
       '500 × 400 R10',
       '1000 to centre',
-      'Centre 1000 from corner B–C',
+      'Centre 1000 from corner B/C',
       'Near edge 90 from side C',
       'Centre 550 from side C',
       'P01_WORKTOP, BACKSPLASH',
@@ -63,7 +63,7 @@ test('sizes and positions are from finished edges', () => {
     expect.arrayContaining([
       'A (1997)',
       'B (625)',
-      'Centre 497 from corner D–A',
+      'Centre 497 from corner D/A',
       'Near edge 75 from side A',
       '1197 to seam',
       '625 long, between P01 and P02',

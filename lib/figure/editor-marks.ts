@@ -25,9 +25,6 @@ function encircle({ drafter }: Scope, nib: Nib, at: Point, radius: number): void
 
 export const isFault = ({ kind }: Finding): boolean => !DOUBTS.includes(kind);
 
-export const sameFeature = (a: Feature | undefined, b: Feature): boolean =>
-  a?.kind === b.kind && a.id === b.id;
-
 /** The lines on screen that stand for a feature. For a corner, the start of each side that meets there. */
 export function spansOf({ view, finished }: Scope, { kind, id }: Feature): Span[] {
   const { sides, diagonals } = finished.outline;

@@ -8,14 +8,8 @@ import { writeParts, writeSplashNumbers } from './dimensions';
 import { dotGrid } from './dot-grid';
 import { createDrafter, type Labelled } from './drafter';
 import { labelFeature, writeOnLine } from './editor-labels';
-import {
-  drawFindings,
-  drawHandles,
-  drawMeasurements,
-  isFault,
-  sameFeature,
-  type Emphasis,
-} from './editor-marks';
+import { drawFindings, drawHandles, drawMeasurements, isFault, type Emphasis } from './editor-marks';
+import { sameFeature } from './pick';
 import { boxOfFrame } from './screen-spans';
 import { drawStone, fenceStone, sideOnScreen, type Scope } from './stone';
 import type { Frame, Viewport } from './viewport';

@@ -21,7 +21,3 @@ export function cornerText({ sides, edges }: FinishedPiece, index: number): stri
   if (!edge) return undefined;
   return cornerTreatment ? treatmentText(cornerTreatment) : `Step ${writeMm(chordOf(edge))}`;
 }
-
-/** `F–A`: a corner goes by the two sides that meet there. */
-export const cornerName = ({ sides }: FinishedPiece, index: number): string =>
-  `${around(sides, index, -1).solved.letter}–${around(sides, index, 0).solved.letter}`;

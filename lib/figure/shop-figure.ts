@@ -93,7 +93,7 @@ function writeStations(sheet: Sheet, side: FinishedSide): void {
   for (const { cutout, centre } of located)
     drafter.thin('centreLine', spanOnScreen(view, line(centre, stationOn(side, cutout, centre).foot)));
   if (side.sweep && (located.length > 0 || !isRound(finished)))
-    drafter.thin('centreLine', spanOnScreen(view, line(side.from, side.to)));
+    drafter.thin('measured', spanOnScreen(view, line(side.from, side.to)));
 }
 
 function sideWordings(finished: ListedPiece, side: FinishedSide): Wording[] {
