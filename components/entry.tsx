@@ -8,7 +8,7 @@ import { Words } from './words';
 
 type Props = {
   title: string;
-  /** The title is a whole sentence, set plain and never cut short. */
+  /** The words are whole sentences, set plain and never cut short. */
   sentence?: boolean;
   /** Plain text, or `Words` for a part in another tone. */
   detail?: ReactNode;
@@ -43,7 +43,7 @@ export function Entry({
           {title}
         </Words>
         {detail ? (
-          <Words as="detail" numberOfLines={3}>
+          <Words as="detail" numberOfLines={sentence ? undefined : 3}>
             {detail}
           </Words>
         ) : null}

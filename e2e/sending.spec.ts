@@ -129,3 +129,14 @@ test('a missing or bad address, or a “Not sent” marks nothing', async ({ pag
   await tap(page, 'Not sent', 'Go back', 'Go back');
   await expect(page.getByText(/ · quoted$/)).toBeVisible();
 });
+
+test('a project with no material is a doubt before sending, a tap from its field', async ({ page }) => {
+  await openJob(page, await startJobStore(readJob('core-rectangle')));
+  await openStep(page, 'Review');
+  await tap(page, 'Export / Send', 'No material is given.');
+  await field(page, 'Material').fill('Carrara');
+  await openStep(page, 'Review');
+  await tap(page, 'Export / Send');
+  await expect(button(page, /^Top: Sides A, B, C, D have not been measured/)).toBeVisible();
+  await expect(button(page, 'No material is given.')).toHaveCount(0);
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { RouteProps } from '@/app/routes';
 import { Entry, EntryGroup } from '@/components/entry';
 import { Icon } from '@/components/icon';
 import { finishPieces } from '@/lib/drawing/cut-list';
@@ -19,7 +20,7 @@ function messagesOf(finished: FinishedPiece): string[] {
 
 /** What deserves a second look, piece by piece. None of it holds the package back. */
 export function Doubts({ project }: { project: Project }): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RouteProps<'Send'>['navigation']>();
   const doubted = finishPieces(project)
     .filter(({ faults }) => faults.length === 0)
     .map((finished) => ({
@@ -27,12 +28,13 @@ export function Doubts({ project }: { project: Project }): ReactNode {
       messages: messagesOf(finished),
     }))
     .filter(({ messages }) => messages.length > 0);
-  if (doubted.length === 0) return null;
+  if (doubted.length === 0 && project.material) return null;
   return (
     <EntryGroup caption="Worth a second look">
       {doubted.map(({ piece, messages }) => (
         <Entry
           key={piece.id}
+          sentence
           title={piece.name}
           label={`${piece.name}: ${messages.join(' ')}`}
           lead={<Icon name="help-circle" tone="textFaint" />}
@@ -43,6 +45,15 @@ export function Doubts({ project }: { project: Project }): ReactNode {
           }
         />
       ))}
+      {!project.material && (
+        <Entry
+          sentence
+          title="No material is given."
+          lead={<Icon name="help-circle" tone="textFaint" />}
+          trail={<Icon name="chevron-right" tone="textFaint" />}
+          onPress={() => navigation.popTo('Project', { projectId: project.id, step: 'info' })}
+        />
+      )}
     </EntryGroup>
   );
 }
