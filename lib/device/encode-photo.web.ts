@@ -5,7 +5,9 @@ import { JPEG_QUALITY, type PhotoDevice } from '@/lib/data/keeping/devices';
 export const encodePhoto: PhotoDevice['encode'] = async (uri, longSidePx) => {
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   const scale = Math.min(1, longSidePx / Math.max(bitmap.width, bitmap.height));
-  const [widthPx, heightPx] = [bitmap.width, bitmap.height].map((side) => Math.max(1, Math.round(side * scale)));
+  const [widthPx, heightPx] = [bitmap.width, bitmap.height].map((side) =>
+    Math.max(1, Math.round(side * scale)),
+  );
   const canvas = new OffscreenCanvas(widthPx, heightPx);
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG has no transparency, and would show it as black.

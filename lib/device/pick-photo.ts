@@ -8,7 +8,12 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
-import { CAMERA_REFUSED, type PhotoDevice, type PhotoSource, type PickedPhoto } from '@/lib/data/keeping/devices';
+import {
+  CAMERA_REFUSED,
+  type PhotoDevice,
+  type PhotoSource,
+  type PickedPhoto,
+} from '@/lib/data/keeping/devices';
 import { accept, refuse } from '@/lib/model/outcome';
 
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
@@ -26,7 +31,8 @@ function toPicked({ uri, exif }: ImagePickerAsset): PickedPhoto {
 /** The library's picker needs no permission. The camera does, and iOS rejects instead of asking for it. */
 export const pickPhoto: PhotoDevice['pick'] = async (source, most) => {
   try {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return refuse(CAMERA_REFUSED);
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+      return refuse(CAMERA_REFUSED);
     const { assets } = await (source === 'camera'
       ? launchCameraAsync(OPTIONS)
       : launchImageLibraryAsync({ ...OPTIONS, allowsMultipleSelection: most > 1, selectionLimit: most }));
