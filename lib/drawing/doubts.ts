@@ -3,6 +3,7 @@ import { narrowest } from '@/lib/geometry/contact';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
 import { writeMm } from '@/lib/units/length';
 
+import { STARTING } from './edits/cutouts';
 import type { Finding, FinishedPiece, PlacedCutout, SolvedSide } from './shapes';
 import { isCircle } from './templates';
 
@@ -23,11 +24,11 @@ const guessedCurves = ({ piece, outline }: FinishedPiece): Finding[] =>
     }));
 
 function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
-  const size =
-    cutout.kind === 'hole'
-      ? `Ø${writeMm(cutout.widthMm)}`
-      : `${writeMm(cutout.widthMm)} × ${writeMm(cutout.depthMm)}`;
-  const message = `${name} is still at its starting size, ${size} mm.`;
+  const { kind, widthMm, depthMm } = cutout;
+  const size = kind === 'hole' ? `Ø${writeMm(widthMm)}` : `${writeMm(widthMm)} × ${writeMm(depthMm)}`;
+  const stock =
+    widthMm !== STARTING[kind].widthMm ? 'depth' : depthMm !== STARTING[kind].depthMm ? 'width' : 'size';
+  const message = `${name} is still at its starting ${stock}, ${size} mm.`;
   return { kind: 'starting-size', message, at: centre, feature: { kind: 'cutout', id: cutout.id } };
 }
 

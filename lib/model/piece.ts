@@ -66,7 +66,7 @@ const cutoutSchema = stationSchema.extend({
   widthMm: z.number(),
   depthMm: z.number(),
   radiusMm: z.number(),
-  /** False until a size is entered or confirmed. */
+  /** False until both sizes are entered, or confirmed. */
   sized: z.boolean(),
   /** The cut-out that a tap hole moves with. */
   tiedToId: idField.optional(),

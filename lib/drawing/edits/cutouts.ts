@@ -14,7 +14,7 @@ export type CutoutNumbers = Partial<
   Pick<Cutout, 'alongMm' | 'setbackMm' | 'widthMm' | 'depthMm' | 'radiusMm'>
 >;
 
-const STARTING: Record<Cutout['kind'], Required<Omit<CutoutNumbers, 'alongMm'>>> = {
+export const STARTING: Record<Cutout['kind'], Required<Omit<CutoutNumbers, 'alongMm'>>> = {
   sink: { widthMm: 500, depthMm: 400, radiusMm: 10, setbackMm: 90 },
   hob: { widthMm: 560, depthMm: 490, radiusMm: 5, setbackMm: 60 },
   hole: { widthMm: 35, depthMm: 35, radiusMm: 0, setbackMm: 60 },
@@ -80,7 +80,10 @@ function checked(cutout: Cutout, numbers: CutoutNumbers): Outcome<Cutout> {
     const inRange = checkLength(mm, RANGES[name as keyof CutoutNumbers]);
     if (!inRange.ok) return inRange;
   }
-  const sized = cutout.sized || 'widthMm' in numbers || 'depthMm' in numbers;
+  // One size typed says nothing of the other.
+  const given = (size: 'widthMm' | 'depthMm'): boolean =>
+    size in numbers || cutout[size] !== STARTING[cutout.kind][size];
+  const sized = cutout.sized || (given('widthMm') && (cutout.kind === 'hole' || given('depthMm')));
   const next = { ...cutout, ...numbers, sized };
   if (next.kind === 'hole') return accept({ ...next, depthMm: next.widthMm });
   const most = Math.min(next.widthMm, next.depthMm) / 2;

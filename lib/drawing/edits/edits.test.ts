@@ -294,6 +294,16 @@ describe('cut-outs', () => {
     ]);
   });
 
+  test('one typed size leaves the other in doubt', () => {
+    const doubts = (...sizes) =>
+      doubtsOf(finishPiece(edited(sunk, ...sizes.map((size) => setCutout(sinkId, size))), 20)).map(
+        ({ message }) => message,
+      );
+    expect(doubts({ widthMm: 580 })).toEqual(['Sink is still at its starting depth, 580 × 400 mm.']);
+    expect(doubts({ depthMm: 380 })).toEqual(['Sink is still at its starting width, 500 × 380 mm.']);
+    expect(doubts({ widthMm: 580 }, { depthMm: 400 })).toEqual([]);
+  });
+
   test('a corner radius larger than the cut-out allows is refused', () => {
     expect(setCutout(sinkId, { radiusMm: 201 })(top)).toEqual({
       ok: false,
