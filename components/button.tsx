@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { size, space, tint, type Tint } from '@/constants/theme';
+import { framed, size, space, tint, type Tint } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
@@ -69,8 +69,6 @@ export function IconButton({
     </Tap>
   );
 }
-
-const framed = { borderWidth: size.hairline, borderColor: tint.rule, backgroundColor: tint.surface };
 
 const styles = StyleSheet.create({
   button: {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { size, tint } from '@/constants/theme';
+import { framed, tint } from '@/constants/theme';
 
 import { Tap } from './tap';
 import { useStable } from './use-stable';
@@ -65,10 +65,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 2,
-    borderRadius: size.corner,
-    borderWidth: size.hairline,
-    borderColor: tint.rule,
-    backgroundColor: tint.surface,
+    ...framed,
   },
   on: { backgroundColor: tint.ink, borderColor: tint.ink },
   label: { fontSize: 16, lineHeight: 19, textAlign: 'center' },

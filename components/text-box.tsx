@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { lettering, size, space, tint } from '@/constants/theme';
+import { framedInput, space, tint } from '@/constants/theme';
 
 import { FaultText, Words } from './words';
 
@@ -30,18 +30,7 @@ export function TextBox({ label, fault, multiline, ...input }: TextBoxProps): Re
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  input: {
-    fontSize: lettering.body.fontSize,
-    minHeight: 48,
-    paddingHorizontal: 12,
-    paddingVertical: 12,
-    color: tint.text,
-    backgroundColor: tint.surface,
-    borderWidth: size.hairline,
-    borderColor: tint.rule,
-    borderRadius: size.corner,
-    outlineColor: tint.ink,
-  },
+  input: { ...framedInput, padding: 12 },
   tall: { minHeight: 96, textAlignVertical: 'top' },
   wrong: { borderColor: tint.fault },
 });

@@ -51,4 +51,20 @@ export const lettering = {
   },
 } as const;
 
+/** The hairline frame of a button, a chip, a tile or a field. */
+export const framed = {
+  backgroundColor: tint.surface,
+  borderWidth: size.hairline,
+  borderColor: tint.rule,
+  borderRadius: size.corner,
+} as const;
+
+export const framedInput = {
+  ...framed,
+  minHeight: 48,
+  fontSize: lettering.body.fontSize,
+  color: tint.text,
+  outlineColor: tint.ink,
+} as const;
+
 export type Lettering = keyof typeof lettering;

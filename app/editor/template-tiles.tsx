@@ -4,7 +4,7 @@ import { Path, Svg } from 'react-native-svg';
 
 import { Tap } from '@/components/tap';
 import { Words } from '@/components/words';
-import { size, space, tint } from '@/constants/theme';
+import { framed, space, tint } from '@/constants/theme';
 import type { Template } from '@/lib/drawing/templates';
 
 const TILES: { template: Template; label: string; d: string }[] = [
@@ -47,9 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: 12,
-    backgroundColor: tint.surface,
-    borderWidth: size.hairline,
-    borderColor: tint.rule,
-    borderRadius: size.corner,
+    ...framed,
   },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { LIMITS } from '@/constants/limits';
-import { lettering, size, space, tint } from '@/constants/theme';
+import { framedInput, size, space, tint } from '@/constants/theme';
 
 type Props = { label: string; query: string; onChange: (query: string) => void };
 
@@ -42,17 +42,7 @@ export function SearchBox({ label, query, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center', marginTop: space.sm, marginBottom: space.md },
-  input: {
-    minHeight: 48,
-    paddingHorizontal: size.touch,
-    fontSize: lettering.body.fontSize,
-    color: tint.text,
-    backgroundColor: tint.surface,
-    borderWidth: size.hairline,
-    borderColor: tint.rule,
-    borderRadius: size.corner,
-    outlineColor: tint.ink,
-  },
+  input: { ...framedInput, paddingHorizontal: size.touch },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });
