@@ -1,9 +1,11 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStable } from '@/components/use-stable';
 import type { Landmark } from '@/lib/drawing/features';
+import { boxOfFrame, holds } from '@/lib/figure/screen-spans';
 import { toScreen, type Viewport } from '@/lib/figure/viewport';
+import type { Point } from '@/lib/geometry/point';
 
 type Props = { landmarks: Landmark[]; view: Viewport; onActivate: (landmark: Landmark) => void };
 
@@ -17,9 +19,12 @@ const SETTLE_MS = 150;
  */
 export function LandmarkTargets({ landmarks, view, onActivate }: Props): ReactNode {
   const [settled, setSettled] = useState({ landmarks, view });
-  const activate = useStable(onActivate);
+  const activate = useStable((name: string) => {
+    const landmark = landmarks.find((each) => each.name === name);
+    if (landmark) onActivate(landmark);
+  });
   useEffect(() => {
-    const timer = setTimeout(() => setSettled({ landmarks, view }), SETTLE_MS);
+    const timer = setTimeout(() => startTransition(() => setSettled({ landmarks, view })), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [landmarks, view]);
   return (
@@ -32,23 +37,37 @@ export function LandmarkTargets({ landmarks, view, onActivate }: Props): ReactNo
   );
 }
 
-const Targets = memo(function Targets({ landmarks, view, onActivate }: Props): ReactNode {
-  return landmarks.map((landmark) => {
-    const { x, y } = toScreen(view, landmark.at);
-    if (x < 0 || y < 0 || x > view.width || y > view.height) return null;
-    return (
-      <View
-        key={landmark.name}
-        accessible
-        role="button"
-        aria-label={landmark.name}
-        tabIndex={-1}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={() => onActivate(landmark)}
-        style={[styles.target, { left: x - WIDTH / 2, top: y - WIDTH / 2 }]}
-      />
-    );
+type ByName = { onActivate: (name: string) => void };
+
+const Targets = memo(function Targets({
+  landmarks,
+  view,
+  onActivate,
+}: Omit<Props, 'onActivate'> & ByName): ReactNode {
+  return landmarks.map(({ name, at }) => {
+    const { x, y } = toScreen(view, at);
+    if (!holds(boxOfFrame(view), { x, y })) return null;
+    return <Target key={name} name={name} x={Math.round(x)} y={Math.round(y)} onActivate={onActivate} />;
   });
+});
+
+const Target = memo(function Target({
+  name,
+  x,
+  y,
+  onActivate,
+}: Point & ByName & { name: string }): ReactNode {
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={name}
+      tabIndex={-1}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={() => onActivate(name)}
+      style={[styles.target, { left: x - WIDTH / 2, top: y - WIDTH / 2 }]}
+    />
+  );
 });
 
 const styles = StyleSheet.create({ target: { position: 'absolute', width: WIDTH, height: WIDTH } });
