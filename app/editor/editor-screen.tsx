@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
 import { WithProject } from '@/components/with-project';
-import { cutList } from '@/lib/drawing/cut-list';
+import { listedPiece } from '@/lib/drawing/cut-list';
 
 import { PieceEditor } from './piece-editor';
 
@@ -15,7 +15,7 @@ export function EditorScreen({ route: { params }, navigation }: RouteProps<'Edit
   return (
     <WithProject projectId={params.projectId}>
       {(project) => {
-        const listed = cutList(project).find(({ piece }) => piece.id === params.pieceId);
+        const listed = listedPiece(project, params.pieceId);
         return listed ? (
           <PieceEditor
             key={params.pieceId}

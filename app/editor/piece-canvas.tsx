@@ -1,38 +1,27 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 
 import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
 import { MarksView } from '@/components/marks-view';
-import { doubtsOf } from '@/lib/drawing/doubts';
 import { finishPiece } from '@/lib/drawing/finish';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
-import { editorFigure } from '@/lib/figure/editor';
+import type { Labelled } from '@/lib/figure/drafter';
 import { pickFeature, REACH } from '@/lib/figure/pick';
 import { toolMarks } from '@/lib/figure/tool-marks';
 import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
-import { boxOf, type Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
-import { line } from '@/lib/geometry/span';
 
 import { grabFeature } from './canvas-drags';
 import { tapCanvas, type Touch } from './canvas-taps';
 import { LandmarkTargets } from './landmark-targets';
+import { boundsOf, pieceFigure } from './piece-figure';
 import type { Editor } from './use-editor';
+import type { LayOut } from './use-work-ahead';
 
 const MARGIN = 44;
-/** The empty sheet that an outline is tapped out on. It keeps still while the outline fits on it. */
-const SHEET = line({ x: -200, y: 200 }, { x: 3200, y: -2200 });
 
 const isDrawing = ({ tool, finished }: Editor): boolean =>
   (tool.name === 'line' || tool.name === 'arc') && !finished.piece.closed;
-
-const boundsOf = ({ outline, sides, cutouts }: FinishedPiece, drawing: boolean): Box =>
-  boxOf([
-    ...outline.sides,
-    ...sides,
-    ...cutouts.flatMap(({ loop }) => loop),
-    ...(drawing || sides.length === 0 ? [SHEET] : []),
-  ]);
 
 function shownPiece({ finished, trial }: Editor, thicknessMm: number): FinishedPiece {
   let count = 0;
@@ -53,14 +42,13 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
   const { finished, tool } = editor;
   const shown = shownPiece(editor, thicknessMm);
-  // An outline that is still being drawn is not at fault for being open.
-  const findings = [
-    ...shown.faults.filter(({ kind }) => kind !== 'open' || !isDrawing(editor)),
-    ...doubtsOf(shown),
-  ];
+  const drawing = isDrawing(editor);
   const selected = tool.name === 'select' ? editor.selected : undefined;
-  const figureIn = (view: Viewport): ReturnType<typeof editorFigure> =>
-    editorFigure(shown, view, { selected: selected?.feature, findings });
+  const figureIn = (view: Viewport): Labelled => pieceFigure(shown, view, selected?.feature, drawing);
+  useImperativeHandle(editor.attachCanvas, (): LayOut => (expected, feature) => {
+    const view = canvas.current?.viewFor(boundsOf(expected, drawing));
+    if (view) pieceFigure(expected, view, feature, drawing);
+  });
 
   const [x, y] = [selected?.at.x, selected?.at.y];
   useEffect(() => {
@@ -81,8 +69,8 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
     <ZoomCanvas
       ref={canvas}
       label={`Drawing of ${finished.piece.name}`}
-      bounds={boundsOf(finished, isDrawing(editor))}
-      margin={isDrawing(editor) ? MARGIN / 2 : MARGIN}
+      bounds={boundsOf(finished, drawing)}
+      margin={drawing ? MARGIN / 2 : MARGIN}
       corner={corner}
       onTap={(at, view) => tapCanvas(editor, touchAt(at, view, selected?.feature))}
       grab={(at, view) => grabFeature(editor, pickFeature(finished, [], view, at), at, view)}

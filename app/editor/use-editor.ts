@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { PadHandle } from '@/components/measure/measure-pad';
+import type { PadHandle } from '@/components/measure/use-typing';
 import { useQuestions } from '@/components/questions';
 import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
 import { editPiece, rehearseEdit } from '@/lib/data/drawing/pieces';
@@ -15,6 +15,8 @@ import type { Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
 import type { Settings } from '@/lib/model/settings';
 
+import { useWorkAhead, type WorkAhead } from './use-work-ahead';
+
 /** The tool in hand, with what it has been given so far. */
 export type Tool =
   | { name: 'select'; form?: 'legs' | 'notch' | 'bump-out'; field?: string }
@@ -26,7 +28,7 @@ export type Tool =
 
 export type EditorSheet = 'piece' | 'findings' | 'more';
 
-export type Editor = {
+export type Editor = Omit<WorkAhead, 'reusing'> & {
   finished: FinishedPiece;
   landmarks: Landmark[];
   tool: Tool;
@@ -72,12 +74,13 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
   const [trial, setTrial] = useState<{ edit: PieceEdit }>();
   const [sheet, setSheet] = useState<EditorSheet | undefined>(validating ? 'findings' : undefined);
   const landmarks = landmarksOf(finished);
+  const { attachCanvas, expect, reusing } = useWorkAhead(finished.piece);
 
   const commit = (): boolean => pad.current?.commit() ?? true;
   const take = (next: Tool): void => {
     if (commit()) setTool(next);
   };
-  const apply = (edit: PieceEdit): Outcome<Piece> => dispatch(editPiece(projectId, pieceId, edit));
+  const apply = (edit: PieceEdit): Outcome<Piece> => dispatch(editPiece(projectId, pieceId, reusing(edit)));
   const make = (edit: PieceEdit): Piece | undefined => {
     const outcome = apply(edit);
     return report(outcome) && outcome.ok ? outcome.value : undefined;
@@ -98,6 +101,8 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     attachPad: (handle) => {
       pad.current = handle;
     },
+    attachCanvas,
+    expect,
     commit,
     discard: () => pad.current?.discard() ?? false,
     focusField: (label) => pad.current?.focus(label),

@@ -6,7 +6,6 @@ import { serif, size, tint } from '@/constants/theme';
 import type { Source } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 
-import { useStable } from '../use-stable';
 import { Words } from '../words';
 
 /** One number on the keypad's panel. */
@@ -26,6 +25,8 @@ export type Measure = {
   /** What the spare key does otherwise, such as Confirm or Clear. */
   spare?: { label: string; onPress: () => void };
   enter: (typed: string, source: Source) => Outcome<unknown>;
+  /** Told of a number that is typed but not yet entered, so that slow work can start. */
+  expect?: (typed: string) => void;
 };
 
 type Props = {
@@ -36,8 +37,8 @@ type Props = {
   focused: boolean;
   typed?: string;
   flashing: boolean;
-  onFocus: () => void;
-  onType: (text: string) => void;
+  onFocus: (label: string) => void;
+  onType: (label: string, text: string) => void;
   onSubmit: () => void;
 };
 
@@ -55,9 +56,6 @@ export function MeasureField({
 }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const { label, caption, value, placeholder, unit, derived } = measure;
-  const entered = useStable(onFocus);
-  const changed = useStable(onType);
-  const submitted = useStable(onSubmit);
   useEffect(() => {
     if (focused === input.current?.isFocused()) return;
     if (focused) input.current?.focus();
@@ -96,9 +94,9 @@ export function MeasureField({
           submitBehavior="submit"
           blurOnSubmit={false}
           maxFontSizeMultiplier={1.1}
-          onFocus={entered}
-          onChangeText={changed}
-          onSubmitEditing={submitted}
+          onFocus={() => onFocus(label)}
+          onChangeText={(text) => onType(label, text)}
+          onSubmitEditing={onSubmit}
           style={[
             styles.input,
             styles.number,

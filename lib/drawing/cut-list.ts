@@ -25,6 +25,9 @@ export function cutList(drawing: Drawing): ListedPiece[] {
   }));
 }
 
+export const listedPiece = (drawing: Drawing, pieceId: string): ListedPiece | undefined =>
+  cutList(drawing).find(({ piece }) => piece.id === pieceId);
+
 export const faultyPieces = (drawing: Drawing): FinishedPiece[] =>
   finishPieces(drawing).filter(({ faults }) => faults.length > 0);
 

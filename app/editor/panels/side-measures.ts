@@ -3,11 +3,14 @@ import { inTurn, type PieceEdit } from '@/lib/drawing/edits/change';
 import { radiusRange, RISE_RANGE, setBulge, setRadius, setRise } from '@/lib/drawing/edits/curve';
 import { ALLOWANCE_RANGE, setAllowance, setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
 import { clearSide, confirmSide, measureSide } from '@/lib/drawing/edits/measure';
-import type { SolvedSide } from '@/lib/drawing/shapes';
+import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
 import { isCircle, measureEverySide, POLYGON_SIDES, setPolygonSides } from '@/lib/drawing/templates';
+import { around } from '@/lib/geometry/loop';
 import { chordOf, radiusOf, riseOf } from '@/lib/geometry/span';
+import type { Source } from '@/lib/model/fields';
 import { accept, andThen } from '@/lib/model/outcome';
 import { readCount } from '@/lib/units/count';
+import { readLength } from '@/lib/units/length';
 
 import type { Editor } from '../use-editor';
 import { angleMeasures, lengthMeasure } from './measures';
@@ -21,6 +24,15 @@ export const forSide = (
   edit: (sideId: string) => PieceEdit,
 ): PieceEdit => inTurn(...(isCircle(piece) ? piece.segments : [side.segment]).map(({ id }) => edit(id)));
 
+/** The side that Next (1) or Previous (-1) goes to. */
+export const sideAfter = ({ finished }: Editor, { segment }: SolvedSide, by: number): Feature => ({
+  kind: 'side',
+  id: around(finished.piece.segments, segment.order, by).id,
+});
+
+/** Of 2, 23, 234 and 2340 only one can be this near the old length, so a number is worked on once at most. */
+const seemsComplete = (typedMm: number, oldMm: number): boolean => typedMm > oldMm / 3 && typedMm < oldMm * 3;
+
 function sizeMeasure(editor: Editor, side: SolvedSide): Measure {
   const { piece } = editor.finished;
   const { id, measuredMm, source } = side.segment;
@@ -28,10 +40,16 @@ function sizeMeasure(editor: Editor, side: SolvedSide): Measure {
   const onEach = (edit: (sideId: string) => PieceEdit): void =>
     void editor.act(inTurn(...(whole ? piece.segments : [side.segment]).map((each) => edit(each.id))));
   const state = measuredMm === undefined ? 'derived' : source === 'laser' ? 'laser' : 'typed';
+  const shownMm = measuredMm ?? chordOf(side);
+  const measuring = (mm: number, by: Source): PieceEdit =>
+    whole ? measureEverySide(mm, by) : measureSide(id, mm, by);
   return {
-    ...lengthMeasure(whole ?? 'Length', measuredMm ?? chordOf(side), (mm, by) =>
-      editor.apply(whole ? measureEverySide(mm, by) : measureSide(id, mm, by)),
-    ),
+    ...lengthMeasure(whole ?? 'Length', shownMm, (mm, by) => editor.apply(measuring(mm, by))),
+    expect: (typed) => {
+      const length = readLength(typed);
+      if (length.ok && seemsComplete(length.value, shownMm))
+        editor.expect(measuring(length.value, 'manual'), sideAfter(editor, side, 1));
+    },
     caption: `${whole ?? `Side ${side.letter}`} · ${state}`,
     derived: measuredMm === undefined,
     spare:

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Choices, type Choice } from '@/components/choices';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import type { SolvedSide } from '@/lib/drawing/shapes';
-import { around } from '@/lib/geometry/loop';
 import type { EdgeKind } from '@/lib/model/piece';
 
 import type { Editor } from '../use-editor';
 import { EditorPad } from './editor-pad';
-import { forSide, sideMeasures } from './side-measures';
+import { forSide, sideAfter, sideMeasures } from './side-measures';
 
 const EDGES: Choice<EdgeKind>[] = [
   { value: 'plain', label: 'Plain' },
@@ -18,10 +17,8 @@ const EDGES: Choice<EdgeKind>[] = [
 ];
 
 export function SidePanel({ editor, side }: { editor: Editor; side: SolvedSide }): ReactNode {
-  const { id, order, edge } = side.segment;
-  const step = (by: number): void => {
-    editor.select({ kind: 'side', id: around(editor.finished.piece.segments, order, by).id });
-  };
+  const { id, edge } = side.segment;
+  const step = (by: number): void => editor.select(sideAfter(editor, side, by));
   return (
     <EditorPad
       editor={editor}

@@ -54,13 +54,19 @@ function newIn(piece: Piece, before: Project): Piece {
   return { ...piece, segments: piece.segments.filter((segment) => !had.has(segment)) };
 }
 
+const sound = new WeakSet<Piece>();
+
+function isSound(piece: Piece, before: Project): boolean {
+  if (sound.has(piece)) return true;
+  if (before.pieces.includes(piece) || pieceSchema.safeParse(newIn(piece, before)).success) sound.add(piece);
+  return sound.has(piece);
+}
+
 /** One value that the schema rejects, such as NaN, would make the whole project unreadable once stored. */
 const readsBack = (before: Project, after: Project): boolean =>
   FIELDS.every((field) =>
     field === 'pieces'
-      ? after.pieces.every(
-          (piece) => before.pieces.includes(piece) || pieceSchema.safeParse(newIn(piece, before)).success,
-        )
+      ? after.pieces.every((piece) => isSound(piece, before))
       : after[field] === before[field] || projectSchema.shape[field].safeParse(after[field]).success,
   );
 

@@ -1,0 +1,46 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import equal from 'fast-deep-equal';
+
+import { doubtsOf } from '@/lib/drawing/doubts';
+import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
+import type { Labelled } from '@/lib/figure/drafter';
+import { editorFigure } from '@/lib/figure/editor';
+import type { Viewport } from '@/lib/figure/viewport';
+import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
+import { line } from '@/lib/geometry/span';
+
+/** The empty sheet that an outline is tapped out on. It keeps still while the outline fits on it. */
+const SHEET = line({ x: -200, y: 200 }, { x: 3200, y: -2200 });
+
+const STEPS_ACROSS = 64;
+
+/** To the nearest step, so that a correction of a few millimetres does not move the whole drawing. */
+function steadied(box: Box): Box {
+  const step = 2 ** Math.floor(Math.log2(Math.max(widthOf(box), heightOf(box), 1) / STEPS_ACROSS));
+  const near = (mm: number): number => Math.round(mm / step) * step;
+  return { minX: near(box.minX), minY: near(box.minY), maxX: near(box.maxX), maxY: near(box.maxY) };
+}
+
+export const boundsOf = ({ outline, sides, cutouts }: FinishedPiece, drawing: boolean): Box =>
+  steadied(
+    boxOf([
+      ...outline.sides,
+      ...sides,
+      ...cutouts.flatMap(({ loop }) => loop),
+      ...(drawing || sides.length === 0 ? [SHEET] : []),
+    ]),
+  );
+
+function draw(
+  finished: FinishedPiece,
+  view: Viewport,
+  selected: Feature | undefined,
+  drawing: boolean,
+): Labelled {
+  // An outline that is still being drawn is not at fault for being open.
+  const faults = finished.faults.filter(({ kind }) => kind !== 'open' || !drawing);
+  return editorFigure(finished, view, { selected, findings: [...faults, ...doubtsOf(finished)] });
+}
+
+/** Two are kept: the one on screen, which taps ask for, and the one that is expected next. */
+export const pieceFigure = lruMemoize(draw, { equalityCheck: equal, maxSize: 2 });
