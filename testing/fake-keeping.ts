@@ -67,6 +67,11 @@ export class FakeStorage implements KeyStore {
     this.disk.land(false);
     this.items.delete(key);
   }
+
+  async getAllKeys(): Promise<string[]> {
+    this.reads.push('every key');
+    return [...this.items.keys()];
+  }
 }
 
 export class FakeFiles implements FileStore {

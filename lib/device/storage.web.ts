@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { KeepingDevices, KeyStore } from '@/lib/data/keeping/devices';
 
@@ -10,6 +10,7 @@ export const storage: KeyStore = {
   getItem: async (key) => (await get<string>(key, documents)) ?? null,
   setItem: (key, value) => set(key, value, documents),
   removeItem: (key) => del(key, documents),
+  getAllKeys: () => keys<string>(documents),
 };
 
 /** A tab holds the lock until it closes, so a second one waits and cannot overwrite its work. */

@@ -4,6 +4,8 @@ export type KeyStore = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** Only for finding the records of a page of rows that has been lost. */
+  getAllKeys(): Promise<readonly string[]>;
 };
 
 export const CACHE = 'cache/';

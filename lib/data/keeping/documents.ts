@@ -34,7 +34,7 @@ function parse<T>(text: string, schema: z.ZodType<T>): Reading<T> {
   }
 }
 
-/** Versioned JSON over the three storage calls. */
+/** Versioned JSON over the key store. */
 export class Documents {
   /** After a failed read, iOS answers null for that key. */
   private readonly failed = new Set<string>();
@@ -61,6 +61,12 @@ export class Documents {
 
   remove(key: string): Promise<void> {
     return this.storage.removeItem(key);
+  }
+
+  /** What follows the prefix in every key that has it, unless the keys cannot be read. */
+  async endingsOf(prefix: string): Promise<string[] | undefined> {
+    const keys = await this.storage.getAllKeys().catch(() => undefined);
+    return keys?.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
   /** Keeps a copy of a damaged document, so that its key can be used again. */

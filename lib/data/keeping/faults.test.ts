@@ -139,6 +139,32 @@ describe('a document that will not load', () => {
     expect(items.get('damaged:head')?.trim()).toBe(how === 'lost' ? undefined : '{"form');
   });
 
+  test.each(['lost', 'damaged'])('%s pages of rows are built again from the records, once', async (how) => {
+    const { phone } = await phoneInUse();
+    const before = await wholeContents(phone);
+    const { items, reads } = phone.devices.storage;
+    expect(reads).not.toContain('every key');
+    for (const key of [...items.keys()].filter((each) => each.startsWith('rows:')))
+      if (how === 'lost') items.delete(key);
+      else items.set(key, '{"form');
+    expect(await wholeContents(await phone.start())).toEqual(before);
+
+    reads.length = 0;
+    expect(await wholeContents(await phone.start())).toEqual(before);
+    expect(reads).not.toContain('every key');
+  });
+
+  test('a page is not built again without a record that could not be read just then', async () => {
+    const { phone, kitchen } = await phoneInUse();
+    const before = await wholeContents(phone);
+    const { items, failing } = phone.devices.storage;
+    for (const key of items.keys()) if (key.startsWith('rows:projects:')) items.set(key, '{"form');
+    await phone.start();
+    failing.add(`project:${kitchen}`);
+    expect(await phone.dispatch(listRows('projects'))).toEqual(refusal('could not be read'));
+    expect(await wholeContents(await phone.start())).toEqual(before);
+  });
+
   test('damaged settings are not written over until the user says so, and then a copy is kept', async () => {
     const { phone } = await phoneInUse();
     const { items } = phone.devices.storage;

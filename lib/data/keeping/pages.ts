@@ -1,6 +1,6 @@
-import type { Documents, ReadFault } from './documents';
+import type { Documents, ReadFault, Reading } from './documents';
 import type { Head } from './head';
-import { COLLECTIONS, type Collection, type RecordRef, type Records } from './records';
+import { COLLECTIONS, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
 import { newestFirst, PAGE_SCHEMAS, ROW_OF, type RowLists, type Rows } from './rows';
 
 /** Part of the stored format: a row's page follows from its id. */
@@ -16,7 +16,7 @@ function pageKeyOf({ collection, id }: RecordRef): string {
 
 type Page = Map<string, Rows[Collection]>;
 
-/** The list rows of every collection. A page that will not load is never written; its records stay dirty. */
+/** The list rows of every collection. A page that can be neither read nor rebuilt is never written; its records stay dirty. */
 export class RowPages {
   private readonly pages = new Map<string, Page>();
   private readonly loaded = new Set<string>();
@@ -35,13 +35,18 @@ export class RowPages {
     const loadPage = async (collection: Collection, key: string): Promise<void> => {
       if (this.loaded.has(key)) return;
       if (!surveyed || mayExist.has(key)) {
-        const reading = await this.documents.read<Rows[Collection][]>(key, PAGE_SCHEMAS[collection]);
+        let reading = await this.documents.read<Rows[Collection][]>(key, PAGE_SCHEMAS[collection]);
         if (reading.ok || reading.fault === 'damaged') found.push(key);
+        if (
+          !reading.ok &&
+          (reading.fault === 'damaged' || (reading.fault === 'missing' && written.includes(key)))
+        )
+          reading = await this.rebuild(collection, key);
         if (reading.ok) {
           const stored = reading.value.map((row) => [row.id, row] as const);
           this.pages.set(key, new Map([...stored, ...this.page(key)]));
           this.lists = undefined;
-        } else if (reading.fault !== 'missing' || written.includes(key)) {
+        } else if (reading.fault !== 'missing') {
           faults[collection] = reading.fault;
           return;
         }
@@ -89,6 +94,20 @@ export class RowPages {
       this.changed.delete(key);
       onWritten(key);
     }
+  }
+
+  /** A lost page's rows, from the records themselves. It waits for any record that may yet be read. */
+  private async rebuild<C extends Collection>(collection: C, key: string): Promise<Reading<Rows[C][]>> {
+    const ids = await this.documents.endingsOf(keyOf({ collection, id: '' }));
+    if (!ids) return { ok: false, fault: 'unread' };
+    const rows: Rows[C][] = [];
+    for (const ref of ids.map((id) => ({ collection, id })).filter((each) => pageKeyOf(each) === key)) {
+      const record = await this.documents.read(keyOf(ref), RECORD_KINDS[collection].schema);
+      if (record.ok) rows.push(ROW_OF[collection](record.value));
+      else if (record.fault === 'unread' || record.fault === 'newer') return record;
+    }
+    this.touch(key);
+    return { ok: true, value: rows };
   }
 
   private rowsOf<C extends Collection>(collection: C): Rows[C][] {
