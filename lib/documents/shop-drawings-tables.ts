@@ -1,13 +1,21 @@
 import type { ListedPiece } from '@/lib/drawing/cut-list';
-import type { FinishedSide } from '@/lib/drawing/shapes';
+import type { FinishedSide, PlacedCutout } from '@/lib/drawing/shapes';
 import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/cutout-position';
 import { EDGE_NAMES } from '@/lib/figure/edge-marks';
 import { cornerName } from '@/lib/drawing/drawn';
 import { cornerText, finishedAngle } from '@/lib/figure/finished-corners';
 import type { Table } from '@/lib/figure/tables';
-import { bracketed, cutoutSizeText, joined, overallText, radiusText, sizeText } from '@/lib/figure/wording';
-import type { Point } from '@/lib/geometry/point';
-import { chordOf, lengthOf, riseOf } from '@/lib/geometry/span';
+import {
+  bracketed,
+  cutoutSizeText,
+  isRound,
+  joined,
+  overallText,
+  radiusText,
+  sizeText,
+} from '@/lib/figure/wording';
+import { distance, type Point } from '@/lib/geometry/point';
+import { centreOf, chordOf, lengthOf, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeArea } from '@/lib/units/area';
@@ -31,15 +39,25 @@ const partRows = ({ parts, piece }: ListedPiece): string[][] =>
     `${overallText(part)} · ${writeArea(part.areaMm2)} m²\n${layerName(part.number, piece.name)}`,
   ]);
 
+function positionLines(listed: ListedPiece, placed: PlacedCutout): string[] {
+  const { cutout, centre } = placed;
+  const side = listed.sides[sideIndexOf(listed, cutout)];
+  const hole = cutout.kind === 'hole';
+  if (hole && isRound(listed) && distance(centre, centreOf(side)) < 0.05)
+    return ['At the centre of the circle'];
+  return [
+    `Centre ${placeText(listed, cutout, centre)}`,
+    `${hole ? 'Centre' : 'Near edge'} ${writeMm(setbackFrom(side, placed).mm)} from ${datumOf(side)}`,
+  ];
+}
+
 const cutoutRows = (listed: ListedPiece): string[][] =>
   listed.cutouts.map((placed) => {
-    const { cutout, name, centre } = placed;
-    const side = listed.sides[sideIndexOf(listed, cutout)];
+    const { cutout, name } = placed;
     const part = listed.parts.length > 1 && listed.parts.find(({ cutouts }) => cutouts.includes(placed));
     const lines = [
       joined(', ', cutoutSizeText(cutout), part && `in ${part.number}`),
-      `Centre ${placeText(listed, cutout, centre)}`,
-      `${cutout.kind === 'hole' ? 'Centre' : 'Near edge'} ${writeMm(setbackFrom(side, placed).mm)} from ${datumOf(side)}`,
+      ...positionLines(listed, placed),
     ];
     return [name, lines.join('\n')];
   });

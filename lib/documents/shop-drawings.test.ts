@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
 
 import { cutList } from '@/lib/drawing/cut-list';
+import { addCentredCutout, setCutout } from '@/lib/drawing/edits/cutouts';
+import { pieceFromTemplate } from '@/lib/drawing/templates';
 import { chordOf } from '@/lib/geometry/span';
 import type { Project } from '@/lib/model/project';
 import { writeMm } from '@/lib/units/length';
 import { anySoundPiece } from '@/testing/any-piece';
-import { pieceOf, projectOfJob, rectangle, staircase } from '@/testing/jobs';
+import { edited, pieceOf, projectOfJob, rectangle, staircase } from '@/testing/jobs';
 import { blemishesOf, textsOf } from '@/testing/read-marks';
 import { battlement, DRAWN_ON, projectWith, ROSSI, sillWithEars } from '@/testing/shapes';
 
@@ -150,4 +152,14 @@ describe('the rendering', () => {
       { numRuns: 12 },
     );
   });
+});
+
+test('a hole in a round top is at its centre only while it really is', () => {
+  let ids = 0;
+  const top = pieceFromTemplate('project', 'Table', 'circle', () => `side-${ids++}`);
+  const centred = edited(top, addCentredCutout('hole', top.segments[0].id));
+  const moved = edited(centred, setCutout(centred.cutouts[0].id, { setbackMm: 1 }));
+  const [centredWords, movedWords] = sheetsOf(projectWith(centred, moved)).map(textsOf);
+  expect(centredWords).toContain('At the centre of the circle');
+  expect(movedWords).toContain('Centre 1 from the chord of A');
 });
