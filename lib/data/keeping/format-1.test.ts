@@ -1,6 +1,12 @@
 import { faultyPieces } from '@/lib/drawing/cut-list';
+import { measureSide } from '@/lib/drawing/edits/measure';
+import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { chordOf } from '@/lib/geometry/span';
+import { pieceSchema } from '@/lib/model/piece';
 import { priceQuote } from '@/lib/quote/price-quote';
 import library from '@/testing/fixtures/library-format-1.json';
+import notched from '@/testing/fixtures/notched-piece-format-1.json';
+import { edited } from '@/testing/jobs';
 import { wholeContents } from '@/testing/kept-library';
 import { Phone } from '@/testing/phone';
 
@@ -28,4 +34,12 @@ test('a library stored in format 1 opens whole', async () => {
   expect(faultyPieces(kitchen)).toEqual([]);
   expect(priceQuote(kitchen, state)).toMatchObject({ standing: 'saved', total: kitchen.quote?.total });
   expect(phone.dispatch(takeQuoteNumber())).toBe('2027-002');
+});
+
+test('a notched piece stored in format 1 keeps its overall length and its even notch', () => {
+  const piece = pieceSchema.parse(notched);
+  expect(piece).toMatchObject(notched);
+  const [wall, depth] = piece.segments;
+  const { sides } = solveOutline(edited(piece, measureSide(wall.id, 900), measureSide(depth.id, 80)));
+  expect(sides.map((side) => Math.round(chordOf(side)))).toEqual([900, 80, 200, 80, 1240, 620, 2340, 620]);
 });
