@@ -11,7 +11,7 @@ import { readDxf } from '@/testing/read-dxf';
 import { drawRectangle, enter } from './support/drawing';
 import { chooseFiles, heading, openStep, PHOTO_COLOUR, startProject, testPhoto } from './support/library';
 import { storedDocuments } from './support/stored';
-import { centre, settled, slide, tap } from './support/touch';
+import { centre, key, settled, slide, tap } from './support/touch';
 
 const photoOf = (page: Page) =>
   page.getByRole('group', { name: /^Slab/ }).getByRole('img', { name: 'Slab photo' });
@@ -46,9 +46,8 @@ async function exported(page: Page, label: string) {
 const expectAccessible = async (page: Page) =>
   expect((await new AxeBuilder({ page }).include('[role="group"]').analyze()).violations).toEqual([]);
 
-test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where it was put', async ({
-  page,
-}, info) => {
+/** A 3000 × 600 top in the middle of a 3200 × 1600 slab. */
+async function placeOnSlab(page: Page) {
   await page.goto('/');
   await startProject(page, 'Rossi');
   await drawRectangle(page, 3000, 600);
@@ -60,8 +59,13 @@ test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where 
   await tapPixel(page, 1100, 700);
   await enter(page, 3200);
   await page.keyboard.insertText('1600');
-  await page.screenshot({ path: info.outputPath('calibrate.png') });
   await tap(page, 'Done', /^P01 /);
+}
+
+test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where it was put', async ({
+  page,
+}, info) => {
+  await placeOnSlab(page);
 
   // A tap is good to a point, which is about 12 mm here.
   const centred = await seen(page);
@@ -113,4 +117,31 @@ test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where 
 
   await tap(page, 'Go back', 'Delete Slab 1', 'Delete');
   await expect(page.getByText(/^Optional – photograph a slab/)).toBeVisible();
+});
+
+test('a piece is positioned by numbers, and keeps its place when the slab is calibrated again', async ({
+  page,
+}) => {
+  const laidOut = async () => {
+    const { SLAB, ...parts } = readDxf((await exported(page, 'Export DXF')).toString());
+    return [SLAB, ...Object.values(parts)].map((spans) => Object.values(boxOf(spans)).map(Math.round));
+  };
+  await placeOnSlab(page);
+  await tap(page, 'Position');
+  await enter(page, 180, 50);
+  await key(page, 120);
+  await tap(page, 'Done');
+  expect(await laidOut()).toEqual([
+    [0, 0, 3200, 1600],
+    [50, 120, 3050, 720],
+  ]);
+
+  await tap(page, 'Calibrate again');
+  await enter(page, 3100);
+  await key(page, 1550);
+  await tap(page, 'Done');
+  expect(await laidOut()).toEqual([
+    [0, 0, 3100, 1550],
+    [50, 120, 3050, 720],
+  ]);
 });
