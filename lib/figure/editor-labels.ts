@@ -84,7 +84,10 @@ function insist(scope: Scope, subject: Subject, wording: Wording): void {
 }
 
 /** Messages name sides by letter, so each carries its own. The bare figure is for when nothing more fits. */
-function sideWordings({ finished }: Scope, side: SolvedSide): { full: Wording[]; bare: Wording } {
+function sideWordings(
+  { finished }: Scope,
+  side: SolvedSide,
+): { full: Wording[]; lettered: Wording; bare: Wording } {
   const round = isRound(finished);
   const sign = round ? 'Ø' : '';
   const figure = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
@@ -94,6 +97,7 @@ function sideWordings({ finished }: Scope, side: SolvedSide): { full: Wording[];
   const more = joined(
     ' · ',
     !round && curveText(side, side),
+    side.segment.riseMm !== undefined && `rise ${writeMm(side.segment.riseMm)}`,
     differs && `cut ${sign}${writeMm(chordOf(cut))}`,
   );
   const full = more
@@ -102,7 +106,7 @@ function sideWordings({ finished }: Scope, side: SolvedSide): { full: Wording[];
         [length, { ...FIGURES.quiet, size: 10, text: more }],
       ]
     : [[length]];
-  return { full, bare: [figure] };
+  return { full, lettered: [length], bare: [figure] };
 }
 
 function reachFor(scope: Scope, subject: Subject, side: SolvedSide): Reach {
@@ -117,7 +121,7 @@ const isLost = (scope: Scope, subject: Subject, least: number, ...sides: SolvedS
 
 function labelSide(scope: Scope, subject: Subject, side: SolvedSide): void {
   if (isLost(scope, subject, LEAST_LABELLED, side)) return;
-  const { full, bare } = sideWordings(scope, side);
+  const { full, lettered, bare } = sideWordings(scope, side);
   const write = (tried: Wording[]): boolean =>
     dimension(
       scope.drafter,
@@ -127,7 +131,7 @@ function labelSide(scope: Scope, subject: Subject, side: SolvedSide): void {
       optionsFor(subject),
     );
   const cramped = isLost(scope, subject, LEAST_LETTERED, side);
-  if ((cramped || !write(full)) && !write([bare])) insist(scope, subject, toned(subject, bare));
+  if ((cramped || !write(full)) && !write([bare])) insist(scope, subject, toned(subject, lettered));
 }
 
 function labelCorner(scope: Scope, subject: Subject, index: number): void {
