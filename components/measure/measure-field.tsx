@@ -3,6 +3,7 @@ import { StyleSheet, Text, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { serif, size, tint } from '@/constants/theme';
+import { SELECT_WHOLE } from '@/lib/device/touch-props';
 import type { Source } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 
@@ -78,13 +79,13 @@ export function MeasureField({
       <View style={[styles.line, active && styles.activeLine]}>
         {flashing && <Animated.View exiting={FadeOut} testID="reading-flash" style={styles.flash} />}
         <TextInput
+          {...SELECT_WHOLE}
           ref={input}
           aria-label={label}
           value={shown}
           placeholder={placeholder}
           placeholderTextColor={tint.textFaint}
           selection={active && untouched ? { start: 0, end: value.length } : undefined}
-          selectTextOnFocus
           selectionColor={tint.washDeep}
           showSoftInputOnFocus={false}
           inputMode="none"
