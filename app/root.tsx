@@ -55,12 +55,13 @@ function Opened(): ReactNode {
     <CatchThrow instead={(reset) => <ScreenFailed onBack={reset} />}>
       <CaptureHost />
       <LaserLink />
-      <QuestionHost>
-        <TopStrip strip={<SaveWatch />}>
-          <Navigator />
-        </TopStrip>
-      </QuestionHost>
-      <TouchHold />
+      <TouchHold>
+        <QuestionHost>
+          <TopStrip strip={<SaveWatch />}>
+            <Navigator />
+          </TopStrip>
+        </QuestionHost>
+      </TouchHold>
     </CatchThrow>
   );
 }

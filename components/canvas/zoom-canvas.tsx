@@ -67,9 +67,11 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
       timer = setTimeout(settle, WHEEL_REST_MS);
     });
   }, [zoomAt, settle]);
-  // The canvas changes height when a panel comes or goes, and everything on it moves.
-  const height = frame?.height;
-  useLayoutEffect(() => (height === undefined ? undefined : holdTouches), [height]);
+  const resize = useStable((next: Frame): void => {
+    // The canvas changes height when a panel comes or goes, and everything on it moves.
+    if (frame && frame.height !== next.height) holdTouches();
+    setFrame(next);
+  });
   useImperativeHandle(ref, () => ({
     viewFor: (other) => (chosen ? view : frame && fitAboveButtons(other, frame, margin)),
     reveal: (point) => {
@@ -88,7 +90,7 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
   return (
     <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
       <Picture value={view && children(view)}>
-        <Surface label={label} gesture={gesture} motion={motion} onFrame={setFrame} />
+        <Surface label={label} gesture={gesture} motion={motion} onFrame={resize} />
       </Picture>
       <View style={styles.zoom}>
         <IconButton icon="zoom-out" label="Zoom out" tone="textFaint" onPress={() => zoom(1 / BUTTON_ZOOM)} />

@@ -5,6 +5,7 @@ import { size, tint } from '@/constants/theme';
 
 import { Icon, type IconName } from '../icon';
 import { Tap } from '../tap';
+import { allowRepeat } from '../touch-hold';
 import { Words } from '../words';
 
 // Columns, top to bottom. On a short phone a row is given back to the drawing.
@@ -59,7 +60,10 @@ const Key = memo(function Key({ name, word, short, onKey }: KeyProps): ReactNode
   return (
     <Tap
       label={label}
-      onPress={() => onKey(name)}
+      onPress={() => {
+        if (!next) allowRepeat();
+        onKey(name);
+      }}
       style={[styles.key, !short && styles.tallKey, next && styles.next]}
     >
       {icon ? (

@@ -19,7 +19,7 @@ export async function key(page: Page, number: number | string) {
   for (const digit of String(number)) await tap(page, digit === '.' ? 'Decimal point' : digit);
 }
 
-/** Waits out the moment after a sheet or a panel has come or gone, in which the app takes no touch. */
+/** Waits out the moment after a sheet or a panel has come or gone, in which the spot last touched takes no touch. */
 export async function settled(page: Page) {
   await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 50))));
   await page.getByTestId('touch-hold').waitFor({ state: 'detached' });
