@@ -1,16 +1,16 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { canvas, enter, pieceState, readLengths, retype } from './support/drawing';
+import { canvas, enter, pieceState, readLengths, retype, touch } from './support/drawing';
 import { startProject } from './support/library';
 import { storedDocuments } from './support/stored';
-import { field, key, tap } from './support/touch';
+import { button, centre, field, key, settled, tap } from './support/touch';
 
-/** Presses keys of the keypad, or types `text` on a keyboard, with no frame painted in between. */
+/** Presses controls, or types `text` on a keyboard, with no frame painted in between. */
 const inOneFrame = (page: Page, ...steps: (string | { text: string })[]) =>
   page.evaluate(async (steps) => {
     for (const step of steps) {
       if (typeof step === 'string')
-        [...document.querySelectorAll(`[role=button][aria-label="${step}"]`)].at(-1).click();
+        [...document.querySelectorAll(`[role][aria-label="${step}"]`)].at(-1).click();
       else document.execCommand('insertText', false, step.text);
       await Promise.resolve();
     }
@@ -55,4 +55,54 @@ test('a length is worked on ahead, but only what is entered is shown and stored'
   await expect(pieceState(page)).toContainText('Closed · 1.407 m²');
   await expect.poll(stored).toContain('"measuredMm":2345');
   expect(await stored()).not.toContain('"measuredMm":2340');
+});
+
+test('an edge chosen before the pad has moved on goes to the next side', async ({ page }) => {
+  await key(page, 2340);
+  await inOneFrame(page, 'Next', 'Polished');
+  await expect(page.getByText('Side B · derived')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Polished' })).toBeChecked();
+  await touch(page, 'Side A');
+  await expect(page.getByRole('radio', { name: 'Plain' })).toBeChecked();
+});
+
+test('no digit is lost just after a refusal, a sheet or a change of piece', async ({ page }) => {
+  const spots = {};
+  for (const name of ['2', '0', '6', 'Next']) spots[name] = await centre(button(page, name));
+  // Unlike `tap`, this does not wait for anything that lies over a key to go.
+  const drum = async (...names: string[]) => {
+    for (const name of names) {
+      await page.touchscreen.tap(spots[name].x, spots[name].y);
+      await page.waitForTimeout(60);
+    }
+  };
+  await enter(page, 23400);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await settled(page);
+  await drum('2', '2', '0', '0', 'Next');
+  await tap(page, 'Validate', 'Close');
+  await drum('6', '2', '0', 'Next');
+  await expect(canvas(page)).toContainText('A 2200');
+  await expect(canvas(page)).toContainText('B 620');
+
+  await pieceState(page).tap();
+  await tap(page, 'Duplicate', 'Next piece');
+  await drum('2', '6', '0', '0', 'Next');
+  await expect(canvas(page)).toContainText('A 2600');
+});
+
+test('a quick keyboard overwrites each field whole, however it was reached', async ({ page }) => {
+  await field(page, 'Angle').tap();
+  await page.keyboard.type('90\n1625\n', { delay: 5 });
+  // From 2000 to 1625 the field's text changes, and its length does not.
+  await page.keyboard.type('\n1625\n');
+  await field(page, 'Length').tap();
+  await page.keyboard.type('2410\n');
+  expect(await readLengths(page)).toEqual([2410, 1625, 2410, 1625]);
+
+  await touch(page, 'Side A');
+  await tap(page, 'More for this side', 'Notch');
+  await expect(field(page, 'Starts at')).toBeFocused();
+  await page.keyboard.type('1850\n425\n260\n', { delay: 5 });
+  expect((await readLengths(page)).slice(0, 3)).toEqual([1850, 260, 425]);
 });

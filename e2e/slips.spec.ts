@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { enter, pieceState, placeOf, readLengths, retype, touch } from './support/drawing';
 import { startProject } from './support/library';
 import { storedDocuments } from './support/stored';
-import { button, choose, field, key, slide, tap } from './support/touch';
+import { button, centre, choose, field, key, settled, slide, tap } from './support/touch';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -27,23 +27,52 @@ test('a finger that slips does not move a sink, and a typed distance keeps its n
   await expect(field(page, 'Centre')).toHaveValue('1200');
 });
 
-test('touches are held for a moment after the canvas moves or a sheet comes or goes', async ({ page }) => {
-  await page.evaluate(() => {
-    window.holds = 0;
-    new MutationObserver((changes) => {
-      for (const { addedNodes } of changes)
-        for (const node of addedNodes) if (node.dataset?.testid === 'touch-hold') window.holds++;
-    }).observe(document, { childList: true, subtree: true });
-  });
-  const holds = () => page.evaluate(() => window.holds);
-  await choose(page, 'Seam');
-  await expect.poll(holds).toBe(1);
-  await touch(page, 'Side A');
-  await expect.poll(holds).toBe(2);
-  await tap(page, 'Validate');
-  await expect.poll(holds).toBe(3);
-  await tap(page, 'Close');
-  await expect.poll(holds).toBe(4);
+test('a tap that moves the controls holds its own spot for a moment, and no other', async ({ page }) => {
+  const heldAfterTapping = async ({ x, y }) => {
+    await page.evaluate(
+      ([x, y]) => {
+        const isHeld = (across) => document.elementFromPoint(across, y).dataset.testid === 'touch-hold';
+        window.held = new Promise((done) =>
+          new MutationObserver(() => isHeld(x) && done([true, isHeld(x > 200 ? x - 60 : x + 60)])).observe(
+            document,
+            { childList: true, subtree: true },
+          ),
+        );
+      },
+      [x, y],
+    );
+    await page.touchscreen.tap(x, y);
+    const held = await page.evaluate(() => window.held);
+    await settled(page);
+    return held;
+  };
+  expect(await heldAfterTapping(await centre(page.getByRole('radio', { name: 'Seam' })))).toEqual([
+    true,
+    false,
+  ]);
+  expect(await heldAfterTapping(await placeOf(page, 'Side A'))).toEqual([true, false]);
+  for (const name of ['Validate', 'Close'])
+    expect(await heldAfterTapping(await centre(button(page, name)))).toEqual([true, false]);
+});
+
+test('Undo goes back to the field of the slip, in whichever piece, so that the correction lands there', async ({
+  page,
+}) => {
+  await tap(page, 'Undo');
+  await expect(page.getByText('Side B · derived')).toBeVisible();
+  await enter(page, 620);
+  await retype(page, 'Angle', 98);
+  await tap(page, 'Next', 'Undo');
+  await expect(field(page, 'Angle')).toBeFocused();
+  await expect(page.getByText('Side C · derived')).toBeVisible();
+
+  await pieceState(page).tap();
+  await tap(page, 'Duplicate', 'Next piece');
+  await enter(page, null, 260);
+  await tap(page, 'Next piece', 'Undo');
+  await expect(pieceState(page)).toContainText('Worktop 2');
+  await enter(page, 650);
+  expect(await readLengths(page)).toEqual([2000, 650, 2000, 650]);
 });
 
 test('correcting the legs of an angle works it out again', async ({ page }) => {

@@ -12,6 +12,7 @@ import { size, space, tint } from '@/constants/theme';
 import type { FinishedPiece } from '@/lib/drawing/shapes';
 import { stateOfPiece } from '@/lib/drawing/summary';
 import { around } from '@/lib/geometry/loop';
+import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 
 import { ActionList } from './action-list';
@@ -45,7 +46,10 @@ export function PieceEditor({ project, finished, sketchId, validating, onPiece }
   const { piece, faults } = finished;
   const { commit, open, selected } = editor;
   const next = around(project.pieces, project.pieces.indexOf(piece), 1);
-  const [take, discard, showPiece] = [useStable(editor.take), useStable(editor.discard), useStable(onPiece)];
+  const [take, discard] = [useStable(editor.take), useStable(editor.discard)];
+  const showRestored = useStable((restored: Piece) =>
+    restored.id === piece.id ? editor.resume(restored) : onPiece(restored.id),
+  );
   const toMenu = useStable(() => commit() && open('piece'));
   const toFindings = useStable(() => commit() && open('findings'));
   const toNext = useStable(() => commit() && onPiece(next.id));
@@ -77,7 +81,7 @@ export function PieceEditor({ project, finished, sketchId, validating, onPiece }
         onTake={take}
         onMenu={toMenu}
         discard={discard}
-        onPiece={showPiece}
+        onRestored={showRestored}
       />
       {editor.sheet === 'piece' && <PieceSheet piece={piece} onClose={close} />}
       {editor.sheet === 'findings' && <FindingsSheet editor={editor} />}
@@ -107,16 +111,16 @@ function CanvasButtons({ faulty, onValidate, onSketch, onNext }: ButtonsProps): 
   );
 }
 
-type PageProps = Pick<Props, 'onPiece'> &
-  Pick<Editor, 'discard'> & {
-    projectId: string;
-    name: string;
-    inHand: Editor['tool']['name'];
-    onTake: Editor['take'];
-    onMenu: () => void;
-  };
+type PageProps = Pick<Editor, 'discard'> & {
+  projectId: string;
+  name: string;
+  inHand: Editor['tool']['name'];
+  onTake: Editor['take'];
+  onMenu: () => void;
+  onRestored: (piece: Piece) => void;
+};
 
-function EditorPage({ projectId, name, inHand, onTake, onMenu, discard, onPiece }: PageProps): ReactNode {
+function EditorPage({ projectId, name, inHand, onTake, onMenu, discard, onRestored }: PageProps): ReactNode {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const beside = width >= size.wide || width > height;
@@ -129,7 +133,7 @@ function EditorPage({ projectId, name, inHand, onTake, onMenu, discard, onPiece 
       actions={
         <>
           <LaserIndicator onPress={() => navigation.navigate('Laser')} />
-          <UndoButtons projectId={projectId} discard={discard} onChanged={onPiece} />
+          <UndoButtons projectId={projectId} discard={discard} onChanged={onRestored} />
         </>
       }
     >

@@ -4,11 +4,13 @@ import { IconButton } from '@/components/button';
 import { useQuestions } from '@/components/questions';
 import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
 import { redoDrawing, selectHistory, undoDrawing } from '@/lib/data/drawing/undo';
+import type { Piece } from '@/lib/model/piece';
 
 type Props = {
   projectId: string;
-  /** Drops a half-typed number, which is then all that Undo takes back. */ discard?: () => boolean;
-  onChanged?: (pieceId: string) => void;
+  /** Drops a half-typed number, which is then all that Undo takes back. */
+  discard?: () => boolean;
+  onChanged?: (piece: Piece) => void;
 };
 
 export function UndoButtons({ projectId, discard, onChanged }: Props): ReactNode {
@@ -19,7 +21,7 @@ export function UndoButtons({ projectId, discard, onChanged }: Props): ReactNode
   const travel = (step: typeof undoDrawing): void => {
     if (discard?.() && step === undoDrawing) return;
     const outcome = dispatch(step(projectId));
-    if (report(outcome) && outcome.ok && outcome.value) onChanged?.(outcome.value.id);
+    if (report(outcome) && outcome.ok && outcome.value) onChanged?.(outcome.value);
   };
   return (
     <>

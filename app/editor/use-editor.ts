@@ -47,6 +47,8 @@ export type Editor = Omit<WorkAhead, 'reusing'> & {
   take: (tool: Tool) => void;
   /** The panel opens on its first field, or on the one named. */
   select: (feature: Feature | undefined, field?: string) => void;
+  /** Goes back to the field in which this state of the piece was last edited. */
+  resume: (restored: Piece) => void;
   /** Takes the user to a fault or a doubt. */
   show: (finding: Finding) => void;
   open: (sheet: EditorSheet | undefined) => void;
@@ -60,27 +62,49 @@ export type Editor = Omit<WorkAhead, 'reusing'> & {
   remember: (sizes: Partial<Settings['lastUsed']>) => void;
 };
 
+type Place = { feature: Feature; field?: string };
+
+/** Where each state of a piece was edited, so that Undo leads back there and a correction lands where the slip did. */
+const editedAt = new WeakMap<Piece, Place>();
+
 const clearing = (losses: string[]): string | undefined =>
   losses.length ? `This clears ${losses.join('; ')}.` : undefined;
 
 export function useEditor(finished: FinishedPiece, validating: boolean): Editor {
-  const { projectId, id: pieceId, closed } = finished.piece;
+  const { piece } = finished;
+  const { projectId, id: pieceId, closed } = piece;
   const dispatch = useAppDispatch();
   const { report, confirm } = useQuestions();
   const lastUsed = useAppSelector((state) => state.settings.lastUsed);
   const pad = useRef<PadHandle>(null);
-  const [tool, setTool] = useState<Tool>(closed ? { name: 'select' } : { name: 'line' });
-  const [feature, setFeature] = useState<Feature>();
+  const [tool, setTool] = useState<Tool>(
+    closed ? { name: 'select', field: editedAt.get(piece)?.field } : { name: 'line' },
+  );
+  const [feature, setFeature] = useState(editedAt.get(piece)?.feature);
   const [trial, setTrial] = useState<{ edit: PieceEdit }>();
   const [sheet, setSheet] = useState<EditorSheet | undefined>(validating ? 'findings' : undefined);
   const landmarks = landmarksOf(finished);
-  const { attachCanvas, expect, reusing } = useWorkAhead(finished.piece);
+  const { attachCanvas, expect, reusing } = useWorkAhead(piece);
+  const selected = landmarks.find((landmark) => sameFeature(landmark.feature, feature)) ?? landmarks[0];
 
   const commit = (): boolean => pad.current?.commit() ?? true;
   const take = (next: Tool): void => {
     if (commit()) setTool(next);
   };
-  const apply = (edit: PieceEdit): Outcome<Piece> => dispatch(editPiece(projectId, pieceId, reusing(edit)));
+  const select = (next: Feature | undefined, field?: string): void => {
+    setFeature(next);
+    setTool({ name: 'select', field });
+  };
+  const apply = (edit: PieceEdit): Outcome<Piece> => {
+    const place = tool.name === 'select' &&
+      selected && { feature: selected.feature, field: pad.current?.field };
+    const noted: PieceEdit = (before, newId) => {
+      const outcome = reusing(edit)(before, newId);
+      if (place && outcome.ok && outcome.value !== before) editedAt.set(before, place);
+      return outcome;
+    };
+    return dispatch(editPiece(projectId, pieceId, noted));
+  };
   const make = (edit: PieceEdit): Piece | undefined => {
     const outcome = apply(edit);
     return report(outcome) && outcome.ok ? outcome.value : undefined;
@@ -94,7 +118,7 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     finished,
     landmarks,
     tool,
-    selected: landmarks.find((landmark) => sameFeature(landmark.feature, feature)) ?? landmarks[0],
+    selected,
     trial: trial?.edit,
     sheet,
     lastUsed,
@@ -107,9 +131,12 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     discard: () => pad.current?.discard() ?? false,
     focusField: (label) => pad.current?.focus(label),
     take,
-    select: (next, field) => {
-      setFeature(next);
-      setTool({ name: 'select', field });
+    select,
+    resume: (restored) => {
+      const place = editedAt.get(restored);
+      if (!place || tool.name !== 'select' || tool.form) return;
+      select(place.feature, place.field);
+      if (place.field) pad.current?.focus(place.field);
     },
     show: ({ feature: at, at: point }) => {
       const nearest = point && best(landmarks, (landmark) => -distance(landmark.at, point));

@@ -39,7 +39,7 @@ export function MeasurePad({ even, nextLabel = 'Next', children, ref, ...entries
   const inFront = useUncovered() && screenInFront;
   const typing = useTyping(entries);
   const { active, commit, focus, discard } = typing;
-  useImperativeHandle(ref, () => ({ commit, focus, discard }));
+  useImperativeHandle(ref, () => ({ commit, focus, discard, field: active.label }));
   const onKey = useStable(typing.press);
   const onFocus = useStable(typing.moveTo);
   const onType = useStable(typing.type);
@@ -54,8 +54,8 @@ export function MeasurePad({ even, nextLabel = 'Next', children, ref, ...entries
   }, [flashing]);
 
   return (
-    <Held still={typing.lagging}>
-      <View {...KEEP_FOCUS} style={styles.pad}>
+    <View {...KEEP_FOCUS} style={styles.pad}>
+      <Held still={typing.lagging}>
         <View style={[styles.fields, measures.length > 3 && styles.crowded]}>
           {measures.map((measure, place) => (
             <MeasureField
@@ -72,15 +72,15 @@ export function MeasurePad({ even, nextLabel = 'Next', children, ref, ...entries
             />
           ))}
         </View>
-        <FaultText>{typing.fault}</FaultText>
-        {children}
-        <Keypad
-          nextLabel={walk && active !== measures.at(-1) ? 'Next' : nextLabel}
-          spareLabel={active.signed ? SIGN_LABEL : active.spare?.label}
-          onKey={onKey}
-        />
-      </View>
-    </Held>
+      </Held>
+      <FaultText>{typing.fault}</FaultText>
+      {children}
+      <Keypad
+        nextLabel={walk && active !== measures.at(-1) ? 'Next' : nextLabel}
+        spareLabel={active.signed ? SIGN_LABEL : active.spare?.label}
+        onKey={onKey}
+      />
+    </View>
   );
 }
 

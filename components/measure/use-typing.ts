@@ -19,7 +19,12 @@ export type Entries = {
   onPrevious?: () => void;
 };
 
-export type PadHandle = Committer & { focus: (label: string) => void; discard: () => boolean };
+export type PadHandle = Committer & {
+  /** The label of the field that keys go to. */
+  field: string;
+  focus: (label: string) => void;
+  discard: () => boolean;
+};
 
 type Draft = {
   subject: string;
@@ -32,10 +37,10 @@ type Draft = {
   leftOver?: string;
 };
 
-type Typing = PadHandle &
+type Typing = Omit<PadHandle, 'field'> &
   Pick<Draft, 'typed' | 'fault'> & {
     active: Measure;
-    /** The pad shows the last subject for one more frame, while the drawing is painted. Keys go to the new one. */
+    /** The fields show the last subject for one more frame, while the drawing is painted. Keys go to the new one. */
     lagging: boolean;
     enter: (text: string, source: Source) => boolean;
     /** A key of the keypad. */

@@ -9,17 +9,17 @@ import { size, tint } from '@/constants/theme';
 
 import type { Editor } from '../use-editor';
 
-type Props = Omit<PadProps, 'ref'> & {
+type Props = Omit<PadProps, 'ref' | 'startOn'> & {
   editor: Editor;
   /** A last, square control in the row of chips. */
   more?: { label: string; icon: IconName; onPress: () => void };
 };
 
 /** The keypad with one row of chips, so that every panel is as tall as the next and the drawing keeps still. */
-export function EditorPad({ editor: { attachPad, commit }, more, children, ...pad }: Props): ReactNode {
+export function EditorPad({ editor: { attachPad, commit, tool }, more, children, ...pad }: Props): ReactNode {
   const pressMore = useStable(() => commit() && more?.onPress());
   return (
-    <MeasurePad {...pad} ref={attachPad}>
+    <MeasurePad {...pad} ref={attachPad} startOn={tool.name === 'select' ? tool.field : undefined}>
       <View style={styles.row}>
         <View style={styles.chips}>{children}</View>
         {more && <IconButton label={more.label} icon={more.icon} onPress={pressMore} style={styles.more} />}

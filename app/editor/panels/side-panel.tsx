@@ -23,7 +23,6 @@ export function SidePanel({ editor, side }: { editor: Editor; side: SolvedSide }
     <EditorPad
       editor={editor}
       subject={id}
-      startOn={editor.tool.name === 'select' ? editor.tool.field : undefined}
       measures={sideMeasures(editor, side)}
       onNext={() => step(1)}
       onPrevious={() => step(-1)}
