@@ -106,3 +106,24 @@ test('a quick keyboard overwrites each field whole, however it was reached', asy
   await page.keyboard.type('1850\n425\n260\n', { delay: 5 });
   expect((await readLengths(page)).slice(0, 3)).toEqual([1850, 260, 425]);
 });
+
+test('two thumbs whose taps overlap lose no key and repeat none', async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const overlap = async (names: string[], liftFirst: 0 | 1) => {
+    const thumbs = await Promise.all(
+      names.map(async (name, id) => ({ id, ...(await centre(button(page, name))) })),
+    );
+    await send('touchStart', thumbs[0]);
+    await send('touchStart', ...thumbs);
+    await send('touchEnd', thumbs[liftFirst]);
+    await send('touchEnd');
+  };
+  await key(page, 2);
+  await overlap(['3', '4'], 0);
+  await key(page, 5);
+  await overlap(['Next', '6'], 1);
+  await key(page, 1);
+  await overlap(['2', 'Next'], 0);
+  expect(await readLengths(page)).toEqual([2345, 612, 2345, 612]);
+});

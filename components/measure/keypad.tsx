@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, tint } from '@/constants/theme';
@@ -6,7 +6,9 @@ import { size, tint } from '@/constants/theme';
 import { Icon, type IconName } from '../icon';
 import { Tap } from '../tap';
 import { allowRepeat } from '../touch-hold';
+import { useStable } from '../use-stable';
 import { Words } from '../words';
+import { createRollover, type Rollover } from './rollover';
 
 // Columns, top to bottom. On a short phone a row is given back to the drawing.
 const TALL = [
@@ -37,12 +39,17 @@ type Props = { nextLabel: string; spareLabel?: string; onKey: (key: string) => v
 export const Keypad = memo(function Keypad({ nextLabel, spareLabel, onKey }: Props): ReactNode {
   const short = useWindowDimensions().height < SHORT_BELOW;
   const words: Record<string, string | undefined> = { next: nextLabel, spare: spareLabel };
+  const press = useStable((name: string) => {
+    if (name !== 'next') allowRepeat();
+    onKey(name);
+  });
+  const [rollover] = useState(() => createRollover(press));
   return (
-    <View style={styles.pad}>
+    <View {...rollover.touches} style={styles.pad}>
       {(short ? SHORT : TALL).map((column) => (
         <View key={column[0]} style={styles.column}>
           {column.map((name) => (
-            <Key key={name} name={name} word={words[name]} short={short} onKey={onKey} />
+            <Key key={name} name={name} word={words[name]} short={short} rollover={rollover} />
           ))}
         </View>
       ))}
@@ -50,9 +57,9 @@ export const Keypad = memo(function Keypad({ nextLabel, spareLabel, onKey }: Pro
   );
 });
 
-type KeyProps = { name: string; word?: string; short: boolean; onKey: Props['onKey'] };
+type KeyProps = { name: string; word?: string; short: boolean; rollover: Rollover };
 
-const Key = memo(function Key({ name, word, short, onKey }: KeyProps): ReactNode {
+const Key = memo(function Key({ name, word, short, rollover }: KeyProps): ReactNode {
   if (name === 'spare' && !word) return <View style={styles.blank} />;
   const next = name === 'next';
   const { label = word ?? name, icon } = NAMED[name] ?? {};
@@ -60,10 +67,8 @@ const Key = memo(function Key({ name, word, short, onKey }: KeyProps): ReactNode
   return (
     <Tap
       label={label}
-      onPress={() => {
-        if (!next) allowRepeat();
-        onKey(name);
-      }}
+      ref={(key) => rollover.attach(name, key)}
+      onPress={() => rollover.press(name)}
       style={[styles.key, !short && styles.tallKey, next && styles.next]}
     >
       {icon ? (
