@@ -88,17 +88,22 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
   });
 
   return (
-    <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
-      <Picture value={view && children(view)}>
+    <Picture value={view && children(view)}>
+      <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
         <Surface label={label} gesture={gesture} motion={motion} onFrame={resize} />
-      </Picture>
-      <View style={styles.zoom}>
-        <IconButton icon="zoom-out" label="Zoom out" tone="textFaint" onPress={() => zoom(1 / BUTTON_ZOOM)} />
-        <IconButton icon="zoom-in" label="Zoom in" tone="textFaint" onPress={() => zoom(BUTTON_ZOOM)} />
-        {chosen && <IconButton icon="maximize" label="Fit to view" onPress={() => setChosen(undefined)} />}
+        <View style={styles.zoom}>
+          <IconButton
+            icon="zoom-out"
+            label="Zoom out"
+            tone="textFaint"
+            onPress={() => zoom(1 / BUTTON_ZOOM)}
+          />
+          <IconButton icon="zoom-in" label="Zoom in" tone="textFaint" onPress={() => zoom(BUTTON_ZOOM)} />
+          {chosen && <IconButton icon="maximize" label="Fit to view" onPress={() => setChosen(undefined)} />}
+        </View>
+        <View style={styles.corner}>{corner}</View>
       </View>
-      <View style={styles.corner}>{corner}</View>
-    </View>
+    </Picture>
   );
 }
 

@@ -17,12 +17,13 @@ type Props = Omit<PadProps, 'ref' | 'startOn'> & {
 
 /** The keypad with one row of chips, so that every panel is as tall as the next and the drawing keeps still. */
 export function EditorPad({ editor: { attachPad, commit, tool }, more, children, ...pad }: Props): ReactNode {
+  const { label, icon } = more ?? {};
   const pressMore = useStable(() => commit() && more?.onPress());
   return (
     <MeasurePad {...pad} ref={attachPad} startOn={tool.name === 'select' ? tool.field : undefined}>
       <View style={styles.row}>
         <View style={styles.chips}>{children}</View>
-        {more && <IconButton label={more.label} icon={more.icon} onPress={pressMore} style={styles.more} />}
+        {label && icon && <IconButton label={label} icon={icon} onPress={pressMore} style={styles.more} />}
       </View>
     </MeasurePad>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Choices, type Choice } from '@/components/choices';
+import { useStable } from '@/components/use-stable';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import type { EdgeKind } from '@/lib/model/piece';
@@ -19,6 +20,11 @@ const EDGES: Choice<EdgeKind>[] = [
 export function SidePanel({ editor, side }: { editor: Editor; side: SolvedSide }): ReactNode {
   const { id, edge } = side.segment;
   const step = (by: number): void => editor.select(sideAfter(editor, side, by));
+  const finish = useStable(
+    (kind: EdgeKind) =>
+      kind !== edge &&
+      editor.act(forSide(editor, side, (sideId) => setEdge(sideId, kind, editor.lastUsed.splashMm))),
+  );
   return (
     <EditorPad
       editor={editor}
@@ -28,15 +34,7 @@ export function SidePanel({ editor, side }: { editor: Editor; side: SolvedSide }
       onPrevious={() => step(-1)}
       more={{ label: 'More for this side', icon: 'more-horizontal', onPress: () => editor.open('more') }}
     >
-      <Choices
-        label="Edge"
-        choices={EDGES}
-        value={edge}
-        onChoose={(kind) =>
-          kind !== edge &&
-          editor.act(forSide(editor, side, (sideId) => setEdge(sideId, kind, editor.lastUsed.splashMm)))
-        }
-      />
+      <Choices label="Edge" choices={EDGES} value={edge} onChoose={finish} />
     </EditorPad>
   );
 }
