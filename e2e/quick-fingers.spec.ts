@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { canvas, enter, pieceState, readLengths, retype, touch } from './support/drawing';
+import { enter, picture, pieceState, readLengths, retype, touch } from './support/drawing';
 import { startProject } from './support/library';
 import { storedDocuments } from './support/stored';
 import { button, centre, field, key, settled, tap } from './support/touch';
@@ -47,14 +47,24 @@ test('a length is worked on ahead, but only what is entered is shown and stored'
   const stored = async () => Object.values(await storedDocuments(page)).join();
   await key(page, 2340);
   await page.waitForTimeout(300);
-  await expect(canvas(page)).not.toContainText('2340');
+  await expect(picture(page)).not.toContainText('2340');
   expect(await stored()).not.toContain('measuredMm');
 
   await inOneFrame(page, 'Backspace', '5', 'Next');
-  await expect(canvas(page)).toContainText('A 2345');
+  await expect(picture(page)).toContainText('A 2345');
   await expect(pieceState(page)).toContainText('Closed · 1.407 m²');
   await expect.poll(stored).toContain('"measuredMm":2345');
   expect(await stored()).not.toContain('"measuredMm":2340');
+
+  await key(page, 610);
+  await page.waitForTimeout(300);
+  await tap(page, 'Next');
+  await expect(picture(page)).toContainText('B 610');
+  const prepared = await picture(page).innerHTML();
+  await tap(page, 'Next', 'Next', 'Previous', 'Previous');
+  await expect
+    .poll(async () => (await picture(page).innerHTML()).split('><').sort())
+    .toEqual(prepared.split('><').sort());
 });
 
 test('an edge chosen before the pad has moved on goes to the next side', async ({ page }) => {
@@ -82,13 +92,13 @@ test('no digit is lost just after a refusal, a sheet or a change of piece', asyn
   await drum('2', '2', '0', '0', 'Next');
   await tap(page, 'Validate', 'Close');
   await drum('6', '2', '0', 'Next');
-  await expect(canvas(page)).toContainText('A 2200');
-  await expect(canvas(page)).toContainText('B 620');
+  await expect(picture(page)).toContainText('A 2200');
+  await expect(picture(page)).toContainText('B 620');
 
   await pieceState(page).tap();
   await tap(page, 'Duplicate', 'Next piece');
   await drum('2', '6', '0', '0', 'Next');
-  await expect(canvas(page)).toContainText('A 2600');
+  await expect(picture(page)).toContainText('A 2600');
 });
 
 test('a quick keyboard overwrites each field whole, however it was reached', async ({ page }) => {

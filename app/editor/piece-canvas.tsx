@@ -1,13 +1,11 @@
 import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 
 import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
-import { MarksView } from '@/components/marks-view';
 import { finishPiece } from '@/lib/drawing/finish';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
 import type { Labelled } from '@/lib/figure/drafter';
 import { pickFeature, REACH } from '@/lib/figure/pick';
-import { toolMarks } from '@/lib/figure/tool-marks';
 import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
 import type { Point } from '@/lib/geometry/point';
 
@@ -15,6 +13,7 @@ import { grabFeature } from './canvas-drags';
 import { tapCanvas, type Touch } from './canvas-taps';
 import { LandmarkTargets } from './landmark-targets';
 import { boundsOf, pieceFigure } from './piece-figure';
+import { PiecePicture, type PictureHandle } from './piece-picture';
 import type { Editor } from './use-editor';
 import type { LayOut } from './use-work-ahead';
 
@@ -29,7 +28,6 @@ function shownPiece({ finished, trial }: Editor, thicknessMm: number): FinishedP
   return tried?.ok ? finishPiece(tried.value, thicknessMm) : finished;
 }
 
-/** The points that the tool in hand has been given. */
 function heldPoints({ tool, finished: { outline } }: Editor): Point[] {
   if (tool.name === 'dimension')
     return tool.cornerIds.flatMap((id) => sideById(outline.sides, id)?.from ?? []);
@@ -40,14 +38,16 @@ type Props = { editor: Editor; thicknessMm: number; corner: ReactNode };
 
 export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
+  const picture = useRef<PictureHandle>(null);
   const { finished, tool } = editor;
   const shown = shownPiece(editor, thicknessMm);
   const drawing = isDrawing(editor);
   const selected = tool.name === 'select' ? editor.selected : undefined;
-  const figureIn = (view: Viewport): Labelled => pieceFigure(shown, view, selected?.feature, drawing);
+  const handling = { selected: selected?.feature, drawing, held: heldPoints(editor) };
+  const figureIn = (view: Viewport): Labelled => pieceFigure(shown, view, handling);
   useImperativeHandle(editor.attachCanvas, (): LayOut => (expected, feature) => {
     const view = canvas.current?.viewFor(boundsOf(expected, drawing));
-    if (view) pieceFigure(expected, view, feature, drawing);
+    if (view) picture.current?.prepare(pieceFigure(expected, view, { ...handling, selected: feature }).marks);
   });
 
   const [x, y] = [selected?.at.x, selected?.at.y];
@@ -77,7 +77,7 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
     >
       {(view) => (
         <>
-          <MarksView marks={[...figureIn(view).marks, ...toolMarks(heldPoints(editor), view)]} frame={view} />
+          <PiecePicture ref={picture} marks={figureIn(view).marks} width={view.width} height={view.height} />
           <LandmarkTargets
             landmarks={editor.landmarks}
             view={view}

@@ -5,8 +5,10 @@ import { doubtsOf } from '@/lib/drawing/doubts';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import type { Labelled } from '@/lib/figure/drafter';
 import { editorFigure } from '@/lib/figure/editor';
+import { toolMarks } from '@/lib/figure/tool-marks';
 import type { Viewport } from '@/lib/figure/viewport';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
+import type { Point } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';
 
 /** The empty sheet that an outline is tapped out on. It keeps still while the outline fits on it. */
@@ -31,15 +33,17 @@ export const boundsOf = ({ outline, sides, cutouts }: FinishedPiece, drawing: bo
     ]),
   );
 
-function draw(
-  finished: FinishedPiece,
-  view: Viewport,
-  selected: Feature | undefined,
-  drawing: boolean,
-): Labelled {
+/** `held` are the points that the tool in hand has been given. */
+type Handling = { selected?: Feature; drawing: boolean; held: Point[] };
+
+function draw(finished: FinishedPiece, view: Viewport, { selected, drawing, held }: Handling): Labelled {
   // An outline that is still being drawn is not at fault for being open.
   const faults = finished.faults.filter(({ kind }) => kind !== 'open' || !drawing);
-  return editorFigure(finished, view, { selected, findings: [...faults, ...doubtsOf(finished)] });
+  const { marks, labels } = editorFigure(finished, view, {
+    selected,
+    findings: [...faults, ...doubtsOf(finished)],
+  });
+  return { marks: [...marks, ...toolMarks(held, view)], labels };
 }
 
 /** Two are kept: the one on screen, which taps ask for, and the one that is expected next. */
