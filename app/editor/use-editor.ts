@@ -140,8 +140,7 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     },
     show: ({ feature: at, at: point }) => {
       const nearest = point && best(landmarks, (landmark) => -distance(landmark.at, point));
-      setFeature(at ?? nearest?.feature);
-      setTool({ name: 'select' });
+      select(at ?? nearest?.feature);
     },
     open: (next) => {
       // A notch that is still being sized is made before anything is said about the piece.
