@@ -1,5 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { tidyLibrary } from '@/lib/data/keeping/library';
+import { startJobStore } from '@/testing/job-store';
+import { readJob } from '@/testing/jobs';
+
 import { drawRectangle } from './support/drawing';
 import { heading, openStep, startProject } from './support/library';
 import { plantDocuments, storedDocuments } from './support/stored';
@@ -113,4 +117,18 @@ test('a screen that throws shows a way back, and the work is still there', async
   await expect(heading(page, 'Something went wrong')).toBeVisible();
   await tap(page, 'Back to the Library');
   await expect(button(page, 'Kitchen top, Rossi, draft')).toBeVisible();
+});
+
+test('a project is listed again after its page of the list is damaged', async ({ page }) => {
+  const job = await startJobStore(readJob('parts-kitchen'));
+  await job.dispatch(tidyLibrary());
+  const { items } = job.keeping.storage;
+  const pages = [...items.keys()].filter((name) => name.startsWith('rows:projects:'));
+  expect(pages).toHaveLength(1);
+  items.set(pages[0], '{"form');
+  await plantDocuments(page, items);
+  await page.goto('/');
+  await tap(page, /^Workings/);
+  await expect.poll(async () => (await storedDocuments(page))[pages[0]]).toContain(job.projectId);
+  await expect(button(page, /^Reference kitchen/)).toBeVisible();
 });
