@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { framedInput, space, tint } from '@/constants/theme';
+import { SELECT_ON_FOCUS } from '@/lib/device/touch-props';
 
 import { FaultText, Words } from './words';
 
-export type TextBoxProps = Omit<TextInputProps, 'style'> & { label: string; fault?: string };
+export type TextBoxProps = Omit<TextInputProps, 'style' | 'onFocus'> & { label: string; fault?: string };
 
 /** A labelled input with its error beside it. */
-export function TextBox({ label, fault, multiline, ...input }: TextBoxProps): ReactNode {
+export function TextBox({ label, fault, multiline, selectTextOnFocus, ...input }: TextBoxProps): ReactNode {
   return (
     <View style={styles.field}>
       <Words as="caption" aria-hidden>
@@ -20,6 +21,7 @@ export function TextBox({ label, fault, multiline, ...input }: TextBoxProps): Re
         returnKeyType={multiline ? undefined : 'done'}
         placeholderTextColor={tint.textFaint}
         maxFontSizeMultiplier={1.6}
+        {...(selectTextOnFocus && SELECT_ON_FOCUS)}
         {...input}
         style={[styles.input, multiline && styles.tall, fault !== undefined && styles.wrong]}
       />

@@ -137,3 +137,18 @@ test('two thumbs whose taps overlap lose no key and repeat none', async ({ page 
   await overlap(['2', 'Next'], 0);
   expect(await readLengths(page)).toEqual([2345, 612, 2345, 612]);
 });
+
+test('a text field is selected at once, and never after typing has begun', async ({ page }) => {
+  await pieceState(page).tap();
+  await field(page, 'Name').evaluate((input) => {
+    input.focus();
+    document.execCommand('insertText', false, 'Tr');
+  });
+  await settled(page);
+  await page.keyboard.type('ead');
+  await expect(field(page, 'Name')).toHaveValue('Tread');
+
+  await field(page, 'Copies').tap();
+  await page.keyboard.type('12');
+  await expect(field(page, 'Copies')).toHaveValue('12');
+});

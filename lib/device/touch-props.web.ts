@@ -1,4 +1,4 @@
-import type { MouseEvent, TouchEvent } from 'react';
+import type { FocusEvent, MouseEvent, TouchEvent } from 'react';
 
 export const KEEP_FOCUS = {
   onMouseDown: (event: MouseEvent): void => {
@@ -6,14 +6,18 @@ export const KEEP_FOCUS = {
   },
 };
 
-/**
- * A press focuses the field and places no caret, which leaves the field's own selection. react-native-web's
- * `selectTextOnFocus` selects on a timer, and so takes in the first digits of a quick keyboard.
- */
-export const SELECT_WHOLE = {
+function focusWithoutCaret(event: MouseEvent<HTMLInputElement>): void {
+  event.preventDefault();
+  event.currentTarget.focus();
+}
+
+// react-native-web's `selectTextOnFocus` selects on a timer, and so takes in the first keys of a quick keyboard.
+export const SELECT_WHOLE = { onMouseDown: focusWithoutCaret };
+
+export const SELECT_ON_FOCUS = {
+  onFocus: (event: FocusEvent<HTMLInputElement>): void => event.currentTarget.select(),
   onMouseDown: (event: MouseEvent<HTMLInputElement>): void => {
-    event.preventDefault();
-    event.currentTarget.focus();
+    if (document.activeElement !== event.currentTarget) focusWithoutCaret(event);
   },
 };
 
