@@ -140,3 +140,20 @@ test('a project with no material is a doubt before sending, a tap from its field
   await expect(button(page, /^Top: Sides A, B, C, D have not been measured/)).toBeVisible();
   await expect(button(page, 'No material is given.')).toHaveCount(0);
 });
+
+test('the pages that are laid out for printing never come between a finger and the screen', async ({
+  page,
+}) => {
+  await openJob(page, await startJobStore(readJob('core-rectangle')));
+  await openStep(page, 'Review');
+  await page.evaluate(`window.reached = [];
+    new MutationObserver((changes) => {
+      if (changes.some(({ addedNodes }) => addedNodes.length > 0))
+        reached.push(document.elementFromPoint(innerWidth / 2, innerHeight / 2).closest('main') !== null);
+    }).observe(document.body, { childList: true });`);
+  await tap(page, 'Export / Send');
+  await expect(page.getByRole('checkbox', { name: 'Quote' })).toContainText('kB');
+  const reached = await page.evaluate<boolean[]>('reached');
+  expect(reached.length).toBeGreaterThanOrEqual(3);
+  expect(reached).not.toContain(false);
+});

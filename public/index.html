@@ -17,6 +17,10 @@
       input::selection {
         background: color-mix(in srgb, currentColor 16%, transparent);
       }
+      /* html2pdf lays each document out, unseen, over the whole app. */
+      .html2pdf__overlay {
+        pointer-events: none;
+      }
     </style>
   </head>
   <body>
