@@ -10,7 +10,7 @@ import { Words } from './words';
 type Answer<T> = { label: string; value: T; look?: ButtonLook };
 type Question<T> = { title: string; message?: string; answers: Answer<T>[] };
 
-type Questions = {
+export type Questions = {
   /** Resolves to the chosen answer's value, or to undefined when closed. */
   ask: <T>(question: Question<T>) => Promise<T | undefined>;
   /** Asks before something is deleted or cleared. */

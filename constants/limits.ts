@@ -19,6 +19,8 @@ export const LIMITS = {
 export const TOLERANCE = {
   /** An outline whose ends are this near is closed. */
   closingMm: 1,
+  /** A closing side shorter than this is more likely a gap in the measurements. */
+  sliverMm: 50,
   /** Sides within this of parallel count as one direction. */
   parallelDeg: 10,
   /** A corner freed by more than this may hide a typo. */

@@ -169,6 +169,23 @@ test('a freeform outline is typed side after side, opened by deleting a side, an
   await expect(pieceState(page)).toContainText('Closed · 2.64 m²');
 });
 
+test('typed sides that miss the first corner give a gap to mend, and no extra side unasked', async ({
+  page,
+}) => {
+  await tap(page, 'Freeform', 'Type the sides');
+  await enter(page, 2340, 600, 2430);
+  await key(page, 600);
+  await tap(page, 'Close the outline');
+  await expect(page.getByRole('dialog')).toContainText('ends 90 mm from the first corner');
+  await tap(page, 'Add a side of 90 mm');
+  await expect(pieceState(page)).toContainText('Closed · 1.458 m²');
+  await tap(page, 'Undo', 'Validate', 'Close the outline', 'They should meet');
+  await expect(page.getByRole('dialog')).toContainText('Entered as 2430 mm; 2340 would close it');
+  await tap(page, 'Re-enter side C');
+  await enter(page, 2340);
+  expect(await readLengths(page)).toEqual([2340, 600, 2340, 600]);
+});
+
 test('dragging a corner or splitting a side first says which measurements it clears', async ({ page }) => {
   await tap(page, 'Rectangle');
   await enter(page, 2000, 600);

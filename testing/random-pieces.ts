@@ -5,6 +5,7 @@ import { curveSide, setMajor, setRadius, setRise } from '@/lib/drawing/edits/cur
 import { addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { setAllowance, setEdge, setTreatment } from '@/lib/drawing/edits/finishes';
 import { measureAngle, measureAngleByLegs, measureDiagonal, measureSide } from '@/lib/drawing/edits/measure';
+import { joinEnds } from '@/lib/drawing/edits/near-miss';
 import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
 import {
   closeOutline,
@@ -71,6 +72,7 @@ const EDITS = {
   drawTo: ({ n, flag }) => drawTo({ x: n * 3, y: (n * 37) % 2000 }, { curved: flag }),
   drawMeasured: ({ n }) => drawMeasured(1 + n, 45 * (n % 8)),
   close: ({ flag }) => closeOutline(flag),
+  join: () => joinEnds,
 } satisfies Record<string, (dice: Dice) => PieceEdit>;
 
 export type EditKind = keyof typeof EDITS;

@@ -2,7 +2,7 @@ import { inTurn } from '@/lib/drawing/edits/change';
 import { curveSide, straightenSide } from '@/lib/drawing/edits/curve';
 import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { measureAngle, sideBetween } from '@/lib/drawing/edits/measure';
-import { closeOutline, drawTo, splitSide } from '@/lib/drawing/edits/outline';
+import { drawTo, splitSide } from '@/lib/drawing/edits/outline';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
 import { referenceSide } from '@/lib/drawing/features';
 import { isInsideCorner } from '@/lib/drawing/parts/seams';
@@ -13,8 +13,8 @@ import { isCircle } from '@/lib/drawing/templates';
 import { sameFeature } from '@/lib/figure/pick';
 import { distance, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
-import type { Piece } from '@/lib/model/piece';
 
+import { afterDrawing, closeDrawing } from './close-drawing';
 import type { Editor, Tool } from './use-editor';
 
 /** A touch on the drawing: where it is, how far a finger reaches there, and what of the given kinds it hit. */
@@ -29,14 +29,6 @@ type Handler<Name extends Tool['name']> = (editor: Editor, touch: Touch, tool: T
 /** A finger is no finer than this, and a round number is easier to check. */
 const roundedAlong = (side: SolvedSide, at: Point): number =>
   Math.round(Math.max(0, Math.min(chordOf(side), alongSide(side, at))) / 10) * 10;
-
-/** Once the outline is closed, measuring starts on its first side. */
-export function afterDrawing(editor: Editor, piece: Piece | undefined): void {
-  if (piece?.closed) editor.select(undefined);
-}
-
-export const closeDrawing = (editor: Editor): void =>
-  afterDrawing(editor, editor.act(closeOutline(editor.tool.name === 'arc')));
 
 function reshapeSide(editor: Editor, sideId: string, at: Point, tool: 'line' | 'arc'): void {
   const curved = sideById(editor.finished.outline.sides, sideId).sweep !== 0;
@@ -67,7 +59,7 @@ const draw: Handler<'line' | 'arc'> = (editor, { at, reachMm, pick }, tool) => {
     outline.sides[0] ? distance(at, outline.sides[0].from) : Infinity,
     distance(at, from),
   ];
-  if (toFirst <= reachMm && toFirst < toLast) return closeDrawing(editor);
+  if (toFirst <= reachMm && toFirst < toLast) return void closeDrawing(editor);
   // A second tap on the loose end is a slip.
   if (toLast < reachMm / 3) return;
   afterDrawing(

@@ -7,17 +7,19 @@ import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import { Words } from '@/components/words';
 import { doubtsOf } from '@/lib/drawing/doubts';
+import { drawnSpans } from '@/lib/drawing/drawn';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { confirmCurve } from '@/lib/drawing/edits/curve';
 import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
-import { clearSide, confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
-import { gapSuspects } from '@/lib/drawing/gap-suspects';
+import { clearSide, confirmCorner, confirmSide, removeDiagonal } from '@/lib/drawing/edits/measure';
+import { gapSuspects, type Suspect } from '@/lib/drawing/gap-suspects';
 import type { Finding } from '@/lib/drawing/shapes';
+import { knownLengths } from '@/lib/drawing/solve/overalls';
 import { stateOfPiece } from '@/lib/drawing/summary';
 import { writeMm } from '@/lib/units/length';
 
 import { ActionList, type Action } from './action-list';
-import { closeDrawing } from './canvas-taps';
+import { closeDrawing } from './close-drawing';
 import type { Editor } from './use-editor';
 
 const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>> = {
@@ -26,24 +28,27 @@ const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>>
   guess: confirmSide,
   'guessed-curve': confirmCurve,
 };
-const SUSPECTS_SHOWN = 4;
+
+function reentry(editor: Editor, { feature, name, mm, closingMm }: Suspect): Action {
+  const clear = feature.kind === 'side' ? clearSide : removeDiagonal;
+  return {
+    title: `Re-enter ${name}`,
+    detail: `Entered as ${writeMm(mm)} mm${closingMm ? `; ${writeMm(closingMm)} would close it` : ''}`,
+    icon: 'edit-2',
+    run: () => editor.select(feature),
+    instead: {
+      word: 'Derive',
+      label: `Let ${name} be derived`,
+      run: () => editor.act(clear(feature.id)) && editor.select(feature),
+    },
+  };
+}
 
 function gapRemedies(editor: Editor): Action[] {
   const { piece, outline } = editor.finished;
-  const suspects = gapSuspects(piece).slice(0, SUSPECTS_SHOWN);
-  const unmeasured = outline.sides.find(({ segment }) => segment.measuredMm === undefined);
+  const unmeasured = outline.sides[knownLengths(piece, drawnSpans(piece)).indexOf(undefined)];
   return [
-    ...suspects.map(({ letter, segment: { id, measuredMm = 0 } }): Action => ({
-      title: `Re-enter side ${letter}`,
-      detail: `Entered as ${writeMm(measuredMm)} mm`,
-      icon: 'edit-2',
-      run: () => editor.select({ kind: 'side', id }),
-      instead: {
-        word: 'Derive',
-        label: `Let side ${letter} be derived`,
-        run: () => editor.act(clearSide(id)) && editor.select({ kind: 'side', id }),
-      },
-    })),
+    ...gapSuspects(piece).map((suspect) => reentry(editor, suspect)),
     {
       title: 'Measure a diagonal',
       detail: 'If the walls are out of square',

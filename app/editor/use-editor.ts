@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { PadHandle } from '@/components/measure/use-typing';
-import { useQuestions } from '@/components/questions';
+import { useQuestions, type Questions } from '@/components/questions';
 import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
 import { editPiece, rehearseEdit } from '@/lib/data/drawing/pieces';
 import { settingsChanged } from '@/lib/data/settings';
@@ -52,6 +52,7 @@ export type Editor = Omit<WorkAhead, 'reusing'> & {
   /** Takes the user to a fault or a doubt. */
   show: (finding: Finding) => void;
   open: (sheet: EditorSheet | undefined) => void;
+  ask: Questions['ask'];
   tryOut: (edit: PieceEdit | undefined) => void;
   apply: (edit: PieceEdit) => Outcome<Piece>;
   /** For a tap: saves what is typed first, and shows a refusal. */
@@ -74,7 +75,7 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
   const { piece } = finished;
   const { projectId, id: pieceId, closed } = piece;
   const dispatch = useAppDispatch();
-  const { report, confirm } = useQuestions();
+  const { ask, report, confirm } = useQuestions();
   const lastUsed = useAppSelector((state) => state.settings.lastUsed);
   const pad = useRef<PadHandle>(null);
   const [tool, setTool] = useState<Tool>(
@@ -147,6 +148,7 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
       if (next && tool.name === 'select' && tool.form) setTool({ name: 'select' });
       setSheet(next);
     },
+    ask,
     tryOut: (edit) => setTrial(edit && { edit }),
     apply,
     act: (edit) => (commit() ? make(edit) : undefined),

@@ -1,17 +1,70 @@
-import { dot, towards } from '@/lib/geometry/point';
+import { advance, distance, dot, minus, ORIGIN, towards, type Point } from '@/lib/geometry/point';
 import type { Piece } from '@/lib/model/piece';
+import { checkLength, writeMm } from '@/lib/units/length';
 
-import type { SolvedSide } from './shapes';
+import { drawnSpans, letterOf } from './drawn';
+import type { Feature } from './shapes';
+import { knownLengths } from './solve/overalls';
 import { solveOutline } from './solve/solve-outline';
 import { nearlyParallel } from './solve/traverse';
+import { sideById } from './station';
 
-/** The measured sides in which a wrong number would leave this gap: those that run along it, or failing that, nearest to it. */
-export function gapSuspects(piece: Piece): SolvedSide[] {
-  const { sides, gap } = solveOutline(piece);
+/** A measured side, or the overall length of a notched one. */
+type Reading = { feature: Feature; name: string; mm: number };
+
+/** `closingMm` is the number that would close the outline in its place, if one would. */
+export type Suspect = Reading & { closingMm?: number };
+
+const MOST_SUSPECTS = 4;
+
+function readingsOf(piece: Piece): Reading[] {
+  const { sides } = solveOutline(piece);
+  const overalls = piece.diagonals
+    .filter(({ overall }) => overall)
+    .map(({ id, cornerIds, measuredMm }): Reading => {
+      const [first, after] = cornerIds.map((corner) => sideById(sides, corner));
+      const last = letterOf((after.segment.order || sides.length) - 1);
+      const name = `the overall length from ${first.letter} to ${last}`;
+      return { feature: { kind: 'diagonal', id }, name, mm: measuredMm };
+    });
+  const lengths = sides.flatMap(({ letter, segment: { id, measuredMm: mm } }): Reading[] =>
+    mm === undefined ? [] : [{ feature: { kind: 'side', id }, name: `side ${letter}`, mm }],
+  );
+  return [...overalls, ...lengths];
+}
+
+function rereadAs(piece: Piece, { feature }: Reading, measuredMm: number): Piece {
+  const reread = <T extends { id: string }>(each: T): T =>
+    each.id === feature.id ? { ...each, measuredMm } : each;
+  return { ...piece, segments: piece.segments.map(reread), diagonals: piece.diagonals.map(reread) };
+}
+
+/** How far the outline's end moves for a millimetre more. For a notch it does not: the rest of its side gives. */
+function pullOf(piece: Piece, reading: Reading): Point {
+  const drawn = drawnSpans(piece);
+  const [before, after] = [piece, rereadAs(piece, reading, reading.mm + 1)].map((each) =>
+    knownLengths(each, drawn),
+  );
+  return solveOutline(piece).sides.reduce(
+    (pull, { from, to }, side) => advance(pull, towards(from, to), (after[side] ?? 0) - (before[side] ?? 0)),
+    ORIGIN,
+  );
+}
+
+/** The measurements in which a wrong number would leave this gap: those that run along it, or failing that, nearest to it. */
+export function gapSuspects(piece: Piece): Suspect[] {
+  const { gap } = solveOutline(piece);
   if (!gap) return [];
   const way = towards(gap.from, gap.to);
-  const measured = sides.filter(({ segment }) => segment.measuredMm !== undefined);
-  const parallel = measured.filter(({ from, to }) => nearlyParallel(towards(from, to), way));
-  const lean = ({ from, to }: SolvedSide): number => Math.abs(dot(towards(from, to), way));
-  return parallel.length > 0 ? parallel : measured.sort((a, b) => lean(b) - lean(a));
+  const pulling = readingsOf(piece)
+    .map((reading) => ({ reading, pull: pullOf(piece, reading) }))
+    .filter(({ pull }) => distance(pull, ORIGIN) > 0.5);
+  const parallel = pulling.filter(({ pull }) => nearlyParallel(pull, way));
+  const nearest = (): typeof pulling =>
+    pulling.sort((a, b) => Math.abs(dot(b.pull, way)) - Math.abs(dot(a.pull, way)));
+  return (parallel.length > 0 ? parallel : nearest()).slice(0, MOST_SUSPECTS).map(({ reading, pull }) => {
+    const mm = Number(writeMm(reading.mm + dot(minus(gap.to, gap.from), pull) / dot(pull, pull)));
+    const closes = checkLength(mm).ok && solveOutline(rereadAs(piece, reading, mm)).closed;
+    return { ...reading, closingMm: closes ? mm : undefined };
+  });
 }

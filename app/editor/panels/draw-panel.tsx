@@ -9,7 +9,7 @@ import { andThen } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 
-import { afterDrawing, closeDrawing } from '../canvas-taps';
+import { afterDrawing, closeDrawing } from '../close-drawing';
 import type { Editor, Tool } from '../use-editor';
 import { EditorPad } from './editor-pad';
 import { lengthMeasure } from './measures';
@@ -55,7 +55,8 @@ export function DrawPanel({
     return piece;
   };
   const close = (): void => {
-    if (latest().mm === undefined || add()?.closed === false) closeDrawing(editor);
+    const piece = latest().mm === undefined ? editor.finished.piece : add();
+    if (piece?.closed === false) void closeDrawing(editor, piece);
   };
   return (
     <EditorPad

@@ -5,7 +5,7 @@ import { Chip, ChipRow, Choices, type Choice } from '@/components/choices';
 import { Words } from '@/components/words';
 import { size, space } from '@/constants/theme';
 
-import { closeDrawing } from '../canvas-taps';
+import { closeDrawing } from '../close-drawing';
 import type { Editor, Tool } from '../use-editor';
 
 const CUTOUTS: Choice<(Tool & { name: 'cutout' })['kind']>[] = [
@@ -65,7 +65,7 @@ export function ToolHint({ editor }: { editor: Editor }): ReactNode {
       {(tool.name === 'line' || tool.name === 'arc') && !finished.piece.closed && (
         <ChipRow>
           <Chip label="Type the sides" onPress={() => editor.take({ ...tool, typing: true })} />
-          <Chip label="Close the outline" onPress={() => closeDrawing(editor)} />
+          <Chip label="Close the outline" onPress={() => void closeDrawing(editor)} />
         </ChipRow>
       )}
     </View>
