@@ -4,10 +4,9 @@ import { checkLength, writeMm } from '@/lib/units/length';
 
 import { drawnSpans, letterOf } from './drawn';
 import type { Feature } from './shapes';
-import { knownLengths } from './solve/overalls';
+import { knownLengths, sidesUnder } from './solve/overalls';
 import { solveOutline } from './solve/solve-outline';
 import { nearlyParallel } from './solve/traverse';
-import { sideById } from './station';
 
 /** A measured side, or the overall length of a notched one. */
 type Reading = { feature: Feature; name: string; mm: number };
@@ -21,11 +20,10 @@ function readingsOf(piece: Piece): Reading[] {
   const { sides } = solveOutline(piece);
   const overalls = piece.diagonals
     .filter(({ overall }) => overall)
-    .map(({ id, cornerIds, measuredMm }): Reading => {
-      const [first, after] = cornerIds.map((corner) => sideById(sides, corner));
-      const last = letterOf((after.segment.order || sides.length) - 1);
-      const name = `the overall length from ${first.letter} to ${last}`;
-      return { feature: { kind: 'diagonal', id }, name, mm: measuredMm };
+    .map((overall): Reading => {
+      const letters = sidesUnder(overall, piece).map(letterOf);
+      const name = `the overall length from ${letters[0]} to ${letters.at(-1)}`;
+      return { feature: { kind: 'diagonal', id: overall.id }, name, mm: overall.measuredMm };
     });
   const lengths = sides.flatMap(({ letter, segment: { id, measuredMm: mm } }): Reading[] =>
     mm === undefined ? [] : [{ feature: { kind: 'side', id }, name: `side ${letter}`, mm }],

@@ -38,6 +38,8 @@ export type SolvedSide = Span & {
   fixed: boolean;
 };
 
+export type SolvedDiagonal = Span & { diagonal: Diagonal };
+
 export type SolvedOutline = {
   sides: SolvedSide[];
   /** 1 when drawn anticlockwise, -1 when clockwise. */
@@ -45,7 +47,7 @@ export type SolvedOutline = {
   closed: boolean;
   /** From the last side's end to the first point, when they do not meet. */
   gap?: Span;
-  diagonals: (Span & { diagonal: Diagonal })[];
+  diagonals: SolvedDiagonal[];
   faults: Finding[];
 };
 

@@ -46,7 +46,8 @@ export function drawMeasurements({ drafter, view, finished }: Scope): void {
   const { sides, diagonals } = finished.outline;
   if (finished.edges.length > 0 && sides.some(({ segment }) => segment.allowanceMm))
     for (const side of sides) drafter.pen.stroke('measured', spanOnScreen(view, side));
-  for (const diagonal of diagonals) drafter.thin('centreLine', spanOnScreen(view, diagonal));
+  for (const span of diagonals)
+    if (!span.diagonal.overall) drafter.thin('centreLine', spanOnScreen(view, span));
 }
 
 export function drawHandles(scope: Scope, selected: Feature | undefined): void {

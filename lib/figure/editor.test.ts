@@ -2,17 +2,23 @@ import * as fc from 'fast-check';
 
 import { cutList, type ListedPiece } from '@/lib/drawing/cut-list';
 import { doubtsOf } from '@/lib/drawing/doubts';
+import { confirmSide } from '@/lib/drawing/edits/measure';
+import { notchSide } from '@/lib/drawing/edits/notches';
 import type { Feature } from '@/lib/drawing/shapes';
-import { boxesMeet } from '@/lib/geometry/box';
-import { pointAt } from '@/lib/geometry/span';
+import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { pieceFromTemplate } from '@/lib/drawing/templates';
+import { boxesMeet, boxOf } from '@/lib/geometry/box';
+import { chordOf, pointAt } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 import { anySoundPiece } from '@/testing/any-piece';
-import { JOB_NAMES, pieceOf, piecesOfJob } from '@/testing/jobs';
+import { countingIds } from '@/testing/ids';
+import { edited, JOB_NAMES, pieceOf, piecesOfJob } from '@/testing/jobs';
 import { blemishesOf, textsOf } from '@/testing/read-marks';
 import { battlement } from '@/testing/shapes';
 
 import { editorFigure } from './editor';
 import { overviewFigure } from './overview';
+import { spanOnScreen } from './screen-spans';
 import { extentOf } from './stone';
 import { THUMBNAIL, thumbnailFigure } from './thumbnail';
 import { fitViewport, type Viewport } from './viewport';
@@ -91,6 +97,22 @@ test.each([
   ['parts-seam-at-the-corner', ['P01', '2400 × 600', 'P02']],
 ])('%s shows %j', (name, texts) => {
   expect(textsOf(drawn(ofJob(name)).marks)).toEqual(expect.arrayContaining(texts));
+});
+
+test('a regular polygon is labelled by one side and one corner', () => {
+  const polygon = pieceFromTemplate('project', 'Table', 'polygon', countingIds());
+  expect(textsOf(drawn(listed(polygon)).marks)).toEqual(['A (500)', '120°']);
+});
+
+test.each(FRAMES)('an overall length keeps off its notch at $width × $height', (frame) => {
+  const [top] = piecesOfJob('parts-kitchen');
+  const wall = solveOutline(top).sides.find((side) => chordOf(side) === 3000)!.segment;
+  const pillar = { alongMm: 1400, widthMm: 200, depthMm: 60, outward: false, fromEnd: false };
+  const notched = listed(edited(top, confirmSide(wall.id), notchSide(wall.id, pillar)));
+  const view = fitted(notched, frame);
+  const overall = drawn(notched, undefined, view).labels.find(({ feature }) => feature.kind === 'diagonal')!;
+  const notch = boxOf([spanOnScreen(view, notched.outline.sides[wall.order + 2])]);
+  expect(boxesMeet(overall.box, notch)).toBe(false);
 });
 
 test('a selected cut-out shows its place from its side', () => {

@@ -4,10 +4,11 @@ import type { Box } from '@/lib/geometry/box';
 import { chordOf } from '@/lib/geometry/span';
 import { writeMm } from '@/lib/units/length';
 
+import { writeOnLine } from './diagonal-labels';
 import { writeParts, writeSplashNumbers } from './dimensions';
 import { dotGrid } from './dot-grid';
 import { createDrafter, type Labelled } from './drafter';
-import { labelFeature, writeOnLine } from './editor-labels';
+import { labelFeature } from './editor-labels';
 import { drawFindings, drawHandles, drawMeasurements, isFault, type Emphasis } from './editor-marks';
 import { sameFeature } from './pick';
 import { boxOfFrame } from './screen-spans';
@@ -21,18 +22,27 @@ const buttonsOver = ({ width, height }: Frame): Box[] => [
   { minX: width - 114, minY: height - 52, maxX: width, maxY: height },
 ];
 
+/** A regular polygon, of which one side and one corner say all. */
+const isUniform = ({ piece, faults }: FinishedPiece): boolean =>
+  piece.regular === true &&
+  faults.length === 0 &&
+  piece.diagonals.length === 0 &&
+  piece.segments.every(({ allowanceMm, cornerAngle, curved }) => !allowanceMm && !cornerAngle && !curved);
+
 /** In the order in which they get room: measured sides before derived ones, and long before short. */
 function featuresOf(finished: FinishedPiece, selected: Feature | undefined): Feature[] {
   const { sides, diagonals } = finished.outline;
   const ranked = [...sides].sort(
     (a, b) => Number(isMeasured(b)) - Number(isMeasured(a)) || Math.round(chordOf(b) - chordOf(a)),
   );
-  const labelled = isRound(finished) ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
+  const alike = isRound(finished) || isUniform(finished);
+  const labelled = alike ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
+  const corners = sides.filter(({ segment }, index) => !alike || index === 0 || segment.cornerTreatment);
   return [
     ...labelled.map(({ segment }): Feature => ({ kind: 'side', id: segment.id })),
     ...finished.cutouts.map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),
     ...diagonals.map(({ diagonal }): Feature => ({ kind: 'diagonal', id: diagonal.id })),
-    ...sides.map(({ segment }): Feature => ({ kind: 'corner', id: segment.id })),
+    ...corners.map(({ segment }): Feature => ({ kind: 'corner', id: segment.id })),
   ];
 }
 

@@ -5,7 +5,7 @@ import { writeDegrees } from '@/lib/units/angle';
 import { writeCount, writeMm } from '@/lib/units/length';
 
 import { cornerName, degreesOf } from '../drawn';
-import type { Finding, SolvedOutline, SolvedSide } from '../shapes';
+import type { Finding, SolvedDiagonal, SolvedOutline, SolvedSide } from '../shapes';
 
 /** A chord shown as twice the radius may be this much more. */
 export const CHORD_SLACK_MM = 0.1;
@@ -55,7 +55,7 @@ function cornerFaults({ segment, cornerDeg, from }: SolvedSide, name: string, he
   return [{ kind: 'freed-corner', message, ...place }];
 }
 
-function diagonalFaults(span: SolvedOutline['diagonals'][number]): Finding[] {
+function diagonalFaults(span: SolvedDiagonal): Finding[] {
   const { id, measuredMm, overall } = span.diagonal;
   if (
     Math.abs(chordOf(span) - measuredMm) <=

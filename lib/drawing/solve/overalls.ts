@@ -8,12 +8,18 @@ import { nearlyParallel } from './traverse';
 
 type Term = { side: number; sign: number };
 
-/** The sides between an overall length's two corners that run its way, or back. */
-function termsOf({ cornerIds }: Diagonal, { segments }: Piece, spans: Span[]): Term[] {
+/** The places of the sides between an overall length's two corners. */
+export function sidesUnder({ cornerIds }: Diagonal, { segments }: Piece): number[] {
   const [first, last] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
-  const way = towards(spans[first].from, spans[first].to);
-  const count = (last - first + spans.length) % spans.length;
-  return Array.from({ length: count }, (_, step) => (first + step) % spans.length).flatMap((side) => {
+  const count = (last - first + segments.length) % segments.length;
+  return Array.from({ length: count }, (_, step) => (first + step) % segments.length);
+}
+
+/** Those of them that run its way, or back. */
+function termsOf(overall: Diagonal, piece: Piece, spans: Span[]): Term[] {
+  const under = sidesUnder(overall, piece);
+  const way = towards(spans[under[0]].from, spans[under[0]].to);
+  return under.flatMap((side) => {
     const direction = towards(spans[side].from, spans[side].to);
     return nearlyParallel(way, direction) ? { side, sign: Math.sign(dot(way, direction)) } : [];
   });
