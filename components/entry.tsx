@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.sm,
     borderBottomWidth: size.hairline,
     borderColor: tint.hairline,
   },

@@ -10,7 +10,7 @@ import { stationOn, setbackFrom } from './cutout-position';
 import { labelDiagonal } from './diagonal-labels';
 import { cornerOnScreen, dimension, writeAngle, writeCornerCut, writeCutout, writeRun } from './dimensions';
 import type { Wording } from './drafter';
-import { insist, leadersFor, optionsFor, reachFor, toned, type Subject } from './label-subject';
+import { insist, leadersFor, optionsFor, reachFor, squeezeIn, toned, type Subject } from './label-subject';
 import { spanOnScreen } from './screen-spans';
 import { sideOnScreen, type Scope } from './stone';
 import {
@@ -20,6 +20,7 @@ import {
   cutoutSizeText,
   enteredMm,
   FIGURES,
+  isMeasured,
   isRound,
   joined,
   styleOf,
@@ -71,7 +72,9 @@ function labelSide(scope: Scope, subject: Subject, side: SolvedSide): void {
       optionsFor(subject),
     );
   const cramped = isLost(scope, subject, LEAST_LETTERED, side);
-  if ((cramped || !write(full)) && !write([bare])) insist(scope, subject, toned(subject, lettered));
+  if ((!cramped && write(full)) || write([bare])) return;
+  if (subject.chosen) insist(scope, subject, toned(subject, lettered));
+  else if (isMeasured(side)) squeezeIn(scope, subject, toned(subject, lettered));
 }
 
 function labelCorner(scope: Scope, subject: Subject, index: number): void {

@@ -55,6 +55,16 @@ export function insist(scope: Scope, subject: Subject, wording: Wording): void {
   scope.drafter.write(wording, either(beside, pinned(near)), { ...optionsFor(subject), leeway: 'any' });
 }
 
+/** For a typed number that found no room beside its side: on a leader, which may cross the outline. */
+export function squeezeIn(scope: Scope, subject: Subject, wording: Wording): void {
+  const [span] = spansOf(scope, subject.feature);
+  const gaps = leadersFor(scope, subject)
+    .flatMap((gap) => [gap, gap + 28])
+    .sort((a, b) => a - b);
+  const spots = roundAbout(pointAt(span, 0.5), outwardAt(span, 0.5), { gaps, leaderFrom: 0, free: true });
+  scope.drafter.write(wording, spots, { ...optionsFor(subject), leeway: 'crossing' });
+}
+
 export function reachFor(scope: Scope, subject: Subject, side: SolvedSide): Reach & { clearance: number } {
   const overhang = Math.max(0, side.segment.allowanceMm ?? 0) * scope.view.scale;
   const clearance = bandOf(side) + (overhang > MOST_CLEARANCE + ROWS[2] ? 0 : overhang);

@@ -40,3 +40,17 @@ test('tapping again gives the other of two sides that lie under one finger', () 
     [0, 2].map((i) => strip.piece.segments[i].id),
   );
 });
+
+test('a touch on a side is for that side, though a diagonal’s label lies over it', () => {
+  const view = fitted(kitchen);
+  const [side] = kitchen.outline.sides;
+  const { x, y } = toScreen(view, pointAt(side, 0.5));
+  const label = {
+    feature: { kind: 'diagonal', id: 'across' },
+    box: { minX: x - 20, maxX: x + 20, minY: y - 3, maxY: y + 15 },
+  };
+  expect([0, 9].map((below) => pickFeature(kitchen, [label], view, { x, y: y + below }).kind)).toEqual([
+    'side',
+    'diagonal',
+  ]);
+});

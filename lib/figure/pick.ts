@@ -61,7 +61,11 @@ function candidates(
         feature: { kind: 'diagonal', id: span.diagonal.id } as const,
         off: from(span) + 3,
       })),
-    ...labels.map(({ feature, box }) => ({ feature, off: pointsFromBox(box, touch) * 1.5 - 1 })),
+    // On a crowded drawing a diagonal's label lies over sides, and a touch on one of those means the side.
+    ...labels.map(({ feature, box }) => ({
+      feature,
+      off: pointsFromBox(box, touch) * 1.5 + (feature.kind === 'diagonal' ? 5 : -1),
+    })),
   ]
     .filter(({ off }) => off <= REACH)
     .sort((a, b) => a.off - b.off);

@@ -39,7 +39,7 @@ export const radiusText = (span: Span): string | undefined =>
 
 /** A side's radius, in brackets unless it or the rise was typed. */
 export function curveText(span: Span, { segment: { radiusMm, riseMm } }: SolvedSide): string | undefined {
-  const text = radiusText(span);
+  const text = radiusMm && span.sweep ? `R${writeMm(radiusMm)}` : radiusText(span);
   return !text || radiusMm || riseMm ? text : `(${text})`;
 }
 

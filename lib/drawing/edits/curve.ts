@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { toDegrees } from '@/lib/geometry/point';
 import { chordOf, radiusOf, sweepForRise } from '@/lib/geometry/span';
-import { andThen, type Outcome } from '@/lib/model/outcome';
+import { andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece, Segment } from '@/lib/model/piece';
 import { checkLength, type LengthRange } from '@/lib/units/length';
 
@@ -78,6 +78,7 @@ export const setBulge = (sideId: string, bulge: 'left' | 'right'): PieceEdit =>
 /** Takes the other way round the same circle. */
 export const setMajor = (sideId: string, major: boolean): PieceEdit =>
   onSide(sideId, (piece, side) => {
+    if (!side.sweep) return refuse('Only an arc can go past a half circle.');
     if (major === isMajor(side)) return patchSide(piece, side, {});
     if (side.segment.radiusMm) return patchSide(piece, side, { major });
     return curve(piece, side, { sweepDeg: 360 - toDegrees(Math.abs(side.sweep)) });
