@@ -186,6 +186,28 @@ test('typed sides that miss the first corner give a gap to mend, and no extra si
   expect(await readLengths(page)).toEqual([2340, 600, 2340, 600]);
 });
 
+test('a triangle drawn by eye is a guess until its three sides are measured', async ({ page }) => {
+  await tap(page, 'Freeform');
+  for (const [across, down] of [
+    [0.2, 0.6],
+    [0.8, 0.6],
+    [0.68, 0.37],
+    [0.2, 0.6],
+  ])
+    await touchAt(page, across, down);
+  await enter(page, 900);
+  await tap(page, 'Validate');
+  await expect(page.getByRole('dialog')).toContainText(/Corner .* is still a guess/);
+  await tap(page, 'Close');
+  await enter(page, 600, 1000);
+  await tap(page, 'Validate', 'Let the corners follow');
+  await expect(canvas(page)).toContainText('80.94°');
+  await tap(page, 'Validate');
+  await expect(page.getByRole('dialog')).toHaveText(
+    /Closed · 0\.267 m².?The outline is closed and can be cut\.$/,
+  );
+});
+
 test('dragging a corner or splitting a side first says which measurements it clears', async ({ page }) => {
   await tap(page, 'Rectangle');
   await enter(page, 2000, 600);

@@ -119,3 +119,28 @@ test('a length typed without Next is stored when the app goes out of sight, and 
   await enter(page, 5);
   await expect(pieceState(page)).toContainText('Closed · 1.407 m²');
 });
+
+test('a mistyped diagonal is named by Validate, and Undo leads back to it', async ({ page }) => {
+  await enter(page, 2000, 600);
+  await choose(page, 'Dimension');
+  await touch(page, 'Corner D/A');
+  await touch(page, 'Corner B/C');
+  await key(page, 2290);
+  await tap(page, 'Done', 'Validate');
+  await expect(button(page, 'Re-enter diagonal D/A to B/C')).toContainText('the sides suggest 2088');
+  await tap(page, 'Close', 'Undo');
+  await expect(field(page, 'Diagonal')).toBeFocused();
+  await key(page, 2092);
+  await tap(page, 'Done');
+  await expect(pieceState(page)).toContainText('Closed · 1.20 m²');
+  expect(await readLengths(page)).toEqual([2000, 600, 2000, 600]);
+});
+
+test('the sizes of a notch that were never typed are listed as guesses', async ({ page }) => {
+  await tap(page, 'More for this side', 'Notch');
+  await enter(page, 500);
+  await tap(page, 'Confirm', 'Go back', /^Worktop, Closed/, 'Validate');
+  await expect(page.getByRole('dialog').getByText(/has not been measured/)).toHaveText([
+    'Side D (100 mm) has not been measured.',
+  ]);
+});

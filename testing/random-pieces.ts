@@ -17,6 +17,7 @@ import {
   splitSide,
 } from '@/lib/drawing/edits/outline';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
+import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
@@ -73,6 +74,7 @@ const EDITS = {
   drawMeasured: ({ n }) => drawMeasured(1 + n, 45 * (n % 8)),
   close: ({ flag }) => closeOutline(flag),
   join: () => joinEnds,
+  triangle: () => fitTriangle,
 } satisfies Record<string, (dice: Dice) => PieceEdit>;
 
 export type EditKind = keyof typeof EDITS;

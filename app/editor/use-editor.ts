@@ -63,7 +63,7 @@ export type Editor = Omit<WorkAhead, 'reusing'> & {
   remember: (sizes: Partial<Settings['lastUsed']>) => void;
 };
 
-type Place = { feature: Feature; field?: string };
+type Place = { feature?: Feature; tool: Tool };
 
 /** Where each state of a piece was edited, so that Undo leads back there and a correction lands where the slip did. */
 const editedAt = new WeakMap<Piece, Place>();
@@ -79,7 +79,7 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
   const lastUsed = useAppSelector((state) => state.settings.lastUsed);
   const pad = useRef<PadHandle>(null);
   const [tool, setTool] = useState<Tool>(
-    closed ? { name: 'select', field: editedAt.get(piece)?.field } : { name: 'line' },
+    closed ? (editedAt.get(piece)?.tool ?? { name: 'select' }) : { name: 'line' },
   );
   const [feature, setFeature] = useState(editedAt.get(piece)?.feature);
   const [trial, setTrial] = useState<{ edit: PieceEdit }>();
@@ -97,8 +97,10 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     setTool({ name: 'select', field });
   };
   const apply = (edit: PieceEdit): Outcome<Piece> => {
-    const place = tool.name === 'select' &&
-      selected && { feature: selected.feature, field: pad.current?.field };
+    const place: Place | false =
+      tool.name === 'select'
+        ? { feature: selected?.feature, tool: { name: 'select', field: pad.current?.field } }
+        : tool.name === 'dimension' && { tool };
     const noted: PieceEdit = (before, newId) => {
       const outcome = reusing(edit)(before, newId);
       if (place && outcome.ok && outcome.value !== before) editedAt.set(before, place);
@@ -135,9 +137,10 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     select,
     resume: (restored) => {
       const place = editedAt.get(restored);
-      if (!place || tool.name !== 'select' || tool.form) return;
-      select(place.feature, place.field);
-      if (place.field) pad.current?.focus(place.field);
+      if (!place || !(tool.name === 'dimension' || (tool.name === 'select' && !tool.form))) return;
+      setFeature(place.feature);
+      setTool(place.tool);
+      if ('field' in place.tool && place.tool.field) pad.current?.focus(place.tool.field);
     },
     show: ({ feature: at, at: point }) => {
       const nearest = point && best(landmarks, (landmark) => -distance(landmark.at, point));

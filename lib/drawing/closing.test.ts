@@ -4,28 +4,31 @@ import { chordOf } from '@/lib/geometry/span';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
+import { doubtsOf } from './doubts';
 import { clearSide, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
 import { notchSide } from './edits/notches';
-import { drawMeasured, drawTo } from './edits/outline';
-import { gapSuspects } from './gap-suspects';
+import { closeOutline, drawMeasured, drawTo } from './edits/outline';
+import { fitTriangle } from './edits/triangle';
+import { finishPiece } from './finish';
 import { solveOutline } from './solve/solve-outline';
-import { pieceFromTemplate } from './templates';
+import { suspectsOf } from './suspects';
+import { pieceFromTemplate, setPolygonSides } from './templates';
 
-const ROUND = [0, 270, 180, 90];
+const CLOCKWISE = [0, 270, 180, 90];
 const U = {
   lengths: [3000, 1800, 600, 1200, 1800, 1200, 600, 1800],
   ways: [0, 270, 180, 90, 180, 270, 180, 90],
 };
 
-const typed = (lengths, ways = ROUND) =>
+const typed = (lengths, ways = CLOCKWISE) =>
   edited(
     pieceFromTemplate('project', 'Top', 'freeform', countingIds()),
     ...lengths.map((mm, side) => drawMeasured(mm, ways[side])),
   );
 const idOf = (piece, index) => piece.segments[index].id;
 const lengthsOf = (piece) => solveOutline(piece).sides.map((side) => Math.round(chordOf(side) * 100) / 100);
-const suspectsOf = (piece) => gapSuspects(piece).map(({ name, mm, closingMm }) => [name, mm, closingMm]);
+const named = (piece) => suspectsOf(piece).map(({ name, mm, closingMm }) => [name, mm, closingMm]);
 
 describe('a typed outline that misses its first corner', () => {
   test('is a near miss when the closing side would be a sliver or in line with another', () => {
@@ -50,7 +53,7 @@ describe('a typed outline that misses its first corner', () => {
         expect(solveOutline(joined).faults.map(({ message }) => message)).toEqual([
           `Not closed: the measurements leave a gap of ${slip} mm.`,
         ]);
-        expect(gapSuspects(joined).map(({ closingMm }) => closingMm)).toContain(U.lengths[wrong]);
+        expect(suspectsOf(joined).map(({ closingMm }) => closingMm)).toContain(U.lengths[wrong]);
         const mended = edited(joined, clearSide(idOf(joined, wrong)));
         expect([solveOutline(mended).faults, lengthsOf(mended)]).toEqual([[], U.lengths]);
       }),
@@ -66,7 +69,7 @@ describe('a typed outline that misses its first corner', () => {
 
 describe('the suspects of a gap', () => {
   test('come with the number that would close it', () => {
-    expect(suspectsOf(piecesOfJob('site-transposed-digits')[0])).toEqual([
+    expect(named(piecesOfJob('site-transposed-digits')[0])).toEqual([
       ['side A', 2340, 2430],
       ['side C', 2430, 2340],
     ]);
@@ -74,16 +77,118 @@ describe('the suspects of a gap', () => {
 
   test('have no such number when two are wrong', () => {
     const joined = edited(typed([2340, 600, 2343, 604]), joinEnds);
-    expect(gapSuspects(joined).map(({ closingMm }) => closingMm)).toEqual(Array(4).fill(undefined));
+    expect(suspectsOf(joined).map(({ closingMm }) => closingMm)).toEqual(Array(4).fill(undefined));
   });
 
   test('are the overall length of a notched side, and not the notch', () => {
     const top = pieceOf({ outline: rectangle(2000, 600), measure: [{ side: 0, mm: 2430 }] });
     const pillar = { alongMm: 800, widthMm: 150, depthMm: 60, outward: false, fromEnd: false };
     const notched = edited(top, notchSide(idOf(top, 0), pillar), measureSide(idOf(top, 2), 2340));
-    expect(suspectsOf(notched)).toEqual([
+    expect(named(notched)).toEqual([
       ['the overall length from A to E', 2430, 2340],
       ['side G', 2340, 2430],
     ]);
+  });
+});
+
+describe('the suspects behind a diagonal', () => {
+  const alcove = (front, across) =>
+    pieceOf({
+      outline: rectangle(2000, 600),
+      measure: [
+        ...[2410, 600, front, 607].map((mm, side) => ({ side, mm })),
+        { diagonal: [0, 2], mm: across },
+      ],
+    });
+  const names = (piece) => suspectsOf(piece).map(({ name }) => name);
+
+  test.each([2849, 249])('are the diagonal alone, when that is typed as %d', (mm) => {
+    expect(suspectsOf(alcove(2417, mm))).toMatchObject([
+      { name: 'diagonal D/A to B/C', expectedMm: expect.closeTo(2483.6, 1) },
+    ]);
+  });
+
+  test('are the sides, when one of those is mistyped', () => {
+    expect(names(alcove(2471, 2489))).toEqual(['side A', 'side C']);
+  });
+});
+
+test('a triangle takes the corners that its three sides give, drawn either way round', () => {
+  for (const y of [500, -500]) {
+    const drawn = (third) =>
+      pieceOf({
+        outline: [
+          [0, 0],
+          [1000, 0],
+          [830, y],
+          [0, 0],
+        ],
+        measure: [900, 600, third].map((mm, side) => ({ side, mm })),
+      });
+    const fitted = edited(drawn(1000), fitTriangle);
+    expect([solveOutline(fitted).faults, doubtsOf(finishPiece(fitted, 20))]).toEqual([[], []]);
+    expect(solveOutline(fitted).sides[1].cornerDeg).toBeCloseTo(80.94, 2);
+    expect(Math.sign(solveOutline(fitted).sides[2].from.y)).toBe(Math.sign(y));
+    expect(fitTriangle(drawn(1500), countingIds()).ok).toBe(false);
+  }
+});
+
+describe('a corner is a doubt', () => {
+  const loose = (piece) => doubtsOf(finishPiece(piece, 20)).filter(({ kind }) => kind === 'guessed-corner');
+
+  test('when it was drawn by eye, until enough is measured', () => {
+    const bay = (...more) =>
+      pieceOf({
+        outline: [
+          [0, 0],
+          [370, 594],
+          [1870, 594],
+          [2240, 0],
+          [0, 0],
+        ],
+        measure: [...[700, 1500, 700].map((mm, side) => ({ side, mm })), ...more],
+      });
+    expect(loose(bay())[0].message).toMatch(/^Corner .* is still a guess/);
+    expect(solveOutline(bay({ corner: 1, degrees: 135 })).closed).toBe(false);
+    const measured = bay({ corner: 1, degrees: 135 }, { corner: 2, degrees: 135 });
+    expect(doubtsOf(finishPiece(measured, 20))).toEqual([]);
+    expect(lengthsOf(measured)[3]).toBeCloseTo(2489.95, 1);
+  });
+
+  test('when too few diagonals have moved it', () => {
+    const withDiagonals = (count) =>
+      pieceOf({
+        outline: [
+          [0, 1800],
+          [3000, 1800],
+          [3000, 0],
+          [2400, 0],
+          [2400, 1200],
+          [600, 1200],
+          [600, 0],
+          [0, 0],
+          [0, 1800],
+        ],
+        measure: [
+          ...[3215, 2100.1, 620, 1482.1, 1990, 1135.1, 620.1, 1742.1].map((mm, side) => ({ side, mm })),
+          ...[
+            [0, 2, 3861],
+            [5, 1, 2674.7],
+            [7, 1, 3676],
+            [4, 2, 1607.1],
+            [6, 0, 1849.4],
+          ]
+            .slice(0, count)
+            .map(([a, b, mm]) => ({ diagonal: [a, b], mm })),
+        ],
+      });
+    expect([1, 2, 3, 4, 5].map((count) => loose(withDiagonals(count)).length)).toEqual([1, 1, 1, 1, 0]);
+  });
+
+  test('but not in a template, a reference job or an outline of typed directions', () => {
+    const polygon = pieceFromTemplate('project', 'Table', 'polygon', countingIds());
+    const sill = edited(typed([700, 1500, 650], [37.5, 0, 315]), closeOutline());
+    const jobs = ['site-alcove', 'site-wall-out-of-square', 'parts-kitchen'].flatMap(piecesOfJob);
+    expect([edited(polygon, setPolygonSides(7, 400)), sill, ...jobs].flatMap(loose)).toEqual([]);
   });
 });

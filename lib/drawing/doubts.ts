@@ -1,8 +1,10 @@
 import { TOLERANCE } from '@/constants/limits';
 import { narrowest } from '@/lib/geometry/contact';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
+import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
+import { cornerName } from './drawn';
 import { STARTING } from './edits/cutouts';
 import type { Finding, FinishedPiece, PlacedCutout, SolvedSide } from './shapes';
 import { isCircle } from './templates';
@@ -22,6 +24,14 @@ const guessedCurves = ({ piece, outline }: FinishedPiece): Finding[] =>
       kind: 'guessed-curve',
       message: `The curve of side ${side.letter} (R${writeMm(radiusOf(side))}) has not been measured.`,
     }));
+
+function guessedCorner({ outline: { sides, looseCorner } }: FinishedPiece): Finding[] {
+  if (looseCorner === undefined) return [];
+  const { segment, from, cornerDeg = 0 } = sides[looseCorner];
+  const name = cornerName(looseCorner, sides.length);
+  const message = `Corner ${name} (${writeDegrees(cornerDeg)}°) is still a guess. Measure its angle, or a diagonal.`;
+  return [{ kind: 'guessed-corner', message, at: from, feature: { kind: 'corner', id: segment.id } }];
+}
 
 function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   const { kind, widthMm, depthMm } = cutout;
@@ -48,6 +58,7 @@ const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
 export const doubtsOf = (finished: FinishedPiece): Finding[] => [
   ...narrowStone(finished),
   ...guessedCurves(finished),
+  ...guessedCorner(finished),
   ...finished.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
   ...finished.outline.sides.filter(({ fixed }) => !fixed).map(guess),
 ];

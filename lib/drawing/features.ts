@@ -14,6 +14,9 @@ import { sideById, stationPoint } from './station';
 
 export type Landmark = { feature: Feature; name: string; at: Point };
 
+export const diagonalName = (cornerIds: string[], sides: SolvedSide[]): string =>
+  cornerIds.map((id) => cornerName(sideById(sides, id).segment.order, sides.length)).join(' to ');
+
 /** Everything on a piece that can be selected, with its name and its place. */
 export function landmarksOf({
   piece,
@@ -21,7 +24,6 @@ export function landmarksOf({
   cutouts,
   seams,
 }: FinishedPiece): Landmark[] {
-  const corner = (id: string): string => cornerName(sideById(sides, id).segment.order, sides.length);
   return [
     ...sides.flatMap((side): Landmark[] => {
       const { id, order } = side.segment;
@@ -33,7 +35,7 @@ export function landmarksOf({
     }),
     ...diagonals.map(({ diagonal: { id, cornerIds, overall }, from, to }): Landmark => ({
       feature: { kind: 'diagonal', id },
-      name: `${overall ? 'Overall length' : 'Diagonal'} ${cornerIds.map(corner).join(' to ')}`,
+      name: `${overall ? 'Overall length' : 'Diagonal'} ${diagonalName(cornerIds, sides)}`,
       at: midpoint(from, to),
     })),
     ...cutouts.map(({ cutout: { id }, name, centre }): Landmark => ({

@@ -17,6 +17,7 @@ export type Finding = {
     | 'misfit'
     | 'guess'
     | 'guessed-curve'
+    | 'guessed-corner'
     | 'starting-size'
     | 'narrow';
   /** A sentence with the numbers, without the piece's name. */
@@ -47,6 +48,8 @@ export type SolvedOutline = {
   closed: boolean;
   /** From the last side's end to the first point, when they do not meet. */
   gap?: Span;
+  /** The place of a corner whose angle is still a guess. */
+  looseCorner?: number;
   diagonals: SolvedDiagonal[];
   faults: Finding[];
 };

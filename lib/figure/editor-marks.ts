@@ -11,7 +11,7 @@ import { toScreen } from './viewport';
 
 export type Emphasis = { selected?: Feature; findings: readonly Finding[] };
 
-const DOUBTS: Finding['kind'][] = ['guess', 'starting-size', 'narrow'];
+const DOUBTS: Finding['kind'][] = ['guess', 'guessed-curve', 'guessed-corner', 'starting-size', 'narrow'];
 const [CORNER, HANDLE, FAULT_RING] = [2.5, 5, 10];
 /** Corner handles nearer together than this would hide the outline. */
 const CROWDED = 9;

@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 
 import { cutList, type ListedPiece } from '@/lib/drawing/cut-list';
 import { doubtsOf } from '@/lib/drawing/doubts';
-import { confirmSide } from '@/lib/drawing/edits/measure';
-import { notchSide } from '@/lib/drawing/edits/notches';
+import { curveSide, setRadius } from '@/lib/drawing/edits/curve';
+import { confirmSide, measureSide } from '@/lib/drawing/edits/measure';
+import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
 import type { Feature } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 import { pieceFromTemplate } from '@/lib/drawing/templates';
@@ -12,7 +13,7 @@ import { chordOf, pointAt } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 import { anySoundPiece } from '@/testing/any-piece';
 import { countingIds } from '@/testing/ids';
-import { edited, JOB_NAMES, pieceOf, piecesOfJob } from '@/testing/jobs';
+import { edited, JOB_NAMES, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 import { blemishesOf, textsOf } from '@/testing/read-marks';
 import { battlement } from '@/testing/shapes';
 
@@ -115,6 +116,28 @@ test.each(FRAMES)('an overall length keeps off its notch at $width × $height', 
   expect(boxesMeet(overall.box, notch)).toBe(false);
 });
 
+test('a typed radius is shown as typed, even when the chord has outgrown it', () => {
+  const top = pieceOf({ outline: rectangle(900, 600) });
+  const { id } = top.segments[0];
+  const texts = textsOf(drawn(listed(edited(top, setRadius(id, 550), measureSide(id, 1200)))).marks);
+  expect(texts).toContain('A 1200 · R550');
+});
+
+test('both ears of a sill show their typed width on a small phone', () => {
+  const top = pieceOf({
+    outline: rectangle(1300, 220),
+    measure: [
+      { side: 0, mm: 1300 },
+      { side: 1, mm: 220 },
+    ],
+  });
+  const sill = listed(
+    edited(top, notchCorner(top.segments[0].id, 180, 50), notchCorner(top.segments[1].id, 50, 180)),
+  );
+  const { marks } = drawn(sill, undefined, fitViewport(extentOf(sill), FRAMES[0], 44));
+  expect(textsOf(marks).filter((text) => /^([A-Z] )?50$/.test(text))).toHaveLength(2);
+});
+
 test('a selected cut-out shows its place from its side', () => {
   const kitchen = ofJob('parts-kitchen');
   const { marks } = drawn(kitchen, { kind: 'cutout', id: kitchen.piece.cutouts[0].id });
@@ -128,6 +151,16 @@ test('red is for faults, not doubts', () => {
     ['core-bow-tie', 'core-open-l', 'parts-sink-off-the-edge', 'site-typo-behind-a-diagonal'].every(hasRed),
   ).toBe(true);
   expect(hasRed('parts-kitchen')).toBe(false);
+  const sketched = pieceOf({
+    outline: [
+      [0, 0],
+      [1000, 0],
+      [830, 500],
+      [0, 0],
+    ],
+  });
+  const { marks } = drawn(listed(edited(sketched, curveSide(sketched.segments[0].id))));
+  expect(marks.filter((mark) => mark.kind === 'path' && mark.stroke === 'fault')).toEqual([]);
 });
 
 test('a piece with no side or one side, and a selection that is gone, draw cleanly everywhere', () => {

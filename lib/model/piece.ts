@@ -26,6 +26,8 @@ const segmentSchema = z.object({
   measuredMm: z.number().optional(),
   /** While derived, as long as that side: the other side of its notch. */
   twinId: idField.optional(),
+  /** Made by a notch: keeps its angle to that side when corners give. */
+  followsId: idField.optional(),
   source: sourceField,
   curved: z.boolean(),
   /** Which side of the direction of travel an arc lies on. */

@@ -7,6 +7,7 @@ import {
   remeasureDiagonal,
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
+import { diagonalName } from '@/lib/drawing/features';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { distance } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
@@ -38,7 +39,7 @@ export function DiagonalPanel({
     ...lengthMeasure(label, measured?.measuredMm ?? drawnMm, (mm, source) =>
       editor.apply(measured ? remeasureDiagonal(measured.id, mm, source) : measureDiagonal(a, b, mm, source)),
     ),
-    caption: `${label} · ${measured ? (measured.source === 'laser' ? 'laser' : 'typed') : 'derived'}`,
+    caption: `${measured?.overall ? label : `${label} ${diagonalName([a, b], outline.sides)}`} · ${measured ? (measured.source === 'laser' ? 'laser' : 'typed') : 'derived'}`,
     derived: !measured,
     spare: measured && { label: 'Clear', onPress: () => editor.act(removeDiagonal(measured.id)) },
   };

@@ -4,10 +4,16 @@ import { Chip, ChipRow } from '@/components/choices';
 import type { Measure } from '@/components/measure/measure-field';
 import { useLeaving } from '@/components/use-leaving';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
-import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
+import {
+  notchCorner,
+  notchSide,
+  startingCornerNotchMm,
+  startingNotch,
+  type Notch,
+} from '@/lib/drawing/edits/notches';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
-import { chordOf } from '@/lib/geometry/span';
+import type { Outcome } from '@/lib/model/outcome';
 
 import type { Editor } from '../use-editor';
 import { EditorPad } from './editor-pad';
@@ -78,22 +84,29 @@ function OnLeaving({ run }: { run: () => void }): null {
   return null;
 }
 
+/** A size that shows its starting value faintly until it is typed or confirmed. */
+const sizeMeasure = (
+  label: string,
+  typedMm: number | undefined,
+  startingMm: number,
+  save: (mm: number) => Outcome<unknown>,
+): Measure => ({
+  ...lengthMeasure(label, typedMm ?? startingMm, save),
+  derived: typedMm === undefined,
+  spare: typedMm === undefined ? { label: 'Confirm', onPress: () => save(startingMm) } : undefined,
+});
+
 export function SideNotchPanel({ editor, side, outward }: Props & { outward: boolean }): ReactNode {
-  const third = Math.ceil(chordOf(side) / 30) * 10;
-  const { numbers, set, latest } = useNumbers({
-    alongMm: third,
-    widthMm: Math.min(300, third),
-    depthMm: 100,
-    fromEnd: false,
-  });
+  const start = startingNotch(side);
+  const { numbers, set, latest } = useNumbers<Omit<Notch, 'outward'>>({ fromEnd: false });
   return (
     <NotchForm
       {...{ editor, side, numbers, latest }}
       editOf={(notch) => notchSide(side.segment.id, { ...notch, outward })}
       measures={[
-        lengthMeasure('Starts at', numbers.alongMm, (alongMm) => set({ alongMm })),
-        lengthMeasure('Width', numbers.widthMm, (widthMm) => set({ widthMm })),
-        lengthMeasure('Depth', numbers.depthMm, (depthMm) => set({ depthMm })),
+        sizeMeasure('Starts at', numbers.alongMm, start.alongMm, (alongMm) => set({ alongMm })),
+        sizeMeasure('Width', numbers.widthMm, start.widthMm, (widthMm) => set({ widthMm })),
+        sizeMeasure('Depth', numbers.depthMm, start.depthMm, (depthMm) => set({ depthMm })),
       ]}
     >
       <EndChoices
@@ -107,16 +120,16 @@ export function SideNotchPanel({ editor, side, outward }: Props & { outward: boo
 
 export function CornerNotchPanel({ editor, side }: Props): ReactNode {
   const before = around(editor.finished.outline.sides, side.segment.order, -1);
-  const start = (of: SolvedSide): number => Math.min(100, Math.ceil(chordOf(of) / 2));
-  const { numbers, set, latest } = useNumbers({ beforeMm: start(before), afterMm: start(side) });
+  const { numbers, set, latest } = useNumbers<{ beforeMm?: number; afterMm?: number }>({});
+  const offSide = (of: SolvedSide, size: keyof typeof numbers): Measure =>
+    sizeMeasure(`Off side ${of.letter}`, numbers[size], startingCornerNotchMm(of), (mm) =>
+      set({ [size]: mm }),
+    );
   return (
     <NotchForm
       {...{ editor, side, numbers, latest }}
       editOf={({ beforeMm, afterMm }) => notchCorner(side.segment.id, beforeMm, afterMm)}
-      measures={[
-        lengthMeasure(`Off side ${before.letter}`, numbers.beforeMm, (beforeMm) => set({ beforeMm })),
-        lengthMeasure(`Off side ${side.letter}`, numbers.afterMm, (afterMm) => set({ afterMm })),
-      ]}
+      measures={[offSide(before, 'beforeMm'), offSide(side, 'afterMm')]}
     >
       <ChipRow>
         <Chip

@@ -21,7 +21,7 @@ export const confirmSide = (sideId: string): PieceEdit =>
   onSide(sideId, (piece, side, newId) => measureSide(sideId, Number(writeMm(chordOf(side))))(piece, newId));
 
 export const clearSide = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, side) => patchSide(piece, side, UNMEASURED));
+  onSide(sideId, (piece, side) => patchSide(piece, side, { ...UNMEASURED, twinId: side.segment.twinId }));
 
 export const measureAngle = (cornerId: string, typed: number): PieceEdit =>
   onSide(cornerId, (piece, side) => {
@@ -52,6 +52,10 @@ export const measureAngleByLegs = (cornerId: string, legsMm: [number, number], a
       cornerAngle: { legsMm, acrossMm, reflex: side.cornerDeg > 180 },
     });
   });
+
+/** Takes the derived angle for a measured one. */
+export const confirmAngle = (cornerId: string): PieceEdit =>
+  onSide(cornerId, (piece, { cornerDeg = 0 }, newId) => measureAngle(cornerId, cornerDeg)(piece, newId));
 
 export const clearAngle = (cornerId: string): PieceEdit =>
   onSide(cornerId, (piece, side) => patchSide(piece, side, ANGLE_UNMEASURED));

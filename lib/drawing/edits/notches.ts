@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { advance, towards, type Point } from '@/lib/geometry/point';
-import { chordOf } from '@/lib/geometry/span';
+import { chordOf, type Span } from '@/lib/geometry/span';
 import type { NewId } from '@/lib/model/fields';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Diagonal, Piece, Segment } from '@/lib/model/piece';
@@ -12,11 +12,21 @@ import { solveOutline } from '../solve/solve-outline';
 import { ANGLE_UNMEASURED, onSide, UNMEASURED, type PieceEdit } from './change';
 import { redrawInPlace, sidesAsShown } from './redraw';
 
-export type Notch = { alongMm: number; widthMm: number; depthMm: number; outward: boolean; fromEnd: boolean };
+type Sizes = { alongMm: number; widthMm: number; depthMm: number };
 
-/** A new side with the finish and allowance of the one that it is in. */
+/** A size that is left out is drawn at its starting value, and stays derived. */
+export type Notch = Partial<Sizes> & { outward: boolean; fromEnd: boolean };
+
+export function startingNotch(side: Span): Sizes {
+  const third = Math.ceil(chordOf(side) / 30) * 10;
+  return { alongMm: third, widthMm: Math.min(300, third), depthMm: 100 };
+}
+
+export const startingCornerNotchMm = (side: Span): number => Math.min(100, Math.ceil(chordOf(side) / 2));
+
+/** A new side with the finish and allowance of the one that it is in, and true to it. */
 const within = (
-  { edge, backsplashHeightMm, allowanceMm }: Segment,
+  { id: followsId, edge, backsplashHeightMm, allowanceMm }: Segment,
   id: string,
   from: Point,
   to: Point,
@@ -27,6 +37,7 @@ const within = (
   backsplashHeightMm,
   allowanceMm,
   measuredMm,
+  followsId,
 });
 
 /** A measured side keeps its length as an overall one, from which what is left of it is derived. */
@@ -47,14 +58,13 @@ const withOveralls = (outcome: Outcome<Piece>, overalls: Diagonal[]): Outcome<Pi
   andThen(outcome, (piece) => accept({ ...piece, diagonals: [...piece.diagonals, ...overalls] }));
 
 /** A notch into a side, as for a pillar, or a bump-out from it. `alongMm` is from a corner to its near edge. */
-export const notchSide = (
-  sideId: string,
-  { alongMm, widthMm, depthMm, outward, fromEnd }: Notch,
-): PieceEdit =>
+export const notchSide = (sideId: string, { outward, fromEnd, ...typed }: Notch): PieceEdit =>
   onSide(sideId, (piece, side, newId) =>
     andThen(sidesAsShown(piece), (shown) => {
       if (side.sweep) return refuse('Only a straight side takes a notch or a bump-out.');
       const whole = shown[side.segment.order];
+      const start = startingNotch(side);
+      const { alongMm = start.alongMm, widthMm = start.widthMm, depthMm = start.depthMm } = typed;
       if (alongMm + widthMm > (whole.measuredMm ?? chordOf(side)) - LIMITS.minLengthMm) {
         return refuse(
           `That reaches ${writeMm(alongMm + widthMm)} mm along a side of ${writeMm(chordOf(side))} mm. At a corner, tap the corner instead.`,
@@ -64,13 +74,17 @@ export const notchSide = (
       const startMm = fromEnd ? chordOf(side) - alongMm - widthMm : alongMm;
       const [a, d] = [startMm, startMm + widthMm].map((mm) => advance(side.from, along, mm));
       const [b, c] = [a, d].map((point) => advance(point, side.outward, outward ? depthMm : -depthMm));
-      const into = within(whole, newId(), a, b, depthMm);
+      const into = within(whole, newId(), a, b, typed.depthMm);
       const parts: Segment[] = [
-        { ...drawnBetween(whole, side.from, a), ...UNMEASURED, measuredMm: fromEnd ? undefined : alongMm },
+        {
+          ...drawnBetween(whole, side.from, a),
+          ...UNMEASURED,
+          measuredMm: fromEnd ? undefined : typed.alongMm,
+        },
         into,
-        within(whole, newId(), b, c, widthMm),
+        within(whole, newId(), b, c, typed.widthMm),
         { ...within(whole, newId(), c, d), twinId: into.id },
-        within(whole, newId(), d, side.to, fromEnd ? alongMm : undefined),
+        within(whole, newId(), d, side.to, fromEnd ? typed.alongMm : undefined),
       ];
       const segments = shown.flatMap((each) => (each === whole ? parts : [each]));
       return withOveralls(
@@ -80,13 +94,15 @@ export const notchSide = (
     }),
   );
 
-/** Takes a block out of a corner: `beforeMm` off the side that ends there, `afterMm` off the one that starts there. */
-export const notchCorner = (cornerId: string, beforeMm: number, afterMm: number): PieceEdit =>
+/** Takes a block out of a corner: one length off the side that ends there, and one off the side that starts there. */
+export const notchCorner = (cornerId: string, typedBeforeMm?: number, typedAfterMm?: number): PieceEdit =>
   onSide(cornerId, (piece, after, newId) =>
     andThen(sidesAsShown(piece), (shown) => {
       const before = around(solveOutline(piece).sides, after.segment.order, -1);
       if (after.cornerDeg === undefined || before.sweep || after.sweep)
         return refuse('A notch needs a corner between two straight sides.');
+      const beforeMm = typedBeforeMm ?? startingCornerNotchMm(before);
+      const afterMm = typedAfterMm ?? startingCornerNotchMm(after);
       for (const [side, mm] of [
         [before, beforeMm],
         [after, afterMm],
@@ -99,7 +115,7 @@ export const notchCorner = (cornerId: string, beforeMm: number, afterMm: number)
       const onward = towards(after.from, after.to);
       const a = advance(after.from, towards(before.to, before.from), beforeMm);
       const [b, c] = [a, after.from].map((point) => advance(point, onward, afterMm));
-      const step = within(after.segment, newId(), a, b, afterMm);
+      const step = within(after.segment, newId(), a, b, typedAfterMm);
       const segments = shown.flatMap((each): Segment[] => {
         if (each.id === cornerId) {
           const rest = {
@@ -113,7 +129,7 @@ export const notchCorner = (cornerId: string, beforeMm: number, afterMm: number)
         return [
           { ...drawnBetween(each, before.from, a), ...UNMEASURED },
           step,
-          within(each, newId(), b, c, beforeMm),
+          within(each, newId(), b, c, typedBeforeMm),
         ];
       });
       // The corner is gone, and its diagonals with it. An overall length that started there now starts at the notch.

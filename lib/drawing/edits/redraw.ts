@@ -1,18 +1,17 @@
-import { LIMITS, TOLERANCE } from '@/constants/limits';
+import { LIMITS } from '@/constants/limits';
 import { distanceTo } from '@/lib/geometry/contact';
 import { best } from '@/lib/geometry/loop';
 import { distance, dot, type Point } from '@/lib/geometry/point';
-import { chordOf, type Span } from '@/lib/geometry/span';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
-import type { CornerAngle, Cutout, Diagonal, Piece, Segment, Station } from '@/lib/model/piece';
+import type { CornerAngle, Cutout, Piece, Segment, Station } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
 import { drawnBetween, drawnSpans, endOf, startOf, windingOf, withSegments } from '../drawn';
 import { placeCutouts } from '../parts/cutouts';
 import type { SolvedSide } from '../shapes';
-import { overallSpan } from '../solve/overalls';
 import { solveOutline } from '../solve/solve-outline';
 import { sideById, stationAt, stationPoint } from '../station';
+import { withoutBrokenTies } from './broken-ties';
 import { standAt } from './cutouts';
 
 /**
@@ -29,27 +28,6 @@ export function sidesAsShown(piece: Piece): Outcome<Segment[]> {
 
 const seenFromOutside = (angle: CornerAngle): CornerAngle =>
   'degrees' in angle ? { degrees: 360 - angle.degrees } : { ...angle, reflex: !angle.reflex };
-
-/** An overall length or a twin that the new drawing no longer bears out was changed by the edit, and must not pull it back. */
-function withoutBrokenTies(piece: Piece): Piece {
-  const spans = drawnSpans(piece);
-  const orderOf = (id: string | undefined): number =>
-    piece.segments.findIndex((segment) => segment.id === id);
-  const agrees = (span: Span, mm = Infinity): boolean =>
-    Math.abs(chordOf(span) - mm) <= TOLERANCE.closingMm + TOLERANCE.touchMm;
-  const holds = (diagonal: Diagonal): boolean =>
-    (piece.closed || orderOf(diagonal.cornerIds[0]) < orderOf(diagonal.cornerIds[1])) &&
-    agrees(overallSpan(diagonal, piece, spans), diagonal.measuredMm);
-  return {
-    ...piece,
-    diagonals: piece.diagonals.filter((diagonal) => !diagonal.overall || holds(diagonal)),
-    segments: piece.segments.map((each) =>
-      each.twinId && !agrees(spans[each.order], piece.segments[orderOf(each.twinId)]?.measuredMm)
-        ? { ...each, twinId: undefined }
-        : each,
-    ),
-  };
-}
 
 /** Gives a piece a new outline. Whatever referred to a side or corner that is gone goes too. */
 export function redraw(piece: Piece, segments: Segment[]): Outcome<Piece> {
@@ -73,7 +51,7 @@ export function redraw(piece: Piece, segments: Segment[]): Outcome<Piece> {
     },
     segments,
   );
-  const redrawn = withoutBrokenTies(drawn);
+  const redrawn = withoutBrokenTies(drawn, solveOutline(piece).sides);
   if (windingOf(drawnSpans(redrawn)) === solveOutline(piece).winding) return accept(redrawn);
   // An outline that is still growing can change which side the stone is on. Its corners must not move for that.
   const turned = redrawn.segments.map((each) => ({

@@ -47,7 +47,14 @@ export const copyPiece =
       return accept(
         withSegments(
           copy,
-          shown.map((each) => ({ ...each, ...UNMEASURED, ...ANGLE_UNMEASURED, id: fresh(each.id) })),
+          shown.map((each) => ({
+            ...each,
+            ...UNMEASURED,
+            ...ANGLE_UNMEASURED,
+            id: fresh(each.id),
+            twinId: each.twinId && fresh(each.twinId),
+            followsId: each.followsId && fresh(each.followsId),
+          })),
         ),
       );
     });

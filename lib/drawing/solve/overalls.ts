@@ -39,16 +39,27 @@ export function overallSpan(overall: Diagonal, piece: Piece, spans: Span[]): Spa
   );
 }
 
+/** Sides in `guessed` were never measured, and only keep their drawn length. */
+type Known = { lengths: (number | undefined)[]; guessed: Set<number> };
+
 /**
  * The measured lengths, and those that a notch ties to them: what is left of a side that was measured overall, and
  * the second side of the notch itself.
  */
-export function knownLengths(piece: Piece, drawn: Span[]): (number | undefined)[] {
+export function knownLengths(piece: Piece, drawn: Span[]): Known {
   const { segments } = piece;
-  const lengths = segments.map(
-    ({ measuredMm, twinId }) =>
-      measuredMm ?? (twinId ? segments.find(({ id }) => id === twinId)?.measuredMm : undefined),
-  );
+  const lengths = segments.map(({ measuredMm }) => measuredMm);
+  const guessed = new Set<number>();
+  const guess = (side: number): number => {
+    if (lengths[side] === undefined) guessed.add(side);
+    return (lengths[side] ??= chordOf(drawn[side]));
+  };
+  segments.forEach(({ twinId }, side) => {
+    const twin = twinId ? segments.findIndex(({ id }) => id === twinId) : -1;
+    if (twin < 0) return;
+    lengths[twin] ??= lengths[side];
+    lengths[side] ??= guess(twin);
+  });
   const runs = piece.diagonals
     .filter(({ overall }) => overall)
     .map((overall) => ({ mm: overall.measuredMm, terms: termsOf(overall, piece, drawn) }))
@@ -59,10 +70,8 @@ export function knownLengths(piece: Piece, drawn: Span[]): (number | undefined)[
       ({ side }) => chordOf(drawn[side]),
     );
     if (!rest) continue;
-    const others = sum(terms, (term) =>
-      term === rest ? 0 : term.sign * (lengths[term.side] ?? chordOf(drawn[term.side])),
-    );
+    const others = sum(terms, (term) => (term === rest ? 0 : term.sign * guess(term.side)));
     if ((mm - others) * rest.sign >= LIMITS.minLengthMm) lengths[rest.side] = (mm - others) * rest.sign;
   }
-  return lengths;
+  return { lengths, guessed };
 }

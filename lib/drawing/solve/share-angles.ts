@@ -3,20 +3,39 @@ import { best } from '@/lib/geometry/loop';
 import type { Facing } from './facing';
 import type { Readings, Traverse } from './traverse';
 
+/** More than any pair of facing sides weighs. */
+const NOTCH_WEIGHT = 1e5;
+
 /**
  * Sets each measured corner, and lets one other take up the difference: the one that keeps facing sides parallel.
  * That one may be measured itself, and then passes on only what is left, so confirming an angle moves nothing.
  */
 export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[][]): Traverse {
-  const turns = [...drawn.turns];
+  let turns = [...drawn.turns];
   const settled = new Set<number>();
 
-  const skewIfTakenBy = (taker: number, difference: number): number => {
+  const swingsOf = (tried: number[]): number[] => {
     let swing = 0;
-    const swings = turns.map(
-      (turn, index) => (swing += turn - drawn.turns[index] - (index === taker ? difference : 0)),
-    );
+    return tried.map((turn, index) => (swing += turn - drawn.turns[index]));
+  };
+  // The sides of a notch swing with the side that they follow, unless a corner of theirs was measured.
+  const takenBy = (taker: number, difference: number): number[] => {
+    const tried = turns.map((turn, index) => turn - (index === taker ? difference : 0));
+    const swings = swingsOf(tried);
+    readings.leaders.forEach((leader, side) => {
+      const next = (side + 1) % tried.length;
+      if (leader === undefined || settled.has(side) || settled.has(next)) return;
+      tried[side] += swings[leader] - swings[side];
+      tried[next] -= swings[leader] - swings[side];
+    });
+    return tried;
+  };
+  const skewOf = (tried: number[]): number => {
+    const swings = swingsOf(tried);
     let skew = 0;
+    readings.leaders.forEach((leader, side) => {
+      if (leader !== undefined) skew += NOTCH_WEIGHT * Math.abs(swings[side] - swings[leader]);
+    });
     facing.forEach((others, side) => {
       for (const { other, weight } of others) skew += weight * Math.abs(swings[side] - swings[other]);
     });
@@ -42,9 +61,9 @@ export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[
     const free = turns.map((_, index) => index).filter((index) => !settled.has(index));
     const taker = best(
       free,
-      (index) => -skewIfTakenBy(index, difference) / Math.abs(difference) - swung(index) * 1e-4,
+      (index) => -skewOf(takenBy(index, difference)) / Math.abs(difference) - swung(index) * 1e-4,
     );
-    if (taker !== undefined) turns[taker] -= difference;
+    if (taker !== undefined) turns = takenBy(taker, difference);
   });
   return { ...drawn, turns };
 }

@@ -3,14 +3,11 @@ import { best } from '@/lib/geometry/loop';
 import { advance, cross, dot, ORIGIN, type Point } from '@/lib/geometry/point';
 
 import type { Facing } from './facing';
-import { directionsOf, nearlyParallel, type Readings, type Traverse } from './traverse';
+import { derivedSides, directionsOf, nearlyParallel, type Readings, type Traverse } from './traverse';
 
 type Share = { side: number; mm: number }[];
 
 const EXACT_MM = 1e-7;
-
-const derivedSides = (readings: Readings): number[] =>
-  readings.lengths.flatMap((mm, side) => (mm === undefined ? [side] : []));
 
 /** Measured sides that face each other change as one, so that confirming a length moves nothing. */
 function measuredGroups(readings: Readings, facing: Facing[][]): number[][] {

@@ -18,6 +18,7 @@ import type { SolvedOutline, SolvedSide } from '../shapes';
 import { sideById } from '../station';
 import { facingSides, type Facing } from './facing';
 import { freeCorners } from './free-corners';
+import { looseCorner } from './loose-corner';
 import { outlineFaults } from './outline-faults';
 import { knownLengths, overallSpan } from './overalls';
 import { shareAngles } from './share-angles';
@@ -36,11 +37,23 @@ const NOTHING_DRAWN: SolvedOutline = {
 const isCorner = ({ closed, segments }: Piece, index: number): boolean =>
   closed ? segments.length > 2 : index > 0;
 
-function readingsOf(piece: Piece, drawn: Span[], winding: 1 | -1): Readings {
+/** A notch in what is left of a notched side follows the same wall. */
+function leaderOf({ segments }: Piece, side: number): number | undefined {
+  const chain = [side];
+  for (let id = segments[side].followsId; id; id = segments[chain[0]].followsId) {
+    const leader = segments.findIndex((segment) => segment.id === id);
+    if (leader < 0 || chain.includes(leader)) break;
+    chain.unshift(leader);
+  }
+  return chain[0] === side ? undefined : chain[0];
+}
+
+function readingsOf(piece: Piece, lengths: Readings['lengths'], winding: 1 | -1): Readings {
   const { segments, closed } = piece;
   return {
     closed,
-    lengths: knownLengths(piece, drawn),
+    lengths,
+    leaders: segments.map((_, side) => leaderOf(piece, side)),
     turns: segments.map(({ cornerAngle }, index) =>
       cornerAngle && isCorner(piece, index) ? winding * toRadians(180 - degreesOf(cornerAngle)) : undefined,
     ),
@@ -76,9 +89,11 @@ function solve(piece: Piece): SolvedOutline {
   if (piece.segments.length === 0) return NOTHING_DRAWN;
   const drawn = drawnSpans(piece);
   const winding = windingOf(drawn);
-  const readings = readingsOf(piece, drawn, winding);
+  const { lengths, guessed } = knownLengths(piece, drawn);
+  const readings = readingsOf(piece, lengths, winding);
   const facing = piece.closed ? facingOf(drawn, winding) : [];
-  const held = shareLengths(shareAngles(traverseOf(drawn), readings, facing), readings, facing);
+  const walked = traverseOf(drawn);
+  const held = shareLengths(shareAngles(walked, readings, facing), readings, facing);
   const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
   const fixed = freed?.fixed ?? fixedByClosing(held, readings);
 
@@ -101,13 +116,17 @@ function solve(piece: Piece): SolvedOutline {
       letter: letterOf(index),
       outward: times(leftOf(towards(from, to)), -winding),
       cornerDeg: isCorner(piece, index) ? insideDegrees(turn) : undefined,
-      fixed: fixed[index],
+      fixed: fixed[index] && !guessed.has(index),
     };
   });
   const outline = {
     sides,
     winding,
     closed,
+    looseCorner:
+      closed && !piece.regular && last > 2
+        ? looseCorner(walked, held, freed?.traverse ?? held, readings)
+        : undefined,
     gap: closed ? undefined : line(points[last], points[0]),
     diagonals: piece.diagonals.map((diagonal) => {
       const [a, b] = diagonal.cornerIds.map((id) => sideById(sides, id).from);

@@ -11,8 +11,13 @@ export type Readings = {
   closed: boolean;
   turns: (number | undefined)[];
   lengths: (number | undefined)[];
+  /** For each side of a notch, the side that it keeps its angle to. */
+  leaders: (number | undefined)[];
   diagonals: { from: number; to: number; mm: number }[];
 };
+
+export const derivedSides = (readings: Readings): number[] =>
+  readings.lengths.flatMap((mm, side) => (mm === undefined ? [side] : []));
 
 export function traverseOf(spans: Span[]): Traverse {
   const headings = spans.map(({ from, to }) => bearing(from, to));

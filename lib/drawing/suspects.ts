@@ -1,18 +1,22 @@
+import { TOLERANCE } from '@/constants/limits';
 import { advance, distance, dot, minus, ORIGIN, towards, type Point } from '@/lib/geometry/point';
+import { chordOf } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 import { checkLength, writeMm } from '@/lib/units/length';
 
 import { drawnSpans, letterOf } from './drawn';
+import { diagonalName } from './features';
 import type { Feature } from './shapes';
 import { knownLengths, sidesUnder } from './solve/overalls';
 import { solveOutline } from './solve/solve-outline';
 import { nearlyParallel } from './solve/traverse';
+import { sideById } from './station';
 
-/** A measured side, or the overall length of a notched one. */
+/** A measured side, a diagonal, or the overall length of a notched side. */
 type Reading = { feature: Feature; name: string; mm: number };
 
-/** `closingMm` is the number that would close the outline in its place, if one would. */
-export type Suspect = Reading & { closingMm?: number };
+/** `closingMm` would close the outline in its place. `expectedMm` is what the sides alone make a diagonal. */
+export type Suspect = Reading & { closingMm?: number; expectedMm?: number };
 
 const MOST_SUSPECTS = 4;
 
@@ -40,8 +44,8 @@ function rereadAs(piece: Piece, { feature }: Reading, measuredMm: number): Piece
 /** How far the outline's end moves for a millimetre more. For a notch it does not: the rest of its side gives. */
 function pullOf(piece: Piece, reading: Reading): Point {
   const drawn = drawnSpans(piece);
-  const [before, after] = [piece, rereadAs(piece, reading, reading.mm + 1)].map((each) =>
-    knownLengths(each, drawn),
+  const [before, after] = [piece, rereadAs(piece, reading, reading.mm + 1)].map(
+    (each) => knownLengths(each, drawn).lengths,
   );
   return solveOutline(piece).sides.reduce(
     (pull, { from, to }, side) => advance(pull, towards(from, to), (after[side] ?? 0) - (before[side] ?? 0)),
@@ -50,9 +54,9 @@ function pullOf(piece: Piece, reading: Reading): Point {
 }
 
 /** The measurements in which a wrong number would leave this gap: those that run along it, or failing that, nearest to it. */
-export function gapSuspects(piece: Piece): Suspect[] {
+function gapSuspects(piece: Piece): Suspect[] {
   const { gap } = solveOutline(piece);
-  if (!gap) return [];
+  if (!gap || !piece.closed) return [];
   const way = towards(gap.from, gap.to);
   const pulling = readingsOf(piece)
     .map((reading) => ({ reading, pull: pullOf(piece, reading) }))
@@ -65,4 +69,34 @@ export function gapSuspects(piece: Piece): Suspect[] {
     const closes = checkLength(mm).ok && solveOutline(rereadAs(piece, reading, mm)).closed;
     return { ...reading, closingMm: closes ? mm : undefined };
   });
+}
+
+/**
+ * The numbers to check when there is a gap, a corner has moved far or a diagonal is missed. The sides are tried on
+ * their own: a diagonal is suspect if it is further off than they are.
+ */
+export function suspectsOf(piece: Piece): Suspect[] {
+  const bare = { ...piece, diagonals: piece.diagonals.filter(({ overall }) => overall) };
+  const freed = solveOutline(bare).faults.some(({ kind }) => kind === 'freed-corner');
+  const segments = piece.segments.map((each) => ({ ...each, cornerAngle: undefined }));
+  const held = freed ? { ...bare, segments } : bare;
+  const { sides, gap } = solveOutline(held);
+  const gapMm = gap && piece.closed ? chordOf(gap) : 0;
+  const missOf = ({ mm, expectedMm = mm }: Suspect): number => Math.abs(mm - expectedMm);
+  const diagonals = piece.diagonals
+    .filter(({ overall }) => !overall)
+    .map(({ id, cornerIds, measuredMm }): Suspect => {
+      const [a, b] = cornerIds.map((corner) => sideById(sides, corner));
+      const name = `diagonal ${diagonalName(cornerIds, sides)}`;
+      return {
+        feature: { kind: 'diagonal', id },
+        name,
+        mm: measuredMm,
+        expectedMm: distance(a.from, b.from),
+      };
+    })
+    .filter((diagonal) => missOf(diagonal) > gapMm + TOLERANCE.diagonalMissMm)
+    .sort((a, b) => missOf(b) - missOf(a));
+  const sidesCleared = diagonals.length > 0 && missOf(diagonals[0]) > 2 * gapMm;
+  return [...diagonals.slice(0, MOST_SUSPECTS), ...(sidesCleared ? [] : gapSuspects(held))];
 }

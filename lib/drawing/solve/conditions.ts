@@ -1,0 +1,104 @@
+import { LuDecomposition, Matrix } from 'ml-matrix';
+
+import { TOLERANCE } from '@/constants/limits';
+import { toRadians, towards, wrapAngle, type Point } from '@/lib/geometry/point';
+
+import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
+
+/** A condition on the unknowns (every turn, then each derived side's log length), to first order, in millimetres. */
+type Condition = { slopes: Float64Array; miss: number; slack: number };
+
+const CORNER_STIFFNESS = 10;
+/**
+ * Closing must hold. Diagonals and angles give way to each other where there are more than the shape needs. That a
+ * notch is true to its side is only assumed, and gives way to any of them.
+ */
+const [FIRM, YIELDING, ASSUMED] = [1e-7, 1e-2, 1e2];
+/** Weighs a missed angle against a missed diagonal as their tolerances do. */
+const MM_PER_RADIAN = TOLERANCE.diagonalMissMm / toRadians(TOLERANCE.angleMissDeg);
+export const GIVE = 1 / Math.sqrt(CORNER_STIFFNESS);
+
+/** `held` is the outline before any corner was freed. */
+export function conditionsAt(traverse: Traverse, held: Traverse, readings: Readings): Condition[] {
+  const [points, derived] = [pointsOf(traverse), derivedSides(readings)];
+  const corners = traverse.turns.length;
+  const blank = (): Float64Array => new Float64Array(corners + derived.length);
+
+  const reach = (from: number, to: number, { x, y }: Point, wanted: number, slack: number): Condition => {
+    const slopes = blank();
+    const end = points[to];
+    for (let at = from + 1; at < to; at++)
+      slopes[at] = GIVE * ((end.x - points[at].x) * y - (end.y - points[at].y) * x);
+    derived.forEach((side, place) => {
+      if (side < from || side >= to) return;
+      slopes[corners + place] =
+        (points[side + 1].x - points[side].x) * x + (points[side + 1].y - points[side].y) * y;
+    });
+    return { slopes, miss: wanted - ((end.x - points[from].x) * x + (end.y - points[from].y) * y), slack };
+  };
+  const turning = (from: number, to: number, miss: number, slack: number): Condition => ({
+    slopes: blank().fill(GIVE * MM_PER_RADIAN, from, to),
+    miss: miss * MM_PER_RADIAN,
+    slack,
+  });
+
+  const conditions = readings.diagonals.map(({ from, to, mm }) =>
+    reach(from, to, towards(points[from], points[to]), mm, YIELDING),
+  );
+  readings.turns.forEach((turn, at) => {
+    if (turn !== undefined) conditions.push(turning(at, at + 1, turn - traverse.turns[at], YIELDING));
+  });
+  readings.leaders.forEach((leader, side) => {
+    if (leader === undefined) return;
+    const [from, to] = [Math.min(leader, side) + 1, Math.max(leader, side) + 1];
+    let miss = 0;
+    for (let at = from; at < to; at++) miss += held.turns[at] - traverse.turns[at];
+    conditions.push(turning(from, to, miss, ASSUMED));
+  });
+  if (readings.closed) {
+    const whole = traverse.turns.reduce((total, turn) => total + turn, 0);
+    conditions.push(
+      reach(0, corners, { x: 1, y: 0 }, 0, FIRM),
+      reach(0, corners, { x: 0, y: 1 }, 0, FIRM),
+      turning(0, corners, -wrapAngle(whole), FIRM),
+    );
+  }
+  return conditions;
+}
+
+export function factorise(conditions: Condition[]): LuDecomposition {
+  const normal = new Matrix(conditions.length, conditions.length);
+  conditions.forEach(({ slopes, slack }, row) => {
+    for (let column = 0; column <= row; column++) {
+      const other = conditions[column].slopes;
+      let product = column === row ? slack : 0;
+      for (let at = 0; at < slopes.length; at++) product += slopes[at] * other[at];
+      normal.set(row, column, product).set(column, row, product);
+    }
+  });
+  return new LuDecomposition(normal);
+}
+
+/** The smallest change in the unknowns that makes good the given misses. */
+export function leastChange(
+  conditions: Condition[],
+  factors: LuDecomposition,
+  misses: number[],
+): Float64Array {
+  const pulls = factors.solve(Matrix.columnVector(misses)).getColumn(0);
+  const change = new Float64Array(conditions[0].slopes.length);
+  conditions.forEach(({ slopes }, row) => {
+    for (let at = 0; at < change.length; at++) change[at] += slopes[at] * pulls[row];
+  });
+  return change;
+}
+
+/** Tells whether the conditions alone would undo a change in an unknown. */
+export function fixedBy(conditions: Condition[], factors?: LuDecomposition): (unknown: number) => boolean {
+  const firm = conditions.map((each) => ({ ...each, slack: Math.min(each.slack, YIELDING) }));
+  const known = factors && conditions.every(({ slack }) => slack <= YIELDING) ? factors : factorise(firm);
+  return (unknown) => {
+    const pushed = conditions.map(({ slopes }) => slopes[unknown]);
+    return !known.isSingular() && leastChange(conditions, known, pushed)[unknown] > 0.999;
+  };
+}
