@@ -73,7 +73,7 @@ test.describe('with a paired meter', () => {
     await touch(page, 'Corner C/D');
     await sendReading(page, 2100);
     await expect(field(page, 'Diagonal')).toHaveValue('2100');
-    await expect(page.getByText('Diagonal · laser')).toBeVisible();
+    await expect(page.getByText(/^Diagonal .+ to .+ · laser$/)).toBeVisible();
   });
 
   test('a dropped link turns the indicator grey, typing goes on, and the meter comes back', async ({

@@ -144,3 +144,19 @@ test('the sizes of a notch that were never typed are listed as guesses', async (
     'Side D (100 mm) has not been measured.',
   ]);
 });
+
+test('a first tap on a short side that Next has selected keeps it, and a second moves on', async ({
+  page,
+}) => {
+  await touch(page, 'Corner D/A');
+  await tap(page, 'More for this corner', 'Notch');
+  await enter(page, 100);
+  await key(page, 150);
+  await tap(page, 'Add');
+  await touch(page, 'Side E');
+  await enter(page, 160);
+  await touch(page, 'Side F');
+  await expect(page.getByText('Side F · typed')).toBeVisible();
+  await touch(page, 'Side F');
+  await expect(page.getByText(/^Corner .* · Angle$/)).toBeVisible();
+});

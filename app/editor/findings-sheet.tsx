@@ -10,7 +10,7 @@ import { doubtsOf } from '@/lib/drawing/doubts';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { confirmCurve } from '@/lib/drawing/edits/curve';
 import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
-import { confirmAngle, confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
+import { confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
 import type { Finding } from '@/lib/drawing/shapes';
 import { stateOfPiece } from '@/lib/drawing/summary';
 
@@ -23,7 +23,7 @@ const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>>
   'starting-size': confirmCutoutSize,
   guess: confirmSide,
   'guessed-curve': confirmCurve,
-  'guessed-corner': confirmAngle,
+  'guessed-corner': confirmCorner,
 };
 
 /** What Validate says: each fault and doubt with its numbers, a tap from where it is and from mending it. */

@@ -5,7 +5,7 @@ import { finishPiece } from '@/lib/drawing/finish';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
 import type { Labelled } from '@/lib/figure/drafter';
-import { pickFeature, REACH } from '@/lib/figure/pick';
+import { pickFeature, REACH, sameFeature } from '@/lib/figure/pick';
 import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
 import type { Point } from '@/lib/geometry/point';
 
@@ -39,6 +39,7 @@ type Props = { editor: Editor; thicknessMm: number; corner: ReactNode };
 export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
   const picture = useRef<PictureHandle>(null);
+  const lastTap = useRef<{ on: FinishedPiece['piece']; hit?: Feature }>(undefined);
   const { finished, tool } = editor;
   const shown = shownPiece(editor, thicknessMm);
   const drawing = isDrawing(editor);
@@ -65,6 +66,18 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
       }),
   });
 
+  // Only a second tap moves on to a neighbour. A first one on what Next has selected means just that.
+  const tap = (at: Point, view: Viewport): void => {
+    const { on, hit } = lastTap.current ?? {};
+    const touch = touchAt(
+      at,
+      view,
+      on === finished.piece && sameFeature(hit, selected?.feature) ? hit : undefined,
+    );
+    lastTap.current = { on: finished.piece, hit: touch.pick() };
+    tapCanvas(editor, touch);
+  };
+
   return (
     <ZoomCanvas
       ref={canvas}
@@ -72,7 +85,7 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
       bounds={boundsOf(finished, drawing)}
       margin={drawing ? MARGIN / 2 : MARGIN}
       corner={corner}
-      onTap={(at, view) => tapCanvas(editor, touchAt(at, view, selected?.feature))}
+      onTap={tap}
       grab={(at, view) => grabFeature(editor, pickFeature(finished, [], view, at), at, view)}
     >
       {(view) => (

@@ -1,7 +1,8 @@
-import { drawnSpans } from '@/lib/drawing/drawn';
+import { cornerName, drawnSpans } from '@/lib/drawing/drawn';
 import { clearSide, removeDiagonal } from '@/lib/drawing/edits/measure';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import type { Finding } from '@/lib/drawing/shapes';
+import { cornersByEye } from '@/lib/drawing/solve/loose-corner';
 import { knownLengths } from '@/lib/drawing/solve/overalls';
 import { suspectsOf, type Suspect } from '@/lib/drawing/suspects';
 import { writeMm } from '@/lib/units/length';
@@ -66,6 +67,21 @@ function outOfSquare(editor: Editor): Action[] {
   return triangle ? [last] : [diagonal, last];
 }
 
+/** A corner that was drawn by eye is the likeliest cause of a gap. */
+function cornerByEye(editor: Editor): Action[] {
+  const { piece } = editor.finished;
+  const [place] = piece.segments.length > 3 ? cornersByEye(piece) : [];
+  if (place === undefined) return [];
+  return [
+    {
+      title: `Measure corner ${cornerName(place, piece.segments.length)}`,
+      detail: 'Its angle is only as drawn',
+      icon: 'corner-down-right',
+      run: () => editor.select({ kind: 'corner', id: piece.segments[place].id }, 'Angle'),
+    },
+  ];
+}
+
 /** What can be done about a fault. One wrong number causes several, so its suspects stand under the first. */
 export function remediesFor(editor: Editor, finding: Finding): Action[] {
   const { piece, faults } = editor.finished;
@@ -75,5 +91,5 @@ export function remediesFor(editor: Editor, finding: Finding): Action[] {
     return [{ title: 'Close the outline', icon: 'check', run: () => closeDrawing(editor) }, drawOn];
   if (finding !== faults.find(({ kind }) => MISREADINGS.includes(kind))) return [];
   const suspects = suspectsOf(piece).map((suspect) => reentry(editor, suspect));
-  return finding.kind === 'gap' ? [...suspects, ...outOfSquare(editor)] : suspects;
+  return finding.kind === 'gap' ? [...cornerByEye(editor), ...suspects, ...outOfSquare(editor)] : suspects;
 }

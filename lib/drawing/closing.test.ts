@@ -5,11 +5,12 @@ import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
 import { doubtsOf } from './doubts';
-import { clearSide, measureDiagonal, measureSide } from './edits/measure';
+import { clearAngle, clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
-import { notchSide } from './edits/notches';
+import { notchCorner, notchSide } from './edits/notches';
 import { closeOutline, drawMeasured, drawTo } from './edits/outline';
 import { fitTriangle } from './edits/triangle';
+import { copyPiece } from './edits/whole-piece';
 import { finishPiece } from './finish';
 import { solveOutline } from './solve/solve-outline';
 import { suspectsOf } from './suspects';
@@ -20,6 +21,8 @@ const U = {
   lengths: [3000, 1800, 600, 1200, 1800, 1200, 600, 1800],
   ways: [0, 270, 180, 90, 180, 270, 180, 90],
 };
+
+const PILLAR = { alongMm: 800, widthMm: 150, depthMm: 60, outward: false, fromEnd: false };
 
 const typed = (lengths, ways = CLOCKWISE) =>
   edited(
@@ -82,8 +85,7 @@ describe('the suspects of a gap', () => {
 
   test('are the overall length of a notched side, and not the notch', () => {
     const top = pieceOf({ outline: rectangle(2000, 600), measure: [{ side: 0, mm: 2430 }] });
-    const pillar = { alongMm: 800, widthMm: 150, depthMm: 60, outward: false, fromEnd: false };
-    const notched = edited(top, notchSide(idOf(top, 0), pillar), measureSide(idOf(top, 2), 2340));
+    const notched = edited(top, notchSide(idOf(top, 0), PILLAR), measureSide(idOf(top, 2), 2340));
     expect(named(notched)).toEqual([
       ['the overall length from A to E', 2430, 2340],
       ['side G', 2340, 2430],
@@ -106,6 +108,30 @@ describe('the suspects behind a diagonal', () => {
     expect(suspectsOf(alcove(2417, mm))).toMatchObject([
       { name: 'diagonal D/A to B/C', expectedMm: expect.closeTo(2483.6, 1) },
     ]);
+  });
+
+  test('are none where the corners were only drawn by eye', () => {
+    const bay = pieceOf({
+      outline: [
+        [0, 0],
+        [1200, 0],
+        [1420, -520],
+        [-220, -520],
+        [0, 0],
+      ],
+      measure: [
+        ...[
+          [0, 1200],
+          [1, 566],
+          [3, 566],
+        ].map(([side, mm]) => ({ side, mm })),
+        ...[
+          [0, 2],
+          [1, 3],
+        ].map((diagonal) => ({ diagonal, mm: 1649 })),
+      ],
+    });
+    expect(names(bay)).toEqual([]);
   });
 
   test('are the sides, when one of those is mistyped', () => {
@@ -153,6 +179,59 @@ describe('a corner is a doubt', () => {
     const measured = bay({ corner: 1, degrees: 135 }, { corner: 2, degrees: 135 });
     expect(doubtsOf(finishPiece(measured, 20))).toEqual([]);
     expect(lengthsOf(measured)[3]).toBeCloseTo(2489.95, 1);
+  });
+
+  test('when a finger’s tap snapped it to 45°, until it is confirmed', () => {
+    const bay = pieceOf({
+      outline: [
+        [0, 0],
+        [1200, 0],
+        [1565, -365],
+        [-435, -365],
+        [0, 0],
+      ],
+      measure: [
+        { side: 0, mm: 1200 },
+        { side: 2, mm: 2000 },
+        { corner: 0, degrees: 140 },
+      ],
+    });
+    expect(loose(bay)[0].message).toMatch(/^Corner A\/B \(135°/);
+    const confirmed = edited(bay, confirmCorner(idOf(bay, 1)), confirmCorner(idOf(bay, 2)));
+    expect(doubtsOf(finishPiece(confirmed, 20))).toEqual([]);
+  });
+
+  test('when the angle that a notch was made at is cleared, and in a copy', () => {
+    const top = pieceOf({
+      outline: rectangle(2400, 600),
+      measure: [
+        { side: 0, mm: 2400 },
+        { side: 3, mm: 600 },
+        { corner: 0, degrees: 88 },
+      ],
+    });
+    const notched = edited(top, notchSide(idOf(top, 0), PILLAR));
+    expect(loose(notched)).toEqual([]);
+    expect(loose(edited(notched, clearAngle(idOf(top, 0))))).toHaveLength(1);
+    expect(loose(edited(top, copyPiece('Copy')))).toHaveLength(1);
+  });
+
+  test('but not when a notch takes away the diagonal that fixed it', () => {
+    const [alcove] = piecesOfJob('site-alcove');
+    const notched = edited(alcove, notchCorner(alcove.diagonals[0].cornerIds[0], 200, 300));
+    expect(doubtsOf(finishPiece(notched, 20))).toEqual([]);
+  });
+
+  test('and nor is anything else, after a check diagonal that agrees', () => {
+    const top = pieceFromTemplate('project', 'Top', 'l-shape', countingIds());
+    const sides = [
+      [0, 3000],
+      [1, 600],
+      [4, 600],
+      [5, 2000],
+    ].map(([side, mm]) => measureSide(idOf(top, side), mm));
+    const checked = edited(top, ...sides, measureDiagonal(idOf(top, 1), idOf(top, 5), 3606));
+    expect(doubtsOf(finishPiece(checked, 20))).toEqual([]);
   });
 
   test('when too few diagonals have moved it', () => {

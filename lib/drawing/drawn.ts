@@ -69,6 +69,10 @@ export function degreesOf(angle: CornerAngle): number {
   return angle.reflex ? 360 - degrees : degrees;
 }
 
+/** Inside or out, or running straight on. */
+export const isSquare = (degrees: number): boolean =>
+  Math.abs(degrees - 90 * Math.round(degrees / 90)) <= TOLERANCE.squareDeg;
+
 /** A to Z, then AA, AB… */
 export const letterOf = (index: number): string =>
   (index < 26 ? '' : letterOf(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));

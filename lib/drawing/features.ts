@@ -45,7 +45,7 @@ export function landmarksOf({
     })),
     ...piece.seams.map((seam, index): Landmark => {
       const span = seams.find((placed) => placed.seam === seam);
-      const at = span ? midpoint(span.from, span.to) : stationPoint(sideById(sides, seam.sideId), seam);
+      const at = span ? midpoint(span.from, span.to) : stationPoint(sides, seam);
       return { feature: { kind: 'seam', id: seam.id }, name: `Seam ${index + 1}`, at };
     }),
   ];

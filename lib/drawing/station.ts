@@ -1,33 +1,50 @@
-import { advance, dot, minus, times, towards, type Point } from '@/lib/geometry/point';
-import { chordOf } from '@/lib/geometry/span';
+import { advance, cross, dot, minus, times, towards, type Point } from '@/lib/geometry/point';
 import type { Station } from '@/lib/model/piece';
 
 import type { SolvedSide } from './shapes';
+import { nearlyParallel } from './solve/traverse';
 
 /** For ids that the piece itself holds: every edit keeps them pointing at a side. */
 export const sideById = (sides: SolvedSide[], id: string): SolvedSide =>
   sides.find(({ segment }) => segment.id === id) as SolvedSide;
 
+/** Takes off the noise of a projection, so that a typed distance comes back as it was. */
+export const neat = (mm: number): number => Math.round(mm * 1e6) / 1e6 + 0;
+
 export const inwardOf = (side: SolvedSide): Point => times(side.outward, -1);
-
-/** Between a distance from the first corner and one from the station's own end; it works both ways. */
-const turned = (side: SolvedSide, mm: number, fromEnd: boolean): number =>
-  fromEnd ? chordOf(side) - mm : mm;
-
-export const alongFromStart = (side: SolvedSide, { alongMm, fromEnd }: Station): number =>
-  turned(side, alongMm, fromEnd);
-
-export const stationPoint = (side: SolvedSide, station: Station): Point =>
-  advance(side.from, towards(side.from, side.to), alongFromStart(side, station));
 
 export const alongSide = (side: SolvedSide, point: Point): number =>
   dot(minus(point, side.from), towards(side.from, side.to));
 
-export const stationAt = (side: SolvedSide, point: Point, fromEnd: boolean): Station => ({
-  sideId: side.segment.id,
-  alongMm: turned(side, alongSide(side, point), fromEnd),
-  fromEnd,
-});
+/** Along which side a distance runs, and from where. */
+export type Reckoning = Omit<Station, 'alongMm'>;
+
+/** The point that a distance counts from: an end of its side, or where that side's line meets its datum. */
+export function zeroOf(sides: SolvedSide[], { sideId, fromEnd, datumId }: Reckoning): Point {
+  const side = sideById(sides, sideId);
+  if (!datumId) return fromEnd ? side.to : side.from;
+  const datum = sideById(sides, datumId);
+  const [way, across] = [side, datum].map(({ from, to }) => towards(from, to));
+  const corner = fromEnd ? datum.from : datum.to;
+  const mm = nearlyParallel(way, across)
+    ? alongSide(side, corner)
+    : cross(minus(corner, side.from), across) / cross(way, across);
+  return advance(side.from, way, mm);
+}
+
+function wayOf(sides: SolvedSide[], { sideId, fromEnd }: Reckoning): Point {
+  const { from, to } = sideById(sides, sideId);
+  return fromEnd ? towards(to, from) : towards(from, to);
+}
+
+export const stationPoint = (sides: SolvedSide[], station: Station): Point =>
+  advance(zeroOf(sides, station), wayOf(sides, station), station.alongMm);
+
+export function stationAt(sides: SolvedSide[], reckoning: Reckoning, point: Point): Station {
+  const { sideId, fromEnd, datumId } = reckoning;
+  const alongMm = neat(dot(minus(point, zeroOf(sides, reckoning)), wayOf(sides, reckoning)));
+  return { sideId, fromEnd, datumId, alongMm };
+}
 
 /** What a side's first and last end are called, as the drawing lies. */
 export function endNames({ from, to }: SolvedSide): [string, string] {

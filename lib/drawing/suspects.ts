@@ -7,6 +7,7 @@ import { checkLength, writeMm } from '@/lib/units/length';
 import { drawnSpans, letterOf } from './drawn';
 import { diagonalName } from './features';
 import type { Feature } from './shapes';
+import { cornersByEye } from './solve/loose-corner';
 import { knownLengths, sidesUnder } from './solve/overalls';
 import { solveOutline } from './solve/solve-outline';
 import { nearlyParallel } from './solve/traverse';
@@ -82,9 +83,11 @@ export function suspectsOf(piece: Piece): Suspect[] {
   const held = freed ? { ...bare, segments } : bare;
   const { sides, gap } = solveOutline(held);
   const gapMm = gap && piece.closed ? chordOf(gap) : 0;
+  const byEye = cornersByEye(held).length > 0;
   const missOf = ({ mm, expectedMm = mm }: Suspect): number => Math.abs(mm - expectedMm);
   const diagonals = piece.diagonals
-    .filter(({ overall }) => !overall)
+    // Corners drawn by eye say nothing of what a diagonal should be.
+    .filter(({ overall }) => !overall && !byEye)
     .map(({ id, cornerIds, measuredMm }): Suspect => {
       const [a, b] = cornerIds.map((corner) => sideById(sides, corner));
       const name = `diagonal ${diagonalName(cornerIds, sides)}`;
@@ -97,6 +100,8 @@ export function suspectsOf(piece: Piece): Suspect[] {
     })
     .filter((diagonal) => missOf(diagonal) > gapMm + TOLERANCE.diagonalMissMm)
     .sort((a, b) => missOf(b) - missOf(a));
-  const sidesCleared = diagonals.length > 0 && missOf(diagonals[0]) > 2 * gapMm;
+  const sidesCleared = byEye
+    ? solveOutline(piece).closed
+    : diagonals.length > 0 && missOf(diagonals[0]) > 2 * gapMm;
   return [...diagonals.slice(0, MOST_SUSPECTS), ...(sidesCleared ? [] : gapSuspects(held))];
 }

@@ -1,4 +1,5 @@
 import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { zeroOf } from '@/lib/drawing/station';
 import { around } from '@/lib/geometry/loop';
 import type { Point } from '@/lib/geometry/point';
 import { chordOf, lengthOf, line } from '@/lib/geometry/span';
@@ -107,7 +108,9 @@ function writeStation(
 ): SolvedSide | undefined {
   const side = scope.finished.outline.sides.find(({ segment }) => segment.id === station.sideId);
   if (!side) return undefined;
-  const { run, mm, foot } = stationOn(side, station, point);
+  const zero = zeroOf(scope.finished.outline.sides, station);
+  const counted = station.fromEnd ? line(side.from, zero) : line(zero, side.to);
+  const { run, mm, foot } = stationOn(counted, station, point);
   const wording = [{ ...FIGURES.part, size: 12, text: writeMm(mm) }];
   if (chordOf(run) > 0.05)
     dimension(scope.drafter, sideOnScreen(scope, run), [wording], reachFor(scope, subject, side));

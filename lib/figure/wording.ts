@@ -1,4 +1,4 @@
-import { TOLERANCE } from '@/constants/limits';
+import { isSquare } from '@/lib/drawing/drawn';
 import type { FinishedPiece, Part, SolvedSide } from '@/lib/drawing/shapes';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
@@ -45,9 +45,7 @@ export function curveText(span: Span, { segment: { radiusMm, riseMm } }: SolvedS
 
 /** Nothing for a square corner, inside or out, nor where a side runs straight on. */
 export const angleText = (degrees: number | undefined): string | undefined =>
-  degrees === undefined || Math.abs(degrees - 90 * Math.round(degrees / 90)) <= TOLERANCE.squareDeg
-    ? undefined
-    : `${writeDegrees(degrees)}°`;
+  degrees === undefined || isSquare(degrees) ? undefined : `${writeDegrees(degrees)}°`;
 
 export const treatmentText = ({ kind, sizeMm }: Treatment): string =>
   kind === 'radius' ? `R${writeMm(sizeMm)}` : `Chamfer ${writeMm(sizeMm)}`;

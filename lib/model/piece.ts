@@ -42,7 +42,7 @@ const segmentSchema = z.object({
   /** Outward for an overhang, negative for a fitting gap. */
   allowanceMm: z.number().optional(),
   cornerAngle: cornerAngleSchema.optional(),
-  /** The angle at which the user accepted a corner that the measurements had moved far. */
+  /** The angle at which the corner is known to be meant: accepted by the user, typed as a direction, or measured once. */
   cornerConfirmedDeg: z.number().optional(),
   cornerTreatment: treatmentSchema.optional(),
 });
@@ -57,7 +57,13 @@ const diagonalSchema = z.object({
 });
 
 /** A place along a side as measured, counted from its first corner or from its last. */
-const stationSchema = z.object({ sideId: idField, alongMm: z.number(), fromEnd: z.boolean() });
+const stationSchema = z.object({
+  sideId: idField,
+  alongMm: z.number(),
+  fromEnd: z.boolean(),
+  /** Once a notch or a split has parted the side from that corner: the side that met it there. */
+  datumId: idField.optional(),
+});
 
 const cutoutSchema = stationSchema.extend({
   id: idField,

@@ -1,6 +1,6 @@
 import type { Measure } from '@/components/measure/measure-field';
 import { degreesOf } from '@/lib/drawing/drawn';
-import { clearAngle, confirmAngle, measureAngle } from '@/lib/drawing/edits/measure';
+import { clearAngle, measureAngle } from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import type { Source } from '@/lib/model/fields';
 import { andThen, type Outcome } from '@/lib/model/outcome';
@@ -36,7 +36,7 @@ export function angleMeasures(
       derived: !cornerAngle,
       spare: cornerAngle
         ? { label: 'Clear', onPress: () => editor.act(clearAngle(id)) }
-        : { label: 'Confirm', onPress: () => editor.act(confirmAngle(id)) },
+        : { label: 'Confirm', onPress: () => editor.act(measureAngle(id, cornerDeg)) },
       enter: (typed) => andThen(readCornerAngle(typed), (degrees) => editor.apply(measureAngle(id, degrees))),
     },
   ];

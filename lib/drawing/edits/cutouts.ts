@@ -7,7 +7,7 @@ import { ANY_DISTANCE, ANY_LENGTH, checkLength, writeMm, type LengthRange } from
 import { centreOffset, placeCutouts } from '../parts/cutouts';
 import type { PlacedCutout, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
-import { inwardOf, sideById, stationAt } from '../station';
+import { inwardOf, neat, sideById, stationAt, type Reckoning } from '../station';
 import { onSide, type PieceEdit } from './change';
 
 export type CutoutNumbers = Partial<
@@ -29,13 +29,11 @@ export const RANGES: Record<keyof CutoutNumbers, LengthRange> = {
 };
 const TAP_BEHIND_SINK_MM = 60;
 
-const neat = (mm: number): number => Math.round(mm * 1e6) / 1e6 + 0;
-
-/** The same cut-out, with its centre at a point and counted from the given side and end. */
-export function standAt(cutout: Cutout, side: SolvedSide, centre: Point, fromEnd: boolean): Cutout {
-  const station = stationAt(side, centre, fromEnd);
+/** The same cut-out, with its centre at a point and counted in the given way. */
+export function standAt(cutout: Cutout, sides: SolvedSide[], reckoning: Reckoning, centre: Point): Cutout {
+  const side = sideById(sides, reckoning.sideId);
   const setbackMm = dot(minus(centre, side.from), inwardOf(side)) - centreOffset(cutout);
-  return { ...cutout, ...station, alongMm: neat(station.alongMm), setbackMm: neat(setbackMm) };
+  return { ...cutout, ...stationAt(sides, reckoning, centre), setbackMm: neat(setbackMm) };
 }
 
 const backOf = ({ centre, inward, cutout }: PlacedCutout): Point =>
@@ -52,7 +50,7 @@ function replace(piece: Piece, before: Cutout, after: Cutout): Piece {
       now.inward,
       dot(offset, was.inward),
     );
-    return standAt(hole, sideById(sides, after.sideId), centre, after.fromEnd);
+    return standAt(hole, sides, after, centre);
   };
   return {
     ...piece,
@@ -123,7 +121,7 @@ export const confirmCutoutSize = (cutoutId: string): PieceEdit =>
 /** By dragging: to whole millimetres, and never behind the end that it counts from. */
 export const moveCutout = (cutoutId: string, centre: Point): PieceEdit =>
   onCutout(cutoutId, ({ cutout }, sides) => {
-    const { alongMm, setbackMm } = standAt(cutout, sideById(sides, cutout.sideId), centre, cutout.fromEnd);
+    const { alongMm, setbackMm } = standAt(cutout, sides, cutout, centre);
     return checked(cutout, {
       alongMm: Math.max(0, Math.round(alongMm)),
       setbackMm: Math.round(setbackMm) + 0,
@@ -133,7 +131,11 @@ export const moveCutout = (cutoutId: string, centre: Point): PieceEdit =>
 /** Counts from the other end of the reference side. Nothing moves. */
 export const countCutoutFrom = (cutoutId: string, fromEnd: boolean): PieceEdit =>
   onCutout(cutoutId, ({ cutout, centre }, sides) =>
-    accept(standAt(cutout, sideById(sides, cutout.sideId), centre, fromEnd)),
+    accept(
+      fromEnd === cutout.fromEnd
+        ? cutout
+        : standAt(cutout, sides, { sideId: cutout.sideId, fromEnd }, centre),
+    ),
   );
 
 export const untieHole = (holeId: string): PieceEdit =>

@@ -53,14 +53,16 @@ export const measureAngleByLegs = (cornerId: string, legsMm: [number, number], a
     });
   });
 
-/** Takes the derived angle for a measured one. */
-export const confirmAngle = (cornerId: string): PieceEdit =>
-  onSide(cornerId, (piece, { cornerDeg = 0 }, newId) => measureAngle(cornerId, cornerDeg)(piece, newId));
+/** Any corner may have been known only through a measurement that is being cleared. */
+const withCornersInDoubt = (piece: Piece): Piece => ({
+  ...piece,
+  segments: piece.segments.map((each) => ({ ...each, cornerConfirmedDeg: undefined })),
+});
 
 export const clearAngle = (cornerId: string): PieceEdit =>
-  onSide(cornerId, (piece, side) => patchSide(piece, side, ANGLE_UNMEASURED));
+  onSide(cornerId, (piece, side) => patchSide(withCornersInDoubt(piece), side, ANGLE_UNMEASURED));
 
-/** Accepts a corner that the measurements have moved far, for as long as it stays at this angle. */
+/** Accepts a corner that was moved far or is a guess, for as long as it stays at this angle. */
 export const confirmCorner = (cornerId: string): PieceEdit =>
   onSide(cornerId, (piece, side) => patchSide(piece, side, { cornerConfirmedDeg: side.cornerDeg }));
 
@@ -113,4 +115,7 @@ export const remeasureDiagonal =
 export const removeDiagonal =
   (diagonalId: string): PieceEdit =>
   (piece) =>
-    accept({ ...piece, diagonals: piece.diagonals.filter(({ id }) => id !== diagonalId) });
+    accept({
+      ...withCornersInDoubt(piece),
+      diagonals: piece.diagonals.filter(({ id }) => id !== diagonalId),
+    });

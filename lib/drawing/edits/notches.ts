@@ -9,8 +9,9 @@ import { writeMm } from '@/lib/units/length';
 
 import { drawnBetween, plainSegment } from '../drawn';
 import { solveOutline } from '../solve/solve-outline';
+import { breakSides } from './break-sides';
 import { ANGLE_UNMEASURED, onSide, UNMEASURED, type PieceEdit } from './change';
-import { redrawInPlace, sidesAsShown } from './redraw';
+import { sidesAsShown } from './redraw';
 
 type Sizes = { alongMm: number; widthMm: number; depthMm: number };
 
@@ -88,7 +89,7 @@ export const notchSide = (sideId: string, { outward, fromEnd, ...typed }: Notch)
       ];
       const segments = shown.flatMap((each) => (each === whole ? parts : [each]));
       return withOveralls(
-        redrawInPlace(piece, segments, [sideId]),
+        breakSides(piece, segments, [sideId]),
         overallOf(whole, sideId, cornerAfter(piece, whole), newId),
       );
     }),
@@ -140,7 +141,7 @@ export const notchCorner = (cornerId: string, typedBeforeMm?: number, typedAfter
         .filter(({ cornerIds, overall }) => overall && cornerIds[0] === cornerId)
         .map((overall): Diagonal => ({ ...overall, cornerIds: [step.id, overall.cornerIds[1]] }));
       const settled = { ...piece, segments: shown, diagonals: kept };
-      return withOveralls(redrawInPlace(settled, segments, [before.segment.id, cornerId]), [
+      return withOveralls(breakSides(settled, segments, [before.segment.id, cornerId]), [
         ...restarted,
         ...overallOf(before.segment, before.segment.id, cornerId, newId),
         ...overallOf(after.segment, step.id, cornerAfter(piece, after.segment), newId),

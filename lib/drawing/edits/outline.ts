@@ -1,6 +1,7 @@
 import { TOLERANCE } from '@/constants/limits';
 import {
   advance,
+  bearing,
   distance,
   minus,
   ORIGIN,
@@ -8,6 +9,7 @@ import {
   toDegrees,
   toRadians,
   unitAt,
+  wrapAngle,
   type Point,
 } from '@/lib/geometry/point';
 import { chordOf, fractionAt, pointAt, respan, type Span } from '@/lib/geometry/span';
@@ -19,9 +21,10 @@ import { checkLength } from '@/lib/units/length';
 import { drawnBetween, endOf, plainSegment, startOf } from '../drawn';
 import { squareBeforeClosing } from '../snap';
 import { solveOutline } from '../solve/solve-outline';
+import { breakSides } from './break-sides';
 import { ANGLE_UNMEASURED, ARC_UNSHAPED, onSide, STRAIGHT, UNMEASURED, type PieceEdit } from './change';
 import { outwardBulge, STARTING_SWEEP_DEG } from './curve';
-import { redraw, redrawInPlace, sidesAsShown } from './redraw';
+import { redraw, sidesAsShown } from './redraw';
 
 const extend =
   (
@@ -57,9 +60,17 @@ export const drawMeasured =
     andThen(checkLength(mm), (measuredMm) =>
       extend((shown, fresh) => {
         const from = looseEnd(shown, start);
+        const last = shown.at(-1);
+        const turn = last && wrapAngle(toRadians(headingDeg) - bearing(startOf(last), from));
+        const cornerConfirmedDeg = turn ? 180 + toDegrees(turn) : undefined;
         return [
           ...shown,
-          { ...fresh(from, advance(from, unitAt(toRadians(headingDeg)), mm)), measuredMm, source },
+          {
+            ...fresh(from, advance(from, unitAt(toRadians(headingDeg)), mm)),
+            measuredMm,
+            source,
+            cornerConfirmedDeg,
+          },
         ];
       }, curved)(piece, newId),
     );
@@ -131,7 +142,7 @@ export const splitSide = (sideId: string, near: Point): PieceEdit =>
         .flatMap((each) =>
           each.id === sideId ? [{ ...first, ...(whole.curved && ANGLE_UNMEASURED) }, second] : [each],
         );
-      return redrawInPlace(piece, segments, [sideId]);
+      return breakSides(piece, segments, [sideId]);
     }),
   );
 

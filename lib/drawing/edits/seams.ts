@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
-import type { Piece, Seam, Station } from '@/lib/model/piece';
+import type { Seam, Station } from '@/lib/model/piece';
 import { ANY_DISTANCE, checkLength } from '@/lib/units/length';
 
 import { isInsideCorner } from '../parts/seams';
@@ -31,11 +31,11 @@ export const addCornerSeam = (cornerId: string): PieceEdit =>
   );
 
 const onSeam =
-  (seamId: string, change: (seam: Seam, side: SolvedSide, piece: Piece) => Outcome<Station>): PieceEdit =>
+  (seamId: string, change: (seam: Seam, sides: SolvedSide[]) => Outcome<Station>): PieceEdit =>
   (piece) => {
     const seam = piece.seams.find(({ id }) => id === seamId);
     if (!seam) return refuse('That seam is no longer there.');
-    return andThen(change(seam, sideById(solveOutline(piece).sides, seam.sideId), piece), (station) =>
+    return andThen(change(seam, solveOutline(piece).sides), (station) =>
       accept({
         ...piece,
         seams: piece.seams.map((each) => (each === seam ? { ...seam, ...station } : each)),
@@ -47,13 +47,20 @@ export const moveSeam = (seamId: string, mm: number): PieceEdit =>
   onSeam(seamId, (seam) => andThen(checkLength(mm, ANY_DISTANCE), (alongMm) => accept({ ...seam, alongMm })));
 
 export const countSeamFrom = (seamId: string, fromEnd: boolean): PieceEdit =>
-  onSeam(seamId, (seam, side) => accept(stationAt(side, stationPoint(side, seam), fromEnd)));
+  onSeam(seamId, (seam, sides) =>
+    accept(
+      fromEnd === seam.fromEnd
+        ? seam
+        : stationAt(sides, { sideId: seam.sideId, fromEnd }, stationPoint(sides, seam)),
+    ),
+  );
 
 /** A seam at an inside corner can run square from either of its sides. */
 export const turnCornerSeam = (seamId: string): PieceEdit =>
-  onSeam(seamId, ({ fromEnd }, side, piece) =>
+  onSeam(seamId, ({ sideId, fromEnd }, sides) =>
     accept({
-      sideId: around(piece.segments, side.segment.order, fromEnd ? 1 : -1).id,
+      sideId: around(sides, sideById(sides, sideId).segment.order, fromEnd ? 1 : -1).segment.id,
+      datumId: undefined,
       alongMm: 0,
       fromEnd: !fromEnd,
     }),

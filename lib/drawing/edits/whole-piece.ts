@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/point';
 import { accept, andThen } from '@/lib/model/outcome';
-import type { Piece } from '@/lib/model/piece';
+import type { Piece, Station } from '@/lib/model/piece';
 
 import { drawnBetween, endOf, startOf, withSegments } from '../drawn';
 import { ANGLE_UNMEASURED, UNMEASURED, type PieceEdit } from './change';
@@ -30,6 +30,10 @@ export const copyPiece =
     andThen(sidesAsShown(piece), (shown) => {
       const ids = new Map([...shown, ...piece.cutouts, ...piece.seams].map(({ id }) => [id, newId()]));
       const fresh = (id: string): string => ids.get(id) ?? id;
+      const reckoned = ({ sideId, datumId }: Station): Partial<Station> => ({
+        sideId: fresh(sideId),
+        datumId: datumId && fresh(datumId),
+      });
       const copy: Piece = {
         ...piece,
         id: newId(),
@@ -38,10 +42,10 @@ export const copyPiece =
         cutouts: piece.cutouts.map((each) => ({
           ...each,
           id: fresh(each.id),
-          sideId: fresh(each.sideId),
+          ...reckoned(each),
           tiedToId: each.tiedToId && fresh(each.tiedToId),
         })),
-        seams: piece.seams.map((each) => ({ ...each, id: fresh(each.id), sideId: fresh(each.sideId) })),
+        seams: piece.seams.map((each) => ({ ...each, id: fresh(each.id), ...reckoned(each) })),
         placements: {},
       };
       return accept(

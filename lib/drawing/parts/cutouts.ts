@@ -34,7 +34,7 @@ export function placeCutouts(cutouts: Cutout[], sides: SolvedSide[]): PlacedCuto
   return cutouts.map((cutout) => {
     const side = sideById(sides, cutout.sideId);
     const [along, inward] = [towards(side.from, side.to), inwardOf(side)];
-    const centre = advance(stationPoint(side, cutout), inward, cutout.setbackMm + centreOffset(cutout));
+    const centre = advance(stationPoint(sides, cutout), inward, cutout.setbackMm + centreOffset(cutout));
     const alike = cutouts.filter(({ kind }) => kind === cutout.kind);
     const name = CUTOUT_NAMES[cutout.kind] + (alike.length > 1 ? ` ${alike.indexOf(cutout) + 1}` : '');
     return { cutout, name, centre, along, inward, loop: loopOf(cutout, centre, along) };

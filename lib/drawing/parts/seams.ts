@@ -7,7 +7,7 @@ import { spanAcross, splitLoop } from '@/lib/geometry/split-loop';
 import type { Seam } from '@/lib/model/piece';
 
 import type { CutEdge, Finding, PlacedSeam, SolvedSide } from '../shapes';
-import { alongFromStart, alongSide, inwardOf, sideById, stationPoint } from '../station';
+import { alongSide, inwardOf, sideById, stationPoint } from '../station';
 
 type Loop = { key: string; edges: CutEdge[] };
 
@@ -51,19 +51,20 @@ function cutAcross(
   loops: Loop[],
 ): { loop: Loop; span: Span } | undefined {
   const side = sideById(sides, seam.sideId);
-  const cutThrough = (foot: Point): { loop: Loop; span: Span } | undefined => {
-    const start = startOn(side, sides, edges, foot);
+  const cutThrough = (point: Point): { loop: Loop; span: Span } | undefined => {
+    const start = startOn(side, sides, edges, point);
     for (const loop of loops) {
       const span = start && spanAcross(loop.edges, start, inwardOf(side));
       if (span) return { loop, span };
     }
     return undefined;
   };
-  for (const target of snapTargets(side, sides, edges, alongFromStart(side, seam))) {
+  const foot = stationPoint(sides, seam);
+  for (const target of snapTargets(side, sides, edges, alongSide(side, foot))) {
     const cut = cutThrough(target);
     if (cut && distanceTo(cut.span, target) <= TOLERANCE.touchMm) return cut;
   }
-  return cutThrough(stationPoint(side, seam));
+  return cutThrough(foot);
 }
 
 /** Parts the finished loop at each seam in turn. A seam that meets an earlier one ends there. */
@@ -80,14 +81,15 @@ export function applySeams(
     const cut = cutAcross(seam, sides, edges, loops);
     if (!cut) {
       const side = sideById(sides, seam.sideId);
+      const at = stationPoint(sides, seam);
       const problem =
-        seam.alongMm > chordOf(side)
+        Math.abs(alongSide(side, at) - chordOf(side) / 2) > chordOf(side) / 2 + TOLERANCE.touchMm
           ? 'lies beyond the end of that side'
           : 'runs along an edge or another seam';
       faults.push({
         kind: 'misfit',
         message: `The seam from side ${side.letter} ${problem}.`,
-        at: stationPoint(side, seam),
+        at,
         feature: origin,
       });
       continue;

@@ -1,31 +1,42 @@
+import { TOLERANCE } from '@/constants/limits';
 import { toDegrees } from '@/lib/geometry/point';
+import type { Piece, Segment } from '@/lib/model/piece';
 
+import { drawnSpans, isSquare } from '../drawn';
 import { conditionsAt, fixedBy } from './conditions';
-import type { Readings, Traverse } from './traverse';
+import { traverseOf, type Readings, type Traverse } from './traverse';
 
 /** A corner that was moved by less than the first is taken as drawn, and by less than the second is not worth a word. */
 const [STIRRED_DEG, MOVED_DEG] = [0.02, 0.1];
 
-/** Templates, snapping and typed directions give angles in whole hundredths of a degree. A finger does not. */
-function isRoundAngle(turn: number): boolean {
-  const hundredths = 100 * toDegrees(turn);
-  return Math.abs(hundredths - Math.round(hundredths)) < 1e-4;
+/** Either way round, since an outline that is still growing can change which side the stone is on. */
+const isMeant = ({ cornerAngle, cornerConfirmedDeg = Infinity }: Segment, turn: number): boolean =>
+  cornerAngle !== undefined ||
+  Math.abs(Math.abs(180 - cornerConfirmedDeg) - Math.abs(toDegrees(turn))) <= TOLERANCE.angleMissDeg;
+
+/** The places of the corners that are out of square as drawn, at an angle that nobody has given. */
+export function cornersByEye(piece: Piece): number[] {
+  if (!piece.closed || piece.regular || piece.segments.length < 3) return [];
+  return traverseOf(drawnSpans(piece)).turns.flatMap((turn, at) =>
+    isSquare(toDegrees(turn)) || isMeant(piece.segments[at], turn) ? [] : [at],
+  );
 }
 
 /**
- * A corner whose angle nobody chose and no measurement fixes: it was drawn by eye, or took a share of what too few
- * diagonals asked for. Of several, the one that is farthest from square.
+ * A corner whose angle no measurement fixes: it was drawn by eye, or took a share of what too few diagonals asked
+ * for. Of several, the one that is farthest from square.
  */
 export function looseCorner(
-  drawn: Traverse,
+  piece: Piece,
   held: Traverse,
   solved: Traverse,
   readings: Readings,
 ): number | undefined {
+  const byEye = cornersByEye(piece);
   const beyond = (degrees: number): number[] =>
     solved.turns.flatMap((turn, at) =>
-      readings.turns[at] === undefined &&
-      (!isRoundAngle(drawn.turns[at]) || Math.abs(toDegrees(turn - held.turns[at])) > degrees)
+      byEye.includes(at) ||
+      (Math.abs(toDegrees(turn - held.turns[at])) > degrees && !isMeant(piece.segments[at], turn))
         ? [at]
         : [],
     );

@@ -55,6 +55,40 @@ describe('a notch in an out-of-square top comes out the same whether it is made 
     );
   });
 
+  test('in a U with all its sides and diagonals', () => {
+    const drawn = [
+      [0, 0],
+      [3000, 0],
+      [3000, 1800],
+      [2400, 1800],
+      [2400, 600],
+      [600, 600],
+      [600, 1800],
+      [0, 1800],
+    ];
+    const skew = array(integer({ min: -9, max: 9 }), { minLength: 16, maxLength: 16 });
+    assert(
+      property(skew, nat(7), boolean(), boolean(), (offsets, side, outward, fromEnd) => {
+        const truth = drawn.map(([x, y], i) => ({ x: x + offsets[2 * i], y: y + offsets[2 * i + 1] }));
+        const top = pieceOf({ outline: [...drawn, drawn[0]] });
+        const between = (a, b) => measureDiagonal(idOf(top, a), idOf(top, b), distance(truth[a], truth[b]));
+        const sides = drawn.map((_, at) => between(at, (at + 1) % 8));
+        const diagonals = [between(0, 5), between(1, 4), between(0, 4), between(1, 3), between(0, 6)];
+        const notch = notchSide(idOf(top, side), {
+          alongMm: 200,
+          widthMm: 150,
+          depthMm: 60,
+          outward,
+          fromEnd,
+        });
+        const first = edited(top, sides[side], notch, ...sides.filter((_, at) => at !== side), ...diagonals);
+        expect([solveOutline(first).faults, doubts(first)]).toEqual([[], []]);
+        expectSameShape(first, edited(top, ...sides, ...diagonals, notch));
+      }),
+      { numRuns: 30 },
+    );
+  });
+
   test('with a measured angle', () => {
     const anyAngle = double({ min: 88.5, max: 91.5, noNaN: true });
     assert(

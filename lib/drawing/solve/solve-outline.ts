@@ -92,10 +92,11 @@ function solve(piece: Piece): SolvedOutline {
   const { lengths, guessed } = knownLengths(piece, drawn);
   const readings = readingsOf(piece, lengths, winding);
   const facing = piece.closed ? facingOf(drawn, winding) : [];
-  const walked = traverseOf(drawn);
-  const held = shareLengths(shareAngles(walked, readings, facing), readings, facing);
+  const held = shareLengths(shareAngles(traverseOf(drawn), readings, facing), readings, facing);
   const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
-  const fixed = freed?.fixed ?? fixedByClosing(held, readings);
+  const fixed = fixedByClosing(held, readings).map(
+    (byClosing, side) => byClosing || freed?.fixed[side] === true,
+  );
 
   const points = pointsOf(freed?.traverse ?? held).map(clean);
   const last = drawn.length;
@@ -123,10 +124,7 @@ function solve(piece: Piece): SolvedOutline {
     sides,
     winding,
     closed,
-    looseCorner:
-      closed && !piece.regular && last > 2
-        ? looseCorner(walked, held, freed?.traverse ?? held, readings)
-        : undefined,
+    looseCorner: closed ? looseCorner(piece, held, freed?.traverse ?? held, readings) : undefined,
     gap: closed ? undefined : line(points[last], points[0]),
     diagonals: piece.diagonals.map((diagonal) => {
       const [a, b] = diagonal.cornerIds.map((id) => sideById(sides, id).from);
