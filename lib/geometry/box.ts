@@ -22,9 +22,8 @@ export function boxOfPoints(points: readonly Point[]): Box {
   return box;
 }
 
-function measureSpan(span: Span): Box {
+function measureArc(span: Span): Box {
   const points = [span.from, span.to];
-  if (!span.sweep) return boxOfPoints(points);
   const centre = centreOf(span);
   const radius = radiusOf(span);
   const middle = bearing(centre, span.from) + span.sweep / 2;
@@ -35,12 +34,21 @@ function measureSpan(span: Span): Box {
   return boxOfPoints(points);
 }
 
-const spanBoxes = new WeakMap<Span, Box>();
+const arcBoxes = new WeakMap<Span, Box>();
 
-/** Includes the bulge of an arc. Every check starts from these, so each is worked out once. */
+/** Includes the bulge of an arc. Every check starts from these, so an arc's is worked out once. */
 export function boxOfSpan(span: Span): Box {
-  let box = spanBoxes.get(span);
-  if (!box) spanBoxes.set(span, (box = measureSpan(span)));
+  const { from, to } = span;
+  if (!span.sweep) {
+    return {
+      minX: from.x < to.x ? from.x : to.x,
+      minY: from.y < to.y ? from.y : to.y,
+      maxX: from.x < to.x ? to.x : from.x,
+      maxY: from.y < to.y ? to.y : from.y,
+    };
+  }
+  let box = arcBoxes.get(span);
+  if (!box) arcBoxes.set(span, (box = measureArc(span)));
   return box;
 }
 

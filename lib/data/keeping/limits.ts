@@ -48,10 +48,16 @@ function bytesOf(record: Piece | Segment): number {
 
 const FIELDS = Object.keys(projectSchema.shape) as (keyof Project)[];
 
-/** A piece without the sides that it already had, which have been checked. */
+/** A piece without the sides, diagonals and cut-outs that it already had, which have been checked. */
 function newIn(piece: Piece, before: Project): Piece {
-  const had = new Set(before.pieces.find(({ id }) => id === piece.id)?.segments);
-  return { ...piece, segments: piece.segments.filter((segment) => !had.has(segment)) };
+  const was = before.pieces.find(({ id }) => id === piece.id);
+  const fresh = <T>(now: T[], had: T[] = []): T[] => now.filter((each) => !had.includes(each));
+  return {
+    ...piece,
+    segments: fresh(piece.segments, was?.segments),
+    diagonals: fresh(piece.diagonals, was?.diagonals),
+    cutouts: fresh(piece.cutouts, was?.cutouts),
+  };
 }
 
 const sound = new WeakSet<Piece>();

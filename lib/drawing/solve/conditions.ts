@@ -3,23 +3,20 @@ import { LuDecomposition, Matrix } from 'ml-matrix';
 import { TOLERANCE } from '@/constants/limits';
 import { toRadians, towards, wrapAngle, type Point } from '@/lib/geometry/point';
 
+import { followSlopes } from './followers';
 import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
 
-/** A condition on the unknowns (every turn, then each derived side's log length), to first order, in millimetres. */
+/** A condition on the unknowns (an angle for each side, then each derived side's log length), to first order, in millimetres. */
 type Condition = { slopes: Float64Array; miss: number; slack: number };
 
 const CORNER_STIFFNESS = 10;
-/**
- * Closing must hold. Diagonals and angles give way to each other where there are more than the shape needs. That a
- * notch is true to its side is only assumed, and gives way to any of them.
- */
-const [FIRM, YIELDING, ASSUMED] = [1e-7, 1e-2, 1e2];
+/** Closing must hold. Diagonals and angles give way to each other where there are more than the shape needs. */
+const [FIRM, YIELDING] = [1e-7, 1e-2];
 /** Weighs a missed angle against a missed diagonal as their tolerances do. */
 const MM_PER_RADIAN = TOLERANCE.diagonalMissMm / toRadians(TOLERANCE.angleMissDeg);
 export const GIVE = 1 / Math.sqrt(CORNER_STIFFNESS);
 
-/** `held` is the outline before any corner was freed. */
-export function conditionsAt(traverse: Traverse, held: Traverse, readings: Readings): Condition[] {
+export function conditionsAt(traverse: Traverse, readings: Readings): Condition[] {
   const [points, derived] = [pointsOf(traverse), derivedSides(readings)];
   const corners = traverse.turns.length;
   const blank = (): Float64Array => new Float64Array(corners + derived.length);
@@ -48,13 +45,6 @@ export function conditionsAt(traverse: Traverse, held: Traverse, readings: Readi
   readings.turns.forEach((turn, at) => {
     if (turn !== undefined) conditions.push(turning(at, at + 1, turn - traverse.turns[at], YIELDING));
   });
-  readings.leaders.forEach((leader, side) => {
-    if (leader === undefined) return;
-    const [from, to] = [Math.min(leader, side) + 1, Math.max(leader, side) + 1];
-    let miss = 0;
-    for (let at = from; at < to; at++) miss += held.turns[at] - traverse.turns[at];
-    conditions.push(turning(from, to, miss, ASSUMED));
-  });
   if (readings.closed) {
     const whole = traverse.turns.reduce((total, turn) => total + turn, 0);
     conditions.push(
@@ -63,6 +53,8 @@ export function conditionsAt(traverse: Traverse, held: Traverse, readings: Readi
       turning(0, corners, -wrapAngle(whole), FIRM),
     );
   }
+  if (readings.leaders.some((leader) => leader !== undefined))
+    for (const { slopes } of conditions) followSlopes(slopes, readings.leaders);
   return conditions;
 }
 
@@ -72,7 +64,7 @@ export function factorise(conditions: Condition[]): LuDecomposition {
     for (let column = 0; column <= row; column++) {
       const other = conditions[column].slopes;
       let product = column === row ? slack : 0;
-      for (let at = 0; at < slopes.length; at++) product += slopes[at] * other[at];
+      for (let at = 0, count = slopes.length; at < count; at++) product += slopes[at] * other[at];
       normal.set(row, column, product).set(column, row, product);
     }
   });
@@ -94,11 +86,12 @@ export function leastChange(
 }
 
 /** Tells whether the conditions alone would undo a change in an unknown. */
-export function fixedBy(conditions: Condition[], factors?: LuDecomposition): (unknown: number) => boolean {
-  const firm = conditions.map((each) => ({ ...each, slack: Math.min(each.slack, YIELDING) }));
-  const known = factors && conditions.every(({ slack }) => slack <= YIELDING) ? factors : factorise(firm);
+export function fixedBy(
+  conditions: Condition[],
+  factors = factorise(conditions),
+): (unknown: number) => boolean {
   return (unknown) => {
     const pushed = conditions.map(({ slopes }) => slopes[unknown]);
-    return !known.isSingular() && leastChange(conditions, known, pushed)[unknown] > 0.999;
+    return !factors.isSingular() && leastChange(conditions, factors, pushed)[unknown] > 0.999;
   };
 }

@@ -2,9 +2,12 @@ import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { distance } from '@/lib/geometry/point';
 
 import { conditionsAt, factorise, fixedBy, GIVE, leastChange } from './conditions';
+import { turnsFollowing } from './followers';
 import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
 
-const [MOST_STEPS, LONGEST_STEP, SETTLED] = [30, 0.3, 1e-7];
+const [MOST_STEPS, LONGEST_STEP] = [30, 0.3];
+/** What a step leaves to do is about its square: after this one, 0.0001 mm on ten metres. */
+const SETTLED = 1e-4;
 
 /**
  * Lets corners and derived sides give, as little as they can, until the diagonals and angles hold (minimum-norm
@@ -19,7 +22,7 @@ export function freeCorners(
   const traverse = { ...held, turns: [...held.turns], lengths: [...held.lengths] };
 
   for (let step = 1; ; step++) {
-    const conditions = conditionsAt(traverse, held, readings);
+    const conditions = conditionsAt(traverse, readings);
     const factors = factorise(conditions);
     if (factors.isSingular()) return undefined;
     const change = leastChange(
@@ -27,6 +30,7 @@ export function freeCorners(
       factors,
       conditions.map(({ miss }) => miss),
     );
+    change.set(turnsFollowing(change, readings.leaders));
     const longest = change.reduce((most, amount) => Math.max(most, Math.abs(amount)), 0);
     const part = Math.min(1, LONGEST_STEP / longest);
     for (let at = 0; at < corners; at++) traverse.turns[at] += GIVE * change[at] * part;

@@ -15,10 +15,11 @@ const isMeant = ({ cornerAngle, cornerConfirmedDeg = Infinity }: Segment, turn: 
   Math.abs(Math.abs(180 - cornerConfirmedDeg) - Math.abs(toDegrees(turn))) <= TOLERANCE.angleMissDeg;
 
 /** The places of the corners that are out of square as drawn, at an angle that nobody has given. */
-export function cornersByEye(piece: Piece): number[] {
+export function cornersByEye(piece: Piece, drawn?: Traverse): number[] {
   if (!piece.closed || piece.regular || piece.segments.length < 3) return [];
-  return traverseOf(drawnSpans(piece)).turns.flatMap((turn, at) =>
-    isSquare(toDegrees(turn)) || isMeant(piece.segments[at], turn) ? [] : [at],
+  const { turns } = drawn ?? traverseOf(drawnSpans(piece));
+  return [...turns.keys()].filter(
+    (at) => !isSquare(toDegrees(turns[at])) && !isMeant(piece.segments[at], turns[at]),
   );
 }
 
@@ -28,25 +29,23 @@ export function cornersByEye(piece: Piece): number[] {
  */
 export function looseCorner(
   piece: Piece,
-  held: Traverse,
-  solved: Traverse,
+  { drawn, held, solved }: Record<'drawn' | 'held' | 'solved', Traverse>,
   readings: Readings,
 ): number | undefined {
-  const byEye = cornersByEye(piece);
-  const beyond = (degrees: number): number[] =>
-    solved.turns.flatMap((turn, at) =>
-      byEye.includes(at) ||
-      (Math.abs(toDegrees(turn - held.turns[at])) > degrees && !isMeant(piece.segments[at], turn))
-        ? [at]
-        : [],
-    );
+  const byEye = cornersByEye(piece, drawn);
+  const unsureBy = solved.turns.map((turn, at) => {
+    if (readings.leaders[at] !== undefined) return 0;
+    if (byEye.includes(at)) return Infinity;
+    return isMeant(piece.segments[at], turn) ? 0 : Math.abs(toDegrees(turn - held.turns[at]));
+  });
   const skew = (at: number): number => Math.abs(Math.sin(2 * solved.turns[at]));
-  const suspects = beyond(MOVED_DEG).sort((a, b) => skew(b) - skew(a));
+  const suspects = [...unsureBy.keys()]
+    .filter((at) => unsureBy[at] > MOVED_DEG)
+    .sort((a, b) => skew(b) - skew(a));
   if (suspects.length === 0) return undefined;
-  const unsure = new Set(beyond(STIRRED_DEG));
-  const conditions = conditionsAt(solved, held, readings);
+  const conditions = conditionsAt(solved, readings);
   for (const { slopes } of conditions)
-    for (let at = 0; at < solved.turns.length; at++) if (!unsure.has(at)) slopes[at] = 0;
+    for (let at = 0; at < unsureBy.length; at++) if (unsureBy[at] <= STIRRED_DEG) slopes[at] = 0;
   const isFixed = fixedBy(conditions);
   return suspects.find((at) => !isFixed(at));
 }

@@ -131,6 +131,24 @@ test('a pillar that is measured out of square is drawn so, and its wall stays st
   expect(solveOutline(skewed).faults).toEqual([]);
 });
 
+test('a measured corner of a pillar holds when a diagonal frees the rest', () => {
+  const top = topOf(3000, 600);
+  const notched = edited(top, notchSide(idOf(top, 0), PILLAR));
+  const measured = edited(
+    notched,
+    measureAngle(idOf(notched, 1), 92),
+    measureSide(idOf(top, 3), 600),
+    measureDiagonal(idOf(top, 0), idOf(top, 2), 3065),
+  );
+  const { sides, faults, diagonals } = solveOutline(measured);
+  expect([faults, sides[1].cornerDeg, chordOf(diagonals[1])]).toEqual([
+    [],
+    expect.closeTo(92, 2),
+    expect.closeTo(3065, 2),
+  ]);
+  expect(cross(towards(sides[0].from, sides[0].to), towards(sides[4].from, sides[4].to))).toBeCloseTo(0, 4);
+});
+
 test('a dragged corner of a notch stays where it is put', () => {
   const top = topOf(3000, 600);
   const notched = edited(top, notchSide(idOf(top, 0), PILLAR));

@@ -92,13 +92,15 @@ function solve(piece: Piece): SolvedOutline {
   const { lengths, guessed } = knownLengths(piece, drawn);
   const readings = readingsOf(piece, lengths, winding);
   const facing = piece.closed ? facingOf(drawn, winding) : [];
-  const held = shareLengths(shareAngles(traverseOf(drawn), readings, facing), readings, facing);
+  const walk = traverseOf(drawn);
+  const held = shareLengths(shareAngles(walk, readings, facing), readings, facing);
   const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
   const fixed = fixedByClosing(held, readings).map(
     (byClosing, side) => byClosing || freed?.fixed[side] === true,
   );
 
-  const points = pointsOf(freed?.traverse ?? held).map(clean);
+  const solved = freed?.traverse ?? held;
+  const points = pointsOf(solved).map(clean);
   const last = drawn.length;
   const closed = piece.closed && distance(points[0], points[last]) <= TOLERANCE.closingMm + 1e-6;
   // Taken before the ends are joined, so that a millimetre on a short last side is not read as a skew.
@@ -124,7 +126,7 @@ function solve(piece: Piece): SolvedOutline {
     sides,
     winding,
     closed,
-    looseCorner: closed ? looseCorner(piece, held, freed?.traverse ?? held, readings) : undefined,
+    looseCorner: closed ? looseCorner(piece, { drawn: walk, held, solved }, readings) : undefined,
     gap: closed ? undefined : line(points[last], points[0]),
     diagonals: piece.diagonals.map((diagonal) => {
       const [a, b] = diagonal.cornerIds.map((id) => sideById(sides, id).from);
@@ -134,11 +136,11 @@ function solve(piece: Piece): SolvedOutline {
   return { ...outline, faults: outlineFaults(outline, piece.closed, held.turns.map(insideDegrees)) };
 }
 
-const solved = new WeakMap<Piece, SolvedOutline>();
+const outlines = new WeakMap<Piece, SolvedOutline>();
 
 /** The outline that the measurements give. It always starts from the drawn one, so their order never matters. */
 export function solveOutline(piece: Piece): SolvedOutline {
-  const outline = solved.get(piece) ?? solve(piece);
-  solved.set(piece, outline);
+  const outline = outlines.get(piece) ?? solve(piece);
+  outlines.set(piece, outline);
   return outline;
 }

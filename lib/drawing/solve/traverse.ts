@@ -16,8 +16,8 @@ export type Readings = {
   diagonals: { from: number; to: number; mm: number }[];
 };
 
-export const derivedSides = (readings: Readings): number[] =>
-  readings.lengths.flatMap((mm, side) => (mm === undefined ? [side] : []));
+export const derivedSides = ({ lengths }: Readings): number[] =>
+  [...lengths.keys()].filter((side) => lengths[side] === undefined);
 
 export function traverseOf(spans: Span[]): Traverse {
   const headings = spans.map(({ from, to }) => bearing(from, to));
