@@ -9,6 +9,17 @@ type Corner = [number, number];
 export const ROSSI: Client = { id: 'client', name: 'Rossi', createdAt: '2027-01-06T09:00:00.000Z' };
 export const DRAWN_ON = new Date(2027, 0, 6);
 
+export const U_CORNERS: Corner[] = [
+  [0, 0],
+  [3000, 0],
+  [3000, 1800],
+  [2400, 1800],
+  [2400, 600],
+  [600, 600],
+  [600, 1800],
+  [0, 1800],
+];
+
 export const projectWith = (...pieces: Piece[]): Project => ({ ...projectOfJob('core-rectangle'), pieces });
 
 export const sillWithEars = (): Piece =>

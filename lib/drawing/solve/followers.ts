@@ -27,16 +27,28 @@ export function followSlopes(slopes: Float64Array, leaders: Leaders): void {
   }
 }
 
-/** The change in each turn that a change in the solver's angles makes. */
-export function turnsFollowing(change: Float64Array, leaders: Leaders): number[] {
-  const turns = leaders.map((leader, side) => (leader === undefined ? change[side] : 0));
-  let swing = -turns[0];
-  const swings = turns.map((turn) => (swing += turn));
+/** How far each side swings for these changes in the turns. */
+export function swingsOf(changes: number[]): number[] {
+  let swing = 0;
+  return changes.map((change) => (swing += change));
+}
+
+/** The changes in the turns once each follower has swung with its leader, and by its own skew if it has one. */
+export function withFollowers(changes: number[], leaders: Leaders, skews: number[] = []): number[] {
+  const [turns, swings] = [[...changes], swingsOf(changes)];
   leaders.forEach((leader, side) => {
     if (leader === undefined) return;
-    const aside = swings[leader] - swings[side] + SKEW_GIVE * change[side];
+    const aside = swings[leader] - swings[side] + (skews[side] ?? 0);
     turns[side] += aside;
     turns[(side + 1) % turns.length] -= aside;
   });
   return turns;
 }
+
+/** The change in each turn that a change in the solver's angles makes. */
+export const turnsFollowing = (change: Float64Array, leaders: Leaders): number[] =>
+  withFollowers(
+    leaders.map((leader, side) => (leader === undefined ? change[side] : 0)),
+    leaders,
+    leaders.map((_, side) => SKEW_GIVE * change[side]),
+  );

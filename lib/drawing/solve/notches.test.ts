@@ -3,6 +3,7 @@ import { array, assert, boolean, double, integer, nat, property } from 'fast-che
 import { bearing, cross, distance, towards } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
+import { U_CORNERS } from '@/testing/shapes';
 
 import { doubtsOf } from '../doubts';
 import { clearSide, measureAngle, measureDiagonal, measureSide, remeasureDiagonal } from '../edits/measure';
@@ -56,23 +57,13 @@ describe('a notch in an out-of-square top comes out the same whether it is made 
   });
 
   test('in a U with all its sides and diagonals', () => {
-    const drawn = [
-      [0, 0],
-      [3000, 0],
-      [3000, 1800],
-      [2400, 1800],
-      [2400, 600],
-      [600, 600],
-      [600, 1800],
-      [0, 1800],
-    ];
     const skew = array(integer({ min: -9, max: 9 }), { minLength: 16, maxLength: 16 });
     assert(
       property(skew, nat(7), boolean(), boolean(), (offsets, side, outward, fromEnd) => {
-        const truth = drawn.map(([x, y], i) => ({ x: x + offsets[2 * i], y: y + offsets[2 * i + 1] }));
-        const top = pieceOf({ outline: [...drawn, drawn[0]] });
+        const truth = U_CORNERS.map(([x, y], i) => ({ x: x + offsets[2 * i], y: y + offsets[2 * i + 1] }));
+        const top = pieceOf({ outline: [...U_CORNERS, U_CORNERS[0]] });
         const between = (a, b) => measureDiagonal(idOf(top, a), idOf(top, b), distance(truth[a], truth[b]));
-        const sides = drawn.map((_, at) => between(at, (at + 1) % 8));
+        const sides = U_CORNERS.map((_, at) => between(at, (at + 1) % 8));
         const diagonals = [between(0, 5), between(1, 4), between(0, 4), between(1, 3), between(0, 6)];
         const notch = notchSide(idOf(top, side), {
           alongMm: 200,

@@ -1,6 +1,7 @@
 import { best } from '@/lib/geometry/loop';
 
 import type { Facing } from './facing';
+import { swingsOf, withFollowers } from './followers';
 import type { Readings, Traverse } from './traverse';
 
 /** More than any pair of facing sides weighs. */
@@ -11,25 +12,17 @@ const NOTCH_WEIGHT = 1e5;
  * That one may be measured itself, and then passes on only what is left, so confirming an angle moves nothing.
  */
 export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[][]): Traverse {
-  let turns = [...drawn.turns];
+  let changes = drawn.turns.map(() => 0);
   const settled = new Set<number>();
 
-  const swingsOf = (tried: number[]): number[] => {
-    let swing = 0;
-    return tried.map((turn, index) => (swing += turn - drawn.turns[index]));
-  };
   // The sides of a notch swing with the side that they follow, unless a corner of theirs was measured.
-  const takenBy = (taker: number, difference: number): number[] => {
-    const tried = turns.map((turn, index) => turn - (index === taker ? difference : 0));
-    const swings = swingsOf(tried);
-    readings.leaders.forEach((leader, side) => {
-      const next = (side + 1) % tried.length;
-      if (leader === undefined || settled.has(side) || settled.has(next)) return;
-      tried[side] += swings[leader] - swings[side];
-      tried[next] -= swings[leader] - swings[side];
-    });
-    return tried;
-  };
+  const takenBy = (taker: number, difference: number): number[] =>
+    withFollowers(
+      changes.map((change, index) => change - (index === taker ? difference : 0)),
+      readings.leaders.map((leader, side) =>
+        settled.has(side) || settled.has((side + 1) % changes.length) ? undefined : leader,
+      ),
+    );
   const skewOf = (tried: number[]): number => {
     const swings = swingsOf(tried);
     let skew = 0;
@@ -44,8 +37,8 @@ export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[
 
   readings.turns.forEach((measured, corner) => {
     if (measured === undefined) return;
-    const difference = measured - turns[corner];
-    turns[corner] = measured;
+    const difference = measured - drawn.turns[corner] - changes[corner];
+    changes[corner] += difference;
     settled.add(corner);
     if (!readings.closed || Math.abs(difference) < 1e-12) return;
     // Among equals, the corner whose taking it swings the least length of outline.
@@ -58,12 +51,12 @@ export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[
       const whole = drawn.lengths.reduce((total, mm) => total + mm, 0);
       return Math.min(between, whole - between) / whole;
     };
-    const free = turns.map((_, index) => index).filter((index) => !settled.has(index));
+    const free = changes.map((_, index) => index).filter((index) => !settled.has(index));
     const taker = best(
       free,
       (index) => -skewOf(takenBy(index, difference)) / Math.abs(difference) - swung(index) * 1e-4,
     );
-    if (taker !== undefined) turns = takenBy(taker, difference);
+    if (taker !== undefined) changes = takenBy(taker, difference);
   });
-  return { ...drawn, turns };
+  return { ...drawn, turns: drawn.turns.map((turn, index) => turn + changes[index]) };
 }

@@ -4,6 +4,7 @@ import { bearing, distance, minus, rotate } from '@/lib/geometry/point';
 import { chordOf, radiusOf } from '@/lib/geometry/span';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 import { anyRecipe, cook } from '@/testing/random-pieces';
+import { U_CORNERS as U } from '@/testing/shapes';
 
 import { curveSide, setRadius, setRise } from '../edits/curve';
 import { clearSide, confirmCorner, confirmSide, measureAngle, measureSide } from '../edits/measure';
@@ -12,16 +13,6 @@ import { solveOutline } from './solve-outline';
 const L = [
   [0, 0],
   [2400, 0],
-  [2400, 600],
-  [600, 600],
-  [600, 1800],
-  [0, 1800],
-];
-const U = [
-  [0, 0],
-  [3000, 0],
-  [3000, 1800],
-  [2400, 1800],
   [2400, 600],
   [600, 600],
   [600, 1800],
