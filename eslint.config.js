@@ -8,8 +8,11 @@ const LAYERS = [
   'lib/device',
   'lib/data',
   'lib/documents',
+  'lib/editor',
   'lib/figure',
   'lib/quote',
+  'lib/slab',
+  'lib/parts',
   'lib/drawing',
   'lib/laser',
   'lib/geometry',
@@ -18,7 +21,7 @@ const LAYERS = [
   'constants',
 ];
 const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('lib/data'));
-const TESTS = ['**/*.test.ts', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**'];
 const notInHermes = { message: 'Hermes lacks this.' };
 
 module.exports = defineConfig([

@@ -11,18 +11,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { CaptureHost } from '@/components/capture-host';
-import { CatchThrow } from '@/components/catch-throw';
+import { CaptureHost } from '@/components/canvas/capture-host';
+import { CatchThrow } from '@/components/ui/catch-throw';
 import { LaserLink } from '@/components/laser/laser-link';
-import { QuestionHost } from '@/components/questions';
-import { useAppSelector } from '@/components/store-hooks';
-import { TouchHold } from '@/components/touch-hold';
+import { QuestionHost } from '@/components/sheets/questions';
+import { useAppSelector } from '@/components/records/store-hooks';
+import { TouchHold } from '@/components/ui/touch-hold';
 import { tint } from '@/constants/theme';
-import { openLibrary } from '@/lib/data/keeping/start';
+import { openLibrary } from '@/lib/data/storage/start';
 import { createAppStore } from '@/lib/data/store';
-import { keepingDevices } from '@/lib/device/keeping';
+import { storageDevices } from '@/lib/device/storage/devices';
 import { laserDevices } from '@/lib/device/laser';
-import { sendingDevices } from '@/lib/device/sending';
+import { sendingDevices } from '@/lib/device/output/devices';
 
 import { Navigator } from './navigator';
 import { SaveWatch } from './start/save-watch';
@@ -30,7 +30,7 @@ import { LibraryShut, ScreenFailed } from './start/stop-pages';
 import { TopStrip } from './start/top-strip';
 
 const store = createAppStore({
-  ...keepingDevices,
+  ...storageDevices,
   ...sendingDevices,
   ...laserDevices,
   newId: randomUUID,

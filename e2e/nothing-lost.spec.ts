@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { tidyLibrary } from '@/lib/data/keeping/library';
+import { tidyLibrary } from '@/lib/data/storage/library';
 import { startJobStore } from '@/testing/job-store';
 import { readJob } from '@/testing/jobs';
 

@@ -6,14 +6,14 @@ import { saveQuote } from '@/lib/data/quote/quoting';
 import { createPacker, packAll } from '@/lib/data/sending/packer';
 import { andThen } from '@/lib/model/outcome';
 import { priceQuote } from '@/lib/quote/price-quote';
-import { fakeKeepingDevices } from '@/testing/fake-keeping';
+import { fakeStorageDevices } from '@/testing/fake-storage';
 import { startTestStore } from '@/testing/test-store';
 
-import { replayJob } from './replay-job';
-import type { Job } from './replay-pieces';
+import { replayJob } from '@/testing/replay-job';
+import type { Job } from '@/testing/replay-pieces';
 
 async function run(job: Job, out: string): Promise<object> {
-  const keeping = fakeKeepingDevices();
+  const keeping = fakeStorageDevices();
   const { dispatch, getState } = await startTestStore(keeping);
   const quoted = andThen(replayJob(dispatch, job), (projectId) => dispatch(saveQuote(projectId)));
   if (!quoted.ok) return { refused: quoted.reason };

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { finishPiece } from '@/lib/drawing/finish';
+import { finishPiece } from '@/lib/parts/finish';
 import type { Piece } from '@/lib/model/piece';
-import type { JobPiece } from '@/scripts/replay-pieces';
+import type { JobPiece } from './replay-pieces';
 
 import { pieceOf } from './jobs';
 

@@ -1,6 +1,6 @@
 import type { LocatedFile, MailMessage, MailResult, SendingDevices } from '@/lib/data/sending/devices';
 import type { PrintJob } from '@/lib/documents/html';
-import type { Scene } from '@/lib/figure/marks';
+import type { Scene } from '@/lib/figure/core/marks';
 
 export type FakeSending = SendingDevices & {
   /** What the mail app answers next. */

@@ -1,21 +1,21 @@
-import { changeProject } from '@/lib/data/change-project';
+import { changeProject } from '@/lib/data/project/change-project';
 import type { Devices } from '@/lib/data/devices';
-import { addPhotos } from '@/lib/data/photos';
+import { addPhotos } from '@/lib/data/project/photos';
 import type { AppStore } from '@/lib/data/store';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
-import { replayJob } from '@/scripts/replay-job';
-import type { Job } from '@/scripts/replay-pieces';
+import { replayJob } from './replay-job';
+import type { Job } from './replay-pieces';
 
-import { fakeKeepingDevices, type FakeKeeping } from './fake-keeping';
+import { fakeStorageDevices, type FakeStorageDevices } from './fake-storage';
 import { fakeSendingDevices, type FakeSending } from './fake-sending';
 import { must } from './jobs';
 import { startTestStore } from './test-store';
 
 export type JobStore = AppStore & {
   projectId: string;
-  keeping: FakeKeeping;
+  keeping: FakeStorageDevices;
   sending: FakeSending;
   project: () => Project;
   priced: () => PricedQuote;
@@ -25,7 +25,7 @@ export type JobStore = AppStore & {
 
 /** The store with one job entered, its prices too, for a client named Rossi. */
 export async function startJobStore(job: Job, devices: Partial<Devices> = {}): Promise<JobStore> {
-  const [keeping, sending] = [fakeKeepingDevices(), fakeSendingDevices()];
+  const [keeping, sending] = [fakeStorageDevices(), fakeSendingDevices()];
   const store = await startTestStore({ ...keeping, ...sending, ...devices });
   const projectId = must(replayJob(store.dispatch, job, 'Rossi'));
   const project = (): Project => store.getState().projects[projectId] as Project;

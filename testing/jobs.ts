@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { inTurn, type PieceEdit } from '@/lib/drawing/edits/change';
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { pieceFromOutline } from '@/lib/drawing/templates';
 import type { NewId } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import { blankProject, type Project } from '@/lib/model/project';
-import { editsOf, outlineOf, type Job, type JobPiece } from '@/scripts/replay-pieces';
+import { editsOf, outlineOf, type Job, type JobPiece } from './replay-pieces';
 
 import { countingIds } from './ids';
 
@@ -19,7 +19,8 @@ export function must<T>(outcome: Outcome<T>): T {
   return outcome.value;
 }
 
-export const edited = (piece: Piece, ...edits: PieceEdit[]): Piece => must(inTurn(...edits)(piece, nextId));
+export const edited = (piece: Piece, ...edits: PieceEdit[]): Piece =>
+  must(composeEdits(...edits)(piece, nextId));
 
 export const readJob = (name: string): Job => JSON.parse(readFileSync(join(FOLDER, `${name}.json`), 'utf8'));
 
@@ -31,7 +32,7 @@ export const JOB_NAMES = readdirSync(FOLDER)
 export function pieceOf(job: Omit<JobPiece, 'name'> & { name?: string }, newId: NewId = nextId): Piece {
   const named = { name: 'Top', ...job };
   const drawn = pieceFromOutline('project', named.name, outlineOf(named), newId);
-  return must(inTurn(...editsOf(named, drawn))(drawn, newId));
+  return must(composeEdits(...editsOf(named, drawn))(drawn, newId));
 }
 
 function projectOf({ title, thicknessMm, pieces }: Pick<Job, 'title' | 'thicknessMm' | 'pieces'>): Project {

@@ -1,7 +1,7 @@
-import { saveClient } from '@/lib/data/clients';
-import { listRows, openRecord, tidyLibrary } from '@/lib/data/keeping/library';
-import { COLLECTIONS, keyOf, type Records } from '@/lib/data/keeping/records';
-import { ROW_OF } from '@/lib/data/keeping/rows';
+import { saveClient } from '@/lib/data/library/clients';
+import { listRows, openRecord, tidyLibrary } from '@/lib/data/storage/library';
+import { COLLECTIONS, keyOf, type Records } from '@/lib/data/storage/records';
+import { ROW_OF } from '@/lib/data/storage/rows';
 
 import { must } from './jobs';
 import { Phone } from './phone';

@@ -1,19 +1,19 @@
-import { changeProject } from '@/lib/data/change-project';
-import { addPiece } from '@/lib/data/drawing/pieces';
-import { addPhotos } from '@/lib/data/photos';
-import { setTitle } from '@/lib/data/project-info';
-import { createProject } from '@/lib/data/projects';
+import { changeProject } from '@/lib/data/project/change-project';
+import { addPiece } from '@/lib/data/project/pieces';
+import { addPhotos } from '@/lib/data/project/photos';
+import { setTitle } from '@/lib/data/project/project-info';
+import { createProject } from '@/lib/data/project/projects';
 import { fileSketch, startSketch, type Filing } from '@/lib/data/sketch/sketching';
 import type { AppStore } from '@/lib/data/store';
 
-import { fakeKeepingDevices } from './fake-keeping';
+import { fakeStorageDevices } from './fake-storage';
 import { countingIds } from './ids';
 import { must } from './jobs';
 import { startTestStore } from './test-store';
 
 /** One phone, on which the app can be started again and again. */
 export class Phone {
-  readonly devices = fakeKeepingDevices();
+  readonly devices = fakeStorageDevices();
   private readonly newId = countingIds();
   private minutes = 0;
   store!: AppStore;

@@ -1,7 +1,7 @@
-import type { Mark, TextMark } from '@/lib/figure/marks';
-import { plotAt, plotsMeet, type Plot } from '@/lib/figure/plots';
-import { textWidth } from '@/lib/figure/text-fit';
-import type { Frame } from '@/lib/figure/viewport';
+import type { Mark, TextMark } from '@/lib/figure/core/marks';
+import { plotAt, plotsMeet, type Plot } from '@/lib/figure/labels/plots';
+import { textWidth } from '@/lib/figure/core/text-fit';
+import type { Frame } from '@/lib/figure/core/viewport';
 import { advance, toRadians, unitAt } from '@/lib/geometry/point';
 
 const textMarks = (marks: readonly Mark[]): TextMark[] => marks.filter((mark) => mark.kind === 'text');

@@ -1,8 +1,8 @@
 import type { Devices } from '@/lib/data/devices';
-import { openLibrary } from '@/lib/data/keeping/start';
+import { openLibrary } from '@/lib/data/storage/start';
 import { createAppStore, type AppStore } from '@/lib/data/store';
 
-import { fakeKeepingDevices } from './fake-keeping';
+import { fakeStorageDevices } from './fake-storage';
 import { fakeLaserDevices } from './fake-laser';
 import { fakeSendingDevices } from './fake-sending';
 import { countingIds } from './ids';
@@ -10,7 +10,7 @@ import { countingIds } from './ids';
 /** The real store on devices that live in memory, ready for work. */
 export async function startTestStore(devices: Partial<Devices> = {}): Promise<AppStore> {
   const store = createAppStore({
-    ...fakeKeepingDevices(),
+    ...fakeStorageDevices(),
     ...fakeSendingDevices(),
     ...fakeLaserDevices(),
     newId: countingIds(),

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Entry } from '@/components/entry';
-import { Icon, type IconName } from '@/components/icon';
+import { Button } from '@/components/ui/button';
+import { Entry } from '@/components/ui/entry';
+import { Icon, type IconName } from '@/components/ui/icon';
 
 export type Action = {
   title: string;

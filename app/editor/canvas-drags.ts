@@ -6,8 +6,8 @@ import type { Feature } from '@/lib/drawing/shapes';
 import { snapDraggedCorner } from '@/lib/drawing/snap';
 import { sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
-import { REACH, sameFeature } from '@/lib/figure/pick';
-import { fromScreen, type Viewport } from '@/lib/figure/viewport';
+import { REACH, sameFeature } from '@/lib/figure/editor/pick';
+import { fromScreen, type Viewport } from '@/lib/figure/core/viewport';
 import { around } from '@/lib/geometry/loop';
 import { distance, minus, plus, type Point } from '@/lib/geometry/point';
 

@@ -1,16 +1,16 @@
-import { inTurn } from '@/lib/drawing/edits/change';
+import { composeEdits } from '@/lib/drawing/edits/change';
 import { curveSide, straightenSide } from '@/lib/drawing/edits/curve';
 import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { measureAngle, sideBetween } from '@/lib/drawing/edits/measure';
 import { drawTo, splitSide } from '@/lib/drawing/edits/outline';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
-import { referenceSide } from '@/lib/drawing/features';
-import { isInsideCorner } from '@/lib/drawing/parts/seams';
+import { referenceSide } from '@/lib/parts/features';
+import { isInsideCorner } from '@/lib/parts/seams';
 import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
 import { onGrid, snapNextCorner } from '@/lib/drawing/snap';
 import { alongSide, sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
-import { sameFeature } from '@/lib/figure/pick';
+import { sameFeature } from '@/lib/figure/editor/pick';
 import { distance, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
 
@@ -89,7 +89,7 @@ const cutout: Handler<'cutout'> = (editor, { at, pick }, { kind }) => {
   const newest = piece.cutouts.length;
   const added = editor.act(
     kind === 'sink-and-tap'
-      ? inTurn(add, (next, newId) => addTapHole(next.cutouts[newest].id)(next, newId))
+      ? composeEdits(add, (next, newId) => addTapHole(next.cutouts[newest].id)(next, newId))
       : add,
   );
   if (added) editor.select({ kind: 'cutout', id: added.cutouts[newest].id });

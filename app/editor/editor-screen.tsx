@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { WithProject } from '@/components/with-project';
-import { listedPiece } from '@/lib/drawing/cut-list';
+import { WithProject } from '@/components/records/with-project';
+import { listedPiece } from '@/lib/parts/cut-list';
 
 import { PieceEditor } from './piece-editor';
 

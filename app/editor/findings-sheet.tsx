@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Sheet } from '@/components/sheet';
-import { Words } from '@/components/words';
-import { doubtsOf } from '@/lib/drawing/doubts';
+import { Button } from '@/components/ui/button';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Sheet } from '@/components/sheets/sheet';
+import { Words } from '@/components/ui/words';
+import { doubtsOf } from '@/lib/parts/doubts';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { confirmCurve } from '@/lib/drawing/edits/curve';
 import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
 import { confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
 import type { Finding } from '@/lib/drawing/shapes';
-import { stateOfPiece } from '@/lib/drawing/summary';
+import { stateOfPiece } from '@/lib/parts/summary';
 
 import { ActionList } from './action-list';
 import { remediesFor } from './remedies';

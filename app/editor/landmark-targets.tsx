@@ -1,10 +1,10 @@
 import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStable } from '@/components/use-stable';
-import type { Landmark } from '@/lib/drawing/features';
-import { boxOfFrame, holds } from '@/lib/figure/screen-spans';
-import { toScreen, type Viewport } from '@/lib/figure/viewport';
+import { useStable } from '@/components/ui/use-stable';
+import type { Landmark } from '@/lib/parts/features';
+import { boxOfFrame, holds } from '@/lib/figure/core/screen-spans';
+import { toScreen, type Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
 
 type Props = { landmarks: Landmark[]; view: Viewport; onActivate: (landmark: Landmark) => void };

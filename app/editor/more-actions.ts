@@ -2,7 +2,7 @@ import { curveSide, isMajor, setBulge, setMajor, straightenSide } from '@/lib/dr
 import { addTapHole, untieHole } from '@/lib/drawing/edits/cutouts';
 import { setAllowance } from '@/lib/drawing/edits/finishes';
 import { splitSide } from '@/lib/drawing/edits/outline';
-import type { Landmark } from '@/lib/drawing/features';
+import type { Landmark } from '@/lib/parts/features';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
 import { freePolygon, isCircle } from '@/lib/drawing/templates';

@@ -1,12 +1,12 @@
 import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 
 import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
-import { finishPiece } from '@/lib/drawing/finish';
+import { finishPiece } from '@/lib/parts/finish';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
-import type { Labelled } from '@/lib/figure/drafter';
-import { pickFeature, REACH, sameFeature } from '@/lib/figure/pick';
-import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
+import type { Labelled } from '@/lib/figure/labels/drafter';
+import { pickFeature, REACH, sameFeature } from '@/lib/figure/editor/pick';
+import { fromScreen, toScreen, type Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
 
 import { grabFeature } from './canvas-drags';

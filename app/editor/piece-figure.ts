@@ -1,12 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import equal from 'fast-deep-equal';
 
-import { doubtsOf } from '@/lib/drawing/doubts';
+import { doubtsOf } from '@/lib/parts/doubts';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
-import type { Labelled } from '@/lib/figure/drafter';
-import { editorFigure } from '@/lib/figure/editor';
-import { toolMarks } from '@/lib/figure/tool-marks';
-import type { Viewport } from '@/lib/figure/viewport';
+import type { Labelled } from '@/lib/figure/labels/drafter';
+import { editorFigure } from '@/lib/figure/editor/editor-figure';
+import { toolMarks } from '@/lib/figure/editor/tool-marks';
+import type { Viewport } from '@/lib/figure/core/viewport';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';

@@ -1,9 +1,9 @@
 import { memo, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MarksView } from '@/components/marks-view';
-import type { Mark } from '@/lib/figure/marks';
-import type { Frame } from '@/lib/figure/viewport';
+import { MarksView } from '@/components/canvas/marks-view';
+import type { Mark } from '@/lib/figure/core/marks';
+import type { Frame } from '@/lib/figure/core/viewport';
 
 type Marks = readonly Mark[];
 type LeafProps = Frame & { marks: Marks };

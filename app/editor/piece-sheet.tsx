@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { useQuestions } from '@/components/questions';
-import { SavingBox } from '@/components/saving-box';
-import { Sheet } from '@/components/sheet';
-import { useAppDispatch } from '@/components/store-hooks';
-import { TextBox } from '@/components/text-box';
+import { Button } from '@/components/ui/button';
+import { useQuestions } from '@/components/sheets/questions';
+import { SavingBox } from '@/components/ui/saving-box';
+import { Sheet } from '@/components/sheets/sheet';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { TextBox } from '@/components/ui/text-box';
 import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/theme';
-import { deletePiece, duplicatePiece, editPiece, namePiece, notePiece } from '@/lib/data/drawing/pieces';
+import { deletePiece, duplicatePiece, editPiece, namePiece, notePiece } from '@/lib/data/project/pieces';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
 import { andThen, type Outcome } from '@/lib/model/outcome';

@@ -4,16 +4,16 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { RunningTotal } from '@/app/quote/running-total';
-import { IconButton } from '@/components/button';
-import { Entry } from '@/components/entry';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch } from '@/components/store-hooks';
-import { Thumbnail } from '@/components/thumbnail';
-import { Words } from '@/components/words';
+import { IconButton } from '@/components/ui/button';
+import { Entry } from '@/components/ui/entry';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { Thumbnail } from '@/components/canvas/thumbnail';
+import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { addPiece } from '@/lib/data/drawing/pieces';
-import { finishPiece } from '@/lib/drawing/finish';
-import { stateOfPiece } from '@/lib/drawing/summary';
+import { addPiece } from '@/lib/data/project/pieces';
+import { finishPiece } from '@/lib/parts/finish';
+import { stateOfPiece } from '@/lib/parts/summary';
 import type { Template } from '@/lib/drawing/templates';
 import type { Piece } from '@/lib/model/piece';
 

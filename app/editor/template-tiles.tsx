@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { Tap } from '@/components/tap';
-import { Words } from '@/components/words';
+import { Tap } from '@/components/ui/tap';
+import { Words } from '@/components/ui/words';
 import { framed, space, tint } from '@/constants/theme';
 import type { Template } from '@/lib/drawing/templates';
 

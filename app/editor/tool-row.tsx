@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/icon';
-import { Tap } from '@/components/tap';
-import { Words } from '@/components/words';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Tap } from '@/components/ui/tap';
+import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 
 import type { Tool } from './use-editor';

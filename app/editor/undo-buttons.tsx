@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/button';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { redoDrawing, selectHistory, undoDrawing } from '@/lib/data/drawing/undo';
+import { IconButton } from '@/components/ui/button';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { redoDrawing, selectHistory, undoDrawing } from '@/lib/data/project/undo';
 import type { Piece } from '@/lib/model/piece';
 
 type Props = {

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 
 import type { PadHandle } from '@/components/measure/use-typing';
-import { useQuestions, type Questions } from '@/components/questions';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { editPiece, rehearseEdit } from '@/lib/data/drawing/pieces';
+import { useQuestions, type Questions } from '@/components/sheets/questions';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { editPiece, rehearseEdit } from '@/lib/data/project/pieces';
 import { settingsChanged } from '@/lib/data/settings';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
-import { landmarksOf, removeFeature, type Landmark } from '@/lib/drawing/features';
+import { landmarksOf, removeFeature, type Landmark } from '@/lib/parts/features';
 import type { Feature, Finding, FinishedPiece } from '@/lib/drawing/shapes';
-import { sameFeature } from '@/lib/figure/pick';
+import { sameFeature } from '@/lib/figure/editor/pick';
 import { best } from '@/lib/geometry/loop';
 import { distance, type Point } from '@/lib/geometry/point';
 import type { Outcome } from '@/lib/model/outcome';

@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
 import { useRef } from 'react';
 
-import { useAppDispatch } from '@/components/store-hooks';
-import { foreseePiece } from '@/lib/data/drawing/pieces';
-import { listedPiece } from '@/lib/drawing/cut-list';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { foreseePiece } from '@/lib/data/project/pieces';
+import { listedPiece } from '@/lib/parts/cut-list';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import { accept, andThen } from '@/lib/model/outcome';

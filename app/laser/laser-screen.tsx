@@ -1,15 +1,15 @@
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { Entry, EntryGroup } from '@/components/entry';
+import { Button } from '@/components/ui/button';
+import { Entry, EntryGroup } from '@/components/ui/entry';
 import { LaserBanner } from '@/components/laser/laser-banner';
 import { SimulatorControls } from '@/components/laser/simulator-controls';
 import { useSimulator } from '@/components/laser/use-simulator';
-import { Page } from '@/components/page';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { Words } from '@/components/words';
+import { Page } from '@/components/ui/page';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { Words } from '@/components/ui/words';
 import { rememberMeter } from '@/lib/data/laser/link';
 
 import { NearbyMeters } from './nearby-meters';

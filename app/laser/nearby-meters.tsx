@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { EmptyNote } from '@/components/empty-note';
-import { Entry, EntryGroup } from '@/components/entry';
-import { useAppDispatch } from '@/components/store-hooks';
-import { FaultText, Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { EmptyNote } from '@/components/ui/empty-note';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { FaultText, Words } from '@/components/ui/words';
 import type { Meter } from '@/lib/data/laser/devices';
 import { rememberMeter, scanForMeters } from '@/lib/data/laser/link';
 

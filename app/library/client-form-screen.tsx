@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { useAppDispatch } from '@/components/store-hooks';
-import { EMAIL_INPUT } from '@/components/text-inputs';
-import { TextBox, type TextBoxProps } from '@/components/text-box';
-import { Unopened } from '@/components/unopened';
-import { useDiscardGuard } from '@/components/use-discard-guard';
-import { useRecord } from '@/components/use-record';
-import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/clients';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { EMAIL_INPUT } from '@/components/ui/text-inputs';
+import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
+import { Unopened } from '@/components/records/unopened';
+import { useDiscardGuard } from '@/components/records/use-discard-guard';
+import { useRecord } from '@/components/records/use-record';
+import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/library/clients';
 import type { Client } from '@/lib/model/client';
 
 const FIELDS: ({ field: keyof ClientFields } & TextBoxProps)[] = [

@@ -1,10 +1,10 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { IconButton } from '@/components/button';
-import { Page } from '@/components/page';
-import { useRows } from '@/components/use-rows';
-import { findClients } from '@/lib/data/search';
+import { IconButton } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { useRows } from '@/components/records/use-rows';
+import { findClients } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 
 import { ClientEntry, NoClients, NoMatch } from './entries';

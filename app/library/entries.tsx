@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { EmptyNote } from '@/components/empty-note';
-import { Entry } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { useAppSelector } from '@/components/store-hooks';
-import { Words } from '@/components/words';
-import { keyOf } from '@/lib/data/keeping/records';
-import type { ClientRow, ProjectRow } from '@/lib/data/keeping/rows';
+import { Button } from '@/components/ui/button';
+import { EmptyNote } from '@/components/ui/empty-note';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { useAppSelector } from '@/components/records/store-hooks';
+import { Words } from '@/components/ui/words';
+import { keyOf } from '@/lib/data/storage/records';
+import type { ClientRow, ProjectRow } from '@/lib/data/storage/rows';
 
 const dotted = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 

@@ -1,11 +1,11 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { Button } from '@/components/button';
-import { EmptyNote } from '@/components/empty-note';
-import { Page } from '@/components/page';
-import { useRows } from '@/components/use-rows';
-import { findProjects } from '@/lib/data/search';
+import { Button } from '@/components/ui/button';
+import { EmptyNote } from '@/components/ui/empty-note';
+import { Page } from '@/components/ui/page';
+import { useRows } from '@/components/records/use-rows';
+import { findProjects } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 
 import { NoMatch, ProjectEntry } from './entries';

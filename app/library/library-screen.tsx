@@ -2,16 +2,16 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon, type IconName } from '@/components/icon';
-import { Page } from '@/components/page';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { useRows } from '@/components/use-rows';
-import { Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Page } from '@/components/ui/page';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useRows } from '@/components/records/use-rows';
+import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { tidyLibrary } from '@/lib/data/keeping/library';
-import { findClients, findProjects } from '@/lib/data/search';
+import { tidyLibrary } from '@/lib/data/storage/library';
+import { findClients, findProjects } from '@/lib/data/library/search';
 
 import { ClientEntry, NoClients, NoMatch, ProjectEntry } from './entries';
 import { FOLDER_NAMES } from './folder-screen';

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CatchThrow } from '@/components/catch-throw';
-import { Icon } from '@/components/icon';
-import { Thumbnail } from '@/components/thumbnail';
-import { useRecord } from '@/components/use-record';
-import { THUMBNAIL } from '@/lib/figure/thumbnail';
+import { CatchThrow } from '@/components/ui/catch-throw';
+import { Icon } from '@/components/ui/icon';
+import { Thumbnail } from '@/components/canvas/thumbnail';
+import { useRecord } from '@/components/records/use-record';
+import { THUMBNAIL } from '@/lib/figure/core/thumbnail';
 
 /** A project's thumbnail. It is not redrawn behind the editor, and one that cannot be drawn leaves the list whole. */
 export function ProjectPicture({ projectId }: { projectId: string }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/banner';
+import { Banner } from '@/components/ui/banner';
 import { space, tint } from '@/constants/theme';
 
 type Props<Row> = {

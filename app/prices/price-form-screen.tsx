@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { Picker } from '@/components/picker';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { TextBox } from '@/components/text-box';
-import { useDiscardGuard } from '@/components/use-discard-guard';
-import { Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { Picker } from '@/components/ui/picker';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { TextBox } from '@/components/ui/text-box';
+import { useDiscardGuard } from '@/components/records/use-discard-guard';
+import { Words } from '@/components/ui/words';
 import { checkUnused, deleteWorkingType, saveWorkingType } from '@/lib/data/quote/price-list';
 import type { WorkingType } from '@/lib/model/quote';
 import type { PriceEntry } from '@/lib/quote/forms';

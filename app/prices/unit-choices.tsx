@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Choices, type Choice } from '@/components/choices';
+import { Choices, type Choice } from '@/components/ui/choices';
 import type { Unit } from '@/lib/model/quote';
 import { UNIT_NAMES } from '@/lib/units/money-display';
 

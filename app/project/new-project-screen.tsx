@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { ClientEntry } from '@/app/library/entries';
 import { RowList } from '@/app/library/row-list';
 import type { RouteProps } from '@/app/routes';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch } from '@/components/store-hooks';
-import { TextBox } from '@/components/text-box';
-import { useRows } from '@/components/use-rows';
-import { Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { TextBox } from '@/components/ui/text-box';
+import { useRows } from '@/components/records/use-rows';
+import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { saveClient } from '@/lib/data/clients';
-import { createProject } from '@/lib/data/projects';
-import { findClients, fold } from '@/lib/data/search';
+import { saveClient } from '@/lib/data/library/clients';
+import { createProject } from '@/lib/data/project/projects';
+import { findClients, fold } from '@/lib/data/library/search';
 import { oneLine } from '@/lib/units/text';
 
 /** Typing a name narrows the list of clients; Next takes the name as a new client's. */

@@ -4,9 +4,9 @@ import { PiecesStep } from '@/app/editor/pieces-step';
 import type { RouteProps, WizardStep } from '@/app/routes';
 import { ReviewStep } from '@/app/send/review-step';
 import { SlabStep } from '@/app/slab/slab-step';
-import { useAppDispatch } from '@/components/store-hooks';
-import { WithProject } from '@/components/with-project';
-import { tidyLibrary } from '@/lib/data/keeping/library';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { WithProject } from '@/components/records/with-project';
+import { tidyLibrary } from '@/lib/data/storage/library';
 import type { Project } from '@/lib/model/project';
 
 import { InfoStep } from './info-step';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tap } from '@/components/tap';
-import { Words } from '@/components/words';
+import { Tap } from '@/components/ui/tap';
+import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 
 import { STEPS } from './steps';

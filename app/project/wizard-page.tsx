@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { WizardStep } from '@/app/routes';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { Words } from '@/components/ui/words';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 

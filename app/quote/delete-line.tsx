@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch } from '@/components/store-hooks';
+import { Button } from '@/components/ui/button';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch } from '@/components/records/store-hooks';
 import { editQuote } from '@/lib/data/quote/quoting';
 import type { QuoteLine } from '@/lib/model/quote';
 import { removeLine } from '@/lib/quote/edits';

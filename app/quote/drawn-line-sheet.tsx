@@ -1,15 +1,15 @@
 import { useRef, useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { Entry, EntryGroup } from '@/components/entry';
-import { useQuestions } from '@/components/questions';
-import { SavingBox, type Committer } from '@/components/saving-box';
-import { Sheet } from '@/components/sheet';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { TextBox } from '@/components/text-box';
-import { Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { useQuestions } from '@/components/sheets/questions';
+import { SavingBox, type Committer } from '@/components/ui/saving-box';
+import { Sheet } from '@/components/sheets/sheet';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { TextBox } from '@/components/ui/text-box';
+import { Words } from '@/components/ui/words';
 import { editQuote, priceLine } from '@/lib/data/quote/quoting';
-import { finishPieces } from '@/lib/drawing/cut-list';
+import { finishPieces } from '@/lib/parts/cut-list';
 import { andThen } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { chooseType, overrideQuantity, resetQuantity, type QuoteEdit } from '@/lib/quote/edits';

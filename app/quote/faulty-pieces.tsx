@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Words } from '@/components/words';
-import { faultyPieces } from '@/lib/drawing/cut-list';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Words } from '@/components/ui/words';
+import { faultyPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
 
 /** The pieces that block the DXF, the rendering and the quote, each a tap away from its fault. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/button';
-import { Entry } from '@/components/entry';
-import { Words } from '@/components/words';
+import { IconButton } from '@/components/ui/button';
+import { Entry } from '@/components/ui/entry';
+import { Words } from '@/components/ui/words';
 import type { PricedLine } from '@/lib/quote/lines';
 import { writeAmount, writeQuantity } from '@/lib/units/money-display';
 

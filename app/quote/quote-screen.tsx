@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch } from '@/components/store-hooks';
-import { WithProject } from '@/components/with-project';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { WithProject } from '@/components/records/with-project';
 import { editQuote, markAccepted, saveQuote } from '@/lib/data/quote/quoting';
 import { writeDay } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';

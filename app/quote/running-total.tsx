@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Entry } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Words } from '@/components/words';
-import { faultyPieces } from '@/lib/drawing/cut-list';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Words } from '@/components/ui/words';
+import { faultyPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 import { counted } from '@/lib/units/count';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Words } from '@/components/words';
+import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import type { PricedQuote } from '@/lib/quote/price-quote';
 import { writeAmount, writeMoney, writeTaxRate } from '@/lib/units/money-display';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Entry } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { useAppSelector } from '@/components/store-hooks';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { useAppSelector } from '@/components/records/store-hooks';
 import type { WorkingType } from '@/lib/model/quote';
 import { UNIT_NAMES, writeMoney } from '@/lib/units/money-display';
 

@@ -1,4 +1,4 @@
-import { useAppSelector } from '@/components/store-hooks';
+import { useAppSelector } from '@/components/records/store-hooks';
 import type { Project } from '@/lib/model/project';
 import { priceQuote, type PricedQuote, type Tariff } from '@/lib/quote/price-quote';
 

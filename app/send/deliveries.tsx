@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Sheet } from '@/components/sheet';
-import { Words } from '@/components/words';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Sheet } from '@/components/sheets/sheet';
+import { Words } from '@/components/ui/words';
 import { writeMoment } from '@/lib/documents/dates';
 import type { Delivery } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { finishPieces } from '@/lib/drawing/cut-list';
-import { doubtsOf } from '@/lib/drawing/doubts';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { finishPieces } from '@/lib/parts/cut-list';
+import { doubtsOf } from '@/lib/parts/doubts';
 import type { FinishedPiece } from '@/lib/drawing/shapes';
 import type { Project } from '@/lib/model/project';
 

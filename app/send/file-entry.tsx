@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Entry } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch } from '@/components/store-hooks';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch } from '@/components/records/store-hooks';
 import { openPackedFile } from '@/lib/data/sending/outbox';
 import { writeBytes } from '@/lib/documents/file-names';
 import type { PackedFile } from '@/lib/model/delivery';

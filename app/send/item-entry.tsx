@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/button';
-import { Entry } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Words } from '@/components/words';
+import { IconButton } from '@/components/ui/button';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Words } from '@/components/ui/words';
 import { ITEM_TITLES, type OfferedItem } from '@/lib/data/sending/items';
 import { bytesOf, type Packed } from '@/lib/data/sending/packer';
 import { writeBytes } from '@/lib/documents/file-names';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MarksView } from '@/components/marks-view';
+import { MarksView } from '@/components/canvas/marks-view';
 import { size, tint } from '@/constants/theme';
-import { cutList, type Drawing } from '@/lib/drawing/cut-list';
-import { overviewFigure } from '@/lib/figure/overview';
+import { cutList, type Drawing } from '@/lib/parts/cut-list';
+import { overviewFigure } from '@/lib/figure/sheet/overview';
 
 const HEIGHT_PER_WIDTH = 0.64;
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Sheet } from '@/components/sheet';
-import { StoredImage } from '@/components/stored-image';
-import { FaultText, Words } from '@/components/words';
+import { Sheet } from '@/components/sheets/sheet';
+import { StoredImage } from '@/components/records/stored-image';
+import { FaultText, Words } from '@/components/ui/words';
 import { tint } from '@/constants/theme';
 import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
 import type { Packer } from '@/lib/data/sending/packer';
 import { stoneLayers } from '@/lib/documents/dxf';
 import { mimeTypeOf } from '@/lib/documents/file-names';
-import { stonesOf } from '@/lib/drawing/slab-stones';
+import { stonesOf } from '@/lib/slab/slab-stones';
 import type { Project } from '@/lib/model/project';
 
 import { FileEntry } from './file-entry';

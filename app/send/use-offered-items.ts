@@ -1,4 +1,4 @@
-import { useRows } from '@/components/use-rows';
+import { useRows } from '@/components/records/use-rows';
 import { offeredItems, type OfferedItem } from '@/lib/data/sending/items';
 import type { Project } from '@/lib/model/project';
 import type { PricedQuote } from '@/lib/quote/price-quote';

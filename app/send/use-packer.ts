@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/components/store-hooks';
+import { useAppDispatch } from '@/components/records/store-hooks';
 import { createPacker, type Packer } from '@/lib/data/sending/packer';
 
 /** A packer for as long as the screen is open, with what it is doing now. */

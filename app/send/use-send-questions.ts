@@ -1,4 +1,4 @@
-import { useQuestions } from '@/components/questions';
+import { useQuestions } from '@/components/sheets/questions';
 import type { SendQuestions } from '@/lib/data/sending/send-package';
 import { writeBytes } from '@/lib/documents/file-names';
 import { writeMoney } from '@/lib/units/money-display';

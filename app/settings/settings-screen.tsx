@@ -2,14 +2,14 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Page } from '@/components/page';
-import { SavingBox, type Committer } from '@/components/saving-box';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import type { TextBoxProps } from '@/components/text-box';
-import { EMAIL_INPUT } from '@/components/text-inputs';
-import { Words } from '@/components/words';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Page } from '@/components/ui/page';
+import { SavingBox, type Committer } from '@/components/ui/saving-box';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import type { TextBoxProps } from '@/components/ui/text-box';
+import { EMAIL_INPUT } from '@/components/ui/text-inputs';
+import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { typeSetting, type TypedSetting } from '@/lib/data/settings';
 

@@ -2,13 +2,13 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { NoClients, NoMatch } from '@/app/library/entries';
 import { SearchBox } from '@/app/library/search-box';
-import { Button } from '@/components/button';
-import { Entry, EntryGroup } from '@/components/entry';
-import { Icon } from '@/components/icon';
-import { Sheet } from '@/components/sheet';
-import { useRows } from '@/components/use-rows';
-import { FaultText, Words } from '@/components/words';
-import { findClients, findProjects } from '@/lib/data/search';
+import { Button } from '@/components/ui/button';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Sheet } from '@/components/sheets/sheet';
+import { useRows } from '@/components/records/use-rows';
+import { FaultText, Words } from '@/components/ui/words';
+import { findClients, findProjects } from '@/lib/data/library/search';
 import type { Filing } from '@/lib/data/sketch/sketching';
 
 export type FilingPurpose = 'save' | 'draw';

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Drag } from '@/components/canvas/canvas-gestures';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
-import { MarksView } from '@/components/marks-view';
-import { StoredImage } from '@/components/stored-image';
+import { MarksView } from '@/components/canvas/marks-view';
+import { StoredImage } from '@/components/records/stored-image';
 import { space } from '@/constants/theme';
 import { ontoPhoto } from '@/lib/data/sketch/strokes';
 import { photoBox, pixelAt, sketchBounds, sketchFigure, strokeAt, strokeMarks } from '@/lib/figure/sketch';
-import type { Viewport } from '@/lib/figure/viewport';
+import type { Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
 import type { Sketch } from '@/lib/model/sketch';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/components/store-hooks';
+import { useAppDispatch } from '@/components/records/store-hooks';
 import { changeStrokes, type StrokeChange, type StrokeStep } from '@/lib/data/sketch/sketching';
 import { accept, type Outcome } from '@/lib/model/outcome';
 import type { Sketch } from '@/lib/model/sketch';

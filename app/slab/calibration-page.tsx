@@ -1,19 +1,19 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/banner';
+import { Banner } from '@/components/ui/banner';
 import type { Drag } from '@/components/canvas/canvas-gestures';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import type { Measure } from '@/components/measure/measure-field';
 import { MeasurePad } from '@/components/measure/measure-pad';
-import { Page } from '@/components/page';
-import { useAppDispatch } from '@/components/store-hooks';
+import { Page } from '@/components/ui/page';
+import { useAppDispatch } from '@/components/records/store-hooks';
 import { size, space } from '@/constants/theme';
-import { calibrateSlab } from '@/lib/data/slab/slabs';
-import { checkCorners } from '@/lib/drawing/slab-calibration';
-import { slabName } from '@/lib/drawing/slab-layout';
+import { calibrateSlab } from '@/lib/data/project/slabs';
+import { checkCorners } from '@/lib/slab/calibration';
+import { slabName } from '@/lib/slab/layout';
 import { cornersFigure } from '@/lib/figure/slab';
-import { fromScreen, toScreen, type Viewport } from '@/lib/figure/viewport';
+import { fromScreen, toScreen, type Viewport } from '@/lib/figure/core/viewport';
 import { distance, minus, plus, type Point } from '@/lib/geometry/point';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';

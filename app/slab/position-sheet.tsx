@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import type { Measure } from '@/components/measure/measure-field';
 import { MeasurePad } from '@/components/measure/measure-pad';
-import { Sheet } from '@/components/sheet';
-import { useAppDispatch } from '@/components/store-hooks';
-import { placeStone } from '@/lib/data/slab/slabs';
-import type { LaidStone } from '@/lib/drawing/slab-layout';
+import { Sheet } from '@/components/sheets/sheet';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { placeStone } from '@/lib/data/project/slabs';
+import type { LaidStone } from '@/lib/slab/layout';
 import { andThen } from '@/lib/model/outcome';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 import { ANY_DISTANCE, readLength, writeMm } from '@/lib/units/length';

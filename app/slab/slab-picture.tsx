@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { MarksView } from '@/components/marks-view';
-import { StoredImage } from '@/components/stored-image';
-import type { Mark } from '@/lib/figure/marks';
+import { MarksView } from '@/components/canvas/marks-view';
+import { StoredImage } from '@/components/records/stored-image';
+import type { Mark } from '@/lib/figure/core/marks';
 import { boxOnScreen } from '@/lib/figure/slab';
-import type { Viewport } from '@/lib/figure/viewport';
+import type { Viewport } from '@/lib/figure/core/viewport';
 import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import type { SlabPhoto } from '@/lib/model/slab';
 

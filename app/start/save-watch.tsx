@@ -1,12 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { Banner } from '@/components/banner';
-import { useQuestions } from '@/components/questions';
-import { useAppDispatch, useAppSelector } from '@/components/store-hooks';
-import { tidyLibrary } from '@/lib/data/keeping/library';
-import type { Single } from '@/lib/data/keeping/slice';
-import { startAfresh } from '@/lib/data/keeping/start';
+import { Banner } from '@/components/ui/banner';
+import { useQuestions } from '@/components/sheets/questions';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { tidyLibrary } from '@/lib/data/storage/library';
+import type { Single } from '@/lib/data/storage/slice';
+import { startAfresh } from '@/lib/data/storage/start';
 
 const RETRY_MS = 10_000;
 const SINGLES: Single[] = ['prices', 'settings'];

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { EmptyNote } from '@/components/empty-note';
-import { useAppDispatch } from '@/components/store-hooks';
-import { Words } from '@/components/words';
+import { Button } from '@/components/ui/button';
+import { EmptyNote } from '@/components/ui/empty-note';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { Words } from '@/components/ui/words';
 import { space, tint } from '@/constants/theme';
-import { explainFault, type ReadFault } from '@/lib/data/keeping/documents';
-import { openLibrary } from '@/lib/data/keeping/start';
+import { explainFault, type ReadFault } from '@/lib/data/storage/documents';
+import { openLibrary } from '@/lib/data/storage/start';
 
 function StopPage({
   title,

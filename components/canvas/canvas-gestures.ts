@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
-import { shiftViewport, type Viewport } from '@/lib/figure/viewport';
+import { shiftViewport, type Viewport } from '@/lib/figure/core/viewport';
 import { midpoint, ORIGIN, type Point } from '@/lib/geometry/point';
 
 /** A one-finger drag that the canvas's owner has taken. Points are on screen. */

@@ -14,15 +14,15 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { size, space, tint } from '@/constants/theme';
-import { KEEP_FOCUS, NO_CLICK } from '@/lib/device/touch-props';
-import { watchWheel } from '@/lib/device/wheel';
-import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/viewport';
+import { KEEP_FOCUS, NO_CLICK } from '@/lib/device/input/touch-props';
+import { watchWheel } from '@/lib/device/input/wheel';
+import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/core/viewport';
 import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 
-import { IconButton } from '../button';
-import { holdTouches } from '../touch-hold';
-import { useStable } from '../use-stable';
+import { IconButton } from '../ui/button';
+import { holdTouches } from '../ui/touch-hold';
+import { useStable } from '../ui/use-stable';
 import { createCanvasGestures, type CanvasGestures, type CanvasTouches } from './canvas-gestures';
 
 export type CanvasHandle = {

@@ -3,11 +3,11 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { space, tint } from '@/constants/theme';
 
-import { Button } from '../button';
-import { Sheet } from '../sheet';
-import { useAppSelector } from '../store-hooks';
-import { Tap } from '../tap';
-import { Words } from '../words';
+import { Button } from '../ui/button';
+import { Sheet } from '../sheets/sheet';
+import { useAppSelector } from '../records/store-hooks';
+import { Tap } from '../ui/tap';
+import { Words } from '../ui/words';
 import { SimulatorControls } from './simulator-controls';
 import { useSimulator } from './use-simulator';
 

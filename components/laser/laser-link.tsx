@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { holdLink } from '@/lib/data/laser/link';
 
-import { useAppDispatch, useAppSelector } from '../store-hooks';
+import { useAppDispatch, useAppSelector } from '../records/store-hooks';
 
 /** Keeps the remembered meter connected. With none, Bluetooth is left alone and no permission is asked for. */
 export function LaserLink(): ReactNode {

@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Simulator, SimulatorSwitches } from '@/lib/data/laser/devices';
 import { readLength, type LengthRange } from '@/lib/units/length';
 
-import { Button } from '../button';
-import { useAppSelector } from '../store-hooks';
-import { TextBox } from '../text-box';
+import { Button } from '../ui/button';
+import { useAppSelector } from '../records/store-hooks';
+import { TextBox } from '../ui/text-box';
 import { useSimulator } from './use-simulator';
 
 /** A real meter reaches well past the longest length that the app takes. */

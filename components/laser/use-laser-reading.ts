@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { watchReadings } from '@/lib/data/laser/link';
 
-import { useAppDispatch } from '../store-hooks';
+import { useAppDispatch } from '../records/store-hooks';
 
 /** Calls back once for each reading that arrives while `listening`. */
 export function useLaserReading(listening: boolean, onReading: (mm: number) => void): void {

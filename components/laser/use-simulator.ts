@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Simulator } from '@/lib/data/laser/devices';
 import { findSimulator } from '@/lib/data/laser/link';
 
-import { useAppDispatch, useAppSelector } from '../store-hooks';
+import { useAppDispatch, useAppSelector } from '../records/store-hooks';
 
 /** The simulated meter's controls, where the build has them, and whether it is the remembered meter. */
 export function useSimulator(): { simulator?: Simulator; paired: boolean } {

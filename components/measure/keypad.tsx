@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, tint } from '@/constants/theme';
 
-import { Icon, type IconName } from '../icon';
-import { Tap } from '../tap';
-import { allowRepeat } from '../touch-hold';
-import { useStable } from '../use-stable';
-import { Words } from '../words';
+import { Icon, type IconName } from '../ui/icon';
+import { Tap } from '../ui/tap';
+import { allowRepeat } from '../ui/touch-hold';
+import { useStable } from '../ui/use-stable';
+import { Words } from '../ui/words';
 import { createRollover, type Rollover } from './rollover';
 
 // Columns, top to bottom. On a short phone a row is given back to the drawing.

@@ -3,11 +3,11 @@ import { StyleSheet, Text, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { serif, size, tint } from '@/constants/theme';
-import { SELECT_WHOLE } from '@/lib/device/touch-props';
+import { SELECT_WHOLE } from '@/lib/device/input/touch-props';
 import type { Source } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 
-import { Words } from '../words';
+import { Words } from '../ui/words';
 
 /** One number on the keypad's panel. */
 export type Measure = {

@@ -3,12 +3,12 @@ import { memo, useEffect, useImperativeHandle, useState, type ReactNode, type Re
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { KEEP_FOCUS } from '@/lib/device/touch-props';
+import { KEEP_FOCUS } from '@/lib/device/input/touch-props';
 
 import { useLaserReading } from '../laser/use-laser-reading';
-import { useUncovered } from '../sheet-stack';
-import { useStable } from '../use-stable';
-import { FaultText } from '../words';
+import { useUncovered } from '../sheets/sheet-stack';
+import { useStable } from '../ui/use-stable';
+import { FaultText } from '../ui/words';
 import { Keypad, SIGN_LABEL } from './keypad';
 import { MeasureField } from './measure-field';
 import { useTyping, type Entries, type PadHandle } from './use-typing';

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Source } from '@/lib/model/fields';
 
-import { useQuestions } from '../questions';
-import type { Committer } from '../saving-box';
-import { useBackgrounding, useLeaving } from '../use-leaving';
+import { useQuestions } from '../sheets/questions';
+import type { Committer } from '../ui/saving-box';
+import { useBackgrounding, useLeaving } from '../records/use-leaving';
 import type { Measure } from './measure-field';
 
 export type Entries = {

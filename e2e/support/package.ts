@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
 
-import { tidyLibrary } from '@/lib/data/keeping/library';
+import { tidyLibrary } from '@/lib/data/storage/library';
 import type { JobStore } from '@/testing/job-store';
 
 import { plantDocuments } from './stored';

@@ -7,17 +7,17 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { clientsSlice } from './clients';
+import { clientsSlice } from './library/clients';
 import type { Devices } from './devices';
-import { historySlice } from './drawing/history';
-import { Keeper } from './keeping/keeper';
-import { saveChanges } from './keeping/saving';
-import { librarySlice } from './keeping/slice';
+import { historySlice } from './project/history';
+import { Keeper } from './storage/keeper';
+import { saveChanges } from './storage/saving';
+import { librarySlice } from './storage/slice';
 import { laserSlice } from './laser/slice';
-import { pricesSlice } from './prices';
-import { projectsSlice } from './projects';
+import { pricesSlice } from './quote/prices';
+import { projectsSlice } from './project/projects';
 import { settingsSlice } from './settings';
-import { sketchesSlice } from './sketches';
+import { sketchesSlice } from './sketch/sketches';
 
 const reducer = combineSlices(
   librarySlice,

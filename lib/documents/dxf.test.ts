@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { stonesOf } from '@/lib/drawing/slab-stones';
+import { stonesOf } from '@/lib/slab/slab-stones';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';
 import { distance, minus, plus } from '@/lib/geometry/point';
 import { line, pointAt, reverseSpan } from '@/lib/geometry/span';

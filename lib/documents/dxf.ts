@@ -1,6 +1,6 @@
-import { blockage, type Drawing } from '@/lib/drawing/cut-list';
-import { moveStone, stonesOf, type Stone } from '@/lib/drawing/slab-stones';
-import { shelve } from '@/lib/figure/shelves';
+import { blockage, type Drawing } from '@/lib/parts/cut-list';
+import { moveStone, stonesOf, type Stone } from '@/lib/slab/slab-stones';
+import { shelve } from '@/lib/figure/sheet/shelves';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { sum } from '@/lib/geometry/loop';
 import { plus } from '@/lib/geometry/point';

@@ -1,6 +1,6 @@
-import { blockage, cutList, type ListedPiece } from '@/lib/drawing/cut-list';
+import { blockage, cutList, type ListedPiece } from '@/lib/parts/cut-list';
 import type { CutEdge, PlacedCutout } from '@/lib/drawing/shapes';
-import { cutoutSizeText, overallText, sizeText } from '@/lib/figure/wording';
+import { cutoutSizeText, overallText, sizeText } from '@/lib/figure/labels/wording';
 import { signedArea, sum } from '@/lib/geometry/loop';
 import { lengthOf } from '@/lib/geometry/span';
 import type { Recipient } from '@/lib/model/delivery';

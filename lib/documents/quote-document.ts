@@ -1,5 +1,5 @@
-import { cutList } from '@/lib/drawing/cut-list';
-import { overviewFigure } from '@/lib/figure/overview';
+import { cutList } from '@/lib/parts/cut-list';
+import { overviewFigure } from '@/lib/figure/sheet/overview';
 import type { Project } from '@/lib/model/project';
 import type { Quote } from '@/lib/model/quote';
 import type { PricedLine } from '@/lib/quote/lines';

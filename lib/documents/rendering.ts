@@ -1,9 +1,9 @@
-import { cutList } from '@/lib/drawing/cut-list';
-import type { Scene } from '@/lib/figure/marks';
-import { overviewFigure } from '@/lib/figure/overview';
-import { grown } from '@/lib/figure/screen-spans';
-import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/title-block';
-import { joined } from '@/lib/figure/wording';
+import { cutList } from '@/lib/parts/cut-list';
+import type { Scene } from '@/lib/figure/core/marks';
+import { overviewFigure } from '@/lib/figure/sheet/overview';
+import { grown } from '@/lib/figure/core/screen-spans';
+import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
+import { joined } from '@/lib/figure/labels/wording';
 import { sum } from '@/lib/geometry/loop';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';

@@ -1,10 +1,10 @@
-import type { ListedPiece } from '@/lib/drawing/cut-list';
+import type { ListedPiece } from '@/lib/parts/cut-list';
 import type { FinishedSide, PlacedCutout } from '@/lib/drawing/shapes';
-import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/cutout-position';
-import { EDGE_NAMES } from '@/lib/figure/edge-marks';
+import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/labels/cutout-position';
+import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
 import { cornerName } from '@/lib/drawing/drawn';
-import { cornerText, finishedAngle } from '@/lib/figure/finished-corners';
-import type { Table } from '@/lib/figure/tables';
+import { cornerText, finishedAngle } from '@/lib/figure/labels/finished-corners';
+import type { Table } from '@/lib/figure/sheet/tables';
 import {
   bracketed,
   cutoutSizeText,
@@ -13,7 +13,7 @@ import {
   overallText,
   radiusText,
   sizeText,
-} from '@/lib/figure/wording';
+} from '@/lib/figure/labels/wording';
 import { distance, type Point } from '@/lib/geometry/point';
 import { centreOf, chordOf, lengthOf, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { cutList } from '@/lib/drawing/cut-list';
+import { cutList } from '@/lib/parts/cut-list';
 import { addCentredCutout, setCutout } from '@/lib/drawing/edits/cutouts';
 import { pieceFromTemplate } from '@/lib/drawing/templates';
 import { chordOf } from '@/lib/geometry/span';

@@ -1,11 +1,11 @@
-import { photoExtent } from '@/lib/drawing/slab-calibration';
-import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/drawing/slab-layout';
-import { rectangleOf, stonesOf } from '@/lib/drawing/slab-stones';
-import type { Mark, Scene, TextStyle } from '@/lib/figure/marks';
+import { photoExtent } from '@/lib/slab/calibration';
+import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/slab/layout';
+import { rectangleOf, stonesOf } from '@/lib/slab/slab-stones';
+import type { Mark, Scene, TextStyle } from '@/lib/figure/core/marks';
 import { boxOnScreen, slabFigure } from '@/lib/figure/slab';
-import { clipText } from '@/lib/figure/text-fit';
-import { fitViewport } from '@/lib/figure/viewport';
-import { joined, sizeText } from '@/lib/figure/wording';
+import { clipText } from '@/lib/figure/core/text-fit';
+import { fitViewport } from '@/lib/figure/core/viewport';
+import { joined, sizeText } from '@/lib/figure/labels/wording';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';

@@ -1,5 +1,5 @@
-import { attributesOf, type Mark } from '@/lib/figure/marks';
-import type { Frame } from '@/lib/figure/viewport';
+import { attributesOf, type Mark } from '@/lib/figure/core/marks';
+import type { Frame } from '@/lib/figure/core/viewport';
 
 import { html, type Html } from './html';
 

@@ -4,14 +4,14 @@ import { chordOf } from '@/lib/geometry/span';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
-import { doubtsOf } from './doubts';
+import { doubtsOf } from '@/lib/parts/doubts';
 import { clearAngle, clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
 import { notchCorner, notchSide } from './edits/notches';
 import { closeOutline, drawMeasured, drawTo } from './edits/outline';
 import { fitTriangle } from './edits/triangle';
 import { copyPiece } from './edits/whole-piece';
-import { finishPiece } from './finish';
+import { finishPiece } from '@/lib/parts/finish';
 import { solveOutline } from './solve/solve-outline';
 import { suspectsOf } from './suspects';
 import { pieceFromTemplate, setPolygonSides } from './templates';

@@ -5,7 +5,7 @@ import type { Piece } from '@/lib/model/piece';
 import { checkLength, writeMm } from '@/lib/units/length';
 
 import { drawnSpans, letterOf } from './drawn';
-import { diagonalName } from './features';
+import { diagonalName } from '@/lib/parts/features';
 import type { Feature } from './shapes';
 import { cornersByEye } from './solve/loose-corner';
 import { knownLengths, sidesUnder } from './solve/overalls';

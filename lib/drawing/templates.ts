@@ -7,7 +7,7 @@ import type { Piece, Station } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
 import { drawnBetween, plainSegment, withSegments } from './drawn';
-import { inTurn, type PieceEdit } from './edits/change';
+import { composeEdits, type PieceEdit } from './edits/change';
 import { measureSide } from './edits/measure';
 import { redraw } from './edits/redraw';
 import { solveOutline } from './solve/solve-outline';
@@ -80,7 +80,7 @@ export const measureEverySide =
     const growth = isCircle(piece) ? (mm - chordOf(solveOutline(piece).sides[0])) / 2 : 0;
     const shifted = <S extends Station>(station: S): S => ({ ...station, alongMm: station.alongMm + growth });
     const centred = { ...piece, cutouts: piece.cutouts.map(shifted), seams: piece.seams.map(shifted) };
-    return inTurn(...piece.segments.map(({ id }) => measureSide(id, mm, source)))(centred, newId);
+    return composeEdits(...piece.segments.map(({ id }) => measureSide(id, mm, source)))(centred, newId);
   };
 
 /** Further sides take the length and finish of the first. */

@@ -4,7 +4,7 @@ import { boxesMeet } from '@/lib/geometry/box';
 import { sketchOf, straight } from '@/testing/sketches';
 
 import { pixelAt, sketchBounds, sketchLabels, sketchScene, strokeAt } from './sketch';
-import { fitViewport } from './viewport';
+import { fitViewport } from './core/viewport';
 
 // Four pixels to the point.
 const view = fitViewport(sketchBounds(sketchOf([])), { width: 512, height: 384 }, 0);

@@ -4,10 +4,10 @@ import { advance, distance, leftOf, towards, type Point } from '@/lib/geometry/p
 import { chordOf, line, type Span } from '@/lib/geometry/span';
 import type { Sketch, Stroke } from '@/lib/model/sketch';
 
-import type { Mark, Scene } from './marks';
-import { boxOfFrame, grown, holds, written } from './screen-spans';
-import { textWidth } from './text-fit';
-import { fitViewport, fromScreen, toScreen, type Viewport } from './viewport';
+import type { Mark, Scene } from './core/marks';
+import { boxOfFrame, grown, holds, written } from './core/screen-spans';
+import { textWidth } from './core/text-fit';
+import { fitViewport, fromScreen, toScreen, type Viewport } from './core/viewport';
 
 /** A label's text and where it stands. `anchor` is the point of the line that it belongs to. */
 type Plate = { text: string; anchor: Point; centre: Point; box: Box };

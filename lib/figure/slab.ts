@@ -1,5 +1,5 @@
-import { pivotOf, type LaidStone } from '@/lib/drawing/slab-layout';
-import { rectangleOf } from '@/lib/drawing/slab-stones';
+import { pivotOf, type LaidStone } from '@/lib/slab/layout';
+import { rectangleOf } from '@/lib/slab/slab-stones';
 import { boxOfPoints, type Box } from '@/lib/geometry/box';
 import { polygon } from '@/lib/geometry/loop';
 import { advance, bearing, toDegrees, toRadians, unitAt, type Point } from '@/lib/geometry/point';
@@ -7,14 +7,14 @@ import { line } from '@/lib/geometry/span';
 import type { Placement } from '@/lib/model/piece';
 import type { CalibratedSlab } from '@/lib/model/slab';
 
-import { createDrafter } from './drafter';
-import { drawEdges } from './edge-marks';
-import type { Mark } from './marks';
-import { createPen } from './pen';
-import { boxOfFrame, loopPath, spanOnScreen } from './screen-spans';
-import { exactly, LEVEL, onStone } from './spots';
-import { fromScreen, toScreen, type Viewport } from './viewport';
-import { FIGURES } from './wording';
+import { createDrafter } from './labels/drafter';
+import { drawEdges } from './core/edge-marks';
+import type { Mark } from './core/marks';
+import { createPen } from './core/pen';
+import { boxOfFrame, loopPath, spanOnScreen } from './core/screen-spans';
+import { exactly, LEVEL, onStone } from './labels/label-candidates';
+import { fromScreen, toScreen, type Viewport } from './core/viewport';
+import { FIGURES } from './labels/wording';
 
 const KNOB_ARM = 56;
 const KNOB = 9;

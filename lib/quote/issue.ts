@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { blockage } from '@/lib/drawing/cut-list';
+import { blockage } from '@/lib/parts/cut-list';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import type { Quote } from '@/lib/model/quote';

@@ -1,6 +1,6 @@
 import { Big } from 'big.js';
 
-import { finishPieces } from '@/lib/drawing/cut-list';
+import { finishPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
 import type { AppliesTo, QuoteLine, WorkingType } from '@/lib/model/quote';
 

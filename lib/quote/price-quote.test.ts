@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
 import * as fc from 'fast-check';
 
-import { finishPieces } from '@/lib/drawing/cut-list';
+import { finishPieces } from '@/lib/parts/cut-list';
 import { quoteDocument } from '@/lib/documents/quote-document';
 import { FRESH_SETTINGS } from '@/lib/model/settings';
 import { JOB_NAMES, pieceOf, projectOfJob, readJob, rectangle } from '@/testing/jobs';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Choices, type Choice } from '@/components/choices';
+import { Choices, type Choice } from '@/components/ui/choices';
 import type { Measure } from '@/components/measure/measure-field';
 import { setTreatment, TREATMENT_RANGE } from '@/lib/drawing/edits/finishes';
 import type { SolvedSide } from '@/lib/drawing/shapes';

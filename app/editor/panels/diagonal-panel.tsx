@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Words } from '@/components/words';
+import { Words } from '@/components/ui/words';
 import {
   diagonalBetween,
   measureDiagonal,
   remeasureDiagonal,
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
-import { diagonalName } from '@/lib/drawing/features';
+import { diagonalName } from '@/lib/parts/features';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { distance } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Choices, type Choice } from '@/components/choices';
+import { Choices, type Choice } from '@/components/ui/choices';
 import type { Measure } from '@/components/measure/measure-field';
 import { drawMeasured } from '@/lib/drawing/edits/outline';
 import { bearing, toDegrees } from '@/lib/geometry/point';

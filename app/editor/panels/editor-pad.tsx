@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/button';
-import type { IconName } from '@/components/icon';
+import { IconButton } from '@/components/ui/button';
+import type { IconName } from '@/components/ui/icon';
 import { MeasurePad, type PadProps } from '@/components/measure/measure-pad';
-import { useStable } from '@/components/use-stable';
+import { useStable } from '@/components/ui/use-stable';
 import { size, tint } from '@/constants/theme';
 
 import type { Editor } from '../use-editor';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Choices } from '@/components/choices';
+import { Choices } from '@/components/ui/choices';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { endNames } from '@/lib/drawing/station';
 

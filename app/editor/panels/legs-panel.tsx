@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Words } from '@/components/words';
+import { Words } from '@/components/ui/words';
 import { clearAngle, measureAngleByLegs } from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';

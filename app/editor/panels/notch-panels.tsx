@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
-import { Chip, ChipRow } from '@/components/choices';
+import { Chip, ChipRow } from '@/components/ui/choices';
 import type { Measure } from '@/components/measure/measure-field';
-import { useLeaving } from '@/components/use-leaving';
+import { useLeaving } from '@/components/records/use-leaving';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import {
   notchCorner,

@@ -1,5 +1,5 @@
 import type { Measure } from '@/components/measure/measure-field';
-import { inTurn, type PieceEdit } from '@/lib/drawing/edits/change';
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { radiusRange, RISE_RANGE, setBulge, setRadius, setRise } from '@/lib/drawing/edits/curve';
 import { ALLOWANCE_RANGE, setAllowance, setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
 import { clearSide, confirmSide, measureSide } from '@/lib/drawing/edits/measure';
@@ -22,7 +22,8 @@ export const forSide = (
   { finished: { piece } }: Editor,
   side: SolvedSide,
   edit: (sideId: string) => PieceEdit,
-): PieceEdit => inTurn(...(isCircle(piece) ? piece.segments : [side.segment]).map(({ id }) => edit(id)));
+): PieceEdit =>
+  composeEdits(...(isCircle(piece) ? piece.segments : [side.segment]).map(({ id }) => edit(id)));
 
 /** The side that Next (1) or Previous (-1) goes to. */
 export const sideAfter = ({ finished }: Editor, { segment }: SolvedSide, by: number): Feature => ({
@@ -38,7 +39,7 @@ function sizeMeasure(editor: Editor, side: SolvedSide): Measure {
   const { id, measuredMm, source } = side.segment;
   const whole = isCircle(piece) ? 'Diameter' : piece.regular ? 'Side length' : undefined;
   const onEach = (edit: (sideId: string) => PieceEdit): void =>
-    void editor.act(inTurn(...(whole ? piece.segments : [side.segment]).map((each) => edit(each.id))));
+    void editor.act(composeEdits(...(whole ? piece.segments : [side.segment]).map((each) => edit(each.id))));
   const state = measuredMm === undefined ? 'derived' : source === 'laser' ? 'laser' : 'typed';
   const shownMm = measuredMm ?? chordOf(side);
   const measuring = (mm: number, by: Source): PieceEdit =>

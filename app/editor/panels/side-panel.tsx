@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Choices, type Choice } from '@/components/choices';
-import { useStable } from '@/components/use-stable';
+import { Choices, type Choice } from '@/components/ui/choices';
+import { useStable } from '@/components/ui/use-stable';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import type { EdgeKind } from '@/lib/model/piece';

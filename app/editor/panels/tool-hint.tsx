@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Choices, type Choice } from '@/components/choices';
-import { Words } from '@/components/words';
+import { Chip, ChipRow, Choices, type Choice } from '@/components/ui/choices';
+import { Words } from '@/components/ui/words';
 import { size, space } from '@/constants/theme';
 
 import { closeDrawing } from '../close-drawing';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { inTurn, type PieceEdit } from '@/lib/drawing/edits/change';
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 
 import type { Editor } from '../use-editor';
 
@@ -19,7 +19,9 @@ export function useTypedDistance(editor: Editor, id: string): TypedDistance {
     },
     recount: (fromOtherEnd, moveTo) => {
       if (!editor.commit()) return;
-      editor.act(typed.current?.id === id ? inTurn(fromOtherEnd, moveTo(typed.current.mm)) : fromOtherEnd);
+      editor.act(
+        typed.current?.id === id ? composeEdits(fromOtherEnd, moveTo(typed.current.mm)) : fromOtherEnd,
+      );
       typed.current = undefined;
     },
   };

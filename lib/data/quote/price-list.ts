@@ -2,8 +2,8 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { WorkingType } from '@/lib/model/quote';
 import { checkWorkingType, type Checked, type PriceEntry } from '@/lib/quote/forms';
 
-import { listRows } from '../keeping/library';
-import { pricesChanged } from '../prices';
+import { listRows } from '../storage/library';
+import { pricesChanged } from './prices';
 import type { Thunk } from '../store';
 
 const PROJECTS_NAMED = 5;

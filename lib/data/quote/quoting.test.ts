@@ -7,7 +7,7 @@ import { quoteName } from '@/lib/quote/price-quote';
 import { startJobStore } from '@/testing/job-store';
 import { must, rectangle } from '@/testing/jobs';
 
-import { editPiece } from '../drawing/pieces';
+import { editPiece } from '../project/pieces';
 import { settingsChanged } from '../settings';
 import { deleteWorkingType, saveWorkingType } from './price-list';
 import { addTypeLine, editQuote, markAccepted, priceLine, saveManualLine, saveQuote } from './quoting';

@@ -11,8 +11,8 @@ import {
 import { issueQuote } from '@/lib/quote/issue';
 import { KINDS } from '@/lib/quote/kinds';
 
-import { changeProject } from '../change-project';
-import { takeQuoteNumber } from '../keeping/library';
+import { changeProject } from '../project/change-project';
+import { takeQuoteNumber } from '../storage/library';
 import type { Thunk } from '../store';
 import { saveWorkingType } from './price-list';
 

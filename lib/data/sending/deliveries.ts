@@ -3,10 +3,10 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import type { Quote } from '@/lib/model/quote';
 
-import { changeProject } from '../change-project';
-import { flushSaves } from '../keeping/library';
-import { noteLoose } from '../keeping/loose-files';
-import { projectFolder } from '../keeping/records';
+import { changeProject } from '../project/change-project';
+import { flushSaves } from '../storage/library';
+import { noteLoose } from '../storage/loose-files';
+import { projectFolder } from '../storage/records';
 import type { Thunk } from '../store';
 import { attempt } from './outbox';
 

@@ -1,5 +1,5 @@
 import type { PrintJob } from '@/lib/documents/html';
-import type { Scene } from '@/lib/figure/marks';
+import type { Scene } from '@/lib/figure/core/marks';
 
 export type MailMessage = { to: string; subject: string; body: string; attachments: string[] };
 

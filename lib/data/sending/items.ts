@@ -1,7 +1,7 @@
 import { stoneLayers } from '@/lib/documents/dxf';
 import { laidOutSlabs } from '@/lib/documents/slab';
-import { blockage } from '@/lib/drawing/cut-list';
-import { stonesOf } from '@/lib/drawing/slab-stones';
+import { blockage } from '@/lib/parts/cut-list';
+import { stonesOf } from '@/lib/slab/slab-stones';
 import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';

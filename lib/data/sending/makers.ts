@@ -13,8 +13,8 @@ import type { Outcome } from '@/lib/model/outcome';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 
 import type { Devices } from '../devices';
-import { listRows } from '../keeping/library';
-import { openSketch } from '../sketches';
+import { listRows } from '../storage/library';
+import { openSketch } from '../sketch/sketches';
 import type { AppDispatch } from '../store';
 import type { Item } from './items';
 import { scenePng } from './outbox';

@@ -1,10 +1,10 @@
 import { mimeTypeOf } from '@/lib/documents/file-names';
-import type { Scene } from '@/lib/figure/marks';
+import type { Scene } from '@/lib/figure/core/marks';
 import type { PackedFile } from '@/lib/model/delivery';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Devices } from '../devices';
-import { CACHE } from '../keeping/devices';
+import { CACHE } from '../storage/devices';
 import type { Thunk } from '../store';
 import type { LocatedFile } from './devices';
 

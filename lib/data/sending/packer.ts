@@ -1,5 +1,5 @@
 import type { Parties } from '@/lib/documents/letterhead';
-import { blockage } from '@/lib/drawing/cut-list';
+import { blockage } from '@/lib/parts/cut-list';
 import type { PackedFile } from '@/lib/model/delivery';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';

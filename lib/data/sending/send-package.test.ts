@@ -5,11 +5,11 @@ import { deleteSide } from '@/lib/drawing/edits/outline';
 import { must } from '@/testing/jobs';
 import { startSendJob } from '@/testing/send-job';
 
-import { saveClient } from '../clients';
-import { editPiece } from '../drawing/pieces';
+import { saveClient } from '../library/clients';
+import { editPiece } from '../project/pieces';
 import { markAccepted } from '../quote/quoting';
 import { settingsChanged } from '../settings';
-import { saveSketch } from '../sketches';
+import { saveSketch } from '../sketch/sketches';
 import { packAll } from './packer';
 import { rememberAddress } from './send-package';
 import { exportDxf } from './share-one';

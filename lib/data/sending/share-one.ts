@@ -3,8 +3,8 @@ import { strToU8 } from 'fflate';
 import { jobDxf } from '@/lib/documents/dxf';
 import { dxfName, safeFileName } from '@/lib/documents/file-names';
 import type { Parties } from '@/lib/documents/letterhead';
-import { blockage } from '@/lib/drawing/cut-list';
-import type { Scene } from '@/lib/figure/marks';
+import { blockage } from '@/lib/parts/cut-list';
+import type { Scene } from '@/lib/figure/core/marks';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Devices } from '../devices';

@@ -1,13 +1,13 @@
 import { strFromU8 } from 'fflate';
 
-import { stonesOf } from '@/lib/drawing/slab-stones';
+import { stonesOf } from '@/lib/slab/slab-stones';
 import { must } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
 import { startSendJob } from '@/testing/send-job';
 
 import { startSketch } from '../sketch/sketching';
-import { saveSketch } from '../sketches';
-import { addSlab, calibrateSlab, placeStone } from '../slab/slabs';
+import { saveSketch } from '../sketch/sketches';
+import { addSlab, calibrateSlab, placeStone } from '../project/slabs';
 
 const SURVEY = { corner1: { x: 100, y: 100 }, corner2: { x: 1700, y: 1300 }, widthMm: 3200, heightMm: 2400 };
 

@@ -2,8 +2,8 @@ import { must } from '@/testing/jobs';
 import { phoneInUse, wholeContents } from '@/testing/kept-library';
 import type { Phone } from '@/testing/phone';
 
-import { tidyLibrary } from '../keeping/library';
-import { addSlab, deleteSlab } from '../slab/slabs';
+import { tidyLibrary } from '../storage/library';
+import { addSlab, deleteSlab } from '../project/slabs';
 import { recordDelivery } from './deliveries';
 
 /** Each sets a project up, and gives the work that is then cut short. */

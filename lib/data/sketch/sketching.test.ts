@@ -1,13 +1,13 @@
 import type { Outcome } from '@/lib/model/outcome';
-import { fakeKeepingDevices } from '@/testing/fake-keeping';
+import { fakeStorageDevices } from '@/testing/fake-storage';
 import { fakeSendingDevices } from '@/testing/fake-sending';
 import { straight } from '@/testing/sketches';
 import { startTestStore } from '@/testing/test-store';
 
-import { saveClient } from '../clients';
-import { flushSaves, listRows } from '../keeping/library';
-import { createProject } from '../projects';
-import { openSketch } from '../sketches';
+import { saveClient } from '../library/clients';
+import { flushSaves, listRows } from '../storage/library';
+import { createProject } from '../project/projects';
+import { openSketch } from './sketches';
 import { changeStrokes, drawToScale, fileSketch, sendSketch, startSketch } from './sketching';
 import { addStroke, labelStroke } from './strokes';
 
@@ -17,7 +17,7 @@ function valueOf<T>(outcome: Outcome<T>): NonNullable<T> {
 }
 
 async function labelledSketch() {
-  const [keeping, sending] = [fakeKeepingDevices(), fakeSendingDevices()];
+  const [keeping, sending] = [fakeStorageDevices(), fakeSendingDevices()];
   const { dispatch, getState } = await startTestStore({ ...keeping, ...sending });
   const client = valueOf(dispatch(saveClient({ name: 'Rossi' })));
   const { id } = valueOf(await dispatch(startSketch('camera')));

@@ -6,14 +6,14 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import type { Sketch } from '@/lib/model/sketch';
 
-import { addPiece } from '../drawing/pieces';
-import type { PhotoSource } from '../keeping/devices';
-import { importPhoto } from '../keeping/import-photos';
-import { openRecord } from '../keeping/library';
-import { sketchFolder } from '../keeping/records';
-import { createProject } from '../projects';
+import { addPiece } from '../project/pieces';
+import type { PhotoSource } from '../storage/devices';
+import { importPhoto } from '../storage/import-photos';
+import { openRecord } from '../storage/library';
+import { sketchFolder } from '../storage/records';
+import { createProject } from '../project/projects';
 import { shareScene } from '../sending/share-one';
-import { saveSketch } from '../sketches';
+import { saveSketch } from './sketches';
 import type { Thunk } from '../store';
 
 /** Where a sketch is filed: under a project and its client, under a client alone, or nowhere. */

@@ -3,7 +3,7 @@ import { assert, boolean, constantFrom, integer, property } from 'fast-check';
 import { distance } from '@/lib/geometry/point';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 
-import { finishPiece } from '../finish';
+import { finishPiece } from '@/lib/parts/finish';
 import { addTapHole, countCutoutFrom } from './cutouts';
 import { measureSide } from './measure';
 import { notchCorner, notchSide } from './notches';

@@ -24,7 +24,7 @@ export const patchSide = (piece: Piece, { segment }: SolvedSide, patch: Partial<
     segments: piece.segments.map((each) => (each.id === segment.id ? { ...each, ...patch } : each)),
   });
 
-export const inTurn =
+export const composeEdits =
   (...edits: PieceEdit[]): PieceEdit =>
   (piece, newId) =>
     edits.reduce<Outcome<Piece>>(

@@ -4,7 +4,7 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
 import { ANY_DISTANCE, ANY_LENGTH, checkLength, writeMm, type LengthRange } from '@/lib/units/length';
 
-import { centreOffset, placeCutouts } from '../parts/cutouts';
+import { centreOffset, placeCutouts } from '@/lib/parts/cutouts';
 import type { PlacedCutout, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
 import { inwardOf, neat, sideById, stationAt, type Reckoning } from '../station';

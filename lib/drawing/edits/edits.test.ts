@@ -8,8 +8,8 @@ import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 import { anyRecipe, anyThrow, cook, editFor, EVERY_EDIT } from '@/testing/random-pieces';
 
-import { doubtsOf } from '../doubts';
-import { finishPiece } from '../finish';
+import { doubtsOf } from '@/lib/parts/doubts';
+import { finishPiece } from '@/lib/parts/finish';
 import { snapNextCorner } from '../snap';
 import { solveOutline } from '../solve/solve-outline';
 import { measureEverySide, pieceFromTemplate, setPolygonSides } from '../templates';

@@ -5,12 +5,12 @@ import { chordOf } from '@/lib/geometry/span';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 import { U_CORNERS } from '@/testing/shapes';
 
-import { doubtsOf } from '../doubts';
+import { doubtsOf } from '@/lib/parts/doubts';
 import { clearSide, measureAngle, measureDiagonal, measureSide, remeasureDiagonal } from '../edits/measure';
 import { notchCorner, notchSide } from '../edits/notches';
 import { moveCorner } from '../edits/outline';
 import { copyPiece } from '../edits/whole-piece';
-import { finishPiece } from '../finish';
+import { finishPiece } from '@/lib/parts/finish';
 import { solveOutline } from './solve-outline';
 
 const PILLAR = { alongMm: 1300, widthMm: 300, depthMm: 150, outward: false, fromEnd: false };

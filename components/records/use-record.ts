@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+
+import { openRecord } from '@/lib/data/storage/library';
+import type { Collection, Records } from '@/lib/data/storage/records';
+
+import { useAppDispatch, useAppSelector } from './store-hooks';
+
+export type Opening<T> = { record?: T; fault?: string; retry: () => void };
+
+/** Reads a record from storage unless it is in memory. */
+export function useRecord<C extends Collection>(collection: C, id: string | undefined): Opening<Records[C]> {
+  const dispatch = useAppDispatch();
+  const record = useAppSelector((state) => state[collection][id ?? '']) as Records[C] | undefined;
+  const [failure, setFailure] = useState<{ id: string; reason: string }>();
+  const fault = !record && failure?.id === id ? failure?.reason : undefined;
+  const wanted = record || fault ? undefined : id;
+  useEffect(() => {
+    if (!wanted) return;
+    void dispatch(openRecord(collection, wanted)).then((opened) => {
+      if (!opened.ok) setFailure({ id: wanted, reason: opened.reason });
+    });
+  }, [dispatch, collection, wanted]);
+  return { record, fault, retry: () => setFailure(undefined) };
+}

@@ -1,0 +1,51 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { size } from '@/constants/theme';
+import { tick } from '@/lib/device/input/haptics';
+
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+};
+
+/** The base of every control: a role, a label, room for a thumb, and a sign that it was pressed. */
+export function Tap({ label, onPress, style, disabled, role = 'button', ...pressable }: Props): ReactNode {
+  const still = useReducedMotion();
+  return (
+    <Pressable
+      {...pressable}
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => {
+        tick();
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressed && !still && styles.sunk,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch },
+  pressed: { opacity: 0.7 },
+  sunk: { transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,114 @@
+import { replayPieces } from '@/testing/replay-pieces';
+import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
+import { photoExtent, scaleDoubt, type Survey } from '@/lib/slab/calibration';
+import { layoutOf, stoneAt, troublesOf } from '@/lib/slab/layout';
+import { stonesOf } from '@/lib/slab/slab-stones';
+import { boxOf } from '@/lib/geometry/box';
+import type { CalibratedSlab } from '@/lib/model/slab';
+import { fakeStorageDevices } from '@/testing/fake-storage';
+import { must, readJob } from '@/testing/jobs';
+import { readDxf } from '@/testing/read-dxf';
+import { textsOf } from '@/testing/read-marks';
+import { startTestStore } from '@/testing/test-store';
+
+import { saveClient } from '../library/clients';
+import { createProject } from './projects';
+import { addSlab, calibrateSlab, deleteSlab, liftStone, placeStone } from './slabs';
+
+const SURVEY: Survey = {
+  corner1: { x: 1700, y: 100 },
+  corner2: { x: 100, y: 1300 },
+  widthMm: 3200,
+  heightMm: 2400,
+};
+
+/** An L of 3000 × 2000 with two back splashes, and a slab to lay them on. */
+async function yard() {
+  const devices = fakeStorageDevices();
+  const { dispatch, getState } = await startTestStore(devices);
+  const { id } = must(dispatch(createProject(must(dispatch(saveClient({ name: 'Rossi' }))).id)));
+  must(replayPieces(dispatch, id, readJob('core-l-with-splash').pieces));
+  const photo = must(await dispatch(addSlab(id, 'library')))!;
+  must(dispatch(calibrateSlab(photo, SURVEY)));
+  const project = () => getState().projects[id];
+  const slab = project().slabPhotos[0] as CalibratedSlab;
+  const stone = (number: string) => stonesOf(project()).find((each) => each.number === number)!;
+  const place = (number: string, slabX: number, slabY: number, rotationDeg = 0) =>
+    must(dispatch(placeStone(stone(number), { slabPhotoId: slab.id, slabX, slabY, rotationDeg })));
+  return {
+    devices,
+    dispatch,
+    project,
+    slab,
+    stone,
+    place,
+    layout: () => layoutOf(stonesOf(project()), slab),
+  };
+}
+
+test.each([[{ x: 1730, y: 130 }], [{ x: 1651, y: 1300 }], [{ x: 100, y: 149 }]])(
+  'a second corner at %j is too near the first, and the old calibration stays',
+  async (corner2) => {
+    const { dispatch, project, slab } = await yard();
+    expect(dispatch(calibrateSlab(slab, { ...SURVEY, corner2 }))).toEqual({
+      ok: false,
+      reason: expect.stringContaining('50 px'),
+    });
+    expect(project().slabPhotos).toEqual([slab]);
+  },
+);
+
+test('each axis has its own scale, and a difference over 3% is mentioned', async () => {
+  const { slab } = await yard();
+  expect(slab.pxPerMm).toBe(0.5);
+  const stretched = { ...slab, widthPx: 2000, heightPx: 1500, heightMm: 1200 };
+  expect(photoExtent(stretched)).toEqual({ minX: -200, maxX: 3800, minY: -200, maxY: 1300 });
+  expect(scaleDoubt({ ...SURVEY, heightMm: 2472 })).toBeUndefined();
+  expect(scaleDoubt({ ...SURVEY, heightMm: 2480 })).toContain('3.3%');
+});
+
+test('a stone that leaves the slab or lies on another is marked, but not one in the crook of an L', async () => {
+  const { place, layout, project, slab } = await yard();
+  place('P01', 1500, 1000);
+  place('S02', 2000, 1000);
+  expect(troublesOf(layout())).toBe('');
+  expect(stoneAt(layout(), { x: 2000, y: 1020 }, 10)?.number).toBe('S02');
+  expect(stoneAt(layout(), { x: 2000, y: 1500 }, 10)).toBeUndefined();
+  place('S02', 1500, 300);
+  expect(troublesOf(layout())).toBe('P01 overlaps S02. S02 overlaps P01.');
+  place('S02', 2000, 1700, 90);
+  expect(troublesOf(layout())).toBe('S02 leaves the slab.');
+  expect(textsOf(slabScene(project(), slab).marks)).toEqual(
+    expect.arrayContaining(['P01', 'S02', 'S02 leaves the slab.']),
+  );
+});
+
+test('the layout DXF has the slab and what lies on it, in the same hand and at the same angle', async () => {
+  const { place, project, slab } = await yard();
+  place('P01', 1100, 1500, -270);
+  const layers = readDxf(slabDxf(project(), slab));
+  const [outline, part] = Object.values(layers);
+  expect(Object.keys(layers)).toEqual(['SLAB', expect.stringMatching(/^P01_/)]);
+  expect(boxOf(outline)).toEqual({ minX: 0, minY: 0, maxX: 3200, maxY: 2400 });
+  // Turned a quarter anticlockwise, the L's heel goes from lower left to lower right.
+  const corners = part.map(({ from }) => `${from.x} ${from.y}`);
+  expect(corners).toEqual(expect.arrayContaining(['2100 0', '2100 3000', '100 0']));
+  expect(corners).not.toContain('100 3000');
+});
+
+test('placing is no drawing change, and deleting a slab takes its file and its places', async () => {
+  const { devices, dispatch, place, project, slab, stone } = await yard();
+  const { drawingRevision } = project();
+  expect(laidOutSlabs(project())).toEqual([]);
+  place('P01', 1500, 1000);
+  place('S01', 1500, 2200);
+  must(dispatch(liftStone(stone('S01'))));
+  expect(Object.keys(project().pieces[0].placements)).toEqual([stone('P01').key]);
+  expect(laidOutSlabs(project())).toEqual([slab]);
+
+  await expect(devices.files.read(slab.photoUri)).resolves.toBeDefined();
+  must(await dispatch(deleteSlab(slab)));
+  expect(project()).toMatchObject({ drawingRevision, slabPhotos: [] });
+  expect(project().pieces[0].placements).toEqual({});
+  await expect(devices.files.read(slab.photoUri)).rejects.toThrow();
+});

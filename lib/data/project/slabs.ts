@@ -1,0 +1,86 @@
+import { calibrationOf, type Survey } from '@/lib/slab/calibration';
+import type { Stone } from '@/lib/slab/slab-stones';
+import { accept, andThen, type Outcome } from '@/lib/model/outcome';
+import type { Piece, Placement } from '@/lib/model/piece';
+import type { Project } from '@/lib/model/project';
+import type { SlabPhoto } from '@/lib/model/slab';
+
+import { changeProject } from './change-project';
+import type { PhotoSource } from '../storage/devices';
+import { importPhoto } from '../storage/import-photos';
+import { flushSaves } from '../storage/library';
+import { noteLoose } from '../storage/loose-files';
+import { projectFolder } from '../storage/records';
+import type { Thunk } from '../store';
+
+/** Undefined when the user cancels. */
+export const addSlab =
+  (projectId: string, source: PhotoSource): Thunk<Promise<Outcome<SlabPhoto | undefined>>> =>
+  async (dispatch, _, { files, newId }) => {
+    const imported = await dispatch(importPhoto(source, projectFolder(projectId)));
+    if (!imported.ok) return imported;
+    if (!imported.value) return accept(undefined);
+    const { uri, ...size } = imported.value;
+    const slab = { id: newId(), projectId, photoUri: uri, ...size };
+    const changed = dispatch(
+      changeProject(projectId, (project) =>
+        accept({ ...project, slabPhotos: [...project.slabPhotos, slab] }),
+      ),
+    );
+    if (!changed.ok) await Promise.allSettled([files.remove(uri)]);
+    return andThen(changed, () => accept(slab));
+  };
+
+export const calibrateSlab = ({ projectId, id }: SlabPhoto, survey: Survey): Thunk<Outcome<Project>> =>
+  changeProject(projectId, (project) =>
+    andThen(calibrationOf(survey), (calibration) =>
+      accept({
+        ...project,
+        slabPhotos: project.slabPhotos.map((slab) => (slab.id === id ? { ...slab, ...calibration } : slab)),
+      }),
+    ),
+  );
+
+function without(piece: Piece, gone: (key: string, placement: Placement) => boolean): Piece {
+  const entries = Object.entries(piece.placements);
+  const kept = entries.filter(([key, placement]) => !gone(key, placement));
+  return kept.length === entries.length ? piece : { ...piece, placements: Object.fromEntries(kept) };
+}
+
+const changePieceOf = (
+  { piece: { id, projectId } }: Stone,
+  change: (piece: Piece) => Piece,
+): Thunk<Outcome<Project>> =>
+  changeProject(projectId, (project) =>
+    accept({ ...project, pieces: project.pieces.map((piece) => (piece.id === id ? change(piece) : piece)) }),
+  );
+
+/** A stone lies on one slab at most, so this also takes it off any other. */
+export const placeStone = (stone: Stone, placement: Placement): Thunk<Outcome<Project>> =>
+  changePieceOf(stone, (piece) => {
+    const rotationDeg = ((placement.rotationDeg % 360) + 360) % 360;
+    return { ...piece, placements: { ...piece.placements, [stone.key]: { ...placement, rotationDeg } } };
+  });
+
+export const liftStone = (stone: Stone): Thunk<Outcome<Project>> =>
+  changePieceOf(stone, (piece) => without(piece, (key) => key === stone.key));
+
+/** The file goes only once the stored project no longer names it; failing that, it goes at the next start. */
+export const deleteSlab =
+  ({ projectId, id, photoUri }: SlabPhoto): Thunk<Promise<Outcome<Project>>> =>
+  async (dispatch, _, { files }) => {
+    await dispatch(noteLoose(photoUri));
+    const changed = dispatch(
+      changeProject(projectId, (project) =>
+        accept({
+          ...project,
+          slabPhotos: project.slabPhotos.filter((slab) => slab.id !== id),
+          pieces: project.pieces.map((piece) =>
+            without(piece, (_key, { slabPhotoId }) => slabPhotoId === id),
+          ),
+        }),
+      ),
+    );
+    if (changed.ok && (await dispatch(flushSaves()))) await Promise.allSettled([files.remove(photoUri)]);
+    return changed;
+  };

@@ -1,0 +1,45 @@
+import { faultyPieces } from '@/lib/parts/cut-list';
+import { measureSide } from '@/lib/drawing/edits/measure';
+import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { chordOf } from '@/lib/geometry/span';
+import { pieceSchema } from '@/lib/model/piece';
+import { priceQuote } from '@/lib/quote/price-quote';
+import library from '@/testing/fixtures/library-format-1.json';
+import notched from '@/testing/fixtures/notched-piece-format-1.json';
+import { edited } from '@/testing/jobs';
+import { wholeContents } from '@/testing/kept-library';
+import { Phone } from '@/testing/phone';
+
+import { takeQuoteNumber } from './library';
+import { COLLECTIONS, RECORD_KINDS } from './records';
+
+// Users have libraries like this one. If a change breaks this test, migrate the data and leave the fixture alone.
+const documents = Object.entries(library.documents);
+const stored = (prefix: string) =>
+  documents.filter(([key]) => key.startsWith(prefix)).map(([, { value }]) => value);
+
+test('a library stored in format 1 opens whole', async () => {
+  const phone = new Phone();
+  for (const [key, document] of documents) phone.devices.storage.items.set(key, JSON.stringify(document));
+  for (const path of library.files) phone.devices.files.items.set(path, Uint8Array.of(1));
+  const contents = await wholeContents(await phone.start());
+
+  const state = phone.store.getState();
+  expect([state.prices, state.settings]).toMatchObject([...stored('prices'), ...stored('settings')]);
+  for (const collection of COLLECTIONS) {
+    expect(contents[collection]).toHaveLength(2);
+    expect(contents[collection]).toMatchObject(stored(`${RECORD_KINDS[collection].noun}:`));
+  }
+  const [kitchen] = contents.projects;
+  expect(faultyPieces(kitchen)).toEqual([]);
+  expect(priceQuote(kitchen, state)).toMatchObject({ standing: 'saved', total: kitchen.quote?.total });
+  expect(phone.dispatch(takeQuoteNumber())).toBe('2027-002');
+});
+
+test('a notched piece stored in format 1 keeps its overall length and its even notch', () => {
+  const piece = pieceSchema.parse(notched);
+  expect(piece).toMatchObject(notched);
+  const [wall, depth] = piece.segments;
+  const { sides } = solveOutline(edited(piece, measureSide(wall.id, 900), measureSide(depth.id, 80)));
+  expect(sides.map((side) => Math.round(chordOf(side)))).toEqual([900, 80, 200, 80, 1240, 620, 2340, 620]);
+});

@@ -1,0 +1,224 @@
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+
+import type { AppStore } from '../store';
+import type { StorageDevices } from './devices';
+import { Documents, explainFault } from './documents';
+import { FRESH_HEAD, recountQuotes, summarise, type Head } from './manifest';
+import { RowPages } from './pages';
+import { folderOf, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
+import type { RowLists } from './rows';
+import { libraryChanged, recordFailed, recordOpened, recordsDeleted, type Single } from './slice';
+
+/** A change is on screen before its document is turned into text. */
+const PAINT_FIRST_MS = 50;
+
+/**
+ * Writes the store's changes through one queue, in an order that can be cut off anywhere: a record is marked
+ * dirty in the head before it is written, and listed as trash before any part of it is removed.
+ */
+export class Keeper {
+  readonly documents: Documents;
+  private readonly pages: RowPages;
+  private readonly unsaved = new Map<string, RecordRef | Single>();
+  private readonly deleted = new Set<string>();
+  private queue: Promise<unknown> = Promise.resolve();
+  private storedHead = FRESH_HEAD;
+  private saveTimer?: ReturnType<typeof setTimeout>;
+  head = FRESH_HEAD;
+
+  constructor(
+    private readonly devices: StorageDevices,
+    private readonly store: () => AppStore,
+  ) {
+    this.documents = new Documents(devices.storage);
+    this.pages = new RowPages(this.documents);
+  }
+
+  begin(head: Head): void {
+    this.head = this.storedHead = head;
+    for (const ref of head.trash) this.deleted.add(keyOf(ref));
+  }
+
+  /** The head is written before the next document is. */
+  amendHead(change: Partial<Head>): void {
+    this.head = { ...this.head, ...change };
+  }
+
+  isDeleted(ref: RecordRef): boolean {
+    return this.deleted.has(keyOf(ref));
+  }
+
+  /** Changes made while a write is under way are saved together after it. */
+  noteChange(subject: RecordRef | Single): void {
+    if (this.store().getState().library.phase !== 'open') return;
+    this.unsaved.set(typeof subject === 'string' ? subject : keyOf(subject), subject);
+    this.saveTimer ??= setTimeout(() => void this.save(), PAINT_FIRST_MS);
+  }
+
+  /** Says whether every change so far is now stored. */
+  save(): Promise<boolean> {
+    clearTimeout(this.saveTimer);
+    return this.attempt(() => {
+      this.saveTimer = undefined;
+      return this.writeChanges();
+    });
+  }
+
+  async open<C extends Collection>(collection: C, id: string): Promise<Outcome<Records[C]>> {
+    const ref = { collection, id };
+    const { noun, schema } = RECORD_KINDS[collection];
+    if (!this.inMemory(ref)) {
+      const reading = await this.documents.read(keyOf(ref), schema);
+      if (this.isDeleted(ref)) return refuse(`This ${noun} has been deleted.`);
+      if (!reading.ok) {
+        this.store().dispatch(recordFailed({ ref, fault: reading.fault }));
+        return refuse(explainFault(`This ${noun}`, reading.fault));
+      }
+      this.store().dispatch(recordOpened({ collection, record: reading.value }));
+    }
+    return accept(this.inMemory(ref) as Records[C]);
+  }
+
+  isTidy(): boolean {
+    return this.head.surveyed && this.head.dirty.length + this.head.trash.length + this.unsaved.size === 0;
+  }
+
+  /** Brings the rows up to date, in memory even if nothing can be written, and empties the trash. */
+  tidy(): Promise<boolean> {
+    return this.attempt(() => this.writeRows());
+  }
+
+  /** One write of the head decides a deletion. What is left of it after a stop is finished at the next start. */
+  async discard(choose: (rows: RowLists) => Outcome<RecordRef[]>): Promise<Outcome<undefined>> {
+    const outcome = await this.enqueue(async () => {
+      await this.refreshRows();
+      const chosen = choose(this.pages.rows());
+      if (!chosen.ok) return chosen;
+      const { trash } = this.head;
+      const keys = chosen.value.map(keyOf);
+      this.amendHead({ trash: [...trash, ...chosen.value] });
+      // Nothing may be added to these records while the head is being written.
+      for (const key of keys) this.deleted.add(key);
+      try {
+        await this.writeHead();
+      } catch {
+        this.amendHead({ trash });
+        for (const key of keys) this.deleted.delete(key);
+        return refuse(
+          'Nothing was deleted, because the device would not save. Free some space and try again.',
+        );
+      }
+      for (const key of keys) this.unsaved.delete(key);
+      this.store().dispatch(recordsDeleted(chosen.value));
+      return accept(undefined);
+    });
+    if (outcome.ok) await this.tidy();
+    return outcome;
+  }
+
+  private enqueue<T>(work: () => Promise<T>): Promise<T> {
+    const turn = this.queue.then(work);
+    this.queue = Promise.allSettled([turn]);
+    return turn;
+  }
+
+  private async attempt(work: () => Promise<void>): Promise<boolean> {
+    const [{ status }] = await Promise.allSettled([this.enqueue(work)]);
+    const saveFailed = status === 'rejected';
+    if (this.store().getState().library.saveFailed !== saveFailed)
+      this.store().dispatch(libraryChanged({ saveFailed }));
+    return !saveFailed;
+  }
+
+  private inMemory({ collection, id }: RecordRef): Records[Collection] | undefined {
+    return this.store().getState()[collection][id];
+  }
+
+  private noteWritten(key: string): void {
+    if (!this.head.written.includes(key)) this.amendHead({ written: [...this.head.written, key] });
+  }
+
+  private markDirty(): void {
+    const marked = new Set(this.head.dirty.map(keyOf));
+    const more = [...this.unsaved].flatMap(([key, ref]) =>
+      typeof ref === 'string' || marked.has(key) ? [] : ref,
+    );
+    if (more.length > 0) this.amendHead({ dirty: [...this.head.dirty, ...more] });
+  }
+
+  private async writeHead(): Promise<void> {
+    while (this.head !== this.storedHead) {
+      const { head } = this;
+      await this.documents.write('head', head);
+      this.storedHead = head;
+    }
+  }
+
+  private async writeChanges(): Promise<void> {
+    const refused: string[] = [];
+    this.markDirty();
+    for (const [key, subject] of [...this.unsaved]) {
+      await this.writeHead();
+      const state = this.store().getState();
+      const single = typeof subject === 'string';
+      this.unsaved.delete(key);
+      if (single && state.library.singleFaults[subject]) continue;
+      try {
+        await this.documents.write(key, single ? state[subject] : this.inMemory(subject));
+        if (single) this.noteWritten(key);
+      } catch {
+        this.unsaved.set(key, subject);
+        refused.push(key);
+      }
+    }
+    await this.writeHead();
+    if (refused.length > 0) throw new Error(`Not saved: ${refused.join(', ')}`);
+  }
+
+  /** Gives the dirty records whose rows are now true, each with the version that its row shows. */
+  private async refreshRows(): Promise<Map<RecordRef, unknown>> {
+    for (const key of await this.pages.load(this.head)) this.noteWritten(key);
+    const shown = new Map<RecordRef, unknown>();
+    this.markDirty();
+    for (const ref of this.head.dirty) {
+      if (!this.inMemory(ref)) await this.open(ref.collection, ref.id);
+      const record = this.inMemory(ref);
+      if (record) this.pages.put(ref.collection, record);
+      const unread = !record && this.store().getState().library.recordFaults[keyOf(ref)] === 'unread';
+      if (!unread && this.pages.isWritable(ref)) shown.set(ref, record);
+    }
+    for (const ref of this.head.trash) this.pages.drop(ref);
+
+    const rows = this.pages.rows();
+    const summary = summarise(rows);
+    const surveyed = Object.keys(this.pages.faults).length === 0;
+    if (!surveyed || !this.head.surveyed)
+      this.amendHead({ surveyed, quoteCounter: recountQuotes(this.head.quoteCounter, rows) });
+    if (JSON.stringify(summary) !== JSON.stringify(this.head.summary)) this.amendHead({ summary });
+    this.store().dispatch(libraryChanged({ rows, summary: this.head.summary, rowFaults: this.pages.faults }));
+    return shown;
+  }
+
+  /** Says whether nothing is left of a deleted record. What cannot be removed today loses nobody's work. */
+  private async erase(ref: RecordRef): Promise<boolean> {
+    try {
+      await this.devices.files.remove(folderOf(ref));
+      await this.documents.remove(keyOf(ref));
+      return this.pages.isWritable(ref);
+    } catch {
+      return false;
+    }
+  }
+
+  private async writeRows(): Promise<void> {
+    const shown = await this.refreshRows();
+    await this.writeChanges();
+    await this.pages.write((key) => this.noteWritten(key));
+    const trash: RecordRef[] = [];
+    for (const ref of this.head.trash) if (!(await this.erase(ref))) trash.push(ref);
+    const dirty = this.head.dirty.filter((ref) => !shown.has(ref) || shown.get(ref) !== this.inMemory(ref));
+    if (dirty.length + trash.length < this.head.dirty.length + this.head.trash.length)
+      this.amendHead({ dirty, trash });
+    await this.writeHead();
+  }
+}

@@ -1,0 +1,16 @@
+import type { SendingDevices } from '@/lib/data/sending/devices';
+
+import { capturePng } from './capture';
+import { writeInParts } from '../storage/files';
+import { composeMail } from './mail';
+import { printPdf } from './print';
+import { openFile, shareFile } from './share';
+
+export const sendingDevices: SendingDevices = {
+  composeMail,
+  shareFile,
+  openFile,
+  writeInParts,
+  printPdf,
+  capturePng,
+};

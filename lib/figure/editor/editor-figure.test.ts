@@ -1,0 +1,186 @@
+import * as fc from 'fast-check';
+
+import { cutList, type ListedPiece } from '@/lib/parts/cut-list';
+import { doubtsOf } from '@/lib/parts/doubts';
+import { curveSide, setRadius } from '@/lib/drawing/edits/curve';
+import { confirmSide, measureSide } from '@/lib/drawing/edits/measure';
+import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
+import type { Feature } from '@/lib/drawing/shapes';
+import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { pieceFromTemplate } from '@/lib/drawing/templates';
+import { boxesMeet, boxOf } from '@/lib/geometry/box';
+import { chordOf, pointAt } from '@/lib/geometry/span';
+import type { Piece } from '@/lib/model/piece';
+import { anySoundPiece } from '@/testing/any-piece';
+import { countingIds } from '@/testing/ids';
+import { edited, JOB_NAMES, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
+import { blemishesOf, textsOf } from '@/testing/read-marks';
+import { battlement } from '@/testing/shapes';
+
+import { editorFigure } from './editor-figure';
+import { overviewFigure } from '../sheet/overview';
+import { spanOnScreen } from '../core/screen-spans';
+import { extentOf } from '../core/stone';
+import { THUMBNAIL, thumbnailFigure } from '../core/thumbnail';
+import { fitViewport, type Viewport } from '../core/viewport';
+
+const PHONE = { width: 390, height: 330 };
+const FRAMES = [{ width: 360, height: 220 }, PHONE, { width: 800, height: 700 }];
+
+const listed = (piece: Piece) => cutList({ pieces: [piece], thicknessMm: 20 })[0];
+const ofJob = (name: string) => listed(piecesOfJob(name)[0]);
+const fitted = (finished: ListedPiece, frame = PHONE) => fitViewport(extentOf(finished), frame, 58);
+const drawn = (finished: ListedPiece, selected?: Feature, view: Viewport = fitted(finished)) =>
+  editorFigure(finished, view, { selected, findings: [...finished.faults, ...doubtsOf(finished)] });
+
+const featuresOf = ({ segments, diagonals, cutouts, seams }: Piece): Feature[] => [
+  ...segments.flatMap(({ id }): Feature[] => [
+    { kind: 'side', id },
+    { kind: 'corner', id },
+  ]),
+  ...diagonals.map(({ id }): Feature => ({ kind: 'diagonal', id })),
+  ...cutouts.map(({ id }): Feature => ({ kind: 'cutout', id })),
+  ...seams.map(({ id }): Feature => ({ kind: 'seam', id })),
+];
+
+test('at any zoom, labels keep apart and off the buttons, the selected one stays, and the paths stay short', () => {
+  const anyPiece = fc.oneof(anySoundPiece(100), fc.constantFrom(...JOB_NAMES.flatMap(piecesOfJob)));
+  fc.assert(
+    fc.property(
+      anyPiece,
+      fc.constantFrom(...FRAMES),
+      fc.constantFrom(0.1, 1, 1, 4, 200),
+      fc.nat(),
+      fc.nat(),
+      (piece, frame, zoom, pick, look) => {
+        const finished = listed(piece);
+        const { sides } = finished.outline;
+        const features = featuresOf(piece).filter(
+          ({ kind }) => kind !== 'corner' || (finished.outline.closed && sides.length > 2),
+        );
+        const selected = features[pick % features.length];
+        const whole = fitted(finished, frame);
+        const centre = zoom > 1 ? pointAt(sides[look % sides.length], (look % 3) / 2) : whole.centre;
+        const { marks, labels } = drawn(finished, selected, { ...whole, centre, scale: whole.scale * zoom });
+
+        expect(blemishesOf(marks, frame)).toEqual([]);
+        expect(labels.map(({ feature }) => feature)).toContainEqual(selected);
+        const validate = {
+          minX: frame.width - 90,
+          minY: frame.height - 30,
+          maxX: frame.width,
+          maxY: frame.height,
+        };
+        expect(labels.filter(({ box }) => boxesMeet(box, validate))).toEqual([]);
+        const paths = marks.filter((mark) => mark.kind === 'path');
+        expect(paths.length).toBeLessThan(24);
+        expect(paths.map(({ d }) => d).join('').length).toBeLessThan(40_000);
+      },
+    ),
+    { numRuns: 150 },
+  );
+});
+
+test.each(FRAMES)('every side of the kitchen is labelled at $width × $height', (frame) => {
+  const kitchen = ofJob('parts-kitchen');
+  const { labels } = drawn(kitchen, undefined, fitted(kitchen, frame));
+  expect(labels.filter(({ feature }) => feature.kind === 'side')).toHaveLength(6);
+});
+
+test.each([
+  ['core-resized', ['A 2345', 'C (2345)', 'B 615', 'D (615)']],
+  ['core-bowed-front', ['A (3000) · R5000']],
+  ['core-circle', ['(Ø900)']],
+  ['site-alcove', ['2489', '90.54°']],
+  ['site-transposed-digits', ['Gap 90 mm']],
+  ['parts-wall-to-wall', ['A (2000) · cut 1994']],
+  ['parts-kitchen', ['Sink', 'Hob', 'R30', 'S01']],
+  ['parts-seam-at-the-corner', ['P01', '2400 × 600', 'P02']],
+])('%s shows %j', (name, texts) => {
+  expect(textsOf(drawn(ofJob(name)).marks)).toEqual(expect.arrayContaining(texts));
+});
+
+test('a regular polygon is labelled by one side and one corner', () => {
+  const polygon = pieceFromTemplate('project', 'Table', 'polygon', countingIds());
+  expect(textsOf(drawn(listed(polygon)).marks)).toEqual(['A (500)', '120°']);
+});
+
+test.each(FRAMES)('an overall length keeps off its notch at $width × $height', (frame) => {
+  const [top] = piecesOfJob('parts-kitchen');
+  const wall = solveOutline(top).sides.find((side) => chordOf(side) === 3000)!.segment;
+  const pillar = { alongMm: 1400, widthMm: 200, depthMm: 60, outward: false, fromEnd: false };
+  const notched = listed(edited(top, confirmSide(wall.id), notchSide(wall.id, pillar)));
+  const view = fitted(notched, frame);
+  const overall = drawn(notched, undefined, view).labels.find(({ feature }) => feature.kind === 'diagonal')!;
+  const notch = boxOf([spanOnScreen(view, notched.outline.sides[wall.order + 2])]);
+  expect(boxesMeet(overall.box, notch)).toBe(false);
+});
+
+test('a typed radius is shown as typed, even when the chord has outgrown it', () => {
+  const top = pieceOf({ outline: rectangle(900, 600) });
+  const { id } = top.segments[0];
+  const texts = textsOf(drawn(listed(edited(top, setRadius(id, 550), measureSide(id, 1200)))).marks);
+  expect(texts).toContain('A 1200 · R550');
+});
+
+test('both ears of a sill show their typed width on a small phone', () => {
+  const top = pieceOf({
+    outline: rectangle(1300, 220),
+    measure: [
+      { side: 0, mm: 1300 },
+      { side: 1, mm: 220 },
+    ],
+  });
+  const sill = listed(
+    edited(top, notchCorner(top.segments[0].id, 180, 50), notchCorner(top.segments[1].id, 50, 180)),
+  );
+  const { marks } = drawn(sill, undefined, fitViewport(extentOf(sill), FRAMES[0], 44));
+  expect(textsOf(marks).filter((text) => /^([A-Z] )?50$/.test(text))).toHaveLength(2);
+});
+
+test('a selected cut-out shows its place from its side', () => {
+  const kitchen = ofJob('parts-kitchen');
+  const { marks } = drawn(kitchen, { kind: 'cutout', id: kitchen.piece.cutouts[0].id });
+  expect(textsOf(marks)).toEqual(expect.arrayContaining(['1000', '90']));
+});
+
+test('red is for faults, not doubts', () => {
+  const hasRed = (name: string) =>
+    drawn(ofJob(name)).marks.some((mark) => mark.kind === 'path' && mark.stroke === 'fault');
+  expect(
+    ['core-bow-tie', 'core-open-l', 'parts-sink-off-the-edge', 'site-typo-behind-a-diagonal'].every(hasRed),
+  ).toBe(true);
+  expect(hasRed('parts-kitchen')).toBe(false);
+  const sketched = pieceOf({
+    outline: [
+      [0, 0],
+      [1000, 0],
+      [830, 500],
+      [0, 0],
+    ],
+  });
+  const { marks } = drawn(listed(edited(sketched, curveSide(sketched.segments[0].id))));
+  expect(marks.filter((mark) => mark.kind === 'path' && mark.stroke === 'fault')).toEqual([]);
+});
+
+test('a piece with no side or one side, and a selection that is gone, draw cleanly everywhere', () => {
+  const one = pieceOf({
+    outline: [
+      [0, 0],
+      [500, 0],
+    ],
+  });
+  for (const finished of [{ ...one, segments: [] }, one].map(listed)) {
+    const { marks } = drawn(finished, { kind: 'corner', id: 'gone' });
+    expect(textsOf(marks)).toEqual(finished.sides.length > 0 ? ['A (500)'] : []);
+    expect(blemishesOf(marks, PHONE)).toEqual([]);
+    expect(blemishesOf(overviewFigure([finished], PHONE), PHONE)).toEqual([]);
+    expect(blemishesOf(thumbnailFigure([finished], THUMBNAIL), THUMBNAIL)).toEqual([]);
+  }
+  expect([...overviewFigure([], PHONE), ...thumbnailFigure([], THUMBNAIL)]).toEqual([]);
+});
+
+test('a thumbnail is small enough to keep in the start-up record', () => {
+  for (const finished of [ofJob('parts-kitchen'), listed(battlement(100))])
+    expect(JSON.stringify(thumbnailFigure([finished], THUMBNAIL)).length).toBeLessThan(4000);
+});

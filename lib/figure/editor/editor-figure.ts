@@ -1,0 +1,90 @@
+import type { ListedPiece } from '@/lib/parts/cut-list';
+import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
+import type { Box } from '@/lib/geometry/box';
+import { chordOf } from '@/lib/geometry/span';
+import { writeMm } from '@/lib/units/length';
+
+import { writeOnLine } from '../labels/diagonal-labels';
+import { writeParts, writeSplashNumbers } from '../labels/dimensions';
+import { dotGrid } from './dot-grid';
+import { createDrafter, type Labelled } from '../labels/drafter';
+import { labelFeature } from './editor-labels';
+import { drawFindings, drawHandles, drawMeasurements, isFault, type Emphasis } from './editor-marks';
+import { sameFeature } from './pick';
+import { boxOfFrame } from '../core/screen-spans';
+import { drawStone, fenceStone, sideOnScreen, type Scope } from '../core/stone';
+import type { Frame, Viewport } from '../core/viewport';
+import { FIGURES, isRound, isMeasured } from '../labels/wording';
+
+/** The zoom buttons and Validate, which lie over the canvas's lower corners. */
+const buttonsOver = ({ width, height }: Frame): Box[] => [
+  { minX: 0, minY: height - 40, maxX: 128, maxY: height },
+  { minX: width - 114, minY: height - 52, maxX: width, maxY: height },
+];
+
+/** A regular polygon, of which one side and one corner say all. */
+const isUniform = ({ piece, faults }: FinishedPiece): boolean =>
+  piece.regular === true &&
+  faults.length === 0 &&
+  piece.diagonals.length === 0 &&
+  piece.segments.every(({ allowanceMm, cornerAngle, curved }) => !allowanceMm && !cornerAngle && !curved);
+
+/** In the order in which they get room: measured sides before derived ones, and long before short. */
+function featuresOf(finished: FinishedPiece, selected: Feature | undefined): Feature[] {
+  const { sides, diagonals } = finished.outline;
+  const ranked = [...sides].sort(
+    (a, b) => Number(isMeasured(b)) - Number(isMeasured(a)) || Math.round(chordOf(b) - chordOf(a)),
+  );
+  const alike = isRound(finished) || isUniform(finished);
+  const labelled = alike ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
+  const corners = sides.filter(({ segment }, index) => !alike || index === 0 || segment.cornerTreatment);
+  return [
+    ...labelled.map(({ segment }): Feature => ({ kind: 'side', id: segment.id })),
+    ...finished.cutouts.map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),
+    ...diagonals.map(({ diagonal }): Feature => ({ kind: 'diagonal', id: diagonal.id })),
+    ...corners.map(({ segment }): Feature => ({ kind: 'corner', id: segment.id })),
+  ];
+}
+
+function writeGap(scope: Scope, { findings }: Emphasis): void {
+  const { gap, sides } = scope.finished.outline;
+  if (!gap || sides.length < 2) return;
+  const faulty = findings.some(({ kind }) => kind === 'gap' || kind === 'open');
+  const style = faulty ? { ...FIGURES.measured, tone: 'fault' as const } : FIGURES.quiet;
+  writeOnLine(scope, sideOnScreen(scope, gap), [{ ...style, text: `Gap ${writeMm(chordOf(gap))} mm` }]);
+}
+
+/** The editor's canvas, and where its labels lie so that they can be tapped. */
+export function editorFigure(
+  finished: FinishedPiece | ListedPiece,
+  view: Viewport,
+  emphasis: Emphasis,
+): Labelled {
+  const { selected, findings } = emphasis;
+  const drafter = createDrafter(boxOfFrame(view), buttonsOver(view));
+  const scope = { drafter, view, finished };
+  const unsure = findings.flatMap(({ kind, feature }) =>
+    kind === 'starting-size' && feature ? [feature.id] : [],
+  );
+  drawStone(drafter.pen, view, finished, unsure);
+  fenceStone(scope);
+  drawMeasurements(scope);
+  drawFindings(scope, findings);
+  drawHandles(scope, selected);
+
+  const faults = findings.filter(
+    (finding) => isFault(finding) && finding.kind !== 'gap' && finding.kind !== 'open',
+  );
+  const isFaulty = (feature: Feature): boolean => faults.some((fault) => sameFeature(fault.feature, feature));
+  if (selected) labelFeature(scope, { feature: selected, chosen: true, faulty: isFaulty(selected) });
+  writeGap(scope, emphasis);
+  if (finished.parts.length > 1) writeParts(scope);
+  const others = featuresOf(finished, selected).filter((feature) => !sameFeature(selected, feature));
+  for (const faulty of [true, false])
+    for (const feature of others)
+      if (isFaulty(feature) === faulty) labelFeature(scope, { feature, chosen: false, faulty });
+  writeSplashNumbers(scope);
+
+  const { marks, labels } = drafter.finish();
+  return { marks: [dotGrid(view), ...marks], labels };
+}

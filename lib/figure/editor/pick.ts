@@ -1,0 +1,92 @@
+import type { Feature, FinishedPiece, PlacedCutout } from '@/lib/drawing/shapes';
+import type { Box } from '@/lib/geometry/box';
+import { distanceTo, encloses } from '@/lib/geometry/contact';
+import { around } from '@/lib/geometry/loop';
+import { distance, type Point } from '@/lib/geometry/point';
+import { chordOf, type Span } from '@/lib/geometry/span';
+
+import { fromScreen, type Viewport } from '../core/viewport';
+
+/** Half a fingertip, in points. It is the same at every zoom. */
+export const REACH = 24;
+/** Features this near to the best are offered in turn by tapping again. */
+const CLOSE_CALL = 8;
+
+export type Label = { feature: Feature; box: Box };
+
+export const sameFeature = (a?: Feature, b?: Feature): boolean => a?.kind === b?.kind && a?.id === b?.id;
+
+const pointsFromBox = ({ minX, minY, maxX, maxY }: Box, { x, y }: Point): number =>
+  Math.hypot(Math.max(minX - x, 0, x - maxX), Math.max(minY - y, 0, y - maxY));
+
+/** Everything within reach of a touch, likeliest first, with how far off it is in points. */
+function candidates(
+  { outline, sides, cutouts, seams }: FinishedPiece,
+  labels: Label[],
+  view: Viewport,
+  touch: Point,
+): { feature: Feature; off: number }[] {
+  const at = fromScreen(view, touch);
+  const from = (...spans: Span[]): number =>
+    Math.min(...spans.map((span) => distanceTo(span, at))) * view.scale;
+  const fromCutout = ({ loop, cutout, centre }: PlacedCutout): number => {
+    if (cutout.kind === 'hole')
+      return Math.max(0, distance(centre, at) - cutout.widthMm / 2) * view.scale - 3;
+    return distance(centre, at) < cutout.widthMm + cutout.depthMm && encloses(loop, at)
+      ? 2
+      : from(...loop) + 2;
+  };
+  const corners = outline.sides.map((side, index) => {
+    // A corner wins over its own sides, but leaves the middle of a short one to that side.
+    const shortest = Math.min(chordOf(side), chordOf(around(outline.sides, index, -1))) * view.scale;
+    const points = distance(side.from, at) * view.scale;
+    const off = points <= REACH ? points - Math.min(REACH * 0.75, shortest / 5) : Infinity;
+    return { feature: { kind: 'corner', id: side.segment.id } as const, off };
+  });
+  return [
+    ...corners,
+    ...sides.map((side) => ({
+      feature: { kind: 'side', id: side.solved.segment.id } as const,
+      off: from(side, side.solved),
+    })),
+    ...cutouts.map((placed) => ({
+      feature: { kind: 'cutout', id: placed.cutout.id } as const,
+      off: fromCutout(placed),
+    })),
+    ...seams.map((span) => ({ feature: { kind: 'seam', id: span.seam.id } as const, off: from(span) })),
+    // An overall length lies along its sides, so only its label picks it.
+    ...outline.diagonals
+      .filter(({ diagonal }) => !diagonal.overall)
+      .map((span) => ({
+        feature: { kind: 'diagonal', id: span.diagonal.id } as const,
+        off: from(span) + 3,
+      })),
+    // On a crowded drawing a diagonal's label lies over sides, and a touch on one of those means the side.
+    ...labels.map(({ feature, box }) => ({
+      feature,
+      off: pointsFromBox(box, touch) * 1.5 + (feature.kind === 'diagonal' ? 5 : -1),
+    })),
+  ]
+    .filter(({ off }) => off <= REACH)
+    .sort((a, b) => a.off - b.off);
+}
+
+type Wanted = { kinds?: Feature['kind'][]; selected?: Feature };
+
+/** What a touch means. Where several lie close together, touching the selected one again gives the next. */
+export function pickFeature(
+  finished: FinishedPiece,
+  labels: Label[],
+  view: Viewport,
+  touch: Point,
+  { kinds, selected }: Wanted = {},
+): Feature | undefined {
+  const near = candidates(finished, labels, view, touch).filter(
+    ({ feature }) => !kinds || kinds.includes(feature.kind),
+  );
+  if (!sameFeature(near[0]?.feature, selected)) return near[0]?.feature;
+  return (
+    near.find(({ feature, off }) => off - near[0].off < CLOSE_CALL && !sameFeature(feature, selected))
+      ?.feature ?? selected
+  );
+}

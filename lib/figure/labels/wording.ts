@@ -1,0 +1,61 @@
+import { isSquare } from '@/lib/drawing/drawn';
+import type { FinishedPiece, Part, SolvedSide } from '@/lib/drawing/shapes';
+import { heightOf, widthOf } from '@/lib/geometry/box';
+import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
+import type { Cutout, Treatment } from '@/lib/model/piece';
+import { writeDegrees } from '@/lib/units/angle';
+import { writeMm } from '@/lib/units/length';
+
+import type { TextStyle } from '../core/marks';
+
+export const FIGURES = {
+  measured: { size: 13, tone: 'text', bold: true },
+  derived: { size: 13, tone: 'textSoft' },
+  note: { size: 11, tone: 'text' },
+  strong: { size: 11, tone: 'text', bold: true },
+  quiet: { size: 11, tone: 'textSoft' },
+  part: { size: 13, tone: 'ink', bold: true },
+} satisfies Record<string, TextStyle>;
+
+export const isMeasured = ({ segment }: SolvedSide): boolean => segment.measuredMm !== undefined;
+export const styleOf = (side: SolvedSide): TextStyle =>
+  isMeasured(side) ? FIGURES.measured : FIGURES.derived;
+
+/** Joins whichever of the texts there are. */
+export const joined = (separator: string, ...texts: (string | false | undefined)[]): string =>
+  texts.filter(Boolean).join(separator);
+
+export const bracketed = (side: SolvedSide, text: string): string => (isMeasured(side) ? text : `(${text})`);
+
+/** Two half circles, however they were drawn. They are known by their diameter. */
+export const isRound = ({ outline: { sides, closed, winding } }: FinishedPiece): boolean =>
+  closed && sides.length === 2 && sides.every(({ sweep }) => Math.abs(sweep - winding * Math.PI) < 1e-6);
+
+/** A side's length as it was entered, or as it follows. */
+export const enteredMm = (side: SolvedSide): number => side.segment.measuredMm ?? chordOf(side);
+
+export const radiusText = (span: Span): string | undefined =>
+  span.sweep ? `R${writeMm(radiusOf(span))}` : undefined;
+
+/** A side's radius, in brackets unless it or the rise was typed. */
+export function curveText(span: Span, { segment: { radiusMm, riseMm } }: SolvedSide): string | undefined {
+  const text = radiusMm && span.sweep ? `R${writeMm(radiusMm)}` : radiusText(span);
+  return !text || radiusMm || riseMm ? text : `(${text})`;
+}
+
+/** Nothing for a square corner, inside or out, nor where a side runs straight on. */
+export const angleText = (degrees: number | undefined): string | undefined =>
+  degrees === undefined || isSquare(degrees) ? undefined : `${writeDegrees(degrees)}°`;
+
+export const treatmentText = ({ kind, sizeMm }: Treatment): string =>
+  kind === 'radius' ? `R${writeMm(sizeMm)}` : `Chamfer ${writeMm(sizeMm)}`;
+
+export const sizeText = (widthMm: number, heightMm: number): string =>
+  `${writeMm(widthMm)} × ${writeMm(heightMm)}`;
+
+export const overallText = ({ box }: Pick<Part, 'box'>): string => sizeText(widthOf(box), heightOf(box));
+
+export const cutoutSizeText = ({ kind, widthMm, depthMm, radiusMm }: Cutout): string =>
+  kind === 'hole'
+    ? `Ø${writeMm(widthMm)}`
+    : joined(' ', sizeText(widthMm, depthMm), radiusMm > 0 && `R${writeMm(radiusMm)}`);

@@ -1,0 +1,77 @@
+import type { Box } from '@/lib/geometry/box';
+
+import type { Mark, TextStyle } from '../core/marks';
+import { wrapText } from '../core/text-fit';
+
+/** `starts` are the cells' distances from the column's left. A row's last cell runs to the column's right. */
+export type Table = { caption: string; starts: readonly number[]; rows: readonly (readonly string[])[] };
+
+type Line = { cells: { text: string; x: number; style: TextStyle }[]; kind: 'caption' | 'first' | 'more' };
+export type Column = Line[];
+
+export const COLUMN_WIDTH = 264;
+export const CAPTION: TextStyle = { size: 9, tone: 'textFaint', bold: true, face: 'caption' };
+
+const PADDING = 12;
+const GUTTER = 4;
+const TEXT_WIDTH = COLUMN_WIDTH - 2 * PADDING;
+const CELL: TextStyle = { size: 11, tone: 'text' };
+const HEIGHTS: Record<Line['kind'], number> = { caption: 28, first: 16, more: 13 };
+
+function linesOf(row: readonly string[], starts: readonly number[]): Line[] {
+  const cells = row.map((text, place) => {
+    const style = { ...CELL, bold: place === 0 && row.length > 1 };
+    const end = place + 1 < row.length ? starts[place + 1] - GUTTER : TEXT_WIDTH;
+    return {
+      x: starts[place],
+      style,
+      texts: text.split('\n').flatMap((part) => wrapText(part, style, end - starts[place])),
+    };
+  });
+  return Array.from({ length: Math.max(...cells.map(({ texts }) => texts.length)) }, (_, depth) => ({
+    kind: depth === 0 ? 'first' : 'more',
+    cells: cells.flatMap(({ x, style, texts }) => (texts[depth] ? [{ x, style, text: texts[depth] }] : [])),
+  }));
+}
+
+const heightOfLines = (lines: readonly Line[]): number =>
+  lines.reduce((total, { kind }) => total + HEIGHTS[kind], 0);
+
+/** Runs tables down columns of one height. A row is split only if it is long, and a table's caption is repeated. */
+export function flowTables(tables: readonly Table[], height: number): Column[] {
+  const columns: Column[] = [];
+  let left = 0;
+  for (const { caption, starts, rows } of tables) {
+    const heading: Line = { kind: 'caption', cells: [{ text: caption.toUpperCase(), x: 0, style: CAPTION }] };
+    const blocks = rows
+      .map((row) => linesOf(row, starts))
+      .flatMap((lines) => (lines.length > 6 ? lines.map((each) => [each]) : [lines]));
+    blocks.forEach((block, index) => {
+      let lines = index === 0 ? [heading, ...block] : block;
+      if (heightOfLines(lines) > left) {
+        columns.push([]);
+        [left, lines] = [height - PADDING, [heading, ...block]];
+      }
+      columns[columns.length - 1].push(...lines);
+      left -= heightOfLines(lines);
+    });
+  }
+  return columns;
+}
+
+/** A column with a rule down its left. */
+export function columnMarks(column: Column, { minX, minY, maxY }: Omit<Box, 'maxX'>): Mark[] {
+  let y = minY - 6;
+  const texts = column.flatMap(({ kind, cells }) => {
+    y += HEIGHTS[kind];
+    return cells.map(({ text, x, style }): Mark => ({
+      kind: 'text',
+      ...style,
+      text,
+      x: minX + PADDING + x,
+      y,
+      anchor: 'start',
+    }));
+  });
+  return [{ kind: 'path', d: `M${minX} ${minY}V${maxY}`, stroke: 'rule' }, ...texts];
+}

@@ -1,0 +1,70 @@
+import { distanceTo } from '@/lib/geometry/contact';
+import { best } from '@/lib/geometry/loop';
+import { midpoint, type Point } from '@/lib/geometry/point';
+import { chordOf, pointAt } from '@/lib/geometry/span';
+
+import { cornerName } from '@/lib/drawing/drawn';
+import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { removeCutout } from '@/lib/drawing/edits/cutouts';
+import { removeDiagonal } from '@/lib/drawing/edits/measure';
+import { deleteCorner, deleteSide } from '@/lib/drawing/edits/outline';
+import { removeSeam } from '@/lib/drawing/edits/seams';
+import type { Feature, FinishedPiece, SolvedSide } from '@/lib/drawing/shapes';
+import { sideById, stationPoint } from '@/lib/drawing/station';
+
+export type Landmark = { feature: Feature; name: string; at: Point };
+
+export const diagonalName = (cornerIds: string[], sides: SolvedSide[]): string =>
+  cornerIds.map((id) => cornerName(sideById(sides, id).segment.order, sides.length)).join(' to ');
+
+/** Everything on a piece that can be selected, with its name and its place. */
+export function landmarksOf({
+  piece,
+  outline: { sides, diagonals },
+  cutouts,
+  seams,
+}: FinishedPiece): Landmark[] {
+  return [
+    ...sides.flatMap((side): Landmark[] => {
+      const { id, order } = side.segment;
+      const name = piece.closed || order > 0 ? `Corner ${cornerName(order, sides.length)}` : 'First point';
+      return [
+        { feature: { kind: 'side', id }, name: `Side ${side.letter}`, at: pointAt(side, 0.5) },
+        { feature: { kind: 'corner', id }, name, at: side.from },
+      ];
+    }),
+    ...diagonals.map(({ diagonal: { id, cornerIds, overall }, from, to }): Landmark => ({
+      feature: { kind: 'diagonal', id },
+      name: `${overall ? 'Overall length' : 'Diagonal'} ${diagonalName(cornerIds, sides)}`,
+      at: midpoint(from, to),
+    })),
+    ...cutouts.map(({ cutout: { id }, name, centre }): Landmark => ({
+      feature: { kind: 'cutout', id },
+      name,
+      at: centre,
+    })),
+    ...piece.seams.map((seam, index): Landmark => {
+      const span = seams.find((placed) => placed.seam === seam);
+      const at = span ? midpoint(span.from, span.to) : stationPoint(sides, seam);
+      return { feature: { kind: 'seam', id: seam.id }, name: `Seam ${index + 1}`, at };
+    }),
+  ];
+}
+
+const REMOVALS: Record<Feature['kind'], (id: string) => PieceEdit> = {
+  side: deleteSide,
+  corner: deleteCorner,
+  diagonal: removeDiagonal,
+  cutout: removeCutout,
+  seam: removeSeam,
+};
+
+export const removeFeature = ({ kind, id }: Feature): PieceEdit => REMOVALS[kind](id);
+
+/** The side that something put down at a point is measured from: a near, long one, and a front rather than a wall. */
+export function referenceSide(sides: SolvedSide[], point: Point): SolvedSide | undefined {
+  const handicapMm = (side: SolvedSide): number =>
+    (side.segment.edge === 'backsplash' ? 400 : side.segment.edge === 'plain' ? 100 : 0) +
+    (chordOf(side) < 700 ? 400 : 0);
+  return best(sides, (side) => -distanceTo(side, point) - handicapMm(side));
+}
