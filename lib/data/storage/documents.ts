@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import type { KeyStore } from './devices';
+import { FORMAT, migrate } from './migrations/chain';
 
-const FORMAT = 1;
 /** iOS replaces only values longer than 1,024 characters in one step. */
 const LEAST_LENGTH = 1025;
 /** Some Android phones write a larger value and then cannot read it. */
 const MOST_BYTES = 2 ** 20;
 
-const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
+const envelopeSchema = z.object({ format: z.int().min(1), value: z.unknown() });
 const encoder = new TextEncoder();
 
 export const byteLength = (text: string): number => encoder.encode(text).length;
@@ -25,10 +25,12 @@ const FAULT_WORDS: Record<ReadFault, string> = {
 
 export const explainFault = (subject: string, fault: ReadFault): string => `${subject} ${FAULT_WORDS[fault]}`;
 
-function parse<T>(text: string, schema: z.ZodType<T>): Reading<T> {
+function parse<T>(key: string, text: string, schema: z.ZodType<T>): Reading<T> {
   try {
     const { format, value } = envelopeSchema.parse(JSON.parse(text));
-    return format > FORMAT ? { ok: false, fault: 'newer' } : { ok: true, value: schema.parse(value) };
+    return format > FORMAT
+      ? { ok: false, fault: 'newer' }
+      : { ok: true, value: schema.parse(migrate(key, format, value)) };
   } catch {
     return { ok: false, fault: 'damaged' };
   }
@@ -44,7 +46,7 @@ export class Documents {
   async read<T>(key: string, schema: z.ZodType<T>): Promise<Reading<T>> {
     try {
       const text = await this.storage.getItem(key);
-      if (text !== null) return parse(text, schema);
+      if (text !== null) return parse(key, text, schema);
     } catch {
       this.failed.add(key);
     }

@@ -11,11 +11,12 @@ import { saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { deleteRecord } from './deleting';
 import { flushSaves, listRows, locateFile, openRecord, takeQuoteNumber, tidyLibrary } from './library';
+import { FORMAT } from './migrations/chain';
 import { openLibrary, startAfresh } from './start';
 
 const library = ({ store }: Phone) => store.getState().library;
 const refusal = (words: string) => ({ ok: false, reason: expect.stringContaining(words) });
-const NEWER = JSON.stringify({ format: 2, value: {} });
+const NEWER = JSON.stringify({ format: FORMAT + 1, value: {} });
 
 describe('a full disk', () => {
   test('shows, keeps the work in view, and saves it once there is room', async () => {

@@ -1,0 +1,1 @@
+export const migrateDeliveries = (project: Record<string, unknown>): Record<string, unknown> => project;

@@ -1,0 +1,1 @@
+export const migratePieces = (project: Record<string, unknown>): Record<string, unknown> => project;

@@ -1,0 +1,1 @@
+export const migrateSlabs = (project: Record<string, unknown>): Record<string, unknown> => project;
