@@ -43,7 +43,7 @@ test('a keyboard’s digits are not added to the number that Next has just enter
   expect(await readLengths(page)).toEqual([600, 600, 600, 600]);
 });
 
-test('a length is worked on ahead, but only what is entered is shown and stored', async ({ page }) => {
+test('only what is entered is shown and stored', async ({ page }) => {
   const stored = async () => Object.values(await storedDocuments(page)).join();
   await key(page, 2340);
   await page.waitForTimeout(300);

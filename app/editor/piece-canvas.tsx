@@ -1,5 +1,6 @@
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
+import { MarksView } from '@/components/canvas/marks-view';
 import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
 import { finishPiece } from '@/lib/parts/finish';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
@@ -13,9 +14,7 @@ import { grabFeature } from './canvas-drags';
 import { tapCanvas, type Touch } from './canvas-taps';
 import { LandmarkTargets } from './landmark-targets';
 import { boundsOf, pieceFigure } from './piece-figure';
-import { PiecePicture, type PictureHandle } from './piece-picture';
 import type { Editor } from './use-editor';
-import type { LayOut } from './use-work-ahead';
 
 const MARGIN = 44;
 
@@ -38,7 +37,6 @@ type Props = { editor: Editor; thicknessMm: number; corner: ReactNode };
 
 export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
-  const picture = useRef<PictureHandle>(null);
   const lastTap = useRef<{ on: FinishedPiece['piece']; hit?: Feature }>(undefined);
   const { finished, tool } = editor;
   const shown = shownPiece(editor, thicknessMm);
@@ -46,10 +44,6 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
   const selected = tool.name === 'select' ? editor.selected : undefined;
   const handling = { selected: selected?.feature, drawing, held: heldPoints(editor) };
   const figureIn = (view: Viewport): Labelled => pieceFigure(shown, view, handling);
-  useImperativeHandle(editor.attachCanvas, (): LayOut => (expected, feature) => {
-    const view = canvas.current?.viewFor(boundsOf(expected, drawing));
-    if (view) picture.current?.prepare(pieceFigure(expected, view, { ...handling, selected: feature }).marks);
-  });
 
   const [x, y] = [selected?.at.x, selected?.at.y];
   useEffect(() => {
@@ -90,7 +84,7 @@ export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
     >
       {(view) => (
         <>
-          <PiecePicture ref={picture} marks={figureIn(view).marks} width={view.width} height={view.height} />
+          <MarksView marks={figureIn(view).marks} frame={view} />
           <LandmarkTargets
             landmarks={editor.landmarks}
             view={view}

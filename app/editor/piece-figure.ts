@@ -46,5 +46,5 @@ function draw(finished: FinishedPiece, view: Viewport, { selected, drawing, held
   return { marks: [...marks, ...toolMarks(held, view)], labels };
 }
 
-/** Two are kept: the one on screen, which taps ask for, and the one that is expected next. */
-export const pieceFigure = lruMemoize(draw, { equalityCheck: equal, maxSize: 2 });
+/** A tap asks again for the figure on screen, to find its labels. */
+export const pieceFigure = lruMemoize(draw, { equalityCheck: equal });

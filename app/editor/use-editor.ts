@@ -15,8 +15,6 @@ import type { Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
 import type { Settings } from '@/lib/model/settings';
 
-import { useWorkAhead, type WorkAhead } from './use-work-ahead';
-
 /** The tool in hand, with what it has been given so far. */
 export type Tool =
   | { name: 'select'; form?: 'legs' | 'notch' | 'bump-out'; field?: string }
@@ -28,7 +26,7 @@ export type Tool =
 
 export type EditorSheet = 'piece' | 'findings' | 'more';
 
-export type Editor = Omit<WorkAhead, 'reusing'> & {
+export type Editor = {
   finished: FinishedPiece;
   landmarks: Landmark[];
   tool: Tool;
@@ -85,7 +83,6 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
   const [trial, setTrial] = useState<{ edit: PieceEdit }>();
   const [sheet, setSheet] = useState<EditorSheet | undefined>(validating ? 'findings' : undefined);
   const landmarks = landmarksOf(finished);
-  const { attachCanvas, expect, reusing } = useWorkAhead(piece);
   const selected = landmarks.find((landmark) => sameFeature(landmark.feature, feature)) ?? landmarks[0];
 
   const commit = (): boolean => pad.current?.commit() ?? true;
@@ -102,7 +99,7 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
         ? { feature: selected?.feature, tool: { name: 'select', field: pad.current?.field } }
         : tool.name === 'dimension' && { tool };
     const noted: PieceEdit = (before, newId) => {
-      const outcome = reusing(edit)(before, newId);
+      const outcome = edit(before, newId);
       if (place && outcome.ok && outcome.value !== before) editedAt.set(before, place);
       return outcome;
     };
@@ -128,8 +125,6 @@ export function useEditor(finished: FinishedPiece, validating: boolean): Editor 
     attachPad: (handle) => {
       pad.current = handle;
     },
-    attachCanvas,
-    expect,
     commit,
     discard: () => pad.current?.discard() ?? false,
     focusField: (label) => pad.current?.focus(label),

@@ -28,8 +28,6 @@ import { createCanvasGestures, type CanvasGestures, type CanvasTouches } from '.
 export type CanvasHandle = {
   /** Brings a point into view, if the user has zoomed or panned away from it. */
   reveal: (point: Point) => void;
-  /** What would be seen if the bounds were these. */
-  viewFor: (bounds: Box) => Viewport | undefined;
 };
 
 type Props = CanvasTouches & {
@@ -73,7 +71,6 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
     setFrame(next);
   });
   useImperativeHandle(ref, () => ({
-    viewFor: (other) => (chosen ? view : frame && fitAboveButtons(other, frame, margin)),
     reveal: (point) => {
       if (!chosen || !view) return;
       const { x, y } = toScreen(view, point);

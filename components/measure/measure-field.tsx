@@ -26,8 +26,6 @@ export type Measure = {
   /** What the spare key does otherwise, such as Confirm or Clear. */
   spare?: { label: string; onPress: () => void };
   enter: (typed: string, source: Source) => Outcome<unknown>;
-  /** Told of a number that is typed but not yet entered, so that slow work can start. */
-  expect?: (typed: string) => void;
 };
 
 type Props = {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -24,14 +24,6 @@ export type PadProps = Entries & {
 
 const FLASH_MS = 600;
 
-/** Keeps what it last showed while `still`. */
-const Held = memo(
-  function Held({ children }: { still: boolean; children: ReactNode }): ReactNode {
-    return children;
-  },
-  (_, { still }) => still,
-);
-
 /** Number fields over the app's own keypad. */
 export function MeasurePad({ even, nextLabel = 'Next', children, ref, ...entries }: PadProps): ReactNode {
   const { measures, walk } = entries;
@@ -55,24 +47,22 @@ export function MeasurePad({ even, nextLabel = 'Next', children, ref, ...entries
 
   return (
     <View {...KEEP_FOCUS} style={styles.pad}>
-      <Held still={typing.lagging}>
-        <View style={[styles.fields, measures.length > 3 && styles.crowded]}>
-          {measures.map((measure, place) => (
-            <MeasureField
-              key={measure.label}
-              measure={measure}
-              leading={place === 0 && !even}
-              active={measure === active}
-              focused={inFront && measure === active}
-              typed={measure === active ? typing.typed : undefined}
-              flashing={flashing && measure === active}
-              onFocus={onFocus}
-              onType={onType}
-              onSubmit={onSubmit}
-            />
-          ))}
-        </View>
-      </Held>
+      <View style={[styles.fields, measures.length > 3 && styles.crowded]}>
+        {measures.map((measure, place) => (
+          <MeasureField
+            key={measure.label}
+            measure={measure}
+            leading={place === 0 && !even}
+            active={measure === active}
+            focused={inFront && measure === active}
+            typed={measure === active ? typing.typed : undefined}
+            flashing={flashing && measure === active}
+            onFocus={onFocus}
+            onType={onType}
+            onSubmit={onSubmit}
+          />
+        ))}
+      </View>
       <FaultText>{typing.fault}</FaultText>
       {children}
       <Keypad

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Source } from '@/lib/model/fields';
 
@@ -31,17 +31,11 @@ type Draft = {
   label?: string;
   typed?: string;
   fault?: string;
-  /** What the keypad's Next has just entered. */
-  entered?: string;
-  /** The same, once that has led to another subject: the field goes on showing it for a frame. */
-  leftOver?: string;
 };
 
 type Typing = Omit<PadHandle, 'field'> &
   Pick<Draft, 'typed' | 'fault'> & {
     active: Measure;
-    /** The fields show the last subject for one more frame, while the drawing is painted. Keys go to the new one. */
-    lagging: boolean;
     enter: (text: string, source: Source) => boolean;
     /** A key of the keypad. */
     press: (key: string) => void;
@@ -50,9 +44,6 @@ type Typing = Omit<PadHandle, 'field'> &
     moveTo: (label: string) => void;
     submit: () => void;
   };
-
-/** Long enough for the digit to be painted, and shorter than a thumb takes to reach Next. */
-const EXPECT_AFTER_MS = 40;
 
 function afterKey(typed: string | undefined, value: string, key: string): string {
   if (key === 'erase') return typed?.slice(0, -1) ?? '';
@@ -65,11 +56,9 @@ function afterKey(typed: string | undefined, value: string, key: string): string
 export function useTyping({ subject, measures, startOn, walk, onNext, onPrevious }: Entries): Typing {
   const { report } = useQuestions();
   const [latest, setDraft] = useState<Draft>({ subject });
-  if (latest.subject !== subject) setDraft({ subject, leftOver: latest.entered });
-  else if (latest.entered) setDraft({ ...latest, entered: undefined });
+  if (latest.subject !== subject) setDraft({ subject });
   const draft = latest.subject === subject ? latest : { subject };
-  const { typed, leftOver } = draft;
-  const lagging = leftOver !== undefined;
+  const { typed } = draft;
   const index = Math.max(
     0,
     measures.findIndex(({ label }) => label === (draft.label ?? startOn)),
@@ -103,19 +92,6 @@ export function useTyping({ subject, measures, startOn, walk, onNext, onPrevious
     active.spare?.onPress();
   };
 
-  useEffect(() => {
-    if (!lagging) return;
-    const frame = requestAnimationFrame(() =>
-      setDraft((now) => (now.leftOver ? { subject: now.subject } : now)),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [lagging]);
-  const expect = useEffectEvent((text: string) => active.expect?.(text));
-  useEffect(() => {
-    if (!typed) return;
-    const timer = setTimeout(() => expect(typed), EXPECT_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
   useLeaving(() => typed && spent.current !== draft && report(active.enter(typed, 'manual')));
   // Saved, but left in the field: whoever comes back can finish the number.
   useBackgrounding(() => typed && active.enter(typed, 'manual'));
@@ -124,7 +100,6 @@ export function useTyping({ subject, measures, startOn, walk, onNext, onPrevious
     active,
     typed,
     fault: draft.fault,
-    lagging,
     enter,
     commit,
     focus,
@@ -133,24 +108,13 @@ export function useTyping({ subject, measures, startOn, walk, onNext, onPrevious
       return Boolean(typed);
     },
     press: (key) => {
-      if (key === 'next') {
-        step(1);
-        if (typed) setDraft((now) => ({ ...now, entered: typed }));
-      } else if (key === 'previous') step(-1);
+      if (key === 'next') step(1);
+      else if (key === 'previous') step(-1);
       else if (key === 'spare' && !active.signed) pressSpare();
       else
         setDraft((now) => ({ subject, label: active.label, typed: afterKey(now.typed, active.value, key) }));
     },
-    type: (label, text) =>
-      setDraft(
-        lagging
-          ? {
-              subject,
-              label: active.label,
-              typed: text.startsWith(leftOver) ? text.slice(leftOver.length) : text,
-            }
-          : { subject, label, typed: text },
-      ),
+    type: (label, text) => setDraft({ subject, label, typed: text }),
     moveTo: (label) => {
       if (label !== active.label && commit()) focus(label);
     },

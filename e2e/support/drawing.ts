@@ -4,8 +4,7 @@ import { button, centre, choose, field, key, settled, tap } from './touch';
 
 export const canvas = (page: Page) => page.getByRole('group', { name: /^Drawing of/ });
 
-/** What is on show, without the drawing that may lie ready unseen. */
-export const picture = (page: Page) => canvas(page).locator('svg:not([aria-hidden=true] *)');
+export const picture = (page: Page) => canvas(page).locator('svg');
 
 /** Where a side, corner or cut-out is on screen, once the drawing has settled. */
 export async function placeOf(page: Page, name: string) {

@@ -10,7 +10,6 @@ import { chordOf, radiusOf, riseOf } from '@/lib/geometry/span';
 import type { Source } from '@/lib/model/fields';
 import { accept, andThen } from '@/lib/model/outcome';
 import { readCount } from '@/lib/units/count';
-import { readLength } from '@/lib/units/length';
 
 import type { Editor } from '../use-editor';
 import { angleMeasures, lengthMeasure } from './measures';
@@ -31,9 +30,6 @@ export const sideAfter = ({ finished }: Editor, { segment }: SolvedSide, by: num
   id: around(finished.piece.segments, segment.order, by).id,
 });
 
-/** Of 2, 23, 234 and 2340 only one can be this near the old length, so a number is worked on once at most. */
-const seemsComplete = (typedMm: number, oldMm: number): boolean => typedMm > oldMm / 3 && typedMm < oldMm * 3;
-
 function sizeMeasure(editor: Editor, side: SolvedSide): Measure {
   const { piece } = editor.finished;
   const { id, measuredMm, source } = side.segment;
@@ -46,11 +42,6 @@ function sizeMeasure(editor: Editor, side: SolvedSide): Measure {
     whole ? measureEverySide(mm, by) : measureSide(id, mm, by);
   return {
     ...lengthMeasure(whole ?? 'Length', shownMm, (mm, by) => editor.apply(measuring(mm, by))),
-    expect: (typed) => {
-      const length = readLength(typed);
-      if (length.ok && seemsComplete(length.value, shownMm))
-        editor.expect(measuring(length.value, 'manual'), sideAfter(editor, side, 1));
-    },
     caption: `${whole ?? `Side ${side.letter}`} · ${state}`,
     derived: measuredMm === undefined,
     spare:

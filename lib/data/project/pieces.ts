@@ -12,7 +12,6 @@ import type { Project } from '@/lib/model/project';
 import { oneLine, readName, readText } from '@/lib/units/text';
 
 import { changeProject } from './change-project';
-import { checkLimits } from '../storage/limits';
 import type { AppState, Thunk } from '../store';
 import { changePieces } from './undo';
 
@@ -68,14 +67,6 @@ export const rehearseEdit =
   (_, getState, { newId }) => {
     const piece = pieceIn(getState(), projectId, pieceId);
     return piece ? andThen(edit(piece, newId), (edited) => accept(lossesBetween(piece, edited))) : GONE;
-  };
-
-/** The project as it would be with a changed piece. Nothing is stored. */
-export const foreseePiece =
-  (changed: Piece): Thunk<Outcome<Project>> =>
-  (_, getState) => {
-    const project = getState().projects[changed.projectId];
-    return project ? checkLimits(project, { ...project, pieces: withPiece(project.pieces, changed) }) : GONE;
   };
 
 /** The copies follow the original, numbered on from it. */
