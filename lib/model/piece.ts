@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { idField, sourceField } from './fields';
-
-const edgeKindSchema = z.enum(['plain', 'polished', 'mitre45', 'backsplash']);
+import { cutoutKindField, extrasField, ownStoneSchema, sideWorkSchema } from './work';
 
 const cornerAngleSchema = z.union([
   z.object({ degrees: z.number() }),
@@ -37,10 +36,7 @@ const segmentSchema = z.object({
   major: z.boolean().optional(),
   riseMm: z.number().optional(),
   sweepDeg: z.number().optional(),
-  edge: edgeKindSchema,
-  backsplashHeightMm: z.number().optional(),
-  /** Outward for an overhang, negative for a fitting gap. */
-  allowanceMm: z.number().optional(),
+  ...sideWorkSchema.shape,
   cornerAngle: cornerAngleSchema.optional(),
   /** The angle at which the corner is known to be meant: accepted by the user, typed as a direction, or measured once. */
   cornerConfirmedDeg: z.number().optional(),
@@ -67,13 +63,16 @@ const stationSchema = z.object({
 
 const cutoutSchema = stationSchema.extend({
   id: idField,
-  kind: z.enum(['sink', 'hob', 'hole']),
+  kind: cutoutKindField,
   /** From the side to the near edge; for a hole, to its centre. */
   setbackMm: z.number(),
   /** Along the side. A hole's diameter is both its width and its depth. */
   widthMm: z.number(),
   depthMm: z.number(),
   radiusMm: z.number(),
+  /** A sink shaped as an ellipse of its width and depth. */
+  oval: z.boolean().optional(),
+  extras: extrasField,
   /** False until both sizes are entered, or confirmed. */
   sized: z.boolean(),
   /** The cut-out that a tap hole moves with. */
@@ -94,6 +93,10 @@ export const pieceSchema = z.object({
   projectId: idField,
   name: z.string(),
   note: z.string().optional(),
+  ...ownStoneSchema.shape,
+  /** How many are cut; one if absent. */
+  quantity: z.int().optional(),
+  extras: extrasField,
   /** Whether the outline was drawn closed. Measurements may still leave a gap. */
   closed: z.boolean(),
   /** A regular polygon, edited by its number of sides and one length. */
@@ -106,7 +109,7 @@ export const pieceSchema = z.object({
   placements: z.record(z.string(), placementSchema),
 });
 
-export type EdgeKind = z.infer<typeof edgeKindSchema>;
+export type EdgeKind = Segment['edge'];
 export type CornerAngle = z.infer<typeof cornerAngleSchema>;
 export type Treatment = z.infer<typeof treatmentSchema>;
 export type Segment = z.infer<typeof segmentSchema>;

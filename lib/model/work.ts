@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { idField } from './fields';
+
+/** Each is inherited unless given: by a piece from its project, by a splash from its piece. */
+export const ownStoneSchema = z.object({
+  material: z.string().optional(),
+  thicknessMm: z.number().optional(),
+});
+
+/** Extra work, by the names of manual working types. */
+export const extrasField = z.array(z.string()).optional();
+
+export const cutoutKindField = z.enum(['sink', 'hob', 'hole']);
+
+/** A distance along a side as measured, from its first corner or from its last. */
+const alongSchema = z.object({ alongMm: z.number(), fromEnd: z.boolean() });
+
+/** Placed by its centre line, and by the height of its lower edge above the top. */
+const socketSchema = alongSchema.extend({
+  id: idField,
+  aboveMm: z.number(),
+  widthMm: z.number(),
+  heightMm: z.number(),
+});
+
+const splashSchema = ownStoneSchema.extend({
+  /** Where it stops short of the side's first corner, and of its last. */
+  start: alongSchema.optional(),
+  end: alongSchema.optional(),
+  joints: z.array(alongSchema.extend({ id: idField })),
+  sockets: z.array(socketSchema),
+});
+
+/** What is done along one side. */
+export const sideWorkSchema = z.object({
+  edge: z.enum(['plain', 'polished', 'mitre45', 'backsplash']),
+  /** Of a polished side. */
+  profile: z.string().optional(),
+  /** Of a mitred side: from the top face to the lower edge of its apron. */
+  dropMm: z.number().optional(),
+  backsplashHeightMm: z.number().optional(),
+  splash: splashSchema.optional(),
+  /** Outward for an overhang, negative for a fitting gap. */
+  allowanceMm: z.number().optional(),
+  extras: extrasField,
+});
+
+export type OwnStone = z.infer<typeof ownStoneSchema>;
+export type Along = z.infer<typeof alongSchema>;
+export type Socket = z.infer<typeof socketSchema>;
+export type Splash = z.infer<typeof splashSchema>;
+export type SideWork = z.infer<typeof sideWorkSchema>;
