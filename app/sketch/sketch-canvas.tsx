@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Drag } from '@/components/canvas/canvas-gestures';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { MarksView } from '@/components/canvas/marks-view';
-import { StoredImage } from '@/components/records/stored-image';
+import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { space } from '@/constants/theme';
-import { ontoPhoto } from '@/lib/data/sketch/strokes';
-import { photoBox, pixelAt, sketchBounds, sketchFigure, strokeAt, strokeMarks } from '@/lib/figure/sketch';
+import { ontoPhoto, photoBounds, pixelAt } from '@/lib/figure/photo';
+import { sketchFigure, strokeAt, strokeMarks } from '@/lib/figure/sketch';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
 import type { Sketch } from '@/lib/model/sketch';
@@ -23,35 +23,22 @@ type Props = {
   onTrace: (trace: Point[], slackPx: number) => void;
 };
 
+type PictureProps = Pick<Props, 'sketch' | 'selected'> & { view: Viewport };
+
 const describe = ({ strokes }: Sketch): string =>
   strokes.length ? `Lines: ${strokes.map(({ label }) => label ?? 'no length').join(', ')}` : 'No lines yet';
 
-function Picture({
-  sketch,
-  view,
-  selected,
-}: {
-  sketch: Sketch;
-  view: Viewport;
-  selected?: number;
-}): ReactNode {
-  const { minX, minY } = photoBox(sketch, view);
-  // Scaled rather than resized, so that zooming does not load the photo again.
-  const placed = {
-    width: sketch.widthPx,
-    height: sketch.heightPx,
-    transform: [{ translateX: minX }, { translateY: minY }, { scale: view.scale }],
-  };
+/** A component of its own, so that the line being drawn does not lay out the labels again. */
+function Picture({ sketch, view, selected }: PictureProps): ReactNode {
   return (
-    <>
-      <StoredImage
-        path={sketch.photoUri}
-        label="Photo under the sketch"
-        fit="fill"
-        style={[styles.photo, placed]}
-      />
-      <MarksView marks={sketchFigure(sketch, view, selected)} frame={view} label={describe(sketch)} />
-    </>
+    <MarkedPhoto
+      photo={sketch}
+      label="Photo under the sketch"
+      extent={photoBounds(sketch)}
+      view={view}
+      marks={sketchFigure(sketch, view, selected)}
+      marksLabel={describe(sketch)}
+    />
   );
 }
 
@@ -78,7 +65,7 @@ export function SketchCanvas({ sketch, tool, selected, onSelect, onTrace }: Prop
   return (
     <ZoomCanvas
       label="Sketch"
-      bounds={sketchBounds(sketch)}
+      bounds={photoBounds(sketch)}
       margin={space.sm + space.xs}
       grab={tool === 'pan' ? undefined : grab}
       onTap={(at, view) => onSelect(strokeAt(sketch, view, at))}

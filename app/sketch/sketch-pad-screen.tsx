@@ -12,7 +12,8 @@ import type { PadHandle } from '@/components/measure/use-typing';
 import { Page } from '@/components/ui/page';
 import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch } from '@/components/records/store-hooks';
-import { WithSketch } from '@/components/records/with-sketch';
+import { Unopened } from '@/components/records/unopened';
+import { useRecord } from '@/components/records/use-record';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { drawToScale, fileSketch, sendSketch, type Filing } from '@/lib/data/sketch/sketching';
@@ -167,9 +168,10 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
 }
 
 export function SketchPadScreen({ route }: RouteProps<'SketchPad'>): ReactNode {
-  return (
-    <WithSketch sketchId={route.params.sketchId}>{(sketch) => <SketchPad sketch={sketch} />}</WithSketch>
-  );
+  const { sketchId } = route.params;
+  const opening = useRecord('sketches', sketchId);
+  if (!opening.record) return <Unopened collection="sketches" id={sketchId} {...opening} />;
+  return <SketchPad sketch={opening.record} />;
 }
 
 const styles = StyleSheet.create({

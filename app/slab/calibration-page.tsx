@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import type { Drag } from '@/components/canvas/canvas-gestures';
+import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import type { Measure } from '@/components/measure/measure-field';
 import { MeasurePad } from '@/components/measure/measure-pad';
@@ -13,14 +14,13 @@ import { calibrateSlab } from '@/lib/data/project/slabs';
 import { checkCorners } from '@/lib/slab/calibration';
 import { slabName } from '@/lib/slab/layout';
 import { cornersFigure } from '@/lib/figure/slab';
-import { fromScreen, toScreen, type Viewport } from '@/lib/figure/core/viewport';
+import type { Viewport } from '@/lib/figure/core/viewport';
+import { ontoPhoto, photoBounds, pixelAt, pixelOnScreen } from '@/lib/figure/photo';
 import { distance, minus, plus, type Point } from '@/lib/geometry/point';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
 import { readLength, writeMm } from '@/lib/units/length';
-
-import { SlabPicture } from './slab-picture';
 
 type Props = { project: Project; slab: SlabPhoto; onDone: () => void };
 type Size = Pick<SlabPhoto, 'widthMm' | 'heightMm'>;
@@ -41,20 +41,13 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const entered = useRef(real);
   const [fault, setFault] = useState<string>();
 
-  // The canvas counts y up from the photo's foot, and pixels count down from its top.
-  const extent = { minX: 0, minY: 0, maxX: slab.widthPx, maxY: slab.heightPx };
-  const shown = (view: Viewport, { x, y }: Point): Point => toScreen(view, { x, y: slab.heightPx - y });
-  const pixelAt = (view: Viewport, at: Point): Point => {
-    const { x, y } = fromScreen(view, at);
-    const within = (value: number, most: number): number => Math.round(Math.max(0, Math.min(most, value)));
-    return { x: within(x, slab.widthPx), y: within(slab.heightPx - y, slab.heightPx) };
-  };
   const nearest = (view: Viewport, at: Point): number =>
-    corners.length > 1 && distance(shown(view, corners[1]), at) < distance(shown(view, corners[0]), at)
+    corners.length > 1 &&
+    distance(pixelOnScreen(view, corners[1]), at) < distance(pixelOnScreen(view, corners[0]), at)
       ? 1
       : 0;
   const put = (index: number, pixel: Point): void => {
-    const next = Object.assign([...corners], { [index]: pixel });
+    const next = Object.assign([...corners], { [index]: ontoPhoto(slab, pixel) });
     const checked = next.length > 1 ? checkCorners(next[0], next[1]) : undefined;
     setFault(checked?.ok === false ? checked.reason : undefined);
     if (checked?.ok !== false) setCorners(next);
@@ -62,8 +55,9 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const grab = (from: Point, view: Viewport): Drag | undefined => {
     const index = nearest(view, from);
     const start = corners.at(index);
-    if (!start || distance(shown(view, start), from) > size.touch / 2) return undefined;
-    const move = (at: Point): void => put(index, pixelAt(view, plus(shown(view, start), minus(at, from))));
+    if (!start || distance(pixelOnScreen(view, start), from) > size.touch / 2) return undefined;
+    const move = (at: Point): void =>
+      put(index, pixelAt(view, plus(pixelOnScreen(view, start), minus(at, from))));
     return { move, drop: move, cancel: () => setCorners(corners) };
   };
 
@@ -107,18 +101,19 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
       <Banner fault={fault !== undefined} text={fault ?? PROMPTS[corners.length]} />
       <ZoomCanvas
         label="Slab calibration"
-        bounds={extent}
+        bounds={photoBounds(slab)}
         margin={space.md}
         onTap={(at, view) => put(corners.length < 2 ? corners.length : nearest(view, at), pixelAt(view, at))}
         grab={grab}
       >
         {(view) => (
-          <SlabPicture
-            slab={slab}
-            extent={extent}
+          <MarkedPhoto
+            photo={slab}
+            label="Slab photo"
+            extent={photoBounds(slab)}
             view={view}
             marks={cornersFigure(
-              corners.map((corner) => shown(view, corner)),
+              corners.map((corner) => pixelOnScreen(view, corner)),
               view,
             )}
           />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Drag } from '@/components/canvas/canvas-gestures';
+import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { size, space } from '@/constants/theme';
 import { photoExtent } from '@/lib/slab/calibration';
@@ -12,8 +13,6 @@ import { boxOf } from '@/lib/geometry/box';
 import { distance, minus, type Point } from '@/lib/geometry/point';
 import type { Placement } from '@/lib/model/piece';
 import type { CalibratedSlab } from '@/lib/model/slab';
-
-import { SlabPicture } from './slab-picture';
 
 type Props = {
   slab: CalibratedSlab;
@@ -62,8 +61,9 @@ export function LayoutCanvas({ slab, stones, selected, onSelect, onPlace }: Prop
       grab={grab}
     >
       {(view) => (
-        <SlabPicture
-          slab={slab}
+        <MarkedPhoto
+          photo={slab}
+          label="Slab photo"
           extent={photoExtent(slab)}
           view={view}
           marks={slabFigure(slab, layout, view, selected)}

@@ -3,11 +3,12 @@ import * as fc from 'fast-check';
 import { boxesMeet } from '@/lib/geometry/box';
 import { sketchOf, straight } from '@/testing/sketches';
 
-import { pixelAt, sketchBounds, sketchLabels, sketchScene, strokeAt } from './sketch';
+import { photoBounds, pixelAt } from './photo';
+import { sketchLabels, sketchScene, strokeAt } from './sketch';
 import { fitViewport } from './core/viewport';
 
 // Four pixels to the point.
-const view = fitViewport(sketchBounds(sketchOf([])), { width: 512, height: 384 }, 0);
+const view = fitViewport(photoBounds(sketchOf([])), { width: 512, height: 384 }, 0);
 
 test('the top left of the screen is the top left of the photo', () => {
   expect(pixelAt(view, { x: 10, y: 20 })).toEqual({ x: 40, y: 80 });

@@ -1,4 +1,4 @@
-import { boxesMeet, boxOf, boxOfPoints, type Box } from '@/lib/geometry/box';
+import { boxesMeet, boxOf, type Box } from '@/lib/geometry/box';
 import { distanceTo } from '@/lib/geometry/contact';
 import { advance, distance, leftOf, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, line, type Span } from '@/lib/geometry/span';
@@ -7,7 +7,9 @@ import type { Sketch, Stroke } from '@/lib/model/sketch';
 import type { Mark, Scene } from './core/marks';
 import { boxOfFrame, grown, holds, written } from './core/screen-spans';
 import { textWidth } from './core/text-fit';
-import { fitViewport, fromScreen, toScreen, type Viewport } from './core/viewport';
+import { fitViewport, type Viewport } from './core/viewport';
+import { clamp, photoBounds, pixelOnScreen } from './photo';
+import { boxOnScreen } from './slab';
 
 /** A label's text and where it stands. `anchor` is the point of the line that it belongs to. */
 type Plate = { text: string; anchor: Point; centre: Point; box: Box };
@@ -28,21 +30,8 @@ const TOUCH_REACH = 22;
 const SCENE_LONG_SIDE = 640;
 const SCENE_LEAST_SIDE = 96;
 
-// A photo's pixels count downwards, and a viewport upwards.
-const flip = ({ x, y }: Point): Point => ({ x, y: -y });
-export const pixelAt = (view: Viewport, onScreen: Point): Point => flip(fromScreen(view, onScreen));
-const shown = (view: Viewport, pixel: Point): Point => toScreen(view, flip(pixel));
-
-const cornersOf = ({ widthPx, heightPx }: Sketch): Point[] => [
-  { x: 0, y: 0 },
-  { x: widthPx, y: heightPx },
-];
-export const sketchBounds = (sketch: Sketch): Box => boxOfPoints(cornersOf(sketch).map(flip));
-export const photoBox = (sketch: Sketch, view: Viewport): Box =>
-  boxOfPoints(cornersOf(sketch).map((corner) => shown(view, corner)));
-
 const legsOf = ({ points }: Stroke, view: Viewport): Span[] =>
-  points.slice(1).map((to, index) => line(shown(view, points[index]), shown(view, to)));
+  points.slice(1).map((to, index) => line(pixelOnScreen(view, points[index]), pixelOnScreen(view, to)));
 
 const pathThrough = (points: Point[]): string => `M${points.map(written).join('L')}`;
 
@@ -53,7 +42,7 @@ const haloed = (d: string, width: number): Mark[] => [
 ];
 
 export function strokeMarks({ points }: Stroke, view: Viewport, selected = false): Mark[] {
-  const onScreen = points.map((point) => shown(view, point));
+  const onScreen = points.map((point) => pixelOnScreen(view, point));
   const ends = [onScreen[0], onScreen[onScreen.length - 1]];
   const dots = ends.map((end) => pathThrough([end, { ...end, x: end.x + 0.1 }])).join('');
   const [lineHalo, lineCore] = haloed(pathThrough(onScreen), selected ? 4.5 : 2.5);
@@ -70,8 +59,6 @@ function stationAt(legs: Span[], along: number): { anchor: Point; sideways: Poin
 
 const passesBy = ({ legs, reach }: Track, point: Point): boolean =>
   holds(reach, point) && legs.some((leg) => distanceTo(leg, point) <= LABEL_HEIGHT);
-
-const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
 
 /** The first place that is clear of the labels before it, and none for a line that is out of view. */
 function placeLabel(text: string, legs: Span[], { view, others, taken }: Surroundings): Plate | undefined {
@@ -157,10 +144,10 @@ export function sketchScene(sketch: Sketch): Scene {
   const scale = SCENE_LONG_SIDE / Math.max(sketch.widthPx, sketch.heightPx);
   const side = (px: number): number => Math.max(SCENE_LEAST_SIDE, Math.round(px * scale));
   const frame = { width: side(sketch.widthPx), height: side(sketch.heightPx) };
-  const view = fitViewport(sketchBounds(sketch), frame, 0);
+  const view = fitViewport(photoBounds(sketch), frame, 0);
   return {
     frame,
     marks: sketchFigure(sketch, view),
-    photo: { path: sketch.photoUri, box: photoBox(sketch, view) },
+    photo: { path: sketch.photoUri, box: boxOnScreen(view, photoBounds(sketch)) },
   };
 }

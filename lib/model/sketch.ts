@@ -15,6 +15,8 @@ export const sketchSchema = z.object({
   projectId: idField.optional(),
   /** A project's sketch names the project's client too. */
   clientId: idField.optional(),
+  /** The piece that Draw to scale made from it. It may have been deleted since. */
+  pieceId: idField.optional(),
   photoUri: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),

@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 
 import { LIMITS } from '@/constants/limits';
+import { ontoPhoto } from '@/lib/figure/photo';
 import { distanceTo } from '@/lib/geometry/contact';
 import type { Point } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';
 import { accept, refuse } from '@/lib/model/outcome';
 import { sketchOf, straight } from '@/testing/sketches';
 
-import { addStroke, labelStroke, MOST_POINTS, MOST_STROKES, ontoPhoto, removeStroke } from './strokes';
+import { addStroke, labelStroke, MOST_POINTS, MOST_STROKES, removeStroke } from './strokes';
 
 const blank = sketchOf([]);
 

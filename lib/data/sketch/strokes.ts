@@ -1,6 +1,7 @@
-import { distanceTo } from '@/lib/geometry/contact';
+import simplify from 'simplify-js';
+
+import { ontoPhoto } from '@/lib/figure/photo';
 import { distance, type Point } from '@/lib/geometry/point';
-import { line } from '@/lib/geometry/span';
 import type { Source } from '@/lib/model/fields';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Sketch, Stroke } from '@/lib/model/sketch';
@@ -10,32 +11,6 @@ import { readLength, writeMm } from '@/lib/units/length';
 export const MOST_STROKES = 100;
 export const MOST_POINTS = 400;
 
-const within = (value: number, most: number): number => Math.max(0, Math.min(most, Math.round(value)));
-
-/** The nearest whole pixel of the photo. */
-export const ontoPhoto = ({ widthPx, heightPx }: Sketch, { x, y }: Point): Point => ({
-  x: within(x, widthPx),
-  y: within(y, heightPx),
-});
-
-/** Douglas–Peucker: leaves out the points that move the line by no more than `slack`. */
-function thin(points: Point[], slack: number): Point[] {
-  const kept = new Set([0, points.length - 1]);
-  const stretches = [[0, points.length - 1]];
-  for (const [first, last] of stretches) {
-    const chord = line(points[first], points[last]);
-    let [farthest, most] = [0, slack];
-    for (let index = first + 1; index < last; index++) {
-      const away = distanceTo(chord, points[index]);
-      if (away > most) [farthest, most] = [index, away];
-    }
-    if (!farthest) continue;
-    kept.add(farthest);
-    stretches.push([first, farthest], [farthest, last]);
-  }
-  return points.filter((_, index) => kept.has(index));
-}
-
 /** `trace` is where the finger went, in the photo's pixels. `slackPx` is too little to see at the present zoom. */
 export function addStroke(sketch: Sketch, trace: Point[], slackPx: number): Outcome<Stroke[]> {
   if (sketch.strokes.length >= MOST_STROKES)
@@ -43,7 +18,7 @@ export function addStroke(sketch: Sketch, trace: Point[], slackPx: number): Outc
   const pixels = trace.map((point) => ontoPhoto(sketch, point));
   if (pixels.every((point) => distance(point, pixels[0]) <= slackPx))
     return refuse('Draw the line across the photo.');
-  const points = thin(pixels, Math.max(1, slackPx));
+  const points = simplify(pixels, Math.max(1, slackPx), true);
   return points.length > MOST_POINTS
     ? refuse('That line has too many turns. Draw it as several shorter ones.')
     : accept([...sketch.strokes, { points }]);
