@@ -88,11 +88,17 @@ const placementSchema = z.object({
   rotationDeg: z.number(),
 });
 
-export const pieceSchema = z.object({
-  id: idField,
-  projectId: idField,
+/** What is said of a piece besides its drawing. Undo leaves it alone, and a change to it is no drawing change. */
+const descriptionSchema = z.object({
   name: z.string(),
   note: z.string().optional(),
+  /** Where each part lies on a slab, by its key. */
+  placements: z.record(z.string(), placementSchema),
+});
+
+export const pieceSchema = descriptionSchema.extend({
+  id: idField,
+  projectId: idField,
   ...ownStoneSchema.shape,
   /** How many are cut; one if absent. */
   quantity: z.int().optional(),
@@ -105,8 +111,6 @@ export const pieceSchema = z.object({
   diagonals: z.array(diagonalSchema),
   cutouts: z.array(cutoutSchema),
   seams: z.array(seamSchema),
-  /** Where each part and back splash lies on a slab, by its key. */
-  placements: z.record(z.string(), placementSchema),
 });
 
 export type EdgeKind = Segment['edge'];
@@ -119,3 +123,11 @@ export type Cutout = z.infer<typeof cutoutSchema>;
 export type Seam = z.infer<typeof seamSchema>;
 export type Placement = z.infer<typeof placementSchema>;
 export type Piece = z.infer<typeof pieceSchema>;
+
+type Description = z.infer<typeof descriptionSchema>;
+
+const fieldsOf = (piece: Piece, described: boolean): object =>
+  Object.fromEntries(Object.entries(piece).filter(([key]) => key in descriptionSchema.shape === described));
+
+export const descriptionOf = (piece: Piece): Description => fieldsOf(piece, true) as Description;
+export const drawingOf = (piece: Piece): Omit<Piece, keyof Description> => fieldsOf(piece, false) as Piece;

@@ -1,5 +1,7 @@
+import equal from 'fast-deep-equal';
+
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
-import type { Piece } from '@/lib/model/piece';
+import { descriptionOf, drawingOf, type Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 
 import { changeProject } from './change-project';
@@ -29,12 +31,14 @@ export const changePieces =
     return outcome;
   };
 
-/** Names, notes and slab positions are no drawing edits, so they stay as they are now. */
+/** The earlier drawings under today's descriptions. A piece stays the same object if it can, so it is not solved again. */
 const restore = (earlier: Piece[], now: Piece[]): Piece[] =>
   earlier.map((piece) => {
-    const { name, note, placements } = now.find(({ id }) => id === piece.id) ?? piece;
-    const untouched = name === piece.name && note === piece.note && placements === piece.placements;
-    return untouched ? piece : { ...piece, name, note, placements };
+    const restored = {
+      ...drawingOf(piece),
+      ...descriptionOf(now.find(({ id }) => id === piece.id) ?? piece),
+    };
+    return equal(restored, piece) ? piece : restored;
   });
 
 /** Gives the piece that changed, if it is still there, so that the editor can show it. */
@@ -51,11 +55,7 @@ const travel =
       dispatch(
         historyChanged({ ...history, [from]: history[from].slice(0, -1), [to]: [...history[to], now] }),
       );
-      return accept(
-        pieces.find(
-          (piece) => JSON.stringify(piece) !== JSON.stringify(now.find(({ id }) => id === piece.id)),
-        ),
-      );
+      return accept(pieces.find((piece) => !now.some((was) => equal(was, piece))));
     });
   };
 
