@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
-import { Root } from '@/app/root';
+import { openStore, Root } from '@/app/root';
 
-registerRootComponent(Root);
+const store = openStore();
+
+registerRootComponent(() => createElement(Root, { store }));

@@ -19,7 +19,7 @@ import { useAppSelector } from '@/components/records/store-hooks';
 import { TouchHold } from '@/components/ui/touch-hold';
 import { tint } from '@/constants/theme';
 import { openLibrary } from '@/lib/data/storage/start';
-import { createAppStore } from '@/lib/data/store';
+import { createAppStore, type AppStore } from '@/lib/data/store';
 import { storageDevices } from '@/lib/device/storage/devices';
 import { laserDevices } from '@/lib/device/laser';
 import { sendingDevices } from '@/lib/device/output/devices';
@@ -29,19 +29,23 @@ import { SaveWatch } from './start/save-watch';
 import { LibraryShut, ScreenFailed } from './start/stop-pages';
 import { TopStrip } from './start/top-strip';
 
-const store = createAppStore({
-  ...storageDevices,
-  ...sendingDevices,
-  ...laserDevices,
-  newId: randomUUID,
-  now: () => new Date(),
-});
+/** Hands the real devices to a new store, and starts reading the library. */
+export function openStore(): AppStore {
+  const store = createAppStore({
+    ...storageDevices,
+    ...sendingDevices,
+    ...laserDevices,
+    newId: randomUUID,
+    now: () => new Date(),
+  });
+  void store.dispatch(openLibrary());
+  return store;
+}
 
 void preventAutoHideAsync();
 void setBackgroundColorAsync(tint.page);
-void store.dispatch(openLibrary());
 
-/** The splash stays until the fonts and the library's head are in. */
+/** The splash stays until the fonts and the library's manifest are in. */
 function Opened(): ReactNode {
   const [fontsIn, fontFault] = useFonts({ Newsreader_500Medium, Newsreader_600SemiBold, ...Feather.font });
   const phase = useAppSelector((state) => state.library.phase);
@@ -66,7 +70,7 @@ function Opened(): ReactNode {
   );
 }
 
-export function Root(): ReactNode {
+export function Root({ store }: { store: AppStore }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
