@@ -50,8 +50,9 @@ module.exports = defineConfig([
   {
     files: LAYERS.map((layer) => `${layer}/**`),
     ignores: TESTS,
+    plugins: { local: { rules: { 'no-import-circle': require('./scripts/no-import-circle') } } },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'local/no-import-circle': 'error',
       'import/no-restricted-paths': [
         'error',
         {
@@ -72,6 +73,23 @@ module.exports = defineConfig([
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
           (property) => ({ object: 'Intl', property, ...notInHermes }),
         ),
+      ],
+    },
+  },
+  {
+    files: ['testing/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            {
+              target: 'testing',
+              from: 'scripts',
+              message: 'Scripts import test helpers, never the reverse.',
+            },
+          ],
+        },
       ],
     },
   },

@@ -1,12 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Outcome } from '@/lib/model/outcome';
 import { FRESH_SETTINGS, type Settings } from '@/lib/model/settings';
 import { readCount } from '@/lib/units/count';
 import { readTaxRate } from '@/lib/units/money';
 import { readEmail, readText } from '@/lib/units/text';
-
-import type { Thunk } from './store';
 
 const MOST_VALID_DAYS = 365;
 
@@ -35,8 +33,8 @@ const READERS = {
 export type TypedSetting = keyof typeof READERS;
 
 export const typeSetting =
-  (field: TypedSetting, typed: string): Thunk<Outcome<unknown>> =>
-  (dispatch) => {
+  (field: TypedSetting, typed: string) =>
+  (dispatch: Dispatch): Outcome<unknown> => {
     const read = READERS[field](typed);
     if (read.ok) dispatch(settingsChanged({ [field]: read.value }));
     return read;

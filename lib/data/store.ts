@@ -1,36 +1,35 @@
 import {
   combineSlices,
   configureStore,
+  type Middleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { clientsSlice } from './library/clients';
 import type { Devices } from './devices';
 import { historySlice } from './project/history';
-import { Keeper } from './storage/keeper';
-import { saveChanges } from './storage/saving';
-import { librarySlice } from './storage/slice';
+import { Repository } from './storage/repository';
+import { librarySlice, recordChanged, recordsReducer } from './storage/slice';
 import { laserSlice } from './laser/slice';
-import { pricesSlice } from './quote/prices';
-import { projectsSlice } from './project/projects';
-import { settingsSlice } from './settings';
-import { sketchesSlice } from './sketch/sketches';
+import { pricesChanged, pricesSlice } from './quote/prices';
+import { settingsChanged, settingsSlice } from './settings';
 
 const reducer = combineSlices(
   librarySlice,
-  clientsSlice,
-  projectsSlice,
-  sketchesSlice,
+  {
+    clients: recordsReducer('clients'),
+    projects: recordsReducer('projects'),
+    sketches: recordsReducer('sketches'),
+  },
   pricesSlice,
   settingsSlice,
   historySlice,
   laserSlice,
 );
 
-type Extra = Devices & { keeper: Keeper };
+type Extra = Devices & { repository: Repository };
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, Extra, UnknownAction>;
@@ -39,12 +38,20 @@ export type Thunk<Result = void> = ThunkAction<Result, AppState, Extra, UnknownA
 
 /** Nothing is read or saved until `openLibrary` is dispatched. */
 export function createAppStore(devices: Devices): AppStore {
-  const keeper = new Keeper(devices, () => store);
-  const thunk = { extraArgument: { ...devices, keeper } };
+  const repository = new Repository(devices, () => store);
+  const thunk = { extraArgument: { ...devices, repository } };
+  const saveChanges: Middleware = () => (next) => (action) => {
+    const result = next(action);
+    if (recordChanged.match(action))
+      repository.noteChange({ collection: action.payload.collection, id: action.payload.record.id });
+    if (pricesChanged.match(action)) repository.noteChange('prices');
+    if (settingsChanged.match(action)) repository.noteChange('settings');
+    return result;
+  };
   const store: AppStore = configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults({ thunk, immutableCheck: false, serializableCheck: false }).concat(saveChanges(keeper)),
+      defaults({ thunk, immutableCheck: false, serializableCheck: false }).concat(saveChanges),
   });
   return store;
 }

@@ -1,24 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import type { Client } from '@/lib/model/client';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { readEmail, readName, readText } from '@/lib/units/text';
 
-import { followStorage, type OpenRecords } from '../storage/open-records';
+import { recordChanged } from '../storage/slice';
 import type { Thunk } from '../store';
-
-export const clientsSlice = createSlice({
-  name: 'clients',
-  initialState: {} as OpenRecords<'clients'>,
-  reducers: {
-    clientChanged(state, { payload }: PayloadAction<Client>) {
-      state[payload.id] = payload;
-    },
-  },
-  extraReducers: followStorage('clients'),
-});
-
-export const { clientChanged } = clientsSlice.actions;
 
 export type ClientFields = Omit<Client, 'id' | 'createdAt'>;
 
@@ -43,6 +28,6 @@ export const saveClient =
       if (!read.ok) return read;
       if (read.value) client[field] = read.value;
     }
-    dispatch(clientChanged(client));
+    dispatch(recordChanged({ collection: 'clients', record: client }));
     return accept(client);
   };

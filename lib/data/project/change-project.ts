@@ -2,7 +2,7 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 
 import { checkLimits } from '../storage/limits';
-import { projectChanged } from './projects';
+import { recordChanged } from '../storage/slice';
 import { applyStatusRule } from './status';
 import type { Thunk } from '../store';
 
@@ -17,6 +17,6 @@ export const changeProject =
     const checked = checkLimits(before, changed.value);
     if (!checked.ok) return checked;
     const after = { ...applyStatusRule(before, checked.value), updatedAt: now().toISOString() };
-    dispatch(projectChanged(after));
+    dispatch(recordChanged({ collection: 'projects', record: after }));
     return accept(after);
   };

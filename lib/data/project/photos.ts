@@ -82,10 +82,10 @@ export const deletePhoto =
 /** Files a photo that was taken while Android had shut the app down: in its project, or as a new sketch. */
 export const recoverCameraPhoto =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, { keeper, photos, now }) => {
-    const folder = keeper.head.cameraFolder;
+  async (dispatch, _, { repository, photos, now }) => {
+    const folder = repository.manifest.cameraFolder;
     if (!folder) return;
-    keeper.amendHead({ cameraFolder: undefined });
+    repository.amendManifest({ cameraFolder: undefined });
     const picked = (await photos.recover().catch(() => [])).at(0);
     const { collection, id = '' } = ownerOf(folder) ?? {};
     if (picked && collection === 'projects') {

@@ -1,41 +1,26 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import { LIMITS } from '@/constants/limits';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { sketchSchema, type Sketch } from '@/lib/model/sketch';
 
 import { openRecord } from '../storage/library';
 import { storedBytes, UNSTORABLE } from '../storage/limits';
-import { followStorage, type OpenRecords } from '../storage/open-records';
+import { recordChanged } from '../storage/slice';
 import type { Thunk } from '../store';
-
-export const sketchesSlice = createSlice({
-  name: 'sketches',
-  initialState: {} as OpenRecords<'sketches'>,
-  reducers: {
-    sketchChanged(state, { payload }: PayloadAction<Sketch>) {
-      state[payload.id] = payload;
-    },
-  },
-  extraReducers: followStorage('sketches'),
-});
-
-export const { sketchChanged } = sketchesSlice.actions;
 
 export const saveSketch =
   (sketch: Sketch): Thunk<Outcome<Sketch>> =>
-  (dispatch, _, { keeper }) => {
+  (dispatch, _, { repository }) => {
     const { id, projectId = '', clientId = '' } = sketch;
-    if (keeper.isDeleted({ collection: 'sketches', id })) return refuse('This sketch has been deleted.');
+    if (repository.isDeleted({ collection: 'sketches', id })) return refuse('This sketch has been deleted.');
     if (
-      keeper.isDeleted({ collection: 'projects', id: projectId }) ||
-      keeper.isDeleted({ collection: 'clients', id: clientId })
+      repository.isDeleted({ collection: 'projects', id: projectId }) ||
+      repository.isDeleted({ collection: 'clients', id: clientId })
     )
       return refuse('That project or client has been deleted.');
     if (storedBytes(sketch) > LIMITS.bytesPerDocument)
       return refuse('A sketch holds up to 1 MB of lines. Start another sketch for the rest.');
     if (!sketchSchema.safeParse(sketch).success) return refuse(UNSTORABLE);
-    dispatch(sketchChanged(sketch));
+    dispatch(recordChanged({ collection: 'sketches', record: sketch }));
     return accept(sketch);
   };
 

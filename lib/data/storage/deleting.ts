@@ -27,8 +27,8 @@ function withDependants(ref: RecordRef, rows: RowLists): RecordRef[] {
 /** Deletes a record with its files, and a client's or a project's own records with theirs. */
 export const deleteRecord =
   (collection: Collection, id: string): Thunk<Promise<Outcome<undefined>>> =>
-  (_, getState, { keeper }) =>
-    keeper.discard((rows) => {
+  (_, getState, { repository }) =>
+    repository.delete((rows) => {
       const fault = DEPENDANTS[collection].map((list) => listFault(getState(), list)).find(Boolean);
       return fault
         ? refuse(`Nothing was deleted. ${fault}`)

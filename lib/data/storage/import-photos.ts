@@ -12,12 +12,12 @@ type StoredPhoto = { uri: string; widthPx: number; heightPx: number };
 /** Android may shut the app down while the camera is open, so work is saved and the photo's place noted first. */
 export const pickPhotos =
   (source: PhotoSource, folder: string, most: number): Thunk<Promise<Outcome<PickedPhoto[]>>> =>
-  async (_, __, { photos, keeper }) => {
+  async (_, __, { photos, repository }) => {
     if (source === 'library') return photos.pick(source, most);
-    keeper.amendHead({ cameraFolder: folder });
-    await keeper.save();
+    repository.amendManifest({ cameraFolder: folder });
+    await repository.save();
     const picked = await photos.pick(source, most);
-    keeper.amendHead({ cameraFolder: undefined });
+    repository.amendManifest({ cameraFolder: undefined });
     return picked;
   };
 

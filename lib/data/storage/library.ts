@@ -8,15 +8,15 @@ import type { RowLists } from './rows';
 /** Resolves once every change so far is stored, or to false if one could not be. */
 export const flushSaves =
   (): Thunk<Promise<boolean>> =>
-  (_, __, { keeper }) =>
-    keeper.save();
+  (_, __, { repository }) =>
+    repository.save();
 
 /** Saves, and brings the counts, recent projects and lists up to date. It reads nothing if nothing has changed. */
 export const tidyLibrary =
   (): Thunk<Promise<boolean>> =>
-  async (_, __, { keeper }) => {
-    const saved = await keeper.save();
-    return keeper.isTidy() ? saved : keeper.tidy();
+  async (_, __, { repository }) => {
+    const saved = await repository.save();
+    return repository.isUpToDate() ? saved : repository.refresh();
   };
 
 export const locateFile =
@@ -26,8 +26,8 @@ export const locateFile =
 
 export const openRecord =
   <C extends Collection>(collection: C, id: string): Thunk<Promise<Outcome<Records[C]>>> =>
-  (_, __, { keeper }) =>
-    keeper.open(collection, id);
+  (_, __, { repository }) =>
+    repository.open(collection, id);
 
 /** Why a list may be incomplete. */
 export function listFault({ library }: AppState, collection: Collection): string | undefined {
@@ -38,8 +38,8 @@ export function listFault({ library }: AppState, collection: Collection): string
 /** Every row, as of now. Projects and sketches come newest first. */
 export const listRows =
   <C extends Collection>(collection: C): Thunk<Promise<Outcome<RowLists[C]>>> =>
-  async (_, getState, { keeper }) => {
-    await keeper.tidy();
+  async (_, getState, { repository }) => {
+    await repository.refresh();
     const { rows } = getState().library;
     const fault = listFault(getState(), collection);
     return rows && !fault ? accept(rows[collection]) : refuse(fault ?? explainFault('The list', 'unread'));
@@ -48,9 +48,9 @@ export const listRows =
 /** The next number of this year, such as 2027-014. It is stored before any quote that bears it. */
 export const takeQuoteNumber =
   (): Thunk<string> =>
-  (_, __, { keeper, now }) => {
+  (_, __, { repository, now }) => {
     const year = now().getFullYear();
-    const serial = (keeper.head.quoteCounter[year] ?? 0) + 1;
-    keeper.amendHead({ quoteCounter: { ...keeper.head.quoteCounter, [year]: serial } });
+    const serial = (repository.manifest.quoteCounter[year] ?? 0) + 1;
+    repository.amendManifest({ quoteCounter: { ...repository.manifest.quoteCounter, [year]: serial } });
     return `${year}-${String(serial).padStart(3, '0')}`;
   };

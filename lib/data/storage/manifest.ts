@@ -5,6 +5,9 @@ import { idField } from '@/lib/model/fields';
 import { COLLECTIONS } from './records';
 import { projectRowSchema, type RowLists } from './rows';
 
+/** Every release must look in the same place, so that an older one sees a newer library and leaves it alone. */
+export const MANIFEST_KEY = 'head';
+
 const RECENT_PROJECTS = 5;
 
 const refSchema = z.object({ collection: z.enum(COLLECTIONS), id: idField });
@@ -14,7 +17,7 @@ const summarySchema = z.object({
   recent: z.array(projectRowSchema.extend({ clientName: z.string() })),
 });
 
-export const headSchema = z.object({
+export const manifestSchema = z.object({
   summary: summarySchema,
   /** The last quote number given out, by year. */
   quoteCounter: z.record(z.string(), z.int()),
@@ -23,26 +26,26 @@ export const headSchema = z.object({
   /** Records that are deleted, but whose rows, files or documents may still be there. */
   trash: z.array(refSchema),
   /** Files that their record may not name, because it was about to gain or lose them. */
-  loose: z.array(z.string()),
+  pendingFiles: z.array(z.string()),
   /** Keys other than records' that have been written. If one reads as empty, it is lost and not new. */
   written: z.array(z.string()),
-  /** False until every page has been read: for a head made afresh, and after a page would not load. */
-  surveyed: z.boolean(),
+  /** False until every page has been read: for a manifest made afresh, and after a page would not load. */
+  allPagesRead: z.boolean(),
   /** Where the photo now being taken belongs. */
   cameraFolder: z.string().optional(),
 });
 
-export type Head = z.infer<typeof headSchema>;
+export type Manifest = z.infer<typeof manifestSchema>;
 export type Summary = z.infer<typeof summarySchema>;
 
-export const FRESH_HEAD: Head = {
+export const FRESH_MANIFEST: Manifest = {
   summary: { counts: { clients: 0, working: 0, contract: 0 }, recent: [] },
   quoteCounter: {},
   dirty: [],
   trash: [],
-  loose: [],
+  pendingFiles: [],
   written: [],
-  surveyed: false,
+  allPagesRead: false,
 };
 
 /** What the Library tab shows before any list has been read. Takes projects newest first. */
@@ -57,8 +60,11 @@ export function summarise({ clients, projects }: RowLists): Summary {
   };
 }
 
-/** Raises the counter past every number in use, for a head that was lost. */
-export function recountQuotes(counter: Head['quoteCounter'], { projects }: RowLists): Head['quoteCounter'] {
+/** Raises the counter past every number in use, for a manifest that was lost. */
+export function recountQuotes(
+  counter: Manifest['quoteCounter'],
+  { projects }: RowLists,
+): Manifest['quoteCounter'] {
   const raised = { ...counter };
   for (const { quoteNumber } of projects) {
     const [, year, serial] = /^(\d{4})-(\d+)/.exec(quoteNumber ?? '') ?? [];

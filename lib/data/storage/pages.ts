@@ -1,5 +1,5 @@
 import type { Documents, ReadFault, Reading } from './documents';
-import type { Head } from './manifest';
+import type { Manifest } from './manifest';
 import { COLLECTIONS, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
 import { newestFirst, PAGE_SCHEMAS, ROW_OF, type RowLists, type Rows } from './rows';
 
@@ -27,14 +27,14 @@ export class RowPages {
   constructor(private readonly documents: Documents) {}
 
   /** Reads the pages that are not yet in memory, and gives the keys of those that it found. */
-  async load({ written, surveyed, dirty, trash }: Head): Promise<string[]> {
+  async load({ written, allPagesRead, dirty, trash }: Manifest): Promise<string[]> {
     const faults: RowPages['faults'] = {};
     const found: string[] = [];
-    // The app may have stopped between a page's first write and the head's.
+    // The app may have stopped between a page's first write and the manifest's.
     const mayExist = new Set([...written, ...[...dirty, ...trash].map(pageKeyOf)]);
     const loadPage = async (collection: Collection, key: string): Promise<void> => {
       if (this.loaded.has(key)) return;
-      if (!surveyed || mayExist.has(key)) {
+      if (!allPagesRead || mayExist.has(key)) {
         let reading = await this.documents.read<Rows[Collection][]>(key, PAGE_SCHEMAS[collection]);
         if (reading.ok || reading.fault === 'damaged') found.push(key);
         if (

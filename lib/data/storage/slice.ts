@@ -1,7 +1,7 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createReducer, createSlice, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
 
 import type { ReadFault } from './documents';
-import { FRESH_HEAD, type Summary } from './manifest';
+import { FRESH_MANIFEST, type Summary } from './manifest';
 import { keyOf, type Collection, type RecordRef, type Records } from './records';
 import type { RowLists } from './rows';
 
@@ -24,16 +24,18 @@ type LibraryState = {
 
 const STARTING: LibraryState = {
   phase: 'starting',
-  summary: FRESH_HEAD.summary,
+  summary: FRESH_MANIFEST.summary,
   rowFaults: {},
   recordFaults: {},
   singleFaults: {},
   saveFailed: false,
 };
 
-export const recordOpened = createAction<{ collection: Collection; record: Records[Collection] }>(
-  'records/opened',
-);
+type OneRecord = { collection: Collection; record: Records[Collection] };
+
+export const recordOpened = createAction<OneRecord>('records/opened');
+/** Dispatching this is all that it takes to save a record. */
+export const recordChanged = createAction<OneRecord>('records/changed');
 export const recordsDeleted = createAction<RecordRef[]>('records/deleted');
 
 export const librarySlice = createSlice({
@@ -58,3 +60,27 @@ export const librarySlice = createSlice({
 });
 
 export const { libraryChanged, recordFailed, projectCounted } = librarySlice.actions;
+
+/** The records of one collection that are in memory, by id. */
+type OpenRecords<C extends Collection> = Record<string, Records[C] | undefined>;
+
+export const recordsReducer = <C extends Collection>(collection: C): Reducer<OpenRecords<C>> =>
+  createReducer({} as OpenRecords<C>, (builder) =>
+    builder
+      .addCase(recordOpened, (state, { payload }) => {
+        if (payload.collection === collection && !state[payload.record.id])
+          Object.assign(state, { [payload.record.id]: payload.record });
+      })
+      .addCase(recordChanged, (state, { payload }) => {
+        if (payload.collection === collection) Object.assign(state, { [payload.record.id]: payload.record });
+      })
+      .addCase(recordsDeleted, (state, { payload }) => {
+        for (const ref of payload) if (ref.collection === collection) delete state[ref.id];
+      }),
+  );
+
+/** The part of the store that the repository reads. */
+export type StoredState = { library: LibraryState } & { [C in Collection]: OpenRecords<C> } & Record<
+    Single,
+    unknown
+  >;

@@ -9,7 +9,7 @@ import { pricesChanged } from '../quote/prices';
 import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
 import type { ReadFault, Reading } from './documents';
-import { FRESH_HEAD, headSchema } from './manifest';
+import { FRESH_MANIFEST, MANIFEST_KEY, manifestSchema } from './manifest';
 import { tidyLibrary } from './library';
 import { sweepLoose } from './loose-files';
 import { libraryChanged, type Single } from './slice';
@@ -20,40 +20,41 @@ const EXPORT_LIFE_MS = 2 * 24 * 60 * 60 * 1000;
 const faultOf = (reading: Reading<unknown>): ReadFault | undefined =>
   reading.ok ? undefined : reading.fault;
 
-/** Reads the head, the prices and the settings, which is all that the first screen needs. */
+/** Reads the manifest, the prices and the settings, which is all that the first screen needs. */
 const readLibrary =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, { keeper }) => {
+  async (dispatch, _, { repository }) => {
     const [stored, prices, settings] = await Promise.all([
-      keeper.documents.read('head', headSchema),
-      keeper.documents.read('prices', z.array(workingTypeSchema)),
-      keeper.documents.read('settings', settingsSchema),
+      repository.documents.read(MANIFEST_KEY, manifestSchema),
+      repository.documents.read('prices', z.array(workingTypeSchema)),
+      repository.documents.read('settings', settingsSchema),
     ]);
     const shut = [stored, prices, settings]
       .map(faultOf)
       .find((fault) => fault === 'unread' || fault === 'newer');
     if (shut) return void dispatch(libraryChanged({ phase: shut }));
 
-    // A lost head is built again from the pages.
-    const head = stored.ok ? stored.value : FRESH_HEAD;
-    if (faultOf(stored) === 'damaged') await Promise.allSettled([keeper.documents.setAside('head')]);
-    keeper.begin(head);
+    // A lost manifest is built again from the pages.
+    const manifest = stored.ok ? stored.value : FRESH_MANIFEST;
+    if (faultOf(stored) === 'damaged')
+      await Promise.allSettled([repository.documents.setAside(MANIFEST_KEY)]);
+    repository.begin(manifest);
     if (prices.ok) dispatch(pricesChanged(prices.value));
     if (settings.ok) dispatch(settingsChanged(settings.value));
     const lost = (key: Single, reading: Reading<unknown>): ReadFault | undefined =>
-      faultOf(reading) === 'missing' && !head.written.includes(key) ? undefined : faultOf(reading);
+      faultOf(reading) === 'missing' && !manifest.written.includes(key) ? undefined : faultOf(reading);
     const singleFaults = { prices: lost('prices', prices), settings: lost('settings', settings) };
-    dispatch(libraryChanged({ phase: 'open', summary: head.summary, singleFaults }));
+    dispatch(libraryChanged({ phase: 'open', summary: manifest.summary, singleFaults }));
   };
 
 /** Finishes whatever the last run left undone. */
 const catchUp =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, { keeper, files, now }) => {
-    const { loose } = keeper.head;
+  async (dispatch, _, { repository, files, now }) => {
+    const { pendingFiles } = repository.manifest;
     await dispatch(tidyLibrary());
     await dispatch(recoverCameraPhoto());
-    await dispatch(sweepLoose(loose));
+    await dispatch(sweepLoose(pendingFiles));
     // A cache that cannot be swept today is swept another day.
     await Promise.allSettled([files.sweepCache(new Date(now().getTime() - EXPORT_LIFE_MS))]);
   };
@@ -75,13 +76,13 @@ export const openLibrary =
 /** Gives up on damaged prices or settings, keeping a copy, so that new ones can be saved. */
 export const startAfresh =
   (single: Single): Thunk<Promise<Outcome<undefined>>> =>
-  async (dispatch, getState, { keeper }) => {
+  async (dispatch, getState, { repository }) => {
     try {
-      await keeper.documents.setAside(single);
+      await repository.documents.setAside(single);
     } catch {
       return refuse('A copy of the damaged data could not be saved. Free some space and try again.');
     }
     dispatch(libraryChanged({ singleFaults: { ...getState().library.singleFaults, [single]: undefined } }));
-    keeper.noteChange(single);
+    repository.noteChange(single);
     return accept(undefined);
   };

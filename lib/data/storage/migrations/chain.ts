@@ -12,6 +12,11 @@ type Step = Record<string, ((value: never) => unknown) | undefined>;
 const STEPS: Step[] = [
   {
     project: (project: Fields) => migrateDeliveries(migrateQuote(migrateSlabs(migratePieces(project)))),
+    head: ({ loose, surveyed, ...rest }: Fields) => ({
+      ...rest,
+      pendingFiles: loose,
+      allPagesRead: surveyed,
+    }),
     prices: migratePrices,
   },
 ];

@@ -1,47 +1,55 @@
+import type { Store } from '@reduxjs/toolkit';
+
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
-import type { AppStore } from '../store';
 import type { StorageDevices } from './devices';
 import { Documents, explainFault } from './documents';
-import { FRESH_HEAD, recountQuotes, summarise, type Head } from './manifest';
+import { FRESH_MANIFEST, MANIFEST_KEY, recountQuotes, summarise, type Manifest } from './manifest';
 import { RowPages } from './pages';
 import { folderOf, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
 import type { RowLists } from './rows';
-import { libraryChanged, recordFailed, recordOpened, recordsDeleted, type Single } from './slice';
+import {
+  libraryChanged,
+  recordFailed,
+  recordOpened,
+  recordsDeleted,
+  type Single,
+  type StoredState,
+} from './slice';
 
 /** A change is on screen before its document is turned into text. */
 const PAINT_FIRST_MS = 50;
 
 /**
  * Writes the store's changes through one queue, in an order that can be cut off anywhere: a record is marked
- * dirty in the head before it is written, and listed as trash before any part of it is removed.
+ * dirty in the manifest before it is written, and listed as trash before any part of it is removed.
  */
-export class Keeper {
+export class Repository {
   readonly documents: Documents;
   private readonly pages: RowPages;
   private readonly unsaved = new Map<string, RecordRef | Single>();
   private readonly deleted = new Set<string>();
   private queue: Promise<unknown> = Promise.resolve();
-  private storedHead = FRESH_HEAD;
+  private storedManifest = FRESH_MANIFEST;
   private saveTimer?: ReturnType<typeof setTimeout>;
-  head = FRESH_HEAD;
+  manifest = FRESH_MANIFEST;
 
   constructor(
     private readonly devices: StorageDevices,
-    private readonly store: () => AppStore,
+    private readonly store: () => Store<StoredState>,
   ) {
     this.documents = new Documents(devices.storage);
     this.pages = new RowPages(this.documents);
   }
 
-  begin(head: Head): void {
-    this.head = this.storedHead = head;
-    for (const ref of head.trash) this.deleted.add(keyOf(ref));
+  begin(manifest: Manifest): void {
+    this.manifest = this.storedManifest = manifest;
+    for (const ref of manifest.trash) this.deleted.add(keyOf(ref));
   }
 
-  /** The head is written before the next document is. */
-  amendHead(change: Partial<Head>): void {
-    this.head = { ...this.head, ...change };
+  /** The manifest is written before the next document is. */
+  amendManifest(change: Partial<Manifest>): void {
+    this.manifest = { ...this.manifest, ...change };
   }
 
   isDeleted(ref: RecordRef): boolean {
@@ -79,30 +87,33 @@ export class Keeper {
     return accept(this.inMemory(ref) as Records[C]);
   }
 
-  isTidy(): boolean {
-    return this.head.surveyed && this.head.dirty.length + this.head.trash.length + this.unsaved.size === 0;
+  isUpToDate(): boolean {
+    return (
+      this.manifest.allPagesRead &&
+      this.manifest.dirty.length + this.manifest.trash.length + this.unsaved.size === 0
+    );
   }
 
   /** Brings the rows up to date, in memory even if nothing can be written, and empties the trash. */
-  tidy(): Promise<boolean> {
+  refresh(): Promise<boolean> {
     return this.attempt(() => this.writeRows());
   }
 
-  /** One write of the head decides a deletion. What is left of it after a stop is finished at the next start. */
-  async discard(choose: (rows: RowLists) => Outcome<RecordRef[]>): Promise<Outcome<undefined>> {
+  /** One write of the manifest decides a deletion. What is left of it after a stop is finished at the next start. */
+  async delete(choose: (rows: RowLists) => Outcome<RecordRef[]>): Promise<Outcome<undefined>> {
     const outcome = await this.enqueue(async () => {
       await this.refreshRows();
       const chosen = choose(this.pages.rows());
       if (!chosen.ok) return chosen;
-      const { trash } = this.head;
+      const { trash } = this.manifest;
       const keys = chosen.value.map(keyOf);
-      this.amendHead({ trash: [...trash, ...chosen.value] });
-      // Nothing may be added to these records while the head is being written.
+      this.amendManifest({ trash: [...trash, ...chosen.value] });
+      // Nothing may be added to these records while the manifest is being written.
       for (const key of keys) this.deleted.add(key);
       try {
-        await this.writeHead();
+        await this.writeManifest();
       } catch {
-        this.amendHead({ trash });
+        this.amendManifest({ trash });
         for (const key of keys) this.deleted.delete(key);
         return refuse(
           'Nothing was deleted, because the device would not save. Free some space and try again.',
@@ -112,7 +123,7 @@ export class Keeper {
       this.store().dispatch(recordsDeleted(chosen.value));
       return accept(undefined);
     });
-    if (outcome.ok) await this.tidy();
+    if (outcome.ok) await this.refresh();
     return outcome;
   }
 
@@ -135,22 +146,23 @@ export class Keeper {
   }
 
   private noteWritten(key: string): void {
-    if (!this.head.written.includes(key)) this.amendHead({ written: [...this.head.written, key] });
+    if (!this.manifest.written.includes(key))
+      this.amendManifest({ written: [...this.manifest.written, key] });
   }
 
   private markDirty(): void {
-    const marked = new Set(this.head.dirty.map(keyOf));
+    const marked = new Set(this.manifest.dirty.map(keyOf));
     const more = [...this.unsaved].flatMap(([key, ref]) =>
       typeof ref === 'string' || marked.has(key) ? [] : ref,
     );
-    if (more.length > 0) this.amendHead({ dirty: [...this.head.dirty, ...more] });
+    if (more.length > 0) this.amendManifest({ dirty: [...this.manifest.dirty, ...more] });
   }
 
-  private async writeHead(): Promise<void> {
-    while (this.head !== this.storedHead) {
-      const { head } = this;
-      await this.documents.write('head', head);
-      this.storedHead = head;
+  private async writeManifest(): Promise<void> {
+    while (this.manifest !== this.storedManifest) {
+      const { manifest } = this;
+      await this.documents.write(MANIFEST_KEY, manifest);
+      this.storedManifest = manifest;
     }
   }
 
@@ -158,7 +170,7 @@ export class Keeper {
     const refused: string[] = [];
     this.markDirty();
     for (const [key, subject] of [...this.unsaved]) {
-      await this.writeHead();
+      await this.writeManifest();
       const state = this.store().getState();
       const single = typeof subject === 'string';
       this.unsaved.delete(key);
@@ -171,31 +183,33 @@ export class Keeper {
         refused.push(key);
       }
     }
-    await this.writeHead();
+    await this.writeManifest();
     if (refused.length > 0) throw new Error(`Not saved: ${refused.join(', ')}`);
   }
 
   /** Gives the dirty records whose rows are now true, each with the version that its row shows. */
   private async refreshRows(): Promise<Map<RecordRef, unknown>> {
-    for (const key of await this.pages.load(this.head)) this.noteWritten(key);
+    for (const key of await this.pages.load(this.manifest)) this.noteWritten(key);
     const shown = new Map<RecordRef, unknown>();
     this.markDirty();
-    for (const ref of this.head.dirty) {
+    for (const ref of this.manifest.dirty) {
       if (!this.inMemory(ref)) await this.open(ref.collection, ref.id);
       const record = this.inMemory(ref);
       if (record) this.pages.put(ref.collection, record);
       const unread = !record && this.store().getState().library.recordFaults[keyOf(ref)] === 'unread';
       if (!unread && this.pages.isWritable(ref)) shown.set(ref, record);
     }
-    for (const ref of this.head.trash) this.pages.drop(ref);
+    for (const ref of this.manifest.trash) this.pages.drop(ref);
 
     const rows = this.pages.rows();
     const summary = summarise(rows);
-    const surveyed = Object.keys(this.pages.faults).length === 0;
-    if (!surveyed || !this.head.surveyed)
-      this.amendHead({ surveyed, quoteCounter: recountQuotes(this.head.quoteCounter, rows) });
-    if (JSON.stringify(summary) !== JSON.stringify(this.head.summary)) this.amendHead({ summary });
-    this.store().dispatch(libraryChanged({ rows, summary: this.head.summary, rowFaults: this.pages.faults }));
+    const allPagesRead = Object.keys(this.pages.faults).length === 0;
+    if (!allPagesRead || !this.manifest.allPagesRead)
+      this.amendManifest({ allPagesRead, quoteCounter: recountQuotes(this.manifest.quoteCounter, rows) });
+    if (JSON.stringify(summary) !== JSON.stringify(this.manifest.summary)) this.amendManifest({ summary });
+    this.store().dispatch(
+      libraryChanged({ rows, summary: this.manifest.summary, rowFaults: this.pages.faults }),
+    );
     return shown;
   }
 
@@ -215,10 +229,12 @@ export class Keeper {
     await this.writeChanges();
     await this.pages.write((key) => this.noteWritten(key));
     const trash: RecordRef[] = [];
-    for (const ref of this.head.trash) if (!(await this.erase(ref))) trash.push(ref);
-    const dirty = this.head.dirty.filter((ref) => !shown.has(ref) || shown.get(ref) !== this.inMemory(ref));
-    if (dirty.length + trash.length < this.head.dirty.length + this.head.trash.length)
-      this.amendHead({ dirty, trash });
-    await this.writeHead();
+    for (const ref of this.manifest.trash) if (!(await this.erase(ref))) trash.push(ref);
+    const dirty = this.manifest.dirty.filter(
+      (ref) => !shown.has(ref) || shown.get(ref) !== this.inMemory(ref),
+    );
+    if (dirty.length + trash.length < this.manifest.dirty.length + this.manifest.trash.length)
+      this.amendManifest({ dirty, trash });
+    await this.writeManifest();
   }
 }
