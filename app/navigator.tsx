@@ -19,7 +19,7 @@ import { PricesScreen } from './prices/prices-screen';
 import { NewProjectScreen } from './project/new-project-screen';
 import { ProjectScreen } from './project/project-screen';
 import { QuoteScreen } from './quote/quote-screen';
-import { RestingScreen } from './resting-screen';
+import { PauseWhenCovered } from './pause-when-covered';
 import type { HomeRoutes, Routes } from './routes';
 import { SendScreen } from './send/send-screen';
 import { SettingsScreen } from './settings/settings-screen';
@@ -74,7 +74,7 @@ export function Navigator(): ReactNode {
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <RestingScreen>{children}</RestingScreen>}
+        screenLayout={({ children }) => <PauseWhenCovered>{children}</PauseWhenCovered>}
       >
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="Clients" component={ClientsScreen} />

@@ -12,12 +12,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { CaptureHost } from '@/components/canvas/capture-host';
-import { CatchThrow } from '@/components/ui/catch-throw';
-import { LaserLink } from '@/components/laser/laser-link';
+import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { QuestionHost } from '@/components/sheets/questions';
-import { useAppSelector } from '@/components/records/store-hooks';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { TouchHold } from '@/components/ui/touch-hold';
 import { tint } from '@/constants/theme';
+import { holdLink } from '@/lib/data/laser/link';
 import { openLibrary } from '@/lib/data/storage/start';
 import { createAppStore, type AppStore } from '@/lib/data/store';
 import { storageDevices } from '@/lib/device/storage/devices';
@@ -26,7 +26,7 @@ import { sendingDevices } from '@/lib/device/output/devices';
 
 import { Navigator } from './navigator';
 import { SaveWatch } from './start/save-watch';
-import { LibraryShut, ScreenFailed } from './start/stop-pages';
+import { LibraryUnavailable, ScreenFailed } from './start/stop-pages';
 import { TopStrip } from './start/top-strip';
 
 /** Hands the real devices to a new store, and starts reading the library. */
@@ -53,12 +53,15 @@ function Opened(): ReactNode {
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
+  const dispatch = useAppDispatch();
+  const meterId = useAppSelector((state) => state.settings.laserDeviceId);
+  // With no remembered meter, Bluetooth is left alone and no permission is asked for.
+  useEffect(() => (meterId ? dispatch(holdLink(meterId)) : undefined), [dispatch, meterId]);
   if (!ready) return null;
-  if (phase !== 'open') return <LibraryShut cause={phase} />;
+  if (phase !== 'open') return <LibraryUnavailable cause={phase} />;
   return (
-    <CatchThrow instead={(reset) => <ScreenFailed onBack={reset} />}>
+    <ErrorBoundary fallback={(reset) => <ScreenFailed onBack={reset} />}>
       <CaptureHost />
-      <LaserLink />
       <TouchHold>
         <QuestionHost>
           <TopStrip strip={<SaveWatch />}>
@@ -66,7 +69,7 @@ function Opened(): ReactNode {
           </TopStrip>
         </QuestionHost>
       </TouchHold>
-    </CatchThrow>
+    </ErrorBoundary>
   );
 }
 

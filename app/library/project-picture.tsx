@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CatchThrow } from '@/components/ui/catch-throw';
+import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { Icon } from '@/components/ui/icon';
 import { Thumbnail } from '@/components/canvas/thumbnail';
 import { useRecord } from '@/components/records/use-record';
@@ -24,9 +24,9 @@ export function ProjectPicture({ projectId }: { projectId: string }): ReactNode 
     <View style={styles.frame}>
       {shown?.pieces.length === 0 && <Icon name="edit-3" tone="rule" />}
       {shown && shown.pieces.length > 0 && (
-        <CatchThrow instead={() => null}>
+        <ErrorBoundary fallback={() => null}>
           <Thumbnail pieces={shown.pieces} thicknessMm={shown.thicknessMm} />
-        </CatchThrow>
+        </ErrorBoundary>
       )}
     </View>
   );

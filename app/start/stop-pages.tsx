@@ -28,7 +28,7 @@ function StopPage({
   );
 }
 
-export function LibraryShut({ cause }: { cause: ReadFault | 'elsewhere' | 'barred' }): ReactNode {
+export function LibraryUnavailable({ cause }: { cause: ReadFault | 'elsewhere' | 'barred' }): ReactNode {
   const dispatch = useAppDispatch();
   if (cause === 'barred')
     return (

@@ -2,12 +2,18 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { tint } from '@/constants/theme';
-import { hostCaptures, type Sitting } from '@/lib/device/output/capture';
+import { hostCaptures, type CaptureRequest } from '@/lib/device/output/capture';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 
 import { MarksView } from './marks-view';
 
-function Stage({ scene: { frame, marks, photo }, photoUri, zoom, ready, failed }: Sitting): ReactNode {
+function CaptureView({
+  scene: { frame, marks, photo },
+  photoUri,
+  zoom,
+  ready,
+  failed,
+}: CaptureRequest): ReactNode {
   const view = useRef<View>(null);
   const [laidOut, setLaidOut] = useState(false);
   const [photoIn, setPhotoIn] = useState(!photo);
@@ -25,7 +31,7 @@ function Stage({ scene: { frame, marks, photo }, photoUri, zoom, ready, failed }
       aria-hidden
       collapsable={false}
       onLayout={() => setLaidOut(true)}
-      style={[styles.stage, { width, height, left: -2 * width }]}
+      style={[styles.offScreen, { width, height, left: -2 * width }]}
     >
       {photo && (
         // Not an SVG image, which Android loads only once drawn and the browser's capture loses.
@@ -51,13 +57,13 @@ function Stage({ scene: { frame, marks, photo }, photoUri, zoom, ready, failed }
 
 /** Mounts, off screen, whichever scene is being turned into a PNG. */
 export function CaptureHost(): ReactNode {
-  const [sitting, setSitting] = useState<Sitting>();
-  useEffect(() => hostCaptures(setSitting), []);
-  return sitting && <Stage key={sitting.id} {...sitting} />;
+  const [request, setRequest] = useState<CaptureRequest>();
+  useEffect(() => hostCaptures(setRequest), []);
+  return request && <CaptureView key={request.id} {...request} />;
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  offScreen: {
     position: 'absolute',
     top: 0,
     overflow: 'hidden',

@@ -6,7 +6,7 @@ import { decodeReading } from '@/lib/laser/decode';
 import { profileAmong, sameUuid } from '@/lib/laser/profiles';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
-import { boschManners, leicaManners } from './manners';
+import { boschProtocol, leicaProtocol } from './protocols';
 
 /** One attempt at one meter. Once closed it is never opened again. */
 export type MeterLink = { open: (manager: BleManager) => Promise<Outcome<unknown>>; close: () => void };
@@ -59,12 +59,12 @@ export function createMeterLink(deviceId: string, events: LinkEvents): MeterLink
     if (closed) return UNREACHABLE;
     if (!carrier) return UNSUPPORTED;
 
-    const manners = profile.format === 'bosch' ? boschManners(carrier) : leicaManners(profile, offered);
+    const protocol = profile.format === 'bosch' ? boschProtocol(carrier) : leicaProtocol(profile, offered);
     const receive = (frame: Uint8Array): void => {
-      const distanceMm = manners.admit(frame) ? decodeReading(carrier.uuid, frame) : null;
+      const distanceMm = protocol.admit(frame) ? decodeReading(carrier.uuid, frame) : null;
       if (distanceMm === null) return;
       events.onReading({ deviceId, distanceMm, receivedAt: new Date().toISOString(), stale: !ready });
-      void manners.caution(frame).then((caution) => !closed && events.onCaution(caution));
+      void protocol.caution(frame).then((caution) => !closed && events.onCaution(caution));
     };
     subscriptions.push(
       device.monitorCharacteristicForService(carrier.serviceUUID, carrier.uuid, (error, update) => {
@@ -72,7 +72,7 @@ export function createMeterLink(deviceId: string, events: LinkEvents): MeterLink
         else if (update?.value && !closed) receive(toByteArray(update.value));
       }),
     );
-    const answered = await manners.greet(() => closed);
+    const answered = await protocol.handshake(() => closed);
     if (closed) return UNREACHABLE;
     return answered ? accept(profile) : SILENT;
   };

@@ -10,7 +10,7 @@ import { createQueue } from './queue';
 const LONG_SIDE_PX = { drawing: 2048, photo: 1400 };
 
 /** A scene for the host to mount, off screen, at `zoom` times its frame. */
-export type Sitting = {
+export type CaptureRequest = {
   id: number;
   scene: Scene;
   photoUri?: string;
@@ -21,8 +21,8 @@ export type Sitting = {
 };
 
 const enqueue = createQueue(30_000);
-let host: ((sitting: Sitting | undefined) => void) | undefined;
-let sittings = 0;
+let host: ((request: CaptureRequest | undefined) => void) | undefined;
+let requests = 0;
 
 /** Only a mounted view can be captured, so the root keeps one host for all scenes. Returns its undoing. */
 export function hostCaptures(show: NonNullable<typeof host>): () => void {
@@ -35,13 +35,13 @@ export const capturePng = (scene: Scene, photoUri?: string): Promise<Uint8Array>
     // The view is sized in points for the pixels wanted: view-shot's own sizes differ by platform.
     const pixels = LONG_SIDE_PX[scene.photo ? 'photo' : 'drawing'];
     const zoom = pixels / PixelRatio.get() / Math.max(scene.frame.width, scene.frame.height);
-    const id = ++sittings;
+    const id = ++requests;
     try {
       const view = await new Promise<View>((ready, failed) =>
         host?.({ id, scene, photoUri, zoom, ready, failed }),
       );
       return toByteArray(await captureRef(view, { format: 'png', result: 'base64' }));
     } finally {
-      if (id === sittings) host?.(undefined);
+      if (id === requests) host?.(undefined);
     }
   });

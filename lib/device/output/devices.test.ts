@@ -148,7 +148,7 @@ describe('capture', () => {
 
   test('waits for the host, sizes its view for 2,048 pixels, and clears it afterwards', async () => {
     jest.mocked(captureRef).mockResolvedValue(Buffer.from('png').toString('base64'));
-    const host = jest.fn((sitting) => sitting?.ready('view'));
+    const host = jest.fn((request) => request?.ready('view'));
     const unhost = hostCaptures(host);
     expect(Buffer.from(await capturePng(scene)).toString()).toBe('png');
     expect(captureRef).toHaveBeenCalledWith('view', { format: 'png', result: 'base64' });
@@ -157,7 +157,7 @@ describe('capture', () => {
   });
 
   test('fails rather than leave a photo out', async () => {
-    const unhost = hostCaptures((sitting) => sitting?.failed(new Error('Its photo could not be loaded.')));
+    const unhost = hostCaptures((request) => request?.failed(new Error('Its photo could not be loaded.')));
     await expect(capturePng(scene, 'file:///gone.jpg')).rejects.toThrow(/photo/);
     expect(captureRef).not.toHaveBeenCalled();
     unhost();

@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
 
-type Props = { instead: (reset: () => void) => ReactNode; children: ReactNode };
+type Props = { fallback: (reset: () => void) => ReactNode; children: ReactNode };
 
 /** Shows something else if its children throw, until it is reset. */
-export class CatchThrow extends Component<Props, { thrown: boolean }> {
+export class ErrorBoundary extends Component<Props, { thrown: boolean }> {
   state = { thrown: false };
 
   static getDerivedStateFromError(): { thrown: boolean } {
@@ -12,7 +12,7 @@ export class CatchThrow extends Component<Props, { thrown: boolean }> {
 
   render(): ReactNode {
     return this.state.thrown
-      ? this.props.instead(() => this.setState({ thrown: false }))
+      ? this.props.fallback(() => this.setState({ thrown: false }))
       : this.props.children;
   }
 }

@@ -5,9 +5,9 @@ import { ENABLING_COMMAND, isEnabledReply, isFromRearEdge, isMeasurement } from 
 import { LEICA_UNIT_CHARACTERISTIC, sameUuid, type MeterProfile } from '@/lib/laser/profiles';
 
 /** What one maker's meters need beyond having their frames decoded. */
-type Manners = {
+type Protocol = {
   /** Runs after subscribing, and says whether the meter is ready. A reading before that is stale. */
-  greet: (closed: () => boolean) => Promise<boolean>;
+  handshake: (closed: () => boolean) => Promise<boolean>;
   /** Sees every frame, and says whether it is worth decoding. */
   admit: (frame: Uint8Array) => boolean;
   caution: (reading: Uint8Array) => Promise<string | undefined>;
@@ -20,13 +20,13 @@ const LAST_METRIC_UNIT = 3;
 
 const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
-export function boschManners(carrier: Characteristic): Manners {
+export function boschProtocol(carrier: Characteristic): Protocol {
   const command = fromByteArray(ENABLING_COMMAND);
   let answered = false;
   let previous: string | undefined;
   return {
     // Nothing says when the subscription is in place, so the command is repeated until its reply is heard.
-    greet: async (closed) => {
+    handshake: async (closed) => {
       await pause(ENABLING_PAUSE_MS);
       for (let tries = 0; tries < ENABLING_TRIES && !answered && !closed(); tries++) {
         if (carrier.isWritableWithResponse) await carrier.writeWithResponse(command);
@@ -46,7 +46,7 @@ export function boschManners(carrier: Characteristic): Manners {
   };
 }
 
-export function leicaManners(profile: MeterProfile, offered: Characteristic[]): Manners {
+export function leicaProtocol(profile: MeterProfile, offered: Characteristic[]): Protocol {
   // Newer models number their units differently.
   const unit =
     profile.format === 'leica-0101'
@@ -54,7 +54,7 @@ export function leicaManners(profile: MeterProfile, offered: Characteristic[]): 
       : undefined;
   return {
     // A DISTO may resend its previous measurement on being subscribed to.
-    greet: () => pause(STALE_WITHIN_MS).then(() => true),
+    handshake: () => pause(STALE_WITHIN_MS).then(() => true),
     admit: () => true,
     caution: async () => {
       // The reading has been given already, and a unit that cannot be read is no reason to doubt it.
