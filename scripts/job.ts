@@ -19,7 +19,7 @@ async function run(job: Job, out: string): Promise<object> {
   if (!quoted.ok) return { refused: quoted.reason };
 
   const packer = dispatch(createPacker(quoted.value.id, () => {}));
-  const packed = await packAll(packer, ['dxf', 'quote']);
+  const packed = await packAll(packer, ['dxf', 'quote'], 'production');
   if (!packed.ok) return { refused: packed.reason };
   // The stand-in printer's "PDF" is the HTML that it was given.
   const [dxf, quote] = packed.value;

@@ -10,6 +10,7 @@ import type { Packer } from '@/lib/data/sending/packer';
 import { stoneLayers } from '@/lib/documents/dxf';
 import { mimeTypeOf } from '@/lib/documents/file-names';
 import { stonesOf } from '@/lib/slab/slab-stones';
+import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 
 import { FileEntry } from './file-entry';
@@ -19,11 +20,18 @@ import { usePacked } from './use-packed';
 /** More would hold too many pictures in memory; each can still be opened. */
 const PICTURES_SHOWN = 8;
 
-type Props = { project: Project; packer: Packer; item: Item; progress?: string; onClose: () => void };
+type Props = {
+  project: Project;
+  packer: Packer;
+  item: Item;
+  audience: Recipient;
+  progress?: string;
+  onClose: () => void;
+};
 
 /** An item's files as they would be sent. */
-export function PreviewSheet({ project, packer, item, progress, onClose }: Props): ReactNode {
-  const packed = usePacked(packer, project, [item])[item];
+export function PreviewSheet({ project, packer, item, audience, progress, onClose }: Props): ReactNode {
+  const packed = usePacked(packer, project, [item], audience)[item];
   return (
     <Sheet title={ITEM_TITLES[item]} onClose={onClose}>
       {!packed && <Words role="status">{progress ?? 'Making the files…'}</Words>}

@@ -103,6 +103,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
         <PreviewSheet
           {...{ project, packer, progress }}
           item={previewed}
+          audience="production"
           onClose={() => setPreviewed(undefined)}
         />
       )}

@@ -72,7 +72,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
   const formOf = (item: Item): Item => (item === 'photo-list' ? photoForm : item);
   const isTicked = (item: Item): boolean => ticks[recipient].includes(item);
   const items = offered.filter(({ item }) => isTicked(item)).map(({ item }) => formOf(item));
-  const packed = usePacked(packer, project, items);
+  const packed = usePacked(packer, project, items, recipient);
   const files = items.flatMap((item) => (packed[item]?.ok ? packed[item].value : []));
   const bytes = bytesOf(files);
   const quoteUnsaved =
@@ -170,6 +170,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
         <PreviewSheet
           {...{ project, packer, progress }}
           item={previewed}
+          audience={recipient}
           onClose={() => setPreviewed(undefined)}
         />
       )}

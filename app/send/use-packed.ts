@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { Item } from '@/lib/data/sending/items';
 import type { Packed, Packer } from '@/lib/data/sending/packer';
+import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 
 /** Makes the items' files ahead of Send, one after another, so that sizes and failures show before it. */
@@ -10,6 +11,7 @@ export function usePacked(
   packer: Packer,
   project: Project,
   items: readonly Item[],
+  audience: Recipient,
 ): Partial<Record<Item, Packed>> {
   const focused = useIsFocused();
   const [packed, setPacked] = useState<Partial<Record<Item, Packed>>>({});
@@ -20,7 +22,7 @@ export function usePacked(
     const packEach = async (): Promise<void> => {
       for (const item of wanted.split(',').filter(Boolean) as Item[]) {
         if (!current) return;
-        const files = await packer.pack(item);
+        const files = await packer.pack(item, audience);
         if (current) setPacked((known) => ({ ...known, [item]: files }));
       }
     };
@@ -28,6 +30,6 @@ export function usePacked(
     return () => {
       current = false;
     };
-  }, [packer, project, wanted, focused]);
+  }, [packer, project, wanted, audience, focused]);
   return packed;
 }

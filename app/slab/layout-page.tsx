@@ -78,7 +78,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
       await dispatch(
         extension === 'dxf'
           ? shareText(slabDxf(project, slab), file)
-          : shareScene(slabScene(project, slab), file),
+          : shareScene(slabScene(project, slab, 'client'), file),
       ),
     );
   };

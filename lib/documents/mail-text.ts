@@ -80,6 +80,7 @@ const photoLines = ({ photos }: Project): Line[] => [
 
 export function mailText({ project, client, settings }: Parties, enclosures: Enclosures): MailText {
   const { recipient, fileNames, quote, loosePhotos } = enclosures;
+  const forShop = recipient === 'production';
   const withDxf = fileNames.some((name) => name.endsWith('.dxf'));
   const about = `${clipped(client.name, 60)} – ${clipped(project.title, 80)}`;
   const paragraphs: (Line[] | false | undefined)[] = [
@@ -88,7 +89,7 @@ export function mailText({ project, client, settings }: Parties, enclosures: Enc
       'please find the papers for your project attached.',
     ],
     [
-      recipient === 'production' && labelled('Client', client.name),
+      forShop && labelled('Client', client.name),
       labelled('Project', project.title),
       labelled('Site', project.siteAddress?.replace(/[\s,]*\n/g, ', ')),
       labelled('Material', project.material || 'not stated'),
@@ -96,11 +97,12 @@ export function mailText({ project, client, settings }: Parties, enclosures: Enc
       quote &&
         `Quote ${quoteName(quote)}: ${writeMoney(quote.total, quote.currency)} with tax, valid until ${writeDay(quote.validUntil)}`,
     ],
-    !blockage(project) && [
-      'CUT LIST (finished sizes in mm)',
-      ...cutList(project).flatMap((piece) => pieceLines(piece, withDxf)),
-    ],
-    withDxf && DXF_NOTES,
+    forShop &&
+      !blockage(project) && [
+        'CUT LIST (finished sizes in mm)',
+        ...cutList(project).flatMap((piece) => pieceLines(piece, withDxf)),
+      ],
+    forShop && withDxf && DXF_NOTES,
     loosePhotos && photoLines(project),
     ['ATTACHMENTS', ...fileNames],
     [oneLine(settings.companyName), oneLine(settings.companyPhone)],

@@ -76,13 +76,13 @@ const seamRows = (listed: ListedPiece): string[][] =>
     return ['Seam', lines.join('\n')];
   });
 
-const splashRows = ({ splashes }: ListedPiece): string[][] =>
+const splashRows = ({ splashes }: ListedPiece, forShop: boolean): string[][] =>
   splashes.map(({ number, side, edge, lengthMm, heightMm }) => {
     const shortened = lengthOf(edge) - lengthMm;
     const remark = joined(
       ', ',
       edge.sweep !== 0 && `follows ${radiusText(edge)}`,
-      shortened > 0.05 && `${writeMm(shortened)} short, to butt at the corner`,
+      forShop && shortened > 0.05 && `${writeMm(shortened)} short, to butt at the corner`,
     );
     return [
       number,
@@ -106,16 +106,16 @@ const sideRows = (listed: ListedPiece): string[][] =>
   });
 
 /** What a sheet says in words. The sides are listed only where the drawing could not label them all. */
-export const shopTables = (listed: ListedPiece, withSides: boolean): Table[] => [
-  { caption: 'Note', starts: [0], rows: listed.piece.note ? [[listed.piece.note]] : [] },
+export const shopTables = (listed: ListedPiece, forShop: boolean, withSides: boolean): Table[] => [
+  { caption: 'Note', starts: [0], rows: forShop && listed.piece.note ? [[listed.piece.note]] : [] },
   {
     caption: 'Parts and their layers',
     starts: [0, 34],
-    rows: listed.parts.length > 1 ? partRows(listed) : [],
+    rows: forShop && listed.parts.length > 1 ? partRows(listed) : [],
   },
   { caption: 'Seams', starts: [0, 52], rows: seamRows(listed) },
   { caption: 'Cut-outs and holes', starts: [0, 52], rows: cutoutRows(listed) },
-  { caption: 'Back splashes', starts: [0, 34], rows: splashRows(listed) },
+  { caption: 'Back splashes', starts: [0, 34], rows: splashRows(listed, forShop) },
   {
     caption: 'Side · size · edge · first corner',
     starts: [0, 28, 84, 154],

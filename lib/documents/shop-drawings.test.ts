@@ -14,14 +14,15 @@ import { battlement, DRAWN_ON, projectWith, ROSSI, sillWithEars } from '@/testin
 import { renderingScene } from './rendering';
 import { SHEET, shopDrawings, shopSheets } from './shop-drawings';
 
-const sheetsOf = (project: Project) => shopSheets(project, ROSSI, DRAWN_ON);
+const FOR_SHOP = { audience: 'production', date: DRAWN_ON } as const;
+const sheetsOf = (project: Project) => shopSheets(project, ROSSI, FOR_SHOP);
 const anyText = (maxLength: number) => fc.string({ unit: 'grapheme', maxLength, size: 'max' });
 
 test('no label covers another or leaves the sheet, and every side’s finished size is there', () => {
   fc.assert(
     fc.property(anySoundPiece(60), anyText(300), anyText(80), (piece, note, name) => {
       const project = { ...projectWith({ ...piece, note }), title: name, material: name };
-      const sheets = shopSheets(project, { ...ROSSI, name }, DRAWN_ON);
+      const sheets = shopSheets(project, { ...ROSSI, name }, FOR_SHOP);
       expect(sheets.flatMap((marks) => blemishesOf(marks, SHEET))).toEqual([]);
       const words = ` ${textsOf(sheets.flat())
         .join(' ')
@@ -113,7 +114,7 @@ test('names stay text, on landscape sheets, one for each piece', () => {
   const job = shopDrawings(
     { ...project, title: 'Two\nlines' },
     { ...ROSSI, name: "<b>O'Neil & Söhne</b>" },
-    DRAWN_ON,
+    FOR_SHOP,
   );
   expect(job.landscape).toBe(true);
   expect(job.html.match(/<svg /g)).toHaveLength(14);

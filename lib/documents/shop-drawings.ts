@@ -12,6 +12,7 @@ import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 
 import { layerName, requireSound, SPLASH_LAYER } from './dxf';
+import type { Edition } from './edition';
 import { a4Document, html, type PrintJob } from './html';
 import { jobCells } from './rendering';
 import { shopTables } from './shop-drawings-tables';
@@ -46,15 +47,19 @@ const columnsAt = (columns: readonly Column[], left: number, top: number): Mark[
   );
 
 /** The division that leaves the piece largest. Tables that fit in none go on sheets of their own. */
-function bodiesOf(listed: ListedPiece, withSides = false): { bodies: Mark[][]; withSides: boolean } {
-  const tables = shopTables(listed, withSides);
+function bodiesOf(
+  listed: ListedPiece,
+  forShop: boolean,
+  withSides = false,
+): { bodies: Mark[][]; withSides: boolean } {
+  const tables = shopTables(listed, forShop, withSides);
   const fitting = DIVISIONS.filter(
     ({ top, columns }) => flowTables(tables, BODY_HEIGHT - top).length <= columns,
   );
   const division = best(fitting, ({ drawing }) => fitViewport(extentOf(listed), drawing, USUAL_MARGIN).scale);
   const { drawing, left, top, columns } = division ?? DIVISIONS[0];
   const { marks, complete } = shopFigure(listed, grown(boxOfFrame(drawing), -5));
-  if (!complete && !withSides) return bodiesOf(listed, true);
+  if (!complete && !withSides) return bodiesOf(listed, forShop, true);
 
   const flowed = flowTables(tables, BODY_HEIGHT - top);
   const bodies = [[...marks, ...columnsAt(flowed.slice(0, columns), left, top)]];
@@ -77,10 +82,11 @@ function layersCell({ parts, splashes, piece }: ListedPiece): TitleCell {
 }
 
 /** Each piece's sheet, followed by any that its tables run on to. Throws if a piece is at fault. */
-export function shopSheets(project: Project, client: Client, date: Date): Mark[][] {
+export function shopSheets(project: Project, client: Client, { audience, date }: Edition): Mark[][] {
   requireSound(project);
+  const forShop = audience === 'production';
   return cutList(project).flatMap((listed, index, all) => {
-    const { bodies, withSides } = bodiesOf(listed);
+    const { bodies, withSides } = bodiesOf(listed, forShop);
     const corners = withSides ? 'corners as listed' : 'unmarked corners are square';
     return bodies.map((body, sheet) => {
       const caption = joined(
@@ -90,7 +96,7 @@ export function shopSheets(project: Project, client: Client, date: Date): Mark[]
       );
       const cells = [
         { caption, text: listed.piece.name, share: 1.15 },
-        layersCell(listed),
+        ...(forShop ? [layersCell(listed)] : []),
         ...jobCells(project, client, date),
       ];
       const remark = `Finished sizes · ${corners} · overall ${overallText({ box: extentOf(listed) })}`;
@@ -99,10 +105,10 @@ export function shopSheets(project: Project, client: Client, date: Date): Mark[]
   });
 }
 
-export const shopDrawings = (project: Project, client: Client, date: Date): PrintJob =>
+export const shopDrawings = (project: Project, client: Client, edition: Edition): PrintJob =>
   a4Document({
     title: `Shop drawings: ${project.title}`,
-    body: html`${shopSheets(project, client, date).map((marks) => html`<div class="sheet">${toSvg(marks, SHEET)}</div>`)}`,
+    body: html`${shopSheets(project, client, edition).map((marks) => html`<div class="sheet">${toSvg(marks, SHEET)}</div>`)}`,
     css: '.document .sheet { break-inside: avoid; } .document .sheet + .sheet { break-before: page; }',
     landscape: true,
     marginMm: MARGIN_MM,

@@ -7,6 +7,7 @@ import { clipText } from '@/lib/figure/core/text-fit';
 import { fitViewport } from '@/lib/figure/core/viewport';
 import { joined, sizeText } from '@/lib/figure/labels/wording';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
+import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
 
@@ -42,15 +43,15 @@ export function slabDxf(project: Project, slab: CalibratedSlab): string {
   return writeDxf([outline, ...stoneLayers(layoutOf(stonesOf(project), slab))]);
 }
 
-/** The stones on the slab's photo, over a line that names them or says what is wrong. */
-export function slabScene(project: Project, slab: CalibratedSlab): Scene {
+/** The stones on the slab's photo, over a line that names them or tells production what is wrong. */
+export function slabScene(project: Project, slab: CalibratedSlab, audience: Recipient): Scene {
   const layout = layoutOf(stonesOf(project), slab);
   const shown = boxOf([...rectangleOf(slab.widthMm, slab.heightMm), ...layout.flatMap(({ edges }) => edges)]);
   const height = Math.round(
     Math.min(WIDTH - FOOT, ((WIDTH - 2 * MARGIN) * heightOf(shown)) / widthOf(shown) + 2 * MARGIN),
   );
   const view = fitViewport(shown, { width: WIDTH, height }, MARGIN);
-  const troubles = troublesOf(layout);
+  const troubles = audience === 'production' && troublesOf(layout);
   const write = (text: string, style: TextStyle, down: number): Mark => ({
     kind: 'text',
     ...style,

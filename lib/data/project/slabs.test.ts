@@ -78,7 +78,7 @@ test('a stone that leaves the slab or lies on another is marked, but not one in 
   expect(troublesOf(layout())).toBe('P01 overlaps S02. S02 overlaps P01.');
   place('S02', 2000, 1700, 90);
   expect(troublesOf(layout())).toBe('S02 leaves the slab.');
-  expect(textsOf(slabScene(project(), slab).marks)).toEqual(
+  expect(textsOf(slabScene(project(), slab, 'production').marks)).toEqual(
     expect.arrayContaining(['P01', 'S02', 'S02 leaves the slab.']),
   );
 });

@@ -9,6 +9,7 @@ import { renderingScene } from '@/lib/documents/rendering';
 import { shopDrawings } from '@/lib/documents/shop-drawings';
 import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
 import { sketchScene } from '@/lib/figure/sketch';
+import type { Recipient } from '@/lib/model/delivery';
 import type { Outcome } from '@/lib/model/outcome';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 
@@ -25,6 +26,7 @@ const PHOTOS_PER_PDF = 20;
 
 export type Packing = Parties & {
   priced: PricedQuote;
+  audience: Recipient;
   devices: Devices;
   dispatch: AppDispatch;
   /** Writes a finished file out, so that only one is in memory at a time. */
@@ -57,7 +59,7 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
   dxf: (packing) => packing.put(dxfName(packing), strToU8(jobDxf(packing.project))),
 
   async rendering(packing) {
-    const { project, client, devices, put, tell } = packing;
+    const { project, client, audience, devices, put, tell } = packing;
     const today = devices.now();
     await put(
       packageName(packing, 'png', 'Rendering'),
@@ -65,8 +67,8 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
     );
     tell('shop drawings');
     await put(
-      packageName(packing, 'pdf', 'Shop drawings'),
-      await devices.printPdf(shopDrawings(project, client, today)),
+      packageName(packing, 'pdf', audience === 'client' ? 'Client drawings' : 'Shop drawings'),
+      await devices.printPdf(shopDrawings(project, client, { audience, date: today })),
     );
   },
 
@@ -112,7 +114,7 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
   async 'slab-png'(packing) {
     for (const slab of laidOutSlabs(packing.project)) {
       const number = packing.project.slabPhotos.findIndex(({ id }) => id === slab.id) + 1;
-      const png = await scenePng(packing.devices, slabScene(packing.project, slab));
+      const png = await scenePng(packing.devices, slabScene(packing.project, slab, packing.audience));
       await packing.put(packageName(packing, 'png', `Slab ${number}`), png);
     }
   },

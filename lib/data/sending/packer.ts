@@ -1,6 +1,6 @@
 import type { Parties } from '@/lib/documents/letterhead';
 import { blockage } from '@/lib/parts/cut-list';
-import type { PackedFile } from '@/lib/model/delivery';
+import type { PackedFile, Recipient } from '@/lib/model/delivery';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
 
@@ -14,7 +14,7 @@ export type Packed = Outcome<PackedFile[]>;
 /** Makes a project's files, once each for as long as what they show stays the same. */
 export type Packer = {
   projectId: string;
-  pack: (item: Item) => Promise<Packed>;
+  pack: (item: Item, audience: Recipient) => Promise<Packed>;
   /** For when the system has emptied the cache. */
   forget: () => void;
 };
@@ -55,13 +55,17 @@ export const createPacker =
   (dispatch, getState, devices) => {
     const made = new Map<Item, { inputs: unknown[]; packed: Promise<Packed> }>();
 
-    async function make(item: Item, parties: Parties & { priced: PricedQuote }): Promise<Packed> {
+    async function make(
+      item: Item,
+      audience: Recipient,
+      parties: Parties & { priced: PricedQuote },
+    ): Promise<Packed> {
       const files: PackedFile[] = [];
       const put = async (name: string, content: Uint8Array): Promise<void> =>
         void files.push(await putInOutbox(devices, name, content));
       tell(ITEM_TITLES[item].replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()));
       const packed = await attempt(`${ITEM_TITLES[item]} could not be made.`, async () => {
-        await MAKERS[item]({ ...parties, devices, dispatch, put, tell });
+        await MAKERS[item]({ ...parties, audience, devices, dispatch, put, tell });
         if (files.length === 0) throw new Error('There is nothing in it.');
         return files;
       });
@@ -70,13 +74,17 @@ export const createPacker =
       return packed;
     }
 
-    function pack(item: Item): Promise<Packed> {
+    function pack(item: Item, audience: Recipient): Promise<Packed> {
       const parties = partiesOf(getState(), projectId);
       if (!parties) return Promise.resolve(refuse(CLOSED));
       const blocked = needsDrawing(item) && blockage(parties.project);
       if (blocked) return Promise.resolve(refuse(blocked));
       const [inputs, known] = [
-        [...inputsOf(item, parties), item === 'sketches' && getState().sketches],
+        [
+          ...inputsOf(item, parties),
+          needsDrawing(item) && audience,
+          item === 'sketches' && getState().sketches,
+        ],
         made.get(item),
       ];
       if (
@@ -84,7 +92,7 @@ export const createPacker =
         known.inputs.every((input, index) => input === inputs[index])
       )
         return known.packed;
-      const packed = make(item, parties);
+      const packed = make(item, audience, parties);
       made.set(item, { inputs, packed });
       return packed;
     }
@@ -93,10 +101,10 @@ export const createPacker =
   };
 
 /** All of the items or none: the first failure is the result. */
-export async function packAll(packer: Packer, items: readonly Item[]): Promise<Packed> {
+export async function packAll(packer: Packer, items: readonly Item[], audience: Recipient): Promise<Packed> {
   const files: PackedFile[] = [];
   for (const item of items) {
-    const packed = await packer.pack(item);
+    const packed = await packer.pack(item, audience);
     if (!packed.ok) return packed;
     files.push(...packed.value);
   }

@@ -6,7 +6,7 @@ import { must } from '@/testing/jobs';
 import { startSendJob } from '@/testing/send-job';
 
 import { saveClient } from '../library/clients';
-import { editPiece } from '../project/pieces';
+import { editPiece, notePiece } from '../project/pieces';
 import { markAccepted } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { saveSketch } from '../sketch/sketches';
@@ -94,6 +94,21 @@ test('each recipient keeps only its last files, and an accepted project stays ac
   expect([...keeping.files.items.keys()].filter((path) => path.includes('/sent/'))).toHaveLength(2);
 });
 
+test('the client gets nothing meant for production, even from files already made for it', async () => {
+  const { send, dispatch, projectId, project, client, sending, read } = await start();
+  must(dispatch(notePiece(projectId, project().pieces[0].id, 'Use the cracked offcut')));
+  must(dispatch(rememberAddress(client(), 'client', 'rossi@example.com')));
+  await send();
+  await send({ recipient: 'client', items: ['rendering', 'photo-list', 'quote'] });
+  const [toShop, toClient] = sending.mailed.map(({ body, attachments }) =>
+    [body, ...attachments.map((uri) => strFromU8(read(uri)))].join('\n'),
+  );
+  for (const remark of ['cracked offcut', 'to butt', 'P01_WORKTOP', 'CUT LIST']) {
+    expect(toShop).toContain(remark);
+    expect(toClient).not.toContain(remark);
+  }
+});
+
 test('several files are shared as one ZIP with the message; one goes as it is', async () => {
   const { send, sending, read, project } = await start();
   expect(await send({ route: 'share' })).toEqual(SENT);
@@ -108,7 +123,7 @@ test('several files are shared as one ZIP with the message; one goes as it is', 
 
 test('a stale quote goes only once the user lets it be saved', async () => {
   const { send, editIsland, expectNothingSent, project, read, sending, packer } = await start();
-  await packAll(packer, ['quote', 'dxf']);
+  await packAll(packer, ['quote', 'dxf'], 'production');
   editIsland((side) => setEdge(side, 'plain', 100));
   expect(await send({}, 'sendQuote')).toEqual(NOT_SENT);
   expectNothingSent();

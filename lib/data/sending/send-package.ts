@@ -51,14 +51,18 @@ export const rememberAddress =
     );
 
 /** The system may empty the cache at any time, and Android would mail an attachment that is gone. */
-async function packPresent({ files }: Devices, packer: Packer, items: readonly Item[]): Promise<Packed> {
-  const packed = await packAll(packer, items);
+async function packPresent(
+  { files }: Devices,
+  packer: Packer,
+  { items, recipient }: Omit<Order, 'route'>,
+): Promise<Packed> {
+  const packed = await packAll(packer, items, recipient);
   try {
     for (const { uri } of packed.ok ? packed.value : []) await files.read(uri);
     return packed;
   } catch {
     packer.forget();
-    return packAll(packer, items);
+    return packAll(packer, items, recipient);
   }
 }
 
@@ -89,7 +93,7 @@ const send =
 
     const parties = partiesOf(getState(), packer.projectId) ?? before;
     const { id, drawingRevision } = parties.project;
-    const packed = await packPresent(devices, packer, items);
+    const packed = await packPresent(devices, packer, { items, recipient });
     if (!packed.ok) return packed;
     const files = packed.value;
     if (getState().projects[id]?.drawingRevision !== drawingRevision)
