@@ -23,14 +23,23 @@ export function Deliveries({
 }): ReactNode {
   if (project.deliveries.length === 0) return null;
   return (
-    <EntryGroup caption="Last sent">
+    <EntryGroup caption="History">
       {project.deliveries.map((delivery) => {
-        const changed = delivery.drawingRevision !== project.drawingRevision;
+        const last = project.deliveries.find(
+          ({ recipient, drawingRevision }) =>
+            recipient === delivery.recipient && drawingRevision !== undefined,
+        );
+        const changed = delivery === last && delivery.drawingRevision !== project.drawingRevision;
         const when = [writeMoment(delivery.sentAt), delivery.address].filter(Boolean).join(' · ');
-        const since = changed ? 'The drawing has changed since.' : 'The drawing is as it was sent.';
+        const since =
+          delivery !== last
+            ? ''
+            : changed
+              ? 'The drawing has changed since.'
+              : 'The drawing is as it was sent.';
         return (
           <Entry
-            key={delivery.recipient}
+            key={delivery.sentAt}
             title={titleOf(delivery)}
             label={`${titleOf(delivery)}, ${when}. ${since}`}
             lead={<Icon name={changed ? 'alert-circle' : 'check'} tone={changed ? 'fault' : 'ink'} />}

@@ -9,13 +9,14 @@ const packedFileSchema = z.object({
   bytes: z.int(),
 });
 
-/** The last package that went to a recipient. A project lists the latest first. */
+/** A package that went to a recipient. A project lists the latest first. */
 export const deliverySchema = z.object({
   sentAt: timeField,
   recipient: z.enum(['production', 'client']),
   /** Empty when it was shared with no address at hand. */
   address: z.string(),
-  drawingRevision: z.int(),
+  /** Absent when the package held no drawing. */
+  drawingRevision: z.int().optional(),
   files: z.array(packedFileSchema),
 });
 

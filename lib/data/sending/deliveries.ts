@@ -13,25 +13,22 @@ import { attempt } from './outbox';
 /** What was sent may be older than the project, if it was edited while the question stood open. */
 function withDelivery(project: Project, delivery: Delivery, sentQuote?: Quote): Project {
   const { quote, status, drawingRevision, deliveries } = project;
-  const raises = status !== 'accepted' && drawingRevision === delivery.drawingRevision;
+  const quoteWent = quote && !quote.stale && quote.offer === sentQuote?.offer;
+  const raises = status !== 'accepted' && (quoteWent || drawingRevision === delivery.drawingRevision);
   return {
     ...project,
     status: raises ? 'sent' : status,
-    quote: quote && quote.offer === sentQuote?.offer ? { ...quote, sentAt: delivery.sentAt } : quote,
-    deliveries: [delivery, ...deliveries.filter(({ recipient }) => recipient !== delivery.recipient)],
+    quote: quoteWent ? { ...quote, sentAt: delivery.sentAt } : quote,
+    deliveries: [delivery, ...deliveries],
   };
 }
 
-/** Marks the project sent, and keeps copies of the files in place of those that this recipient got before. */
+/** Keeps copies of the files. The project counts as sent only if they held its drawing or its quote. */
 export const recordDelivery =
   (projectId: string, sent: Omit<Delivery, 'sentAt'>, sentQuote?: Quote): Thunk<Promise<Outcome<unknown>>> =>
-  async (dispatch, getState, { files, newId, now }) => {
-    const earlier = getState().projects[projectId]?.deliveries.find(
-      ({ recipient }) => recipient === sent.recipient,
-    );
+  async (dispatch, _, { files, newId, now }) => {
     const folder = `${projectFolder(projectId)}/sent/${newId()}`;
-    const earlierFolder = earlier?.files.at(0)?.uri.replace(/\/[^/]*$/, '');
-    for (const path of [folder, earlierFolder]) if (path) await dispatch(noteLoose(path));
+    await dispatch(noteLoose(folder));
     const copies = await attempt('The package was sent, but its files could not be kept here.', async () => {
       const kept: PackedFile[] = [];
       for (const file of sent.files) {
@@ -45,11 +42,7 @@ export const recordDelivery =
     const changed = dispatch(
       changeProject(projectId, (project) => accept(withDelivery(project, delivery, sentQuote))),
     );
-
-    // The earlier files go only once the record that named them has been replaced in storage.
-    const replaced = changed.ok && (await dispatch(flushSaves()));
-    const unwanted = [replaced && earlierFolder, !(copies.ok && changed.ok) && folder];
-    await Promise.allSettled(unwanted.map(async (path) => path && files.remove(path)));
+    await dispatch(flushSaves());
     return changed.ok
       ? copies
       : refuse(`The package was sent, but that could not be noted. ${changed.reason}`);

@@ -137,8 +137,9 @@ const send =
     )
       return accept(false);
 
+    const drawn = items.some((item) => needsDrawing(item) && item !== 'quote');
     const recorded = await dispatch(
-      recordDelivery(id, { recipient, address, drawingRevision, files }, quote),
+      recordDelivery(id, { recipient, address, files, ...(drawn && { drawingRevision }) }, quote),
     );
     return andThen(recorded, () => accept(true));
   };

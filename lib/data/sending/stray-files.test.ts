@@ -15,7 +15,7 @@ const CASES: Record<
     const slab = must(await dispatch(addSlab(projectId, 'library')))!;
     return (restarted) => restarted.dispatch(deleteSlab(slab));
   },
-  async 'replacing the files last sent'(phone, projectId) {
+  async 'keeping the files that were sent'(phone, projectId) {
     const files = ['a.dxf', 'b.pdf'].map((name) => ({ name, uri: `cache/${name}`, bytes: 1 }));
     for (const { uri } of files) await phone.devices.files.write(uri, Uint8Array.of(1));
     const record = ({ dispatch }: Phone) =>
