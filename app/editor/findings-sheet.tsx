@@ -6,12 +6,12 @@ import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/sheets/sheet';
 import { Words } from '@/components/ui/words';
+import { wordFinding, type Finding } from '@/lib/drawing/checks/findings';
 import { doubtsOf } from '@/lib/parts/doubts';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { confirmCurve } from '@/lib/drawing/edits/curve';
 import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
 import { confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
-import type { Finding } from '@/lib/drawing/shapes';
 import { stateOfPiece } from '@/lib/parts/summary';
 
 import { ActionList } from './action-list';
@@ -32,7 +32,8 @@ export function FindingsSheet({ editor }: { editor: Editor }): ReactNode {
   const doubts = doubtsOf(finished);
   const close = (): void => editor.open(undefined);
   const row = (finding: Finding, fault: boolean): ReactNode => {
-    const { kind, message, feature } = finding;
+    const { kind, feature } = finding;
+    const message = wordFinding(finding);
     const confirmation = feature && CONFIRMATIONS[kind]?.(feature.id);
     const show = (): void => {
       close();

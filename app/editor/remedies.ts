@@ -1,7 +1,7 @@
+import { isMisreading, type Finding } from '@/lib/drawing/checks/findings';
 import { cornerName, drawnSpans } from '@/lib/drawing/drawn';
 import { clearSide, removeDiagonal } from '@/lib/drawing/edits/measure';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
-import type { Finding } from '@/lib/drawing/shapes';
 import { cornersByEye } from '@/lib/drawing/solve/loose-corner';
 import { knownLengths } from '@/lib/drawing/solve/overalls';
 import { suspectsOf, type Suspect } from '@/lib/drawing/suspects';
@@ -10,8 +10,6 @@ import { writeMm } from '@/lib/units/length';
 import type { Action } from './action-list';
 import { closeDrawing } from './close-drawing';
 import type { Editor } from './use-editor';
-
-const MISREADINGS: Finding['kind'][] = ['gap', 'missed', 'freed-corner'];
 
 function reentry(editor: Editor, { feature, name, mm, closingMm, expectedMm }: Suspect): Action {
   const clear = feature.kind === 'side' ? clearSide : removeDiagonal;
@@ -89,7 +87,7 @@ export function remediesFor(editor: Editor, finding: Finding): Action[] {
   if (finding.kind === 'empty') return [drawOn];
   if (finding.kind === 'open')
     return [{ title: 'Close the outline', icon: 'check', run: () => closeDrawing(editor) }, drawOn];
-  if (finding !== faults.find(({ kind }) => MISREADINGS.includes(kind))) return [];
+  if (finding !== faults.find(isMisreading)) return [];
   const suspects = suspectsOf(piece).map((suspect) => reentry(editor, suspect));
   return finding.kind === 'gap' ? [...cornerByEye(editor), ...suspects, ...outOfSquare(editor)] : suspects;
 }

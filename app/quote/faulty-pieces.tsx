@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Words } from '@/components/ui/words';
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { faultyPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
 
@@ -14,15 +15,15 @@ export function FaultyPieces({ project }: { project: Project }): ReactNode {
   if (faulty.length === 0) return null;
   return (
     <EntryGroup caption="To finish before quoting or export">
-      {faulty.map(({ piece, faults: [{ message }] }) => (
+      {faulty.map(({ piece, faults: [fault] }) => (
         <Entry
           key={piece.id}
           title={piece.name}
-          label={`${piece.name}: ${message}`}
+          label={`${piece.name}: ${wordFinding(fault)}`}
           lead={<Icon name="alert-circle" tone="fault" />}
           detail={
             <Words as="detail" tone="fault">
-              {message}
+              {wordFinding(fault)}
             </Words>
           }
           trail={<Icon name="chevron-right" tone="textFaint" />}

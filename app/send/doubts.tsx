@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { RouteProps } from '@/app/routes';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { finishPieces } from '@/lib/parts/cut-list';
 import { doubtsOf } from '@/lib/parts/doubts';
 import type { FinishedPiece } from '@/lib/drawing/shapes';
@@ -13,8 +14,8 @@ import type { Project } from '@/lib/model/project';
 function messagesOf(finished: FinishedPiece): string[] {
   const doubts = doubtsOf(finished);
   const guessed = finished.outline.sides.filter(({ fixed }) => !fixed).map(({ letter }) => letter);
-  if (guessed.length < 2) return doubts.map(({ message }) => message);
-  const others = doubts.filter(({ kind }) => kind !== 'guess').map(({ message }) => message);
+  if (guessed.length < 2) return doubts.map(wordFinding);
+  const others = doubts.filter(({ kind }) => kind !== 'guess').map(wordFinding);
   return [`Sides ${guessed.join(', ')} have not been measured.`, ...others];
 }
 

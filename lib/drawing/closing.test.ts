@@ -1,5 +1,6 @@
 import { assert, constantFrom, integer, nat, property } from 'fast-check';
 
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { chordOf } from '@/lib/geometry/span';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
@@ -53,7 +54,7 @@ describe('a typed outline that misses its first corner', () => {
         expect(nearMissMm(open)).toBeCloseTo(slip);
         const joined = edited(open, joinEnds);
         expect(lengthsOf(joined)).toEqual(lengths);
-        expect(solveOutline(joined).faults.map(({ message }) => message)).toEqual([
+        expect(solveOutline(joined).faults.map(wordFinding)).toEqual([
           `Not closed: the measurements leave a gap of ${slip} mm.`,
         ]);
         expect(suspectsOf(joined).map(({ closingMm }) => closingMm)).toContain(U.lengths[wrong]);
@@ -174,7 +175,7 @@ describe('a corner is a doubt', () => {
         ],
         measure: [...[700, 1500, 700].map((mm, side) => ({ side, mm })), ...more],
       });
-    expect(loose(bay())[0].message).toMatch(/^Corner .* is still a guess/);
+    expect(wordFinding(loose(bay())[0])).toMatch(/^Corner .* is still a guess/);
     expect(solveOutline(bay({ corner: 1, degrees: 135 })).closed).toBe(false);
     const measured = bay({ corner: 1, degrees: 135 }, { corner: 2, degrees: 135 });
     expect(doubtsOf(finishPiece(measured, 20))).toEqual([]);
@@ -196,7 +197,7 @@ describe('a corner is a doubt', () => {
         { corner: 0, degrees: 140 },
       ],
     });
-    expect(loose(bay)[0].message).toMatch(/^Corner A\/B \(135°/);
+    expect(wordFinding(loose(bay)[0])).toMatch(/^Corner A\/B \(135°/);
     const confirmed = edited(bay, confirmCorner(idOf(bay, 1)), confirmCorner(idOf(bay, 2)));
     expect(doubtsOf(finishPiece(confirmed, 20))).toEqual([]);
   });

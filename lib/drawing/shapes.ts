@@ -3,28 +3,10 @@ import type { Point } from '@/lib/geometry/point';
 import type { Span } from '@/lib/geometry/span';
 import type { Cutout, Diagonal, EdgeKind, Piece, Seam, Segment } from '@/lib/model/piece';
 
+import type { Finding } from './checks/findings';
+
 /** Something on a piece that can be selected or be at fault. A corner has the id of the side that starts there. */
 export type Feature = { kind: 'side' | 'corner' | 'diagonal' | 'cutout' | 'seam'; id: string };
-
-export type Finding = {
-  kind:
-    | 'empty'
-    | 'open'
-    | 'gap'
-    | 'crossing'
-    | 'freed-corner'
-    | 'missed'
-    | 'misfit'
-    | 'guess'
-    | 'guessed-curve'
-    | 'guessed-corner'
-    | 'starting-size'
-    | 'narrow';
-  /** A sentence with the numbers, without the piece's name. */
-  message: string;
-  at?: Point;
-  feature?: Feature;
-};
 
 /** A side as measured, corner to corner, in the direction in which it was drawn. */
 export type SolvedSide = Span & {

@@ -1,4 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
+import type { Finding } from '@/lib/drawing/checks/findings';
 import { carrierCrossings, distanceTo } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import {
@@ -14,9 +15,8 @@ import {
   type Point,
 } from '@/lib/geometry/point';
 import { moveSpan, pointAt, respan, type Span } from '@/lib/geometry/span';
-import { writeMm } from '@/lib/units/length';
 
-import type { Finding, FinishedSide, SolvedSide } from '@/lib/drawing/shapes';
+import type { FinishedSide, SolvedSide } from '@/lib/drawing/shapes';
 
 /** Sides nearer than this to one line would meet far away, so different allowances make a step instead. */
 const IN_LINE_COSINE = Math.cos(toRadians(3));
@@ -75,9 +75,12 @@ export function applyAllowances(sides: SolvedSide[]): { sides: FinishedSide[]; f
         [-1, 1, 0].map((step) => around(sides, index, step)),
         (near) => Math.abs(allowanceOf(near)),
       ) ?? side.solved;
-    const message = `The allowance of ${writeMm(allowanceOf(culprit))} mm on side ${culprit.letter} does not fit side ${side.solved.letter}.`;
+    const figures = { name: culprit.letter, mm: allowanceOf(culprit), side: side.solved.letter };
     const feature = { kind: 'side', id: culprit.segment.id } as const;
-    return { sides: measured, faults: [{ kind: 'misfit', message, at: pointAt(side, 0.5), feature }] };
+    return {
+      sides: measured,
+      faults: [{ kind: 'allowance-misfit', ...figures, at: pointAt(side, 0.5), feature }],
+    };
   }
   return { sides: finished, faults: [] };
 }

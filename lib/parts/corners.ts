@@ -1,11 +1,11 @@
 import { TOLERANCE } from '@/constants/limits';
+import type { Finding } from '@/lib/drawing/checks/findings';
 import { around } from '@/lib/geometry/loop';
 import { advance, bearing, distance, towards, wrapAngle } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
-import { writeMm } from '@/lib/units/length';
 
 import { cornerName } from '@/lib/drawing/drawn';
-import type { CutEdge, Finding, FinishedSide } from '@/lib/drawing/shapes';
+import type { CutEdge, FinishedSide } from '@/lib/drawing/shapes';
 
 /** What a radius or chamfer takes off each of its two sides, and the sweep of the edge that replaces them. */
 type Trim = { mm: number; sweep: number };
@@ -33,11 +33,16 @@ function misfits(sides: FinishedSide[], trims: Trim[]): Map<number, Finding> {
     if (needed <= chordOf(side) + OVERLAP_MM) return;
     const corner = trims[next].mm > trims[index].mm ? next : index;
     const { id, cornerTreatment } = sides[corner].solved.segment;
-    const cause = Number.isFinite(needed)
-      ? `${writeMm(needed)} mm would come off side ${side.solved.letter}, which is ${writeMm(chordOf(side))} mm long`
-      : 'it needs two straight sides that meet';
-    const message = `The ${cornerTreatment?.kind} at corner ${cornerName(corner, sides.length)} does not fit: ${cause}.`;
-    found.set(corner, { kind: 'misfit', message, at: sides[corner].from, feature: { kind: 'corner', id } });
+    found.set(corner, {
+      kind: 'treatment-misfit',
+      name: cornerName(corner, sides.length),
+      treatment: cornerTreatment?.kind ?? 'radius',
+      mm: needed,
+      side: side.solved.letter,
+      sideMm: chordOf(side),
+      at: sides[corner].from,
+      feature: { kind: 'corner', id },
+    });
   });
   return found;
 }

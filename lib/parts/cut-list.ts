@@ -1,3 +1,4 @@
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import type { Project } from '@/lib/model/project';
 
 import { finishPiece } from './finish';
@@ -34,6 +35,6 @@ export const faultyPieces = (drawing: Drawing): FinishedPiece[] =>
 /** Why the job cannot be quoted or exported yet, naming each piece at fault. */
 export function blockage(drawing: Drawing): string | undefined {
   if (drawing.pieces.length === 0) return 'Draw a piece first.';
-  const lines = faultyPieces(drawing).map(({ piece, faults }) => `${piece.name}: ${faults[0].message}`);
+  const lines = faultyPieces(drawing).map(({ piece, faults }) => `${piece.name}: ${wordFinding(faults[0])}`);
   return lines.join('\n') || undefined;
 }

@@ -1,11 +1,12 @@
 import { TOLERANCE } from '@/constants/limits';
+import type { Finding } from '@/lib/drawing/checks/findings';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';
 import { encloses, narrowest } from '@/lib/geometry/contact';
 import { advance, leftOf, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, line, type Span } from '@/lib/geometry/span';
 import type { Cutout } from '@/lib/model/piece';
 
-import type { CutEdge, Finding, PlacedCutout, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
+import type { CutEdge, PlacedCutout, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
 import { inwardOf, sideById, stationPoint } from '@/lib/drawing/station';
 
 export const CUTOUT_NAMES: Record<Cutout['kind'], string> = { sink: 'Sink', hob: 'Hob', hole: 'Hole' };
@@ -44,21 +45,19 @@ export function placeCutouts(cutouts: Cutout[], sides: SolvedSide[]): PlacedCuto
 export function cutoutFaults(cutouts: PlacedCutout[], edges: CutEdge[], seams: PlacedSeam[]): Finding[] {
   const boxes = cutouts.map(({ loop }) => boxOf(loop));
   return cutouts.flatMap(({ cutout, name, centre, loop }, index): Finding[] => {
-    const fault = (problem: string, at: Point): Finding[] => [
-      { kind: 'misfit', message: `${name} ${problem}.`, at, feature: { kind: 'cutout', id: cutout.id } },
-    ];
+    const place = { name, at: centre, feature: { kind: 'cutout', id: cutout.id } } as const;
     const touch = (others: Span[]): Point | undefined => narrowest(loop, others, TOLERANCE.touchMm)?.at;
     const onEdge = touch(edges);
-    if (onEdge) return fault('reaches the edge of the stone', onEdge);
-    if (!encloses(edges, loop[0].from)) return fault('lies outside the stone', centre);
+    if (onEdge) return [{ kind: 'cutout-on-edge', ...place, at: onEdge }];
+    if (!encloses(edges, loop[0].from)) return [{ kind: 'cutout-outside', ...place }];
     const onSeam = touch(seams);
-    if (onSeam) return fault('touches a seam', onSeam);
+    if (onSeam) return [{ kind: 'cutout-on-seam', ...place, at: onSeam }];
     const other = cutouts.find(
       (earlier, place) =>
         place < index &&
         boxesMeet(boxes[place], boxes[index], TOLERANCE.touchMm) &&
         (touch(earlier.loop) || encloses(earlier.loop, loop[0].from) || encloses(loop, earlier.loop[0].from)),
     );
-    return other ? fault(`touches the ${other.name.toLowerCase()}`, centre) : [];
+    return other ? [{ kind: 'cutouts-touch', ...place, other: other.name }] : [];
   });
 }

@@ -1,17 +1,17 @@
 import { TOLERANCE } from '@/constants/limits';
+import type { Finding } from '@/lib/drawing/checks/findings';
 import { narrowest } from '@/lib/geometry/contact';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
-import { writeDegrees } from '@/lib/units/angle';
-import { writeMm } from '@/lib/units/length';
 
 import { cornerName } from '@/lib/drawing/drawn';
 import { STARTING } from '@/lib/drawing/edits/cutouts';
-import type { Finding, FinishedPiece, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import type { FinishedPiece, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { isCircle } from '@/lib/drawing/templates';
 
-const guess = (side: SolvedSide): Finding => ({
+const guess = (side: SolvedSide): Finding<'guess'> => ({
   kind: 'guess',
-  message: `Side ${side.letter} (${writeMm(chordOf(side))} mm) has not been measured.`,
+  name: side.letter,
+  mm: chordOf(side),
   at: pointAt(side, 0.5),
   feature: { kind: 'side', id: side.segment.id },
 });
@@ -22,24 +22,37 @@ const guessedCurves = ({ piece, outline }: FinishedPiece): Finding[] =>
     .map((side) => ({
       ...guess(side),
       kind: 'guessed-curve',
-      message: `The curve of side ${side.letter} (R${writeMm(radiusOf(side))}) has not been measured.`,
+      radiusMm: radiusOf(side),
     }));
 
 function guessedCorner({ outline: { sides, looseCorner } }: FinishedPiece): Finding[] {
   if (looseCorner === undefined) return [];
   const { segment, from, cornerDeg = 0 } = sides[looseCorner];
   const name = cornerName(looseCorner, sides.length);
-  const message = `Corner ${name} (${writeDegrees(cornerDeg)}°) is still a guess. Measure its angle, or a diagonal.`;
-  return [{ kind: 'guessed-corner', message, at: from, feature: { kind: 'corner', id: segment.id } }];
+  return [
+    {
+      kind: 'guessed-corner',
+      name,
+      degrees: cornerDeg,
+      at: from,
+      feature: { kind: 'corner', id: segment.id },
+    },
+  ];
 }
 
 function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   const { kind, widthMm, depthMm } = cutout;
-  const size = kind === 'hole' ? `Ø${writeMm(widthMm)}` : `${writeMm(widthMm)} × ${writeMm(depthMm)}`;
-  const stock =
+  const sizeMm = kind === 'hole' ? [widthMm] : [widthMm, depthMm];
+  const untyped =
     widthMm !== STARTING[kind].widthMm ? 'depth' : depthMm !== STARTING[kind].depthMm ? 'width' : 'size';
-  const message = `${name} is still at its starting ${stock}, ${size} mm.`;
-  return { kind: 'starting-size', message, at: centre, feature: { kind: 'cutout', id: cutout.id } };
+  return {
+    kind: 'starting-size',
+    name,
+    untyped,
+    sizeMm,
+    at: centre,
+    feature: { kind: 'cutout', id: cutout.id },
+  };
 }
 
 const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
@@ -49,8 +62,9 @@ const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
       const beside = [...edges, ...large.slice(0, index).flatMap((other) => other.loop)];
       const narrow = narrowest(loop, beside, TOLERANCE.narrowStoneMm - TOLERANCE.touchMm);
       if (!narrow || narrow.mm < TOLERANCE.touchMm) return [];
-      const message = `Only ${writeMm(narrow.mm)} mm of stone is left beside the ${name.toLowerCase()}.`;
-      return [{ kind: 'narrow', message, at: narrow.at, feature: { kind: 'cutout', id: cutout.id } }];
+      return [
+        { kind: 'narrow', name, mm: narrow.mm, at: narrow.at, feature: { kind: 'cutout', id: cutout.id } },
+      ];
     });
   });
 

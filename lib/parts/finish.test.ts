@@ -1,5 +1,6 @@
 import { assert, property } from 'fast-check';
 
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { encloses } from '@/lib/geometry/contact';
 import { around, signedArea, sum } from '@/lib/geometry/loop';
@@ -25,7 +26,7 @@ const L = [
 const finished = (job) => finishPiece(pieceOf(job), 20);
 const sizes = ({ parts }) =>
   parts.map(({ box }) => [widthOf(box), heightOf(box)].map((mm) => Math.round(mm * 100) / 100));
-const messages = (job) => finished(job).faults.map(({ message }) => message);
+const messages = (job) => finished(job).faults.map(wordFinding);
 const sink = (alongMm, setbackMm = 90) => ({
   kind: 'sink',
   side: 0,
@@ -238,7 +239,7 @@ describe('cut-outs', () => {
     const doubts = (job) =>
       doubtsOf(finished(job))
         .filter(({ kind }) => kind !== 'guess')
-        .map(({ message }) => message);
+        .map(wordFinding);
     expect(doubts(top(sink(1000, 50)))).toEqual([]);
     expect(doubts(top(sink(1000, 160)))).toEqual(['Only 40 mm of stone is left beside the sink.']);
     expect(doubts(top({ kind: 'hob', side: 0, alongMm: 1000, setbackMm: 55 }))).toEqual([

@@ -1,3 +1,4 @@
+import type { Finding } from '@/lib/drawing/checks/findings';
 import { boxOf } from '@/lib/geometry/box';
 import { encloses } from '@/lib/geometry/contact';
 import { reverseLoop, signedArea } from '@/lib/geometry/loop';
@@ -10,16 +11,16 @@ import { treatCorners } from './corners';
 import { cutoutFaults, placeCutouts } from './cutouts';
 import { applySeams } from './seams';
 import { splashesOf } from './splashes';
-import type { CutEdge, Finding, FinishedPiece, Part, PlacedCutout } from '@/lib/drawing/shapes';
+import type { CutEdge, FinishedPiece, Part, PlacedCutout } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 
 const LEAST_AREA_MM2 = 1;
 
-function loopFault(loop: Span[], winding: 1 | -1, subject: string): Finding | undefined {
+function loopFault(loop: Span[], winding: 1 | -1, finished: boolean): Finding | undefined {
   const at = selfContact(loop);
-  if (at) return { kind: 'crossing', message: `${subject} crosses itself.`, at };
+  if (at) return { kind: 'crossing', finished, at };
   if (winding * signedArea(loop) >= LEAST_AREA_MM2) return undefined;
-  return { kind: 'crossing', message: `${subject} encloses no area.`, at: loop[0]?.from };
+  return { kind: 'no-area', finished, at: loop[0]?.from };
 }
 
 function partsOf(loops: { key: string; edges: CutEdge[] }[], cutouts: PlacedCutout[]): Part[] {
@@ -50,13 +51,13 @@ function finish(piece: Piece, thicknessMm: number): FinishedPiece {
     faults: [...outline.faults, ...faults],
   });
   if (!outline.closed) return unfinished();
-  const unsound = loopFault(sides, winding, 'The outline');
+  const unsound = loopFault(sides, winding, false);
   if (unsound) return unfinished(unsound);
 
   const allowed = applyAllowances(sides);
   const treated = treatCorners(allowed.sides);
   if (sides.some((side) => allowanceOf(side) || side.segment.cornerTreatment)) {
-    const spoilt = loopFault(treated.edges, winding, 'With its allowances, radii and chamfers, the outline');
+    const spoilt = loopFault(treated.edges, winding, true);
     if (spoilt) return unfinished(...allowed.faults, ...treated.faults, spoilt);
   }
 

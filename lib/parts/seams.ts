@@ -1,4 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
+import type { Finding } from '@/lib/drawing/checks/findings';
 import { carrierCrossings, distanceTo } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import { advance, distance, dot, type Point } from '@/lib/geometry/point';
@@ -6,7 +7,7 @@ import { chordOf, line, reverseSpan, type Span } from '@/lib/geometry/span';
 import { spanAcross, splitLoop } from '@/lib/geometry/split-loop';
 import type { Seam } from '@/lib/model/piece';
 
-import type { CutEdge, Finding, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
+import type { CutEdge, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
 import { alongSide, inwardOf, sideById, stationPoint } from '@/lib/drawing/station';
 
 type Loop = { key: string; edges: CutEdge[] };
@@ -82,13 +83,11 @@ export function applySeams(
     if (!cut) {
       const side = sideById(sides, seam.sideId);
       const at = stationPoint(sides, seam);
-      const problem =
-        Math.abs(alongSide(side, at) - chordOf(side) / 2) > chordOf(side) / 2 + TOLERANCE.touchMm
-          ? 'lies beyond the end of that side'
-          : 'runs along an edge or another seam';
+      const beyond =
+        Math.abs(alongSide(side, at) - chordOf(side) / 2) > chordOf(side) / 2 + TOLERANCE.touchMm;
       faults.push({
-        kind: 'misfit',
-        message: `The seam from side ${side.letter} ${problem}.`,
+        kind: beyond ? 'seam-off-side' : 'seam-along-edge',
+        name: side.letter,
         at,
         feature: origin,
       });

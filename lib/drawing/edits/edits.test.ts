@@ -1,5 +1,6 @@
 import { assert, property } from 'fast-check';
 
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { distance } from '@/lib/geometry/point';
 import { chordOf, radiusOf } from '@/lib/geometry/span';
@@ -215,9 +216,7 @@ describe('notches', () => {
       lengths(edited(corrected, remeasureDiagonal(notched.diagonals[0].id, 3010, 'manual'))).slice(4),
     ).toEqual([2320, 620, 3010, 620]);
     expect(
-      finishPiece(edited(corrected, measureSide(idOf(notched, 4), 2130)), 20).faults.map(
-        ({ message }) => message,
-      ),
+      finishPiece(edited(corrected, measureSide(idOf(notched, 4), 2130)), 20).faults.map(wordFinding),
     ).toEqual([
       'A notched side was measured as 3000 mm overall, but the other measurements make it 2820 mm.',
     ]);
@@ -297,7 +296,7 @@ describe('cut-outs', () => {
   test('one typed size leaves the other in doubt', () => {
     const doubts = (...sizes) =>
       doubtsOf(finishPiece(edited(sunk, ...sizes.map((size) => setCutout(sinkId, size))), 20)).map(
-        ({ message }) => message,
+        wordFinding,
       );
     expect(doubts({ widthMm: 580 })).toEqual(['Sink is still at its starting depth, 580 × 400 mm.']);
     expect(doubts({ depthMm: 380 })).toEqual(['Sink is still at its starting width, 500 × 380 mm.']);

@@ -4,6 +4,7 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { CornerAngle, Piece, Segment, Station } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
+import { isMisreading, wordFinding } from '../checks/findings';
 import { drawnBetween, drawnSpans, endOf, isSquare, startOf, windingOf, withSegments } from '../drawn';
 import { solveOutline } from '../solve/solve-outline';
 import { stationAt, stationPoint } from '../station';
@@ -15,8 +16,8 @@ import { withoutBrokenTies } from './broken-ties';
  */
 export function sidesAsShown(piece: Piece): Outcome<Segment[]> {
   const { sides, faults, closed, looseCorner } = solveOutline(piece);
-  const unsettled = faults.find(({ kind }) => kind === 'gap' || kind === 'freed-corner' || kind === 'missed');
-  if (unsettled) return refuse(`Mend this first. ${unsettled.message}`);
+  const unsettled = faults.find(isMisreading);
+  if (unsettled) return refuse(`Mend this first. ${wordFinding(unsettled)}`);
   // A corner that the measurements have fixed is not taken for one drawn by eye.
   const known = closed && looseCorner === undefined;
   return accept(

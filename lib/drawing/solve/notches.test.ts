@@ -1,5 +1,6 @@
 import { array, assert, boolean, double, integer, nat, property } from 'fast-check';
 
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { bearing, cross, distance, towards } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
@@ -18,7 +19,7 @@ const PILLAR = { alongMm: 1300, widthMm: 300, depthMm: 150, outward: false, from
 const idOf = (piece, index) => piece.segments[index].id;
 const sidesOf = (piece) => solveOutline(piece).sides;
 const lengths = (piece) => sidesOf(piece).map((side) => Math.round(chordOf(side) * 100) / 100);
-const doubts = (piece) => doubtsOf(finishPiece(piece, 20)).map(({ message }) => message);
+const doubts = (piece) => doubtsOf(finishPiece(piece, 20)).map(wordFinding);
 const topOf = (width, depth) =>
   pieceOf({ outline: rectangle(2000, 600), measure: [width, depth].map((mm, side) => ({ side, mm })) });
 

@@ -1,5 +1,6 @@
 import { array, assert, boolean, constantFrom, double, integer, nat, property } from 'fast-check';
 
+import { wordFinding } from '@/lib/drawing/checks/findings';
 import { bearing, distance, minus, rotate } from '@/lib/geometry/point';
 import { chordOf, radiusOf } from '@/lib/geometry/span';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
@@ -82,14 +83,16 @@ describe('a measured angle', () => {
 
   test('is a fault when the corners cannot add up', () => {
     const measure = [90, 90, 90, 92].map((degrees, corner) => ({ corner, degrees }));
-    expect(kinds(pieceOf({ outline: rectangle(2000, 600), measure }))).toEqual(['missed']);
+    expect(kinds(pieceOf({ outline: rectangle(2000, 600), measure }))).toEqual(['missed-angle']);
   });
 });
 
 describe('closing', () => {
   test('shows a typo as a gap, and closes once its side is derived', () => {
     const [piece] = piecesOfJob('site-transposed-digits');
-    expect(solveOutline(piece).faults[0].message).toBe('Not closed: the measurements leave a gap of 90 mm.');
+    expect(wordFinding(solveOutline(piece).faults[0])).toBe(
+      'Not closed: the measurements leave a gap of 90 mm.',
+    );
     expect(lengths(solveOutline(edited(piece, clearSide(idOf(piece, 2)))))).toEqual([2340, 600, 2340, 600]);
   });
 
@@ -137,8 +140,8 @@ describe('closing', () => {
       });
     expect(kinds(withSecond(2501))).toEqual([]);
     expect(lengths(solveOutline(withSecond(2501)))).toEqual([2400, 700, 2400, 700]);
-    expect(kinds(withSecond(2520))).toContain('missed');
-    expect(kinds(withSecond(5200))).toContain('missed');
+    expect(kinds(withSecond(2520))).toContain('missed-diagonal');
+    expect(kinds(withSecond(5200))).toContain('missed-diagonal');
   });
 });
 
@@ -164,7 +167,7 @@ describe('an arc', () => {
       ok: false,
       reason: expect.stringContaining('between 600 and'),
     });
-    expect(kinds(edited(top, setRadius(front, 600), measureSide(front, 1300)))).toEqual(['misfit']);
+    expect(kinds(edited(top, setRadius(front, 600), measureSide(front, 1300)))).toEqual(['arc-misfit']);
   });
 });
 

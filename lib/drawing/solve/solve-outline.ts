@@ -30,7 +30,7 @@ const NOTHING_DRAWN: SolvedOutline = {
   winding: -1,
   closed: false,
   diagonals: [],
-  faults: [{ kind: 'empty', message: 'Not closed: nothing is drawn yet.' }],
+  faults: [{ kind: 'empty' }],
 };
 
 /** The start of an open outline is no corner, and nor are the two points of a circle. */

@@ -1,3 +1,4 @@
+import { isFault } from '@/lib/drawing/checks/findings';
 import type { ListedPiece } from '@/lib/parts/cut-list';
 import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
 import type { Box } from '@/lib/geometry/box';
@@ -9,7 +10,7 @@ import { writeParts, writeSplashNumbers } from '../labels/dimensions';
 import { dotGrid } from './dot-grid';
 import { createDrafter, type Labelled } from '../labels/drafter';
 import { labelFeature } from './editor-labels';
-import { drawFindings, drawHandles, drawMeasurements, isFault, type Emphasis } from './editor-marks';
+import { drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
 import { sameFeature } from './pick';
 import { boxOfFrame } from '../core/screen-spans';
 import { drawStone, fenceStone, sideOnScreen, type Scope } from '../core/stone';

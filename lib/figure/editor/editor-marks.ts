@@ -1,4 +1,5 @@
-import type { Feature, Finding } from '@/lib/drawing/shapes';
+import { isFault, type Finding } from '@/lib/drawing/checks/findings';
+import type { Feature } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
 import { advance, type Point } from '@/lib/geometry/point';
 import { chordOf, directionAt, line, type Span } from '@/lib/geometry/span';
@@ -11,7 +12,6 @@ import { toScreen } from '../core/viewport';
 
 export type Emphasis = { selected?: Feature; findings: readonly Finding[] };
 
-const DOUBTS: Finding['kind'][] = ['guess', 'guessed-curve', 'guessed-corner', 'starting-size', 'narrow'];
 const [CORNER, HANDLE, FAULT_RING] = [2.5, 5, 10];
 /** Corner handles nearer together than this would hide the outline. */
 const CROWDED = 9;
@@ -22,8 +22,6 @@ function encircle({ drafter }: Scope, nib: Nib, at: Point, radius: number): void
   drafter.pen.ring(nib, at, radius);
   drafter.avoid(line(advance(at, LEVEL, -radius), advance(at, LEVEL, radius)), 2 * radius);
 }
-
-export const isFault = ({ kind }: Finding): boolean => !DOUBTS.includes(kind);
 
 /** The lines on screen that stand for a feature. For a corner, the start of each side that meets there. */
 export function spansOf({ view, finished }: Scope, { kind, id }: Feature): Span[] {

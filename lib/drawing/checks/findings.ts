@@ -1,0 +1,87 @@
+import { LIMITS } from '@/constants/limits';
+import type { Point } from '@/lib/geometry/point';
+import { writeDegrees } from '@/lib/units/angle';
+import { writeCount, writeMm } from '@/lib/units/length';
+
+import type { Feature } from '../shapes';
+
+/** `name` is what the drawing calls it: a side's letter, a corner's two letters, "Sink 2". */
+type Named = { name: string };
+type Length = { mm: number };
+type Miss = { entered: number; found: number };
+
+const mm = (length: number): string => `${writeMm(length)} mm`;
+const degrees = (angle: number): string => `${writeDegrees(angle)}°`;
+const outline = ({ finished }: { finished: boolean }): string =>
+  finished ? 'With its allowances, radii and chamfers, the outline' : 'The outline';
+
+/** Each kind of fault, with its figures and its sentence. A fault blocks quoting and export. */
+const FAULTS = {
+  empty: () => 'Not closed: nothing is drawn yet.',
+  open: (f: Length) => `Not closed: the ends of the outline are ${mm(f.mm)} apart.`,
+  gap: (f: Length) => `Not closed: the measurements leave a gap of ${mm(f.mm)}.`,
+  crossing: (f: { finished: boolean }) => `${outline(f)} crosses itself.`,
+  'no-area': (f: { finished: boolean }) => `${outline(f)} encloses no area.`,
+  'freed-corner': (f: Named & { held: number; found: number }) =>
+    `Corner ${f.name} comes out at ${degrees(f.found)}, not ${degrees(f.held)}. Check for a mistyped length, or confirm the angle.`,
+  'missed-angle': (f: Named & Miss) =>
+    `Corner ${f.name} was measured as ${degrees(f.entered)}, but the other measurements make it ${degrees(f.found)}.`,
+  'missed-diagonal': (f: Miss) =>
+    `A diagonal was measured as ${mm(f.entered)}, but the other measurements make it ${mm(f.found)}.`,
+  'missed-overall': (f: Miss) =>
+    `A notched side was measured as ${mm(f.entered)} overall, but the other measurements make it ${mm(f.found)}.`,
+  'side-too-long': (f: Named & Length) =>
+    `Side ${f.name} works out at ${mm(f.mm)}, over the ${writeCount(LIMITS.maxLengthMm)} mm limit.`,
+  'side-no-length': (f: Named) => `Side ${f.name} works out with no length.`,
+  'arc-misfit': (f: Named & Length & { radiusMm: number }) =>
+    `Side ${f.name} spans ${mm(f.mm)}, too far for its radius of ${mm(f.radiusMm)}.`,
+  'allowance-misfit': (f: Named & Length & { side: string }) =>
+    `The allowance of ${mm(f.mm)} on side ${f.name} does not fit side ${f.side}.`,
+  'treatment-misfit': (f: Named & Length & { treatment: string; side: string; sideMm: number }) =>
+    `The ${f.treatment} at corner ${f.name} does not fit: ${
+      Number.isFinite(f.mm)
+        ? `${mm(f.mm)} would come off side ${f.side}, which is ${mm(f.sideMm)} long`
+        : 'it needs two straight sides that meet'
+    }.`,
+  'seam-off-side': (f: Named) => `The seam from side ${f.name} lies beyond the end of that side.`,
+  'seam-along-edge': (f: Named) => `The seam from side ${f.name} runs along an edge or another seam.`,
+  'cutout-on-edge': (f: Named) => `${f.name} reaches the edge of the stone.`,
+  'cutout-outside': (f: Named) => `${f.name} lies outside the stone.`,
+  'cutout-on-seam': (f: Named) => `${f.name} touches a seam.`,
+  'cutouts-touch': (f: Named & { other: string }) => `${f.name} touches the ${f.other.toLowerCase()}.`,
+};
+
+/** A doubt deserves a second look, and blocks nothing. */
+const DOUBTS = {
+  guess: (f: Named & Length) => `Side ${f.name} (${mm(f.mm)}) has not been measured.`,
+  'guessed-curve': (f: Named & { radiusMm: number }) =>
+    `The curve of side ${f.name} (R${writeMm(f.radiusMm)}) has not been measured.`,
+  'guessed-corner': (f: Named & { degrees: number }) =>
+    `Corner ${f.name} (${degrees(f.degrees)}) is still a guess. Measure its angle, or a diagonal.`,
+  'starting-size': (f: Named & { untyped: 'size' | 'width' | 'depth'; sizeMm: number[] }) =>
+    `${f.name} is still at its starting ${f.untyped}, ${f.sizeMm.length > 1 ? '' : 'Ø'}${f.sizeMm.map((size) => writeMm(size)).join(' × ')} mm.`,
+  narrow: (f: Named & Length) => `Only ${mm(f.mm)} of stone is left beside the ${f.name.toLowerCase()}.`,
+};
+
+const SENTENCES = { ...FAULTS, ...DOUBTS };
+
+type Figures = {
+  [K in keyof typeof SENTENCES]: (typeof SENTENCES)[K] extends (f: infer F) => string ? F : never;
+};
+
+/** What a check found on a piece: a kind, a place, and the figures that the kind's sentence takes. */
+export type Finding<K extends keyof Figures = keyof Figures> = {
+  [P in K]: { kind: P; at?: Point; feature?: Feature } & Figures[P];
+}[K];
+
+export const isFault = ({ kind }: Finding): boolean => kind in FAULTS;
+
+/** The measurements disagree, so one of them may be mistyped. */
+export const isMisreading = ({ kind }: Finding): boolean =>
+  kind === 'gap' || kind.startsWith('freed-') || kind.startsWith('missed-');
+
+/** A sentence with the figures, without the piece's name. */
+export function wordFinding<K extends keyof Figures>(finding: Finding<K>): string {
+  const sentences: { [P in keyof Figures]: (figures: Figures[P]) => string } = SENTENCES;
+  return sentences[finding.kind](finding);
+}
