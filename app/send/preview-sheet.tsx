@@ -15,7 +15,7 @@ import type { Project } from '@/lib/model/project';
 
 import { FileEntry } from './file-entry';
 import { Overview } from './overview';
-import { usePacked } from './use-packed';
+import { usePacked } from './use-package';
 
 /** More would hold too many pictures in memory; each can still be opened. */
 const PICTURES_SHOWN = 8;

@@ -24,8 +24,7 @@ import { writeAmount, writeCurrencySign, writeMeasure } from '@/lib/units/money-
 import { Deliveries, DeliverySheet } from './deliveries';
 import { Overview } from './overview';
 import { PreviewSheet } from './preview-sheet';
-import { useOfferedItems } from './use-offered-items';
-import { usePacker } from './use-packer';
+import { useOfferedItems, usePacker } from './use-package';
 
 function Headline({ caption, value }: { caption: string; value: string }): ReactNode {
   return (

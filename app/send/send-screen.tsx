@@ -36,9 +36,7 @@ import { writeMoney } from '@/lib/units/money-display';
 import { Doubts } from './doubts';
 import { ItemEntry } from './item-entry';
 import { PreviewSheet } from './preview-sheet';
-import { useOfferedItems } from './use-offered-items';
-import { usePacked } from './use-packed';
-import { usePacker } from './use-packer';
+import { useOfferedItems, usePacked, usePacker } from './use-package';
 import { useSendQuestions } from './use-send-questions';
 
 const RECIPIENTS: Choice<Recipient>[] = [

@@ -21,7 +21,7 @@ const CSS = `${RUNNING_HEAD_CSS}
 .document .legend .serif { font-size: 14pt; line-height: 1; font-weight: bold; color: ${tint.ink}; }
 .document .legend .words { flex: 1; min-width: 0; }`;
 
-function plate({ number, photo, jpeg }: ListedPhoto): Html {
+function photoBlock({ number, photo, jpeg }: ListedPhoto): Html {
   const mmPerPx = Math.min(FRAME_MM.width / photo.widthPx, FRAME_MM.height / photo.heightPx);
   const [width, height] = [photo.widthPx, photo.heightPx].map((px) => (px * mmPerPx).toFixed(1));
   // Inline, since iOS prints no image from a file. Base64 has nothing to escape.
@@ -49,10 +49,10 @@ function paginate(photos: readonly ListedPhoto[]): ListedPhoto[][] {
 }
 
 export function photoList(parties: Parties, photos: readonly ListedPhoto[]): PrintJob {
-  const leaves = paginate(photos).map((page) => {
+  const pages = paginate(photos).map((page) => {
     const numbers = page.map(({ number }) => number).join(', ');
     const caption = `Photo list · ${numbers} of ${parties.project.photos.length}`;
-    return html`<div class="leaf">${runningHead(parties, caption)}${page.map(plate)}</div>`;
+    return html`<div class="leaf">${runningHead(parties, caption)}${page.map(photoBlock)}</div>`;
   });
-  return a4Document({ title: 'Photo list', css: CSS, body: html`${leaves}` });
+  return a4Document({ title: 'Photo list', css: CSS, body: html`${pages}` });
 }

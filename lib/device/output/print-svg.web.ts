@@ -1,13 +1,29 @@
-import { stepsOf } from './print-path';
+import svgpath from 'svgpath';
+
 import { scaleOf, type Pdf } from './print-pdf.web';
 import { writeLine } from './print-words.web';
 
+/** A PDF has only moves, lines, cubic curves and closes. */
+function stepsOf(path: string, { a, b, c, d, e, f }: DOMMatrix): Parameters<Pdf['path']>[0] {
+  const steps: ReturnType<typeof stepsOf> = [];
+  const onPage = svgpath(path).unarc().matrix([a, b, c, d, e, f]).abs();
+  onPage.iterate(([letter, ...to], _, x, y) => {
+    if (letter === 'H') steps.push({ op: 'l', c: [...to, y] });
+    else if (letter === 'V') steps.push({ op: 'l', c: [x, ...to] });
+    else steps.push({ op: letter === 'Z' ? 'h' : letter.toLowerCase(), c: to });
+  });
+  return steps;
+}
+
 function drawPath(pdf: Pdf, path: Element, toPage: DOMMatrix): void {
   const read = (name: string, usual = ''): string => path.getAttribute(name) ?? usual;
-  const [steps, fill, stroke] = [stepsOf(read('d')), read('fill').replace('none', ''), read('stroke')];
+  const [steps, fill, stroke] = [
+    stepsOf(read('d'), toPage),
+    read('fill').replace('none', ''),
+    read('stroke'),
+  ];
   if (steps.length === 0 || !(fill || stroke)) return;
   const [scale, opacity] = [scaleOf(toPage), Number(read('opacity', '1'))];
-  const { a, b, c, d, e, f } = toPage;
   pdf.saveGraphicsState();
   if (opacity < 1) pdf.setGState(new pdf.GState({ opacity, 'stroke-opacity': opacity }));
   if (fill) pdf.setFillColor(fill);
@@ -21,12 +37,7 @@ function drawPath(pdf: Pdf, path: Element, toPage: DOMMatrix): void {
       0,
     );
   }
-  pdf.path(
-    steps.map(({ op, points }) => ({
-      op,
-      c: points.flatMap(({ x, y }) => [a * x + c * y + e, b * x + d * y + f]),
-    })),
-  );
+  pdf.path(steps);
   if (!fill) pdf.stroke();
   else if (stroke) pdf.fillStrokeEvenOdd();
   else pdf.fillEvenOdd();

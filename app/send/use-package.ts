@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { Item } from '@/lib/data/sending/items';
-import type { Packed, Packer } from '@/lib/data/sending/packer';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useRows } from '@/components/records/use-rows';
+import { offeredItems, type Item, type OfferedItem } from '@/lib/data/sending/items';
+import { createPacker, type Packed, type Packer } from '@/lib/data/sending/packer';
 import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
+import type { PricedQuote } from '@/lib/quote/price-quote';
 
 /** Makes the items' files ahead of Send, one after another, so that sizes and failures show before it. */
 export function usePacked(
@@ -32,4 +35,17 @@ export function usePacked(
     };
   }, [packer, project, wanted, audience, focused]);
   return packed;
+}
+
+/** A packer for as long as the screen is open, with what it is doing now. */
+export function usePacker(projectId: string): { packer: Packer; progress?: string } {
+  const dispatch = useAppDispatch();
+  const [step, setStep] = useState<string>();
+  const [packer] = useState(() => dispatch(createPacker(projectId, setStep)));
+  return { packer, progress: step && `Making ${step}…` };
+}
+
+export function useOfferedItems(project: Project, priced: PricedQuote): OfferedItem[] {
+  const { rows = [] } = useRows('sketches');
+  return offeredItems(project, priced, rows.filter(({ projectId }) => projectId === project.id).length);
 }
