@@ -109,6 +109,8 @@ export const pieceSchema = descriptionSchema.extend({
   regular: z.boolean().optional(),
   segments: z.array(segmentSchema),
   diagonals: z.array(diagonalSchema),
+  /** A spare tape pull that the outline is held against. It changes no shape. */
+  checkMeasure: diagonalSchema.pick({ cornerIds: true, measuredMm: true, source: true }).optional(),
   cutouts: z.array(cutoutSchema),
   seams: z.array(seamSchema),
 });

@@ -22,6 +22,8 @@ export const projectSchema = z.object({
   /** Goes up with every drawing change, so that a delivery can tell whether it is out of date. */
   drawingRevision: z.int(),
   pieces: z.array(pieceSchema),
+  /** The key of each doubt that the user has accepted. A key holds the doubt's figures. */
+  acceptedDoubts: z.array(z.string()).optional(),
   photos: z.array(photoSchema),
   slabPhotos: z.array(slabPhotoSchema),
   quoteLines: z.array(quoteLineSchema),

@@ -2,6 +2,19 @@ import { z } from 'zod';
 
 import { decimalField } from './fields';
 
+/** What the shop can cut and carry. 0 turns a rule off. */
+const shopRulesSchema = z.object({
+  /** The least stone beside a sink or hob, and anywhere else. */
+  besideCutoutMm: z.number().default(50),
+  narrowMm: z.number().default(20),
+  insideRadiusMm: z.number().default(5),
+  seamToCutoutMm: z.number().default(150),
+  slabLengthMm: z.number().default(3200),
+  slabWidthMm: z.number().default(1600),
+  heavyKg: z.number().default(200),
+  smallMm: z.number().default(300),
+});
+
 export const settingsSchema = z.object({
   companyName: z.string(),
   companyAddress: z.string(),
@@ -14,6 +27,7 @@ export const settingsSchema = z.object({
   /** In per cent. */
   defaultTaxRate: decimalField,
   quoteValidDays: z.int(),
+  shopRules: shopRulesSchema.prefault({}),
   laserDeviceId: z.string().optional(),
   laserDeviceName: z.string().optional(),
   /** What the next splash, allowance, radius or chamfer starts from. */
@@ -26,6 +40,7 @@ export const settingsSchema = z.object({
   }),
 });
 
+export type ShopRules = z.infer<typeof shopRulesSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const FRESH_SETTINGS: Settings = {
@@ -38,5 +53,6 @@ export const FRESH_SETTINGS: Settings = {
   currency: 'EUR',
   defaultTaxRate: '0',
   quoteValidDays: 30,
+  shopRules: shopRulesSchema.parse({}),
   lastUsed: { splashMm: 100, overhangMm: 20, fittingGapMm: 3, radiusMm: 10, chamferMm: 20 },
 };
