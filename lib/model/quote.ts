@@ -37,6 +37,8 @@ export const quoteLineSchema = z.object({
   unit: unitSchema,
   /** Absent while the line is unpriced. */
   unitPrice: decimalField.optional(),
+  /** That of a price typed on the line. */
+  currency: z.string().optional(),
   overridden: z.boolean(),
 });
 

@@ -23,8 +23,8 @@ function putLine(project: Project, line: QuoteLine): Outcome<Project> {
 
 const changeLine =
   (lineId: string, change: (line: QuoteLine, project: Project) => QuoteLine): QuoteEdit =>
-  (project, { prices }) => {
-    const line = pricedLines(project, prices).find(({ id }) => id === lineId);
+  (project, { prices, settings }) => {
+    const line = pricedLines(project, prices, settings.currency).find(({ id }) => id === lineId);
     return line
       ? putLine(project, change(storedLine(line), project))
       : refuse('This line is no longer in the quote.');
@@ -36,24 +36,34 @@ export const overrideQuantity = (lineId: string, quantity: string): QuoteEdit =>
 export const resetQuantity = (lineId: string): QuoteEdit =>
   changeLine(lineId, (line) => ({ ...line, overridden: false }));
 
+/** The price list is in today's currency, so a quote saved in another takes nothing from it. */
+const fromPriceList = (edit: QuoteEdit): QuoteEdit => (project, tariff) => {
+  const [own, listed] = [project.quote?.currency, tariff.settings.currency];
+  return own && own !== listed
+    ? refuse(`This quote is in ${own} and the price list is in ${listed}. Update the quote first.`)
+    : edit(project, tariff);
+};
+
 export const chooseType = (lineId: string, type: WorkingType): QuoteEdit =>
-  changeLine(lineId, (line, { material }) => withType(line, type, material));
+  fromPriceList(changeLine(lineId, (line, { material }) => withType(line, type, material)));
 
 /** A second line on one of the drawing's quantities, such as sealing on top of the material. */
 export const addFurtherLine =
   (lineId: string, type: WorkingType): QuoteEdit =>
-  (project) =>
-    putLine(project, withType(blankLine(lineId, project.id, type.appliesTo), type, project.material));
+  fromPriceList((project) =>
+    putLine(project, withType(blankLine(lineId, project.id, type.appliesTo), type, project.material)));
 
 /** A manual line at a price of its own no longer follows its working type. */
 export const putManualLine =
   (lineId: string, fields: ManualFields): QuoteEdit =>
-  (project, { prices }) => {
-    const old = pricedLines(project, prices).find(({ id }) => id === lineId);
+  (project, { prices, settings }) => {
+    const old = pricedLines(project, prices, settings.currency).find(({ id }) => id === lineId);
     const type = prices.find(({ id }) => id === fields.workingTypeId);
     const follows = type?.unit === fields.unit && (old?.unitPrice ?? type.price) === fields.unitPrice;
     const line = { ...blankLine(lineId, project.id, 'manual'), ...fields };
-    return putLine(project, follows ? line : { ...line, workingTypeId: undefined });
+    const currency = project.quote?.currency ?? settings.currency;
+    if (!follows) return putLine(project, { ...line, workingTypeId: undefined, currency });
+    return old ? putLine(project, line) : fromPriceList(() => putLine(project, line))(project, { prices, settings });
   };
 
 export const removeLine =

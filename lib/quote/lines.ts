@@ -39,8 +39,10 @@ export const withType = (line: QuoteLine, type: WorkingType | undefined, materia
 /** A saved quote that still matches its drawing takes nothing from the price list. */
 const isSettled = ({ quote }: Project): boolean => quote?.stale === false;
 
-function withPrice(line: QuoteLine, project: Project, types: readonly WorkingType[]): QuoteLine {
-  if (isSettled(project) || (line.appliesTo === 'manual' && !line.workingTypeId)) return line;
+function withPrice(line: QuoteLine, project: Project, types: readonly WorkingType[], listCurrency: string): QuoteLine {
+  const currency = project.quote?.currency ?? listCurrency;
+  if ((line.currency ?? currency) !== currency) return { ...line, unitPrice: undefined };
+  if (isSettled(project) || currency !== listCurrency || (line.appliesTo === 'manual' && !line.workingTypeId)) return line;
   const type = isAutomatic(line)
     ? automaticType(line, types, project.material)
     : types.find(({ id }) => id === line.workingTypeId);
@@ -54,7 +56,7 @@ function withTotal(line: QuoteLine, drawn?: string): PricedLine {
 }
 
 /** The lines as they stand now: the drawing's quantities, under whatever the user has changed or saved. */
-export function pricedLines(project: Project, prices: readonly WorkingType[]): PricedLine[] {
+export function pricedLines(project: Project, prices: readonly WorkingType[], listCurrency: string): PricedLine[] {
   const pieces = finishPieces(project);
   const storedOf = (kind: AppliesTo): QuoteLine[] =>
     project.quoteLines.filter(({ appliesTo }) => appliesTo === kind);
@@ -66,12 +68,12 @@ export function pricedLines(project: Project, prices: readonly WorkingType[]): P
     const automatic = stored.find(isAutomatic) ?? (wanted ? blankLine(kind, project.id, kind) : undefined);
     return [...(automatic ? [automatic] : []), ...stored.filter((line) => !isAutomatic(line))]
       .filter(({ overridden }) => overridden || Number(drawn) > 0)
-      .map((line) => withTotal(withPrice(line, project, types), drawn));
+      .map((line) => withTotal(withPrice(line, project, types, listCurrency), drawn));
   });
   const manualTypes = typesOfKind(prices, 'manual');
   return [
     ...drawnLines,
-    ...storedOf('manual').map((line) => withTotal(withPrice(line, project, manualTypes))),
+    ...storedOf('manual').map((line) => withTotal(withPrice(line, project, manualTypes, listCurrency))),
   ];
 }
 

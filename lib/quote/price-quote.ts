@@ -26,7 +26,7 @@ function standingOf(quote: Quote | undefined, offer: string): PricedQuote['stand
 }
 
 export function priceQuote(project: Project, { prices, settings }: Tariff): PricedQuote {
-  const lines = pricedLines(project, prices);
+  const lines = pricedLines(project, prices, settings.currency);
   const currency = project.quote?.currency ?? settings.currency;
   const taxRate = project.quote?.taxRate ?? settings.defaultTaxRate;
   const subtotal = lines.reduce((total, line) => total.plus(line.total), new Big(0));

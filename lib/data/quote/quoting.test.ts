@@ -171,3 +171,25 @@ test('a quote that has run out is renewed by saving, unless it was accepted', as
   must(dispatch(markAccepted(projectId)));
   expect(needsSaving(project(), priced(), new Date('2028-01-01'))).toBe(false);
 });
+
+test('two currencies never meet in one sum', async () => {
+  const { dispatch, projectId, save, price, priced, draw, side, line, edit } = await start();
+  must(dispatch(saveManualLine(projectId, DISCOUNT, 'discount')));
+  save();
+  dispatch(settingsChanged({ currency: 'CZK' }));
+  const [mitre, sealing] = [price('mitre45', '', '1100'), price('straight', 'Sealing', '250')];
+  const fitting = price('manual', 'Fitting', '5000');
+  draw(setEdge(side(1), 'mitre45', 100));
+  expect(line('mitre45').unitPrice).toBeUndefined();
+  for (const action of [
+    editQuote(projectId, chooseType('mitre45', mitre)),
+    addTypeLine(projectId, sealing),
+    saveManualLine(projectId, { ...DISCOUNT, unitPrice: fitting.price, workingTypeId: fitting.id }),
+  ])
+    expect(dispatch(action).reason).toMatch(/in EUR and the price list is in CZK/);
+  expect(priced()).toMatchObject({ currency: 'EUR', subtotal: '388.00' });
+
+  edit(updatePrices);
+  expect([priced().currency, line('mitre45').total]).toEqual(['CZK', '660.00']);
+  expect(line('discount').unitPrice).toBeUndefined();
+});
