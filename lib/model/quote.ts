@@ -10,8 +10,11 @@ const appliesToSchema = z.enum([
   'curved',
   'polished',
   'backsplash',
+  'splashEdge',
   'cutout',
+  'undermount',
   'hole',
+  'socket',
   'manual',
 ]);
 
@@ -21,6 +24,13 @@ export const workingTypeSchema = z.object({
   unit: unitSchema,
   appliesTo: appliesToSchema,
   price: decimalField,
+  /** The stone and the edge profile that the price is for. With no material or thickness it is for any. */
+  material: z.string().optional(),
+  thicknessMm: z.number().optional(),
+  profile: z.string().optional(),
+  /** An area price either adds waste, or is for a whole slab of this usable length and width. */
+  wastePercent: decimalField.optional(),
+  slabMm: z.tuple([z.number(), z.number()]).optional(),
 });
 
 /** Stored once the user has changed the line or saved the quote. Until then it follows from the drawing. */

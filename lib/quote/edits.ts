@@ -37,21 +37,23 @@ export const resetQuantity = (lineId: string): QuoteEdit =>
   changeLine(lineId, (line) => ({ ...line, overridden: false }));
 
 /** The price list is in today's currency, so a quote saved in another takes nothing from it. */
-const fromPriceList = (edit: QuoteEdit): QuoteEdit => (project, tariff) => {
-  const [own, listed] = [project.quote?.currency, tariff.settings.currency];
-  return own && own !== listed
-    ? refuse(`This quote is in ${own} and the price list is in ${listed}. Update the quote first.`)
-    : edit(project, tariff);
-};
+const fromPriceList =
+  (edit: QuoteEdit): QuoteEdit =>
+  (project, tariff) => {
+    const [own, listed] = [project.quote?.currency, tariff.settings.currency];
+    return own && own !== listed
+      ? refuse(`This quote is in ${own} and the price list is in ${listed}. Update the quote first.`)
+      : edit(project, tariff);
+  };
 
 export const chooseType = (lineId: string, type: WorkingType): QuoteEdit =>
   fromPriceList(changeLine(lineId, (line, { material }) => withType(line, type, material)));
 
 /** A second line on one of the drawing's quantities, such as sealing on top of the material. */
-export const addFurtherLine =
-  (lineId: string, type: WorkingType): QuoteEdit =>
+export const addFurtherLine = (lineId: string, type: WorkingType): QuoteEdit =>
   fromPriceList((project) =>
-    putLine(project, withType(blankLine(lineId, project.id, type.appliesTo), type, project.material)));
+    putLine(project, withType(blankLine(lineId, project.id, type.appliesTo), type, project.material)),
+  );
 
 /** A manual line at a price of its own no longer follows its working type. */
 export const putManualLine =
@@ -63,7 +65,9 @@ export const putManualLine =
     const line = { ...blankLine(lineId, project.id, 'manual'), ...fields };
     const currency = project.quote?.currency ?? settings.currency;
     if (!follows) return putLine(project, { ...line, workingTypeId: undefined, currency });
-    return old ? putLine(project, line) : fromPriceList(() => putLine(project, line))(project, { prices, settings });
+    return old
+      ? putLine(project, line)
+      : fromPriceList(() => putLine(project, line))(project, { prices, settings });
   };
 
 export const removeLine =

@@ -15,8 +15,19 @@ export const KINDS: Record<AppliesTo, { name: string; unit: Unit; counts: string
   curved: { name: 'Curved cut', unit: 'm', counts: 'Curved sides and rounded corners.' },
   polished: { name: 'Polishing', unit: 'm', counts: 'Polished edges, on top of their cut.' },
   backsplash: { name: 'Back splash', unit: 'm2', counts: 'Length × height of each back splash.' },
-  cutout: { name: 'Sink and hob cut-outs', unit: 'piece', counts: 'Each sink and hob cut-out.' },
+  splashEdge: {
+    name: 'Splash edge polishing',
+    unit: 'm',
+    counts: 'The polished top and ends of each back splash.',
+  },
+  cutout: { name: 'Sink and hob cut-outs', unit: 'piece', counts: 'Each inset sink and hob.' },
+  undermount: {
+    name: 'Undermount sink cut-outs',
+    unit: 'piece',
+    counts: 'Each undermount sink, with its edge polished.',
+  },
   hole: { name: 'Holes', unit: 'piece', counts: 'Each round hole.' },
+  socket: { name: 'Socket cut-outs', unit: 'piece', counts: 'Each socket in a back splash.' },
   manual: {
     name: 'Manual line',
     unit: 'piece',

@@ -39,10 +39,16 @@ export const withType = (line: QuoteLine, type: WorkingType | undefined, materia
 /** A saved quote that still matches its drawing takes nothing from the price list. */
 const isSettled = ({ quote }: Project): boolean => quote?.stale === false;
 
-function withPrice(line: QuoteLine, project: Project, types: readonly WorkingType[], listCurrency: string): QuoteLine {
+function withPrice(
+  line: QuoteLine,
+  project: Project,
+  types: readonly WorkingType[],
+  listCurrency: string,
+): QuoteLine {
   const currency = project.quote?.currency ?? listCurrency;
   if ((line.currency ?? currency) !== currency) return { ...line, unitPrice: undefined };
-  if (isSettled(project) || currency !== listCurrency || (line.appliesTo === 'manual' && !line.workingTypeId)) return line;
+  if (isSettled(project) || currency !== listCurrency || (line.appliesTo === 'manual' && !line.workingTypeId))
+    return line;
   const type = isAutomatic(line)
     ? automaticType(line, types, project.material)
     : types.find(({ id }) => id === line.workingTypeId);
@@ -56,7 +62,11 @@ function withTotal(line: QuoteLine, drawn?: string): PricedLine {
 }
 
 /** The lines as they stand now: the drawing's quantities, under whatever the user has changed or saved. */
-export function pricedLines(project: Project, prices: readonly WorkingType[], listCurrency: string): PricedLine[] {
+export function pricedLines(
+  project: Project,
+  prices: readonly WorkingType[],
+  listCurrency: string,
+): PricedLine[] {
   const pieces = finishPieces(project);
   const storedOf = (kind: AppliesTo): QuoteLine[] =>
     project.quoteLines.filter(({ appliesTo }) => appliesTo === kind);

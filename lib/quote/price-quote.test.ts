@@ -86,7 +86,15 @@ test('a quantity is traced to its pieces and sides', () => {
 
 test('polishing has a line only when it has a price; other work has one regardless', () => {
   const { lines, total } = priceQuote(projectOfJob('parts-kitchen'), tariffOf({}));
-  expect(lines.map(({ appliesTo }) => appliesTo)).toEqual(DRAWN_KINDS.filter((kind) => kind !== 'polished'));
+  expect(lines.map(({ appliesTo }) => appliesTo)).toEqual([
+    'area',
+    'straight',
+    'mitre45',
+    'curved',
+    'backsplash',
+    'cutout',
+    'hole',
+  ]);
   expect(total).toBe('0.00');
 });
 

@@ -51,6 +51,9 @@ const TERMS: Record<DrawnKind, (finished: FinishedPiece) => Term[]> = {
     })),
   cutout: cutoutsWhere(false),
   hole: cutoutsWhere(true),
+  splashEdge: () => [],
+  undermount: () => [],
+  socket: () => [],
 };
 
 /** A piece at fault adds nothing: its figures would be wrong. */
