@@ -42,14 +42,12 @@ export function PieceSheet({ piece: { id, projectId, name, note }, onClose }: Pr
   return (
     <Sheet title="Piece" onClose={onClose}>
       <SavingBox
-        eager
         label="Name"
         value={name}
         selectTextOnFocus
         save={(typed) => dispatch(namePiece(projectId, id, typed))}
       />
       <SavingBox
-        eager
         multiline
         label="Note for production"
         placeholder="Undermount sink, edge profile, drip groove"

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/components/records/store-hooks';
 import { EMAIL_INPUT } from '@/components/ui/text-inputs';
 import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { Unopened } from '@/components/records/unopened';
-import { useDiscardGuard } from '@/components/records/use-discard-guard';
+import { useDiscardGuard, useDraft } from '@/components/records/use-draft';
 import { useRecord } from '@/components/records/use-record';
 import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/library/clients';
 import type { Client } from '@/lib/model/client';
@@ -20,25 +20,25 @@ const FIELDS: ({ field: keyof ClientFields } & TextBoxProps)[] = [
   { field: 'notes', label: 'Notes', multiline: true },
 ];
 
+const BLANK = { name: '', company: '', phone: '', email: '', notes: '' };
+
 type Props = { stored?: Client; navigation: RouteProps<'ClientForm'>['navigation'] };
 
 function ClientForm({ stored, navigation }: Props): ReactNode {
   const clientId = stored?.id;
   const dispatch = useAppDispatch();
-  const [typed, setTyped] = useState<ClientFields>(stored ?? { name: '' });
+  const draft = useDraft(`client:${clientId ?? 'new'}`, { ...BLANK, ...stored });
   const [tried, setTried] = useState(false);
-
-  const changed = FIELDS.some(({ field }) => (typed[field] ?? '').trim() !== (stored?.[field] ?? ''));
-  const { isDone, leave } = useDiscardGuard(changed, 'Leave without saving?');
+  const { isDone, leave } = useDiscardGuard(draft, 'Leave without saving?');
 
   const faultOf = (field: keyof ClientFields): string | undefined => {
-    const read = CLIENT_READERS[field](typed[field] ?? '');
+    const read = CLIENT_READERS[field](draft.fields[field]);
     return tried && !read.ok ? read.reason : undefined;
   };
   const save = (): void => {
     if (isDone()) return;
-    setTried(true);
-    const client = dispatch(saveClient(typed, clientId));
+    const client = dispatch(saveClient(draft.latest(), clientId));
+    setTried(!client.ok);
     if (!client.ok) return;
     leave(() =>
       clientId ? navigation.goBack() : navigation.replace('Client', { clientId: client.value.id }),
@@ -55,9 +55,9 @@ function ClientForm({ stored, navigation }: Props): ReactNode {
           key={field}
           {...box}
           autoFocus={field === 'name' && !clientId}
-          value={typed[field] ?? ''}
+          value={draft.fields[field]}
           fault={faultOf(field)}
-          onChangeText={(text) => setTyped((fields) => ({ ...fields, [field]: text }))}
+          onChangeText={(text) => draft.change({ [field]: text })}
         />
       ))}
     </Page>

@@ -7,7 +7,7 @@ import { Picker } from '@/components/ui/picker';
 import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { TextBox } from '@/components/ui/text-box';
-import { useDiscardGuard } from '@/components/records/use-discard-guard';
+import { useDiscardGuard, useDraft } from '@/components/records/use-draft';
 import { Words } from '@/components/ui/words';
 import { checkUnused, deleteWorkingType, saveWorkingType } from '@/lib/data/quote/price-list';
 import type { WorkingType } from '@/lib/model/quote';
@@ -35,19 +35,20 @@ export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>):
   const currency = useAppSelector((state) => state.settings.currency);
   const [old] = useState(prices.find(({ id }) => id === route.params.workingTypeId));
   const [start] = useState(old ?? nextEntry(prices));
-  const [entry, setEntry] = useState<PriceEntry>(start);
+  const draft = useDraft<PriceEntry>(`price:${old?.id ?? 'new'}`, start);
+  const entry = draft.fields;
   const [faults, setFaults] = useState<{ name?: string; price?: string }>({});
-  const changed = entry.name !== start.name || entry.price !== start.price;
-  const { isDone, leave } = useDiscardGuard(changed, 'Discard this price?');
+  const { isDone, leave } = useDiscardGuard(draft, 'Discard this price?');
 
   const change = (fields: Partial<PriceEntry>): void => {
-    setEntry({ ...entry, ...fields });
+    // The kind that a new price starts on may be another by the time this draft is taken up again.
+    draft.change({ ...draft.latest(), ...fields });
     setFaults({});
   };
   const save = async (): Promise<void> => {
     const measuresOther = old && (old.appliesTo !== entry.appliesTo || old.unit !== entry.unit);
     if ((measuresOther && !report(await dispatch(checkUnused(old)))) || isDone()) return;
-    const checked = dispatch(saveWorkingType(entry, old?.id));
+    const checked = dispatch(saveWorkingType(draft.latest(), old?.id));
     setFaults(checked.faults);
     if (checked.value) leave(navigation.goBack);
   };

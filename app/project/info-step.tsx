@@ -8,7 +8,7 @@ import { Entry } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Picker } from '@/components/ui/picker';
 import { useQuestions } from '@/components/sheets/questions';
-import { SavingBox, type Committer } from '@/components/ui/saving-box';
+import { SavingBox, type SavingBoxHandle } from '@/components/ui/saving-box';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useDeleting } from '@/components/records/use-deleting';
 import { space } from '@/constants/theme';
@@ -31,7 +31,7 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
   const askToDelete = useDeleting();
-  const thickness = useRef<Committer>(null);
+  const thickness = useRef<SavingBoxHandle>(null);
   const edit = (change: (project: Project) => Outcome<Project>): Outcome<Project> =>
     dispatch(changeProject(project.id, change));
   const remove = async (): Promise<void> => {
@@ -46,7 +46,6 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
       }
     >
       <SavingBox
-        eager
         label="Title"
         selectTextOnFocus
         value={project.title}
@@ -91,13 +90,12 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
           choices={USUAL_THICKNESSES}
           value={project.thicknessMm}
           onChoose={(mm) => {
-            thickness.current?.commit();
+            thickness.current?.reset();
             report(edit(setThickness(String(mm))));
           }}
         />
       </View>
       <SavingBox
-        eager
         multiline
         label="Site address"
         autoCapitalize="words"

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch } from '@/components/records/store-hooks';
+import { useDraft } from '@/components/records/use-draft';
 import { TextBox } from '@/components/ui/text-box';
 import { useRows } from '@/components/records/use-rows';
 import { Words } from '@/components/ui/words';
@@ -22,7 +23,8 @@ export function NewProjectScreen({ navigation }: RouteProps<'NewProject'>): Reac
   const dispatch = useAppDispatch();
   const { ask, report } = useQuestions();
   const { rows, fault } = useRows('clients');
-  const [name, setName] = useState('');
+  const draft = useDraft('project:new', { name: '' });
+  const { name } = draft.fields;
   const [nameFault, setNameFault] = useState<string>();
   const sought = useDeferredValue(name);
   const matches = rows && findClients(rows, sought);
@@ -31,12 +33,13 @@ export function NewProjectScreen({ navigation }: RouteProps<'NewProject'>): Reac
     // A second tap may land before the wizard has replaced this screen.
     if (!navigation.isFocused()) return;
     const project = dispatch(createProject(clientId));
-    if (project.ok) navigation.replace('Project', { projectId: project.value.id, step: 'info' });
-    else report(project);
+    if (!project.ok) return void report(project);
+    draft.clear();
+    navigation.replace('Project', { projectId: project.value.id, step: 'info' });
   };
   const addClient = (): void => {
     if (!navigation.isFocused()) return;
-    const client = dispatch(saveClient({ name }));
+    const client = dispatch(saveClient(draft.latest()));
     if (client.ok) startFor(client.value.id);
     else setNameFault(client.reason);
   };
@@ -72,7 +75,7 @@ export function NewProjectScreen({ navigation }: RouteProps<'NewProject'>): Reac
           value={name}
           fault={nameFault}
           onChangeText={(text) => {
-            setName(text);
+            draft.change({ name: text });
             setNameFault(undefined);
           }}
           onSubmitEditing={() => void next()}

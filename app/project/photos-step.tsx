@@ -34,7 +34,6 @@ function PhotoEntry({ photo, number, last, onView }: Props): ReactNode {
       </Tap>
       <View style={styles.beside}>
         <SavingBox
-          eager
           label={`Caption ${number}`}
           value={photo.caption ?? ''}
           save={(typed) => dispatch(captionPhoto(photo.projectId, photo.id, typed))}

@@ -1,12 +1,10 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { PiecesStep } from '@/app/editor/pieces-step';
 import type { RouteProps, WizardStep } from '@/app/routes';
 import { ReviewStep } from '@/app/send/review-step';
 import { SlabStep } from '@/app/slab/slab-step';
-import { useAppDispatch } from '@/components/records/store-hooks';
 import { WithProject } from '@/components/records/with-project';
-import { tidyLibrary } from '@/lib/data/storage/library';
 import type { Project } from '@/lib/model/project';
 
 import { InfoStep } from './info-step';
@@ -34,9 +32,6 @@ function Wizard({ asked, project, client }: Props): ReactNode {
 }
 
 export function ProjectScreen({ route }: RouteProps<'Project'>): ReactNode {
-  const dispatch = useAppDispatch();
-  // A field saves as it unmounts, which is after the list behind it has come back into view.
-  useEffect(() => () => void dispatch(tidyLibrary()), [dispatch]);
   return (
     <WithProject projectId={route.params.projectId}>
       {(project, client) => (

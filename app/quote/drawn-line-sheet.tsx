@@ -3,9 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { useQuestions } from '@/components/sheets/questions';
-import { SavingBox, type Committer } from '@/components/ui/saving-box';
+import { SavingBox, type SavingBoxHandle } from '@/components/ui/saving-box';
 import { Sheet } from '@/components/sheets/sheet';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useDraft } from '@/components/records/use-draft';
 import { TextBox } from '@/components/ui/text-box';
 import { Words } from '@/components/ui/words';
 import { editQuote, priceLine } from '@/lib/data/quote/quoting';
@@ -31,8 +32,9 @@ export function DrawnLineSheet({ project, line, kind, onClose }: Props): ReactNo
   const { report } = useQuestions();
   const prices = useAppSelector((state) => state.prices);
   const currency = useAppSelector((state) => state.settings.currency);
-  const quantityBox = useRef<Committer>(null);
-  const [price, setPrice] = useState('');
+  const quantityBox = useRef<SavingBoxHandle>(null);
+  const draft = useDraft(`line:${project.id}:${line.id}`, { price: '' });
+  const { price } = draft.fields;
   const [priceFault, setPriceFault] = useState<string>();
 
   const types = typesOfKind(prices, kind);
@@ -41,8 +43,9 @@ export function DrawnLineSheet({ project, line, kind, onClose }: Props): ReactNo
   const savePrice = (): void => {
     if (quantityBox.current?.commit() === false) return;
     const priced = dispatch(priceLine(line, price));
-    if (priced.ok) onClose();
-    else setPriceFault(priced.reason);
+    if (!priced.ok) return setPriceFault(priced.reason);
+    draft.clear();
+    onClose();
   };
   const done = (): void => {
     if (price.trim()) savePrice();
@@ -60,7 +63,7 @@ export function DrawnLineSheet({ project, line, kind, onClose }: Props): ReactNo
           value={price}
           fault={priceFault}
           onChangeText={(typed) => {
-            setPrice(typed);
+            draft.change({ price: typed });
             setPriceFault(undefined);
           }}
           onSubmitEditing={done}
@@ -84,6 +87,9 @@ export function DrawnLineSheet({ project, line, kind, onClose }: Props): ReactNo
         inputMode="decimal"
         selectTextOnFocus
         value={typedQuantity(line.quantity)}
+        restore={() =>
+          edit(line.overridden ? overrideQuantity(line.id, line.quantity) : resetQuantity(line.id))
+        }
         save={(typed) =>
           andThen(readQuantity(typed, line.unit), (quantity) =>
             dispatch(editQuote(project.id, overrideQuantity(line.id, quantity))),
@@ -96,7 +102,7 @@ export function DrawnLineSheet({ project, line, kind, onClose }: Props): ReactNo
           icon="rotate-ccw"
           look="quiet"
           onPress={() => {
-            quantityBox.current?.commit();
+            quantityBox.current?.reset();
             edit(resetQuantity(line.id));
           }}
         />

@@ -8,6 +8,7 @@ import { EntryGroup } from '@/components/ui/entry';
 import { useQuestions } from '@/components/sheets/questions';
 import { Sheet } from '@/components/sheets/sheet';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useDraft } from '@/components/records/use-draft';
 import { TextBox } from '@/components/ui/text-box';
 import { space } from '@/constants/theme';
 import { addTypeLine, saveManualLine } from '@/lib/data/quote/quoting';
@@ -37,21 +38,25 @@ export function ManualLineSheet({ projectId, lines, line, onClose }: Props): Rea
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
   const prices = useAppSelector((state) => state.prices);
-  const [start] = useState(fieldsOf(line));
-  const [entry, setEntry] = useState(start);
+  const draft = useDraft(`line:${projectId}:${line?.id ?? 'new'}`, fieldsOf(line));
+  const entry = draft.fields;
   const [faults, setFaults] = useState<ReturnType<typeof checkManualLine>['faults']>({});
 
   const change = (fields: Partial<ManualFields>): void => {
-    setEntry({ ...entry, ...fields });
+    draft.change(fields);
     setFaults({});
   };
+  const close = (): void => {
+    draft.clear();
+    onClose();
+  };
   const save = (): void => {
-    const checked = checkManualLine(entry);
+    const checked = checkManualLine(draft.latest());
     setFaults(checked.faults);
-    if (checked.value && report(dispatch(saveManualLine(projectId, checked.value, line?.id)))) onClose();
+    if (checked.value && report(dispatch(saveManualLine(projectId, checked.value, line?.id)))) close();
   };
   const leave = async (): Promise<void> => {
-    if (entry === start || (await confirm('Discard what you typed?', undefined, 'Discard'))) onClose();
+    if (!draft.changed || (await confirm('Discard what you typed?', undefined, 'Discard'))) close();
   };
   const take = (type: WorkingType): void => {
     if (type.appliesTo === 'manual')
@@ -108,8 +113,8 @@ export function ManualLineSheet({ projectId, lines, line, onClose }: Props): Rea
         />
       </ChipRow>
       <Button label="Save line" look="filled" onPress={save} />
-      {line && <DeleteLine line={line} onDeleted={onClose} />}
-      {!line && entry === start && addable.length > 0 && (
+      {line && <DeleteLine line={line} onDeleted={close} />}
+      {!line && !draft.changed && addable.length > 0 && (
         <EntryGroup caption="Or from the price list">
           {addable.map((type) => (
             <TypeEntry key={type.id} type={type} onPress={() => take(type)} />

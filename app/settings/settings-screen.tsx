@@ -13,7 +13,7 @@ import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { typeSetting, type TypedSetting } from '@/lib/data/settings';
 
-type BoxProps = Omit<TextBoxProps, 'value'> & { field: TypedSetting; eager?: boolean };
+type BoxProps = Omit<TextBoxProps, 'value'> & { field: TypedSetting; draftKey?: string };
 
 function SettingBox({ field, ...box }: BoxProps): ReactNode {
   const dispatch = useAppDispatch();
@@ -64,18 +64,17 @@ export function SettingsScreen(): ReactNode {
           }
         />
       </EntryGroup>
-      <SettingBox field="productionEmail" label="Production e-mail" {...EMAIL_INPUT} />
-      <Heading>Company</Heading>
-      <SettingBox eager field="companyName" label="Company name" autoCapitalize="words" autoCorrect={false} />
-      <SettingBox eager multiline field="companyAddress" label="Company address" autoCapitalize="words" />
-      <SettingBox eager field="companyPhone" label="Company phone" inputMode="tel" />
       <SettingBox
-        eager
-        field="taxNumber"
-        label="Tax number"
-        autoCapitalize="characters"
-        autoCorrect={false}
+        field="productionEmail"
+        label="Production e-mail"
+        draftKey="productionEmail"
+        {...EMAIL_INPUT}
       />
+      <Heading>Company</Heading>
+      <SettingBox field="companyName" label="Company name" autoCapitalize="words" autoCorrect={false} />
+      <SettingBox multiline field="companyAddress" label="Company address" autoCapitalize="words" />
+      <SettingBox field="companyPhone" label="Company phone" inputMode="tel" />
+      <SettingBox field="taxNumber" label="Tax number" autoCapitalize="characters" autoCorrect={false} />
       <Heading>Quotes</Heading>
       <View style={styles.pair}>
         <View style={styles.half}>
@@ -85,7 +84,7 @@ export function SettingsScreen(): ReactNode {
           <SettingBox field="quoteValidDays" label="Valid for (days)" inputMode="numeric" selectTextOnFocus />
         </View>
       </View>
-      <SettingBox eager multiline field="terms" label="Terms" />
+      <SettingBox multiline field="terms" label="Terms" />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
@@ -9,6 +9,7 @@ import type { Measure } from '@/components/measure/measure-field';
 import { MeasurePad } from '@/components/measure/measure-pad';
 import { Page } from '@/components/ui/page';
 import { useAppDispatch } from '@/components/records/store-hooks';
+import { useDraft } from '@/components/records/use-draft';
 import { size, space } from '@/constants/theme';
 import { calibrateSlab } from '@/lib/data/project/slabs';
 import { checkCorners } from '@/lib/slab/calibration';
@@ -35,10 +36,12 @@ const written = (mm: number | undefined): string => (mm === undefined ? '' : wri
 
 export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const [corners, setCorners] = useState<Point[]>(isCalibrated(slab) ? [slab.corner1, slab.corner2] : []);
-  const [real, setReal] = useState<Size>({ widthMm: slab.widthMm, heightMm: slab.heightMm });
-  // The keypad enters the height and asks to calibrate in one go, before the state has caught up.
-  const entered = useRef(real);
+  const draft = useDraft(`calibration:${project.id}:${slab.id}`, {
+    corners: isCalibrated(slab) ? [slab.corner1, slab.corner2] : [],
+    widthMm: slab.widthMm,
+    heightMm: slab.heightMm,
+  });
+  const { corners, ...real } = draft.fields;
   const [fault, setFault] = useState<string>();
 
   const nearest = (view: Viewport, at: Point): number =>
@@ -50,7 +53,7 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
     const next = Object.assign([...corners], { [index]: ontoPhoto(slab, pixel) });
     const checked = next.length > 1 ? checkCorners(next[0], next[1]) : undefined;
     setFault(checked?.ok === false ? checked.reason : undefined);
-    if (checked?.ok !== false) setCorners(next);
+    if (checked?.ok !== false) draft.change({ corners: next });
   };
   const grab = (from: Point, view: Viewport): Drag | undefined => {
     const index = nearest(view, from);
@@ -58,13 +61,12 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
     if (!start || distance(pixelOnScreen(view, start), from) > size.touch / 2) return undefined;
     const move = (at: Point): void =>
       put(index, pixelAt(view, plus(pixelOnScreen(view, start), minus(at, from))));
-    return { move, drop: move, cancel: () => setCorners(corners) };
+    return { move, drop: move, cancel: () => draft.change({ corners }) };
   };
 
   const enter = (field: keyof Size, typed: string): Outcome<number> => {
     const length = readLength(typed);
-    if (length.ok) entered.current = { ...entered.current, [field]: length.value };
-    setReal(entered.current);
+    if (length.ok) draft.change({ [field]: length.value });
     return length;
   };
   const measures: Measure[] = [
@@ -82,13 +84,14 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
     },
   ];
   const calibrate = (): void => {
-    const { widthMm, heightMm } = entered.current;
+    const { widthMm, heightMm } = draft.latest();
     if (!widthMm || !heightMm) return setFault('Enter the slab’s real width and height.');
     const saved = dispatch(
       calibrateSlab(slab, { corner1: corners[0], corner2: corners[1], widthMm, heightMm }),
     );
-    if (saved.ok) onDone();
-    else setFault(saved.reason);
+    if (!saved.ok) return setFault(saved.reason);
+    draft.clear();
+    onDone();
   };
 
   return (

@@ -1,55 +1,79 @@
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 
-import type { Outcome } from '@/lib/model/outcome';
+import { draftChanged } from '@/lib/data/storage/drafts';
+import { refuse, type Outcome } from '@/lib/model/outcome';
 
+import { useAppDispatch, useAppSelector } from '../records/store-hooks';
+import { useLeaving } from '../records/use-leaving';
 import { useQuestions } from '../sheets/questions';
 import { TextBox, type TextBoxProps } from './text-box';
-import { useBackgrounding, useLeaving } from '../records/use-leaving';
 
-/** Saves what has been typed, and says whether it was accepted. */
+/** Ends the entry, and says whether it was accepted. */
 export type Committer = { commit: () => boolean };
+/** `reset` forgets the entry, when another control is about to set the value. */
+export type SavingBoxHandle = Committer & { reset: () => void };
 
 type Props = Omit<TextBoxProps, 'value' | 'fault'> & {
   value: string;
   save: (typed: string) => Outcome<unknown>;
-  /** Saves each keystroke. For free text; half of a number or an address is a wrong one. */
-  eager?: boolean;
+  /** Puts back what is stored now, where saving `value` would not. */
+  restore?: () => unknown;
+  /** Keeps text that cannot be saved yet, such as half of an address, under this key. */
+  draftKey?: string;
   ref?: Ref<Committer>;
 };
 
-/** A field with no Save button: it saves on leaving it, and a refused entry leaves the old value stored. */
-export function SavingBox({ value, save, eager, ref, ...box }: Props): ReactNode {
-  const { report } = useQuestions();
-  const [typed, setTyped] = useState<string>();
-  const [fault, setFault] = useState<string>();
+type Shown = { typed?: string; fault?: string };
+type Entry = { undo: () => unknown; typed: string; refusal?: string; told?: boolean };
 
-  const attempt = (text: string): boolean => {
-    const outcome = save(text);
-    setFault(outcome.ok ? undefined : outcome.reason);
-    return outcome.ok;
+/**
+ * A field with no Save button. Each keystroke is saved, and one that is refused puts back the value from before the
+ * entry, so that nothing typed on the way to it stays stored.
+ */
+export function SavingBox({ value, save, restore, draftKey, ref, ...box }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const draft = useAppSelector((state) => state.drafts[draftKey ?? '']);
+  const [shown, setShown] = useState<Shown>(draft ?? {});
+  const entry = useRef<Entry>(undefined);
+  const isNumber = box.inputMode === 'decimal' || box.inputMode === 'numeric';
+
+  const type = (typed: string): void => {
+    const undo = entry.current?.undo ?? restore ?? (() => save(value));
+    const outcome = save(typed);
+    const refusal = outcome.ok ? undefined : outcome.reason;
+    if (refusal && entry.current && !entry.current.refusal) undo();
+    entry.current = { undo, typed, refusal };
+    setShown({ typed });
+    if (draftKey)
+      dispatch(draftChanged({ key: draftKey, change: refusal ? { typed, fault: refusal } : undefined }));
+  };
+  const reset = (): void => {
+    entry.current = undefined;
+    setShown({});
+  };
+  // A refused number gives way to the stored one. Refused text stays, to be corrected.
+  const end = (): void => {
+    const { typed, refusal } = entry.current ?? {};
+    if (refusal) setShown({ typed: isNumber ? undefined : typed, fault: refusal });
+    else if (entry.current) reset();
   };
   const commit = (): boolean => {
-    if (typed !== undefined && !attempt(typed)) return false;
-    setTyped(undefined);
-    return true;
+    const last = entry.current;
+    end();
+    if (!last?.refusal) return last !== undefined || !shown.fault;
+    entry.current = { ...last, told: true };
+    return isNumber && last.told === true;
   };
-  useImperativeHandle(ref, () => ({ commit }));
+  useImperativeHandle(ref, () => ({ commit, reset }));
 
-  // On a phone, a tap on a button leaves the screen without blurring the field.
-  useLeaving(() => typed !== undefined && !eager && !fault && report(save(typed)));
-  useBackgrounding(() => typed !== undefined && !eager && save(typed));
+  // The tap that ends an entry may also take the field, and its message, off the screen.
+  useLeaving(() => {
+    const { refusal, told } = entry.current ?? {};
+    if (refusal && !told && !draftKey) report(refuse(`${box.label} was not changed. ${refusal}`));
+  });
 
   return (
-    <TextBox
-      {...box}
-      value={typed ?? value}
-      fault={fault}
-      onChangeText={(text) => {
-        setTyped(text);
-        if (!eager || !text.trim()) setFault(undefined);
-        if (eager) attempt(text);
-      }}
-      onBlur={commit}
-    />
+    <TextBox {...box} value={shown.typed ?? value} fault={shown.fault} onChangeText={type} onBlur={end} />
   );
 }

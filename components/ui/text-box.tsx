@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { LIMITS } from '@/constants/limits';
 import { framedInput, space, tint } from '@/constants/theme';
 import { SELECT_ON_FOCUS } from '@/lib/device/input/touch-props';
 
@@ -21,6 +22,8 @@ export function TextBox({ label, fault, multiline, selectTextOnFocus, ...input }
         returnKeyType={multiline ? undefined : 'done'}
         placeholderTextColor={tint.textFaint}
         maxFontSizeMultiplier={1.6}
+        // Far enough past the limit for its message to show, and little enough for a draft to be stored.
+        maxLength={LIMITS.textLength * 5}
         {...(selectTextOnFocus && SELECT_ON_FOCUS)}
         {...input}
         style={[styles.input, multiline && styles.tall, fault !== undefined && styles.wrong]}

@@ -10,11 +10,12 @@ import {
 
 import type { Devices } from './devices';
 import { historySlice } from './project/history';
+import { draftsSlice } from './storage/drafts';
 import { Repository } from './storage/repository';
-import { librarySlice, recordChanged, recordsReducer } from './storage/slice';
+import { librarySlice, recordChanged, recordsReducer, SINGLES } from './storage/slice';
 import { laserSlice } from './laser/slice';
-import { pricesChanged, pricesSlice } from './quote/prices';
-import { settingsChanged, settingsSlice } from './settings';
+import { pricesSlice } from './quote/prices';
+import { settingsSlice } from './settings';
 
 const reducer = combineSlices(
   librarySlice,
@@ -25,6 +26,7 @@ const reducer = combineSlices(
   },
   pricesSlice,
   settingsSlice,
+  draftsSlice,
   historySlice,
   laserSlice,
 );
@@ -41,11 +43,12 @@ export function createAppStore(devices: Devices): AppStore {
   const repository = new Repository(devices, () => store);
   const thunk = { extraArgument: { ...devices, repository } };
   const saveChanges: Middleware = () => (next) => (action) => {
+    const before = store.getState();
     const result = next(action);
     if (recordChanged.match(action))
       repository.noteChange({ collection: action.payload.collection, id: action.payload.record.id });
-    if (pricesChanged.match(action)) repository.noteChange('prices');
-    if (settingsChanged.match(action)) repository.noteChange('settings');
+    for (const single of SINGLES)
+      if (store.getState()[single] !== before[single]) repository.noteChange(single);
     return result;
   };
   const store: AppStore = configureStore({

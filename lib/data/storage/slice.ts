@@ -5,8 +5,9 @@ import { FRESH_MANIFEST, type Summary } from './manifest';
 import { keyOf, type Collection, type RecordRef, type Records } from './records';
 import type { RowLists } from './rows';
 
-/** The two documents that are not records. */
-export type Single = 'prices' | 'settings';
+/** The documents that are not records. */
+export const SINGLES = ['prices', 'settings', 'drafts'] as const;
+export type Single = (typeof SINGLES)[number];
 
 type LibraryState = {
   /** `elsewhere`: open in another tab. `barred`: the browser withholds its storage. A fault keeps the whole library shut. */

@@ -9,6 +9,7 @@ import { pricesChanged } from '../quote/prices';
 import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
 import type { ReadFault, Reading } from './documents';
+import { draftsRead, draftsSchema } from './drafts';
 import { FRESH_MANIFEST, MANIFEST_KEY, manifestSchema } from './manifest';
 import { tidyLibrary } from './library';
 import { sweepLoose } from './loose-files';
@@ -52,6 +53,10 @@ const catchUp =
   (): Thunk<Promise<void>> =>
   async (dispatch, _, { repository, files, now }) => {
     const { pendingFiles } = repository.manifest;
+    if (repository.manifest.written.includes('drafts')) {
+      const drafts = await repository.documents.read('drafts', draftsSchema);
+      if (drafts.ok && Object.keys(drafts.value).length > 0) dispatch(draftsRead(drafts.value));
+    }
     await dispatch(tidyLibrary());
     await dispatch(recoverCameraPhoto());
     await dispatch(sweepLoose(pendingFiles));
