@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { finishPiece } from '@/lib/parts/finish';
 import type { Piece } from '@/lib/model/piece';
-import type { JobPiece } from './replay-pieces';
+import { cutPiece } from '@/lib/parts/cut-piece';
 
 import { pieceOf } from './jobs';
+import type { JobPiece } from './replay-pieces';
 
 type Corner = [number, number];
 
@@ -81,4 +81,4 @@ export const anySoundPiece = (mostSides = 30): fc.Arbitrary<Piece> =>
   fc
     .tuple(fc.oneof(kitchen, star(mostSides)), fc.string({ unit: 'grapheme', minLength: 1, maxLength: 60 }))
     .map(([job, name]) => ({ ...pieceOf(job), name }))
-    .filter((piece) => finishPiece(piece, 20).faults.length === 0);
+    .filter((piece) => cutPiece(piece, { thicknessMm: 20 }).faults.length === 0);

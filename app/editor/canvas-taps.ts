@@ -4,15 +4,14 @@ import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cut
 import { measureAngle, sideBetween } from '@/lib/drawing/edits/measure';
 import { drawTo, splitSide } from '@/lib/drawing/edits/outline';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
-import { referenceSide } from '@/lib/parts/features';
-import { isInsideCorner } from '@/lib/parts/seams';
 import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
 import { onGrid, snapNextCorner } from '@/lib/drawing/snap';
-import { alongSide, sideById } from '@/lib/drawing/station';
+import { alongSide, isInsideCorner, sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
 import { sameFeature } from '@/lib/figure/editor/pick';
 import { distance, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
+import { referenceSide } from '@/lib/parts/features';
 
 import { afterDrawing, closeDrawing } from './close-drawing';
 import type { Editor, Tool } from './use-editor';

@@ -2,13 +2,13 @@ import { useEffect, useRef, type ReactNode } from 'react';
 
 import { MarksView } from '@/components/canvas/marks-view';
 import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
-import { finishPiece } from '@/lib/parts/finish';
-import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
-import type { Labelled } from '@/lib/figure/labels/drafter';
-import { pickFeature, REACH, sameFeature } from '@/lib/figure/editor/pick';
 import { fromScreen, toScreen, type Viewport } from '@/lib/figure/core/viewport';
+import { pickFeature, REACH, sameFeature } from '@/lib/figure/editor/pick';
+import type { Labelled } from '@/lib/figure/labels/drafter';
 import type { Point } from '@/lib/geometry/point';
+import { cutPiece, type CutPiece } from '@/lib/parts/cut-piece';
 
 import { grabFeature } from './canvas-drags';
 import { tapCanvas, type Touch } from './canvas-taps';
@@ -21,10 +21,10 @@ const MARGIN = 44;
 const isDrawing = ({ tool, finished }: Editor): boolean =>
   (tool.name === 'line' || tool.name === 'arc') && !finished.piece.closed;
 
-function shownPiece({ finished, trial }: Editor, thicknessMm: number): FinishedPiece {
+function shownPiece({ finished, trial }: Editor): CutPiece {
   let count = 0;
   const tried = trial?.(finished.piece, () => `trial-${count++}`);
-  return tried?.ok ? finishPiece(tried.value, thicknessMm) : finished;
+  return tried?.ok ? cutPiece(tried.value, finished.stone) : finished;
 }
 
 function heldPoints({ tool, finished: { outline } }: Editor): Point[] {
@@ -33,13 +33,13 @@ function heldPoints({ tool, finished: { outline } }: Editor): Point[] {
   return 'start' in tool && tool.start && outline.sides.length === 0 ? [tool.start] : [];
 }
 
-type Props = { editor: Editor; thicknessMm: number; corner: ReactNode };
+type Props = { editor: Editor; corner: ReactNode };
 
-export function PieceCanvas({ editor, thicknessMm, corner }: Props): ReactNode {
+export function PieceCanvas({ editor, corner }: Props): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
-  const lastTap = useRef<{ on: FinishedPiece['piece']; hit?: Feature }>(undefined);
+  const lastTap = useRef<{ on: CutPiece['piece']; hit?: Feature }>(undefined);
   const { finished, tool } = editor;
-  const shown = shownPiece(editor, thicknessMm);
+  const shown = shownPiece(editor);
   const drawing = isDrawing(editor);
   const selected = tool.name === 'select' ? editor.selected : undefined;
   const handling = { selected: selected?.feature, drawing, held: heldPoints(editor) };

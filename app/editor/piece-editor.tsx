@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, IconButton } from '@/components/ui/button';
 import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
-import { Page } from '@/components/ui/page';
 import { Sheet } from '@/components/sheets/sheet';
+import { Button, IconButton } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
 import { useStable } from '@/components/ui/use-stable';
 import { size, space, tint } from '@/constants/theme';
-import type { FinishedPiece } from '@/lib/drawing/shapes';
-import { stateOfPiece } from '@/lib/parts/summary';
 import { around } from '@/lib/geometry/loop';
 import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import { stateOfPiece } from '@/lib/parts/summary';
 
 import { ActionList } from './action-list';
 import { FindingsSheet } from './findings-sheet';
@@ -27,7 +27,7 @@ import { useEditor, type Editor } from './use-editor';
 
 type Props = {
   project: Project;
-  finished: FinishedPiece;
+  finished: CutPiece;
   sketchId?: string;
   validating: boolean;
   onPiece: (pieceId: string) => void;
@@ -69,7 +69,7 @@ export function PieceEditor({ project, finished, sketchId, validating, onPiece }
   );
   const slots = {
     state: stateOfPiece(finished),
-    canvas: <PieceCanvas editor={editor} thicknessMm={project.thicknessMm} corner={corner} />,
+    canvas: <PieceCanvas editor={editor} corner={corner} />,
     panel: <Panel editor={editor} />,
   };
   return (

@@ -1,15 +1,16 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import equal from 'fast-deep-equal';
 
-import { doubtsOf } from '@/lib/parts/doubts';
-import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
-import type { Labelled } from '@/lib/figure/labels/drafter';
+import type { Feature } from '@/lib/drawing/shapes';
+import type { Viewport } from '@/lib/figure/core/viewport';
 import { editorFigure } from '@/lib/figure/editor/editor-figure';
 import { toolMarks } from '@/lib/figure/editor/tool-marks';
-import type { Viewport } from '@/lib/figure/core/viewport';
+import type { Labelled } from '@/lib/figure/labels/drafter';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 
 /** The empty sheet that an outline is tapped out on. It keeps still while the outline fits on it. */
 const SHEET = line({ x: -200, y: 200 }, { x: 3200, y: -2200 });
@@ -23,7 +24,7 @@ function steadied(box: Box): Box {
   return { minX: near(box.minX), minY: near(box.minY), maxX: near(box.maxX), maxY: near(box.maxY) };
 }
 
-export const boundsOf = ({ outline, sides, cutouts }: FinishedPiece, drawing: boolean): Box =>
+export const boundsOf = ({ outline, sides, cutouts }: CutPiece, drawing: boolean): Box =>
   steadied(
     boxOf([
       ...outline.sides,
@@ -36,7 +37,7 @@ export const boundsOf = ({ outline, sides, cutouts }: FinishedPiece, drawing: bo
 /** `held` are the points that the tool in hand has been given. */
 type Handling = { selected?: Feature; drawing: boolean; held: Point[] };
 
-function draw(finished: FinishedPiece, view: Viewport, { selected, drawing, held }: Handling): Labelled {
+function draw(finished: CutPiece, view: Viewport, { selected, drawing, held }: Handling): Labelled {
   // An outline that is still being drawn is not at fault for being open.
   const faults = finished.faults.filter(({ kind }) => kind !== 'open' || !drawing);
   const { marks, labels } = editorFigure(finished, view, {

@@ -1,31 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { RunningTotal } from '@/app/quote/running-total';
+import { Thumbnail } from '@/components/canvas/thumbnail';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
 import { IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
-import { useQuestions } from '@/components/sheets/questions';
-import { useAppDispatch } from '@/components/records/store-hooks';
-import { Thumbnail } from '@/components/canvas/thumbnail';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { addPiece } from '@/lib/data/project/pieces';
-import { finishPiece } from '@/lib/parts/finish';
-import { stateOfPiece } from '@/lib/parts/summary';
 import type { Template } from '@/lib/drawing/templates';
 import type { Piece } from '@/lib/model/piece';
+import { cutPiece } from '@/lib/parts/cut-piece';
+import type { Stone } from '@/lib/parts/stone';
+import { stateOfPiece } from '@/lib/parts/summary';
 
 import { PieceSheet } from './piece-sheet';
 import { TemplateTiles } from './template-tiles';
 import { UndoButtons } from './undo-buttons';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-type RowProps = { piece: Piece; thicknessMm: number; onMore: (pieceId: string) => void };
+type RowProps = Stone & { piece: Piece; onMore: (pieceId: string) => void };
 
-function PieceEntry({ piece, thicknessMm, onMore }: RowProps): ReactNode {
+function PieceEntry({ piece, onMore, ...stone }: RowProps): ReactNode {
   const navigation = useNavigation();
-  const finished = finishPiece(piece, thicknessMm);
+  const finished = cutPiece(piece, stone);
   const state = stateOfPiece(finished);
   return (
     <Entry
@@ -36,7 +36,7 @@ function PieceEntry({ piece, thicknessMm, onMore }: RowProps): ReactNode {
           {state}
         </Words>
       }
-      lead={<Thumbnail pieces={[piece]} thicknessMm={thicknessMm} />}
+      lead={<Thumbnail pieces={[piece]} {...stone} />}
       aside={
         <IconButton
           icon="more-horizontal"
@@ -74,7 +74,12 @@ export function PiecesStep({ project }: StepProps): ReactNode {
           data={project.pieces}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <PieceEntry piece={item} thicknessMm={project.thicknessMm} onMore={setOpenId} />
+            <PieceEntry
+              piece={item}
+              material={project.material}
+              thicknessMm={project.thicknessMm}
+              onMore={setOpenId}
+            />
           )}
           ListFooterComponent={
             <View style={styles.adding}>

@@ -1,20 +1,21 @@
 import { useRef, useState } from 'react';
 
 import type { PadHandle } from '@/components/measure/use-typing';
-import { useQuestions, type Questions } from '@/components/sheets/questions';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useQuestions, type Questions } from '@/components/sheets/questions';
 import { editPiece, rehearseEdit } from '@/lib/data/project/pieces';
 import { settingsChanged } from '@/lib/data/settings';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
-import { landmarksOf, removeFeature, type Landmark } from '@/lib/parts/features';
-import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/shapes';
 import { sameFeature } from '@/lib/figure/editor/pick';
 import { best } from '@/lib/geometry/loop';
 import { distance, type Point } from '@/lib/geometry/point';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
 import type { Settings } from '@/lib/model/settings';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import { landmarksOf, removeFeature, type Landmark } from '@/lib/parts/features';
 
 /** The tool in hand, with what it has been given so far. */
 export type Tool =
@@ -28,7 +29,7 @@ export type Tool =
 export type EditorSheet = 'piece' | 'findings' | 'more';
 
 export type Editor = {
-  finished: FinishedPiece;
+  finished: CutPiece;
   landmarks: Landmark[];
   tool: Tool;
   /** Falls back to the first side when what was selected is gone. */
@@ -70,7 +71,7 @@ const editedAt = new WeakMap<Piece, Place>();
 const clearing = (losses: string[]): string | undefined =>
   losses.length ? `This clears ${losses.join('; ')}.` : undefined;
 
-export function useEditor(finished: FinishedPiece, validating: boolean): Editor {
+export function useEditor(finished: CutPiece, validating: boolean): Editor {
   const { piece } = finished;
   const { projectId, id: pieceId, closed } = piece;
   const dispatch = useAppDispatch();

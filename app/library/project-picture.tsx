@@ -25,7 +25,7 @@ export function ProjectPicture({ projectId }: { projectId: string }): ReactNode 
       {shown?.pieces.length === 0 && <Icon name="edit-3" tone="rule" />}
       {shown && shown.pieces.length > 0 && (
         <ErrorBoundary fallback={() => null}>
-          <Thumbnail pieces={shown.pieces} thicknessMm={shown.thicknessMm} />
+          <Thumbnail pieces={shown.pieces} material={shown.material} thicknessMm={shown.thicknessMm} />
         </ErrorBoundary>
       )}
     </View>

@@ -1,18 +1,18 @@
 import { useRef, useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Entry, EntryGroup } from '@/components/ui/entry';
-import { useQuestions } from '@/components/sheets/questions';
-import { SavingBox, type SavingBoxHandle } from '@/components/ui/saving-box';
-import { Sheet } from '@/components/sheets/sheet';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { useDraft } from '@/components/records/use-draft';
+import { useQuestions } from '@/components/sheets/questions';
+import { Sheet } from '@/components/sheets/sheet';
+import { Button } from '@/components/ui/button';
+import { Entry, EntryGroup } from '@/components/ui/entry';
+import { SavingBox, type SavingBoxHandle } from '@/components/ui/saving-box';
 import { TextBox } from '@/components/ui/text-box';
 import { Words } from '@/components/ui/words';
 import { editQuote, priceLine } from '@/lib/data/quote/quoting';
-import { finishPieces } from '@/lib/parts/cut-list';
 import { andThen } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
+import { cutList } from '@/lib/parts/cut-list';
 import { chooseType, overrideQuantity, resetQuantity, type QuoteEdit } from '@/lib/quote/edits';
 import { KINDS, type DrawnKind } from '@/lib/quote/kinds';
 import { isAutomatic, type PricedLine } from '@/lib/quote/lines';
@@ -38,7 +38,7 @@ export function DrawnLineSheet({ project, line, kind, onClose }: Props): ReactNo
   const [priceFault, setPriceFault] = useState<string>();
 
   const types = typesOfKind(prices, kind);
-  const sources = sourcesOf(finishPieces(project), kind);
+  const sources = sourcesOf(cutList(project), kind);
   const edit = (change: QuoteEdit): boolean => report(dispatch(editQuote(project.id, change)));
   const savePrice = (): void => {
     if (quantityBox.current?.commit() === false) return;

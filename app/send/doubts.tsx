@@ -5,13 +5,13 @@ import type { RouteProps } from '@/app/routes';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { wordFinding } from '@/lib/drawing/checks/findings';
-import { finishPieces } from '@/lib/parts/cut-list';
-import { doubtsOf } from '@/lib/parts/doubts';
-import type { FinishedPiece } from '@/lib/drawing/shapes';
 import type { Project } from '@/lib/model/project';
+import { cutList } from '@/lib/parts/cut-list';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 
 /** Several unmeasured sides are one sentence, so that they do not crowd out the rest. */
-function messagesOf(finished: FinishedPiece): string[] {
+function messagesOf(finished: CutPiece): string[] {
   const doubts = doubtsOf(finished);
   const guessed = finished.outline.sides.filter(({ fixed }) => !fixed).map(({ letter }) => letter);
   if (guessed.length < 2) return doubts.map(wordFinding);
@@ -22,7 +22,7 @@ function messagesOf(finished: FinishedPiece): string[] {
 /** What deserves a second look, piece by piece. None of it holds the package back. */
 export function Doubts({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation<RouteProps<'Send'>['navigation']>();
-  const doubted = finishPieces(project)
+  const doubted = cutList(project)
     .filter(({ faults }) => faults.length === 0)
     .map((finished) => ({
       piece: finished.piece,

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Sheet } from '@/components/sheets/sheet';
 import { StoredImage } from '@/components/records/stored-image';
+import { Sheet } from '@/components/sheets/sheet';
 import { FaultText, Words } from '@/components/ui/words';
 import { tint } from '@/constants/theme';
 import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
 import type { Packer } from '@/lib/data/sending/packer';
-import { stoneLayers } from '@/lib/documents/dxf';
+import { partLayers } from '@/lib/documents/dxf';
 import { mimeTypeOf } from '@/lib/documents/file-names';
-import { stonesOf } from '@/lib/slab/slab-stones';
 import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
+import { partsOf } from '@/lib/parts/cut-list';
 
 import { FileEntry } from './file-entry';
 import { Overview } from './overview';
@@ -39,7 +39,7 @@ export function PreviewSheet({ project, packer, item, audience, progress, onClos
       {packed?.ok && item === 'dxf' && (
         <>
           <Overview drawing={project} />
-          <Words as="detail">{`Layers: ${stoneLayers(stonesOf(project))
+          <Words as="detail">{`Layers: ${partLayers(partsOf(project))
             .map(({ name }) => name)
             .join(', ')}`}</Words>
         </>

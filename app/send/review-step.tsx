@@ -6,18 +6,18 @@ import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { FaultyPieces } from '@/app/quote/faulty-pieces';
 import { RunningTotal } from '@/app/quote/running-total';
 import { useQuote } from '@/app/quote/use-quote';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
-import { useQuestions } from '@/components/sheets/questions';
-import { useAppDispatch } from '@/components/records/store-hooks';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
 import { exportDxf } from '@/lib/data/sending/share-one';
-import { finishPieces } from '@/lib/parts/cut-list';
 import type { Delivery } from '@/lib/model/delivery';
+import { cutList } from '@/lib/parts/cut-list';
 import { drawnQuantity } from '@/lib/quote/quantities';
 import { writeAmount, writeCurrencySign, writeMeasure } from '@/lib/units/money-display';
 
@@ -68,7 +68,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
         )}
         <View style={styles.headlines}>
           <Headline caption={pieces.length === 1 ? 'Piece' : 'Pieces'} value={String(pieces.length)} />
-          <Headline caption="Area m²" value={writeMeasure(drawnQuantity(finishPieces(project), 'area'))} />
+          <Headline caption="Area m²" value={writeMeasure(drawnQuantity(cutList(project), 'area'))} />
           <Headline
             caption={`Total ${writeCurrencySign(priced.currency)}`}
             value={writeAmount(priced.total)}

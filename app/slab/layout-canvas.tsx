@@ -4,37 +4,38 @@ import type { Drag } from '@/components/canvas/canvas-gestures';
 import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { size, space } from '@/constants/theme';
-import { photoExtent } from '@/lib/slab/calibration';
-import { layoutOf, stoneAt, type LaidStone } from '@/lib/slab/layout';
-import { rectangleOf, type Stone } from '@/lib/slab/slab-stones';
-import { knobOf, slabFigure, turnTowards } from '@/lib/figure/slab';
 import { fromScreen, type Viewport } from '@/lib/figure/core/viewport';
+import { knobOf, slabFigure, turnTowards } from '@/lib/figure/slab';
 import { boxOf } from '@/lib/geometry/box';
+import { rectangleOf } from '@/lib/geometry/loop';
 import { distance, minus, type Point } from '@/lib/geometry/point';
 import type { Placement } from '@/lib/model/piece';
 import type { CalibratedSlab } from '@/lib/model/slab';
+import type { Part } from '@/lib/parts/part';
+import { photoExtent } from '@/lib/slab/calibration';
+import { layoutOf, partAt, type LaidPart } from '@/lib/slab/layout';
 
 type Props = {
   slab: CalibratedSlab;
-  stones: Stone[];
+  parts: Part[];
   selected?: string;
   onSelect: (number: string | undefined) => void;
-  onPlace: (stone: Stone, placement: Placement) => void;
+  onPlace: (part: Part, placement: Placement) => void;
 };
 
 const REACH = size.touch / 2;
 
-/** Drag a stone to move it, its knob to turn it, and anything else to pan. A place is saved when the finger lifts. */
-export function LayoutCanvas({ slab, stones, selected, onSelect, onPlace }: Props): ReactNode {
-  const [moving, setMoving] = useState<Pick<LaidStone, 'number' | 'placement'>>();
-  const layout = layoutOf(stones, slab, moving);
-  const touched = (at: Point, view: Viewport): LaidStone | undefined =>
-    stoneAt(layout, fromScreen(view, at), REACH / view.scale, selected);
+/** Drag a part to move it, its knob to turn it, and anything else to pan. A place is saved when the finger lifts. */
+export function LayoutCanvas({ slab, parts, selected, onSelect, onPlace }: Props): ReactNode {
+  const [moving, setMoving] = useState<Pick<LaidPart, 'number' | 'placement'>>();
+  const layout = layoutOf(parts, slab, moving);
+  const touched = (at: Point, view: Viewport): LaidPart | undefined =>
+    partAt(layout, fromScreen(view, at), REACH / view.scale, selected);
 
-  const dragging = (stone: LaidStone, change: (at: Point) => Partial<Placement>): Drag => ({
-    move: (at) => setMoving({ number: stone.number, placement: { ...stone.placement, ...change(at) } }),
+  const dragging = (part: LaidPart, change: (at: Point) => Partial<Placement>): Drag => ({
+    move: (at) => setMoving({ number: part.number, placement: { ...part.placement, ...change(at) } }),
     drop: (at) => {
-      onPlace(stone, { ...stone.placement, ...change(at) });
+      onPlace(part, { ...part.placement, ...change(at) });
       setMoving(undefined);
     },
     cancel: () => setMoving(undefined),
@@ -43,12 +44,12 @@ export function LayoutCanvas({ slab, stones, selected, onSelect, onPlace }: Prop
     const chosen = layout.find(({ number }) => number === selected);
     if (chosen && distance(knobOf(view, chosen.placement), from) <= REACH)
       return dragging(chosen, (at) => ({ rotationDeg: turnTowards(view, chosen.placement, at) }));
-    const stone = touched(from, view);
-    if (!stone) return undefined;
-    onSelect(stone.number);
-    return dragging(stone, (at) => {
+    const part = touched(from, view);
+    if (!part) return undefined;
+    onSelect(part.number);
+    return dragging(part, (at) => {
       const { x, y } = minus(fromScreen(view, at), fromScreen(view, from));
-      return { slabX: Math.round(stone.placement.slabX + x), slabY: Math.round(stone.placement.slabY + y) };
+      return { slabX: Math.round(part.placement.slabX + x), slabY: Math.round(part.placement.slabY + y) };
     });
   };
 

@@ -1,70 +1,66 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/choices';
 import { Page } from '@/components/ui/page';
-import { useQuestions } from '@/components/sheets/questions';
-import { useAppDispatch } from '@/components/records/store-hooks';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
+import { liftPart, placePart } from '@/lib/data/project/slabs';
 import { shareScene, shareText } from '@/lib/data/sending/share-one';
-import { liftStone, placeStone } from '@/lib/data/project/slabs';
 import { dxfName, packageName } from '@/lib/documents/file-names';
 import { slabDxf, slabScene } from '@/lib/documents/slab';
-import { blockage } from '@/lib/parts/cut-list';
-import { scaleDoubt } from '@/lib/slab/calibration';
-import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/slab/layout';
-import { stonesOf, type Stone } from '@/lib/slab/slab-stones';
 import { sizeText } from '@/lib/figure/labels/wording';
 import type { Client } from '@/lib/model/client';
 import { refuse } from '@/lib/model/outcome';
 import type { Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import type { CalibratedSlab } from '@/lib/model/slab';
+import { blockage, partsOf } from '@/lib/parts/cut-list';
+import type { Part } from '@/lib/parts/part';
+import { scaleDoubt } from '@/lib/slab/calibration';
+import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/slab/layout';
 
 import { LayoutCanvas } from './layout-canvas';
 import { PositionSheet } from './position-sheet';
 
 type Props = { project: Project; client: Client; slab: CalibratedSlab; onCalibrate: () => void };
 
-const nameOf = ({ number, kind, piece }: Stone): string =>
-  `${number} ${kind === 'splash' ? 'Back splash' : piece.name}`;
-
 export function LayoutPage({ project, client, slab, onCalibrate }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
   const [selected, setSelected] = useState<string>();
   const [positioning, setPositioning] = useState(false);
-  const stones = stonesOf(project);
-  const layout = layoutOf(stones, slab);
+  const parts = partsOf(project);
+  const layout = layoutOf(parts, slab);
   const chosen = layout.find(({ number }) => number === selected);
   const [name, troubles, doubt] = [slabName(project, slab), troublesOf(layout), scaleDoubt(slab)];
 
-  const place = (stone: Stone, placement: Placement): void =>
-    void report(dispatch(placeStone(stone, placement)));
-  const pick = async (stone: Stone): Promise<void> => {
-    const lyingOn = project.slabPhotos.find(({ id }) => id === placementOf(stone)?.slabPhotoId);
+  const place = (part: Part, placement: Placement): void => void report(dispatch(placePart(part, placement)));
+  const pick = async (part: Part): Promise<void> => {
+    const lyingOn = project.slabPhotos.find(({ id }) => id === placementOf(part)?.slabPhotoId);
     if (lyingOn?.id !== slab.id) {
-      const question = `Move ${stone.number} to ${name}?`;
+      const question = `Move ${part.number} to ${name}?`;
       if (
         lyingOn &&
         !(await confirm(question, `It leaves its place on ${slabName(project, lyingOn)}.`, 'Move'))
       )
         return;
-      place(stone, {
+      place(part, {
         slabPhotoId: slab.id,
         slabX: slab.widthMm / 2,
         slabY: slab.heightMm / 2,
         rotationDeg: 0,
       });
     }
-    setSelected(stone.number);
+    setSelected(part.number);
   };
-  const lift = async (stone: Stone): Promise<void> => {
-    if (await confirm(`Take ${stone.number} off the slab?`, 'The piece itself stays.', 'Take off'))
-      report(dispatch(liftStone(stone)));
+  const lift = async (part: Part): Promise<void> => {
+    if (await confirm(`Take ${part.number} off the slab?`, 'The piece itself stays.', 'Take off'))
+      report(dispatch(liftPart(part)));
   };
   const share = async (extension: 'dxf' | 'png'): Promise<void> => {
     const blocked = blockage(project);
@@ -84,7 +80,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
   };
 
   const hint =
-    stones.length === 0
+    parts.length === 0
       ? 'Draw a closed piece first, on the Pieces step.'
       : 'Tap a part below to lay it on the slab.';
   return (
@@ -113,13 +109,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
         }
       >
         {doubt && <Banner text={doubt} />}
-        <LayoutCanvas
-          slab={slab}
-          stones={stones}
-          selected={selected}
-          onSelect={setSelected}
-          onPlace={place}
-        />
+        <LayoutCanvas slab={slab} parts={parts} selected={selected} onSelect={setSelected} onPlace={place} />
         <View style={styles.panel}>
           <View style={styles.content}>
             {/* One line high whatever it says, so that the slab does not move under the finger. */}
@@ -128,12 +118,12 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
             </Words>
             <FlatList
               horizontal
-              data={stones}
+              data={parts}
               keyExtractor={({ number }) => number}
-              contentContainerStyle={styles.stones}
+              contentContainerStyle={styles.parts}
               renderItem={({ item }) => (
                 <Button
-                  label={nameOf(item)}
+                  label={`${item.number} ${item.name}`}
                   icon={
                     placementOf(item)
                       ? placementOf(item)?.slabPhotoId === slab.id
@@ -143,7 +133,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
                   }
                   look={item.number === chosen?.number ? 'filled' : 'outline'}
                   onPress={() => void pick(item)}
-                  style={styles.stone}
+                  style={styles.part}
                 />
               )}
             />
@@ -164,7 +154,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
           </View>
         </View>
       </Page>
-      {positioning && chosen && <PositionSheet stone={chosen} onClose={() => setPositioning(false)} />}
+      {positioning && chosen && <PositionSheet part={chosen} onClose={() => setPositioning(false)} />}
     </>
   );
 }
@@ -179,7 +169,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     gap: space.sm,
   },
-  stones: { gap: space.sm },
-  stone: { maxWidth: 220, height: 52, overflow: 'hidden' },
+  parts: { gap: space.sm },
+  part: { maxWidth: 220, height: 52, overflow: 'hidden' },
   tools: { minHeight: size.touch },
 });

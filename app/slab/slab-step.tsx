@@ -3,27 +3,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
+import { PhotoSourceButtons } from '@/components/records/photo-source-buttons';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { StoredImage } from '@/components/records/stored-image';
+import { useQuestions } from '@/components/sheets/questions';
 import { IconButton } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { PhotoSourceButtons } from '@/components/records/photo-source-buttons';
-import { useQuestions } from '@/components/sheets/questions';
-import { useAppDispatch } from '@/components/records/store-hooks';
-import { StoredImage } from '@/components/records/stored-image';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import type { PhotoSource } from '@/lib/data/storage/devices';
 import { addSlab, deleteSlab } from '@/lib/data/project/slabs';
-import { layoutOf, slabName, troublesOf } from '@/lib/slab/layout';
-import { stonesOf } from '@/lib/slab/slab-stones';
+import type { PhotoSource } from '@/lib/data/storage/devices';
 import { sizeText } from '@/lib/figure/labels/wording';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
+import { partsOf } from '@/lib/parts/cut-list';
+import { layoutOf, slabName, troublesOf } from '@/lib/slab/layout';
 
 function SlabDetail({ project, slab }: { project: Project; slab: SlabPhoto }): ReactNode {
   if (!isCalibrated(slab)) return 'Not calibrated yet';
-  const layout = layoutOf(stonesOf(project), slab);
+  const layout = layoutOf(partsOf(project), slab);
   const stones = layout.map(({ number }) => number).join(', ') || 'nothing placed yet';
   return (
     <>

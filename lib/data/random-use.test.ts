@@ -3,30 +3,30 @@ import { isDeepStrictEqual } from 'node:util';
 import { Big } from 'big.js';
 import * as fc from 'fast-check';
 
-import { finishPieces } from '@/lib/parts/cut-list';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import { measureSide } from '@/lib/drawing/edits/measure';
 import { deleteSide } from '@/lib/drawing/edits/outline';
 import type { Project } from '@/lib/model/project';
+import { cutList } from '@/lib/parts/cut-list';
 import { overrideQuantity } from '@/lib/quote/edits';
 import { priceQuote } from '@/lib/quote/price-quote';
 import { must } from '@/testing/jobs';
 import { wholeContents } from '@/testing/kept-library';
 import { Phone } from '@/testing/phone';
 
-import { changeProject } from './project/change-project';
 import { saveClient } from './library/clients';
-import { addPiece, deletePiece, editPiece, notePiece } from './project/pieces';
-import { redoDrawing, undoDrawing } from './project/undo';
-import { deleteRecord } from './storage/deleting';
-import { flushSaves, listRows } from './storage/library';
+import { changeProject } from './project/change-project';
 import { addPhotos, deletePhoto } from './project/photos';
+import { addPiece, deletePiece, editPiece, notePiece } from './project/pieces';
 import { setFolder, setNote, setThickness, setTitle } from './project/project-info';
 import { createProject } from './project/projects';
+import { redoDrawing, undoDrawing } from './project/undo';
 import { deleteWorkingType, saveWorkingType } from './quote/price-list';
 import { editQuote, markAccepted, saveQuote } from './quote/quoting';
 import { recordDelivery } from './sending/deliveries';
+import { deleteRecord } from './storage/deleting';
+import { flushSaves, listRows } from './storage/library';
 
 type Step = (phone: Phone, project: Project, dice: number) => unknown;
 
@@ -118,7 +118,7 @@ const drawingOf = ({ pieces, thicknessMm, material }: Project) =>
   JSON.parse(JSON.stringify([pieces.map(({ segments }) => segments), thicknessMm, material]));
 
 function checkStatus(before: Project, after: Project) {
-  const closed = after.pieces.length > 0 && finishPieces(after).every(({ outline }) => outline.closed);
+  const closed = after.pieces.length > 0 && cutList(after).every(({ outline }) => outline.closed);
   expect(after.status === 'draft').toBe(!closed);
   if (isDeepStrictEqual(drawingOf(before), drawingOf(after))) {
     expect(RANK.indexOf(after.status)).toBeGreaterThanOrEqual(RANK.indexOf(before.status));

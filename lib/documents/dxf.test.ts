@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { stonesOf } from '@/lib/slab/slab-stones';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';
 import { distance, minus, plus } from '@/lib/geometry/point';
 import { line, pointAt, reverseSpan } from '@/lib/geometry/span';
+import { partsOf } from '@/lib/parts/cut-list';
 import { anySoundPiece } from '@/testing/any-piece';
 import { projectOfJob } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
@@ -20,17 +20,15 @@ test('read back, each layer holds its part’s loops, coloured by finish, and no
   fc.assert(
     fc.property(anyJob, (project) => {
       const { BACKSPLASH = [], ...layers } = readDxf(jobDxf(project));
-      const stones = stonesOf(project);
-      const parts = stones.filter(({ kind }) => kind === 'part');
-      expect(Object.keys(layers)).toEqual(parts.map(({ number, piece }) => layerName(number, piece.name)));
-      const splashes = stones
-        .slice(parts.length)
-        .map((_, index) => BACKSPLASH.slice(4 * index, 4 * index + 4));
+      const all = partsOf(project);
+      const parts = all.filter(({ role }) => role !== 'splash');
+      expect(Object.keys(layers)).toEqual(parts.map(layerName));
+      const splashes = all.slice(parts.length).map((_, index) => BACKSPLASH.slice(4 * index, 4 * index + 4));
       const read = [...Object.values(layers), ...splashes];
       expect(BACKSPLASH).toHaveLength(4 * splashes.length);
 
-      stones.forEach(({ edges, openings, box }, index) => {
-        const wanted = [...edges, ...openings.flat()].map((span) =>
+      all.forEach(({ edges, cutouts, box }, index) => {
+        const wanted = [...edges, ...cutouts.flatMap(({ loop }) => loop)].map((span) =>
           span.sweep < 0 ? reverseSpan(span) : span,
         );
         const found = boxOf(read[index]);
@@ -75,12 +73,12 @@ test.each([
   ['台面', 'P01'],
   ['a\r\n0\r\nEOF', 'P01_A_0_EOF'],
   ['ß'.repeat(40), `P01_${'S'.repeat(26)}`],
-])('the piece %j is on layer %s', (name, layer) => expect(layerName('P01', name)).toBe(layer));
+])('the piece %j is on layer %s', (name, layer) => expect(layerName({ number: 'P01', name })).toBe(layer));
 
 test('any name gives a legal layer', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (name) =>
-      /^P100(_[A-Z0-9_-]{1,25})?$/.test(layerName('P100', name)),
+      /^P100(_[A-Z0-9_-]{1,25})?$/.test(layerName({ number: 'P100', name })),
     ),
   );
 });

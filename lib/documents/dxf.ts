@@ -1,10 +1,10 @@
-import { blockage, type Drawing } from '@/lib/parts/cut-list';
-import { moveStone, stonesOf, type Stone } from '@/lib/slab/slab-stones';
 import { shelve } from '@/lib/figure/sheet/shelves';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { sum } from '@/lib/geometry/loop';
 import { plus } from '@/lib/geometry/point';
 import type { EdgeKind } from '@/lib/model/piece';
+import { blockage, partsOf, type Drawing } from '@/lib/parts/cut-list';
+import { movePart, type Part } from '@/lib/parts/part';
 import { unaccented } from '@/lib/units/letters';
 
 import { writeDxf, type DxfLayer } from './dxf-writer';
@@ -17,28 +17,25 @@ const GAP_MM = 100;
 const LONGEST_NAME = 30;
 
 /** `P01_WORKTOP`. The number keeps layers apart, however little of the name survives in ASCII. */
-export const layerName = (number: string, pieceName: string): string =>
-  unaccented(`${number} ${pieceName}`)
+export const layerName = ({ number, name }: Pick<Part, 'number' | 'name'>): string =>
+  unaccented(`${number} ${name}`)
     .toUpperCase()
     .replace(/[^A-Z0-9-]+/g, '_')
     .slice(0, LONGEST_NAME)
     .replace(/_$/, '');
 
-const spansOf = ({ edges, openings }: Stone): DxfLayer['spans'] => [
-  ...edges.map((edge) => ({ ...edge, colour: EDGE_COLOURS[edge.finish] })),
-  ...openings.flat(),
-];
+const spansOf = ({ edges, cutouts }: Part): DxfLayer['spans'] =>
+  [...edges, ...cutouts.flatMap(({ loop }) => loop)].map((edge) => ({
+    ...edge,
+    colour: EDGE_COLOURS[edge.finish],
+  }));
 
 /** A layer for each part, and one for all the back splashes. */
-export function stoneLayers(stones: readonly Stone[]): DxfLayer[] {
-  const layers = stones
-    .filter(({ kind }) => kind === 'part')
-    .map((part) => ({
-      name: layerName(part.number, part.piece.name),
-      colour: PART_COLOUR,
-      spans: spansOf(part),
-    }));
-  const splashes = stones.filter(({ kind }) => kind === 'splash').flatMap(spansOf);
+export function partLayers(parts: readonly Part[]): DxfLayer[] {
+  const layers = parts
+    .filter(({ role }) => role !== 'splash')
+    .map((part) => ({ name: layerName(part), colour: PART_COLOUR, spans: spansOf(part) }));
+  const splashes = parts.filter(({ role }) => role === 'splash').flatMap(spansOf);
   return splashes.length > 0
     ? [...layers, { name: SPLASH_LAYER, colour: SPLASH_COLOUR, spans: splashes }]
     : layers;
@@ -51,22 +48,22 @@ export function requireSound(drawing: Drawing): void {
 }
 
 /** In reading order, each with its lower left corner on a whole millimetre. */
-function laidApart(stones: readonly Stone[]): Stone[] {
-  const sizes = stones.map(({ box }) => ({
+function laidApart(parts: readonly Part[]): Part[] {
+  const sizes = parts.map(({ box }) => ({
     width: Math.ceil(widthOf(box)),
     height: Math.ceil(heightOf(box)),
   }));
   const area = sum(sizes, ({ width, height }) => (width + GAP_MM) * (height + GAP_MM));
   const { corners, height } = shelve(sizes, GAP_MM, Math.sqrt(2 * area));
-  return stones.map((stone, index) => {
+  return parts.map((part, index) => {
     const { x, y } = corners[index];
-    const shift = { x: x - stone.box.minX, y: height - y - sizes[index].height - stone.box.minY };
-    return moveStone(stone, (point) => plus(point, shift));
+    const shift = { x: x - part.box.minX, y: height - y - sizes[index].height - part.box.minY };
+    return movePart(part, (point) => plus(point, shift));
   });
 }
 
 /** Throws, naming the pieces, if any is at fault. */
 export function jobDxf(drawing: Drawing): string {
   requireSound(drawing);
-  return writeDxf(stoneLayers(laidApart(stonesOf(drawing))));
+  return writeDxf(partLayers(laidApart(partsOf(drawing))));
 }

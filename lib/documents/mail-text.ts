@@ -1,14 +1,15 @@
-import { blockage, cutList, type ListedPiece } from '@/lib/parts/cut-list';
-import type { CutEdge, PlacedCutout } from '@/lib/drawing/shapes';
-import { cutoutSizeText, overallText, sizeText } from '@/lib/figure/labels/wording';
-import { signedArea, sum } from '@/lib/geometry/loop';
+import type { CutEdge } from '@/lib/drawing/shapes';
+import { cutoutSizeText, overallText } from '@/lib/figure/labels/wording';
+import { sum } from '@/lib/geometry/loop';
 import { lengthOf } from '@/lib/geometry/span';
 import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 import type { Quote } from '@/lib/model/quote';
+import { blockage, cutList } from '@/lib/parts/cut-list';
+import { splashesOf, topsOf, type CutPiece } from '@/lib/parts/cut-piece';
+import type { PartCutout } from '@/lib/parts/part';
+import { areaOf } from '@/lib/parts/take-off';
 import { quoteName } from '@/lib/quote/price-quote';
-import { ARC_STEPS } from '@/lib/quote/quantities';
-import { writeArea } from '@/lib/units/area';
 import { writeMm } from '@/lib/units/length';
 import { writeMoney } from '@/lib/units/money-display';
 import { oneLine } from '@/lib/units/text';
@@ -46,28 +47,27 @@ const DXF_NOTES = [
 const labelled = (label: string, text?: string): Line => text && `${label}: ${oneLine(text)}`;
 const indented = (lines: Line[]): Line[] => lines.map((line) => line && `  ${line}`);
 
-const cutoutText = ({ name, cutout }: PlacedCutout): string => `${name} ${cutoutSizeText(cutout)}`;
+const cutoutText = ({ name, cutout }: PartCutout): string => `${name} ${cutoutSizeText(cutout)}`;
 
 const edgeWork = (edges: readonly CutEdge[]): string =>
   EDGE_WORK.filter(([, has]) => edges.some(has))
     .map(([name, has]) => `${name} ${writeMm(sum(edges.filter(has), lengthOf))}`)
     .join(', ') || 'plain';
 
-const pieceLines = ({ piece, parts, splashes }: ListedPiece, withLayers: boolean): Line[] => [
-  ...parts.flatMap(({ number, box, edges, cutouts }) => [
-    `${number} ${oneLine(piece.name)}: ${overallText({ box })}, ${writeArea(signedArea(edges, ARC_STEPS))} m²`,
+const pieceLines = (cut: CutPiece, withLayers: boolean): Line[] => [
+  ...topsOf(cut).flatMap((part) => [
+    `${part.number} ${oneLine(part.name)}: ${overallText(part)}, ${areaOf([part])} m²`,
     ...indented([
-      labelled('Edges', edgeWork(edges)),
-      labelled('Cut-outs', cutouts.map(cutoutText).join(', ')),
-      withLayers && labelled('Layer', layerName(number, piece.name)),
+      labelled('Edges', edgeWork(part.edges)),
+      labelled('Cut-outs', part.cutouts.map(cutoutText).join(', ')),
+      withLayers && labelled('Layer', layerName(part)),
     ]),
   ]),
   ...indented([
-    ...splashes.map(
-      ({ number, side, lengthMm, heightMm }) =>
-        `${number} back splash on side ${side.letter}: ${sizeText(lengthMm, heightMm)}`,
+    ...splashesOf(cut).map(
+      ({ number, side, box }) => `${number} back splash on side ${side?.letter}: ${overallText({ box })}`,
     ),
-    labelled('Note', piece.note),
+    labelled('Note', cut.piece.note),
   ]),
 ];
 

@@ -1,13 +1,12 @@
-import { cutList } from '@/lib/parts/cut-list';
 import type { Scene } from '@/lib/figure/core/marks';
-import { overviewFigure } from '@/lib/figure/sheet/overview';
 import { grown } from '@/lib/figure/core/screen-spans';
-import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
 import { joined } from '@/lib/figure/labels/wording';
-import { sum } from '@/lib/geometry/loop';
+import { overviewFigure } from '@/lib/figure/sheet/overview';
+import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
-import { writeArea } from '@/lib/units/area';
+import { cutList } from '@/lib/parts/cut-list';
+import { areaOf } from '@/lib/parts/take-off';
 import { counted } from '@/lib/units/count';
 
 import { writeDay } from './dates';
@@ -34,12 +33,7 @@ export function renderingScene(project: Project, client: Client, date: Date): Sc
   const frame = { width, height: Math.round(width / Math.SQRT2) };
   const room = grown({ minX: 0, minY: 0, maxX: width, maxY: frame.height - FOOT_HEIGHT }, -12);
   const parts = pieces.flatMap((piece) => piece.parts);
-  const remark = joined(
-    ' · ',
-    'Finished sizes',
-    counted(parts.length, 'part'),
-    `${writeArea(sum(parts, ({ areaMm2 }) => areaMm2))} m²`,
-  );
+  const remark = joined(' · ', 'Finished sizes', counted(parts.length, 'part'), `${areaOf(parts)} m²`);
   return {
     frame,
     marks: [

@@ -1,10 +1,8 @@
-import type { ListedPiece } from '@/lib/parts/cut-list';
-import type { FinishedSide, PlacedCutout } from '@/lib/drawing/shapes';
-import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/labels/cutout-position';
-import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
 import { cornerName } from '@/lib/drawing/drawn';
+import type { CutSide, PlacedCutout } from '@/lib/drawing/shapes';
+import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
+import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/labels/cutout-position';
 import { cornerText, finishedAngle } from '@/lib/figure/labels/finished-corners';
-import type { Table } from '@/lib/figure/sheet/tables';
 import {
   bracketed,
   cutoutSizeText,
@@ -12,34 +10,35 @@ import {
   joined,
   overallText,
   radiusText,
-  sizeText,
 } from '@/lib/figure/labels/wording';
+import type { Table } from '@/lib/figure/sheet/tables';
+import { widthOf } from '@/lib/geometry/box';
 import { distance, type Point } from '@/lib/geometry/point';
 import { centreOf, chordOf, lengthOf, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
+import { splashesOf, topsOf, type CutPiece } from '@/lib/parts/cut-piece';
+import { areaOf } from '@/lib/parts/take-off';
 import { writeDegrees } from '@/lib/units/angle';
-import { writeArea } from '@/lib/units/area';
 import { writeMm } from '@/lib/units/length';
 
 import { layerName } from './dxf';
 
-const datumOf = ({ sweep, solved }: FinishedSide): string =>
-  `${sweep ? 'the chord of' : 'side'} ${solved.letter}`;
+const datumOf = ({ sweep, solved }: CutSide): string => `${sweep ? 'the chord of' : 'side'} ${solved.letter}`;
 
-function placeText(listed: ListedPiece, station: Station, point: Point): string {
+function placeText(listed: CutPiece, station: Station, point: Point): string {
   const index = sideIndexOf(listed, station);
   const { mm } = stationOn(listed.sides[index], station, point);
   const corner = cornerName((index + (station.fromEnd ? 1 : 0)) % listed.sides.length, listed.sides.length);
   return `${writeMm(Math.abs(mm))} ${mm < -0.05 ? 'beyond' : 'from'} corner ${corner}`;
 }
 
-const partRows = ({ parts, piece }: ListedPiece): string[][] =>
-  parts.map((part) => [
+const partRows = (listed: CutPiece): string[][] =>
+  topsOf(listed).map((part) => [
     part.number,
-    `${overallText(part)} · ${writeArea(part.areaMm2)} m²\n${layerName(part.number, piece.name)}`,
+    `${overallText(part)} · ${areaOf([part])} m²\n${layerName(part)}`,
   ]);
 
-function positionLines(listed: ListedPiece, placed: PlacedCutout): string[] {
+function positionLines(listed: CutPiece, placed: PlacedCutout): string[] {
   const { cutout, centre } = placed;
   const side = listed.sides[sideIndexOf(listed, cutout)];
   const hole = cutout.kind === 'hole';
@@ -51,10 +50,10 @@ function positionLines(listed: ListedPiece, placed: PlacedCutout): string[] {
   ];
 }
 
-const cutoutRows = (listed: ListedPiece): string[][] =>
+const cutoutRows = (listed: CutPiece): string[][] =>
   listed.cutouts.map((placed) => {
     const { cutout, name } = placed;
-    const part = listed.parts.length > 1 && listed.parts.find(({ cutouts }) => cutouts.includes(placed));
+    const part = topsOf(listed).length > 1 && topsOf(listed).find(({ cutouts }) => cutouts.includes(placed));
     const lines = [
       joined(', ', cutoutSizeText(cutout), part && `in ${part.number}`),
       ...positionLines(listed, placed),
@@ -62,10 +61,10 @@ const cutoutRows = (listed: ListedPiece): string[][] =>
     return [name, lines.join('\n')];
   });
 
-const seamRows = (listed: ListedPiece): string[][] =>
+const seamRows = (listed: CutPiece): string[][] =>
   listed.seams.map((placed) => {
     const { seam } = placed;
-    const parts = listed.parts.filter(({ edges }) => edges.some(({ origin }) => origin.id === seam.id));
+    const parts = topsOf(listed).filter(({ edges }) => edges.some(({ origin }) => origin.id === seam.id));
     const side = listed.sides[sideIndexOf(listed, seam)];
     const between = parts.map(({ number }) => number).join(' and ');
     const lines = [
@@ -76,9 +75,9 @@ const seamRows = (listed: ListedPiece): string[][] =>
     return ['Seam', lines.join('\n')];
   });
 
-const splashRows = ({ splashes }: ListedPiece, forShop: boolean): string[][] =>
-  splashes.map(({ number, side, edge, lengthMm, heightMm }) => {
-    const shortened = lengthOf(edge) - lengthMm;
+const splashRows = (listed: CutPiece, forShop: boolean): string[][] =>
+  splashesOf(listed).map(({ number, side, edges, run: edge = edges[0], box }) => {
+    const shortened = lengthOf(edge) - widthOf(box);
     const remark = joined(
       ', ',
       edge.sweep !== 0 && `follows ${radiusText(edge)}`,
@@ -88,13 +87,13 @@ const splashRows = ({ splashes }: ListedPiece, forShop: boolean): string[][] =>
       number,
       joined(
         '\n',
-        `${sizeText(lengthMm, heightMm)} on side ${side.letter}`,
+        `${overallText({ box })} on side ${side?.letter}`,
         remark && remark[0].toUpperCase() + remark.slice(1),
       ),
     ];
   });
 
-const sideRows = (listed: ListedPiece): string[][] =>
+const sideRows = (listed: CutPiece): string[][] =>
   listed.sides.flatMap((side, index) => {
     const { letter, segment } = side.solved;
     const angle = finishedAngle(listed, index);
@@ -106,12 +105,12 @@ const sideRows = (listed: ListedPiece): string[][] =>
   });
 
 /** What a sheet says in words. The sides are listed only where the drawing could not label them all. */
-export const shopTables = (listed: ListedPiece, forShop: boolean, withSides: boolean): Table[] => [
+export const shopTables = (listed: CutPiece, forShop: boolean, withSides: boolean): Table[] => [
   { caption: 'Note', starts: [0], rows: forShop && listed.piece.note ? [[listed.piece.note]] : [] },
   {
     caption: 'Parts and their layers',
     starts: [0, 34],
-    rows: forShop && listed.parts.length > 1 ? partRows(listed) : [],
+    rows: forShop && topsOf(listed).length > 1 ? partRows(listed) : [],
   },
   { caption: 'Seams', starts: [0, 52], rows: seamRows(listed) },
   { caption: 'Cut-outs and holes', starts: [0, 52], rows: cutoutRows(listed) },

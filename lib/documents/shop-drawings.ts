@@ -1,15 +1,16 @@
-import { cutList, type ListedPiece } from '@/lib/parts/cut-list';
 import type { Mark } from '@/lib/figure/core/marks';
 import { boxOfFrame, grown } from '@/lib/figure/core/screen-spans';
-import { shopFigure } from '@/lib/figure/sheet/shop-figure';
 import { extentOf } from '@/lib/figure/core/stone';
-import { COLUMN_WIDTH, columnMarks, flowTables, type Column } from '@/lib/figure/sheet/tables';
-import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
 import { fitViewport, type Frame } from '@/lib/figure/core/viewport';
 import { joined, overallText } from '@/lib/figure/labels/wording';
+import { shopFigure } from '@/lib/figure/sheet/shop-figure';
+import { COLUMN_WIDTH, columnMarks, flowTables, type Column } from '@/lib/figure/sheet/tables';
+import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
 import { best } from '@/lib/geometry/loop';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
+import { cutList } from '@/lib/parts/cut-list';
+import { splashesOf, topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 
 import { layerName, requireSound, SPLASH_LAYER } from './dxf';
 import type { Edition } from './edition';
@@ -48,7 +49,7 @@ const columnsAt = (columns: readonly Column[], left: number, top: number): Mark[
 
 /** The division that leaves the piece largest. Tables that fit in none go on sheets of their own. */
 function bodiesOf(
-  listed: ListedPiece,
+  listed: CutPiece,
   forShop: boolean,
   withSides = false,
 ): { bodies: Mark[][]; withSides: boolean } {
@@ -69,8 +70,9 @@ function bodiesOf(
   return { bodies, withSides };
 }
 
-function layersCell({ parts, splashes, piece }: ListedPiece): TitleCell {
-  const names = parts.map(({ number }) => layerName(number, piece.name));
+function layersCell(listed: CutPiece): TitleCell {
+  const [parts, splashes] = [topsOf(listed), splashesOf(listed)];
+  const names = parts.map(layerName);
   const listedParts =
     names.length > 2 ? `${names[0]} to ${parts[parts.length - 1].number}` : names.join(', ');
   return {

@@ -1,17 +1,18 @@
-import { photoExtent } from '@/lib/slab/calibration';
-import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/slab/layout';
-import { rectangleOf, stonesOf } from '@/lib/slab/slab-stones';
 import type { Mark, Scene, TextStyle } from '@/lib/figure/core/marks';
-import { boxOnScreen, slabFigure } from '@/lib/figure/slab';
 import { clipText } from '@/lib/figure/core/text-fit';
 import { fitViewport } from '@/lib/figure/core/viewport';
 import { joined, sizeText } from '@/lib/figure/labels/wording';
+import { boxOnScreen, slabFigure } from '@/lib/figure/slab';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
+import { rectangleOf } from '@/lib/geometry/loop';
 import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
+import { partsOf } from '@/lib/parts/cut-list';
+import { photoExtent } from '@/lib/slab/calibration';
+import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/slab/layout';
 
-import { requireSound, stoneLayers } from './dxf';
+import { partLayers, requireSound } from './dxf';
 import { writeDxf } from './dxf-writer';
 
 const SLAB_LAYER = { name: 'SLAB', colour: 8 };
@@ -23,15 +24,15 @@ const DETAIL: TextStyle = { size: 12, tone: 'textSoft' };
 
 /** The slabs that have something on them. */
 export function laidOutSlabs(project: Project): CalibratedSlab[] {
-  const used = new Set(stonesOf(project).map((stone) => placementOf(stone)?.slabPhotoId));
+  const used = new Set(partsOf(project).map((part) => placementOf(part)?.slabPhotoId));
   return project.slabPhotos.filter(isCalibrated).filter(({ id }) => used.has(id));
 }
 
-/** A line for each slab on which a stone overlaps another or leaves the slab. */
+/** A line for each slab on which a part overlaps another or leaves the slab. */
 export const layoutTroubles = (project: Project): string =>
   laidOutSlabs(project)
     .flatMap((slab) => {
-      const troubles = troublesOf(layoutOf(stonesOf(project), slab));
+      const troubles = troublesOf(layoutOf(partsOf(project), slab));
       return troubles ? `${slabName(project, slab)}: ${troubles}` : [];
     })
     .join('\n');
@@ -40,12 +41,12 @@ export const layoutTroubles = (project: Project): string =>
 export function slabDxf(project: Project, slab: CalibratedSlab): string {
   requireSound(project);
   const outline = { ...SLAB_LAYER, spans: rectangleOf(slab.widthMm, slab.heightMm) };
-  return writeDxf([outline, ...stoneLayers(layoutOf(stonesOf(project), slab))]);
+  return writeDxf([outline, ...partLayers(layoutOf(partsOf(project), slab))]);
 }
 
-/** The stones on the slab's photo, over a line that names them or tells production what is wrong. */
+/** The parts on the slab's photo, over a line that names them or tells production what is wrong. */
 export function slabScene(project: Project, slab: CalibratedSlab, audience: Recipient): Scene {
-  const layout = layoutOf(stonesOf(project), slab);
+  const layout = layoutOf(partsOf(project), slab);
   const shown = boxOf([...rectangleOf(slab.widthMm, slab.heightMm), ...layout.flatMap(({ edges }) => edges)]);
   const height = Math.round(
     Math.min(WIDTH - FOOT, ((WIDTH - 2 * MARGIN) * heightOf(shown)) / widthOf(shown) + 2 * MARGIN),
@@ -60,7 +61,7 @@ export function slabScene(project: Project, slab: CalibratedSlab, audience: Reci
     y: height + down,
     anchor: 'start',
   });
-  const names = layout.map(({ number, piece }) => `${number} ${piece.name}`);
+  const names = layout.map(({ number, name }) => `${number} ${name}`);
   return {
     frame: { width: WIDTH, height: height + FOOT },
     photo: { path: slab.photoUri, box: boxOnScreen(view, photoExtent(slab)) },

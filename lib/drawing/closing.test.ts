@@ -2,17 +2,17 @@ import { assert, constantFrom, integer, nat, property } from 'fast-check';
 
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import { chordOf } from '@/lib/geometry/span';
+import { cutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
-import { doubtsOf } from '@/lib/parts/doubts';
 import { clearAngle, clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
 import { notchCorner, notchSide } from './edits/notches';
 import { closeOutline, drawMeasured, drawTo } from './edits/outline';
 import { fitTriangle } from './edits/triangle';
 import { copyPiece } from './edits/whole-piece';
-import { finishPiece } from '@/lib/parts/finish';
 import { solveOutline } from './solve/solve-outline';
 import { suspectsOf } from './suspects';
 import { pieceFromTemplate, setPolygonSides } from './templates';
@@ -153,7 +153,7 @@ test('a triangle takes the corners that its three sides give, drawn either way r
         measure: [900, 600, third].map((mm, side) => ({ side, mm })),
       });
     const fitted = edited(drawn(1000), fitTriangle);
-    expect([solveOutline(fitted).faults, doubtsOf(finishPiece(fitted, 20))]).toEqual([[], []]);
+    expect([solveOutline(fitted).faults, doubtsOf(cutPiece(fitted, { thicknessMm: 20 }))]).toEqual([[], []]);
     expect(solveOutline(fitted).sides[1].cornerDeg).toBeCloseTo(80.94, 2);
     expect(Math.sign(solveOutline(fitted).sides[2].from.y)).toBe(Math.sign(y));
     expect(fitTriangle(drawn(1500), countingIds()).ok).toBe(false);
@@ -161,7 +161,8 @@ test('a triangle takes the corners that its three sides give, drawn either way r
 });
 
 describe('a corner is a doubt', () => {
-  const loose = (piece) => doubtsOf(finishPiece(piece, 20)).filter(({ kind }) => kind === 'guessed-corner');
+  const loose = (piece) =>
+    doubtsOf(cutPiece(piece, { thicknessMm: 20 })).filter(({ kind }) => kind === 'guessed-corner');
 
   test('when it was drawn by eye, until enough is measured', () => {
     const bay = (...more) =>
@@ -178,7 +179,7 @@ describe('a corner is a doubt', () => {
     expect(wordFinding(loose(bay())[0])).toMatch(/^Corner .* is still a guess/);
     expect(solveOutline(bay({ corner: 1, degrees: 135 })).closed).toBe(false);
     const measured = bay({ corner: 1, degrees: 135 }, { corner: 2, degrees: 135 });
-    expect(doubtsOf(finishPiece(measured, 20))).toEqual([]);
+    expect(doubtsOf(cutPiece(measured, { thicknessMm: 20 }))).toEqual([]);
     expect(lengthsOf(measured)[3]).toBeCloseTo(2489.95, 1);
   });
 
@@ -199,7 +200,7 @@ describe('a corner is a doubt', () => {
     });
     expect(wordFinding(loose(bay)[0])).toMatch(/^Corner A\/B \(135°/);
     const confirmed = edited(bay, confirmCorner(idOf(bay, 1)), confirmCorner(idOf(bay, 2)));
-    expect(doubtsOf(finishPiece(confirmed, 20))).toEqual([]);
+    expect(doubtsOf(cutPiece(confirmed, { thicknessMm: 20 }))).toEqual([]);
   });
 
   test('when the angle that a notch was made at is cleared, and in a copy', () => {
@@ -220,7 +221,7 @@ describe('a corner is a doubt', () => {
   test('but not when a notch takes away the diagonal that fixed it', () => {
     const [alcove] = piecesOfJob('site-alcove');
     const notched = edited(alcove, notchCorner(alcove.diagonals[0].cornerIds[0], 200, 300));
-    expect(doubtsOf(finishPiece(notched, 20))).toEqual([]);
+    expect(doubtsOf(cutPiece(notched, { thicknessMm: 20 }))).toEqual([]);
   });
 
   test('and nor is anything else, after a check diagonal that agrees', () => {
@@ -232,7 +233,7 @@ describe('a corner is a doubt', () => {
       [5, 2000],
     ].map(([side, mm]) => measureSide(idOf(top, side), mm));
     const checked = edited(top, ...sides, measureDiagonal(idOf(top, 1), idOf(top, 5), 3606));
-    expect(doubtsOf(finishPiece(checked, 20))).toEqual([]);
+    expect(doubtsOf(cutPiece(checked, { thicknessMm: 20 }))).toEqual([]);
   });
 
   test('when too few diagonals have moved it', () => {

@@ -1,7 +1,6 @@
-import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 import type { Span } from '@/lib/geometry/span';
-import type { Cutout, Diagonal, EdgeKind, Piece, Seam, Segment } from '@/lib/model/piece';
+import type { Cutout, Diagonal, EdgeKind, Seam, Segment } from '@/lib/model/piece';
 
 import type { Finding } from './checks/findings';
 
@@ -39,12 +38,15 @@ export type SolvedOutline = {
 /** An edge that the saw cuts. Loops of them run anticlockwise, with the stone on the left. */
 export type CutEdge = Span & {
   finish: EdgeKind;
-  /** The side, the corner (a radius, a chamfer or a step between allowances) or the seam that it comes from. */
+  profile?: string;
+  /** "A", "corner", "seam", "top"… */
+  name: string;
+  /** The side, the corner (a radius, a chamfer or a step between allowances), the seam or the cut-out that it comes from. */
   origin: Feature;
 };
 
 /** A side after allowances, in the drawn direction: corner to corner, as if no radius or chamfer were there. */
-export type FinishedSide = Span & { solved: SolvedSide };
+export type CutSide = Span & { solved: SolvedSide };
 
 export type PlacedCutout = {
   cutout: Cutout;
@@ -54,42 +56,8 @@ export type PlacedCutout = {
   /** Unit vectors along the reference side, and from it into the stone. */
   along: Point;
   inward: Point;
-  loop: Span[];
+  loop: CutEdge[];
 };
 
 /** Runs from its reference side across the stone. */
 export type PlacedSeam = Span & { seam: Seam };
-
-export type Part = {
-  /** Names the part within its piece, through resizing. */
-  key: string;
-  edges: CutEdge[];
-  cutouts: PlacedCutout[];
-  box: Box;
-  areaMm2: number;
-};
-
-export type Splash = {
-  key: string;
-  side: SolvedSide;
-  /** The finished edge that it stands on, with the stone on the left. This length is the one priced. */
-  edge: Span;
-  /** As cut: less the thickness where it butts against a longer one. */
-  lengthMm: number;
-  heightMm: number;
-};
-
-/** Everything that follows from a piece. With a fault, it holds as much as could be worked out. */
-export type FinishedPiece = {
-  piece: Piece;
-  outline: SolvedOutline;
-  sides: FinishedSide[];
-  /** The whole finished loop, before seams. Empty unless the outline is closed and sound. */
-  edges: CutEdge[];
-  cutouts: PlacedCutout[];
-  seams: PlacedSeam[];
-  /** Largest first. */
-  parts: Part[];
-  splashes: Splash[];
-  faults: Finding[];
-};

@@ -1,6 +1,8 @@
+import { TOLERANCE } from '@/constants/limits';
 import { advance, cross, dot, minus, times, towards, type Point } from '@/lib/geometry/point';
 import type { Station } from '@/lib/model/piece';
 
+import { cornerName } from './drawn';
 import type { SolvedSide } from './shapes';
 import { nearlyParallel } from './solve/traverse';
 
@@ -10,6 +12,12 @@ export const sideById = (sides: SolvedSide[], id: string): SolvedSide =>
 
 /** Takes off the noise of a projection, so that a typed distance comes back as it was. */
 export const neat = (mm: number): number => Math.round(mm * 1e6) / 1e6 + 0;
+
+export const diagonalName = (cornerIds: string[], sides: SolvedSide[]): string =>
+  cornerIds.map((id) => cornerName(sideById(sides, id).segment.order, sides.length)).join(' to ');
+
+export const isInsideCorner = ({ cornerDeg = 0 }: SolvedSide): boolean =>
+  cornerDeg > 180 + TOLERANCE.parallelDeg;
 
 export const inwardOf = (side: SolvedSide): Point => times(side.outward, -1);
 

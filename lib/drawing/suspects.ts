@@ -5,13 +5,12 @@ import type { Piece } from '@/lib/model/piece';
 import { checkLength, writeMm } from '@/lib/units/length';
 
 import { drawnSpans, letterOf } from './drawn';
-import { diagonalName } from '@/lib/parts/features';
 import type { Feature } from './shapes';
 import { cornersByEye } from './solve/loose-corner';
 import { knownLengths, sidesUnder } from './solve/overalls';
 import { solveOutline } from './solve/solve-outline';
 import { nearlyParallel } from './solve/traverse';
-import { sideById } from './station';
+import { diagonalName, sideById } from './station';
 
 /** A measured side, a diagonal, or the overall length of a notched side. */
 type Reading = { feature: Feature; name: string; mm: number };

@@ -1,19 +1,18 @@
-import { pivotOf, type LaidStone } from '@/lib/slab/layout';
-import { rectangleOf } from '@/lib/slab/slab-stones';
 import { boxOfPoints, type Box } from '@/lib/geometry/box';
-import { polygon } from '@/lib/geometry/loop';
+import { polygon, rectangleOf } from '@/lib/geometry/loop';
 import { advance, bearing, toDegrees, toRadians, unitAt, type Point } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';
 import type { Placement } from '@/lib/model/piece';
 import type { CalibratedSlab } from '@/lib/model/slab';
+import { pivotOf, type LaidPart } from '@/lib/slab/layout';
 
-import { createDrafter } from './labels/drafter';
 import { drawEdges } from './core/edge-marks';
 import type { Mark } from './core/marks';
 import { createPen } from './core/pen';
 import { boxOfFrame, loopPath, spanOnScreen } from './core/screen-spans';
-import { exactly, LEVEL, onStone } from './labels/label-candidates';
 import { fromScreen, toScreen, type Viewport } from './core/viewport';
+import { createDrafter } from './labels/drafter';
+import { exactly, LEVEL, onStone } from './labels/label-candidates';
 import { FIGURES } from './labels/wording';
 
 const KNOB_ARM = 56;
@@ -25,7 +24,7 @@ const CROSSHAIR = 14;
 export const boxOnScreen = (view: Viewport, box: Box): Box =>
   boxOfPoints([toScreen(view, { x: box.minX, y: box.minY }), toScreen(view, { x: box.maxX, y: box.maxY })]);
 
-/** The knob that turns a stone stands above its middle, and goes round with it. */
+/** The knob that turns a part stands above its middle, and goes round with it. */
 export const knobOf = (view: Viewport, placement: Placement): Point =>
   toScreen(
     view,
@@ -42,7 +41,7 @@ export function turnTowards(view: Viewport, placement: Placement, at: Point): nu
 /** Outlines only, on a light halo, so that the veins show through on any stone. */
 export function slabFigure(
   slab: CalibratedSlab,
-  layout: readonly LaidStone[],
+  layout: readonly LaidPart[],
   view: Viewport,
   selected?: string,
 ): Mark[] {
@@ -52,10 +51,10 @@ export function slabFigure(
     pen.stroke('halo', spanOnScreen(view, side));
     pen.stroke('doubt', spanOnScreen(view, side));
   }
-  const shown = layout.map((stone) => {
-    const edges = stone.edges.map((edge) => spanOnScreen(view, edge));
-    const openings = stone.openings.map((loop) => loop.map((span) => spanOnScreen(view, span)));
-    // A hatched band would seem to take stone that it does not.
+  const shown = layout.map((part) => {
+    const edges = part.edges.map((edge) => spanOnScreen(view, edge));
+    const openings = part.cutouts.map(({ loop }) => loop.map((span) => spanOnScreen(view, span)));
+    // A hatched band would seem to take part that it does not.
     drawEdges(
       pen,
       edges.map((edge) => (edge.finish === 'backsplash' ? { ...edge, finish: 'plain' } : edge)),
@@ -64,23 +63,23 @@ export function slabFigure(
     for (const span of openings.flat()) pen.stroke('plain', span);
     for (const edge of [...edges, ...openings.flat()]) drafter.fence(edge);
     for (const edge of edges) {
-      pen.stroke(stone.number === selected ? 'wideHalo' : 'halo', edge);
-      if (stone.trouble) pen.stroke('misplaced', edge);
+      pen.stroke(part.number === selected ? 'wideHalo' : 'halo', edge);
+      if (part.trouble) pen.stroke('misplaced', edge);
     }
-    if (stone.number === selected) {
-      const knob = knobOf(view, stone.placement);
-      const arm = line(toScreen(view, pivotOf(stone.placement)), knob);
+    if (part.number === selected) {
+      const knob = knobOf(view, part.placement);
+      const arm = line(toScreen(view, pivotOf(part.placement)), knob);
       pen.stroke('halo', arm);
       drafter.thin('chosen', arm);
       pen.ring('handle', knob, KNOB);
     }
-    return { stone, edges };
+    return { part, edges };
   });
-  for (const { stone, edges } of shown) {
-    const wording = [{ ...FIGURES.strong, text: stone.number }];
-    const tag = stone.trouble ? 'faultTag' : 'tag';
+  for (const { part, edges } of shown) {
+    const wording = [{ ...FIGURES.strong, text: part.number }];
+    const tag = part.trouble ? 'faultTag' : 'tag';
     if (!drafter.write(wording, onStone(edges), { tag }))
-      drafter.write(wording, exactly(toScreen(view, pivotOf(stone.placement)), LEVEL), {
+      drafter.write(wording, exactly(toScreen(view, pivotOf(part.placement)), LEVEL), {
         tag,
         leeway: 'any',
       });

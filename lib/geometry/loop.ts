@@ -1,4 +1,4 @@
-import { cross, type Point } from './point';
+import { cross, ORIGIN, type Point } from './point';
 import { radiusOf, reverseSpan, type Span } from './span';
 
 /** The neighbour of an item in a ring, `step` places on. */
@@ -40,4 +40,8 @@ export function reverseLoop<S extends Span>(loop: readonly S[]): S[] {
 
 export function polygon(corners: readonly Point[]): Span[] {
   return corners.map((from, index) => ({ from, to: around(corners, index, 1), sweep: 0 }));
+}
+
+export function rectangleOf(width: number, height: number): Span[] {
+  return polygon([ORIGIN, { x: width, y: 0 }, { x: width, y: height }, { x: 0, y: height }]);
 }

@@ -11,7 +11,7 @@ export const ownStoneSchema = z.object({
 /** Extra work, by the names of manual working types. */
 export const extrasField = z.array(z.string()).optional();
 
-export const cutoutKindField = z.enum(['sink', 'hob', 'hole']);
+export const cutoutKindField = z.enum(['sink', 'undermount', 'hob', 'hole']);
 
 /** A distance along a side as measured, from its first corner or from its last. */
 const alongSchema = z.object({ alongMm: z.number(), fromEnd: z.boolean() });

@@ -1,5 +1,6 @@
 import { TOLERANCE } from '@/constants/limits';
 import type { Finding } from '@/lib/drawing/checks/findings';
+import type { CutSide, SolvedSide } from '@/lib/drawing/shapes';
 import { carrierCrossings, distanceTo } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import {
@@ -15,8 +16,6 @@ import {
   type Point,
 } from '@/lib/geometry/point';
 import { moveSpan, pointAt, respan, type Span } from '@/lib/geometry/span';
-
-import type { FinishedSide, SolvedSide } from '@/lib/drawing/shapes';
 
 /** Sides nearer than this to one line would meet far away, so different allowances make a step instead. */
 const IN_LINE_COSINE = Math.cos(toRadians(3));
@@ -48,16 +47,16 @@ function joint(before: SolvedSide, after: SolvedSide): [Point, Point] | undefine
   return both(advance(moved(before).to, leftOf(before.outward), slide));
 }
 
-export const asMeasured = (sides: SolvedSide[]): FinishedSide[] =>
+export const asMeasured = (sides: SolvedSide[]): CutSide[] =>
   sides.map((solved) => ({ from: solved.from, to: solved.to, sweep: solved.sweep, solved }));
 
 /** Moves each straight side of a closed outline by its allowance. Its neighbours extend or shorten to meet it. */
-export function applyAllowances(sides: SolvedSide[]): { sides: FinishedSide[]; faults: Finding[] } {
+export function applyAllowances(sides: SolvedSide[]): { sides: CutSide[]; faults: Finding[] } {
   const measured = asMeasured(sides);
   if (!sides.some(allowanceOf)) return { sides: measured, faults: [] };
   const joints = sides.map((side, index) => joint(around(sides, index, -1), side));
 
-  const finished: FinishedSide[] = [];
+  const finished: CutSide[] = [];
   for (const [index, side] of measured.entries()) {
     const [from, to] = [joints[index]?.[1], around(joints, index, 1)?.[0]];
     const next = from && to && respan(side, from, to);

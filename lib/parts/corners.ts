@@ -1,11 +1,10 @@
 import { TOLERANCE } from '@/constants/limits';
 import type { Finding } from '@/lib/drawing/checks/findings';
+import { cornerName } from '@/lib/drawing/drawn';
+import type { CutEdge, CutSide } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
 import { advance, bearing, distance, towards, wrapAngle } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
-
-import { cornerName } from '@/lib/drawing/drawn';
-import type { CutEdge, FinishedSide } from '@/lib/drawing/shapes';
 
 /** What a radius or chamfer takes off each of its two sides, and the sweep of the edge that replaces them. */
 type Trim = { mm: number; sweep: number };
@@ -14,7 +13,7 @@ const SHARP: Trim = { mm: 0, sweep: 0 };
 /** Radii meant to meet may overlap by this much where the corners are not quite square. */
 const OVERLAP_MM = 0.1;
 
-function trimAt(before: FinishedSide, after: FinishedSide): Trim {
+function trimAt(before: CutSide, after: CutSide): Trim {
   const treatment = after.solved.segment.cornerTreatment;
   if (!treatment) return SHARP;
   if (before.sweep || after.sweep || distance(before.to, after.from) > TOLERANCE.touchMm)
@@ -25,7 +24,7 @@ function trimAt(before: FinishedSide, after: FinishedSide): Trim {
   return mm < TOLERANCE.touchMm ? SHARP : { mm, sweep: turn };
 }
 
-function misfits(sides: FinishedSide[], trims: Trim[]): Map<number, Finding> {
+function misfits(sides: CutSide[], trims: Trim[]): Map<number, Finding> {
   const found = new Map<number, Finding>();
   sides.forEach((side, index) => {
     const next = (index + 1) % sides.length;
@@ -54,7 +53,7 @@ function weld(edges: CutEdge[]): CutEdge[] {
 }
 
 /** The edges of a closed outline, in the drawn direction, with its radii and chamfers. One that does not fit stays sharp. */
-export function treatCorners(sides: FinishedSide[]): { edges: CutEdge[]; faults: Finding[] } {
+export function treatCorners(sides: CutSide[]): { edges: CutEdge[]; faults: Finding[] } {
   const wanted = sides.map((side, index) => trimAt(around(sides, index, -1), side));
   const faults = misfits(sides, wanted);
   const trims = wanted.map((trim, index) => (faults.has(index) ? SHARP : trim));
@@ -64,8 +63,16 @@ export function treatCorners(sides: FinishedSide[]): { edges: CutEdge[]; faults:
     const [head, tail] = [trims[index].mm, around(trims, index, 1).mm];
     const from = advance(side.from, along, head);
     const to = head + tail >= chordOf(side) ? from : advance(side.to, along, -tail);
-    const { id, edge } = side.solved.segment;
-    return { from, to, sweep: side.sweep, finish: edge, origin: { kind: 'side', id } };
+    const { id, edge, profile } = side.solved.segment;
+    return {
+      from,
+      to,
+      sweep: side.sweep,
+      finish: edge,
+      profile,
+      name: side.solved.letter,
+      origin: { kind: 'side', id },
+    };
   });
   const edges = runs.flatMap((run, index): CutEdge[] => {
     const before = around(runs, index, -1);
@@ -76,6 +83,8 @@ export function treatCorners(sides: FinishedSide[]): { edges: CutEdge[]; faults:
         to: run.from,
         sweep: trims[index].sweep,
         finish,
+        profile: before.profile ?? run.profile,
+        name: 'corner',
         origin: { kind: 'corner', id: run.origin.id },
       },
       run,

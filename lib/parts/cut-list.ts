@@ -1,36 +1,31 @@
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import type { Project } from '@/lib/model/project';
 
-import { finishPiece } from './finish';
-import type { FinishedPiece, Part, Splash } from '@/lib/drawing/shapes';
+import { cutPiece, partNumbers, type CutPiece } from './cut-piece';
+import type { Part } from './part';
 
-export type Drawing = Pick<Project, 'pieces' | 'thicknessMm'>;
+export type Drawing = Pick<Project, 'pieces' | 'material' | 'thicknessMm'>;
 
-/** A piece with the numbers that its parts (P01…) and back splashes (S01…) have throughout the job. */
-export type ListedPiece = Omit<FinishedPiece, 'parts' | 'splashes'> & {
-  parts: (Part & { number: string })[];
-  splashes: (Splash & { number: string })[];
-};
-
-const numbered = (prefix: string, count: number): string => `${prefix}${String(count).padStart(2, '0')}`;
-
-export const finishPieces = ({ pieces, thicknessMm }: Drawing): FinishedPiece[] =>
-  pieces.map((piece) => finishPiece(piece, thicknessMm));
-
-export function cutList(drawing: Drawing): ListedPiece[] {
-  let [parts, splashes] = [0, 0];
-  return finishPieces(drawing).map((finished) => ({
-    ...finished,
-    parts: finished.parts.map((part) => ({ ...part, number: numbered('P', ++parts) })),
-    splashes: finished.splashes.map((splash) => ({ ...splash, number: numbered('S', ++splashes) })),
-  }));
+/** Every piece, with the numbers that its parts have throughout the job. */
+export function cutList(drawing: Drawing): CutPiece[] {
+  const nextNumber = partNumbers();
+  return drawing.pieces.map((piece) => {
+    const cut = cutPiece(piece, drawing);
+    return { ...cut, parts: cut.parts.map((part) => ({ ...part, number: nextNumber(part.role) })) };
+  });
 }
 
-export const listedPiece = (drawing: Drawing, pieceId: string): ListedPiece | undefined =>
+/** What can be cut, in the order of its numbers. A piece at fault adds nothing: its figures would be wrong. */
+export function partsOf(drawing: Drawing): Part[] {
+  const parts = cutList(drawing).flatMap(({ parts, faults }) => (faults.length > 0 ? [] : parts));
+  return parts.sort((a, b) => Number(a.role === 'splash') - Number(b.role === 'splash'));
+}
+
+export const listedPiece = (drawing: Drawing, pieceId: string): CutPiece | undefined =>
   cutList(drawing).find(({ piece }) => piece.id === pieceId);
 
-export const faultyPieces = (drawing: Drawing): FinishedPiece[] =>
-  finishPieces(drawing).filter(({ faults }) => faults.length > 0);
+export const faultyPieces = (drawing: Drawing): CutPiece[] =>
+  cutList(drawing).filter(({ faults }) => faults.length > 0);
 
 /** Why the job cannot be quoted or exported yet, naming each piece at fault. */
 export function blockage(drawing: Drawing): string | undefined {

@@ -1,12 +1,13 @@
 import { TOLERANCE } from '@/constants/limits';
 import type { Finding } from '@/lib/drawing/checks/findings';
+import { cornerName } from '@/lib/drawing/drawn';
+import { STARTING } from '@/lib/drawing/edits/cutouts';
+import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { isCircle } from '@/lib/drawing/templates';
 import { narrowest } from '@/lib/geometry/contact';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
 
-import { cornerName } from '@/lib/drawing/drawn';
-import { STARTING } from '@/lib/drawing/edits/cutouts';
-import type { FinishedPiece, PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
-import { isCircle } from '@/lib/drawing/templates';
+import { topsOf, type CutPiece } from './cut-piece';
 
 const guess = (side: SolvedSide): Finding<'guess'> => ({
   kind: 'guess',
@@ -16,7 +17,7 @@ const guess = (side: SolvedSide): Finding<'guess'> => ({
   feature: { kind: 'side', id: side.segment.id },
 });
 
-const guessedCurves = ({ piece, outline }: FinishedPiece): Finding[] =>
+const guessedCurves = ({ piece, outline }: CutPiece): Finding[] =>
   outline.sides
     .filter(({ segment: { curved, radiusMm, riseMm } }) => curved && !radiusMm && !riseMm && !isCircle(piece))
     .map((side) => ({
@@ -25,7 +26,7 @@ const guessedCurves = ({ piece, outline }: FinishedPiece): Finding[] =>
       radiusMm: radiusOf(side),
     }));
 
-function guessedCorner({ outline: { sides, looseCorner } }: FinishedPiece): Finding[] {
+function guessedCorner({ outline: { sides, looseCorner } }: CutPiece): Finding[] {
   if (looseCorner === undefined) return [];
   const { segment, from, cornerDeg = 0 } = sides[looseCorner];
   const name = cornerName(looseCorner, sides.length);
@@ -55,8 +56,8 @@ function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   };
 }
 
-const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
-  parts.flatMap(({ edges, cutouts }) => {
+const narrowStone = (cut: CutPiece): Finding[] =>
+  topsOf(cut).flatMap(({ edges, cutouts }) => {
     const large = cutouts.filter(({ cutout }) => cutout.kind !== 'hole');
     return large.flatMap(({ cutout, name, loop }, index): Finding[] => {
       const beside = [...edges, ...large.slice(0, index).flatMap((other) => other.loop)];
@@ -69,7 +70,7 @@ const narrowStone = ({ parts }: FinishedPiece): Finding[] =>
   });
 
 /** What deserves a second look before the job is sent. None of it blocks. */
-export const doubtsOf = (finished: FinishedPiece): Finding[] => [
+export const doubtsOf = (finished: CutPiece): Finding[] => [
   ...narrowStone(finished),
   ...guessedCurves(finished),
   ...guessedCorner(finished),

@@ -1,29 +1,22 @@
-import { distanceTo } from '@/lib/geometry/contact';
-import { best } from '@/lib/geometry/loop';
-import { midpoint, type Point } from '@/lib/geometry/point';
-import { chordOf, pointAt } from '@/lib/geometry/span';
-
 import { cornerName } from '@/lib/drawing/drawn';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { removeCutout } from '@/lib/drawing/edits/cutouts';
 import { removeDiagonal } from '@/lib/drawing/edits/measure';
 import { deleteCorner, deleteSide } from '@/lib/drawing/edits/outline';
 import { removeSeam } from '@/lib/drawing/edits/seams';
-import type { Feature, FinishedPiece, SolvedSide } from '@/lib/drawing/shapes';
-import { sideById, stationPoint } from '@/lib/drawing/station';
+import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
+import { diagonalName, stationPoint } from '@/lib/drawing/station';
+import { distanceTo } from '@/lib/geometry/contact';
+import { best } from '@/lib/geometry/loop';
+import { midpoint, type Point } from '@/lib/geometry/point';
+import { chordOf, pointAt } from '@/lib/geometry/span';
+
+import type { CutPiece } from './cut-piece';
 
 export type Landmark = { feature: Feature; name: string; at: Point };
 
-export const diagonalName = (cornerIds: string[], sides: SolvedSide[]): string =>
-  cornerIds.map((id) => cornerName(sideById(sides, id).segment.order, sides.length)).join(' to ');
-
 /** Everything on a piece that can be selected, with its name and its place. */
-export function landmarksOf({
-  piece,
-  outline: { sides, diagonals },
-  cutouts,
-  seams,
-}: FinishedPiece): Landmark[] {
+export function landmarksOf({ piece, outline: { sides, diagonals }, cutouts, seams }: CutPiece): Landmark[] {
   return [
     ...sides.flatMap((side): Landmark[] => {
       const { id, order } = side.segment;

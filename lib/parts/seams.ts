@@ -1,5 +1,7 @@
 import { TOLERANCE } from '@/constants/limits';
 import type { Finding } from '@/lib/drawing/checks/findings';
+import type { CutEdge, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
+import { alongSide, inwardOf, isInsideCorner, sideById, stationPoint } from '@/lib/drawing/station';
 import { carrierCrossings, distanceTo } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import { advance, distance, dot, type Point } from '@/lib/geometry/point';
@@ -7,13 +9,7 @@ import { chordOf, line, reverseSpan, type Span } from '@/lib/geometry/span';
 import { spanAcross, splitLoop } from '@/lib/geometry/split-loop';
 import type { Seam } from '@/lib/model/piece';
 
-import type { CutEdge, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
-import { alongSide, inwardOf, sideById, stationPoint } from '@/lib/drawing/station';
-
 type Loop = { key: string; edges: CutEdge[] };
-
-export const isInsideCorner = ({ cornerDeg }: SolvedSide): boolean =>
-  (cornerDeg ?? 0) > 180 + TOLERANCE.parallelDeg;
 
 /** Where the square line through `foot` leaves the finished side, or the radius or chamfer at either end of it. */
 function startOn(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], foot: Point): Point | undefined {
@@ -93,7 +89,7 @@ export function applySeams(
       });
       continue;
     }
-    const edge: CutEdge = { ...cut.span, finish: 'plain', origin };
+    const edge: CutEdge = { ...cut.span, finish: 'plain', name: 'seam', origin };
     const [right, left] = splitLoop(cut.loop.edges, cut.span);
     loops = [
       ...loops.filter((loop) => loop !== cut.loop),

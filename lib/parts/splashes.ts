@@ -1,10 +1,12 @@
 import { LIMITS, TOLERANCE } from '@/constants/limits';
-import { around } from '@/lib/geometry/loop';
+import type { CutEdge, SolvedSide } from '@/lib/drawing/shapes';
+import { sideById } from '@/lib/drawing/station';
+import { around, rectangleOf } from '@/lib/geometry/loop';
 import { cross, dot, toRadians } from '@/lib/geometry/point';
 import { directionAt, lengthOf } from '@/lib/geometry/span';
 
-import type { CutEdge, SolvedSide, Splash } from '@/lib/drawing/shapes';
-import { sideById } from '@/lib/drawing/station';
+import { outlined, type PartShape } from './part';
+import type { Stone } from './stone';
 
 /** Two walls that close in on the stone, so that one splash would run into the other. Round a pillar they do not. */
 function meetInWallCorner(before: CutEdge, after: CutEdge): boolean {
@@ -14,32 +16,31 @@ function meetInWallCorner(before: CutEdge, after: CutEdge): boolean {
 }
 
 /** A splash for each splash side of the whole finished loop, in the order of the sides. */
-export function splashesOf(edges: CutEdge[], sides: SolvedSide[], thicknessMm: number): Splash[] {
+export function splashParts(edges: CutEdge[], sides: SolvedSide[], stone: Stone): PartShape[] {
   const orderOf = ({ origin }: CutEdge): number => sideById(sides, origin.id).segment.order;
   const yieldsTo = (edge: CutEdge, other: CutEdge): boolean => {
     const shorterBy = lengthOf(other) - lengthOf(edge);
     return Math.abs(shorterBy) > TOLERANCE.touchMm ? shorterBy > 0 : orderOf(edge) > orderOf(other);
   };
   return edges
-    .flatMap((edge, index): Splash[] => {
+    .flatMap((edge, index): PartShape[] => {
       if (edge.finish !== 'backsplash') return [];
       const [before, after] = [around(edges, index, -1), around(edges, index, 1)];
       const butts =
         Number(meetInWallCorner(before, edge) && yieldsTo(edge, before)) +
         Number(meetInWallCorner(edge, after) && yieldsTo(edge, after));
       const side = sideById(sides, edge.origin.id);
-      const lengthMm = lengthOf(edge) - butts * thicknessMm;
+      const lengthMm = lengthOf(edge) - butts * stone.thicknessMm;
       // A step no deeper than the stone is covered by its neighbour's end.
       if (lengthMm < LIMITS.minLengthMm) return [];
-      return [
-        {
-          key: `splash:${side.segment.id}`,
-          side,
-          edge,
-          lengthMm,
-          heightMm: side.segment.backsplashHeightMm ?? 0,
-        },
-      ];
+      const { id, backsplashHeightMm = 0 } = side.segment;
+      const strip = rectangleOf(lengthMm, backsplashHeightMm).map((span): CutEdge => ({
+        ...edge,
+        ...span,
+        finish: 'plain',
+      }));
+      const named = { key: `splash:${id}`, name: `splash ${side.letter}`, role: 'splash' } as const;
+      return [{ ...named, stone, side, run: edge, ...outlined(strip) }];
     })
-    .sort((a, b) => a.side.segment.order - b.side.segment.order);
+    .sort((a, b) => orderOf(a.edges[0]) - orderOf(b.edges[0]));
 }

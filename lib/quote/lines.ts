@@ -1,8 +1,8 @@
 import { Big } from 'big.js';
 
-import { finishPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
 import type { AppliesTo, QuoteLine, WorkingType } from '@/lib/model/quote';
+import { cutList } from '@/lib/parts/cut-list';
 
 import { DRAWN_KINDS, KINDS } from './kinds';
 import { drawnQuantity } from './quantities';
@@ -67,7 +67,7 @@ export function pricedLines(
   prices: readonly WorkingType[],
   listCurrency: string,
 ): PricedLine[] {
-  const pieces = finishPieces(project);
+  const pieces = cutList(project);
   const storedOf = (kind: AppliesTo): QuoteLine[] =>
     project.quoteLines.filter(({ appliesTo }) => appliesTo === kind);
 

@@ -1,9 +1,9 @@
 import { Big } from 'big.js';
 import * as fc from 'fast-check';
 
-import { finishPieces } from '@/lib/parts/cut-list';
 import { quoteDocument } from '@/lib/documents/quote-document';
 import { FRESH_SETTINGS } from '@/lib/model/settings';
+import { cutList } from '@/lib/parts/cut-list';
 import { JOB_NAMES, pieceOf, projectOfJob, readJob, rectangle } from '@/testing/jobs';
 
 import { ALL_KINDS, DRAWN_KINDS, KINDS } from './kinds';
@@ -25,7 +25,7 @@ const withPieces = (...pieces) => ({
   pieces: pieces.map((job) => pieceOf(job)),
 });
 const quantities = (project) =>
-  Object.fromEntries(DRAWN_KINDS.map((kind) => [kind, drawnQuantity(finishPieces(project), kind)]));
+  Object.fromEntries(DRAWN_KINDS.map((kind) => [kind, drawnQuantity(cutList(project), kind)]));
 
 test.each(JOB_NAMES.filter((name) => readJob(name).expect.total))(
   '%s is priced as worked out by formula',
@@ -74,7 +74,7 @@ test('a piece at fault adds nothing', () => {
 });
 
 test('a quantity is traced to its pieces and sides', () => {
-  const pieces = finishPieces(projectOfJob('parts-kitchen'));
+  const pieces = cutList(projectOfJob('parts-kitchen'));
   expect(sourcesOf(pieces, 'backsplash')).toMatchObject([
     { name: 'Worktop', quantity: '0.500', terms: 'A 3000 × 100 + F 2000 × 100' },
   ]);

@@ -7,8 +7,8 @@ import {
   remeasureDiagonal,
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
-import { diagonalName } from '@/lib/parts/features';
 import type { SolvedSide } from '@/lib/drawing/shapes';
+import { diagonalName } from '@/lib/drawing/station';
 import { distance } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
 import { writeMm } from '@/lib/units/length';

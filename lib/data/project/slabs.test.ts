@@ -1,19 +1,19 @@
-import { replayPieces } from '@/testing/replay-pieces';
 import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
-import { photoExtent, scaleDoubt, type Survey } from '@/lib/slab/calibration';
-import { layoutOf, stoneAt, troublesOf } from '@/lib/slab/layout';
-import { stonesOf } from '@/lib/slab/slab-stones';
 import { boxOf } from '@/lib/geometry/box';
 import type { CalibratedSlab } from '@/lib/model/slab';
+import { partsOf } from '@/lib/parts/cut-list';
+import { photoExtent, scaleDoubt, type Survey } from '@/lib/slab/calibration';
+import { layoutOf, partAt, troublesOf } from '@/lib/slab/layout';
 import { fakeStorageDevices } from '@/testing/fake-storage';
 import { must, readJob } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
 import { textsOf } from '@/testing/read-marks';
+import { replayPieces } from '@/testing/replay-pieces';
 import { startTestStore } from '@/testing/test-store';
 
 import { saveClient } from '../library/clients';
 import { createProject } from './projects';
-import { addSlab, calibrateSlab, deleteSlab, liftStone, placeStone } from './slabs';
+import { addSlab, calibrateSlab, deleteSlab, liftPart, placePart } from './slabs';
 
 const SURVEY: Survey = {
   corner1: { x: 1700, y: 100 },
@@ -32,17 +32,17 @@ async function yard() {
   must(dispatch(calibrateSlab(photo, SURVEY)));
   const project = () => getState().projects[id];
   const slab = project().slabPhotos[0] as CalibratedSlab;
-  const stone = (number: string) => stonesOf(project()).find((each) => each.number === number)!;
+  const part = (number: string) => partsOf(project()).find((each) => each.number === number)!;
   const place = (number: string, slabX: number, slabY: number, rotationDeg = 0) =>
-    must(dispatch(placeStone(stone(number), { slabPhotoId: slab.id, slabX, slabY, rotationDeg })));
+    must(dispatch(placePart(part(number), { slabPhotoId: slab.id, slabX, slabY, rotationDeg })));
   return {
     devices,
     dispatch,
     project,
     slab,
-    stone,
+    part,
     place,
-    layout: () => layoutOf(stonesOf(project()), slab),
+    layout: () => layoutOf(partsOf(project()), slab),
   };
 }
 
@@ -67,13 +67,13 @@ test('each axis has its own scale, and a difference over 3% is mentioned', async
   expect(scaleDoubt({ ...SURVEY, heightMm: 2480 })).toContain('3.3%');
 });
 
-test('a stone that leaves the slab or lies on another is marked, but not one in the crook of an L', async () => {
+test('a part that leaves the slab or lies on another is marked, but not one in the crook of an L', async () => {
   const { place, layout, project, slab } = await yard();
   place('P01', 1500, 1000);
   place('S02', 2000, 1000);
   expect(troublesOf(layout())).toBe('');
-  expect(stoneAt(layout(), { x: 2000, y: 1020 }, 10)?.number).toBe('S02');
-  expect(stoneAt(layout(), { x: 2000, y: 1500 }, 10)).toBeUndefined();
+  expect(partAt(layout(), { x: 2000, y: 1020 }, 10)?.number).toBe('S02');
+  expect(partAt(layout(), { x: 2000, y: 1500 }, 10)).toBeUndefined();
   place('S02', 1500, 300);
   expect(troublesOf(layout())).toBe('P01 overlaps S02. S02 overlaps P01.');
   place('S02', 2000, 1700, 90);
@@ -97,13 +97,13 @@ test('the layout DXF has the slab and what lies on it, in the same hand and at t
 });
 
 test('placing is no drawing change, and deleting a slab takes its file and its places', async () => {
-  const { devices, dispatch, place, project, slab, stone } = await yard();
+  const { devices, dispatch, place, project, slab, part } = await yard();
   const { drawingRevision } = project();
   expect(laidOutSlabs(project())).toEqual([]);
   place('P01', 1500, 1000);
   place('S01', 1500, 2200);
-  must(dispatch(liftStone(stone('S01'))));
-  expect(Object.keys(project().pieces[0].placements)).toEqual([stone('P01').key]);
+  must(dispatch(liftPart(part('S01'))));
+  expect(Object.keys(project().pieces[0].placements)).toEqual([part('P01').key]);
   expect(laidOutSlabs(project())).toEqual([slab]);
 
   await expect(devices.files.read(slab.photoUri)).resolves.toBeDefined();

@@ -1,17 +1,17 @@
-import { calibrationOf, type Survey } from '@/lib/slab/calibration';
-import type { Stone } from '@/lib/slab/slab-stones';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import type { Piece, Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import type { SlabPhoto } from '@/lib/model/slab';
+import type { Part } from '@/lib/parts/part';
+import { calibrationOf, type Survey } from '@/lib/slab/calibration';
 
-import { changeProject } from './change-project';
 import type { PhotoSource } from '../storage/devices';
 import { importPhoto } from '../storage/import-photos';
 import { flushSaves } from '../storage/library';
 import { noteLoose } from '../storage/loose-files';
 import { projectFolder } from '../storage/records';
 import type { Thunk } from '../store';
+import { changeProject } from './change-project';
 
 /** Undefined when the user cancels. */
 export const addSlab =
@@ -48,22 +48,22 @@ function without(piece: Piece, gone: (key: string, placement: Placement) => bool
 }
 
 const changePieceOf = (
-  { piece: { id, projectId } }: Stone,
+  { piece: { id, projectId } }: Part,
   change: (piece: Piece) => Piece,
 ): Thunk<Outcome<Project>> =>
   changeProject(projectId, (project) =>
     accept({ ...project, pieces: project.pieces.map((piece) => (piece.id === id ? change(piece) : piece)) }),
   );
 
-/** A stone lies on one slab at most, so this also takes it off any other. */
-export const placeStone = (stone: Stone, placement: Placement): Thunk<Outcome<Project>> =>
-  changePieceOf(stone, (piece) => {
+/** A part lies on one slab at most, so this also takes it off any other. */
+export const placePart = (part: Part, placement: Placement): Thunk<Outcome<Project>> =>
+  changePieceOf(part, (piece) => {
     const rotationDeg = ((placement.rotationDeg % 360) + 360) % 360;
-    return { ...piece, placements: { ...piece.placements, [stone.key]: { ...placement, rotationDeg } } };
+    return { ...piece, placements: { ...piece.placements, [part.key]: { ...placement, rotationDeg } } };
   });
 
-export const liftStone = (stone: Stone): Thunk<Outcome<Project>> =>
-  changePieceOf(stone, (piece) => without(piece, (key) => key === stone.key));
+export const liftPart = (part: Part): Thunk<Outcome<Project>> =>
+  changePieceOf(part, (piece) => without(piece, (key) => key === part.key));
 
 /** The file goes only once the stored project no longer names it; failing that, it goes at the next start. */
 export const deleteSlab =

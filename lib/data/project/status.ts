@@ -1,6 +1,6 @@
-import { finishPiece } from '@/lib/parts/finish';
 import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
+import { cutPiece } from '@/lib/parts/cut-piece';
 
 /** Confirming a size, or taking the same length again by laser, changes nothing that is cut. */
 const textOf = (record: object): string =>
@@ -29,8 +29,7 @@ const sameDrawing = (a: Project, b: Project): boolean =>
 export function applyStatusRule(before: Project, after: Project): Project {
   if (sameDrawing(before, after)) return after;
   const allClosed =
-    after.pieces.length > 0 &&
-    after.pieces.every((piece) => finishPiece(piece, after.thicknessMm).outline.closed);
+    after.pieces.length > 0 && after.pieces.every((piece) => cutPiece(piece, after).outline.closed);
   return {
     ...after,
     status: allClosed ? 'measured' : 'draft',

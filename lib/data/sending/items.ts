@@ -1,9 +1,8 @@
-import { stoneLayers } from '@/lib/documents/dxf';
+import { partLayers } from '@/lib/documents/dxf';
 import { laidOutSlabs } from '@/lib/documents/slab';
-import { blockage } from '@/lib/parts/cut-list';
-import { stonesOf } from '@/lib/slab/slab-stones';
 import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
+import { blockage, partsOf } from '@/lib/parts/cut-list';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 import { counted } from '@/lib/units/count';
 import { writeMoney } from '@/lib/units/money-display';
@@ -39,7 +38,7 @@ export function offeredItems(project: Project, priced: PricedQuote, sketchCount:
   const slabs = laidOutSlabs(project).length;
   const number = quote && priced.standing === 'saved' ? quoteName(quote) : 'Not saved';
   const details: [Item, string | false][] = [
-    ['dxf', `DXF R12 · mm · ${counted(stoneLayers(stonesOf(project)).length, 'layer')}`],
+    ['dxf', `DXF R12 · mm · ${counted(partLayers(partsOf(project)).length, 'layer')}`],
     ['rendering', `Overview and ${counted(pieces.length, 'shop drawing')}`],
     ['photo-list', photos.length > 0 && counted(photos.length, 'photo')],
     ['quote', `${number} · ${writeMoney(priced.total, priced.currency)}`],

@@ -1,13 +1,13 @@
 import { strFromU8 } from 'fflate';
 
-import { stonesOf } from '@/lib/slab/slab-stones';
+import { partsOf } from '@/lib/parts/cut-list';
 import { must } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
 import { startSendJob } from '@/testing/send-job';
 
-import { startSketch } from '../sketch/sketching';
+import { addSlab, calibrateSlab, placePart } from '../project/slabs';
 import { saveSketch } from '../sketch/sketches';
-import { addSlab, calibrateSlab, placeStone } from '../project/slabs';
+import { startSketch } from '../sketch/sketching';
 
 const SURVEY = { corner1: { x: 100, y: 100 }, corner2: { x: 1700, y: 1300 }, widthMm: 3200, heightMm: 2400 };
 
@@ -19,9 +19,7 @@ async function laidOut(slabX: number) {
   const slab = must(await dispatch(addSlab(projectId, 'library')))!;
   must(dispatch(calibrateSlab(slab, SURVEY)));
   must(
-    dispatch(
-      placeStone(stonesOf(project())[0], { slabPhotoId: slab.id, slabX, slabY: 1200, rotationDeg: 0 }),
-    ),
+    dispatch(placePart(partsOf(project())[0], { slabPhotoId: slab.id, slabX, slabY: 1200, rotationDeg: 0 })),
   );
   return { ...job, slab };
 }

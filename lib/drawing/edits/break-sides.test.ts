@@ -1,9 +1,9 @@
 import { assert, boolean, constantFrom, integer, property } from 'fast-check';
 
 import { distance } from '@/lib/geometry/point';
+import { cutPiece } from '@/lib/parts/cut-piece';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 
-import { finishPiece } from '@/lib/parts/finish';
 import { addTapHole, countCutoutFrom } from './cutouts';
 import { measureSide } from './measure';
 import { notchCorner, notchSide } from './notches';
@@ -30,7 +30,7 @@ function topWithSinkAndSeam(fromEnd, degrees = 90) {
 
 function expectUnmoved(piece, original) {
   const [now, was] = [piece, original].map((each) => {
-    const { cutouts, seams, outline } = finishPiece(each, 20);
+    const { cutouts, seams, outline } = cutPiece(each, { thicknessMm: 20 });
     const far = outline.sides.find(({ segment }) => segment.id === idOf(original, 2));
     return [...cutouts.map(({ centre }) => centre), seams[0].to].flatMap((point) => [
       distance(point, far.from),
@@ -92,7 +92,7 @@ test.each([false, true])('nor does measuring the parts of a split side (from its
 test('a copy counts from its own corner, and a cut-out stays when the side that it counted from is deleted', () => {
   const top = topWithSinkAndSeam(false);
   const split = edited(top, splitSide(idOf(top, 0), { x: 600, y: 0 }));
-  const centreOf = (piece) => finishPiece(piece, 20).cutouts[0].centre;
+  const centreOf = (piece) => cutPiece(piece, { thicknessMm: 20 }).cutouts[0].centre;
   const others = [copyPiece('Copy'), deleteSide(idOf(top, 3)), deleteCorner(idOf(top, 3))];
   for (const edit of others)
     expect(distance(centreOf(edited(split, edit)), centreOf(top))).toBeLessThan(0.01);

@@ -5,7 +5,7 @@ import { distance, dot, minus } from '@/lib/geometry/point';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece, Segment, Station } from '@/lib/model/piece';
 
-import { placeCutouts } from '@/lib/parts/cutouts';
+import { placeCutouts } from '../place-cutouts';
 import type { SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
 import { sideById, stationAt, stationPoint, zeroOf, type Reckoning } from '../station';

@@ -4,7 +4,7 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
 import { ANY_DISTANCE, ANY_LENGTH, checkLength, writeMm, type LengthRange } from '@/lib/units/length';
 
-import { centreOffset, placeCutouts } from '@/lib/parts/cutouts';
+import { centreOffset, placeCutouts } from '../place-cutouts';
 import type { PlacedCutout, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
 import { inwardOf, neat, sideById, stationAt, type Reckoning } from '../station';
@@ -16,6 +16,7 @@ export type CutoutNumbers = Partial<
 
 export const STARTING: Record<Cutout['kind'], Required<Omit<CutoutNumbers, 'alongMm'>>> = {
   sink: { widthMm: 500, depthMm: 400, radiusMm: 10, setbackMm: 90 },
+  undermount: { widthMm: 500, depthMm: 400, radiusMm: 10, setbackMm: 90 },
   hob: { widthMm: 560, depthMm: 490, radiusMm: 5, setbackMm: 60 },
   hole: { widthMm: 35, depthMm: 35, radiusMm: 0, setbackMm: 60 },
 };

@@ -5,12 +5,12 @@ import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { distance } from '@/lib/geometry/point';
 import { chordOf, radiusOf } from '@/lib/geometry/span';
 import { pieceSchema } from '@/lib/model/piece';
+import { cutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 import { anyRecipe, anyThrow, cook, editFor, EVERY_EDIT } from '@/testing/random-pieces';
 
-import { doubtsOf } from '@/lib/parts/doubts';
-import { finishPiece } from '@/lib/parts/finish';
 import { snapNextCorner } from '../snap';
 import { solveOutline } from '../solve/solve-outline';
 import { measureEverySide, pieceFromTemplate, setPolygonSides } from '../templates';
@@ -34,7 +34,10 @@ const template = (name) => pieceFromTemplate('project', 'Top', name, countingIds
 const idOf = (piece, index) => piece.segments[index].id;
 const lengths = (piece) => solveOutline(piece).sides.map((side) => Math.round(chordOf(side) * 100) / 100);
 const centres = (piece) =>
-  finishPiece(piece, 20).cutouts.map(({ centre }) => [Math.round(centre.x), Math.round(centre.y)]);
+  cutPiece(piece, { thicknessMm: 20 }).cutouts.map(({ centre }) => [
+    Math.round(centre.x),
+    Math.round(centre.y),
+  ]);
 const measuredTop = (more = {}) =>
   pieceOf({
     outline: rectangle(2000, 600),
@@ -50,7 +53,7 @@ describe('whatever is entered', () => {
     assert(
       property(anyRecipe(), (recipe) => {
         const piece = cook(recipe);
-        const finished = finishPiece(piece, 20);
+        const finished = cutPiece(piece, { thicknessMm: 20 });
         const text = JSON.stringify([finished, doubtsOf(finished)], (_, value) =>
           typeof value === 'number' && !Number.isFinite(value) ? 'NaN' : value,
         );
@@ -138,7 +141,7 @@ describe('freeform', () => {
       drawMeasured(400, 90),
     );
     expect(piece.segments.map(({ measuredMm }) => measuredMm)).toEqual([1200, 400, 1200, 400]);
-    expect(finishPiece(piece, 20).parts[0].areaMm2).toBeCloseTo(480_000);
+    expect(cutPiece(piece, { thicknessMm: 20 }).parts[0].areaMm2).toBeCloseTo(480_000);
   });
 
   test('deleting a side opens the outline there, and closing it again restores the shape', () => {
@@ -194,7 +197,7 @@ describe('notches', () => {
     expect(lengths(notched)).toEqual([400, 120, 300, 120, 2300, 620, 3000, 620]);
     expect(notched.segments.slice(0, 5).every(({ edge }) => edge === 'polished')).toBe(true);
     expect(centres(notched)).toEqual(centres(top));
-    expect(finishPiece(notched, 20).parts.map(({ areaMm2 }) => Math.round(areaMm2))).toEqual([
+    expect(cutPiece(notched, { thicknessMm: 20 }).parts.map(({ areaMm2 }) => Math.round(areaMm2))).toEqual([
       930_000, 894_000,
     ]);
   });
@@ -206,7 +209,7 @@ describe('notches', () => {
       notchSide(idOf(top, 0), { alongMm: 400, widthMm: 250, depthMm: 120, outward: false, fromEnd: false }),
     );
     expect(lossesBetween(top, notched)).toEqual([]);
-    expect(doubtsOf(finishPiece(notched, 20))).toEqual([]);
+    expect(doubtsOf(cutPiece(notched, { thicknessMm: 20 }))).toEqual([]);
     const corrected = edited(
       notched,
       ...[420, 140, 270].map((mm, side) => measureSide(idOf(notched, side), mm)),
@@ -216,7 +219,7 @@ describe('notches', () => {
       lengths(edited(corrected, remeasureDiagonal(notched.diagonals[0].id, 3010, 'manual'))).slice(4),
     ).toEqual([2320, 620, 3010, 620]);
     expect(
-      finishPiece(edited(corrected, measureSide(idOf(notched, 4), 2130)), 20).faults.map(wordFinding),
+      cutPiece(edited(corrected, measureSide(idOf(notched, 4), 2130)), 20).faults.map(wordFinding),
     ).toEqual([
       'A notched side was measured as 3000 mm overall, but the other measurements make it 2820 mm.',
     ]);
@@ -295,9 +298,7 @@ describe('cut-outs', () => {
 
   test('one typed size leaves the other in doubt', () => {
     const doubts = (...sizes) =>
-      doubtsOf(finishPiece(edited(sunk, ...sizes.map((size) => setCutout(sinkId, size))), 20)).map(
-        wordFinding,
-      );
+      doubtsOf(cutPiece(edited(sunk, ...sizes.map((size) => setCutout(sinkId, size))), 20)).map(wordFinding);
     expect(doubts({ widthMm: 580 })).toEqual(['Sink is still at its starting depth, 580 × 400 mm.']);
     expect(doubts({ depthMm: 380 })).toEqual(['Sink is still at its starting width, 500 × 380 mm.']);
     expect(doubts({ widthMm: 580 }, { depthMm: 400 })).toEqual([]);
@@ -317,7 +318,9 @@ test('a circle is sized by its diameter, and a polygon by its sides', () => {
     [1200, 1200, 600].map((mm) => expect.closeTo(mm)),
   );
   const octagon = edited(template('polygon'), setPolygonSides(8, 500), measureEverySide(400, 'manual'));
-  expect(finishPiece(octagon, 20).parts[0].areaMm2).toBeCloseTo(2 * (1 + Math.SQRT2) * 400 ** 2);
+  expect(cutPiece(octagon, { thicknessMm: 20 }).parts[0].areaMm2).toBeCloseTo(
+    2 * (1 + Math.SQRT2) * 400 ** 2,
+  );
 });
 
 test('a hole in the middle of a circle stays there when the circle grows', () => {
@@ -335,7 +338,7 @@ test('a hole in the middle of a circle stays there when the circle grows', () =>
 
 test('an arc is a doubt until its radius or rise is typed or confirmed', () => {
   const bowed = edited(measuredTop(), (piece, newId) => curveSide(idOf(piece, 0))(piece, newId));
-  const doubts = (piece) => doubtsOf(finishPiece(piece, 20)).map(({ kind }) => kind);
+  const doubts = (piece) => doubtsOf(cutPiece(piece, { thicknessMm: 20 })).map(({ kind }) => kind);
   expect(doubts(bowed)).toEqual(['guessed-curve']);
   expect(doubts(edited(bowed, confirmCurve(idOf(bowed, 0))))).toEqual([]);
   expect(doubts(edited(template('circle'), measureEverySide(900, 'manual')))).toEqual([]);
@@ -350,7 +353,7 @@ test('a copy has the same finished shape, new ids, and every side derived', () =
   ].map(piecesOfJob)) {
     const copy = edited(piece, copyPiece('Copy'));
     const [was, now] = [piece, copy].map((each) =>
-      finishPiece(each, 20).parts.flatMap(({ edges, cutouts }) => [
+      cutPiece(each, { thicknessMm: 20 }).parts.flatMap(({ edges, cutouts }) => [
         ...edges,
         ...cutouts.flatMap(({ loop }) => loop),
       ]),

@@ -3,7 +3,7 @@ import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
 import { cornerName, degreesOf, letterOf } from '../drawn';
-import { CUTOUT_NAMES } from '@/lib/parts/cutouts';
+import { CUTOUT_NAMES } from '../place-cutouts';
 
 const goneFrom = <T extends { id: string }>(before: T[], after: T[]): T[] =>
   before.filter(({ id }) => !after.some((kept) => kept.id === id));

@@ -4,10 +4,9 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Seam, Station } from '@/lib/model/piece';
 import { ANY_DISTANCE, checkLength } from '@/lib/units/length';
 
-import { isInsideCorner } from '@/lib/parts/seams';
 import type { SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
-import { sideById, stationAt, stationPoint } from '../station';
+import { isInsideCorner, sideById, stationAt, stationPoint } from '../station';
 import { onSide, type PieceEdit } from './change';
 
 export const addSeam = (station: Station): PieceEdit =>

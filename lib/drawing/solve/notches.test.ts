@@ -3,15 +3,15 @@ import { array, assert, boolean, double, integer, nat, property } from 'fast-che
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import { bearing, cross, distance, towards } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
+import { cutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 import { U_CORNERS } from '@/testing/shapes';
 
-import { doubtsOf } from '@/lib/parts/doubts';
 import { clearSide, measureAngle, measureDiagonal, measureSide, remeasureDiagonal } from '../edits/measure';
 import { notchCorner, notchSide } from '../edits/notches';
 import { moveCorner } from '../edits/outline';
 import { copyPiece } from '../edits/whole-piece';
-import { finishPiece } from '@/lib/parts/finish';
 import { solveOutline } from './solve-outline';
 
 const PILLAR = { alongMm: 1300, widthMm: 300, depthMm: 150, outward: false, fromEnd: false };
@@ -19,7 +19,7 @@ const PILLAR = { alongMm: 1300, widthMm: 300, depthMm: 150, outward: false, from
 const idOf = (piece, index) => piece.segments[index].id;
 const sidesOf = (piece) => solveOutline(piece).sides;
 const lengths = (piece) => sidesOf(piece).map((side) => Math.round(chordOf(side) * 100) / 100);
-const doubts = (piece) => doubtsOf(finishPiece(piece, 20)).map(wordFinding);
+const doubts = (piece) => doubtsOf(cutPiece(piece, { thicknessMm: 20 })).map(wordFinding);
 const topOf = (width, depth) =>
   pieceOf({ outline: rectangle(2000, 600), measure: [width, depth].map((mm, side) => ({ side, mm })) });
 

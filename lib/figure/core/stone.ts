@@ -1,8 +1,7 @@
-import type { ListedPiece } from '@/lib/parts/cut-list';
-import type { FinishedPiece } from '@/lib/drawing/shapes';
 import { boxOf, type Box } from '@/lib/geometry/box';
 import { reverseLoop } from '@/lib/geometry/loop';
 import { reverseSpan, type Span } from '@/lib/geometry/span';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 
 import type { Drafter } from '../labels/drafter';
 import { BAND_WIDTH, drawEdges, type MarkedEdge } from './edge-marks';
@@ -11,10 +10,10 @@ import { loopPath, offsetSpan, spanOnScreen } from './screen-spans';
 import type { Viewport } from './viewport';
 
 /** A piece being drawn: with what, and through which window. */
-export type Scope<P = FinishedPiece | ListedPiece> = { drafter: Drafter; view: Viewport; finished: P };
+export type Scope = { drafter: Drafter; view: Viewport; finished: CutPiece };
 
 /** The finished loop or, while the piece is open or at fault, its sides as far as they go. */
-function edgesOf({ edges, outline }: FinishedPiece): MarkedEdge[] {
+function edgesOf({ edges, outline }: CutPiece): MarkedEdge[] {
   if (edges.length > 0) return edges;
   const sides = outline.sides.map(({ from, to, sweep, segment }) => ({
     from,
@@ -25,7 +24,7 @@ function edgesOf({ edges, outline }: FinishedPiece): MarkedEdge[] {
   return outline.winding > 0 ? sides : reverseLoop(sides);
 }
 
-export const extentOf = (finished: FinishedPiece): Box => boxOf(edgesOf(finished));
+export const extentOf = (finished: CutPiece): Box => boxOf(edgesOf(finished));
 
 /** A side on screen, turned if need be to run anticlockwise round the stone as `outwardAt` expects. */
 export const sideOnScreen = ({ view, finished }: Scope, { from, to, sweep }: Span): Span =>
@@ -35,7 +34,7 @@ export const sideOnScreen = ({ view, finished }: Scope, { from, to, sweep }: Spa
 export function drawStone(
   pen: Pen,
   view: Viewport,
-  finished: FinishedPiece,
+  finished: CutPiece,
   unsure: readonly string[] = [],
 ): void {
   const edges = edgesOf(finished).map((edge) => spanOnScreen(view, edge));

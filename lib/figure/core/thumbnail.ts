@@ -1,6 +1,6 @@
-import type { FinishedPiece } from '@/lib/drawing/shapes';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { best } from '@/lib/geometry/loop';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 
 import type { Mark } from './marks';
 import { createPen } from './pen';
@@ -14,7 +14,7 @@ const MARGIN = 5;
 const WEIGHT = 0.65;
 
 /** The largest piece, by which a job is known at a glance. */
-export function thumbnailFigure(pieces: readonly FinishedPiece[], frame: Frame): Mark[] {
+export function thumbnailFigure(pieces: readonly CutPiece[], frame: Frame): Mark[] {
   const largest = best(pieces, (piece) => widthOf(extentOf(piece)) * heightOf(extentOf(piece)));
   if (!largest) return [];
   const pen = createPen(boxOfFrame(frame), WEIGHT);

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
 
-import { cutList, type ListedPiece } from '@/lib/parts/cut-list';
-import { doubtsOf } from '@/lib/parts/doubts';
 import { curveSide, setRadius } from '@/lib/drawing/edits/curve';
 import { confirmSide, measureSide } from '@/lib/drawing/edits/measure';
 import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
@@ -11,26 +9,29 @@ import { pieceFromTemplate } from '@/lib/drawing/templates';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';
 import { chordOf, pointAt } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
+import { cutList } from '@/lib/parts/cut-list';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 import { anySoundPiece } from '@/testing/any-piece';
 import { countingIds } from '@/testing/ids';
 import { edited, JOB_NAMES, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 import { blemishesOf, textsOf } from '@/testing/read-marks';
 import { battlement } from '@/testing/shapes';
 
-import { editorFigure } from './editor-figure';
-import { overviewFigure } from '../sheet/overview';
 import { spanOnScreen } from '../core/screen-spans';
 import { extentOf } from '../core/stone';
 import { THUMBNAIL, thumbnailFigure } from '../core/thumbnail';
 import { fitViewport, type Viewport } from '../core/viewport';
+import { overviewFigure } from '../sheet/overview';
+import { editorFigure } from './editor-figure';
 
 const PHONE = { width: 390, height: 330 };
 const FRAMES = [{ width: 360, height: 220 }, PHONE, { width: 800, height: 700 }];
 
 const listed = (piece: Piece) => cutList({ pieces: [piece], thicknessMm: 20 })[0];
 const ofJob = (name: string) => listed(piecesOfJob(name)[0]);
-const fitted = (finished: ListedPiece, frame = PHONE) => fitViewport(extentOf(finished), frame, 58);
-const drawn = (finished: ListedPiece, selected?: Feature, view: Viewport = fitted(finished)) =>
+const fitted = (finished: CutPiece, frame = PHONE) => fitViewport(extentOf(finished), frame, 58);
+const drawn = (finished: CutPiece, selected?: Feature, view: Viewport = fitted(finished)) =>
   editorFigure(finished, view, { selected, findings: [...finished.faults, ...doubtsOf(finished)] });
 
 const featuresOf = ({ segments, diagonals, cutouts, seams }: Piece): Feature[] => [

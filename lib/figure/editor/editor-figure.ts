@@ -1,21 +1,21 @@
 import { isFault } from '@/lib/drawing/checks/findings';
-import type { ListedPiece } from '@/lib/parts/cut-list';
-import type { Feature, FinishedPiece } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/shapes';
 import type { Box } from '@/lib/geometry/box';
 import { chordOf } from '@/lib/geometry/span';
+import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
-import { writeOnLine } from '../labels/diagonal-labels';
-import { writeParts, writeSplashNumbers } from '../labels/dimensions';
-import { dotGrid } from './dot-grid';
-import { createDrafter, type Labelled } from '../labels/drafter';
-import { labelFeature } from './editor-labels';
-import { drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
-import { sameFeature } from './pick';
 import { boxOfFrame } from '../core/screen-spans';
 import { drawStone, fenceStone, sideOnScreen, type Scope } from '../core/stone';
 import type { Frame, Viewport } from '../core/viewport';
-import { FIGURES, isRound, isMeasured } from '../labels/wording';
+import { writeOnLine } from '../labels/diagonal-labels';
+import { writeParts, writeSplashNumbers } from '../labels/dimensions';
+import { createDrafter, type Labelled } from '../labels/drafter';
+import { FIGURES, isMeasured, isRound } from '../labels/wording';
+import { dotGrid } from './dot-grid';
+import { labelFeature } from './editor-labels';
+import { drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
+import { sameFeature } from './pick';
 
 /** The zoom buttons and Validate, which lie over the canvas's lower corners. */
 const buttonsOver = ({ width, height }: Frame): Box[] => [
@@ -24,14 +24,14 @@ const buttonsOver = ({ width, height }: Frame): Box[] => [
 ];
 
 /** A regular polygon, of which one side and one corner say all. */
-const isUniform = ({ piece, faults }: FinishedPiece): boolean =>
+const isUniform = ({ piece, faults }: CutPiece): boolean =>
   piece.regular === true &&
   faults.length === 0 &&
   piece.diagonals.length === 0 &&
   piece.segments.every(({ allowanceMm, cornerAngle, curved }) => !allowanceMm && !cornerAngle && !curved);
 
 /** In the order in which they get room: measured sides before derived ones, and long before short. */
-function featuresOf(finished: FinishedPiece, selected: Feature | undefined): Feature[] {
+function featuresOf(finished: CutPiece, selected: Feature | undefined): Feature[] {
   const { sides, diagonals } = finished.outline;
   const ranked = [...sides].sort(
     (a, b) => Number(isMeasured(b)) - Number(isMeasured(a)) || Math.round(chordOf(b) - chordOf(a)),
@@ -56,11 +56,7 @@ function writeGap(scope: Scope, { findings }: Emphasis): void {
 }
 
 /** The editor's canvas, and where its labels lie so that they can be tapped. */
-export function editorFigure(
-  finished: FinishedPiece | ListedPiece,
-  view: Viewport,
-  emphasis: Emphasis,
-): Labelled {
+export function editorFigure(finished: CutPiece, view: Viewport, emphasis: Emphasis): Labelled {
   const { selected, findings } = emphasis;
   const drafter = createDrafter(boxOfFrame(view), buttonsOver(view));
   const scope = { drafter, view, finished };
@@ -79,7 +75,7 @@ export function editorFigure(
   const isFaulty = (feature: Feature): boolean => faults.some((fault) => sameFeature(fault.feature, feature));
   if (selected) labelFeature(scope, { feature: selected, chosen: true, faulty: isFaulty(selected) });
   writeGap(scope, emphasis);
-  if (finished.parts.length > 1) writeParts(scope);
+  if (topsOf(finished).length > 1) writeParts(scope);
   const others = featuresOf(finished, selected).filter((feature) => !sameFeature(selected, feature));
   for (const faulty of [true, false])
     for (const feature of others)

@@ -1,12 +1,12 @@
-import { finishPiece } from '@/lib/parts/finish';
 import { boxOf } from '@/lib/geometry/box';
 import { pointAt } from '@/lib/geometry/span';
+import { cutPiece } from '@/lib/parts/cut-piece';
 import { pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
-import { pickFeature } from './pick';
 import { fitViewport, shiftViewport, toScreen } from '../core/viewport';
+import { pickFeature } from './pick';
 
-const kitchen = finishPiece(piecesOfJob('parts-kitchen')[0], 20);
+const kitchen = cutPiece(piecesOfJob('parts-kitchen')[0], { thicknessMm: 20 });
 const fitted = (finished) => fitViewport(boxOf(finished.sides), { width: 360, height: 260 }, 44);
 
 test.each([0.7, 1, 5, 100])('every side and corner can be hit at %d times the fitted zoom', (zoom) => {
@@ -32,7 +32,7 @@ test('a cut-out is hit inside, a tap hole on its spot, and empty paper hits noth
 });
 
 test('tapping again gives the other of two sides that lie under one finger', () => {
-  const strip = finishPiece(pieceOf({ outline: rectangle(3000, 30) }), 20);
+  const strip = cutPiece(pieceOf({ outline: rectangle(3000, 30) }), { thicknessMm: 20 });
   const view = fitted(strip);
   const at = toScreen(view, { x: 1500, y: 10 });
   const first = pickFeature(strip, [], view, at);

@@ -1,9 +1,10 @@
-import type { Feature, FinishedPiece, PlacedCutout } from '@/lib/drawing/shapes';
+import type { Feature, PlacedCutout } from '@/lib/drawing/shapes';
 import type { Box } from '@/lib/geometry/box';
 import { distanceTo, encloses } from '@/lib/geometry/contact';
 import { around } from '@/lib/geometry/loop';
 import { distance, type Point } from '@/lib/geometry/point';
 import { chordOf, type Span } from '@/lib/geometry/span';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 
 import { fromScreen, type Viewport } from '../core/viewport';
 
@@ -21,7 +22,7 @@ const pointsFromBox = ({ minX, minY, maxX, maxY }: Box, { x, y }: Point): number
 
 /** Everything within reach of a touch, likeliest first, with how far off it is in points. */
 function candidates(
-  { outline, sides, cutouts, seams }: FinishedPiece,
+  { outline, sides, cutouts, seams }: CutPiece,
   labels: Label[],
   view: Viewport,
   touch: Point,
@@ -75,7 +76,7 @@ type Wanted = { kinds?: Feature['kind'][]; selected?: Feature };
 
 /** What a touch means. Where several lie close together, touching the selected one again gives the next. */
 export function pickFeature(
-  finished: FinishedPiece,
+  finished: CutPiece,
   labels: Label[],
   view: Viewport,
   touch: Point,

@@ -1,8 +1,9 @@
-import { centreOffset } from '@/lib/parts/cutouts';
-import type { FinishedPiece, PlacedCutout } from '@/lib/drawing/shapes';
+import { centreOffset } from '@/lib/drawing/place-cutouts';
+import type { PlacedCutout } from '@/lib/drawing/shapes';
 import { advance, dot, minus, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, fractionAt, line, type Span } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 
 /** `run` lies between the corner that is counted from and `foot`, in the side's direction. */
 export type Along = { run: Span; mm: number; foot: Point };
@@ -27,5 +28,5 @@ export function setbackFrom(
   return { run: line(advance(aside, inward, -mm), aside), mm };
 }
 
-export const sideIndexOf = ({ sides }: FinishedPiece, { sideId }: Station): number =>
+export const sideIndexOf = ({ sides }: CutPiece, { sideId }: Station): number =>
   sides.findIndex(({ solved }) => solved.segment.id === sideId);

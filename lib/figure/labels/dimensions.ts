@@ -3,11 +3,14 @@ import { middleOf } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
 import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
 import { lengthOf, pointAt, type Span } from '@/lib/geometry/span';
+import { splashesOf, topsOf } from '@/lib/parts/cut-piece';
 
-import type { Drafter, LabelOptions, Wording } from './drafter';
 import { BAND_WIDTH } from '../core/edge-marks';
 import type { Nib } from '../core/pen';
 import { holds, outwardAt, spanOnScreen } from '../core/screen-spans';
+import { sideOnScreen, type Scope } from '../core/stone';
+import { toScreen } from '../core/viewport';
+import type { Drafter, LabelOptions, Wording } from './drafter';
 import {
   alongside,
   either,
@@ -19,8 +22,6 @@ import {
   UPRIGHT,
   type Spots,
 } from './label-candidates';
-import { sideOnScreen, type Scope } from '../core/stone';
-import { toScreen } from '../core/viewport';
 import { FIGURES, overallText } from './wording';
 
 export type Reach = {
@@ -189,22 +190,22 @@ export function writeCutout(
 
 /** Each part's overall size on its stone, under its number if there are several. */
 export function writeParts({ drafter, view, finished }: Scope): void {
-  finished.parts.forEach((part, index) => {
+  topsOf(finished).forEach((part) => {
     const spots = onStone(part.edges.map((edge) => spanOnScreen(view, edge)));
-    const number = { ...FIGURES.part, text: 'number' in part ? String(part.number) : `Part ${index + 1}` };
+    const number = { ...FIGURES.part, text: part.number };
     const size = { ...FIGURES.note, text: overallText(part) };
     const middle = exactly(toScreen(view, middleOf(part.box)), LEVEL);
-    if (finished.parts.length > 1) writeAny(drafter, [[number, size], [number]], spots);
+    if (topsOf(finished).length > 1) writeAny(drafter, [[number, size], [number]], spots);
     else drafter.write([{ ...size, size: 10 }], part.edges.length <= 4 ? middle : spots);
   });
 }
 
 /** Each back splash's number, on the stone in front of it. */
 export function writeSplashNumbers({ drafter, view, finished }: Scope): void {
-  for (const splash of finished.splashes)
-    if ('number' in splash)
+  for (const { number, run, copy } of splashesOf(finished))
+    if (run && copy === 1)
       drafter.write(
-        [{ ...FIGURES.quiet, size: 10, text: splash.number }],
-        alongside(spanOnScreen(view, splash.edge), { gaps: [-3] }),
+        [{ ...FIGURES.quiet, size: 10, text: number }],
+        alongside(spanOnScreen(view, run), { gaps: [-3] }),
       );
 }

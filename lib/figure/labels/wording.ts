@@ -1,8 +1,10 @@
 import { isSquare } from '@/lib/drawing/drawn';
-import type { FinishedPiece, Part, SolvedSide } from '@/lib/drawing/shapes';
+import type { SolvedSide } from '@/lib/drawing/shapes';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
-import type { Cutout, Treatment } from '@/lib/model/piece';
+import type { Treatment } from '@/lib/model/piece';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import type { Part, PartCutout } from '@/lib/parts/part';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
@@ -28,7 +30,7 @@ export const joined = (separator: string, ...texts: (string | false | undefined)
 export const bracketed = (side: SolvedSide, text: string): string => (isMeasured(side) ? text : `(${text})`);
 
 /** Two half circles, however they were drawn. They are known by their diameter. */
-export const isRound = ({ outline: { sides, closed, winding } }: FinishedPiece): boolean =>
+export const isRound = ({ outline: { sides, closed, winding } }: CutPiece): boolean =>
   closed && sides.length === 2 && sides.every(({ sweep }) => Math.abs(sweep - winding * Math.PI) < 1e-6);
 
 /** A side's length as it was entered, or as it follows. */
@@ -55,7 +57,7 @@ export const sizeText = (widthMm: number, heightMm: number): string =>
 
 export const overallText = ({ box }: Pick<Part, 'box'>): string => sizeText(widthOf(box), heightOf(box));
 
-export const cutoutSizeText = ({ kind, widthMm, depthMm, radiusMm }: Cutout): string =>
+export const cutoutSizeText = ({ kind, widthMm, depthMm, radiusMm }: PartCutout['cutout']): string =>
   kind === 'hole'
     ? `Ø${writeMm(widthMm)}`
     : joined(' ', sizeText(widthMm, depthMm), radiusMm > 0 && `R${writeMm(radiusMm)}`);

@@ -1,9 +1,14 @@
-import type { ListedPiece } from '@/lib/parts/cut-list';
 import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
 import { chordOf } from '@/lib/geometry/span';
+import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
+import type { Mark, TextStyle } from '../core/marks';
+import { boxOfFrame, spanOnScreen, viewInto } from '../core/screen-spans';
+import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from '../core/stone';
+import { clipText } from '../core/text-fit';
+import type { Frame } from '../core/viewport';
 import {
   bandOf,
   cornerOnScreen,
@@ -16,23 +21,18 @@ import {
 } from '../labels/dimensions';
 import { createDrafter } from '../labels/drafter';
 import { cornerText, finishedAngle } from '../labels/finished-corners';
-import type { Mark, TextStyle } from '../core/marks';
-import { boxOfFrame, spanOnScreen, viewInto } from '../core/screen-spans';
-import { shelve, type Shelving } from './shelves';
 import { exactly, LEVEL } from '../labels/label-candidates';
-import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from '../core/stone';
-import { clipText } from '../core/text-fit';
-import type { Frame } from '../core/viewport';
 import {
   angleText,
   bracketed,
+  curveText,
   cutoutSizeText,
   FIGURES,
   isRound,
   joined,
-  curveText,
   styleOf,
 } from '../labels/wording';
+import { shelve, type Shelving } from './shelves';
 
 /** What surrounds each piece, in points. `drop` is from the piece down to its name. */
 type Setting = { margin: number; caption: number; drop: number; leastWidth: number; dimensioned: boolean };
@@ -67,7 +67,7 @@ function layOut(boxes: readonly Box[], frame: Frame, setting: Setting): Layout {
   return fits(eased) ? eased : at(fitting);
 }
 
-function writeSizes(scope: Scope<ListedPiece>): void {
+function writeSizes(scope: Scope): void {
   const { drafter, finished } = scope;
   const round = isRound(finished);
   const sides = finished.sides
@@ -108,18 +108,18 @@ function writeSizes(scope: Scope<ListedPiece>): void {
       );
     if (cut) writeCornerCut(scope, side.solved.segment.id, [{ ...FIGURES.note, text: cut }], leaders);
   });
-  if (finished.parts.length > 1) writeParts(scope);
+  if (topsOf(finished).length > 1) writeParts(scope);
   writeSplashNumbers(scope);
 }
 
-function drawCell(finished: ListedPiece, cell: Box, { scale, setting }: Layout): Mark[] {
+function drawCell(finished: CutPiece, cell: Box, { scale, setting }: Layout): Mark[] {
   const drafter = createDrafter(cell, [], setting.dimensioned ? 1 : 0.65);
   const view = viewInto({ ...cell, maxY: cell.maxY - setting.caption }, middleOf(extentOf(finished)), scale);
   const scope = { drafter, view, finished };
   drawStone(drafter.pen, view, finished);
   if (finished.outline.gap) drafter.pen.stroke('gap', spanOnScreen(view, finished.outline.gap));
   if (setting.caption > 0) {
-    const { parts, piece, faults } = finished;
+    const [{ piece, faults }, parts] = [finished, topsOf(finished)];
     const numbers =
       parts.length > 0 && joined('–', parts[0].number, parts.length > 1 && around(parts, 0, -1).number);
     const text = clipText(joined(' ', numbers, piece.name), NAME, widthOf(cell) - 6);
@@ -133,11 +133,7 @@ function drawCell(finished: ListedPiece, cell: Box, { scale, setting }: Layout):
 }
 
 /** Every piece at one scale, with finished sizes unless these would leave the pieces themselves too small. */
-export function overviewFigure(
-  pieces: readonly ListedPiece[],
-  frame: Frame,
-  room = boxOfFrame(frame),
-): Mark[] {
+export function overviewFigure(pieces: readonly CutPiece[], frame: Frame, room = boxOfFrame(frame)): Mark[] {
   const boxes = pieces.map(extentOf);
   const space = { width: widthOf(room), height: heightOf(room) };
   const bare = layOut(boxes, space, BARE);

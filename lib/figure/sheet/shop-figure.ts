@@ -1,11 +1,15 @@
-import type { ListedPiece } from '@/lib/parts/cut-list';
-import type { FinishedSide, PlacedCutout } from '@/lib/drawing/shapes';
+import type { CutSide, PlacedCutout } from '@/lib/drawing/shapes';
 import { heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import { advance, type Point } from '@/lib/geometry/point';
 import { chordOf, line, pointAt, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
+import { splashesOf, topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
+import type { Mark } from '../core/marks';
+import { holds, spanOnScreen, viewInto } from '../core/screen-spans';
+import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from '../core/stone';
+import { fitViewport } from '../core/viewport';
 import { setbackFrom, sideIndexOf, stationOn } from '../labels/cutout-position';
 import {
   bandOf,
@@ -21,11 +25,7 @@ import {
 } from '../labels/dimensions';
 import { createDrafter, type Wording } from '../labels/drafter';
 import { cornerText, finishedAngle } from '../labels/finished-corners';
-import type { Mark } from '../core/marks';
-import { holds, spanOnScreen, viewInto } from '../core/screen-spans';
 import { alongside } from '../labels/label-candidates';
-import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from '../core/stone';
-import { fitViewport } from '../core/viewport';
 import {
   angleText,
   bracketed,
@@ -34,14 +34,14 @@ import {
   FIGURES,
   isRound,
   joined,
-  sizeText,
+  overallText,
   styleOf,
 } from '../labels/wording';
 
 /** `complete` says that every side and corner found room for its figures, so that no table of sides is needed. */
 export type ShopFigure = { marks: Mark[]; complete: boolean };
 
-type Sheet = Scope<ListedPiece>;
+type Sheet = Scope;
 
 const MARGIN = 58;
 const ROW = 22;
@@ -57,7 +57,7 @@ const rowsFrom = (first: number, count: number): number[] =>
 type Located = { station: Station; point: Point; to: string };
 
 /** The centre lines and seams that are dimensioned along one side, nearest first, each place once. */
-function stationsOn(finished: ListedPiece, side: FinishedSide): (Located & { mm: number })[] {
+function stationsOn(finished: CutPiece, side: CutSide): (Located & { mm: number })[] {
   const all: Located[] = [
     ...finished.cutouts.map(({ cutout, centre }) => ({ station: cutout, point: centre, to: 'centre' })),
     ...finished.seams.map(({ seam, from }) => ({ station: seam, point: from, to: 'seam' })),
@@ -73,10 +73,10 @@ function stationsOn(finished: ListedPiece, side: FinishedSide): (Located & { mm:
     });
 }
 
-const stationRows = (finished: ListedPiece, side: FinishedSide): number =>
+const stationRows = (finished: CutPiece, side: CutSide): number =>
   side.sweep ? 0 : Math.min(MOST_ROWS, stationsOn(finished, side).length);
 
-function writeStations(sheet: Sheet, side: FinishedSide): void {
+function writeStations(sheet: Sheet, side: CutSide): void {
   const { drafter, view, finished } = sheet;
   const gaps = rowsFrom(12, stationRows(finished, side));
   for (const { station, point, to, mm } of stationsOn(finished, side)) {
@@ -96,26 +96,21 @@ function writeStations(sheet: Sheet, side: FinishedSide): void {
     drafter.thin('measured', spanOnScreen(view, line(side.from, side.to)));
 }
 
-function sideWordings(finished: ListedPiece, side: FinishedSide): Wording[] {
+function sideWordings(finished: CutPiece, side: CutSide): Wording[] {
   const { solved } = side;
   const round = isRound(finished);
   const length = bracketed(solved, joined('', round && 'Ø', writeMm(chordOf(side))));
   const arc = side.sweep !== 0 && !round;
   const main = { ...styleOf(solved), text: joined(' ', solved.letter, arc && 'chord', length) };
   const curve = arc && `${curveText(side, side.solved)} · rise ${writeMm(riseOf(side))}`;
-  const splash = finished.splashes.find((each) => each.side.segment.id === solved.segment.id);
+  const splash = splashesOf(finished).find((each) => each.side === solved);
   const stacked = (more: string): Wording => (more ? [main, { ...FIGURES.note, text: more }] : [main]);
-  const whole = joined(
-    ' · ',
-    main.text,
-    curve,
-    splash && `splash ${splash.number} ${sizeText(splash.lengthMm, splash.heightMm)}`,
-  );
+  const whole = joined(' · ', main.text, curve, splash && `splash ${splash.number} ${overallText(splash)}`);
   if (whole === main.text) return [[main]];
   return [[{ ...main, text: whole }], stacked(joined(' · ', curve, splash?.number))];
 }
 
-function writeSide(sheet: Sheet, side: FinishedSide, lettersOnly: boolean): boolean {
+function writeSide(sheet: Sheet, side: CutSide, lettersOnly: boolean): boolean {
   const { drafter, finished } = sheet;
   const span = sideOnScreen(sheet, side);
   const first = 16 + ROW * stationRows(finished, side);
@@ -172,7 +167,7 @@ function writeOpening(sheet: Sheet, placed: PlacedCutout): void {
   );
 }
 
-function draw(finished: ListedPiece, room: Box, lettersOnly: boolean): ShopFigure & { missed: number } {
+function draw(finished: CutPiece, room: Box, lettersOnly: boolean): ShopFigure & { missed: number } {
   const extent = extentOf(finished);
   const nearby = Math.max(widthOf(extent), heightOf(extent)) / 8;
   // A side that faces into an L or a U has its rows of dimensions there, and needs no margin for them.
@@ -196,12 +191,12 @@ function draw(finished: ListedPiece, room: Box, lettersOnly: boolean): ShopFigur
     const wordings = [`Seam ${writeMm(chordOf(seam))}`, 'Seam'].map((text) => [{ ...FIGURES.note, text }]);
     writeAny(drafter, wordings, alongside(spanOnScreen(view, seam), { gaps: [4, -4] }));
   }
-  if (finished.parts.length > 1) writeParts(sheet);
+  if (topsOf(finished).length > 1) writeParts(sheet);
   return { marks: drafter.finish().marks, missed, complete: missed === 0 && corners.every(Boolean) };
 }
 
 /** A sound piece with its finished sizes, as large as fits the room. */
-export function shopFigure(finished: ListedPiece, room: Box): ShopFigure {
+export function shopFigure(finished: CutPiece, room: Box): ShopFigure {
   const full = draw(finished, room, false);
   return full.missed > MOST_MISSED * finished.sides.length ? draw(finished, room, true) : full;
 }

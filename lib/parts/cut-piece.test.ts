@@ -1,6 +1,7 @@
 import { assert, property } from 'fast-check';
 
 import { wordFinding } from '@/lib/drawing/checks/findings';
+import { mirrorPiece } from '@/lib/drawing/edits/whole-piece';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { encloses } from '@/lib/geometry/contact';
 import { around, signedArea, sum } from '@/lib/geometry/loop';
@@ -10,9 +11,8 @@ import { edited, JOB_NAMES, pieceOf, projectOfJob, readJob, rectangle } from '@/
 import { anyRecipe, cook } from '@/testing/random-pieces';
 
 import { blockage, cutList } from './cut-list';
+import { cutPiece, splashesOf, topsOf } from './cut-piece';
 import { doubtsOf } from './doubts';
-import { mirrorPiece } from '@/lib/drawing/edits/whole-piece';
-import { finishPiece } from './finish';
 
 const L = [
   [0, 0],
@@ -23,7 +23,7 @@ const L = [
   [0, 2000],
   [0, 0],
 ];
-const finished = (job) => finishPiece(pieceOf(job), 20);
+const finished = (job) => cutPiece(pieceOf(job), { thicknessMm: 20 });
 const sizes = ({ parts }) =>
   parts.map(({ box }) => [widthOf(box), heightOf(box)].map((mm) => Math.round(mm * 100) / 100));
 const messages = (job) => finished(job).faults.map(wordFinding);
@@ -41,7 +41,7 @@ test.each(JOB_NAMES)('the reference job %s gives its parts, or is blocked by nam
   const project = projectOfJob(name);
   if (wanted.refusedNaming) return expect(blockage(project)).toContain(wanted.refusedNaming);
   expect(blockage(project)).toBeUndefined();
-  const parts = cutList(project).flatMap((piece) => piece.parts);
+  const parts = cutList(project).flatMap(topsOf);
   expect(
     parts.map(({ edges, box, cutouts }) => [
       widthOf(box),
@@ -107,7 +107,10 @@ describe('corners', () => {
       outline: rectangle(600, 600),
       corners: Object.fromEntries([0, 1, 2, 3].map((i) => [i, { radiusMm: 300 }])),
     });
-    expect([round.faults, round.parts[0].areaMm2]).toEqual([[], expect.closeTo(Math.PI * 300 ** 2)]);
+    expect([round.faults, signedArea(round.parts[0].edges)]).toEqual([
+      [],
+      expect.closeTo(Math.PI * 300 ** 2),
+    ]);
   });
 
   test('radii that overlap are a fault', () => {
@@ -201,7 +204,7 @@ describe('seams', () => {
 
 describe('back splashes', () => {
   const splash = { edge: 'backsplash', splashMm: 100 };
-  const cut = (job) => finished(job).splashes.map(({ lengthMm }) => lengthMm);
+  const cut = (job) => splashesOf(finished(job)).map(({ box }) => widthOf(box));
 
   test('the shorter gives way in a sharp wall corner, at each end if need be', () => {
     expect(cut({ outline: rectangle(500, 600), sides: { 0: splash, 1: splash, 3: splash } })).toEqual([
@@ -266,13 +269,14 @@ describe('any sound piece', () => {
     'turn',
   ];
   const soundPiece = anyRecipe(kinds, 14).map((recipe) =>
-    cook(recipe, (piece) => finishPiece(piece, 20).faults.length === 0),
+    cook(recipe, (piece) => cutPiece(piece, { thicknessMm: 20 }).faults.length === 0),
   );
 
   test('has closed parts with no zero-length edge, whose areas sum to the whole, and each cut-out in exactly one', () => {
     assert(
       property(soundPiece, (piece) => {
-        const { parts, edges, cutouts } = finishPiece(piece, 20);
+        const cut = cutPiece(piece, { thicknessMm: 20 });
+        const [{ edges, cutouts }, parts] = [cut, topsOf(cut)];
         expect(parts).toHaveLength(piece.seams.length + 1);
         for (const part of parts) {
           expect(part.areaMm2).toBeGreaterThan(0);
@@ -281,7 +285,7 @@ describe('any sound piece', () => {
             expect(distance(edge.to, around(part.edges, index, 1).from)).toBeLessThan(1e-7);
           });
         }
-        expect(sum(parts, ({ areaMm2 }) => areaMm2)).toBeCloseTo(signedArea(edges), 0);
+        expect(sum(parts, (part) => signedArea(part.edges))).toBeCloseTo(signedArea(edges), 0);
         for (const placed of cutouts) {
           const holders = parts.filter((part) => part.cutouts.includes(placed));
           expect(holders).toHaveLength(1);
@@ -293,17 +297,12 @@ describe('any sound piece', () => {
 
   test('has the same quantities mirrored', () => {
     const quantities = (piece) => {
-      const { parts, splashes, faults } = finishPiece(piece, 20);
+      const { parts, faults } = cutPiece(piece, { thicknessMm: 20 });
       const edges = parts.flatMap((part) => part.edges);
       const edgeWork = ['plain', 'polished', 'mitre45', 'backsplash'].map((kind) =>
         sum(edges, (edge) => (edge.finish === kind ? lengthOf(edge) : 0)),
       );
-      return [
-        faults.length,
-        ...parts.map((part) => signedArea(part.edges, 64) / 1000),
-        ...edgeWork,
-        ...splashes.map(({ lengthMm }) => lengthMm),
-      ];
+      return [faults.length, ...parts.map((part) => signedArea(part.edges, 64) / 1000), ...edgeWork];
     };
     assert(
       property(soundPiece, (piece) => {
