@@ -12,12 +12,16 @@ export type SolvedSide = Span & {
   segment: Segment;
   /** A, B, C… */
   letter: string;
+  /** Of its first corner: B/C. */
+  cornerName: string;
   /** The unit normal of the chord that points out of the stone. */
   outward: Point;
   /** The angle inside the stone at the side's first corner; absent at the start of an open outline. */
   cornerDeg?: number;
   /** Measured, or following from what was measured. Otherwise the length is still a guess. */
   fixed: boolean;
+  /** On an edge of a notched side: that side, corner to corner. */
+  whole?: SolvedSide;
 };
 
 export type SolvedDiagonal = Span & { diagonal: Diagonal };

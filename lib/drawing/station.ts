@@ -2,7 +2,6 @@ import { TOLERANCE } from '@/constants/limits';
 import { advance, cross, dot, minus, times, towards, type Point } from '@/lib/geometry/point';
 import type { Station } from '@/lib/model/piece';
 
-import { cornerName } from './drawn';
 import type { SolvedSide } from './shapes';
 import { nearlyParallel } from './solve/traverse';
 
@@ -14,7 +13,7 @@ export const sideById = (sides: SolvedSide[], id: string): SolvedSide =>
 export const neat = (mm: number): number => Math.round(mm * 1e6) / 1e6 + 0;
 
 export const diagonalName = (cornerIds: string[], sides: SolvedSide[]): string =>
-  cornerIds.map((id) => cornerName(sideById(sides, id).segment.order, sides.length)).join(' to ');
+  cornerIds.map((id) => sideById(sides, id).cornerName).join(' to ');
 
 export const isInsideCorner = ({ cornerDeg = 0 }: SolvedSide): boolean =>
   cornerDeg > 180 + TOLERANCE.parallelDeg;
@@ -25,10 +24,10 @@ export const alongSide = (side: SolvedSide, point: Point): number =>
   dot(minus(point, side.from), towards(side.from, side.to));
 
 /** Along which side a distance runs, and from where. */
-export type Reckoning = Omit<Station, 'alongMm'>;
+export type Reference = Omit<Station, 'alongMm'>;
 
 /** The point that a distance counts from: an end of its side, or where that side's line meets its datum. */
-export function zeroOf(sides: SolvedSide[], { sideId, fromEnd, datumId }: Reckoning): Point {
+export function zeroOf(sides: SolvedSide[], { sideId, fromEnd, datumId }: Reference): Point {
   const side = sideById(sides, sideId);
   if (!datumId) return fromEnd ? side.to : side.from;
   const datum = sideById(sides, datumId);
@@ -40,17 +39,17 @@ export function zeroOf(sides: SolvedSide[], { sideId, fromEnd, datumId }: Reckon
   return advance(side.from, way, mm);
 }
 
-function wayOf(sides: SolvedSide[], { sideId, fromEnd }: Reckoning): Point {
+function directionOf(sides: SolvedSide[], { sideId, fromEnd }: Reference): Point {
   const { from, to } = sideById(sides, sideId);
   return fromEnd ? towards(to, from) : towards(from, to);
 }
 
 export const stationPoint = (sides: SolvedSide[], station: Station): Point =>
-  advance(zeroOf(sides, station), wayOf(sides, station), station.alongMm);
+  advance(zeroOf(sides, station), directionOf(sides, station), station.alongMm);
 
-export function stationAt(sides: SolvedSide[], reckoning: Reckoning, point: Point): Station {
-  const { sideId, fromEnd, datumId } = reckoning;
-  const alongMm = neat(dot(minus(point, zeroOf(sides, reckoning)), wayOf(sides, reckoning)));
+export function stationAt(sides: SolvedSide[], reference: Reference, point: Point): Station {
+  const { sideId, fromEnd, datumId } = reference;
+  const alongMm = neat(dot(minus(point, zeroOf(sides, reference)), directionOf(sides, reference)));
   return { sideId, fromEnd, datumId, alongMm };
 }
 

@@ -8,7 +8,7 @@ import type { Cutout, Piece, Segment, Station } from '@/lib/model/piece';
 import { placeCutouts } from '../place-cutouts';
 import type { SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
-import { sideById, stationAt, stationPoint, zeroOf, type Reckoning } from '../station';
+import { sideById, stationAt, stationPoint, zeroOf, type Reference } from '../station';
 import { standAt } from './cutouts';
 import { redraw } from './redraw';
 
@@ -22,7 +22,7 @@ export const breakSides = (piece: Piece, segments: Segment[], brokenIds: string[
     const fresh = after.filter(({ segment }) => !sideById(before, segment.id));
 
     /** A seam has to start on its side. A cut-out keeps to the line that its setback was taken from. */
-    function heirOf(station: Station, keepsLine: boolean): SolvedSide {
+    function newSideOf(station: Station, keepsLine: boolean): SolvedSide {
       const [old, foot] = [sideById(before, station.sideId), stationPoint(before, station)];
       const own = sideById(after, station.sideId);
       if (!brokenIds.includes(station.sideId)) return own;
@@ -34,14 +34,16 @@ export const breakSides = (piece: Piece, segments: Segment[], brokenIds: string[
           Math.abs(dot(minus(side.from, foot), old.outward)) <= TOLERANCE.closingMm &&
           along(side).alongMm >= 0,
       );
-      const heirs = [keepsLine ? inLine : [], parallel, [own, ...fresh]].find(({ length }) => length > 0);
-      return best(heirs ?? [], (side) => -distanceTo(side, stationPoint(after, along(side)))) ?? own;
+      const candidates = [keepsLine ? inLine : [], parallel, [own, ...fresh]].find(
+        ({ length }) => length > 0,
+      );
+      return best(candidates ?? [], (side) => -distanceTo(side, stationPoint(after, along(side)))) ?? own;
     }
 
-    function reckoningOf(station: Station, keepsLine: boolean): Reckoning {
+    function referenceOf(station: Station, keepsLine: boolean): Reference {
       const { fromEnd } = station;
       const old = sideById(before, station.sideId);
-      const plain = { sideId: heirOf(station, keepsLine).segment.id, fromEnd };
+      const plain = { sideId: newSideOf(station, keepsLine).segment.id, fromEnd };
       const neighbour = around(before, old.segment.order, fromEnd ? 1 : -1);
       const met = piece.closed || neighbour.segment.order === old.segment.order + (fromEnd ? 1 : -1);
       const parted = distance(zeroOf(after, plain), zeroOf(before, station)) > TOLERANCE.closingMm;
@@ -51,16 +53,16 @@ export const breakSides = (piece: Piece, segments: Segment[], brokenIds: string[
 
     const isBroken = ({ sideId, datumId = sideId }: Station): boolean =>
       brokenIds.includes(sideId) || brokenIds.includes(datumId);
-    const restand = (cutout: Cutout): Cutout => {
+    const placedAgain = (cutout: Cutout): Cutout => {
       const leader = piece.cutouts.find(({ id }) => id === cutout.tiedToId) ?? cutout;
-      return standAt(cutout, after, reckoningOf(leader, true), placeCutouts([cutout], before)[0].centre);
+      return standAt(cutout, after, referenceOf(leader, true), placeCutouts([cutout], before)[0].centre);
     };
     return accept({
       ...redrawn,
-      cutouts: piece.cutouts.map((cutout) => (isBroken(cutout) ? restand(cutout) : cutout)),
+      cutouts: piece.cutouts.map((cutout) => (isBroken(cutout) ? placedAgain(cutout) : cutout)),
       seams: piece.seams.map((seam) =>
         isBroken(seam)
-          ? { ...seam, ...stationAt(after, reckoningOf(seam, false), stationPoint(before, seam)) }
+          ? { ...seam, ...stationAt(after, referenceOf(seam, false), stationPoint(before, seam)) }
           : seam,
       ),
     });

@@ -7,7 +7,7 @@ import { ANY_DISTANCE, ANY_LENGTH, checkLength, writeMm, type LengthRange } from
 import { centreOffset, placeCutouts } from '../place-cutouts';
 import type { PlacedCutout, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
-import { inwardOf, neat, sideById, stationAt, type Reckoning } from '../station';
+import { inwardOf, neat, sideById, stationAt, type Reference } from '../station';
 import { onSide, type PieceEdit } from './change';
 
 export type CutoutNumbers = Partial<
@@ -31,10 +31,10 @@ export const RANGES: Record<keyof CutoutNumbers, LengthRange> = {
 const TAP_BEHIND_SINK_MM = 60;
 
 /** The same cut-out, with its centre at a point and counted in the given way. */
-export function standAt(cutout: Cutout, sides: SolvedSide[], reckoning: Reckoning, centre: Point): Cutout {
-  const side = sideById(sides, reckoning.sideId);
+export function standAt(cutout: Cutout, sides: SolvedSide[], reference: Reference, centre: Point): Cutout {
+  const side = sideById(sides, reference.sideId);
   const setbackMm = dot(minus(centre, side.from), inwardOf(side)) - centreOffset(cutout);
-  return { ...cutout, ...stationAt(sides, reckoning, centre), setbackMm: neat(setbackMm) };
+  return { ...cutout, ...stationAt(sides, reference, centre), setbackMm: neat(setbackMm) };
 }
 
 const backOf = ({ centre, inward, cutout }: PlacedCutout): Point =>

@@ -14,7 +14,7 @@ import {
 } from '@/lib/geometry/point';
 import { chordOf, fractionAt, pointAt, respan, type Span } from '@/lib/geometry/span';
 import type { Source } from '@/lib/model/fields';
-import { accept, andThen, refuse } from '@/lib/model/outcome';
+import { andThen, refuse } from '@/lib/model/outcome';
 import type { Segment } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
@@ -108,12 +108,7 @@ export const moveCorner = (cornerId: string, to: Point): PieceEdit =>
           ...([before, order, after].includes(index) && ANGLE_UNMEASURED),
         };
       });
-      return andThen(redraw(piece, segments), (redrawn) =>
-        accept({
-          ...redrawn,
-          diagonals: redrawn.diagonals.filter(({ cornerIds }) => !cornerIds.includes(cornerId)),
-        }),
-      );
+      return redraw(piece, segments, (cornerIds) => !cornerIds.includes(cornerId));
     }),
   );
 
@@ -160,13 +155,7 @@ export const deleteSide = (sideId: string): PieceEdit =>
       return { ...drawnBetween(side.segment, from, end), ...(side === following && ANGLE_UNMEASURED) };
     });
     const slid = (id: string): boolean => !piece.closed && after.some(({ segment }) => segment.id === id);
-    return andThen(redraw(piece, segments), (redrawn) => ({
-      ok: true,
-      value: {
-        ...redrawn,
-        diagonals: redrawn.diagonals.filter(({ cornerIds: [a, b] }) => slid(a) === slid(b)),
-      },
-    }));
+    return redraw(piece, segments, ([a, b]) => slid(a) === slid(b));
   });
 
 /** Its two sides become one straight one. */

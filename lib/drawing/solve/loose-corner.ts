@@ -7,7 +7,7 @@ import { conditionsAt, fixedBy } from './conditions';
 import { traverseOf, type Readings, type Traverse } from './traverse';
 
 /** A corner that was moved by less than the first is taken as drawn, and by less than the second is not worth a word. */
-const [STIRRED_DEG, MOVED_DEG] = [0.02, 0.1];
+const [UNMOVED_DEG, MOVED_DEG] = [0.02, 0.1];
 
 /** Either way round, since an outline that is still growing can change which side the stone is on. */
 const isMeant = ({ cornerAngle, cornerConfirmedDeg = Infinity }: Segment, turn: number): boolean =>
@@ -45,7 +45,7 @@ export function looseCorner(
   if (suspects.length === 0) return undefined;
   const conditions = conditionsAt(solved, readings);
   for (const { slopes } of conditions)
-    for (let at = 0; at < unsureBy.length; at++) if (unsureBy[at] <= STIRRED_DEG) slopes[at] = 0;
+    for (let at = 0; at < unsureBy.length; at++) if (unsureBy[at] <= UNMOVED_DEG) slopes[at] = 0;
   const isFixed = fixedBy(conditions);
   return suspects.find((at) => !isFixed(at));
 }

@@ -1,20 +1,12 @@
 import { LIMITS, TOLERANCE } from '@/constants/limits';
-import { midpoint } from '@/lib/geometry/point';
 import { chordOf, pointAt } from '@/lib/geometry/span';
 
 import type { Finding } from '../checks/findings';
-import { cornerName, degreesOf } from '../drawn';
+import { degreesOf } from '../drawn';
 import type { SolvedDiagonal, SolvedOutline, SolvedSide } from '../shapes';
 
 /** A chord shown as twice the radius may be this much more. */
 export const CHORD_SLACK_MM = 0.1;
-
-function gapFault({ gap, closed }: Omit<SolvedOutline, 'faults'>, drawnClosed: boolean): Finding[] {
-  if (closed) return [];
-  return [
-    { kind: drawnClosed ? 'gap' : 'open', mm: gap ? chordOf(gap) : 0, at: gap && midpoint(gap.from, gap.to) },
-  ];
-}
 
 function sideFaults(side: SolvedSide): Finding[] {
   const { id, curved, radiusMm } = side.segment;
@@ -32,7 +24,10 @@ function sideFaults(side: SolvedSide): Finding[] {
   return [];
 }
 
-function cornerFaults({ segment, cornerDeg, from }: SolvedSide, name: string, heldDeg: number): Finding[] {
+function cornerFaults(
+  { segment, cornerDeg, cornerName: name, from }: SolvedSide,
+  heldDeg: number,
+): Finding[] {
   if (cornerDeg === undefined) return [];
   const place = { name, found: cornerDeg, at: from, feature: { kind: 'corner', id: segment.id } } as const;
   const off = (degrees: number): number => Math.abs(cornerDeg - degrees);
@@ -47,33 +42,21 @@ function cornerFaults({ segment, cornerDeg, from }: SolvedSide, name: string, he
 }
 
 function diagonalFaults(span: SolvedDiagonal): Finding[] {
-  const { id, measuredMm, overall } = span.diagonal;
-  if (
-    Math.abs(chordOf(span) - measuredMm) <=
-    (overall ? TOLERANCE.closingMm + TOLERANCE.touchMm : TOLERANCE.diagonalMissMm)
-  )
-    return [];
-  return [
-    {
-      kind: overall ? 'missed-overall' : 'missed-diagonal',
-      entered: measuredMm,
-      found: chordOf(span),
-      at: midpoint(span.from, span.to),
-      feature: { kind: 'diagonal', id },
-    },
-  ];
+  const { id, measuredMm: entered, overall } = span.diagonal;
+  const allowedMm = overall ? TOLERANCE.closingMm + TOLERANCE.touchMm : TOLERANCE.diagonalMissMm;
+  if (Math.abs(chordOf(span) - entered) <= allowedMm) return [];
+  const place = { at: pointAt(span, 0.5), feature: { kind: 'diagonal', id } } as const;
+  return [{ kind: overall ? 'missed-overall' : 'missed-diagonal', entered, found: chordOf(span), ...place }];
 }
 
 /** `heldDegrees` are the corners before any was freed. */
 export const outlineFaults = (
-  outline: Omit<SolvedOutline, 'faults'>,
+  { gap, sides, diagonals }: Omit<SolvedOutline, 'faults'>,
   drawnClosed: boolean,
   heldDegrees: number[],
 ): Finding[] => [
-  ...gapFault(outline, drawnClosed),
-  ...outline.diagonals.flatMap(diagonalFaults),
-  ...outline.sides.flatMap((side, index) =>
-    cornerFaults(side, cornerName(index, outline.sides.length), heldDegrees[index]),
-  ),
-  ...outline.sides.flatMap(sideFaults),
+  ...(gap ? [{ kind: drawnClosed ? 'gap' : 'open', mm: chordOf(gap), at: pointAt(gap, 0.5) } as const] : []),
+  ...diagonals.flatMap(diagonalFaults),
+  ...sides.flatMap((side, index) => cornerFaults(side, heldDegrees[index])),
+  ...sides.flatMap(sideFaults),
 ];

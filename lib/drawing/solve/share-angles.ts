@@ -1,4 +1,4 @@
-import { best } from '@/lib/geometry/loop';
+import { best, sum } from '@/lib/geometry/loop';
 
 import type { Facing } from './facing';
 import { swingsOf, withFollowers } from './followers';
@@ -44,11 +44,8 @@ export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[
     // Among equals, the corner whose taking it swings the least length of outline.
     const swung = (taker: number): number => {
       const [first, last] = [Math.min(corner, taker), Math.max(corner, taker)];
-      const between = drawn.lengths.reduce(
-        (total, mm, side) => total + (side >= first && side < last ? mm : 0),
-        0,
-      );
-      const whole = drawn.lengths.reduce((total, mm) => total + mm, 0);
+      const between = sum(drawn.lengths.slice(first, last), Number);
+      const whole = sum(drawn.lengths, Number);
       return Math.min(between, whole - between) / whole;
     };
     const free = changes.map((_, index) => index).filter((index) => !settled.has(index));

@@ -13,7 +13,7 @@ import {
 import { line, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
-import { degreesOf, drawnSpans, letterOf, sweepOf, windingOf } from '../drawn';
+import { cornerName, degreesOf, drawnSpans, letterOf, sweepOf, windingOf } from '../drawn';
 import type { SolvedOutline, SolvedSide } from '../shapes';
 import { sideById } from '../station';
 import { facingSides, type Facing } from './facing';
@@ -117,6 +117,7 @@ function solve(piece: Piece): SolvedOutline {
       sweep: sweepOf(segment, distance(from, to)),
       segment,
       letter: letterOf(index),
+      cornerName: cornerName(index, last),
       outward: times(leftOf(towards(from, to)), -winding),
       cornerDeg: isCorner(piece, index) ? insideDegrees(turn) : undefined,
       fixed: fixed[index] && !guessed.has(index),
