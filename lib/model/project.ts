@@ -21,6 +21,8 @@ export const projectSchema = z.object({
   updatedAt: timeField,
   /** Goes up with every drawing change, so that a delivery can tell whether it is out of date. */
   drawingRevision: z.int(),
+  /** A fingerprint of the drawing with which the project was `sent`, so that undoing a change restores that. */
+  sentDrawing: z.string().optional(),
   pieces: z.array(pieceSchema),
   /** The key of each doubt that the user has accepted. A key holds the doubt's figures. */
   acceptedDoubts: z.array(z.string()).optional(),

@@ -68,6 +68,8 @@ export const quoteSchema = z.object({
   total: decimalField,
   /** What was offered, as one text, to tell whether the lines have changed since. */
   offer: z.string(),
+  /** A fingerprint of the drawing that it was saved for. */
+  drawing: z.string().optional(),
   stale: z.boolean(),
   sentAt: timeField.optional(),
   acceptedAt: timeField.optional(),

@@ -8,11 +8,19 @@ import { KINDS } from './kinds';
 import { sameName, typesOfKind } from './working-types';
 
 /** A form as read: its record, or what is wrong with each field. */
-export type Checked<T, Field extends string> = { value?: T; faults: Partial<Record<Field, string>> };
+export type Checked<T> = { value?: T; faults: Partial<Record<keyof T, string>> };
 
 export type PriceEntry = { name: string; appliesTo: AppliesTo; unit: Unit; price: string };
 
-const faultOf = (outcome: Outcome<unknown>): string | undefined => (outcome.ok ? undefined : outcome.reason);
+function checkFields<T extends object>(fields: { [Field in keyof T]: Outcome<T[Field]> }): Checked<T> {
+  const read = Object.entries<Outcome<unknown>>(fields);
+  const faults = read.flatMap(([field, each]) => (each.ok ? [] : [[field, each.reason]]));
+  const values = read.map(([field, each]) => [field, each.ok && each.value]);
+  return {
+    value: faults.length > 0 ? undefined : Object.fromEntries(values),
+    faults: Object.fromEntries(faults),
+  };
+}
 
 function uniqueName(entry: PriceEntry, others: readonly WorkingType[]): Outcome<string> {
   const drawnName = entry.appliesTo === 'manual' ? '' : KINDS[entry.appliesTo].name;
@@ -28,41 +36,20 @@ export function checkWorkingType(
   id: string,
   entry: PriceEntry,
   prices: readonly WorkingType[],
-): Checked<WorkingType, 'name' | 'price'> {
+): Checked<WorkingType> {
   const { appliesTo } = entry;
-  const name = uniqueName(
-    entry,
-    prices.filter((type) => type.id !== id),
-  );
-  const price = readPrice(entry.price);
+  const others = prices.filter((type) => type.id !== id);
+  const { value, faults } = checkFields({ name: uniqueName(entry, others), price: readPrice(entry.price) });
   const unit = appliesTo === 'manual' ? entry.unit : KINDS[appliesTo].unit;
-  return name.ok && price.ok
-    ? { value: { id, name: name.value, appliesTo, unit, price: price.value }, faults: {} }
-    : { faults: { name: faultOf(name), price: faultOf(price) } };
+  return { value: value && { id, appliesTo, unit, ...value }, faults };
 }
 
-export function checkManualLine(
-  entry: ManualFields,
-): Checked<ManualFields, 'description' | 'quantity' | 'unitPrice'> {
+export function checkManualLine(entry: ManualFields): Checked<ManualFields> {
   const text = oneLine(entry.description);
-  const description = text ? readName(text) : refuse('Say what the line is for.');
-  const quantity = readQuantity(entry.quantity, entry.unit);
-  const unitPrice = readSignedPrice(entry.unitPrice);
-  return description.ok && quantity.ok && unitPrice.ok
-    ? {
-        value: {
-          ...entry,
-          description: description.value,
-          quantity: quantity.value,
-          unitPrice: unitPrice.value,
-        },
-        faults: {},
-      }
-    : {
-        faults: {
-          description: faultOf(description),
-          quantity: faultOf(quantity),
-          unitPrice: faultOf(unitPrice),
-        },
-      };
+  const { value, faults } = checkFields({
+    description: text ? readName(text) : refuse('Say what the line is for.'),
+    quantity: readQuantity(entry.quantity, entry.unit),
+    unitPrice: readSignedPrice(entry.unitPrice),
+  });
+  return { value: value && { ...entry, ...value }, faults };
 }

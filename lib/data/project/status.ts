@@ -1,39 +1,31 @@
-import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
+import type { Quote } from '@/lib/model/quote';
+import { drawingContent } from '@/lib/parts/content';
 import { cutPiece } from '@/lib/parts/cut-piece';
 
-/** Confirming a size, or taking the same length again by laser, changes nothing that is cut. */
-const textOf = (record: object): string =>
-  JSON.stringify(
-    Object.entries(record)
-      .filter(([key, value]) => value !== undefined && key !== 'sized' && key !== 'source')
-      .sort(([a], [b]) => (a < b ? -1 : 1)),
-  );
+function withStaleness(quote: Quote, was: string, now: string): Quote {
+  const drawing = quote.stale ? quote.drawing : was;
+  const stale = drawing !== now;
+  return stale === quote.stale ? quote : { ...quote, drawing, stale };
+}
 
-const sameRecords = (a: object[], b: object[]): boolean =>
-  a.length === b.length &&
-  a.every((record, index) => record === b[index] || textOf(record) === textOf(b[index]));
+/** How far the project has come with the drawing that it now has. */
+function statusOf(project: Project): Project['status'] {
+  const { pieces, sentDrawing } = project;
+  const quote = project.quote?.stale ? undefined : project.quote;
+  if (quote?.acceptedAt) return 'accepted';
+  if (quote?.sentAt || (sentDrawing && sentDrawing === drawingContent(project))) return 'sent';
+  if (quote) return 'quoted';
+  const closed = pieces.length > 0 && pieces.every((piece) => cutPiece(piece, project).outline.closed);
+  return closed ? 'measured' : 'draft';
+}
 
-const sameShape = (a: Piece, b: Piece): boolean =>
-  a === b ||
-  (a.id === b.id &&
-    (['segments', 'diagonals', 'cutouts', 'seams'] as const).every((list) => sameRecords(a[list], b[list])));
-
-const sameDrawing = (a: Project, b: Project): boolean =>
-  a.thicknessMm === b.thicknessMm &&
-  a.material === b.material &&
-  a.pieces.length === b.pieces.length &&
-  a.pieces.every((piece, index) => sameShape(piece, b.pieces[index]));
-
-/** A drawing change makes the quote stale and takes the status back. Nothing else lowers it. */
+/** A drawing change makes the quote stale and takes the status back, until the drawing is again what it was. */
 export function applyStatusRule(before: Project, after: Project): Project {
-  if (sameDrawing(before, after)) return after;
-  const allClosed =
-    after.pieces.length > 0 && after.pieces.every((piece) => cutPiece(piece, after).outline.closed);
-  return {
-    ...after,
-    status: allClosed ? 'measured' : 'draft',
-    drawingRevision: before.drawingRevision + 1,
-    quote: after.quote && { ...after.quote, stale: true },
-  };
+  const [was, now] = [drawingContent(before), drawingContent(after)];
+  const sentDrawing =
+    before.status === 'sent' ? was : before.status === 'quoted' ? undefined : after.sentDrawing;
+  if (was === now) return after.status === before.status ? after : { ...after, sentDrawing };
+  const changed = { ...after, sentDrawing, quote: after.quote && withStaleness(after.quote, was, now) };
+  return { ...changed, status: statusOf(changed), drawingRevision: before.drawingRevision + 1 };
 }

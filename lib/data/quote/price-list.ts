@@ -9,7 +9,7 @@ import type { Thunk } from '../store';
 const PROJECTS_NAMED = 5;
 
 export const saveWorkingType =
-  (entry: PriceEntry, typeId?: string): Thunk<Checked<WorkingType, 'name' | 'price'>> =>
+  (entry: PriceEntry, typeId?: string): Thunk<Checked<WorkingType>> =>
   (dispatch, getState, { newId }) => {
     const { prices } = getState();
     const checked = checkWorkingType(typeId ?? newId(), entry, prices);

@@ -8,6 +8,7 @@ import { startJobStore } from '@/testing/job-store';
 import { must, rectangle } from '@/testing/jobs';
 
 import { editPiece } from '../project/pieces';
+import { undoDrawing } from '../project/undo';
 import { settingsChanged } from '../settings';
 import { deleteWorkingType, saveWorkingType } from './price-list';
 import { addTypeLine, editQuote, markAccepted, priceLine, saveManualLine, saveQuote } from './quoting';
@@ -192,4 +193,28 @@ test('two currencies never meet in one sum', async () => {
   edit(updatePrices);
   expect([priced().currency, line('mitre45').total]).toEqual(['CZK', '660.00']);
   expect(line('discount').unitPrice).toBeUndefined();
+});
+
+test('a change is judged by content: undone or retyped, it leaves the status and the quote as they were', async () => {
+  const { dispatch, projectId, draw, side, project, priced, amend } = await start();
+  const state = () => [project().status, priced().standing];
+  amend({ material: 'Néro' });
+  amend({ status: 'sent' });
+  draw(measureSide(side(0), 2000));
+  expect(state()).toEqual(['measured', 'new']);
+  must(dispatch(undoDrawing(projectId)));
+  expect(state()).toEqual(['sent', 'new']);
+
+  must(dispatch(markAccepted(projectId)));
+  draw(measureSide(side(0), 3000));
+  expect(state()).toEqual(['accepted', 'saved']);
+  draw(measureSide(side(0), 2000));
+  draw(deleteSide(side(1)));
+  expect(state()).toEqual(['draft', 'stale']);
+  must(dispatch(undoDrawing(projectId)));
+  expect(state()).toEqual(['measured', 'stale']);
+  draw(measureSide(side(0), 3000));
+  expect(state()).toEqual(['accepted', 'saved']);
+  for (const material of [undefined, 'N', 'NE', 'NER', 'NERO']) amend({ material });
+  expect([project().status, project().quote.stale]).toEqual(['accepted', false]);
 });
