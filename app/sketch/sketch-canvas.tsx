@@ -36,7 +36,7 @@ function Picture({ sketch, view, selected }: PictureProps): ReactNode {
       label="Photo under the sketch"
       extent={photoBounds(sketch)}
       view={view}
-      marks={sketchFigure(sketch, view, selected)}
+      marks={sketchFigure(sketch, view, selected).marks}
       marksLabel={describe(sketch)}
     />
   );

@@ -5,7 +5,7 @@ import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { size, space } from '@/constants/theme';
 import { fromScreen, type Viewport } from '@/lib/figure/core/viewport';
-import { knobOf, slabFigure, turnTowards } from '@/lib/figure/slab';
+import { turnHandleOf, slabFigure, turnTowards } from '@/lib/figure/slab';
 import { boxOf } from '@/lib/geometry/box';
 import { rectangleOf } from '@/lib/geometry/loop';
 import { distance, minus, type Point } from '@/lib/geometry/point';
@@ -25,7 +25,7 @@ type Props = {
 
 const REACH = size.touch / 2;
 
-/** Drag a part to move it, its knob to turn it, and anything else to pan. A place is saved when the finger lifts. */
+/** Drag a part to move it, its handle to turn it, and anything else to pan. A place is saved when the finger lifts. */
 export function LayoutCanvas({ slab, parts, selected, onSelect, onPlace }: Props): ReactNode {
   const [moving, setMoving] = useState<Pick<LaidPart, 'number' | 'placement'>>();
   const layout = layoutOf(parts, slab, moving);
@@ -42,7 +42,7 @@ export function LayoutCanvas({ slab, parts, selected, onSelect, onPlace }: Props
   });
   const grab = (from: Point, view: Viewport): Drag | undefined => {
     const chosen = layout.find(({ number }) => number === selected);
-    if (chosen && distance(knobOf(view, chosen.placement), from) <= REACH)
+    if (chosen && distance(turnHandleOf(view, chosen.placement), from) <= REACH)
       return dragging(chosen, (at) => ({ rotationDeg: turnTowards(view, chosen.placement, at) }));
     const part = touched(from, view);
     if (!part) return undefined;

@@ -114,7 +114,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
           <View style={styles.content}>
             {/* One line high whatever it says, so that the slab does not move under the finger. */}
             <Words as="detail" tone={troubles ? 'fault' : undefined} role="status" numberOfLines={1}>
-              {troubles || (chosen ? `Drag ${chosen.number} to move it, or its knob to turn it.` : hint)}
+              {troubles || (chosen ? `Drag ${chosen.number} to move it, or its handle to turn it.` : hint)}
             </Words>
             <FlatList
               horizontal

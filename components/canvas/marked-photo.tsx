@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { StoredImage } from '@/components/records/stored-image';
 import type { Mark } from '@/lib/figure/core/marks';
-import { boxOnScreen } from '@/lib/figure/slab';
+import { boxOnScreen } from '@/lib/figure/core/screen-spans';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import type { PhotoSize } from '@/lib/figure/photo';
 import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';

@@ -1,4 +1,4 @@
-import { shelve } from '@/lib/figure/sheet/shelves';
+import { layOutInRows } from '@/lib/figure/sheet/rows';
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import { sum } from '@/lib/geometry/loop';
 import { plus } from '@/lib/geometry/point';
@@ -54,7 +54,7 @@ function laidApart(parts: readonly Part[]): Part[] {
     height: Math.ceil(heightOf(box)),
   }));
   const area = sum(sizes, ({ width, height }) => (width + GAP_MM) * (height + GAP_MM));
-  const { corners, height } = shelve(sizes, GAP_MM, Math.sqrt(2 * area));
+  const { corners, height } = layOutInRows(sizes, GAP_MM, Math.sqrt(2 * area));
   return parts.map((part, index) => {
     const { x, y } = corners[index];
     const shift = { x: x - part.box.minX, y: height - y - sizes[index].height - part.box.minY };

@@ -2,7 +2,7 @@ import type { Scene } from '@/lib/figure/core/marks';
 import { grown } from '@/lib/figure/core/screen-spans';
 import { joined } from '@/lib/figure/labels/wording';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
-import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
+import { FOOT_HEIGHT, sheetFrame, type TitleCell } from '@/lib/figure/sheet/sheet-frame';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 import { cutList } from '@/lib/parts/cut-list';
@@ -38,7 +38,7 @@ export function renderingScene(project: Project, client: Client, date: Date): Sc
     frame,
     marks: [
       ...overviewFigure(pieces, frame, room),
-      ...sheetFurniture(frame, jobCells(project, client, date), remark),
+      ...sheetFrame(frame, jobCells(project, client, date), remark),
     ],
   };
 }

@@ -2,10 +2,11 @@ import { cornerName } from '@/lib/drawing/drawn';
 import type { CutSide, PlacedCutout } from '@/lib/drawing/shapes';
 import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
 import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/labels/cutout-position';
-import { cornerText, finishedAngle } from '@/lib/figure/labels/finished-corners';
 import {
   bracketed,
+  cornerText,
   cutoutSizeText,
+  finishedAngle,
   isRound,
   joined,
   overallText,

@@ -8,7 +8,7 @@ import type { Project } from '@/lib/model/project';
 import { writeMm } from '@/lib/units/length';
 import { anySoundPiece } from '@/testing/any-piece';
 import { edited, pieceOf, projectOfJob, rectangle, staircase } from '@/testing/jobs';
-import { blemishesOf, textsOf } from '@/testing/read-marks';
+import { layoutFaultsOf, textsOf } from '@/testing/read-marks';
 import { battlement, DRAWN_ON, projectWith, ROSSI, sillWithEars } from '@/testing/shapes';
 
 import { renderingScene } from './rendering';
@@ -23,7 +23,7 @@ test('no label covers another or leaves the sheet, and every side’s finished s
     fc.property(anySoundPiece(60), anyText(300), anyText(80), (piece, note, name) => {
       const project = { ...projectWith({ ...piece, note }), title: name, material: name };
       const sheets = shopSheets(project, { ...ROSSI, name }, FOR_SHOP);
-      expect(sheets.flatMap((marks) => blemishesOf(marks, SHEET))).toEqual([]);
+      expect(sheets.flatMap((marks) => layoutFaultsOf(marks, SHEET))).toEqual([]);
       const words = ` ${textsOf(sheets.flat())
         .join(' ')
         .replace(/[()]|chord /g, '')} `;
@@ -105,7 +105,7 @@ test('a note is printed whole, on a further sheet if it must be', () => {
   const tall = sheetsOf(projectWith({ ...piece, note: 'x\n'.repeat(1000) }));
   expect(textsOf(tall.flat()).filter((text) => text === 'x')).toHaveLength(1000);
   expect(textsOf(tall[1])).toContain(`PIECE 1 OF 1 · SHEET 2/${tall.length}`);
-  expect(tall.flatMap((marks) => blemishesOf(marks, SHEET))).toEqual([]);
+  expect(tall.flatMap((marks) => layoutFaultsOf(marks, SHEET))).toEqual([]);
 });
 
 test('names stay text, on landscape sheets, one for each piece', () => {
@@ -147,7 +147,7 @@ describe('the rendering', () => {
             DRAWN_ON,
           );
           expect(Math.max(frame.width, frame.height)).toBeLessThanOrEqual(2048);
-          expect(blemishesOf(marks, frame)).toEqual([]);
+          expect(layoutFaultsOf(marks, frame)).toEqual([]);
         },
       ),
       { numRuns: 12 },

@@ -1,11 +1,11 @@
 import type { Mark } from '@/lib/figure/core/marks';
 import { boxOfFrame, grown } from '@/lib/figure/core/screen-spans';
-import { extentOf } from '@/lib/figure/core/stone';
+import { extentOf } from '@/lib/figure/core/draw-piece';
 import { fitViewport, type Frame } from '@/lib/figure/core/viewport';
 import { joined, overallText } from '@/lib/figure/labels/wording';
 import { shopFigure } from '@/lib/figure/sheet/shop-figure';
 import { COLUMN_WIDTH, columnMarks, flowTables, type Column } from '@/lib/figure/sheet/tables';
-import { FOOT_HEIGHT, sheetFurniture, type TitleCell } from '@/lib/figure/sheet/title-block';
+import { FOOT_HEIGHT, sheetFrame, type TitleCell } from '@/lib/figure/sheet/sheet-frame';
 import { best } from '@/lib/geometry/loop';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
@@ -102,7 +102,7 @@ export function shopSheets(project: Project, client: Client, { audience, date }:
         ...jobCells(project, client, date),
       ];
       const remark = `Finished sizes · ${corners} · overall ${overallText({ box: extentOf(listed) })}`;
-      return [...body, ...sheetFurniture(SHEET, cells, remark)];
+      return [...body, ...sheetFrame(SHEET, cells, remark)];
     });
   });
 }

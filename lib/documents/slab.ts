@@ -1,8 +1,9 @@
 import type { Mark, Scene, TextStyle } from '@/lib/figure/core/marks';
-import { clipText } from '@/lib/figure/core/text-fit';
+import { textLine } from '@/lib/figure/core/text-fit';
 import { fitViewport } from '@/lib/figure/core/viewport';
 import { joined, sizeText } from '@/lib/figure/labels/wording';
-import { boxOnScreen, slabFigure } from '@/lib/figure/slab';
+import { boxOnScreen } from '@/lib/figure/core/screen-spans';
+import { slabFigure } from '@/lib/figure/slab';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { rectangleOf } from '@/lib/geometry/loop';
 import type { Recipient } from '@/lib/model/delivery';
@@ -53,14 +54,8 @@ export function slabScene(project: Project, slab: CalibratedSlab, audience: Reci
   );
   const view = fitViewport(shown, { width: WIDTH, height }, MARGIN);
   const troubles = audience === 'production' && troublesOf(layout);
-  const write = (text: string, style: TextStyle, down: number): Mark => ({
-    kind: 'text',
-    ...style,
-    text: clipText(text, style, WIDTH - 2 * MARGIN),
-    x: MARGIN,
-    y: height + down,
-    anchor: 'start',
-  });
+  const write = (text: string, style: TextStyle, down: number): Mark =>
+    textLine(text, style, MARGIN, height + down, WIDTH - 2 * MARGIN);
   const names = layout.map(({ number, name }) => `${number} ${name}`);
   return {
     frame: { width: WIDTH, height: height + FOOT },

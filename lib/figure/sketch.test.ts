@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { boxesMeet } from '@/lib/geometry/box';
+import { boxesMeet, middleOf } from '@/lib/geometry/box';
 import { sketchOf, straight } from '@/testing/sketches';
 
 import { photoBounds, pixelAt } from './photo';
-import { sketchLabels, sketchScene, strokeAt } from './sketch';
+import { sketchFigure, sketchScene, strokeAt } from './sketch';
 import { fitViewport } from './core/viewport';
 
 // Four pixels to the point.
@@ -31,11 +31,11 @@ test('labels stay whole and apart, wherever a few lines are drawn', () => {
   const ends = fc.tuple(x, y, x, y).filter(([x1, y1, x2, y2]) => x1 !== x2 || y1 !== y2);
   fc.assert(
     fc.property(fc.array(ends, { minLength: 1, maxLength: 5 }), (lines) => {
-      const labels = sketchLabels(sketchOf(lines.map((at) => straight(...at, '19999.5'))), view);
-      expect(labels).toHaveLength(lines.length);
-      labels.forEach(({ box }, index) => {
+      const { labels } = sketchFigure(sketchOf(lines.map((at) => straight(...at, '19999.5'))), view);
+      expect(labels.filter(Boolean)).toHaveLength(lines.length);
+      labels.forEach((box, index) => {
         expect(Math.min(box.minX, box.minY, 512 - box.maxX, 384 - box.maxY)).toBeGreaterThanOrEqual(0);
-        expect(labels.slice(0, index).some((other) => boxesMeet(box, other.box))).toBe(false);
+        expect(labels.slice(0, index).some((other) => boxesMeet(box, other))).toBe(false);
       });
     }),
   );
@@ -51,7 +51,7 @@ test('a touch finds a label before a line, and nothing far from both', () => {
 
 test('the labels of two crossing lines keep off the crossing', () => {
   const sketch = sketchOf([straight(224, 768, 1824, 768, '850'), straight(1024, 68, 1024, 1468, '1200')]);
-  const [across, down] = sketchLabels(sketch, view).map(({ centre }) => centre);
+  const [across, down] = sketchFigure(sketch, view).labels.map(middleOf);
   expect(across).toEqual({ x: 196, y: 192 });
   expect(down).toEqual({ x: expect.closeTo(256), y: expect.closeTo(139.5) });
 });

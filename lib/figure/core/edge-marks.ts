@@ -4,7 +4,7 @@ import { directionAt, lengthOf, line, pointAt, type Span } from '@/lib/geometry/
 import type { EdgeKind } from '@/lib/model/piece';
 
 import type { Pen } from './pen';
-import { offsetSpan, outwardAt, stretchesIn, written } from './screen-spans';
+import { offsetSpan, outwardAt, stretchesIn, pointData } from './screen-spans';
 
 export type MarkedEdge = Span & { finish: EdgeKind };
 
@@ -48,12 +48,12 @@ function drawBand(pen: Pen, edge: Span, atStart?: number, atEnd?: number): void 
         directionAt(stretch, along / length),
         width,
       );
-      pen.add('hatch', `M${written(foot)}l${written(minus(head, foot))}`);
+      pen.add('hatch', `M${pointData(foot)}l${pointData(minus(head, foot))}`);
     }
   }
 }
 
-/** The app's one vocabulary of edge marks. The edges are on screen, in order round the stone. */
+/** The app's one vocabulary of edge marks. The edges are on screen, in order round the part. */
 export function drawEdges(pen: Pen, edges: readonly MarkedEdge[]): void {
   edges.forEach((edge, index) => {
     pen.stroke(edge.finish === 'polished' ? 'polished' : 'plain', edge);

@@ -6,12 +6,13 @@ import type { PathMark, PathStyle } from './marks';
 import { grown, holds, pathOf, ringPath, stretchesIn } from './screen-spans';
 
 /** Every kind of line and fill in a drawing, from the bottom up. */
-const NIBS = {
-  stone: { fill: 'wash' },
+const LINE_STYLES = {
+  face: { fill: 'wash' },
   opening: { fill: 'surface' },
   offcut: { fill: 'surface', opacity: 0.6 },
   halo: { stroke: 'surface', width: 4.5, opacity: 0.9 },
   wideHalo: { stroke: 'surface', width: 8 },
+  lightTag: { fill: 'surface', stroke: 'surface', width: 6 },
   glow: { stroke: 'washDeep', width: 12 },
   faultGlow: { stroke: 'fault', width: 8, opacity: 0.25 },
   hatch: { stroke: 'textSoft', width: 0.7 },
@@ -36,37 +37,37 @@ const NIBS = {
   faultTag: { fill: 'fault', stroke: 'fault', width: 6 },
 } satisfies Record<string, PathStyle>;
 
-export type Nib = keyof typeof NIBS;
+export type LineStyle = keyof typeof LINE_STYLES;
 
-/** Gathers all that one nib draws into one path, so that a drawing is a dozen paths however many sides it has. */
+/** Gathers all that one style draws into one path, so that a drawing is a dozen paths however many sides it has. */
 export type Pen = {
   /** Lines are cut off here, a little beyond what can be seen. */
   clip: Box;
   /** Thins lines and narrows edge marks for a small picture. */
   weight: number;
-  add: (nib: Nib, d: string) => void;
-  stroke: (nib: Nib, span: Span) => void;
-  ring: (nib: Nib, at: Point, radius: number) => void;
+  add: (style: LineStyle, d: string) => void;
+  stroke: (style: LineStyle, span: Span) => void;
+  ring: (style: LineStyle, at: Point, radius: number) => void;
   marks: () => PathMark[];
 };
 
 const BLEED = 16;
 
-export function createPen(room: Box, weight = 1): Pen {
-  const clip = grown(room, BLEED);
-  const paths: Partial<Record<Nib, string>> = {};
-  const add: Pen['add'] = (nib, d) => {
-    paths[nib] = (paths[nib] ?? '') + d;
+export function createPen(bounds: Box, weight = 1): Pen {
+  const clip = grown(bounds, BLEED);
+  const paths: Partial<Record<LineStyle, string>> = {};
+  const add: Pen['add'] = (style, d) => {
+    paths[style] = (paths[style] ?? '') + d;
   };
   return {
     clip,
     weight,
     add,
-    stroke: (nib, span) => stretchesIn(clip, span).forEach((seen) => add(nib, pathOf(seen))),
-    ring: (nib, at, radius) => add(nib, holds(clip, at) ? ringPath(at, radius) : ''),
+    stroke: (style, span) => stretchesIn(clip, span).forEach((seen) => add(style, pathOf(seen))),
+    ring: (style, at, radius) => add(style, holds(clip, at) ? ringPath(at, radius) : ''),
     marks: () =>
-      (Object.entries(NIBS) as [Nib, PathStyle][]).flatMap(([nib, style]) => {
-        const d = paths[nib];
+      (Object.entries(LINE_STYLES) as [LineStyle, PathStyle][]).flatMap(([name, style]) => {
+        const d = paths[name];
         const width = style.width && Math.round(style.width * weight * 100) / 100;
         return d ? [{ kind: 'path' as const, ...style, width, d }] : [];
       }),

@@ -1,4 +1,4 @@
-import { middleOf, type Box } from '@/lib/geometry/box';
+import { boxOfPoints, middleOf, type Box } from '@/lib/geometry/box';
 import { advance, leftOf, type Point } from '@/lib/geometry/point';
 import {
   centreOf,
@@ -14,21 +14,11 @@ import { rounded } from './marks';
 import { toScreen, type Frame, type Viewport } from './viewport';
 
 export function boxOfFrame({ width, height }: Frame): Box {
-  return {
-    minX: 0,
-    minY: 0,
-    maxX: width,
-    maxY: height,
-  };
+  return { minX: 0, minY: 0, maxX: width, maxY: height };
 }
 
 export function grown({ minX, minY, maxX, maxY }: Box, by: number): Box {
-  return {
-    minX: minX - by,
-    minY: minY - by,
-    maxX: maxX + by,
-    maxY: maxY + by,
-  };
+  return { minX: minX - by, minY: minY - by, maxX: maxX + by, maxY: maxY + by };
 }
 
 export function holds(box: Box, { x, y }: Point): boolean {
@@ -41,17 +31,15 @@ export function viewInto(box: Box, centre: Point, scale: number): Viewport {
   return { width: 2 * x, height: 2 * y, centre, scale };
 }
 
+export const boxOnScreen = (view: Viewport, box: Box): Box =>
+  boxOfPoints([toScreen(view, { x: box.minX, y: box.minY }), toScreen(view, { x: box.maxX, y: box.maxY })]);
+
 /** Turning y over reverses every sweep. */
 export function spanOnScreen<S extends Span>(view: Viewport, span: S): S {
-  return {
-    ...span,
-    from: toScreen(view, span.from),
-    to: toScreen(view, span.to),
-    sweep: 0 - span.sweep,
-  };
+  return { ...span, from: toScreen(view, span.from), to: toScreen(view, span.to), sweep: 0 - span.sweep };
 }
 
-/** Out of the stone, for a span on screen that ran anticlockwise round it in the drawing. */
+/** Out of the part, for a span on screen that ran anticlockwise round it in the drawing. */
 export function outwardAt(span: Span, fraction: number): Point {
   return leftOf(directionAt(span, fraction));
 }
@@ -108,28 +96,28 @@ export function divided(span: Span, mostTurn: number): Span[] {
   return Array.from({ length: count }, (_, index) => stretchOf(span, index / count, (index + 1) / count));
 }
 
-export function written({ x, y }: Point): string {
+export function pointData({ x, y }: Point): string {
   return `${rounded(x)} ${rounded(y)}`;
 }
 
 /** Arcs go in quarters at most: near a half circle, rounding the ends would move the centre visibly. */
 function continuation(span: Span): string {
-  if (!span.sweep) return `L${written(span.to)}`;
+  if (!span.sweep) return `L${pointData(span.to)}`;
   const radius = rounded(radiusOf(span));
   return divided(span, 1.6)
-    .map(({ to }) => `A${radius} ${radius} 0 0 ${span.sweep > 0 ? 1 : 0} ${written(to)}`)
+    .map(({ to }) => `A${radius} ${radius} 0 0 ${span.sweep > 0 ? 1 : 0} ${pointData(to)}`)
     .join('');
 }
 
 export function pathOf(span: Span): string {
-  return `M${written(span.from)}${continuation(span)}`;
+  return `M${pointData(span.from)}${continuation(span)}`;
 }
 
 export function loopPath(loop: readonly Span[]): string {
-  return loop.length > 0 ? `M${written(loop[0].from)}${loop.map(continuation).join('')}Z` : '';
+  return loop.length > 0 ? `M${pointData(loop[0].from)}${loop.map(continuation).join('')}Z` : '';
 }
 
 export function ringPath({ x, y }: Point, radius: number): string {
   const half = `a${radius} ${radius} 0 0 0`;
-  return `M${written({ x: x - radius, y })}${half} ${2 * radius} 0${half} ${-2 * radius} 0Z`;
+  return `M${pointData({ x: x - radius, y })}${half} ${2 * radius} 0${half} ${-2 * radius} 0Z`;
 }

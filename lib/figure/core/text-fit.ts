@@ -1,6 +1,6 @@
 import { oneLine } from '@/lib/units/text';
 
-import { CAPTION_SPACING, type TextStyle } from './marks';
+import { CAPTION_SPACING, type TextMark, type TextStyle } from './marks';
 
 type Ems = { regular: number; bold: number };
 
@@ -50,6 +50,11 @@ export function clipText(text: string, style: TextStyle, width: number): string 
   const whole = oneLine(text);
   if (leading(whole, style, width) === whole) return whole;
   return `${leading(whole, style, width - textWidth('…', style)).trimEnd()}…`;
+}
+
+/** One line that starts at `x`, cut short at `width`. */
+export function textLine(text: string, style: TextStyle, x: number, y: number, width = Infinity): TextMark {
+  return { kind: 'text', ...style, text: clipText(text, style, width), x, y, anchor: 'start' };
 }
 
 /** Breaks at line ends and spaces, and within a word only if it is wider than a line. Blank lines are dropped. */

@@ -5,7 +5,7 @@ import type { CutPiece } from '@/lib/parts/cut-piece';
 import type { Mark } from './marks';
 import { createPen } from './pen';
 import { boxOfFrame } from './screen-spans';
-import { drawStone, extentOf } from './stone';
+import { drawPiece, extentOf } from './draw-piece';
 import { fitViewport, type Frame } from './viewport';
 
 export const THUMBNAIL: Frame = { width: 72, height: 52 };
@@ -18,6 +18,6 @@ export function thumbnailFigure(pieces: readonly CutPiece[], frame: Frame): Mark
   const largest = best(pieces, (piece) => widthOf(extentOf(piece)) * heightOf(extentOf(piece)));
   if (!largest) return [];
   const pen = createPen(boxOfFrame(frame), WEIGHT);
-  drawStone(pen, fitViewport(extentOf(largest), frame, MARGIN), largest);
+  drawPiece(pen, fitViewport(extentOf(largest), frame, MARGIN), largest);
   return pen.marks();
 }

@@ -22,10 +22,10 @@ export function fromScreen(view: Viewport, point: Point): Point {
 
 /** Shows the whole box, with `margin` points clear on every side. */
 export function fitViewport(box: Box, frame: Frame, margin: number): Viewport {
-  const room = (points: number): number => Math.max(points - 2 * margin, points / 4);
+  const bounds = (points: number): number => Math.max(points - 2 * margin, points / 4);
   const scale = Math.min(
-    room(frame.width) / Math.max(widthOf(box), 1),
-    room(frame.height) / Math.max(heightOf(box), 1),
+    bounds(frame.width) / Math.max(widthOf(box), 1),
+    bounds(frame.height) / Math.max(heightOf(box), 1),
   );
   return { width: frame.width, height: frame.height, centre: middleOf(box), scale };
 }

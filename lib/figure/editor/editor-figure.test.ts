@@ -15,11 +15,11 @@ import { doubtsOf } from '@/lib/parts/doubts';
 import { anySoundPiece } from '@/testing/any-piece';
 import { countingIds } from '@/testing/ids';
 import { edited, JOB_NAMES, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
-import { blemishesOf, textsOf } from '@/testing/read-marks';
+import { layoutFaultsOf, textsOf } from '@/testing/read-marks';
 import { battlement } from '@/testing/shapes';
 
 import { spanOnScreen } from '../core/screen-spans';
-import { extentOf } from '../core/stone';
+import { extentOf } from '../core/draw-piece';
 import { THUMBNAIL, thumbnailFigure } from '../core/thumbnail';
 import { fitViewport, type Viewport } from '../core/viewport';
 import { overviewFigure } from '../sheet/overview';
@@ -30,9 +30,9 @@ const FRAMES = [{ width: 360, height: 220 }, PHONE, { width: 800, height: 700 }]
 
 const listed = (piece: Piece) => cutList({ pieces: [piece], thicknessMm: 20 })[0];
 const ofJob = (name: string) => listed(piecesOfJob(name)[0]);
-const fitted = (finished: CutPiece, frame = PHONE) => fitViewport(extentOf(finished), frame, 58);
-const drawn = (finished: CutPiece, selected?: Feature, view: Viewport = fitted(finished)) =>
-  editorFigure(finished, view, { selected, findings: [...finished.faults, ...doubtsOf(finished)] });
+const fitted = (cut: CutPiece, frame = PHONE) => fitViewport(extentOf(cut), frame, 58);
+const drawn = (cut: CutPiece, selected?: Feature, view: Viewport = fitted(cut)) =>
+  editorFigure(cut, view, { selected, findings: [...cut.faults, ...doubtsOf(cut)] });
 
 const featuresOf = ({ segments, diagonals, cutouts, seams }: Piece): Feature[] => [
   ...segments.flatMap(({ id }): Feature[] => [
@@ -54,17 +54,17 @@ test('at any zoom, labels keep apart and off the buttons, the selected one stays
       fc.nat(),
       fc.nat(),
       (piece, frame, zoom, pick, look) => {
-        const finished = listed(piece);
-        const { sides } = finished.outline;
+        const cut = listed(piece);
+        const { sides } = cut.outline;
         const features = featuresOf(piece).filter(
-          ({ kind }) => kind !== 'corner' || (finished.outline.closed && sides.length > 2),
+          ({ kind }) => kind !== 'corner' || (cut.outline.closed && sides.length > 2),
         );
         const selected = features[pick % features.length];
-        const whole = fitted(finished, frame);
+        const whole = fitted(cut, frame);
         const centre = zoom > 1 ? pointAt(sides[look % sides.length], (look % 3) / 2) : whole.centre;
-        const { marks, labels } = drawn(finished, selected, { ...whole, centre, scale: whole.scale * zoom });
+        const { marks, labels } = drawn(cut, selected, { ...whole, centre, scale: whole.scale * zoom });
 
-        expect(blemishesOf(marks, frame)).toEqual([]);
+        expect(layoutFaultsOf(marks, frame)).toEqual([]);
         expect(labels.map(({ feature }) => feature)).toContainEqual(selected);
         const validate = {
           minX: frame.width - 90,
@@ -171,17 +171,17 @@ test('a piece with no side or one side, and a selection that is gone, draw clean
       [500, 0],
     ],
   });
-  for (const finished of [{ ...one, segments: [] }, one].map(listed)) {
-    const { marks } = drawn(finished, { kind: 'corner', id: 'gone' });
-    expect(textsOf(marks)).toEqual(finished.sides.length > 0 ? ['A (500)'] : []);
-    expect(blemishesOf(marks, PHONE)).toEqual([]);
-    expect(blemishesOf(overviewFigure([finished], PHONE), PHONE)).toEqual([]);
-    expect(blemishesOf(thumbnailFigure([finished], THUMBNAIL), THUMBNAIL)).toEqual([]);
+  for (const cut of [{ ...one, segments: [] }, one].map(listed)) {
+    const { marks } = drawn(cut, { kind: 'corner', id: 'gone' });
+    expect(textsOf(marks)).toEqual(cut.sides.length > 0 ? ['A (500)'] : []);
+    expect(layoutFaultsOf(marks, PHONE)).toEqual([]);
+    expect(layoutFaultsOf(overviewFigure([cut], PHONE), PHONE)).toEqual([]);
+    expect(layoutFaultsOf(thumbnailFigure([cut], THUMBNAIL), THUMBNAIL)).toEqual([]);
   }
   expect([...overviewFigure([], PHONE), ...thumbnailFigure([], THUMBNAIL)]).toEqual([]);
 });
 
 test('a thumbnail is small enough to keep in the start-up record', () => {
-  for (const finished of [ofJob('parts-kitchen'), listed(battlement(100))])
-    expect(JSON.stringify(thumbnailFigure([finished], THUMBNAIL)).length).toBeLessThan(4000);
+  for (const cut of [ofJob('parts-kitchen'), listed(battlement(100))])
+    expect(JSON.stringify(thumbnailFigure([cut], THUMBNAIL)).length).toBeLessThan(4000);
 });

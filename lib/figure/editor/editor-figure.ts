@@ -6,15 +6,15 @@ import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
 import { boxOfFrame } from '../core/screen-spans';
-import { drawStone, fenceStone, sideOnScreen, type Scope } from '../core/stone';
+import { drawPiece, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import type { Frame, Viewport } from '../core/viewport';
-import { writeOnLine } from '../labels/diagonal-labels';
+import { writeOnLine } from './diagonal-labels';
 import { writeParts, writeSplashNumbers } from '../labels/dimensions';
-import { createDrafter, type Labelled } from '../labels/drafter';
-import { FIGURES, isMeasured, isRound } from '../labels/wording';
-import { dotGrid } from './dot-grid';
+import { createLabeller, type Labelled } from '../labels/labeller';
+import { TEXT, isMeasured, isRound } from '../labels/wording';
+import { optionsFor } from './label-options';
 import { labelFeature } from './editor-labels';
-import { drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
+import { dotGrid, drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
 import { sameFeature } from './pick';
 
 /** The zoom buttons and Validate, which lie over the canvas's lower corners. */
@@ -31,57 +31,57 @@ const isUniform = ({ piece, faults }: CutPiece): boolean =>
   piece.segments.every(({ allowanceMm, cornerAngle, curved }) => !allowanceMm && !cornerAngle && !curved);
 
 /** In the order in which they get room: measured sides before derived ones, and long before short. */
-function featuresOf(finished: CutPiece, selected: Feature | undefined): Feature[] {
-  const { sides, diagonals } = finished.outline;
+function featuresOf(cut: CutPiece, selected: Feature | undefined): Feature[] {
+  const { sides, diagonals } = cut.outline;
   const ranked = [...sides].sort(
     (a, b) => Number(isMeasured(b)) - Number(isMeasured(a)) || Math.round(chordOf(b) - chordOf(a)),
   );
-  const alike = isRound(finished) || isUniform(finished);
+  const alike = isRound(cut) || isUniform(cut);
   const labelled = alike ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
   const corners = sides.filter(({ segment }, index) => !alike || index === 0 || segment.cornerTreatment);
   return [
     ...labelled.map(({ segment }): Feature => ({ kind: 'side', id: segment.id })),
-    ...finished.cutouts.map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),
+    ...cut.cutouts.map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),
     ...diagonals.map(({ diagonal }): Feature => ({ kind: 'diagonal', id: diagonal.id })),
     ...corners.map(({ segment }): Feature => ({ kind: 'corner', id: segment.id })),
   ];
 }
 
-function writeGap(scope: Scope, { findings }: Emphasis): void {
-  const { gap, sides } = scope.finished.outline;
+function writeGap(context: Context, { findings }: Emphasis): void {
+  const { gap, sides } = context.cut.outline;
   if (!gap || sides.length < 2) return;
   const faulty = findings.some(({ kind }) => kind === 'gap' || kind === 'open');
-  const style = faulty ? { ...FIGURES.measured, tone: 'fault' as const } : FIGURES.quiet;
-  writeOnLine(scope, sideOnScreen(scope, gap), [{ ...style, text: `Gap ${writeMm(chordOf(gap))} mm` }]);
+  const style = faulty ? { ...TEXT.measured, tone: 'fault' as const } : TEXT.quiet;
+  writeOnLine(context, sideOnScreen(context, gap), [{ ...style, text: `Gap ${writeMm(chordOf(gap))} mm` }]);
 }
 
 /** The editor's canvas, and where its labels lie so that they can be tapped. */
-export function editorFigure(finished: CutPiece, view: Viewport, emphasis: Emphasis): Labelled {
+export function editorFigure(cut: CutPiece, view: Viewport, emphasis: Emphasis): Labelled {
   const { selected, findings } = emphasis;
-  const drafter = createDrafter(boxOfFrame(view), buttonsOver(view));
-  const scope = { drafter, view, finished };
+  const labeller = createLabeller(boxOfFrame(view), buttonsOver(view));
+  const context = { labeller, view, cut };
   const unsure = findings.flatMap(({ kind, feature }) =>
     kind === 'starting-size' && feature ? [feature.id] : [],
   );
-  drawStone(drafter.pen, view, finished, unsure);
-  fenceStone(scope);
-  drawMeasurements(scope);
-  drawFindings(scope, findings);
-  drawHandles(scope, selected);
+  drawPiece(labeller.pen, view, cut, unsure);
+  keepLabelsOff(context);
+  drawMeasurements(context);
+  drawFindings(context, findings);
+  drawHandles(context, selected);
 
   const faults = findings.filter(
     (finding) => isFault(finding) && finding.kind !== 'gap' && finding.kind !== 'open',
   );
   const isFaulty = (feature: Feature): boolean => faults.some((fault) => sameFeature(fault.feature, feature));
-  if (selected) labelFeature(scope, { feature: selected, chosen: true, faulty: isFaulty(selected) });
-  writeGap(scope, emphasis);
-  if (topsOf(finished).length > 1) writeParts(scope);
-  const others = featuresOf(finished, selected).filter((feature) => !sameFeature(selected, feature));
+  if (selected) labelFeature(context, optionsFor(context, selected, true, isFaulty(selected)));
+  writeGap(context, emphasis);
+  if (topsOf(cut).length > 1) writeParts(context);
+  const others = featuresOf(cut, selected).filter((feature) => !sameFeature(selected, feature));
   for (const faulty of [true, false])
     for (const feature of others)
-      if (isFaulty(feature) === faulty) labelFeature(scope, { feature, chosen: false, faulty });
-  writeSplashNumbers(scope);
+      if (isFaulty(feature) === faulty) labelFeature(context, optionsFor(context, feature, false, faulty));
+  writeSplashNumbers(context);
 
-  const { marks, labels } = drafter.finish();
+  const { marks, labels } = labeller.result();
   return { marks: [dotGrid(view), ...marks], labels };
 }

@@ -4,11 +4,12 @@ import { around } from '@/lib/geometry/loop';
 import { advance, type Point } from '@/lib/geometry/point';
 import { chordOf, directionAt, line, type Span } from '@/lib/geometry/span';
 
-import type { Nib } from '../core/pen';
+import { rounded, type PathMark } from '../core/marks';
+import type { LineStyle } from '../core/pen';
 import { spanOnScreen } from '../core/screen-spans';
-import { LEVEL } from '../labels/label-candidates';
-import type { Scope } from '../core/stone';
-import { toScreen } from '../core/viewport';
+import { HORIZONTAL } from '../labels/label-candidates';
+import type { Context } from '../core/draw-piece';
+import { toScreen, type Viewport } from '../core/viewport';
 
 export type Emphasis = { selected?: Feature; findings: readonly Finding[] };
 
@@ -16,20 +17,41 @@ const [CORNER, HANDLE, FAULT_RING] = [2.5, 5, 10];
 /** Corner handles nearer together than this would hide the outline. */
 const CROWDED = 9;
 const ARM = 18;
+const LEAST_STEP = 16;
+const DOT = 1.4;
+
+/** Dots at a round number of millimetres. Each row is one dashed line, which keeps the path short. */
+export function dotGrid(view: Viewport): PathMark {
+  const decade = 10 ** Math.floor(Math.log10(LEAST_STEP / view.scale));
+  const factor = [1, 2, 5].find((each) => each * decade * view.scale >= LEAST_STEP) ?? 10;
+  const step = factor * decade * view.scale;
+  const origin = toScreen(view, { x: 0, y: 0 });
+  const left = rounded((origin.x % step) - step - DOT / 2);
+  let d = '';
+  for (let y = origin.y % step; y < view.height; y += step) d += `M${left} ${rounded(y)}H${view.width}`;
+  return {
+    kind: 'path',
+    d,
+    stroke: 'rule',
+    width: DOT,
+    dash: `${DOT} ${(step - DOT).toFixed(3)}`,
+    opacity: 0.7,
+  };
+}
 
 /** A ring that labels keep off. */
-function encircle({ drafter }: Scope, nib: Nib, at: Point, radius: number): void {
-  drafter.pen.ring(nib, at, radius);
-  drafter.avoid(line(advance(at, LEVEL, -radius), advance(at, LEVEL, radius)), 2 * radius);
+function encircle({ labeller }: Context, style: LineStyle, at: Point, radius: number): void {
+  labeller.pen.ring(style, at, radius);
+  labeller.avoid(line(advance(at, HORIZONTAL, -radius), advance(at, HORIZONTAL, radius)), 2 * radius);
 }
 
 /** The lines on screen that stand for a feature. For a corner, the start of each side that meets there. */
-export function spansOf({ view, finished }: Scope, { kind, id }: Feature): Span[] {
-  const { sides, diagonals } = finished.outline;
+export function spansOf({ view, cut }: Context, { kind, id }: Feature): Span[] {
+  const { sides, diagonals } = cut.outline;
   const shown = (spans: readonly Span[]): Span[] => spans.map((span) => spanOnScreen(view, span));
   if (kind === 'diagonal') return shown(diagonals.filter(({ diagonal }) => diagonal.id === id));
-  if (kind === 'seam') return shown(finished.seams.filter(({ seam }) => seam.id === id));
-  if (kind === 'cutout') return shown(finished.cutouts.find(({ cutout }) => cutout.id === id)?.loop ?? []);
+  if (kind === 'seam') return shown(cut.seams.filter(({ seam }) => seam.id === id));
+  if (kind === 'cutout') return shown(cut.cutouts.find(({ cutout }) => cutout.id === id)?.loop ?? []);
   const index = sides.findIndex(({ segment }) => segment.id === id);
   if (index < 0) return [];
   const [side, before] = shown([sides[index], around(sides, index, -1)]);
@@ -40,49 +62,50 @@ export function spansOf({ view, finished }: Scope, { kind, id }: Feature): Span[
 }
 
 /** The outline as measured, where an allowance has moved the finished one off it, and the measured diagonals. */
-export function drawMeasurements({ drafter, view, finished }: Scope): void {
-  const { sides, diagonals } = finished.outline;
-  if (finished.edges.length > 0 && sides.some(({ segment }) => segment.allowanceMm))
-    for (const side of sides) drafter.pen.stroke('measured', spanOnScreen(view, side));
+export function drawMeasurements({ labeller, view, cut }: Context): void {
+  const { sides, diagonals } = cut.outline;
+  if (cut.edges.length > 0 && sides.some(({ segment }) => segment.allowanceMm))
+    for (const side of sides) labeller.pen.stroke('measured', spanOnScreen(view, side));
   for (const span of diagonals)
-    if (!span.diagonal.overall) drafter.thin('centreLine', spanOnScreen(view, span));
+    if (!span.diagonal.overall) labeller.thinLine('centreLine', spanOnScreen(view, span));
 }
 
-export function drawHandles(scope: Scope, selected: Feature | undefined): void {
-  const { drafter, view, finished } = scope;
-  const { sides, closed } = finished.outline;
+export function drawHandles(context: Context, selected: Feature | undefined): void {
+  const { labeller, view, cut } = context;
+  const { sides, closed } = cut.outline;
   sides.forEach((side, index) => {
     const nearest = Math.min(chordOf(side), chordOf(around(sides, index, -1))) * view.scale;
-    if (nearest > CROWDED) drafter.pen.ring('corner', toScreen(view, side.from), CORNER);
+    if (nearest > CROWDED) labeller.pen.ring('corner', toScreen(view, side.from), CORNER);
   });
   const last = sides.at(-1);
-  if (last && !closed && !finished.piece.closed)
-    encircle(scope, 'handle', toScreen(view, last.to), HANDLE + 1);
+  if (last && !closed && !cut.piece.closed) encircle(context, 'handle', toScreen(view, last.to), HANDLE + 1);
   if (!selected) return;
-  const spans = spansOf(scope, selected);
-  for (const span of spans) drafter.pen.stroke('glow', span);
+  const spans = spansOf(context, selected);
+  for (const span of spans) labeller.pen.stroke('glow', span);
   if (selected.kind === 'cutout' || spans.length === 0) return;
-  encircle(scope, 'handle', spans[0].from, HANDLE);
-  if (selected.kind !== 'corner') encircle(scope, 'handle', spans[0].to, HANDLE);
+  encircle(context, 'handle', spans[0].from, HANDLE);
+  if (selected.kind !== 'corner') encircle(context, 'handle', spans[0].to, HANDLE);
 }
 
 /** A guessed side has its brackets and a cut-out at its starting size its dashes, so neither needs a ring. */
-export function drawFindings(scope: Scope, findings: readonly Finding[]): void {
-  const { drafter, view, finished } = scope;
-  const { gap, sides } = finished.outline;
+export function drawFindings(context: Context, findings: readonly Finding[]): void {
+  const { labeller, view, cut } = context;
+  const { gap, sides } = cut.outline;
   const isGap = ({ kind }: Finding): boolean => kind === 'gap' || kind === 'open';
-  if (gap && sides.length > 1) drafter.thin(findings.some(isGap) ? 'gap' : 'doubt', spanOnScreen(view, gap));
+  if (gap && sides.length > 1)
+    labeller.thinLine(findings.some(isGap) ? 'gap' : 'doubt', spanOnScreen(view, gap));
   for (const finding of findings) {
     const { kind, at, feature } = finding;
-    if (kind === 'narrow' && at) encircle(scope, 'doubt', toScreen(view, at), FAULT_RING);
+    if (kind === 'narrow' && at) encircle(context, 'doubt', toScreen(view, at), FAULT_RING);
     if (!isFault(finding)) continue;
     // A gap too small to see is ringed; a wide one shows itself.
     const plain = isGap(finding) && (!gap || chordOf(gap) * view.scale > 2 * FAULT_RING);
-    if (at && !plain && feature?.kind !== 'cutout') encircle(scope, 'fault', toScreen(view, at), FAULT_RING);
+    if (at && !plain && feature?.kind !== 'cutout')
+      encircle(context, 'fault', toScreen(view, at), FAULT_RING);
     if (feature && !isGap(finding))
-      for (const span of spansOf(scope, feature)) {
-        drafter.pen.stroke('faultGlow', span);
-        drafter.pen.stroke('fault', span);
+      for (const span of spansOf(context, feature)) {
+        labeller.pen.stroke('faultGlow', span);
+        labeller.pen.stroke('fault', span);
       }
   }
 }

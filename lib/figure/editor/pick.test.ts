@@ -7,7 +7,7 @@ import { fitViewport, shiftViewport, toScreen } from '../core/viewport';
 import { pickFeature } from './pick';
 
 const kitchen = cutPiece(piecesOfJob('parts-kitchen')[0], { thicknessMm: 20 });
-const fitted = (finished) => fitViewport(boxOf(finished.sides), { width: 360, height: 260 }, 44);
+const fitted = (cut) => fitViewport(boxOf(cut.sides), { width: 360, height: 260 }, 44);
 
 test.each([0.7, 1, 5, 100])('every side and corner can be hit at %d times the fitted zoom', (zoom) => {
   const view = shiftViewport(fitted(kitchen), { x: 0, y: 0 }, zoom);

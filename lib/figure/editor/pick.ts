@@ -14,19 +14,23 @@ export const REACH = 24;
 const CLOSE_CALL = 8;
 
 export type Label = { feature: Feature; box: Box };
+/** `off` is how far the touch is from it, in points. */
+type Hit = { feature: Feature; off: number };
 
 export const sameFeature = (a?: Feature, b?: Feature): boolean => a?.kind === b?.kind && a?.id === b?.id;
 
 const pointsFromBox = ({ minX, minY, maxX, maxY }: Box, { x, y }: Point): number =>
   Math.hypot(Math.max(minX - x, 0, x - maxX), Math.max(minY - y, 0, y - maxY));
 
-/** Everything within reach of a touch, likeliest first, with how far off it is in points. */
-function candidates(
+const hit = (kind: Feature['kind'], id: string, off: number): Hit => ({ feature: { kind, id }, off });
+
+/** Everything within reach of a touch, likeliest first. */
+function hitsNear(
   { outline, sides, cutouts, seams }: CutPiece,
   labels: Label[],
   view: Viewport,
   touch: Point,
-): { feature: Feature; off: number }[] {
+): Hit[] {
   const at = fromScreen(view, touch);
   const from = (...spans: Span[]): number =>
     Math.min(...spans.map((span) => distanceTo(span, at))) * view.scale;
@@ -42,26 +46,17 @@ function candidates(
     const shortest = Math.min(chordOf(side), chordOf(around(outline.sides, index, -1))) * view.scale;
     const points = distance(side.from, at) * view.scale;
     const off = points <= REACH ? points - Math.min(REACH * 0.75, shortest / 5) : Infinity;
-    return { feature: { kind: 'corner', id: side.segment.id } as const, off };
+    return hit('corner', side.segment.id, off);
   });
   return [
     ...corners,
-    ...sides.map((side) => ({
-      feature: { kind: 'side', id: side.solved.segment.id } as const,
-      off: from(side, side.solved),
-    })),
-    ...cutouts.map((placed) => ({
-      feature: { kind: 'cutout', id: placed.cutout.id } as const,
-      off: fromCutout(placed),
-    })),
-    ...seams.map((span) => ({ feature: { kind: 'seam', id: span.seam.id } as const, off: from(span) })),
+    ...sides.map((side) => hit('side', side.solved.segment.id, from(side, side.solved))),
+    ...cutouts.map((placed) => hit('cutout', placed.cutout.id, fromCutout(placed))),
+    ...seams.map((span) => hit('seam', span.seam.id, from(span))),
     // An overall length lies along its sides, so only its label picks it.
     ...outline.diagonals
       .filter(({ diagonal }) => !diagonal.overall)
-      .map((span) => ({
-        feature: { kind: 'diagonal', id: span.diagonal.id } as const,
-        off: from(span) + 3,
-      })),
+      .map((span) => hit('diagonal', span.diagonal.id, from(span) + 3)),
     // On a crowded drawing a diagonal's label lies over sides, and a touch on one of those means the side.
     ...labels.map(({ feature, box }) => ({
       feature,
@@ -76,13 +71,13 @@ type Wanted = { kinds?: Feature['kind'][]; selected?: Feature };
 
 /** What a touch means. Where several lie close together, touching the selected one again gives the next. */
 export function pickFeature(
-  finished: CutPiece,
+  cut: CutPiece,
   labels: Label[],
   view: Viewport,
   touch: Point,
   { kinds, selected }: Wanted = {},
 ): Feature | undefined {
-  const near = candidates(finished, labels, view, touch).filter(
+  const near = hitsNear(cut, labels, view, touch).filter(
     ({ feature }) => !kinds || kinds.includes(feature.kind),
   );
   if (!sameFeature(near[0]?.feature, selected)) return near[0]?.feature;

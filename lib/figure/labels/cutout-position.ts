@@ -6,7 +6,7 @@ import type { Station } from '@/lib/model/piece';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 
 /** `run` lies between the corner that is counted from and `foot`, in the side's direction. */
-export type Along = { run: Span; mm: number; foot: Point };
+type Along = { run: Span; mm: number; foot: Point };
 
 /** Where a point lies along the chord of a side, measured or finished, from the station's own end. */
 export function stationOn(side: Span, { fromEnd }: Station, point: Point): Along {

@@ -2,30 +2,34 @@ import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { cross } from '@/lib/geometry/point';
 import { radiusOf, type Span } from '@/lib/geometry/span';
 
-import { plotAt, plotOfLine, plotsMeet, type Plot } from './plots';
+import { rectAt, rectOfLine, rectsOverlap, type RotatedRect } from './rotated-rect';
 import { divided, holds, stretchesIn } from '../core/screen-spans';
-import { LEVEL, type Spot, type Spots } from './label-candidates';
+import { HORIZONTAL, type Candidate, type Candidates } from './label-candidates';
 import type { Frame } from '../core/viewport';
 
 /** What a label may lie over when nothing clear is left: dimension lines that run across it, or any line. */
-export type Leeway = 'crossing' | 'any';
+export type Overlap = 'crossing' | 'any';
 
-/** Finds room for labels, first come first served. None leaves the room or covers another. */
+/** Finds room for labels, first come first served. None leaves the bounds or covers another. */
 export type Placer = {
   /** An outline, which labels keep off and are not parted from their subject by. */
-  fence: (span: Span, width?: number) => void;
+  addOutline: (span: Span, width?: number) => void;
   /** A thin line, which labels keep off. */
   avoid: (span: Span, width?: number) => void;
-  place: (size: Frame, spots: Spots, leeway?: Leeway) => { spot: Spot; plot: Plot } | undefined;
+  place: (
+    size: Frame,
+    candidates: Candidates,
+    overlap?: Overlap,
+  ) => { candidate: Candidate; rect: RotatedRect } | undefined;
 };
 
 /** How far the chords that stand in for an arc may stray from it. */
 const STRAY = 0.75;
 const RULE_SPACING = 18;
 
-/** The innermost loop of a redraw, so most plots are passed over by their boxes without a call. */
-function meetsAny(plot: Plot, others: readonly Plot[]): boolean {
-  const { minX, minY, maxX, maxY } = plot.box;
+/** The innermost loop of a redraw, so most rects are passed over by their boxes without a call. */
+function meetsAny(rect: RotatedRect, others: readonly RotatedRect[]): boolean {
+  const { minX, minY, maxX, maxY } = rect.box;
   for (let index = 0; index < others.length; index++) {
     const { box } = others[index];
     if (
@@ -33,65 +37,64 @@ function meetsAny(plot: Plot, others: readonly Plot[]): boolean {
       box.maxX >= minX &&
       box.minY <= maxY &&
       box.maxY >= minY &&
-      plotsMeet(plot, others[index])
+      rectsOverlap(rect, others[index])
     )
       return true;
   }
   return false;
 }
 
-const parallelTo = ({ along }: Plot, others: readonly Plot[]): Plot[] =>
+const parallelTo = ({ along }: RotatedRect, others: readonly RotatedRect[]): RotatedRect[] =>
   others.filter((other) => Math.abs(cross(along, other.along)) < 0.5);
 
 /** Short of its ends, so that dimension lines may follow on from each other. */
-function laneOf(rule: Span): Plot {
-  const { at, along, width } = plotOfLine(rule);
-  return plotAt(at, along, { width: Math.max(0, width - 4), height: RULE_SPACING });
+function laneOf(rule: Span): RotatedRect {
+  const { at, along, width } = rectOfLine(rule);
+  return rectAt(at, along, { width: Math.max(0, width - 4), height: RULE_SPACING });
 }
 
-export function createPlacer(room: Box, covered: readonly Box[]): Placer {
-  const buttons = covered.map((box) =>
-    plotAt(middleOf(box), LEVEL, { width: widthOf(box), height: heightOf(box) }),
+export function createPlacer(bounds: Box, covered: readonly Box[]): Placer {
+  const labels = covered.map((box) =>
+    rectAt(middleOf(box), HORIZONTAL, { width: widthOf(box), height: heightOf(box) }),
   );
-  const labels: Plot[] = [];
-  const fences: Plot[] = [];
-  const lines: Plot[] = [];
-  const rules: Plot[] = [];
-  const plotsOf = (span: Span, width = 0): Plot[] =>
-    stretchesIn(room, span).flatMap((seen) =>
+  const outlines: RotatedRect[] = [];
+  const lines: RotatedRect[] = [];
+  const rules: RotatedRect[] = [];
+  const rectsOf = (span: Span, width = 0): RotatedRect[] =>
+    stretchesIn(bounds, span).flatMap((seen) =>
       divided(seen, span.sweep ? Math.sqrt((8 * STRAY) / radiusOf(span)) : 1).map((chord) =>
-        plotOfLine(chord, width),
+        rectOfLine(chord, width),
       ),
     );
 
-  const isFree = (plot: Plot): boolean =>
-    holds(room, { x: plot.box.minX, y: plot.box.minY }) &&
-    holds(room, { x: plot.box.maxX, y: plot.box.maxY }) &&
-    !meetsAny(plot, labels) &&
-    !meetsAny(plot, buttons);
+  const isFree = (rect: RotatedRect): boolean =>
+    holds(bounds, { x: rect.box.minX, y: rect.box.minY }) &&
+    holds(bounds, { x: rect.box.maxX, y: rect.box.maxY }) &&
+    !meetsAny(rect, labels);
 
-  function isClear(plot: Plot, { tether, leader, rule }: Spot, crossing: boolean): boolean {
-    if (meetsAny(plot, fences) || meetsAny(plot, lines)) return false;
-    if (meetsAny(plot, crossing ? parallelTo(plot, rules) : rules)) return false;
-    if (tether && meetsAny(plotOfLine(tether), fences)) return false;
-    if (leader && meetsAny(plotOfLine(leader), labels)) return false;
+  function isClear(rect: RotatedRect, { sightLine, leader, rule }: Candidate, crossing: boolean): boolean {
+    if (meetsAny(rect, outlines) || meetsAny(rect, lines)) return false;
+    if (meetsAny(rect, crossing ? parallelTo(rect, rules) : rules)) return false;
+    if (sightLine && meetsAny(rectOfLine(sightLine), outlines)) return false;
+    if (leader && meetsAny(rectOfLine(leader), labels)) return false;
     if (!rule) return true;
     const lane = laneOf(rule.line);
     if (meetsAny(lane, parallelTo(lane, rules))) return false;
-    return !meetsAny(plotOfLine(rule.line), crossing ? parallelTo(lane, labels) : labels);
+    return !meetsAny(rectOfLine(rule.line), crossing ? parallelTo(lane, labels) : labels);
   }
 
   return {
-    fence: (span, width) => fences.push(...plotsOf(span, width)),
-    avoid: (span, width) => lines.push(...plotsOf(span, width)),
-    place: (size, spots, leeway) => {
-      for (const spot of spots(size, room)) {
-        const plot = plotAt(spot.at, spot.along, size);
-        if (!isFree(plot) || !(leeway === 'any' || isClear(plot, spot, leeway === 'crossing'))) continue;
-        labels.push(plot);
-        if (spot.leader) lines.push(plotOfLine(spot.leader));
-        if (spot.rule) rules.push(plotOfLine(spot.rule.line));
-        return { spot, plot };
+    addOutline: (span, width) => outlines.push(...rectsOf(span, width)),
+    avoid: (span, width) => lines.push(...rectsOf(span, width)),
+    place: (size, candidates, overlap) => {
+      for (const candidate of candidates(size, bounds)) {
+        const rect = rectAt(candidate.at, candidate.along, size);
+        if (!isFree(rect) || !(overlap === 'any' || isClear(rect, candidate, overlap === 'crossing')))
+          continue;
+        labels.push(rect);
+        if (candidate.leader) lines.push(rectOfLine(candidate.leader));
+        if (candidate.rule) rules.push(rectOfLine(candidate.rule.line));
+        return { candidate, rect };
       }
       return undefined;
     },

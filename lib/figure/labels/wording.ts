@@ -1,6 +1,8 @@
 import { isSquare } from '@/lib/drawing/drawn';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { heightOf, widthOf } from '@/lib/geometry/box';
+import { around } from '@/lib/geometry/loop';
+import { bearing, toDegrees, wrapAngle } from '@/lib/geometry/point';
 import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
 import type { Treatment } from '@/lib/model/piece';
 import type { CutPiece } from '@/lib/parts/cut-piece';
@@ -10,7 +12,7 @@ import { writeMm } from '@/lib/units/length';
 
 import type { TextStyle } from '../core/marks';
 
-export const FIGURES = {
+export const TEXT = {
   measured: { size: 13, tone: 'text', bold: true },
   derived: { size: 13, tone: 'textSoft' },
   note: { size: 11, tone: 'text' },
@@ -20,8 +22,7 @@ export const FIGURES = {
 } satisfies Record<string, TextStyle>;
 
 export const isMeasured = ({ segment }: SolvedSide): boolean => segment.measuredMm !== undefined;
-export const styleOf = (side: SolvedSide): TextStyle =>
-  isMeasured(side) ? FIGURES.measured : FIGURES.derived;
+export const styleOf = (side: SolvedSide): TextStyle => (isMeasured(side) ? TEXT.measured : TEXT.derived);
 
 /** Joins whichever of the texts there are. */
 export const joined = (separator: string, ...texts: (string | false | undefined)[]): string =>
@@ -61,3 +62,19 @@ export const cutoutSizeText = ({ kind, widthMm, depthMm, radiusMm }: PartCutout[
   kind === 'hole'
     ? `Ø${writeMm(widthMm)}`
     : joined(' ', sizeText(widthMm, depthMm), radiusMm > 0 && `R${writeMm(radiusMm)}`);
+
+/** Inside the part where finished side `index` starts, between chords. An allowance beside an arc changes it. */
+export function finishedAngle({ sides, outline }: CutPiece, index: number): number | undefined {
+  if (sides.length < 3 || !outline.closed) return undefined;
+  const [before, after] = [around(sides, index, -1), sides[index]];
+  const turn = wrapAngle(bearing(after.from, after.to) - bearing(before.from, before.to));
+  return 180 - outline.winding * toDegrees(turn);
+}
+
+/** What is cut where finished side `index` starts: a radius, a chamfer, or a step between two allowances. */
+export function cornerText({ sides, edges }: CutPiece, index: number): string | undefined {
+  const { id, cornerTreatment } = sides[index].solved.segment;
+  const edge = edges.find(({ origin }) => origin.kind === 'corner' && origin.id === id);
+  if (!edge) return undefined;
+  return cornerTreatment ? treatmentText(cornerTreatment) : `Step ${writeMm(chordOf(edge))}`;
+}

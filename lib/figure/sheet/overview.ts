@@ -6,54 +6,43 @@ import { writeMm } from '@/lib/units/length';
 
 import type { Mark, TextStyle } from '../core/marks';
 import { boxOfFrame, spanOnScreen, viewInto } from '../core/screen-spans';
-import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from '../core/stone';
+import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import { clipText } from '../core/text-fit';
 import type { Frame } from '../core/viewport';
 import {
   bandOf,
-  cornerOnScreen,
   dimension,
-  writeAngle,
-  writeCornerCut,
+  writeCorners,
   writeCutout,
   writeParts,
   writeSplashNumbers,
 } from '../labels/dimensions';
-import { createDrafter } from '../labels/drafter';
-import { cornerText, finishedAngle } from '../labels/finished-corners';
-import { exactly, LEVEL } from '../labels/label-candidates';
-import {
-  angleText,
-  bracketed,
-  curveText,
-  cutoutSizeText,
-  FIGURES,
-  isRound,
-  joined,
-  styleOf,
-} from '../labels/wording';
-import { shelve, type Shelving } from './shelves';
+import { createLabeller } from '../labels/labeller';
+import { exactly, HORIZONTAL } from '../labels/label-candidates';
+import { bracketed, curveText, cutoutSizeText, TEXT, isRound, joined, styleOf } from '../labels/wording';
+import { layOutInRows, type RowLayout } from './rows';
 
-/** What surrounds each piece, in points. `drop` is from the piece down to its name. */
-type Setting = { margin: number; caption: number; drop: number; leastWidth: number; dimensioned: boolean };
+/** What surrounds each piece, in points. `nameGap` is from the piece down to its name. */
+type CellStyle = { margin: number; caption: number; nameGap: number; leastWidth: number; sizes: boolean };
 
-const ROOMY: Setting = { margin: 46, caption: 16, drop: 39, leastWidth: 190, dimensioned: true };
-const TIGHT: Setting = { margin: 30, caption: 14, drop: 37, leastWidth: 110, dimensioned: true };
-const NAMED: Setting = { margin: 7, caption: 13, drop: 11, leastWidth: 64, dimensioned: false };
-const BARE: Setting = { margin: 2, caption: 0, drop: 0, leastWidth: 0, dimensioned: false };
+const WIDE_MARGINS: CellStyle = { margin: 46, caption: 16, nameGap: 39, leastWidth: 190, sizes: true };
+const NARROW_MARGINS: CellStyle = { margin: 30, caption: 14, nameGap: 37, leastWidth: 110, sizes: true };
+const NAMES_ONLY: CellStyle = { margin: 7, caption: 13, nameGap: 11, leastWidth: 64, sizes: false };
+const OUTLINES_ONLY: CellStyle = { margin: 2, caption: 0, nameGap: 0, leastWidth: 0, sizes: false };
 const NAME: TextStyle = { size: 11, tone: 'ink', bold: true };
-const REACH = { rows: [9, 4, 26], leaders: [14, 26] };
+const ROWS = [9, 4, 26];
+const LEADERS = [14, 26];
 
-type Layout = Shelving & { scale: number; cells: Frame[]; setting: Setting };
+type Layout = RowLayout & { scale: number; cells: Frame[]; style: CellStyle };
 
 /** The largest scale, common to all the pieces, at which they fit the frame. */
-function layOut(boxes: readonly Box[], frame: Frame, setting: Setting): Layout {
+function layOut(boxes: readonly Box[], frame: Frame, style: CellStyle): Layout {
   const at = (scale: number): Layout => {
     const cells = boxes.map((box) => ({
-      width: Math.max(setting.leastWidth, widthOf(box) * scale + 2 * setting.margin),
-      height: heightOf(box) * scale + 2 * setting.margin + setting.caption,
+      width: Math.max(style.leastWidth, widthOf(box) * scale + 2 * style.margin),
+      height: heightOf(box) * scale + 2 * style.margin + style.caption,
     }));
-    return { ...shelve(cells, 0, frame.width), scale, cells, setting };
+    return { ...layOutInRows(cells, 0, frame.width), scale, cells, style };
   };
   const fits = ({ width, height }: Frame): boolean => width <= frame.width && height <= frame.height;
   let [fitting, tooLarge] = [0, frame.width / Math.max(1, ...boxes.map(widthOf))];
@@ -67,91 +56,79 @@ function layOut(boxes: readonly Box[], frame: Frame, setting: Setting): Layout {
   return fits(eased) ? eased : at(fitting);
 }
 
-function writeSizes(scope: Scope): void {
-  const { drafter, finished } = scope;
-  const round = isRound(finished);
-  const sides = finished.sides
-    .slice(0, round ? 1 : undefined)
-    .sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
-  const leaders = sides.length > 16 ? [] : REACH.leaders;
+function writeSizes(context: Context): void {
+  const { labeller, cut } = context;
+  const round = isRound(cut);
+  const sides = cut.sides.slice(0, round ? 1 : undefined).sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
+  const leaders = sides.length > 16 ? [] : LEADERS;
   for (const side of sides) {
     const length = bracketed(side.solved, joined('', round && 'Ø', writeMm(chordOf(side))));
-    const wording = [
-      {
-        ...styleOf(side.solved),
-        size: 12,
-        text: joined(' · ', length, !round && curveText(side, side.solved)),
-      },
-    ];
-    dimension(drafter, sideOnScreen(scope, side), [wording], {
-      ...REACH,
-      leaders,
-      clearance: bandOf(side.solved),
-    });
+    const text = joined(' · ', length, !round && curveText(side, side.solved));
+    const options = { rows: ROWS, leaders, clearance: bandOf(side.solved) };
+    dimension(
+      labeller,
+      sideOnScreen(context, side),
+      [[{ ...styleOf(side.solved), size: 12, text }]],
+      options,
+    );
   }
-  for (const placed of finished.cutouts) {
+  for (const placed of cut.cutouts) {
     const [name, size] = [placed.name, cutoutSizeText(placed.cutout)].map((text) => ({
-      ...FIGURES.quiet,
+      ...TEXT.quiet,
       text,
     }));
     const hole = placed.cutout.kind === 'hole';
-    writeCutout(scope, placed, hole ? [[size]] : [[name, size], [name]], hole ? leaders.slice(0, 1) : []);
+    writeCutout(context, placed, hole ? [[size]] : [[name, size], [name]], {
+      leaders: leaders.slice(0, hole ? 1 : 0),
+    });
   }
-  finished.sides.forEach((side, index) => {
-    const [angle, cut] = [angleText(finishedAngle(finished, index)), cornerText(finished, index)];
-    if (angle)
-      writeAngle(
-        drafter,
-        cornerOnScreen(scope, finished.sides, index),
-        [{ ...FIGURES.note, text: angle }],
-        leaders,
-      );
-    if (cut) writeCornerCut(scope, side.solved.segment.id, [{ ...FIGURES.note, text: cut }], leaders);
-  });
-  if (topsOf(finished).length > 1) writeParts(scope);
-  writeSplashNumbers(scope);
+  writeCorners(context, TEXT.note, leaders);
+  if (topsOf(cut).length > 1) writeParts(context);
+  writeSplashNumbers(context);
 }
 
-function drawCell(finished: CutPiece, cell: Box, { scale, setting }: Layout): Mark[] {
-  const drafter = createDrafter(cell, [], setting.dimensioned ? 1 : 0.65);
-  const view = viewInto({ ...cell, maxY: cell.maxY - setting.caption }, middleOf(extentOf(finished)), scale);
-  const scope = { drafter, view, finished };
-  drawStone(drafter.pen, view, finished);
-  if (finished.outline.gap) drafter.pen.stroke('gap', spanOnScreen(view, finished.outline.gap));
-  if (setting.caption > 0) {
-    const [{ piece, faults }, parts] = [finished, topsOf(finished)];
+function drawCell(cut: CutPiece, cell: Box, { scale, style }: Layout): Mark[] {
+  const labeller = createLabeller(cell, [], style.sizes ? 1 : 0.65);
+  const view = viewInto({ ...cell, maxY: cell.maxY - style.caption }, middleOf(extentOf(cut)), scale);
+  const context = { labeller, view, cut };
+  drawPiece(labeller.pen, view, cut);
+  if (cut.outline.gap) labeller.pen.stroke('gap', spanOnScreen(view, cut.outline.gap));
+  if (style.caption > 0) {
+    const [{ piece, faults }, parts] = [cut, topsOf(cut)];
     const numbers =
       parts.length > 0 && joined('–', parts[0].number, parts.length > 1 && around(parts, 0, -1).number);
     const text = clipText(joined(' ', numbers, piece.name), NAME, widthOf(cell) - 6);
-    const at = { x: middleOf(cell).x, y: cell.maxY - setting.caption - setting.margin + setting.drop };
-    drafter.write([{ ...NAME, text, tone: faults.length > 0 ? 'fault' : NAME.tone }], exactly(at, LEVEL));
+    const at = { x: middleOf(cell).x, y: cell.maxY - style.caption - style.margin + style.nameGap };
+    labeller.write(
+      [{ ...NAME, text, tone: faults.length > 0 ? 'fault' : NAME.tone }],
+      exactly(at, HORIZONTAL),
+    );
   }
-  fenceStone(scope);
-  if (setting.dimensioned) writeSizes(scope);
-  else if (setting.caption > 0) writeParts(scope);
-  return drafter.finish().marks;
+  keepLabelsOff(context);
+  if (style.sizes) writeSizes(context);
+  else if (style.caption > 0) writeParts(context);
+  return labeller.result().marks;
 }
 
 /** Every piece at one scale, with finished sizes unless these would leave the pieces themselves too small. */
-export function overviewFigure(pieces: readonly CutPiece[], frame: Frame, room = boxOfFrame(frame)): Mark[] {
+export function overviewFigure(
+  pieces: readonly CutPiece[],
+  frame: Frame,
+  bounds = boxOfFrame(frame),
+): Mark[] {
   const boxes = pieces.map(extentOf);
-  const space = { width: widthOf(room), height: heightOf(room) };
-  const bare = layOut(boxes, space, BARE);
-  const least = (setting: Setting): number => Math.min(0.08, bare.scale * (setting === ROOMY ? 0.75 : 0.45));
+  const space = { width: widthOf(bounds), height: heightOf(bounds) };
+  const bare = layOut(boxes, space, OUTLINES_ONLY);
+  const least = (style: CellStyle): number =>
+    Math.min(0.08, bare.scale * (style === WIDE_MARGINS ? 0.75 : 0.45));
   const layout =
-    [ROOMY, TIGHT, NAMED]
-      .map((setting) => layOut(boxes, space, setting))
-      .find(({ scale, setting }) => scale >= least(setting)) ?? bare;
-  const [left, top] = [
-    room.minX + (space.width - layout.width) / 2,
-    room.minY + (space.height - layout.height) / 2,
-  ];
+    [WIDE_MARGINS, NARROW_MARGINS, NAMES_ONLY]
+      .map((style) => layOut(boxes, space, style))
+      .find(({ scale, style }) => scale >= least(style)) ?? bare;
+  const [left, top] = [middleOf(bounds).x - layout.width / 2, middleOf(bounds).y - layout.height / 2];
   return pieces.flatMap((piece, index) => {
     const [{ x, y }, { width, height }] = [layout.corners[index], layout.cells[index]];
-    return drawCell(
-      piece,
-      { minX: left + x, minY: top + y, maxX: left + x + width, maxY: top + y + height },
-      layout,
-    );
+    const cell = { minX: left + x, minY: top + y, maxX: left + x + width, maxY: top + y + height };
+    return drawCell(piece, cell, layout);
   });
 }

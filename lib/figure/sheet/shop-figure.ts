@@ -8,30 +8,26 @@ import { writeMm } from '@/lib/units/length';
 
 import type { Mark } from '../core/marks';
 import { holds, spanOnScreen, viewInto } from '../core/screen-spans';
-import { drawStone, extentOf, fenceStone, sideOnScreen, type Scope } from '../core/stone';
+import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import { fitViewport } from '../core/viewport';
 import { setbackFrom, sideIndexOf, stationOn } from '../labels/cutout-position';
 import {
   bandOf,
-  cornerOnScreen,
   dimension,
-  writeAngle,
   writeAny,
-  writeCornerCut,
+  writeCorners,
   writeCutout,
   writeLetter,
   writeParts,
   writeRun,
 } from '../labels/dimensions';
-import { createDrafter, type Wording } from '../labels/drafter';
-import { cornerText, finishedAngle } from '../labels/finished-corners';
+import { createLabeller, type LabelText } from '../labels/labeller';
 import { alongside } from '../labels/label-candidates';
 import {
-  angleText,
   bracketed,
   curveText,
   cutoutSizeText,
-  FIGURES,
+  TEXT,
   isRound,
   joined,
   overallText,
@@ -40,8 +36,6 @@ import {
 
 /** `complete` says that every side and corner found room for its figures, so that no table of sides is needed. */
 export type ShopFigure = { marks: Mark[]; complete: boolean };
-
-type Sheet = Scope;
 
 const MARGIN = 58;
 const ROW = 22;
@@ -57,10 +51,10 @@ const rowsFrom = (first: number, count: number): number[] =>
 type Located = { station: Station; point: Point; to: string };
 
 /** The centre lines and seams that are dimensioned along one side, nearest first, each place once. */
-function stationsOn(finished: CutPiece, side: CutSide): (Located & { mm: number })[] {
+function stationsOn(cut: CutPiece, side: CutSide): (Located & { mm: number })[] {
   const all: Located[] = [
-    ...finished.cutouts.map(({ cutout, centre }) => ({ station: cutout, point: centre, to: 'centre' })),
-    ...finished.seams.map(({ seam, from }) => ({ station: seam, point: from, to: 'seam' })),
+    ...cut.cutouts.map(({ cutout, centre }) => ({ station: cutout, point: centre, to: 'centre' })),
+    ...cut.seams.map(({ seam, from }) => ({ station: seam, point: from, to: 'seam' })),
   ];
   return all
     .filter(({ station }) => station.sideId === side.solved.segment.id)
@@ -73,130 +67,105 @@ function stationsOn(finished: CutPiece, side: CutSide): (Located & { mm: number 
     });
 }
 
-const stationRows = (finished: CutPiece, side: CutSide): number =>
-  side.sweep ? 0 : Math.min(MOST_ROWS, stationsOn(finished, side).length);
+const stationRows = (cut: CutPiece, side: CutSide): number =>
+  side.sweep ? 0 : Math.min(MOST_ROWS, stationsOn(cut, side).length);
 
-function writeStations(sheet: Sheet, side: CutSide): void {
-  const { drafter, view, finished } = sheet;
-  const gaps = rowsFrom(12, stationRows(finished, side));
-  for (const { station, point, to, mm } of stationsOn(finished, side)) {
-    const run = sideOnScreen(sheet, stationOn(side, station, point).run);
-    const wordings = [`${writeMm(mm)} to ${to}`, writeMm(mm)].map((text) => [{ ...FIGURES.strong, text }]);
+function writeStations(context: Context, side: CutSide): void {
+  const { labeller, view, cut } = context;
+  const gaps = rowsFrom(12, stationRows(cut, side));
+  for (const { station, point, to, mm } of stationsOn(cut, side)) {
+    const run = sideOnScreen(context, stationOn(side, station, point).run);
+    const versions = [`${writeMm(mm)} to ${to}`, writeMm(mm)].map((text) => [{ ...TEXT.strong, text }]);
     const clearance = bandOf(side.solved);
     writeAny(
-      drafter,
-      wordings,
+      labeller,
+      versions,
       alongside(run, { gaps: side.sweep ? [-8] : gaps, clearance, ruled: 'witnessed' }),
     );
   }
-  const located = finished.cutouts.filter(({ cutout }) => cutout.sideId === side.solved.segment.id);
+  const located = cut.cutouts.filter(({ cutout }) => cutout.sideId === side.solved.segment.id);
   for (const { cutout, centre } of located)
-    drafter.thin('centreLine', spanOnScreen(view, line(centre, stationOn(side, cutout, centre).foot)));
-  if (side.sweep && (located.length > 0 || !isRound(finished)))
-    drafter.thin('measured', spanOnScreen(view, line(side.from, side.to)));
+    labeller.thinLine('centreLine', spanOnScreen(view, line(centre, stationOn(side, cutout, centre).foot)));
+  if (side.sweep && (located.length > 0 || !isRound(cut)))
+    labeller.thinLine('measured', spanOnScreen(view, line(side.from, side.to)));
 }
 
-function sideWordings(finished: CutPiece, side: CutSide): Wording[] {
+function sideLabels(cut: CutPiece, side: CutSide): LabelText[] {
   const { solved } = side;
-  const round = isRound(finished);
+  const round = isRound(cut);
   const length = bracketed(solved, joined('', round && 'Ø', writeMm(chordOf(side))));
   const arc = side.sweep !== 0 && !round;
   const main = { ...styleOf(solved), text: joined(' ', solved.letter, arc && 'chord', length) };
   const curve = arc && `${curveText(side, side.solved)} · rise ${writeMm(riseOf(side))}`;
-  const splash = splashesOf(finished).find((each) => each.side === solved);
-  const stacked = (more: string): Wording => (more ? [main, { ...FIGURES.note, text: more }] : [main]);
+  const splash = splashesOf(cut).find((each) => each.side === solved);
+  const stacked = (more: string): LabelText => (more ? [main, { ...TEXT.note, text: more }] : [main]);
   const whole = joined(' · ', main.text, curve, splash && `splash ${splash.number} ${overallText(splash)}`);
   if (whole === main.text) return [[main]];
   return [[{ ...main, text: whole }], stacked(joined(' · ', curve, splash?.number))];
 }
 
-function writeSide(sheet: Sheet, side: CutSide, lettersOnly: boolean): boolean {
-  const { drafter, finished } = sheet;
-  const span = sideOnScreen(sheet, side);
-  const first = 16 + ROW * stationRows(finished, side);
+function writeSide(context: Context, side: CutSide, lettersOnly: boolean): boolean {
+  const { labeller, cut } = context;
+  const span = sideOnScreen(context, side);
+  const first = 16 + ROW * stationRows(cut, side);
   const reach = {
     rows: [...rowsFrom(first, 2), first - 8],
     leaders: LEADERS,
     clearance: bandOf(side.solved),
     witnessed: true,
   };
-  if (!lettersOnly && dimension(drafter, span, sideWordings(finished, side), reach)) return true;
-  writeLetter(drafter, span, side.solved.letter, LEADERS);
+  if (!lettersOnly && dimension(labeller, span, sideLabels(cut, side), reach)) return true;
+  writeLetter(labeller, span, side.solved.letter, LEADERS);
   return false;
 }
 
-function writeCorner(sheet: Sheet, index: number): boolean {
-  const { drafter, finished } = sheet;
-  const [angle, cut] = [angleText(finishedAngle(finished, index)), cornerText(finished, index)];
-  const corner = cornerOnScreen(sheet, finished.sides, index);
-  return [
-    !angle || writeAngle(drafter, corner, [{ ...FIGURES.strong, text: angle }], LEADERS),
-    !cut ||
-      writeCornerCut(
-        sheet,
-        finished.sides[index].solved.segment.id,
-        [{ ...FIGURES.strong, text: cut }],
-        LEADERS,
-      ),
-  ].every(Boolean);
-}
-
-function writeOpening(sheet: Sheet, placed: PlacedCutout): void {
-  const { drafter, view, finished } = sheet;
-  const side = finished.sides[sideIndexOf(finished, placed.cutout)];
+function writeCutoutSizes(context: Context, placed: PlacedCutout): void {
+  const { labeller, view, cut } = context;
+  const side = cut.sides[sideIndexOf(cut, placed.cutout)];
   const setback = setbackFrom(side, placed);
-  const name = { ...FIGURES.strong, text: placed.name };
-  const size = { ...FIGURES.note, text: cutoutSizeText(placed.cutout) };
+  const name = { ...TEXT.strong, text: placed.name };
+  const size = { ...TEXT.note, text: cutoutSizeText(placed.cutout) };
   if (placed.cutout.kind === 'hole') {
     const from = side.sweep ? [] : [{ ...size, text: `${writeMm(setback.mm)} from ${side.solved.letter}` }];
     const named = { ...size, text: `${name.text} ${size.text}` };
-    writeCutout(
-      sheet,
-      placed,
-      [[{ ...size, text: joined(' · ', named.text, from[0]?.text) }], [named, ...from], [name]],
-      LEADERS,
-    );
+    const oneLine = { ...size, text: joined(' · ', named.text, from[0]?.text) };
+    writeCutout(context, placed, [[oneLine], [named, ...from], [name]], { leaders: LEADERS });
     return;
   }
-  writeCutout(sheet, placed, [[name, size], [name]], LEADERS);
-  writeRun(
-    drafter,
-    spanOnScreen(view, setback.run),
-    [{ ...FIGURES.note, text: writeMm(setback.mm) }],
-    'dimension',
-  );
+  writeCutout(context, placed, [[name, size], [name]], { leaders: LEADERS });
+  writeRun(labeller, spanOnScreen(view, setback.run), [{ ...size, text: writeMm(setback.mm) }], 'dimension');
 }
 
-function draw(finished: CutPiece, room: Box, lettersOnly: boolean): ShopFigure & { missed: number } {
-  const extent = extentOf(finished);
+function draw(cut: CutPiece, bounds: Box, lettersOnly: boolean): ShopFigure & { missed: number } {
+  const extent = extentOf(cut);
   const nearby = Math.max(widthOf(extent), heightOf(extent)) / 8;
   // A side that faces into an L or a U has its rows of dimensions there, and needs no margin for them.
-  const outer = finished.sides.filter(
+  const outer = cut.sides.filter(
     (side) => !holds(extent, advance(pointAt(side, 0.5), side.solved.outward, nearby)),
   );
-  const margin = MARGIN + ROW * Math.max(0, ...outer.map((side) => stationRows(finished, side)));
-  const fitted = fitViewport(extent, { width: widthOf(room), height: heightOf(room) }, margin);
-  const view = viewInto(room, fitted.centre, fitted.scale);
-  const drafter = createDrafter(room);
-  const sheet = { drafter, view, finished };
-  drawStone(drafter.pen, view, finished);
-  fenceStone(sheet);
+  const margin = MARGIN + ROW * Math.max(0, ...outer.map((side) => stationRows(cut, side)));
+  const fitted = fitViewport(extent, { width: widthOf(bounds), height: heightOf(bounds) }, margin);
+  const view = viewInto(bounds, fitted.centre, fitted.scale);
+  const labeller = createLabeller(bounds);
+  const context = { labeller, view, cut };
+  drawPiece(labeller.pen, view, cut);
+  keepLabelsOff(context);
 
-  const longestFirst = [...finished.sides].sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
-  for (const side of finished.sides) writeStations(sheet, side);
-  const missed = longestFirst.filter((side) => !writeSide(sheet, side, lettersOnly)).length;
-  const corners = lettersOnly ? [] : finished.sides.map((_, index) => writeCorner(sheet, index));
-  for (const placed of finished.cutouts) writeOpening(sheet, placed);
-  for (const seam of finished.seams) {
-    const wordings = [`Seam ${writeMm(chordOf(seam))}`, 'Seam'].map((text) => [{ ...FIGURES.note, text }]);
-    writeAny(drafter, wordings, alongside(spanOnScreen(view, seam), { gaps: [4, -4] }));
+  const longestFirst = [...cut.sides].sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
+  for (const side of cut.sides) writeStations(context, side);
+  const missed = longestFirst.filter((side) => !writeSide(context, side, lettersOnly)).length;
+  const allCorners = !lettersOnly && writeCorners(context, TEXT.strong, LEADERS);
+  for (const placed of cut.cutouts) writeCutoutSizes(context, placed);
+  for (const seam of cut.seams) {
+    const versions = [`Seam ${writeMm(chordOf(seam))}`, 'Seam'].map((text) => [{ ...TEXT.note, text }]);
+    writeAny(labeller, versions, alongside(spanOnScreen(view, seam), { gaps: [4, -4] }));
   }
-  if (topsOf(finished).length > 1) writeParts(sheet);
-  return { marks: drafter.finish().marks, missed, complete: missed === 0 && corners.every(Boolean) };
+  if (topsOf(cut).length > 1) writeParts(context);
+  return { marks: labeller.result().marks, missed, complete: missed === 0 && allCorners };
 }
 
-/** A sound piece with its finished sizes, as large as fits the room. */
-export function shopFigure(finished: CutPiece, room: Box): ShopFigure {
-  const full = draw(finished, room, false);
-  return full.missed > MOST_MISSED * finished.sides.length ? draw(finished, room, true) : full;
+/** A sound piece with its finished sizes, as large as fits. */
+export function shopFigure(cut: CutPiece, bounds: Box): ShopFigure {
+  const full = draw(cut, bounds, false);
+  return full.missed > MOST_MISSED * cut.sides.length ? draw(cut, bounds, true) : full;
 }

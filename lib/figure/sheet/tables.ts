@@ -1,7 +1,7 @@
 import type { Box } from '@/lib/geometry/box';
 
 import type { Mark, TextStyle } from '../core/marks';
-import { wrapText } from '../core/text-fit';
+import { textLine, wrapText } from '../core/text-fit';
 
 /** `starts` are the cells' distances from the column's left. A row's last cell runs to the column's right. */
 export type Table = { caption: string; starts: readonly number[]; rows: readonly (readonly string[])[] };
@@ -22,11 +22,7 @@ function linesOf(row: readonly string[], starts: readonly number[]): Line[] {
   const cells = row.map((text, place) => {
     const style = { ...CELL, bold: place === 0 && row.length > 1 };
     const end = place + 1 < row.length ? starts[place + 1] - GUTTER : TEXT_WIDTH;
-    return {
-      x: starts[place],
-      style,
-      texts: text.split('\n').flatMap((part) => wrapText(part, style, end - starts[place])),
-    };
+    return { x: starts[place], style, texts: wrapText(text, style, end - starts[place]) };
   });
   return Array.from({ length: Math.max(...cells.map(({ texts }) => texts.length)) }, (_, depth) => ({
     kind: depth === 0 ? 'first' : 'more',
@@ -64,14 +60,7 @@ export function columnMarks(column: Column, { minX, minY, maxY }: Omit<Box, 'max
   let y = minY - 6;
   const texts = column.flatMap(({ kind, cells }) => {
     y += HEIGHTS[kind];
-    return cells.map(({ text, x, style }): Mark => ({
-      kind: 'text',
-      ...style,
-      text,
-      x: minX + PADDING + x,
-      y,
-      anchor: 'start',
-    }));
+    return cells.map(({ text, x, style }) => textLine(text, style, minX + PADDING + x, y));
   });
   return [{ kind: 'path', d: `M${minX} ${minY}V${maxY}`, stroke: 'rule' }, ...texts];
 }

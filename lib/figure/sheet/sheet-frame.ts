@@ -1,16 +1,25 @@
 import { sum } from '@/lib/geometry/loop';
+import { line, type Span } from '@/lib/geometry/span';
+import type { EdgeKind } from '@/lib/model/piece';
 import { oneLine } from '@/lib/units/text';
 
-import { LEGEND_HEIGHT, legendMarks } from './legend';
+import { drawEdges, EDGE_NAMES } from '../core/edge-marks';
+import { createPen } from '../core/pen';
+import { boxOfFrame } from '../core/screen-spans';
+import { TEXT } from '../labels/wording';
 import { rounded, type Mark, type TextStyle } from '../core/marks';
 import { CAPTION } from './tables';
-import { clipText, textWidth, wrapText } from '../core/text-fit';
+import { textLine, textWidth, wrapText } from '../core/text-fit';
 import type { Frame } from '../core/viewport';
 
 /** `share` is the cell's width beside the others'. */
 export type TitleCell = { caption: string; text: string; share: number; code?: boolean };
 
 const BLOCK_HEIGHT = 58;
+const LEGEND_HEIGHT = 30;
+const SAMPLE = 30;
+/** Moves a sample so that its whole mark, and not its line, is level with its name. */
+const SAMPLE_SHIFTS: Record<EdgeKind, number> = { plain: 0, polished: 0, mitre45: 2, backsplash: -3 };
 const PADDING = 12;
 const LARGE: TextStyle = { size: 18, tone: 'text', face: 'serif' };
 const SMALL: TextStyle = { ...LARGE, size: 13 };
@@ -21,14 +30,8 @@ export const FOOT_HEIGHT = BLOCK_HEIGHT + LEGEND_HEIGHT;
 
 /** Large on one line if it fits, else small on two, the second cut short. */
 function cellMarks({ caption, text, code }: TitleCell, x: number, top: number, width: number): Mark[] {
-  const write = (words: string, style: TextStyle, down: number): Mark => ({
-    kind: 'text',
-    ...style,
-    text: clipText(words, style, width),
-    x,
-    y: top + down,
-    anchor: 'start',
-  });
+  const write = (words: string, style: TextStyle, down: number): Mark =>
+    textLine(words, style, x, top + down, width);
   const heading = write(caption.toUpperCase(), CAPTION, 15);
   if (!code && textWidth(text, LARGE) <= width) return [heading, write(text, LARGE, 36)];
   const style = code ? CODE : SMALL;
@@ -38,12 +41,25 @@ function cellMarks({ caption, text, code }: TitleCell, x: number, top: number, w
     : [heading, write(first, style, 36)];
 }
 
+/** One row: the edge marks, the seam and the brackets. `remark` stands at its right end. */
+function legendMarks(frame: Frame, y: number, remark: string): Mark[] {
+  const pen = createPen(boxOfFrame(frame));
+  const texts: Mark[] = [{ ...textLine(remark, TEXT.note, frame.width - PADDING, y), anchor: 'end' }];
+  let x = PADDING;
+  const sample = (name: string, shift: number): Span => {
+    const span = line({ x, y: y + shift }, { x: x + SAMPLE, y: y + shift });
+    texts.push(textLine(name, TEXT.note, x + SAMPLE + 7, y));
+    x += SAMPLE + 7 + textWidth(name, TEXT.note) + PADDING;
+    return span;
+  };
+  for (const finish of Object.keys(EDGE_NAMES) as EdgeKind[])
+    drawEdges(pen, [{ ...sample(EDGE_NAMES[finish], SAMPLE_SHIFTS[finish]), finish }]);
+  pen.stroke('seam', sample('Seam', 0));
+  return [...pen.marks(), ...texts, textLine('( ) Derived, not measured', TEXT.note, x, y)];
+}
+
 /** A sheet's border, its legend and its title block. */
-export function sheetFurniture(
-  { width, height }: Frame,
-  cells: readonly TitleCell[],
-  remark: string,
-): Mark[] {
+export function sheetFrame({ width, height }: Frame, cells: readonly TitleCell[], remark: string): Mark[] {
   const [top, legendTop] = [height - BLOCK_HEIGHT, height - FOOT_HEIGHT];
   const unit = width / sum(cells, ({ share }) => share);
   const lefts = cells.map((_, index) => rounded(unit * sum(cells.slice(0, index), ({ share }) => share)));
@@ -55,7 +71,7 @@ export function sheetFurniture(
       d: `M1 1H${width - 1}V${height - 1}H1ZM1 ${top}H${width - 1}${dividers.join('')}`,
       stroke: 'text',
     },
-    ...legendMarks({ minX: 0, minY: legendTop, maxX: width, maxY: top }, remark),
+    ...legendMarks({ width, height }, (legendTop + top) / 2, remark),
     ...cells.flatMap((cell, index) =>
       cellMarks(cell, lefts[index] + PADDING, top, cell.share * unit - 1.5 * PADDING),
     ),

@@ -2,10 +2,10 @@ import type { Point } from '@/lib/geometry/point';
 
 import type { Frame } from '../core/viewport';
 
-export type Shelving = Frame & { corners: Point[] };
+export type RowLayout = Frame & { corners: Point[] };
 
 /** Lays boxes out in reading order, in rows up to `rowWidth`. Gives each one's upper left corner, y down. */
-export function shelve(sizes: readonly Frame[], gap: number, rowWidth: number): Shelving {
+export function layOutInRows(sizes: readonly Frame[], gap: number, rowWidth: number): RowLayout {
   const corners: Point[] = [];
   let [x, y, width, height] = [0, 0, 0, 0];
   for (const size of sizes) {

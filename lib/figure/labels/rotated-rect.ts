@@ -4,10 +4,10 @@ import { chordOf, type Span } from '@/lib/geometry/span';
 
 import type { Frame } from '../core/viewport';
 
-/** A rectangle at any angle: the ground that a label covers or, with no height, a line. */
-export type Plot = Frame & { at: Point; along: Point; box: Box };
+/** A rectangle at any angle: what a label covers or, with no height, a line. */
+export type RotatedRect = Frame & { at: Point; along: Point; box: Box };
 
-export function plotAt(at: Point, along: Point, { width, height }: Frame): Plot {
+export function rectAt(at: Point, along: Point, { width, height }: Frame): RotatedRect {
   const x = (Math.abs(along.x) * width + Math.abs(along.y) * height) / 2;
   const y = (Math.abs(along.y) * width + Math.abs(along.x) * height) / 2;
   return {
@@ -19,8 +19,8 @@ export function plotAt(at: Point, along: Point, { width, height }: Frame): Plot 
   };
 }
 
-export function plotOfLine(span: Span, height = 0): Plot {
-  return plotAt(midpoint(span.from, span.to), towards(span.from, span.to), { width: chordOf(span), height });
+export function rectOfLine(span: Span, height = 0): RotatedRect {
+  return rectAt(midpoint(span.from, span.to), towards(span.from, span.to), { width: chordOf(span), height });
 }
 
 /** How far a rectangle reaches from its middle in a direction. */
@@ -29,21 +29,21 @@ export function reachOf(size: Frame, along: Point, direction: Point): number {
 }
 
 /** By the separating axis test. */
-export function plotsMeet(a: Plot, b: Plot): boolean {
+export function rectsOverlap(a: RotatedRect, b: RotatedRect): boolean {
   const apart = minus(b.at, a.at);
   const overlaps = (axis: Point): boolean =>
     Math.abs(dot(apart, axis)) < reachOf(a, a.along, axis) + reachOf(b, b.along, axis);
   return overlaps(leftOf(a.along)) && overlaps(leftOf(b.along)) && overlaps(a.along) && overlaps(b.along);
 }
 
-/** Between which fractions of a straight span it runs through a plot, with `air` points more on every side. */
-export function passageThrough(plot: Plot, span: Span, air: number): [number, number] | undefined {
+/** Between which fractions of a straight span it runs through a rectangle, with `margin` points more on every side. */
+export function passageThrough(rect: RotatedRect, span: Span, margin: number): [number, number] | undefined {
   let [enter, leave] = [0, 1];
-  for (const axis of [plot.along, leftOf(plot.along)]) {
-    const half = reachOf(plot, plot.along, axis) + air;
-    const start = dot(minus(span.from, plot.at), axis);
-    const pace = dot(minus(span.to, span.from), axis) || 1e-9;
-    const [a, b] = [(-half - start) / pace, (half - start) / pace];
+  for (const axis of [rect.along, leftOf(rect.along)]) {
+    const half = reachOf(rect, rect.along, axis) + margin;
+    const start = dot(minus(span.from, rect.at), axis);
+    const step = dot(minus(span.to, span.from), axis) || 1e-9;
+    const [a, b] = [(-half - start) / step, (half - start) / step];
     [enter, leave] = [Math.max(enter, Math.min(a, b)), Math.min(leave, Math.max(a, b))];
   }
   return enter < leave ? [enter, leave] : undefined;
