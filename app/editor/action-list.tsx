@@ -4,22 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { Icon, type IconName } from '@/components/ui/icon';
+import type { Action } from '@/lib/editor/state';
 
-export type Action = {
-  title: string;
-  detail?: string;
-  icon: IconName;
-  run: () => unknown;
-  /** Another thing to do with the same subject, at the end of the row. */
-  instead?: { word: string; label: string; run: () => unknown };
-};
+type Props<Run> = { actions: Action<Run>[]; onChoose: (run: Run) => void };
 
-/** Entries of a sheet, each of which closes it and does one thing. */
-export function ActionList({ actions, onClose }: { actions: Action[]; onClose: () => void }): ReactNode {
-  const closing = (run: () => unknown) => (): void => {
-    onClose();
-    run();
-  };
+/** Entries of a sheet, each of which does one thing. */
+export function ActionList<Run>({ actions, onChoose }: Props<Run>): ReactNode {
   return (
     <View>
       {actions.map(({ title, detail, icon, run, instead }) => (
@@ -27,13 +17,18 @@ export function ActionList({ actions, onClose }: { actions: Action[]; onClose: (
           key={title}
           title={title}
           detail={detail}
-          lead={<Icon name={icon} tone={icon === 'trash-2' ? 'fault' : 'ink'} />}
+          lead={<Icon name={icon as IconName} tone={icon === 'trash-2' ? 'fault' : 'ink'} />}
           aside={
             instead && (
-              <Button look="quiet" word={instead.word} label={instead.label} onPress={closing(instead.run)} />
+              <Button
+                look="quiet"
+                word={instead.word}
+                label={instead.label}
+                onPress={() => onChoose(instead.run)}
+              />
             )
           }
-          onPress={closing(run)}
+          onPress={() => onChoose(run)}
         />
       ))}
     </View>

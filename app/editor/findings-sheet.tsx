@@ -12,11 +12,13 @@ import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { confirmCurve } from '@/lib/drawing/edits/curve';
 import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
 import { confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
+import { remediesFor, showFinding } from '@/lib/editor/remedies';
+import type { Editor, EditorStep } from '@/lib/editor/state';
+import { edit } from '@/lib/editor/steps';
 import { stateOfPiece } from '@/lib/parts/summary';
 
 import { ActionList } from './action-list';
-import { remediesFor } from './remedies';
-import type { Editor } from './use-editor';
+import type { Send } from './use-editor';
 
 const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>> = {
   'freed-corner': confirmCorner,
@@ -27,18 +29,13 @@ const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>>
 };
 
 /** What Validate says: each fault and doubt with its numbers, a tap from where it is and from mending it. */
-export function FindingsSheet({ editor }: { editor: Editor }): ReactNode {
-  const { finished } = editor;
-  const doubts = doubtsOf(finished);
-  const close = (): void => editor.open(undefined);
+export function FindingsSheet({ editor: { cut }, send }: { editor: Editor; send: Send }): ReactNode {
+  const doubts = doubtsOf(cut);
+  const choose = (step?: EditorStep, keepOpen?: boolean): void => send({ type: 'choose', step, keepOpen });
   const row = (finding: Finding, fault: boolean): ReactNode => {
     const { kind, feature } = finding;
     const message = wordFinding(finding);
     const confirmation = feature && CONFIRMATIONS[kind]?.(feature.id);
-    const show = (): void => {
-      close();
-      editor.show(finding);
-    };
     return (
       <View key={message}>
         <Entry
@@ -46,19 +43,21 @@ export function FindingsSheet({ editor }: { editor: Editor }): ReactNode {
           sentence
           lead={<Icon name={fault ? 'alert-circle' : 'help-circle'} tone={fault ? 'fault' : 'textFaint'} />}
           aside={
-            confirmation && <Button look="quiet" label="Confirm" onPress={() => editor.act(confirmation)} />
+            confirmation && (
+              <Button look="quiet" label="Confirm" onPress={() => choose(edit(confirmation), true)} />
+            )
           }
-          onPress={finding.at && show}
+          onPress={finding.at && (() => choose(showFinding(cut, finding)))}
         />
-        <ActionList actions={remediesFor(editor, finding)} onClose={close} />
+        <ActionList actions={remediesFor(cut, finding)} onChoose={choose} />
       </View>
     );
   };
   return (
-    <Sheet title={stateOfPiece(finished)} onClose={close}>
-      {finished.faults.length > 0 ? (
+    <Sheet title={stateOfPiece(cut)} onClose={() => choose()}>
+      {cut.faults.length > 0 ? (
         <EntryGroup caption="To mend before quoting or sending">
-          {finished.faults.map((fault) => row(fault, true))}
+          {cut.faults.map((fault) => row(fault, true))}
         </EntryGroup>
       ) : (
         <Words tone="textSoft">The outline is closed and can be cut.</Words>

@@ -1,103 +1,152 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import type { Drag } from '@/components/canvas/canvas-gestures';
 import { MarksView } from '@/components/canvas/marks-view';
 import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
-import type { Feature } from '@/lib/drawing/shapes';
-import { sideById } from '@/lib/drawing/station';
-import { fromScreen, toScreen, type Viewport } from '@/lib/figure/core/viewport';
-import { pickFeature, REACH, sameFeature } from '@/lib/figure/editor/pick';
-import type { Labelled } from '@/lib/figure/labels/drafter';
-import type { Point } from '@/lib/geometry/point';
-import { cutPiece, type CutPiece } from '@/lib/parts/cut-piece';
+import { Button, IconButton } from '@/components/ui/button';
+import { size } from '@/constants/theme';
+import { boundsOf, isDrawing, pieceFigure } from '@/lib/editor/piece-figure';
+import { panelOf } from '@/lib/editor/reducer';
+import type { Editor, Panel, Touch } from '@/lib/editor/state';
+import { selectedIn } from '@/lib/editor/steps';
+import { canDrag, type DragEvent } from '@/lib/editor/tools/select';
+import { fromScreen, type Viewport } from '@/lib/figure/core/viewport';
+import { pickFeature, REACH } from '@/lib/figure/editor/pick';
+import { distance, minus, type Point } from '@/lib/geometry/point';
+import { listedPiece } from '@/lib/parts/cut-list';
+import { cutPiece } from '@/lib/parts/cut-piece';
+import { landmarksOf } from '@/lib/parts/features';
 
-import { grabFeature } from './canvas-drags';
-import { tapCanvas, type Touch } from './canvas-taps';
 import { LandmarkTargets } from './landmark-targets';
-import { boundsOf, pieceFigure } from './piece-figure';
-import type { Editor } from './use-editor';
+import { useShownEditor, type Send } from './use-editor';
+
+type Props = { sketchId?: string; send: Send };
 
 const MARGIN = 44;
 
-const isDrawing = ({ tool, finished }: Editor): boolean =>
-  (tool.name === 'line' || tool.name === 'arc') && !finished.piece.closed;
+export function PieceCanvas(props: Props): ReactNode {
+  const editor = useShownEditor();
+  const { project, cut, tool, selected, dragged } = editor;
+  return (
+    <Drawing {...props} {...{ project, cut, tool, selected }} preview={dragged ?? panelOf(editor).preview} />
+  );
+}
 
-function shownPiece({ finished, trial }: Editor): CutPiece {
+type Shown = Pick<Editor, 'project' | 'cut' | 'tool' | 'selected'> & Pick<Panel, 'preview'>;
+
+function shownPiece({ project, cut, preview }: Omit<Shown, 'tool'>): Editor['cut'] {
   let count = 0;
-  const tried = trial?.(finished.piece, () => `trial-${count++}`);
-  return tried?.ok ? cutPiece(tried.value, finished.stone) : finished;
+  const tried = preview?.(cut.piece, () => `preview-${count++}`);
+  return tried?.ok ? cutPiece(tried.value, project) : (listedPiece(project, cut.piece.id) ?? cut);
 }
 
-function heldPoints({ tool, finished: { outline } }: Editor): Point[] {
-  if (tool.name === 'dimension')
-    return tool.cornerIds.flatMap((id) => sideById(outline.sides, id)?.from ?? []);
-  return 'start' in tool && tool.start && outline.sides.length === 0 ? [tool.start] : [];
-}
-
-type Props = { editor: Editor; corner: ReactNode };
-
-export function PieceCanvas({ editor, corner }: Props): ReactNode {
+/** Takes only what it shows, so a digit does not draw it again. */
+const Drawing = memo(function Drawing({
+  project,
+  cut,
+  tool,
+  selected,
+  preview,
+  sketchId,
+  send,
+}: Props & Shown): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
-  const lastTap = useRef<{ on: CutPiece['piece']; hit?: Feature }>(undefined);
-  const { finished, tool } = editor;
-  const shown = shownPiece(editor);
-  const drawing = isDrawing(editor);
-  const selected = tool.name === 'select' ? editor.selected : undefined;
-  const handling = { selected: selected?.feature, drawing, held: heldPoints(editor) };
-  const figureIn = (view: Viewport): Labelled => pieceFigure(shown, view, handling);
+  const shown = shownPiece({ project, cut, preview });
+  const landmark = ['select', 'legs', 'notch'].includes(tool.name)
+    ? selectedIn({ cut, selected })
+    : undefined;
 
-  const [x, y] = [selected?.at.x, selected?.at.y];
+  const [x, y] = [landmark?.at.x, landmark?.at.y];
   useEffect(() => {
     if (x !== undefined && y !== undefined) canvas.current?.reveal({ x, y });
   }, [x, y]);
 
-  const touchAt = (at: Point, view: Viewport, again?: Feature): Touch => ({
-    at: fromScreen(view, at),
-    reachMm: REACH / view.scale,
-    pick: (...kinds) =>
-      pickFeature(finished, figureIn(view).labels, view, at, {
-        kinds: kinds.length ? kinds : undefined,
-        selected: again,
-      }),
-  });
-
-  // Only a second tap moves on to a neighbour. A first one on what Next has selected means just that.
-  const tap = (at: Point, view: Viewport): void => {
-    const { on, hit } = lastTap.current ?? {};
-    const touch = touchAt(
-      at,
-      view,
-      on === finished.piece && sameFeature(hit, selected?.feature) ? hit : undefined,
-    );
-    lastTap.current = { on: finished.piece, hit: touch.pick() };
-    tapCanvas(editor, touch);
+  const tap = (at: Point, view: Viewport, pick: Touch['pick']): void =>
+    send({ type: 'tap', touch: { at, reachMm: REACH / view.scale, pick } });
+  const grab = (start: Point, view: Viewport): Drag | undefined => {
+    const feature = pickFeature(cut, [], view, start);
+    if (!feature || !canDrag({ tool, selected, cut }, feature)) return undefined;
+    let farthest = 0;
+    const report = (phase: DragEvent['phase'], at = start): void => {
+      farthest = Math.max(farthest, distance(start, at));
+      const by = minus(fromScreen(view, at), fromScreen(view, start));
+      // A tap that slipped is no drag.
+      if (farthest >= REACH) send({ type: 'drag', phase, feature, by, reachMm: REACH / view.scale });
+    };
+    return {
+      move: (at) => report('move', at),
+      drop: (at) => report('drop', at),
+      cancel: () => report('cancel'),
+    };
   };
 
   return (
     <ZoomCanvas
       ref={canvas}
-      label={`Drawing of ${finished.piece.name}`}
-      bounds={boundsOf(finished, drawing)}
-      margin={drawing ? MARGIN / 2 : MARGIN}
-      corner={corner}
-      onTap={tap}
-      grab={(at, view) => grabFeature(editor, pickFeature(finished, [], view, at), at, view)}
+      label={`Drawing of ${cut.piece.name}`}
+      bounds={boundsOf(cut, tool)}
+      margin={isDrawing(cut, tool) ? MARGIN / 2 : MARGIN}
+      corner={
+        <CanvasButtons
+          several={project.pieces.length > 1}
+          faulty={cut.faults.length > 0 && cut.piece.closed}
+          sketchId={sketchId}
+          send={send}
+        />
+      }
+      onTap={(at, view) => {
+        const { labels } = pieceFigure(shown, view, tool, landmark?.feature);
+        tap(fromScreen(view, at), view, (wanted) => pickFeature(cut, labels, view, at, wanted));
+      }}
+      grab={grab}
     >
       {(view) => (
         <>
-          <MarksView marks={figureIn(view).marks} frame={view} />
+          <MarksView marks={pieceFigure(shown, view, tool, landmark?.feature).marks} frame={view} />
           <LandmarkTargets
-            landmarks={editor.landmarks}
+            landmarks={landmarksOf(cut)}
             view={view}
             onActivate={({ feature, at }) =>
-              tapCanvas(editor, {
-                ...touchAt(toScreen(view, at), view),
-                pick: (...kinds) =>
-                  kinds.length === 0 || kinds.includes(feature.kind) ? feature : undefined,
-              })
+              tap(at, view, ({ kinds = [feature.kind] } = {}) =>
+                kinds.includes(feature.kind) ? feature : undefined,
+              )
             }
           />
         </>
       )}
     </ZoomCanvas>
   );
+});
+
+function CanvasButtons({
+  several,
+  faulty,
+  sketchId,
+  send,
+}: Props & { several: boolean; faulty: boolean }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <>
+      {sketchId && (
+        <IconButton
+          icon="image"
+          label="Show the sketch"
+          onPress={() => navigation.navigate('SketchPad', { sketchId }, { pop: false })}
+        />
+      )}
+      {several && (
+        <IconButton icon="skip-forward" label="Next piece" onPress={() => send({ type: 'next-piece' })} />
+      )}
+      <Button
+        label="Validate"
+        look={faulty ? 'danger' : 'outline'}
+        onPress={() => send({ type: 'open', sheet: 'findings' })}
+        style={styles.validate}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ validate: { minHeight: size.touch, paddingHorizontal: 12 } });

@@ -68,8 +68,11 @@ export function PieceSheet({ piece: { id, projectId, name, note }, onClose }: Pr
         </View>
         <Button label="Duplicate" icon="copy" onPress={duplicate} style={styles.duplicate} />
       </View>
-      <ActionList
-        onClose={onClose}
+      <ActionList<() => unknown>
+        onChoose={(run) => {
+          onClose();
+          run();
+        }}
         actions={[
           { title: 'Mirror', icon: 'repeat', run: () => report(apply(mirrorPiece)) },
           { title: 'Turn by 90°', icon: 'rotate-cw', run: () => report(apply(turnPiece)) },

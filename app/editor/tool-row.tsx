@@ -5,8 +5,9 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
+import type { Tool } from '@/lib/editor/state';
 
-import type { Tool } from './use-editor';
+import type { Send } from './use-editor';
 
 const TOOLS: { label: string; icon: IconName; tool: Tool }[] = [
   { label: 'Select', icon: 'mouse-pointer', tool: { name: 'select' } },
@@ -18,20 +19,20 @@ const TOOLS: { label: string; icon: IconName; tool: Tool }[] = [
   { label: 'Delete', icon: 'trash-2', tool: { name: 'delete' } },
 ];
 
-type Props = { inHand: Tool['name']; onTake: (tool: Tool) => void };
+type Props = { inHand: Tool['name']; send: Send };
 
-export const ToolRow = memo(function ToolRow({ inHand, onTake }: Props): ReactNode {
+export const ToolRow = memo(function ToolRow({ inHand, send }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label="Tools" style={styles.row}>
       {TOOLS.map(({ label, icon, tool }) => {
-        const on = tool.name === inHand;
+        const on = tool.name === (inHand === 'legs' || inHand === 'notch' ? 'select' : inHand);
         return (
           <Tap
             key={label}
             role="radio"
             label={label}
             aria-checked={on}
-            onPress={() => onTake(tool)}
+            onPress={() => send({ type: 'tool', tool })}
             style={[styles.tool, on && styles.on]}
           >
             <Icon name={icon} size={17} tone={on ? 'onInk' : 'text'} />

@@ -1,42 +1,28 @@
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/button';
-import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { redoDrawing, selectHistory, undoDrawing } from '@/lib/data/project/undo';
-import type { Piece } from '@/lib/model/piece';
+import { useQuestions } from '@/components/sheets/questions';
+import { IconButton } from '@/components/ui/button';
+import { selectHistory, stepHistory } from '@/lib/data/project/undo';
 
 type Props = {
   projectId: string;
-  /** Drops a half-typed number, which is then all that Undo takes back. */
-  discard?: () => boolean;
-  onChanged?: (piece: Piece) => void;
+  /** Something has been typed that Undo can take back, though it is not stored. */
+  unsaved?: boolean;
+  /** In place of stepping through the project's history. */
+  onPress?: (way: 'undo' | 'redo') => void;
 };
 
-export function UndoButtons({ projectId, discard, onChanged }: Props): ReactNode {
+export function UndoButtons({ projectId, unsaved, onPress }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
-  const canUndo = useAppSelector((state) => selectHistory(state, projectId).past.length > 0);
-  const canRedo = useAppSelector((state) => selectHistory(state, projectId).future.length > 0);
-  const travel = (step: typeof undoDrawing): void => {
-    if (discard?.() && step === undoDrawing) return;
-    const outcome = dispatch(step(projectId));
-    if (report(outcome) && outcome.ok && outcome.value) onChanged?.(outcome.value);
-  };
+  const canUndo = useAppSelector((state) => selectHistory(state, projectId).undo.length > 0) || unsaved;
+  const canRedo = useAppSelector((state) => selectHistory(state, projectId).redo.length > 0);
+  const step: Props['onPress'] = onPress ?? ((way) => report(dispatch(stepHistory(projectId, way))));
   return (
     <>
-      <IconButton
-        icon="corner-up-left"
-        label="Undo"
-        disabled={!canUndo}
-        onPress={() => travel(undoDrawing)}
-      />
-      <IconButton
-        icon="corner-up-right"
-        label="Redo"
-        disabled={!canRedo}
-        onPress={() => travel(redoDrawing)}
-      />
+      <IconButton icon="corner-up-left" label="Undo" disabled={!canUndo} onPress={() => step('undo')} />
+      <IconButton icon="corner-up-right" label="Redo" disabled={!canRedo} onPress={() => step('redo')} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
@@ -7,8 +7,8 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Choices, type Choice } from '@/components/ui/choices';
 import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
-import { MeasurePad } from '@/components/measure/measure-pad';
-import type { PadHandle } from '@/components/measure/use-typing';
+import { NumberPad } from '@/components/measure/number-pad';
+import { useKeypad } from '@/components/measure/use-keypad';
 import { Page } from '@/components/ui/page';
 import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch } from '@/components/records/store-hooks';
@@ -18,7 +18,9 @@ import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { drawToScale, fileSketch, sendSketch, type Filing } from '@/lib/data/sketch/sketching';
 import { addStroke, labelStroke, removeStroke } from '@/lib/data/sketch/strokes';
+import { saving, type Step, type Typed } from '@/lib/editor/typing';
 import type { Point } from '@/lib/geometry/point';
+import { accept } from '@/lib/model/outcome';
 import type { Sketch } from '@/lib/model/sketch';
 
 import { FilingSheet, type FilingPurpose } from './filing-sheet';
@@ -32,6 +34,13 @@ const TOOLS: Choice<SketchTool>[] = [
   { value: 'pan', label: 'Pan' },
 ];
 
+type Selection = Typed & { selected?: number };
+
+const selecting =
+  (selected?: number): Step<Selection> =>
+  () =>
+    accept({ selected, typing: {} });
+
 function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -40,32 +49,43 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
   const wide = width >= size.wide || width > height;
   const nameOf = useFilingName();
   const { change, undo } = useSketchEdits(sketch);
-  const pad = useRef<PadHandle>(null);
+  const keypad = useKeypad<Selection>(sketch.id, { typing: {} }, ({ selected: index }, app) => {
+    const strokes = app.sketches[sketch.id]?.strokes ?? [];
+    if (index === undefined || !strokes[index]) return undefined;
+    const { label = '', source } = strokes[index];
+    const enter = (text: string, by: typeof source = 'manual'): Step<Selection> =>
+      saving(() => change((now) => labelStroke(now, index, text, by)));
+    const caption = `Line ${index + 1}${source === 'laser' ? ' · laser' : ''}`;
+    const spare = label ? { label: 'Clear', run: enter('') } : undefined;
+    return {
+      fields: [{ label: 'Length', caption, value: label, unit: 'mm', spare, enter }],
+      nextLabel: 'Done',
+      next: selecting(),
+      previous: selecting((index || strokes.length) - 1),
+    };
+  });
+  const { selected, typing } = keypad.state;
   const [tool, setTool] = useState<SketchTool>('straight');
-  const [selected, setSelected] = useState<number>();
   const [asking, setAsking] = useState<FilingPurpose>();
   const [busy, setBusy] = useState(false);
-  const stroke = selected === undefined ? undefined : sketch.strokes.at(selected);
 
-  const committed = (): boolean => pad.current?.commit() ?? true;
-  const select = (index: number | undefined): void => {
-    if (committed()) setSelected(index);
-  };
+  const committed = (): boolean => !keypad.run(accept).typing.fault;
+  const select = (index?: number): void => void keypad.run(selecting(index));
   const draw = (trace: Point[], slackPx: number): void => {
     const labelled = committed();
     const step = change((now) => addStroke(now, trace, slackPx));
     // A refused length keeps the keypad, and its message, on the line that it was meant for.
-    if (report(step) && step.ok && labelled) setSelected(step.value.before.length);
+    if (report(step) && step.ok && labelled) select(step.value.before.length);
   };
   const takeBack = (): void => {
-    pad.current?.discard();
+    keypad.update((now) => ({ ...now, typing: {} }));
     if (undo) report(undo());
   };
   const deleteLine = async (index: number): Promise<void> => {
     if (!committed()) return;
-    setSelected(undefined);
+    select(undefined);
     if (await confirm(`Delete line ${index + 1}?`)) report(change((now) => removeStroke(now, index)));
-    else setSelected(index);
+    else select(index);
   };
   const send = async (): Promise<void> => {
     setBusy(true);
@@ -98,7 +118,7 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
         actions={
           <>
             <LaserIndicator onPress={() => navigation.navigate('Laser')} />
-            {selected !== undefined && stroke && (
+            {selected !== undefined && keypad.pad && (
               <IconButton
                 icon="trash-2"
                 tone="fault"
@@ -115,29 +135,8 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
           <SketchCanvas sketch={sketch} tool={tool} selected={selected} onSelect={select} onTrace={draw} />
           <View style={[styles.panel, wide ? styles.side : styles.below]}>
             <Choices label="Tool" choices={TOOLS} value={tool} onChoose={setTool} />
-            {selected !== undefined && stroke ? (
-              <MeasurePad
-                ref={pad}
-                subject={`line ${selected}`}
-                measures={[
-                  {
-                    label: 'Length',
-                    caption: `Line ${selected + 1}${stroke.source === 'laser' ? ' · laser' : ''}`,
-                    value: stroke.label ?? '',
-                    unit: 'mm',
-                    spare: stroke.label
-                      ? {
-                          label: 'Clear',
-                          onPress: () => report(change((now) => labelStroke(now, selected, '', 'manual'))),
-                        }
-                      : undefined,
-                    enter: (typed, source) => change((now) => labelStroke(now, selected, typed, source)),
-                  },
-                ]}
-                nextLabel="Done"
-                onNext={() => setSelected(undefined)}
-                onPrevious={() => setSelected((selected || sketch.strokes.length) - 1)}
-              />
+            {keypad.pad ? (
+              <NumberPad pad={keypad.pad} typing={typing} send={keypad.send} />
             ) : (
               <>
                 <Words as="detail" style={styles.hint}>

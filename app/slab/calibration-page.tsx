@@ -5,34 +5,31 @@ import { Banner } from '@/components/ui/banner';
 import type { Drag } from '@/components/canvas/canvas-gestures';
 import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
-import type { Measure } from '@/components/measure/measure-field';
-import { MeasurePad } from '@/components/measure/measure-pad';
+import { NumberPad } from '@/components/measure/number-pad';
+import { useKeypad } from '@/components/measure/use-keypad';
 import { Page } from '@/components/ui/page';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useDraft } from '@/components/records/use-draft';
 import { size, space } from '@/constants/theme';
 import { calibrateSlab } from '@/lib/data/project/slabs';
+import { lengthField, saving, type Typed } from '@/lib/editor/typing';
 import { checkCorners } from '@/lib/slab/calibration';
 import { slabName } from '@/lib/slab/layout';
 import { cornersFigure } from '@/lib/figure/slab';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import { ontoPhoto, photoBounds, pixelAt, pixelOnScreen } from '@/lib/figure/photo';
 import { distance, minus, plus, type Point } from '@/lib/geometry/point';
-import type { Outcome } from '@/lib/model/outcome';
+import { refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
-import { readLength, writeMm } from '@/lib/units/length';
 
 type Props = { project: Project; slab: SlabPhoto; onDone: () => void };
-type Size = Pick<SlabPhoto, 'widthMm' | 'heightMm'>;
 
 const PROMPTS = [
   'Tap one corner of the slab.',
   'Now tap the opposite corner.',
   'Drag a corner to adjust it, and enter the slab’s real size.',
 ];
-
-const written = (mm: number | undefined): string => (mm === undefined ? '' : writeMm(mm));
 
 export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const dispatch = useAppDispatch();
@@ -41,7 +38,7 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
     widthMm: slab.widthMm,
     heightMm: slab.heightMm,
   });
-  const { corners, ...real } = draft.fields;
+  const { corners } = draft.fields;
   const [fault, setFault] = useState<string>();
 
   const nearest = (view: Viewport, at: Point): number =>
@@ -64,35 +61,31 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
     return { move, drop: move, cancel: () => draft.change({ corners }) };
   };
 
-  const enter = (field: keyof Size, typed: string): Outcome<number> => {
-    const length = readLength(typed);
-    if (length.ok) draft.change({ [field]: length.value });
-    return length;
-  };
-  const measures: Measure[] = [
-    {
-      label: 'Slab width',
-      value: written(real.widthMm),
-      unit: 'mm',
-      enter: (typed) => enter('widthMm', typed),
-    },
-    {
-      label: 'Slab height',
-      value: written(real.heightMm),
-      unit: 'mm',
-      enter: (typed) => enter('heightMm', typed),
-    },
-  ];
-  const calibrate = (): void => {
-    const { widthMm, heightMm } = draft.latest();
-    if (!widthMm || !heightMm) return setFault('Enter the slab’s real width and height.');
-    const saved = dispatch(
-      calibrateSlab(slab, { corner1: corners[0], corner2: corners[1], widthMm, heightMm }),
-    );
-    if (!saved.ok) return setFault(saved.reason);
+  const calibrate = (): Outcome<unknown> => {
+    const {
+      corners: [corner1, corner2],
+      widthMm,
+      heightMm,
+    } = draft.latest();
+    if (!widthMm || !heightMm) return refuse('Enter the slab’s real width and height.');
+    const saved = dispatch(calibrateSlab(slab, { corner1, corner2, widthMm, heightMm }));
+    if (!saved.ok) return saved;
     draft.clear();
     onDone();
+    return saved;
   };
+  const { pad, state, send } = useKeypad<Typed>(`${project.id}:${slab.id}`, { typing: {} }, () => ({
+    fields: [
+      lengthField('Slab width', draft.latest().widthMm, (widthMm) => saving(() => draft.change({ widthMm }))),
+      lengthField('Slab height', draft.latest().heightMm, (heightMm) =>
+        saving(() => draft.change({ heightMm })),
+      ),
+    ],
+    walk: true,
+    even: true,
+    nextLabel: 'Done',
+    next: saving(calibrate),
+  }));
 
   return (
     <Page
@@ -122,9 +115,9 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
           />
         )}
       </ZoomCanvas>
-      {corners.length > 1 && (
+      {corners.length > 1 && pad && (
         <View style={styles.panel}>
-          <MeasurePad subject={slab.id} measures={measures} walk even nextLabel="Done" onNext={calibrate} />
+          <NumberPad pad={pad} typing={state.typing} send={send} />
         </View>
       )}
     </Page>

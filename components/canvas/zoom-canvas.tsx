@@ -21,7 +21,6 @@ import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 
 import { IconButton } from '../ui/button';
-import { holdTouches } from '../ui/touch-hold';
 import { useStable } from '../ui/use-stable';
 import { createCanvasGestures, type CanvasGestures, type CanvasTouches } from './canvas-gestures';
 
@@ -65,11 +64,6 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
       timer = setTimeout(settle, WHEEL_REST_MS);
     });
   }, [zoomAt, settle]);
-  const resize = useStable((next: Frame): void => {
-    // The canvas changes height when a panel comes or goes, and everything on it moves.
-    if (frame && frame.height !== next.height) holdTouches();
-    setFrame(next);
-  });
   useImperativeHandle(ref, () => ({
     reveal: (point) => {
       if (!chosen || !view) return;
@@ -87,7 +81,7 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
   return (
     <Picture value={view && children(view)}>
       <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
-        <Surface label={label} gesture={gesture} motion={motion} onFrame={resize} />
+        <Surface label={label} gesture={gesture} motion={motion} onFrame={setFrame} />
         <View style={styles.zoom}>
           <IconButton
             icon="zoom-out"

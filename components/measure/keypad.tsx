@@ -1,12 +1,11 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, tint } from '@/constants/theme';
+import type { PadEvent } from '@/lib/editor/typing';
 
 import { Icon, type IconName } from '../ui/icon';
 import { Tap } from '../ui/tap';
-import { allowRepeat } from '../ui/touch-hold';
-import { useStable } from '../ui/use-stable';
 import { Words } from '../ui/words';
 import { createRollover, type Rollover } from './rollover';
 
@@ -34,16 +33,12 @@ const NAMED: Record<string, { label: string; icon?: IconName }> = {
 
 export const SIGN_LABEL = 'Plus or minus';
 
-type Props = { nextLabel: string; spareLabel?: string; onKey: (key: string) => void };
+type Props = { nextLabel: string; spareLabel?: string; send: (event: PadEvent) => void };
 
-export const Keypad = memo(function Keypad({ nextLabel, spareLabel, onKey }: Props): ReactNode {
+export const Keypad = memo(function Keypad({ nextLabel, spareLabel, send }: Props): ReactNode {
   const short = useWindowDimensions().height < SHORT_BELOW;
   const words: Record<string, string | undefined> = { next: nextLabel, spare: spareLabel };
-  const press = useStable((name: string) => {
-    if (name !== 'next') allowRepeat();
-    onKey(name);
-  });
-  const [rollover] = useState(() => createRollover(press));
+  const rollover = useMemo(() => createRollover((key) => send({ type: 'key', key })), [send]);
   return (
     <View {...rollover.touches} style={styles.pad}>
       {(short ? SHORT : TALL).map((column) => (

@@ -19,7 +19,7 @@ const fingersIn = ({ nativeEvent }: GestureResponderEvent): Finger[] =>
 /**
  * Counts both keys when a second thumb lands before the first has lifted; buttons would drop one of them, or both.
  * Keys are found by place, since Android sends every finger to the first one's key. The first counts as the second
- * lands and the second as it lifts, so React renders in between, and Next sees the digit before it.
+ * lands and the second as it lifts.
  */
 export function createRollover(onKey: (name: string) => void): Rollover {
   const keys = new Map<string, View | null>();

@@ -17,11 +17,6 @@ export function holdTouches(): void {
   if (lastTouch && Date.now() - lastTouch.time < CAUSED_WITHIN_MS) hold?.(lastTouch);
 }
 
-/** For a control that is meant to be tapped twice in a row, as a digit is. */
-export function allowRepeat(): void {
-  lastTouch = undefined;
-}
-
 function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
   lastTouch = { x: pageX, y: pageY, time: Date.now() };
   return false;

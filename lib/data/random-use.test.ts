@@ -21,7 +21,7 @@ import { addPhotos, deletePhoto } from './project/photos';
 import { addPiece, deletePiece, editPiece, notePiece } from './project/pieces';
 import { setFolder, setNote, setThickness, setTitle } from './project/project-info';
 import { createProject } from './project/projects';
-import { redoDrawing, undoDrawing } from './project/undo';
+import { stepHistory } from './project/undo';
 import { deleteWorkingType, saveWorkingType } from './quote/price-list';
 import { editQuote, markAccepted, saveQuote } from './quote/quoting';
 import { recordDelivery } from './sending/deliveries';
@@ -53,8 +53,8 @@ const DRAWING: Record<string, Step> = {
   ),
   deleteSide: onSide(deleteSide),
   deletePiece: ({ dispatch }, { id, pieces }, dice) => dispatch(deletePiece(id, one(pieces, dice)?.id ?? '')),
-  undo: ({ dispatch }, { id }) => dispatch(undoDrawing(id)),
-  redo: ({ dispatch }, { id }) => dispatch(redoDrawing(id)),
+  undo: ({ dispatch }, { id }) => dispatch(stepHistory(id, 'undo')),
+  redo: ({ dispatch }, { id }) => dispatch(stepHistory(id, 'redo')),
   thickness: ({ dispatch }, { id }, dice) => dispatch(changeProject(id, setThickness(`${dice % 40}`))),
   material: ({ dispatch }, { id }, dice) =>
     dispatch(changeProject(id, setNote('material', `Stone ${dice % 3}`))),

@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Place } from '@/lib/editor/state';
 import type { Piece } from '@/lib/model/piece';
 
-/** Earlier and undone states of one project's pieces. Kept in memory only. */
-export type History = { projectId?: string; past: Piece[][]; future: Piece[][] };
+/** A project's pieces on the other side of an edit, and where in the editor that edit was made. */
+type HistoryStep = { pieces: Piece[]; place?: Place };
 
-const NO_HISTORY: History = { past: [], future: [] };
+/** One project's steps back and forward. Kept in memory only. */
+export type History = { projectId?: string; undo: HistoryStep[]; redo: HistoryStep[] };
+
+const NO_HISTORY: History = { undo: [], redo: [] };
 
 export const historySlice = createSlice({
   name: 'history',

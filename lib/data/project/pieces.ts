@@ -1,5 +1,4 @@
 import type { PieceEdit } from '@/lib/drawing/edits/change';
-import { lossesBetween } from '@/lib/drawing/edits/losses';
 import { redraw } from '@/lib/drawing/edits/redraw';
 import { copyPiece } from '@/lib/drawing/edits/whole-piece';
 import { freeName, usualName } from '@/lib/drawing/piece-names';
@@ -59,14 +58,6 @@ export const editPiece =
             accept(edited),
           ),
     );
-  };
-
-/** What an edit would clear of the user's entries, without making it. */
-export const rehearseEdit =
-  (projectId: string, pieceId: string, edit: PieceEdit): Thunk<Outcome<string[]>> =>
-  (_, getState, { newId }) => {
-    const piece = pieceIn(getState(), projectId, pieceId);
-    return piece ? andThen(edit(piece, newId), (edited) => accept(lossesBetween(piece, edited))) : GONE;
   };
 
 /** The copies follow the original, numbered on from it. */

@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 
-import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import type { Place } from '@/lib/editor/state';
+import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import { descriptionOf, drawingOf, type Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 
@@ -9,14 +10,18 @@ import type { AppState, Thunk } from '../store';
 import { historyChanged, type History } from './history';
 
 const STEPS_KEPT = 200;
-const NONE: History = { past: [], future: [] };
+const NONE: History = { undo: [], redo: [] };
 
 export const selectHistory = ({ history }: AppState, projectId: string): History =>
   history.projectId === projectId ? history : NONE;
 
 /** Changes a project's pieces as one step of undo. */
 export const changePieces =
-  (projectId: string, change: (project: Project) => Outcome<Piece[]>): Thunk<Outcome<Project>> =>
+  (
+    projectId: string,
+    change: (project: Project) => Outcome<Piece[]>,
+    place?: Place,
+  ): Thunk<Outcome<Project>> =>
   (dispatch, getState) => {
     const before = getState().projects[projectId]?.pieces ?? [];
     const outcome = dispatch(
@@ -25,8 +30,10 @@ export const changePieces =
       ),
     );
     if (outcome.ok) {
-      const past = [...selectHistory(getState(), projectId).past, before].slice(-STEPS_KEPT);
-      dispatch(historyChanged({ projectId, past, future: [] }));
+      const undo = [...selectHistory(getState(), projectId).undo, { pieces: before, place }].slice(
+        -STEPS_KEPT,
+      );
+      dispatch(historyChanged({ projectId, undo, redo: [] }));
     }
     return outcome;
   };
@@ -42,24 +49,23 @@ const restore = (earlier: Piece[], now: Piece[]): Piece[] =>
   });
 
 /** Gives the piece that changed, if it is still there, so that the editor can show it. */
-const travel =
-  (projectId: string, from: 'past' | 'future', to: 'past' | 'future'): Thunk<Outcome<Piece | undefined>> =>
+export const stepHistory =
+  (projectId: string, way: 'undo' | 'redo'): Thunk<Outcome<{ piece: Piece; place?: Place } | undefined>> =>
   (dispatch, getState) => {
     const history = selectHistory(getState(), projectId);
-    const [wanted, now] = [history[from].at(-1), getState().projects[projectId]?.pieces];
-    if (!wanted || !now) return refuse('There is no such step.');
+    const [step, now] = [history[way].at(-1), getState().projects[projectId]?.pieces];
+    if (!step || !now) return accept(undefined);
     const outcome = dispatch(
-      changeProject(projectId, (project) => accept({ ...project, pieces: restore(wanted, now) })),
+      changeProject(projectId, (project) => accept({ ...project, pieces: restore(step.pieces, now) })),
     );
     return andThen(outcome, ({ pieces }) => {
-      dispatch(
-        historyChanged({ ...history, [from]: history[from].slice(0, -1), [to]: [...history[to], now] }),
-      );
-      return accept(pieces.find((piece) => !now.some((was) => equal(was, piece))));
+      const back = way === 'undo' ? 'redo' : 'undo';
+      const steps = {
+        [way]: history[way].slice(0, -1),
+        [back]: [...history[back], { ...step, pieces: now }],
+      };
+      dispatch(historyChanged({ ...history, ...steps }));
+      const piece = pieces.find((each) => !now.some((was) => equal(was, each)));
+      return accept(piece && { piece, place: step.place });
     });
   };
-
-export const undoDrawing = (projectId: string): Thunk<Outcome<Piece | undefined>> =>
-  travel(projectId, 'past', 'future');
-export const redoDrawing = (projectId: string): Thunk<Outcome<Piece | undefined>> =>
-  travel(projectId, 'future', 'past');

@@ -1,16 +1,15 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-import equal from 'fast-deep-equal';
-
 import type { Feature } from '@/lib/drawing/shapes';
+import { sideById } from '@/lib/drawing/station';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import { editorFigure } from '@/lib/figure/editor/editor-figure';
 import { toolMarks } from '@/lib/figure/editor/tool-marks';
 import type { Labelled } from '@/lib/figure/labels/drafter';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
-import type { Point } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { doubtsOf } from '@/lib/parts/doubts';
+
+import type { Tool } from './state';
 
 /** The empty sheet that an outline is tapped out on. It keeps still while the outline fits on it. */
 const SHEET = line({ x: -200, y: 200 }, { x: 3200, y: -2200 });
@@ -24,28 +23,21 @@ function steadied(box: Box): Box {
   return { minX: near(box.minX), minY: near(box.minY), maxX: near(box.maxX), maxY: near(box.maxY) };
 }
 
-export const boundsOf = ({ outline, sides, cutouts }: CutPiece, drawing: boolean): Box =>
-  steadied(
-    boxOf([
-      ...outline.sides,
-      ...sides,
-      ...cutouts.flatMap(({ loop }) => loop),
-      ...(drawing || sides.length === 0 ? [SHEET] : []),
-    ]),
-  );
+export const isDrawing = ({ piece }: CutPiece, { name }: Tool): boolean =>
+  (name === 'line' || name === 'arc') && !piece.closed;
 
-/** `held` are the points that the tool in hand has been given. */
-type Handling = { selected?: Feature; drawing: boolean; held: Point[] };
-
-function draw(finished: CutPiece, view: Viewport, { selected, drawing, held }: Handling): Labelled {
-  // An outline that is still being drawn is not at fault for being open.
-  const faults = finished.faults.filter(({ kind }) => kind !== 'open' || !drawing);
-  const { marks, labels } = editorFigure(finished, view, {
-    selected,
-    findings: [...faults, ...doubtsOf(finished)],
-  });
-  return { marks: [...marks, ...toolMarks(held, view)], labels };
+export function boundsOf(cut: CutPiece, tool: Tool): Box {
+  const { outline, sides, cutouts } = cut;
+  const sheet = isDrawing(cut, tool) || sides.length === 0 ? [SHEET] : [];
+  return steadied(boxOf([...outline.sides, ...sides, ...cutouts.flatMap(({ loop }) => loop), ...sheet]));
 }
 
-/** A tap asks again for the figure on screen, to find its labels. */
-export const pieceFigure = lruMemoize(draw, { equalityCheck: equal });
+export function pieceFigure(cut: CutPiece, view: Viewport, tool: Tool, selected?: Feature): Labelled {
+  const { sides } = cut.outline;
+  // An outline that is still being drawn is not at fault for being open.
+  const faults = cut.faults.filter(({ kind }) => kind !== 'open' || !isDrawing(cut, tool));
+  const { marks, labels } = editorFigure(cut, view, { selected, findings: [...faults, ...doubtsOf(cut)] });
+  const start = 'start' in tool && tool.start && sides.length === 0 ? [tool.start] : [];
+  const held = 'cornerIds' in tool ? tool.cornerIds.flatMap((id) => sideById(sides, id)?.from ?? []) : start;
+  return { marks: [...marks, ...toolMarks(held, view)], labels };
+}

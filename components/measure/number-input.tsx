@@ -1,65 +1,50 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { serif, size, tint } from '@/constants/theme';
 import { SELECT_WHOLE } from '@/lib/device/input/touch-props';
-import type { Source } from '@/lib/model/fields';
-import type { Outcome } from '@/lib/model/outcome';
+import type { NumberField, PadEvent } from '@/lib/editor/typing';
 
 import { Words } from '../ui/words';
 
-/** One number on the keypad's panel. */
-export type Measure = {
-  /** Names the field to a screen reader, and tells it from the others. */
-  label: string;
-  /** Shown above the field in place of the label. */
-  caption?: string;
-  value: string;
-  placeholder?: string;
-  /** Only a length in millimetres takes a laser reading. */
-  unit: 'mm' | '°' | '';
-  /** Shown faintly: worked out, not entered. */
-  derived?: boolean;
-  /** May be negative, so the keypad's spare key is ±. */
-  signed?: boolean;
-  /** What the spare key does otherwise, such as Confirm or Clear. */
-  spare?: { label: string; onPress: () => void };
-  enter: (typed: string, source: Source) => Outcome<unknown>;
-};
-
 type Props = {
-  measure: Measure;
+  field: Omit<NumberField<never>, 'enter' | 'spare'>;
   leading: boolean;
   active: boolean;
   /** Active, with nothing lying over it. */
   focused: boolean;
   typed?: string;
   flashing: boolean;
-  onFocus: (label: string) => void;
-  onType: (label: string, text: string) => void;
-  onSubmit: () => void;
+  send: (event: PadEvent) => void;
 };
 
+function changeBetween(before: string, after: string): PadEvent {
+  let kept = 0;
+  while (kept < before.length && before[kept] === after[kept]) kept++;
+  return { type: 'text', erased: before.length - kept, added: after.slice(kept) };
+}
+
 /** A real text input, so that a hardware keyboard and a meter in keyboard mode work, with the system keyboard kept down. */
-export function MeasureField({
-  measure,
-  leading,
-  active,
-  focused,
-  typed,
-  flashing,
-  onFocus,
-  onType,
-  onSubmit,
-}: Props): ReactNode {
+export function NumberInput({ field, leading, active, focused, typed, flashing, send }: Props): ReactNode {
   const input = useRef<TextInput>(null);
-  const { label, caption, value, placeholder, unit, derived } = measure;
+  const { label, caption, value, placeholder, unit, derived } = field;
   useEffect(() => {
     if (focused === input.current?.isFocused()) return;
     if (focused) input.current?.focus();
     else input.current?.blur();
-  }, [focused, measure]);
+  }, [focused, field]);
+  // An input reports its whole text, and keeps an entered number until a render reaches it. So only the change is sent.
+  const texts = useRef({ typed: '', reported: '' });
+  useLayoutEffect(() => {
+    texts.current.typed = typed ?? '';
+  });
+  const change = (text: string): void => {
+    const { typed: known, reported } = texts.current;
+    const addedToReported = text.slice(0, -1) === reported && text.length > known.length;
+    texts.current = { typed: text, reported: text };
+    send(changeBetween(addedToReported ? reported : known, text));
+  };
   const shown = typed ?? value;
   const untouched = typed === undefined;
   return (
@@ -93,9 +78,9 @@ export function MeasureField({
           submitBehavior="submit"
           blurOnSubmit={false}
           maxFontSizeMultiplier={1.1}
-          onFocus={() => onFocus(label)}
-          onChangeText={(text) => onType(label, text)}
-          onSubmitEditing={onSubmit}
+          onFocus={() => send({ type: 'focus', label })}
+          onChangeText={change}
+          onSubmitEditing={() => send({ type: 'key', key: 'next' })}
           style={[
             styles.input,
             styles.number,

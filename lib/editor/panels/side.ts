@@ -1,0 +1,108 @@
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
+import { radiusRange, RISE_RANGE, setRadius, setRise } from '@/lib/drawing/edits/curve';
+import { ALLOWANCE_RANGE, setAllowance, setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
+import { clearSide, confirmSide, measureSide } from '@/lib/drawing/edits/measure';
+import type { SolvedSide } from '@/lib/drawing/shapes';
+import { isCircle, measureEverySide, POLYGON_SIDES, setPolygonSides } from '@/lib/drawing/templates';
+import { around } from '@/lib/geometry/loop';
+import { chordOf, radiusOf, riseOf } from '@/lib/geometry/span';
+import type { Piece, Segment } from '@/lib/model/piece';
+import type { Landmark } from '@/lib/parts/features';
+import { readCount } from '@/lib/units/count';
+
+import type { Editor, EditorField, EditorStep, Panel } from '../state';
+import { edit, propose, remember, select } from '../steps';
+import { chain, entering, lengthField } from '../typing';
+import { angleFields, choices, more } from './controls';
+import { allowanceLabel, flipArc, sideActions } from './side-actions';
+
+const EDGES = { Plain: 'plain', Polished: 'polished', '45° mitre': 'mitre45', Splash: 'backsplash' } as const;
+
+const editEach = (segments: Segment[], change: (sideId: string) => PieceEdit): EditorStep =>
+  edit(composeEdits(...segments.map(({ id }) => change(id))));
+
+function sizeField(piece: Piece, side: SolvedSide): EditorField {
+  const { id, measuredMm, source } = side.segment;
+  const whole = isCircle(piece) ? 'Diameter' : piece.regular ? 'Side length' : undefined;
+  const derived = measuredMm === undefined;
+  return {
+    ...lengthField(whole ?? 'Length', measuredMm ?? chordOf(side), (mm, by) =>
+      edit(whole ? measureEverySide(mm, by) : measureSide(id, mm, by)),
+    ),
+    caption: `${whole ?? `Side ${side.letter}`} · ${derived ? 'derived' : source === 'laser' ? 'laser' : 'typed'}`,
+    derived,
+    spare: {
+      label: derived ? 'Confirm' : 'Clear',
+      run: editEach(whole ? piece.segments : [side.segment], derived ? confirmSide : clearSide),
+    },
+  };
+}
+
+function arcFields(side: SolvedSide): EditorField[] {
+  const { id, radiusMm, riseMm } = side.segment;
+  const spare = { label: 'Flip', run: flipArc(side) };
+  const radius = lengthField(
+    'Radius',
+    radiusMm ?? radiusOf(side),
+    (mm) => edit(setRadius(id, mm)),
+    radiusRange(side),
+  );
+  const rise = lengthField('Rise', riseMm ?? riseOf(side), (mm) => edit(setRise(id, mm)), RISE_RANGE);
+  return [
+    { ...radius, derived: !radiusMm, spare },
+    { ...rise, derived: !riseMm, spare },
+  ];
+}
+
+function allowanceField(id: string, allowanceMm: number): EditorField {
+  const save = (mm: number): EditorStep =>
+    chain(
+      edit(setAllowance(id, mm * Math.sign(allowanceMm))),
+      remember(mm ? { [allowanceMm > 0 ? 'overhangMm' : 'fittingGapMm']: mm } : {}),
+    );
+  return {
+    ...lengthField(allowanceLabel(allowanceMm), Math.abs(allowanceMm), save, ALLOWANCE_RANGE),
+    caption: allowanceMm > 0 ? 'Over' : 'Gap',
+    spare: { label: 'Clear', run: save(0) },
+  };
+}
+
+function shapeFields(piece: Piece, side: SolvedSide): EditorField[] {
+  const { id, allowanceMm, measuredMm } = side.segment;
+  if (isCircle(piece)) return [];
+  if (side.sweep) return arcFields(side);
+  const allowance = allowanceMm ? [allowanceField(id, allowanceMm)] : undefined;
+  if (piece.regular) {
+    const enter = entering(
+      (text) => readCount(text, POLYGON_SIDES.least, POLYGON_SIDES.most),
+      (count) => propose(setPolygonSides(count, measuredMm ?? chordOf(side)), 'Change the polygon'),
+    );
+    return [{ label: 'Sides', value: String(piece.segments.length), unit: '', enter }, ...(allowance ?? [])];
+  }
+  const bend = (mm: number): EditorStep => propose(setRadius(id, mm), 'Curve the side');
+  const curve = lengthField('Radius', undefined, bend, radiusRange(side));
+  return [...angleFields(side), ...(allowance ?? [{ ...curve, caption: 'Curve', placeholder: 'None' }])];
+}
+
+/** A side's length first, then only the fields that apply to it. */
+export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark): Panel {
+  const { piece } = editor.cut;
+  const { order, edge, backsplashHeightMm } = side.segment;
+  const alike = isCircle(piece) ? piece.segments : [side.segment];
+  const saveHeight = (splashMm: number): EditorStep =>
+    chain(
+      editEach(alike, (id) => setEdge(id, edge, splashMm)),
+      remember({ splashMm }),
+    );
+  const height =
+    edge === 'backsplash' ? [lengthField('Height', backsplashHeightMm, saveHeight, SPLASH_RANGE)] : [];
+  const fields = [sizeField(piece, side), ...shapeFields(piece, side), ...height];
+  const step = (by: number): EditorStep => select({ kind: 'side', id: around(piece.segments, order, by).id });
+  return {
+    pad: { fields, next: step(1), previous: step(-1) },
+    chips: choices('Edge', EDGES, edge, (kind) =>
+      editEach(alike, (id) => setEdge(id, kind, editor.lastUsed.splashMm)),
+    ),
+    ...more('side', landmark, sideActions(editor, side, landmark)),
+  };
+}

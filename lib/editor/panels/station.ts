@@ -1,0 +1,55 @@
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
+import type { SolvedSide } from '@/lib/drawing/shapes';
+import { alongSide, endNames, sideById } from '@/lib/drawing/station';
+import type { Point } from '@/lib/geometry/point';
+import { chordOf } from '@/lib/geometry/span';
+import type { Station } from '@/lib/model/piece';
+import { ANY_DISTANCE } from '@/lib/units/length';
+
+import type { Chips, Editor, EditorField, EditorStep } from '../state';
+import { edit, select, set } from '../steps';
+import { chain, lengthField } from '../typing';
+import { choices } from './controls';
+
+/** A finger is no finer than this, and a round number is easier to check. */
+export const roundedAlong = (side: SolvedSide, at: Point): number =>
+  Math.round(Math.max(0, Math.min(chordOf(side), alongSide(side, at))) / 10) * 10;
+
+/** Makes an edit, and selects the first cut-out or seam that it adds. */
+export const addAndSelect =
+  (kind: 'cutout' | 'seam', add: PieceEdit): EditorStep =>
+  (editor) => {
+    const count = editor.cut.piece[`${kind}s`].length;
+    return chain(edit(add), (now) => select({ kind, id: now.cut.piece[`${kind}s`][count].id })(now))(editor);
+  };
+
+/** Which end of a side a distance is counted from, named as it lies on screen. */
+export function endChoices(
+  side: SolvedSide,
+  fromEnd: boolean,
+  choose: (fromEnd: boolean) => EditorStep,
+): Chips {
+  const names = endNames(side);
+  const ends = names[0] === 'left' || names[0] === 'top' ? [false, true] : [true, false];
+  const values = Object.fromEntries(ends.map((end) => [`From ${names[Number(end)]}`, end]));
+  return choices('Counted from', values, fromEnd, choose);
+}
+
+type StationEdits = { moveTo: (mm: number) => PieceEdit; countFrom: (fromEnd: boolean) => PieceEdit };
+
+/** Choosing an end just after typing the distance says where that was taken from. Otherwise nothing moves. */
+export function stationControls(
+  { cut, tool }: Editor,
+  label: string,
+  { sideId, alongMm, fromEnd }: Station,
+  { moveTo, countFrom }: StationEdits,
+): { distance: EditorField; chips: Chips } {
+  const typed = (typedMm?: number): EditorStep => set({ tool: { name: 'select', typedMm } });
+  const keepNumber = tool.name === 'select' && tool.typedMm === alongMm ? [moveTo(alongMm)] : [];
+  return {
+    distance: lengthField(label, alongMm, (mm) => chain(edit(moveTo(mm)), typed(mm)), ANY_DISTANCE),
+    chips: endChoices(sideById(cut.outline.sides, sideId), fromEnd, (end) =>
+      chain(edit(composeEdits(countFrom(end), ...keepNumber)), typed()),
+    ),
+  };
+}

@@ -1,0 +1,96 @@
+import type { PieceEdit } from '@/lib/drawing/edits/change';
+import type { Feature } from '@/lib/drawing/shapes';
+import type { Point } from '@/lib/geometry/point';
+import type { NewId, Source } from '@/lib/model/fields';
+import type { Cutout, Piece } from '@/lib/model/piece';
+import type { Project } from '@/lib/model/project';
+import type { Settings } from '@/lib/model/settings';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+
+import type { NumberField, Pad, Step, Typing } from './typing';
+
+/** The tool in hand, with what it has been given so far. */
+export type Tool = (
+  | { name: 'select'; typedMm?: number }
+  | { name: 'line' | 'arc'; start?: Point; keypad?: boolean; mm?: number; source?: Source; heading?: number }
+  | { name: 'dimension'; cornerIds: string[] }
+  | { name: 'cutout'; kind: Cutout['kind'] | 'sink-and-tap' }
+  | { name: 'legs'; legsMm?: [number, number] }
+  | { name: 'notch'; outward?: boolean; fromEnd?: boolean; sizesMm?: (number | undefined)[] }
+  | { name: 'seam' | 'delete' | 'square' }
+) & {
+  /** Before the last figure that the tool holds and has not stored. Undo goes there first. */
+  earlier?: Place;
+};
+
+export type ToolNamed<Name extends Tool['name']> = Tool & { name: Name };
+
+/** Where the user is: plain data, which Undo returns to. */
+export type Place = { tool: Tool; selected?: Feature; typing: Typing };
+
+export type EditorState = Place & {
+  pieceId: string;
+  /** The selection came from a tap, and nothing has been edited since. */
+  tapped?: boolean;
+  /** The edit that a drag would make if the finger lifted. */
+  dragged?: PieceEdit;
+  sheet?: 'piece' | 'findings' | 'more';
+  question?: {
+    title: string;
+    message?: string;
+    answers: { label: string; value: EditorStep; look?: 'filled' | 'danger' }[];
+  };
+};
+
+/** What the editor reads from the store, afresh for each event. */
+export type EditorInputs = { project: Project; lastUsed: Settings['lastUsed']; newId: NewId };
+
+/** What an event asks of the store. Each edit is one step of undo. */
+export type EditorRequests = { edits: { piece: Piece; place?: Place }[]; history?: 'undo' | 'redo' };
+
+/** What a step works on. `cut` is the piece with this event's edits in it. */
+export type Editor = EditorState & EditorInputs & EditorRequests & { cut: CutPiece };
+
+export type EditorStep = Step<Editor>;
+export type EditorField = NumberField<Editor>;
+export type Control = { label: string; run: EditorStep };
+export type Chips = { label?: string; options: (Control & { on?: boolean })[] };
+
+/** A row of a sheet. */
+export type Action<Run = EditorStep> = {
+  title: string;
+  detail?: string;
+  /** The name of a Feather icon. */
+  icon: string;
+  run: Run;
+  /** Another thing to do with the same subject, at the end of the row. */
+  instead?: { word: string; label: string; run: Run };
+};
+
+/** The controls under the canvas: a keypad, or a hint while a tool waits for a tap. */
+export type Panel = {
+  pad?: Pad<Editor>;
+  hint?: string;
+  /** One row. With a label, one of them is chosen. */
+  chips?: Chips;
+  /** A square control at the end of that row. */
+  button?: Control & { icon: string };
+  /** The rows of the More sheet. */
+  actions?: Action[];
+  /** Shown on the canvas, but not yet made. */
+  preview?: PieceEdit;
+};
+
+/** A touch on the drawing as it was shown: where, how far a finger reaches there, and what it hit. */
+export type Touch = {
+  at: Point;
+  reachMm: number;
+  pick: (wanted?: { kinds?: Feature['kind'][]; selected?: Feature }) => Feature | undefined;
+};
+
+export type ToolRules<Name extends Tool['name']> = {
+  panel: (editor: Editor, tool: ToolNamed<Name>) => Panel;
+  tap: (editor: Editor, touch: Touch, tool: ToolNamed<Name>) => EditorStep | undefined;
+  /** Stores what the tool holds, as it is put down. */
+  leave?: (editor: Editor, tool: ToolNamed<Name>) => EditorStep;
+};

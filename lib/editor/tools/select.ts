@@ -1,0 +1,83 @@
+import { moveCutout } from '@/lib/drawing/edits/cutouts';
+import { moveCorner } from '@/lib/drawing/edits/outline';
+import type { Feature } from '@/lib/drawing/shapes';
+import { snapDraggedCorner } from '@/lib/drawing/snap';
+import { sideById } from '@/lib/drawing/station';
+import { isCircle } from '@/lib/drawing/templates';
+import { sameFeature } from '@/lib/figure/editor/pick';
+import { around } from '@/lib/geometry/loop';
+import { plus, type Point } from '@/lib/geometry/point';
+import { accept } from '@/lib/model/outcome';
+
+import { cornerPanel } from '../panels/corner';
+import { cutoutPanel } from '../panels/cutout';
+import { diagonalPanel } from '../panels/diagonal';
+import { seamPanel } from '../panels/seam';
+import { sidePanel } from '../panels/side';
+import type { Editor, EditorStep, ToolRules } from '../state';
+import { propose, select, selectedIn, set } from '../steps';
+import { chain } from '../typing';
+
+export const selectTool: ToolRules<'select'> = {
+  panel: (editor) => {
+    const landmark = selectedIn(editor);
+    if (!landmark) return { hint: 'Take the Line tool to start drawing.' };
+    const { piece, outline } = editor.cut;
+    const { kind, id } = landmark.feature;
+    const withId = <T extends { id: string }>(list: T[]): T => list.find((each) => each.id === id) as T;
+    if (kind === 'cutout') return cutoutPanel(editor, withId(piece.cutouts), landmark);
+    if (kind === 'seam') return seamPanel(editor, withId(piece.seams), landmark);
+    if (kind === 'diagonal') return diagonalPanel(editor, withId(piece.diagonals).cornerIds, id);
+    const side = sideById(outline.sides, id);
+    return (kind === 'corner' && side.cornerDeg !== undefined ? cornerPanel : sidePanel)(
+      editor,
+      side,
+      landmark,
+    );
+  },
+  // Only a second tap moves on to a neighbour. A first one on what Next has selected means just that.
+  tap: ({ tapped, selected }, { pick }) => {
+    const feature = pick({ selected: tapped ? selected : undefined });
+    return feature && chain(select(feature), set({ tapped: true }));
+  },
+};
+
+/** `by` is how far the finger has come, in millimetres. */
+export type DragEvent = {
+  type: 'drag';
+  phase: 'move' | 'drop' | 'cancel';
+  feature: Feature;
+  by: Point;
+  reachMm: number;
+};
+
+/** Only the selected corner or cut-out follows a finger. From anywhere else a drag pans. */
+export const canDrag = (
+  { tool, selected, cut }: Pick<Editor, 'tool' | 'selected' | 'cut'>,
+  feature: Feature,
+): boolean =>
+  tool.name === 'select' &&
+  sameFeature(feature, selected) &&
+  (feature.kind === 'cutout' || (feature.kind === 'corner' && !isCircle(cut.piece)));
+
+export function dragSelected(
+  editor: Editor,
+  { phase, feature, by, reachMm }: DragEvent,
+): EditorStep | undefined {
+  const held = selectedIn(editor);
+  if (phase === 'cancel' || !held || !canDrag({ ...editor, selected: held.feature }, feature))
+    return undefined;
+  const { sides } = editor.cut.outline;
+  const [to, side] = [plus(held.at, by), sideById(sides, feature.id)];
+  const dragged =
+    feature.kind === 'cutout'
+      ? moveCutout(feature.id, to)
+      : moveCorner(
+          feature.id,
+          snapDraggedCorner(to, [around(sides, side.segment.order, -1).from, side.to], reachMm / 3),
+        );
+  const showWhileAsking: EditorStep = (now) => accept(now.question ? { ...now, dragged } : now);
+  return phase === 'move'
+    ? set({ dragged })
+    : chain(select(feature), propose(dragged, 'Move the corner'), showWhileAsking);
+}
