@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { tidyLibrary } from '@/lib/data/storage/library';
+import { refreshLibrary } from '@/lib/data/storage/library';
 import { startJobStore } from '@/testing/job-store';
 import { readJob } from '@/testing/jobs';
 
@@ -121,8 +121,8 @@ test('a screen that throws shows a way back, and the work is still there', async
 
 test('a project is listed again after its page of the list is damaged', async ({ page }) => {
   const job = await startJobStore(readJob('parts-kitchen'));
-  await job.dispatch(tidyLibrary());
-  const { items } = job.keeping.storage;
+  await job.dispatch(refreshLibrary());
+  const { items } = job.stored.storage;
   const pages = [...items.keys()].filter((name) => name.startsWith('rows:projects:'));
   expect(pages).toHaveLength(1);
   items.set(pages[0], '{"form');

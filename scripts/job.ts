@@ -13,8 +13,8 @@ import { replayJob } from '@/testing/replay-job';
 import type { Job } from '@/testing/replay-pieces';
 
 async function run(job: Job, out: string): Promise<object> {
-  const keeping = fakeStorageDevices();
-  const { dispatch, getState } = await startTestStore(keeping);
+  const stored = fakeStorageDevices();
+  const { dispatch, getState } = await startTestStore(stored);
   const quoted = andThen(replayJob(dispatch, job), (projectId) => dispatch(saveQuote(projectId)));
   if (!quoted.ok) return { refused: quoted.reason };
 
@@ -23,8 +23,8 @@ async function run(job: Job, out: string): Promise<object> {
   if (!packed.ok) return { refused: packed.reason };
   // The stand-in printer's "PDF" is the HTML that it was given.
   const [dxf, quote] = packed.value;
-  writeFileSync(`${out}.dxf`, await keeping.files.read(dxf.uri));
-  writeFileSync(`${out}.quote.html`, await keeping.files.read(quote.uri));
+  writeFileSync(`${out}.dxf`, await stored.files.read(dxf.uri));
+  writeFileSync(`${out}.quote.html`, await stored.files.read(quote.uri));
 
   const { lines, subtotal, tax, total } = priceQuote(quoted.value, getState());
   return {

@@ -15,7 +15,7 @@ import { startTestStore } from './test-store';
 
 export type JobStore = AppStore & {
   projectId: string;
-  keeping: FakeStorageDevices;
+  stored: FakeStorageDevices;
   sending: FakeSending;
   project: () => Project;
   priced: () => PricedQuote;
@@ -25,13 +25,13 @@ export type JobStore = AppStore & {
 
 /** The store with one job entered, its prices too, for a client named Rossi. */
 export async function startJobStore(job: Job, devices: Partial<Devices> = {}): Promise<JobStore> {
-  const [keeping, sending] = [fakeStorageDevices(), fakeSendingDevices()];
-  const store = await startTestStore({ ...keeping, ...sending, ...devices });
+  const [stored, sending] = [fakeStorageDevices(), fakeSendingDevices()];
+  const store = await startTestStore({ ...stored, ...sending, ...devices });
   const projectId = must(replayJob(store.dispatch, job, 'Rossi'));
   const project = (): Project => store.getState().projects[projectId] as Project;
   return {
     ...store,
-    ...{ projectId, keeping, sending, project },
+    ...{ projectId, stored, sending, project },
     priced: () => priceQuote(project(), store.getState()),
     amend: (fields) =>
       void must(store.dispatch(changeProject(projectId, (old) => accept({ ...old, ...fields })))),

@@ -3,7 +3,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import type { RouteProps } from '@/app/routes';
 import { IconButton } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { findClients } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 

@@ -4,7 +4,7 @@ import type { RouteProps } from '@/app/routes';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Page } from '@/components/ui/page';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { findProjects } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 

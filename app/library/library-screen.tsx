@@ -7,10 +7,10 @@ import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { tidyLibrary } from '@/lib/data/storage/library';
+import { refreshLibrary } from '@/lib/data/storage/library';
 import { findClients, findProjects } from '@/lib/data/library/search';
 
 import { ClientEntry, NoClients, NoMatch, ProjectEntry } from './entries';
@@ -96,7 +96,7 @@ export function LibraryScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query.trim());
-  useFocusEffect(useCallback(() => void dispatch(tidyLibrary()), [dispatch]));
+  useFocusEffect(useCallback(() => void dispatch(refreshLibrary()), [dispatch]));
   return (
     <Page
       home

@@ -10,7 +10,7 @@ import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useDraft } from '@/components/records/use-draft';
 import { TextBox } from '@/components/ui/text-box';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { saveClient } from '@/lib/data/library/clients';

@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { WizardStep } from '@/app/routes';
 import { Tap } from '@/components/ui/tap';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 
-import { STEPS } from './steps';
+export const STEPS: { step: WizardStep; title: string; tab: string }[] = [
+  { step: 'info', title: 'Project info', tab: 'Info' },
+  { step: 'pieces', title: 'Pieces', tab: 'Pieces' },
+  { step: 'photos', title: 'Photos', tab: 'Photos' },
+  { step: 'slab', title: 'Slab layout', tab: 'Slab' },
+  { step: 'review', title: 'Review', tab: 'Review' },
+];
+
+type Props = { current: number; onStep: (index: number) => void };
 
 /** Shows how far the wizard has come, and jumps to any step. */
-export function StepTabs({
-  current,
-  onStep,
-}: {
-  current: number;
-  onStep: (index: number) => void;
-}): ReactNode {
+export function StepTabs({ current, onStep }: Props): ReactNode {
   return (
     <View role="tablist" aria-label="Steps" style={styles.tabs}>
       {STEPS.map(({ tab }, index) => (

@@ -9,8 +9,7 @@ import { Words } from '@/components/ui/words';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 
-import { StepTabs } from './step-tabs';
-import { STEPS } from './steps';
+import { STEPS, StepTabs } from './step-tabs';
 
 export type StepProps = { project: Project; client: Client };
 

@@ -12,7 +12,7 @@ import { Page } from '@/components/ui/page';
 import { useQuestions } from '@/components/sheets/questions';
 import { SavingBox, type Committer } from '@/components/ui/saving-box';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { EMAIL_INPUT } from '@/components/ui/text-inputs';
+import { EMAIL_INPUT } from '@/components/ui/text-box';
 import { WithProject } from '@/components/records/with-project';
 import { FaultText } from '@/components/ui/words';
 import { space } from '@/constants/theme';

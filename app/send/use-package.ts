@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '@/components/records/store-hooks';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { offeredItems, type Item, type OfferedItem } from '@/lib/data/sending/items';
 import { createPacker, type Packed, type Packer } from '@/lib/data/sending/packer';
 import type { Recipient } from '@/lib/model/delivery';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/sheets/sheet';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { FaultText, Words } from '@/components/ui/words';
 import { findClients, findProjects } from '@/lib/data/library/search';
 import type { Filing } from '@/lib/data/sketch/sketching';

@@ -12,7 +12,7 @@ import { PhotoSourceButtons } from '@/components/records/photo-source-buttons';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { StoredImage } from '@/components/records/stored-image';
 import { useDeleting } from '@/components/records/use-deleting';
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import type { PhotoSource } from '@/lib/data/storage/devices';

@@ -1,4 +1,4 @@
-import { useRows } from '@/components/records/use-rows';
+import { useRows } from '@/components/records/use-record';
 import type { Filing } from '@/lib/data/sketch/sketching';
 
 /** Says in words where a sketch is filed. Nothing while the lists are being read. */

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { tidyLibrary } from '@/lib/data/storage/library';
+import { refreshLibrary } from '@/lib/data/storage/library';
 import type { Single } from '@/lib/data/storage/slice';
 import { startAfresh } from '@/lib/data/storage/start';
 
@@ -20,13 +20,13 @@ export function SaveWatch(): ReactNode {
 
   // Leaving the app may be the last chance to save, and coming back to it may follow making room.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void dispatch(tidyLibrary()));
+    const subscription = AppState.addEventListener('change', () => void dispatch(refreshLibrary()));
     return () => subscription.remove();
   }, [dispatch]);
 
   useEffect(() => {
     if (!saveFailed) return;
-    const timer = setInterval(() => void dispatch(tidyLibrary()), RETRY_MS);
+    const timer = setInterval(() => void dispatch(refreshLibrary()), RETRY_MS);
     return () => clearInterval(timer);
   }, [dispatch, saveFailed]);
 
@@ -41,7 +41,7 @@ export function SaveWatch(): ReactNode {
       <Banner
         fault
         text="Not saved. The device may be full: free some space, and do not close the app."
-        action={{ label: 'Try again', onPress: () => void dispatch(tidyLibrary()) }}
+        action={{ label: 'Try again', onPress: () => void dispatch(refreshLibrary()) }}
       />
     );
   return (

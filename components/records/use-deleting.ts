@@ -1,4 +1,4 @@
-import { deleteRecord } from '@/lib/data/storage/deleting';
+import { deleteRecord } from '@/lib/data/storage/library';
 import { RECORD_KINDS, type Collection } from '@/lib/data/storage/records';
 import { oneLine } from '@/lib/units/text';
 

@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 
-import { openRecord } from '@/lib/data/storage/library';
+import { listFault, listRows, openRecord } from '@/lib/data/storage/library';
 import type { Collection, Records } from '@/lib/data/storage/records';
+import type { RowLists } from '@/lib/data/storage/rows';
 
 import { useAppDispatch, useAppSelector } from './store-hooks';
 
@@ -21,4 +23,16 @@ export function useRecord<C extends Collection>(collection: C, id: string | unde
     });
   }, [dispatch, collection, wanted]);
   return { record, fault, retry: () => setFailure(undefined) };
+}
+
+/**
+ * A collection's rows, refreshed whenever the screen comes into view. `rows` is undefined until they are read,
+ * and `fault` says why some may be missing. Projects and sketches come newest first.
+ */
+export function useRows<C extends Collection>(collection: C): { rows?: RowLists[C]; fault?: string } {
+  const dispatch = useAppDispatch();
+  useFocusEffect(useCallback(() => void dispatch(listRows(collection)), [dispatch, collection]));
+  const rows = useAppSelector((state) => state.library.rows?.[collection]);
+  const fault = useAppSelector((state) => listFault(state, collection));
+  return { rows, fault };
 }

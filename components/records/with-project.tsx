@@ -4,8 +4,7 @@ import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 
 import { Unopened } from './unopened';
-import { useRecord } from './use-record';
-import { useRows } from './use-rows';
+import { useRecord, useRows } from './use-record';
 
 type Show = (project: Project, client: Client) => ReactNode;
 

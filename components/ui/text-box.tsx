@@ -39,3 +39,9 @@ const styles = StyleSheet.create({
   tall: { minHeight: 96, textAlignVertical: 'top' },
   wrong: { borderColor: tint.fault },
 });
+
+export const EMAIL_INPUT = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const satisfies TextInputProps;

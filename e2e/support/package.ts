@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
 
-import { tidyLibrary } from '@/lib/data/storage/library';
+import { refreshLibrary } from '@/lib/data/storage/library';
 import type { JobStore } from '@/testing/job-store';
 
 import { plantDocuments } from './stored';
@@ -10,8 +10,8 @@ import { field, openTab, tap } from './touch';
 
 /** Opens, in the browser, a job that was entered through the store. */
 export async function openJob(page: Page, job: JobStore) {
-  await job.dispatch(tidyLibrary());
-  await plantDocuments(page, job.keeping.storage.items);
+  await job.dispatch(refreshLibrary());
+  await plantDocuments(page, job.stored.storage.items);
   await page.goto('/');
   await page.getByRole('button', { name: job.project().title }).tap();
 }

@@ -12,7 +12,7 @@ import { cutList } from '@/lib/parts/cut-list';
 import { overrideQuantity } from '@/lib/quote/edits';
 import { priceQuote } from '@/lib/quote/price-quote';
 import { must } from '@/testing/jobs';
-import { wholeContents } from '@/testing/kept-library';
+import { wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
 
 import { saveClient } from './library/clients';
@@ -25,8 +25,7 @@ import { stepHistory } from './project/undo';
 import { deleteWorkingType, saveWorkingType } from './quote/price-list';
 import { editQuote, markAccepted, saveQuote } from './quote/quoting';
 import { recordDelivery } from './sending/deliveries';
-import { deleteRecord } from './storage/deleting';
-import { flushSaves, listRows } from './storage/library';
+import { deleteRecord, flushSaves, listRows } from './storage/library';
 
 type Step = (phone: Phone, project: Project, dice: number) => unknown;
 
@@ -78,7 +77,7 @@ const QUOTING: Record<string, Step> = {
   },
 };
 
-const KEEPING: Record<string, Step> = {
+const FILING: Record<string, Step> = {
   title: ({ dispatch }, { id }, dice) => dispatch(changeProject(id, setTitle(`Job ${dice}`))),
   note: ({ dispatch }, { id, pieces }, dice) =>
     dispatch(notePiece(id, one(pieces, dice)?.id ?? '', `${dice}`)),
@@ -96,7 +95,7 @@ const KEEPING: Record<string, Step> = {
   restart,
 };
 
-const STEPS = { ...DRAWING, ...QUOTING, ...KEEPING };
+const STEPS = { ...DRAWING, ...QUOTING, ...FILING };
 
 function startJob(phone: Phone) {
   return phone.addProject(must(phone.dispatch(saveClient({ name: 'Rossi' }))).id, 'Job');

@@ -1,5 +1,5 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import type { Phone } from '@/testing/phone';
 
 import { flushSaves } from '../storage/library';

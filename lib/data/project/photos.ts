@@ -6,10 +6,9 @@ import { readText } from '@/lib/units/text';
 
 import { changeProject } from './change-project';
 import type { PhotoSource, PickedPhoto } from '../storage/devices';
-import { pickPhotos, storePhoto } from '../storage/import-photos';
-import { flushSaves, openRecord, tidyLibrary } from '../storage/library';
+import { dropFile, pickPhotos, storePhoto } from '../storage/files';
+import { openRecord, refreshLibrary } from '../storage/library';
 import { overLimit } from '../storage/limits';
-import { noteLoose } from '../storage/loose-files';
 import { ownerOf, projectFolder } from '../storage/records';
 import { saveSketch } from '../sketch/sketches';
 import type { Thunk } from '../store';
@@ -69,15 +68,11 @@ export const movePhoto = (projectId: string, photoId: string, by: 1 | -1): Thunk
     return moved;
   });
 
-/** The file goes only once the stored project no longer names it. */
-export const deletePhoto =
-  ({ projectId, id, uri }: Photo): Thunk<Promise<Outcome<Project>>> =>
-  async (dispatch, _, { files }) => {
-    await dispatch(noteLoose(uri));
-    const changed = dispatch(changePhotos(projectId, (photos) => photos.filter((photo) => photo.id !== id)));
-    if (changed.ok && (await dispatch(flushSaves()))) await Promise.allSettled([files.remove(uri)]);
-    return changed;
-  };
+export const deletePhoto = ({ projectId, id, uri }: Photo): Thunk<Promise<Outcome<Project>>> =>
+  dropFile(
+    uri,
+    changePhotos(projectId, (photos) => photos.filter((photo) => photo.id !== id)),
+  );
 
 /** Files a photo that was taken while Android had shut the app down: in its project, or as a new sketch. */
 export const recoverCameraPhoto =
@@ -95,5 +90,5 @@ export const recoverCameraPhoto =
         dispatch(saveSketch({ id, photoUri: uri, ...size, strokes: [], createdAt: now().toISOString() })),
       );
     }
-    await dispatch(tidyLibrary());
+    await dispatch(refreshLibrary());
   };

@@ -6,9 +6,7 @@ import type { Part } from '@/lib/parts/part';
 import { calibrationOf, type Survey } from '@/lib/slab/calibration';
 
 import type { PhotoSource } from '../storage/devices';
-import { importPhoto } from '../storage/import-photos';
-import { flushSaves } from '../storage/library';
-import { noteLoose } from '../storage/loose-files';
+import { dropFile, importPhoto } from '../storage/files';
 import { projectFolder } from '../storage/records';
 import type { Thunk } from '../store';
 import { changeProject } from './change-project';
@@ -65,22 +63,14 @@ export const placePart = (part: Part, placement: Placement): Thunk<Outcome<Proje
 export const liftPart = (part: Part): Thunk<Outcome<Project>> =>
   changePieceOf(part, (piece) => without(piece, (key) => key === part.key));
 
-/** The file goes only once the stored project no longer names it; failing that, it goes at the next start. */
-export const deleteSlab =
-  ({ projectId, id, photoUri }: SlabPhoto): Thunk<Promise<Outcome<Project>>> =>
-  async (dispatch, _, { files }) => {
-    await dispatch(noteLoose(photoUri));
-    const changed = dispatch(
-      changeProject(projectId, (project) =>
-        accept({
-          ...project,
-          slabPhotos: project.slabPhotos.filter((slab) => slab.id !== id),
-          pieces: project.pieces.map((piece) =>
-            without(piece, (_key, { slabPhotoId }) => slabPhotoId === id),
-          ),
-        }),
-      ),
-    );
-    if (changed.ok && (await dispatch(flushSaves()))) await Promise.allSettled([files.remove(photoUri)]);
-    return changed;
-  };
+export const deleteSlab = ({ projectId, id, photoUri }: SlabPhoto): Thunk<Promise<Outcome<Project>>> =>
+  dropFile(
+    photoUri,
+    changeProject(projectId, (project) =>
+      accept({
+        ...project,
+        slabPhotos: project.slabPhotos.filter((slab) => slab.id !== id),
+        pieces: project.pieces.map((piece) => without(piece, (_key, { slabPhotoId }) => slabPhotoId === id)),
+      }),
+    ),
+  );

@@ -5,7 +5,7 @@ import type { Quote } from '@/lib/model/quote';
 
 import { changeProject } from '../project/change-project';
 import { flushSaves } from '../storage/library';
-import { noteLoose } from '../storage/loose-files';
+import { markPending } from '../storage/files';
 import { projectFolder } from '../storage/records';
 import type { Thunk } from '../store';
 import { attempt } from './outbox';
@@ -28,7 +28,7 @@ export const recordDelivery =
   (projectId: string, sent: Omit<Delivery, 'sentAt'>, sentQuote?: Quote): Thunk<Promise<Outcome<unknown>>> =>
   async (dispatch, _, { files, newId, now }) => {
     const folder = `${projectFolder(projectId)}/sent/${newId()}`;
-    await dispatch(noteLoose(folder));
+    await dispatch(markPending(folder));
     const copies = await attempt('The package was sent, but its files could not be kept here.', async () => {
       const kept: PackedFile[] = [];
       for (const file of sent.files) {

@@ -26,13 +26,13 @@ const USUAL_FILES = [
 
 async function start(devices = {}) {
   const job = await startSendJob(devices);
-  const { dispatch, getState, project, projectId, keeping, sending } = job;
+  const { dispatch, getState, project, projectId, stored, sending } = job;
   const island = () => project().pieces[1];
   return {
     ...job,
     client: () => getState().clients[project().clientId],
     editIsland: (edit) => must(dispatch(editPiece(projectId, island().id, edit(island().segments[0].id)))),
-    read: (uri: string) => keeping.files.items.get(uri.replace(keeping.files.root, '')),
+    read: (uri: string) => stored.files.items.get(uri.replace(stored.files.root, '')),
     attached: () => sending.mailed.at(-1).attachments.map((uri) => uri.split('/').pop()),
     expectNothingSent() {
       expect([sending.mailed, sending.shared, project().deliveries]).toEqual([[], [], []]);
@@ -70,7 +70,7 @@ test('production gets the usual files and a cut list, and the project keeps what
 });
 
 test('every sending is kept, and an accepted project stays accepted', async () => {
-  const { send, dispatch, projectId, project, client, keeping, getState, sending } = await start();
+  const { send, dispatch, projectId, project, client, stored, getState, sending } = await start();
   expect((await send({ recipient: 'client' })).reason).toMatch(/address/);
   expect(dispatch(rememberAddress(client(), 'client', 'rossi@example.com\nBcc: x@example.com')).ok).toBe(
     false,
@@ -92,7 +92,7 @@ test('every sending is kept, and an accepted project stays accepted', async () =
     'cnc@example.com',
     'rossi@example.com',
   ]);
-  expect([...keeping.files.items.keys()].filter((path) => path.includes('/sent/'))).toHaveLength(7);
+  expect([...stored.files.items.keys()].filter((path) => path.includes('/sent/'))).toHaveLength(7);
 });
 
 test('the client gets nothing meant for production, even from files already made for it', async () => {
@@ -165,8 +165,8 @@ test('photos sent alone leave the kept DXF, the changed drawing and the status a
 });
 
 test('a missing photo stops the whole package and is named', async () => {
-  const { send, keeping, project, expectNothingSent } = await start();
-  keeping.files.items.delete(project().photos[1].uri);
+  const { send, stored, project, expectNothingSent } = await start();
+  stored.files.items.delete(project().photos[1].uri);
   expect((await send()).reason).toMatch(/Photo 2 is missing/);
   expectNothingSent();
 });
@@ -189,12 +189,12 @@ test('a double tap sends once', async () => {
 });
 
 test('files are made once, and again if the system has emptied the cache', async () => {
-  const { send, sending, keeping, read, dispatch } = await start();
+  const { send, sending, stored, read, dispatch } = await start();
   await send({ items: ['photo-list'] });
   dispatch(settingsChanged({ productionEmail: 'cnc@example.com' }));
   await send({ items: ['photo-list'] });
   expect(sending.printed).toHaveLength(1);
-  await keeping.files.remove('cache');
+  await stored.files.remove('cache');
   await send({ items: ['photo-list'] });
   expect(read(sending.mailed[2].attachments[0]).length).toBeGreaterThan(0);
 });
@@ -208,7 +208,7 @@ test('a package over 14 MB asks before it is mailed', async () => {
 test('a package that went is noted even when there is no room for its copies', async () => {
   const job = await start({
     composeMail: async () => {
-      job.keeping.disk.full = true;
+      job.stored.disk.full = true;
       return 'sent';
     },
   });

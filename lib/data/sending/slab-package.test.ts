@@ -25,7 +25,7 @@ async function laidOut(slabX: number) {
 }
 
 test('a slab with parts on it goes as a DXF and a picture, beside a sketch', async () => {
-  const { send, asked, project, keeping, sending, slab, dispatch, projectId } = await laidOut(1600);
+  const { send, asked, project, stored, sending, slab, dispatch, projectId } = await laidOut(1600);
   const sketch = must(await dispatch(startSketch('library')))!;
   must(dispatch(saveSketch({ ...sketch, projectId })));
   must(await send({ items: ['slab-dxf', 'slab-png', 'sketches'] }));
@@ -34,7 +34,7 @@ test('a slab with parts on it goes as a DXF and a picture, beside a sketch', asy
     [],
     ['Slab-2-mm.dxf', 'Slab-2.png', 'Sketch-1.png'],
   ]);
-  expect(Object.keys(readDxf(strFromU8(await keeping.files.read(files[0].uri))))).toEqual([
+  expect(Object.keys(readDxf(strFromU8(await stored.files.read(files[0].uri))))).toEqual([
     'SLAB',
     'P01_WORKTOP',
   ]);

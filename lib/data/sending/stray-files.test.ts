@@ -1,8 +1,8 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import type { Phone } from '@/testing/phone';
 
-import { tidyLibrary } from '../storage/library';
+import { refreshLibrary } from '../storage/library';
 import { addSlab, deleteSlab } from '../project/slabs';
 import { recordDelivery } from './deliveries';
 
@@ -15,7 +15,7 @@ const CASES: Record<
     const slab = must(await dispatch(addSlab(projectId, 'library')))!;
     return (restarted) => restarted.dispatch(deleteSlab(slab));
   },
-  async 'keeping the files that were sent'(phone, projectId) {
+  async 'stored the files that were sent'(phone, projectId) {
     const files = ['a.dxf', 'b.pdf'].map((name) => ({ name, uri: `cache/${name}`, bytes: 1 }));
     for (const { uri } of files) await phone.devices.files.write(uri, Uint8Array.of(1));
     const record = ({ dispatch }: Phone) =>
@@ -30,7 +30,7 @@ test.each(Object.keys(CASES))('killed at every write of %s, no file is stray or 
   for (let writes = 0; !finished; writes++) {
     const { phone, kitchen } = await phoneInUse();
     const work = await CASES[name](phone, kitchen);
-    await phone.dispatch(tidyLibrary());
+    await phone.dispatch(refreshLibrary());
     // A restart forgets the files that the set-up noted as loose.
     await wholeContents(await phone.start());
     const { disk } = phone.devices;

@@ -17,20 +17,20 @@ function valueOf<T>(outcome: Outcome<T>): NonNullable<T> {
 }
 
 async function labelledSketch() {
-  const [keeping, sending] = [fakeStorageDevices(), fakeSendingDevices()];
-  const { dispatch, getState } = await startTestStore({ ...keeping, ...sending });
+  const [stored, sending] = [fakeStorageDevices(), fakeSendingDevices()];
+  const { dispatch, getState } = await startTestStore({ ...stored, ...sending });
   const client = valueOf(dispatch(saveClient({ name: 'Rossi' })));
   const { id } = valueOf(await dispatch(startSketch('camera')));
   dispatch(changeStrokes(id, (sketch) => addStroke(sketch, straight(10, 10, 900, 10).points, 1)));
   dispatch(changeStrokes(id, (sketch) => labelStroke(sketch, 0, '850', 'laser')));
-  return { keeping, sending, dispatch, getState, client, id };
+  return { stored, sending, dispatch, getState, client, id };
 }
 
 test('lines, labels and filing are there after a restart', async () => {
-  const { keeping, dispatch, client, id } = await labelledSketch();
+  const { stored, dispatch, client, id } = await labelledSketch();
   dispatch(fileSketch(id, { clientId: client.id }));
   await dispatch(flushSaves());
-  const restarted = await startTestStore(keeping);
+  const restarted = await startTestStore(stored);
   expect(valueOf(await restarted.dispatch(openSketch(id)))).toMatchObject({
     clientId: client.id,
     strokes: [{ ...straight(10, 10, 900, 10, '850'), source: 'laser' }],

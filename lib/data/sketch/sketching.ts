@@ -8,7 +8,7 @@ import type { Sketch } from '@/lib/model/sketch';
 
 import { addPiece } from '../project/pieces';
 import type { PhotoSource } from '../storage/devices';
-import { importPhoto } from '../storage/import-photos';
+import { importPhoto } from '../storage/files';
 import { openRecord } from '../storage/library';
 import { sketchFolder } from '../storage/records';
 import { createProject } from '../project/projects';

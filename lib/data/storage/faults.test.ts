@@ -1,5 +1,5 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
 
 import { changeProject } from '../project/change-project';
@@ -9,8 +9,15 @@ import { setTitle } from '../project/project-info';
 import { createProject } from '../project/projects';
 import { saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
-import { deleteRecord } from './deleting';
-import { flushSaves, listRows, locateFile, openRecord, takeQuoteNumber, tidyLibrary } from './library';
+import {
+  deleteRecord,
+  flushSaves,
+  listRows,
+  locateFile,
+  openRecord,
+  refreshLibrary,
+  takeQuoteNumber,
+} from './library';
 import { FORMAT } from './migrations/chain';
 import { openLibrary, startAfresh } from './start';
 
@@ -24,7 +31,7 @@ describe('a full disk', () => {
     phone.devices.disk.full = true;
     must(phone.dispatch(changeProject(kitchen, setTitle('Island'))));
     must(phone.dispatch(createProject(weber)));
-    expect(await phone.dispatch(tidyLibrary())).toBe(false);
+    expect(await phone.dispatch(refreshLibrary())).toBe(false);
     expect(library(phone).saveFailed).toBe(true);
     expect(library(phone).summary.recent.map(({ title }) => title)).toEqual([
       'Kitchen top',
@@ -47,7 +54,7 @@ describe('a full disk', () => {
     expect(await phone.dispatch(addPhotos(kitchen, 'camera'))).toEqual(refusal('Free some space'));
     expect(await phone.dispatch(deleteRecord('clients', rossi))).toEqual(refusal('Nothing was deleted'));
     phone.devices.disk.full = false;
-    await phone.dispatch(tidyLibrary());
+    await phone.dispatch(refreshLibrary());
     expect(await wholeContents(await phone.start())).toEqual(before);
   });
 });
@@ -199,7 +206,7 @@ test('an edit made while another is being written is saved too, with no call to 
   const phone = await new Phone().start();
   const { id } = must(phone.dispatch(createProject(must(phone.dispatch(saveClient({ name: 'Rossi' }))).id)));
   for (let ticks = 0; ticks < 60; ticks++) {
-    void phone.dispatch(tidyLibrary());
+    void phone.dispatch(refreshLibrary());
     for (let tick = 0; tick < ticks * 3; tick++) await Promise.resolve();
     must(phone.dispatch(changeProject(id, setTitle(`Edit ${ticks}`))));
     jest.runAllTimers();

@@ -7,7 +7,7 @@ import { priceQuote } from '@/lib/quote/price-quote';
 import library from '@/testing/fixtures/library-format-1.json';
 import notched from '@/testing/fixtures/notched-piece-format-1.json';
 import { edited } from '@/testing/jobs';
-import { wholeContents } from '@/testing/kept-library';
+import { wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
 
 import { takeQuoteNumber } from './library';

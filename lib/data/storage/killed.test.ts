@@ -1,6 +1,6 @@
 import { accept } from '@/lib/model/outcome';
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents, type Contents, type Ids } from '@/testing/kept-library';
+import { phoneInUse, wholeContents, type Contents, type Ids } from '@/testing/stored-library';
 import type { Phone } from '@/testing/phone';
 
 import { changeProject } from '../project/change-project';
@@ -9,8 +9,7 @@ import { addPhotos, deletePhoto } from '../project/photos';
 import { createProject } from '../project/projects';
 import { saveQuote } from '../quote/quoting';
 import { startSketch } from '../sketch/sketching';
-import { deleteRecord } from './deleting';
-import { takeQuoteNumber, tidyLibrary } from './library';
+import { deleteRecord, refreshLibrary, takeQuoteNumber } from './library';
 
 type Work = (phone: Phone, ids: Ids) => unknown;
 
@@ -22,7 +21,7 @@ async function killAtEveryWrite(work: Work, after?: (phone: Phone, found: Conten
     const { disk } = phone.devices;
     disk.writesLeft = writes;
     await work(phone, ids);
-    await phone.dispatch(tidyLibrary());
+    await phone.dispatch(refreshLibrary());
     const finished = disk.writesLeft > 0;
     found.push(await wholeContents(await phone.start()));
     after?.(phone, found[writes]);

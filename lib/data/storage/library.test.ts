@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { must, piecesOfJob } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/kept-library';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
 import { startTestStore } from '@/testing/test-store';
 
@@ -11,8 +11,7 @@ import { saveClient } from '../library/clients';
 import { setTitle } from '../project/project-info';
 import { createProject } from '../project/projects';
 import { saveSketch } from '../sketch/sketches';
-import { deleteRecord } from './deleting';
-import { flushSaves, takeQuoteNumber, tidyLibrary } from './library';
+import { deleteRecord, flushSaves, refreshLibrary, takeQuoteNumber } from './library';
 
 const times = <T>(count: number, item: T): T[] => Array.from({ length: count }, () => item);
 
@@ -40,7 +39,7 @@ test('the first edit marks the head, further ones write only their document, and
     await phone.dispatch(flushSaves());
   }
   expect(written.splice(0).map(({ key }) => key)).toEqual(['head', ...times(3, `project:${kitchen}`)]);
-  await phone.dispatch(tidyLibrary());
+  await phone.dispatch(refreshLibrary());
   expect(written.map(({ key }) => key.split(':')[0])).toEqual(['head', 'rows', 'head']);
   expect(Math.min(...[...phone.devices.storage.items.values()].map(({ length }) => length))).toBe(1025);
 });
@@ -123,7 +122,7 @@ describe('limits', () => {
     const client = must(phone.dispatch(saveClient({ name: 'Rossi' })));
     for (let count = 1; count <= LIMITS.projects; count++) {
       must(phone.dispatch(createProject(client.id)));
-      if (count % 100 === 0) await phone.dispatch(tidyLibrary()).then(() => phone.start());
+      if (count % 100 === 0) await phone.dispatch(refreshLibrary()).then(() => phone.start());
     }
     expect(phone.dispatch(createProject(client.id))).toEqual({
       ok: false,

@@ -2,7 +2,7 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { AppState, Thunk } from '../store';
 import { explainFault } from './documents';
-import type { Collection, Records } from './records';
+import type { Collection, RecordRef, Records } from './records';
 import type { RowLists } from './rows';
 
 /** Resolves once every change so far is stored, or to false if one could not be. */
@@ -12,7 +12,7 @@ export const flushSaves =
     repository.save();
 
 /** Saves, and brings the counts, recent projects and lists up to date. It reads nothing if nothing has changed. */
-export const tidyLibrary =
+export const refreshLibrary =
   (): Thunk<Promise<boolean>> =>
   async (_, __, { repository }) => {
     const saved = await repository.save();
@@ -54,3 +54,33 @@ export const takeQuoteNumber =
     repository.amendManifest({ quoteCounter: { ...repository.manifest.quoteCounter, [year]: serial } });
     return `${year}-${String(serial).padStart(3, '0')}`;
   };
+
+const DEPENDANTS: Record<Collection, Collection[]> = {
+  clients: ['projects', 'sketches'],
+  projects: ['sketches'],
+  sketches: [],
+};
+
+function withDependants(ref: RecordRef, rows: RowLists): RecordRef[] {
+  const projects = rows.projects.filter(({ clientId }) => clientId === ref.id);
+  const owners = new Set<string | undefined>([ref.id, ...projects.map(({ id }) => id)]);
+  const sketches = rows.sketches.filter(
+    ({ clientId, projectId }) => owners.has(clientId) || owners.has(projectId),
+  );
+  return [
+    ref,
+    ...projects.map(({ id }): RecordRef => ({ collection: 'projects', id })),
+    ...sketches.map(({ id }): RecordRef => ({ collection: 'sketches', id })),
+  ];
+}
+
+/** Deletes a record with its files, and a client's or a project's own records with theirs. */
+export const deleteRecord =
+  (collection: Collection, id: string): Thunk<Promise<Outcome<undefined>>> =>
+  (_, getState, { repository }) =>
+    repository.delete((rows) => {
+      const fault = DEPENDANTS[collection].map((list) => listFault(getState(), list)).find(Boolean);
+      return fault
+        ? refuse(`Nothing was deleted. ${fault}`)
+        : accept(withDependants({ collection, id }, rows));
+    });

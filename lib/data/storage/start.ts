@@ -11,8 +11,8 @@ import type { Thunk } from '../store';
 import type { ReadFault, Reading } from './documents';
 import { draftsRead, draftsSchema } from './drafts';
 import { FRESH_MANIFEST, MANIFEST_KEY, manifestSchema } from './manifest';
-import { tidyLibrary } from './library';
-import { sweepLoose } from './loose-files';
+import { refreshLibrary } from './library';
+import { removeStrayFiles } from './files';
 import { libraryChanged, type Single } from './slice';
 
 /** A mail app on Android holds only a link to an attachment, so an export has to outlive its sending. */
@@ -57,9 +57,9 @@ const catchUp =
       const drafts = await repository.documents.read('drafts', draftsSchema);
       if (drafts.ok && Object.keys(drafts.value).length > 0) dispatch(draftsRead(drafts.value));
     }
-    await dispatch(tidyLibrary());
+    await dispatch(refreshLibrary());
     await dispatch(recoverCameraPhoto());
-    await dispatch(sweepLoose(pendingFiles));
+    await dispatch(removeStrayFiles(pendingFiles));
     // A cache that cannot be swept today is swept another day.
     await Promise.allSettled([files.sweepCache(new Date(now().getTime() - EXPORT_LIFE_MS))]);
   };

@@ -3,9 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { saveClient } from '@/lib/data/library/clients';
-import { deleteRecord } from '@/lib/data/storage/deleting';
+import { deleteRecord, flushSaves, openRecord } from '@/lib/data/storage/library';
 import { CAMERA_REFUSED } from '@/lib/data/storage/devices';
-import { flushSaves, openRecord } from '@/lib/data/storage/library';
 import { addPhotos } from '@/lib/data/project/photos';
 import { createProject } from '@/lib/data/project/projects';
 import type { FakeStorage } from '@/testing/fake-storage';

@@ -1,9 +1,9 @@
 import { isCalibrated } from '@/lib/model/slab';
 import { priceQuote, quoteName } from '@/lib/quote/price-quote';
 import { layoutOf } from '@/lib/slab/layout';
-import { stonesOf } from '@/lib/slab/slab-stones';
+import { partsOf } from '@/lib/parts/cut-list';
 import libraries from '@/testing/fixtures/libraries-format-1.json';
-import { wholeContents, type Contents } from '@/testing/kept-library';
+import { wholeContents, type Contents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
 
 import { changeProject } from '../../project/change-project';
@@ -61,7 +61,7 @@ describe.each(libraries)('$name, in format 1', ({ documents, files, shown, nextQ
       expect(project.quote?.acceptedAt).toBe(old.quote?.acceptedAt);
 
       const laid = project.slabPhotos.map((slab) =>
-        isCalibrated(slab) ? layoutOf(stonesOf(project), slab) : [],
+        isCalibrated(slab) ? layoutOf(partsOf(project), slab) : [],
       );
       expect(laid).toMatchObject(slabs.map((parts) => parts.map(({ number, key }) => ({ number, key }))));
       for (const [index, { x, y, width, height }] of slabs.flat().entries()) {

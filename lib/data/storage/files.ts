@@ -2,7 +2,7 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Thunk } from '../store';
 import type { PhotoSource, PickedPhoto } from './devices';
-import { noteLoose } from './loose-files';
+import { keyOf, ownerOf } from './records';
 
 const LONG_SIDE_PX = 2048;
 
@@ -28,7 +28,7 @@ export const storePhoto =
     const jpeg = await photos.encode(source, LONG_SIDE_PX).catch(() => undefined);
     if (!jpeg) return refuse('That file could not be read as a photo. Choose a JPEG or PNG.');
     const uri = `${folder}/${newId()}.jpg`;
-    await dispatch(noteLoose(uri));
+    await dispatch(markPending(uri));
     try {
       await files.write(uri, jpeg.bytes);
     } catch {
@@ -45,4 +45,42 @@ export const importPhoto =
     const picked = await dispatch(pickPhotos(source, folder, 1));
     const photo = picked.ok ? picked.value.at(0) : undefined;
     return photo ? dispatch(storePhoto(photo, folder)) : andThen(picked, () => accept(undefined));
+  };
+
+/** Goes before a file is written for a record, or dropped from one: a stop in between then leaves no stray file. */
+export const markPending =
+  (path: string): Thunk<Promise<boolean>> =>
+  (_, __, { repository }) => {
+    repository.amendManifest({ pendingFiles: [...repository.manifest.pendingFiles, path] });
+    return repository.save();
+  };
+
+/** Drops a file from its record. The file goes once that is stored; failing that, at the next start. */
+export const dropFile =
+  <T>(path: string, change: Thunk<Outcome<T>>): Thunk<Promise<Outcome<T>>> =>
+  async (dispatch, _, { repository, files }) => {
+    await dispatch(markPending(path));
+    const changed = dispatch(change);
+    if (changed.ok && (await repository.save())) await Promise.allSettled([files.remove(path)]);
+    return changed;
+  };
+
+/** Removes those of an earlier run's pending files that their record does not name. When in doubt, a file stays. */
+export const removeStrayFiles =
+  (paths: string[]): Thunk<Promise<void>> =>
+  async (_, getState, { repository, files }) => {
+    if (paths.length === 0) return;
+    for (const path of paths) {
+      const owner = ownerOf(path);
+      if (!owner) continue;
+      const opened = await repository.open(owner.collection, owner.id);
+      const stray = opened.ok
+        ? !JSON.stringify(opened.value).includes(path)
+        : getState().library.recordFaults[keyOf(owner)] === 'missing';
+      if (stray) await Promise.allSettled([files.remove(path)]);
+    }
+    repository.amendManifest({
+      pendingFiles: repository.manifest.pendingFiles.filter((path) => !paths.includes(path)),
+    });
+    await repository.save();
   };

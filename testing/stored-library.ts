@@ -1,5 +1,5 @@
 import { saveClient } from '@/lib/data/library/clients';
-import { listRows, openRecord, tidyLibrary } from '@/lib/data/storage/library';
+import { listRows, openRecord, refreshLibrary } from '@/lib/data/storage/library';
 import { COLLECTIONS, keyOf, type Records } from '@/lib/data/storage/records';
 import { ROW_OF } from '@/lib/data/storage/rows';
 
@@ -17,7 +17,7 @@ export async function phoneInUse(): Promise<{ phone: Phone } & Ids> {
   const sill = await phone.addProject(weber, 'Sill');
   for (const filing of [{ projectId: kitchen, clientId: rossi }, { clientId: rossi }, {}])
     await phone.addSketch(filing);
-  await phone.dispatch(tidyLibrary());
+  await phone.dispatch(refreshLibrary());
   return { phone, rossi, weber, kitchen, stairs, sill };
 }
 
