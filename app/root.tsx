@@ -1,33 +1,59 @@
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { Newsreader_600SemiBold } from '@expo-google-fonts/newsreader/600SemiBold';
-import Feather from '@expo/vector-icons/Feather';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { CaptureHost } from '@/components/canvas/capture-host';
-import { ErrorBoundary } from '@/components/ui/error-boundary';
-import { QuestionHost } from '@/components/sheets/questions';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { QuestionHost } from '@/components/sheets/questions';
+import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { TouchHold } from '@/components/ui/touch-hold';
 import { tint } from '@/constants/theme';
 import { holdLink } from '@/lib/data/laser/link';
 import { openLibrary } from '@/lib/data/storage/start';
 import { createAppStore, type AppStore } from '@/lib/data/store';
-import { storageDevices } from '@/lib/device/storage/devices';
 import { laserDevices } from '@/lib/device/laser';
 import { sendingDevices } from '@/lib/device/output/devices';
+import { storageDevices } from '@/lib/device/storage/devices';
 
 import { Navigator } from './navigator';
 import { SaveWatch } from './start/save-watch';
 import { LibraryUnavailable, ScreenFailed } from './start/stop-pages';
-import { TopStrip } from './start/top-strip';
+
+type Props = { strip: ReactNode; children: ReactNode };
+
+/**
+ * Puts a strip under the status bar. The pages keep the whole screen and take the strip as safe area, because
+ * keyboard avoidance misjudges a page that starts lower down.
+ */
+function TopStrip({ strip, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [measured, setMeasured] = useState(0);
+  const { top, left, right } = insets;
+  return (
+    <View style={styles.fill}>
+      <View
+        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height)}
+        style={[styles.strip, { top, left, right }]}
+      >
+        {strip}
+      </View>
+      <SafeAreaInsetsContext value={{ ...insets, top: top + measured }}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, strip: { position: 'absolute', zIndex: 1 } });
+
+import Feather from '@expo/vector-icons/Feather';
 
 /** Hands the real devices to a new store, and starts reading the library. */
 export function openStore(): AppStore {

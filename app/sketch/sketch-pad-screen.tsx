@@ -3,30 +3,65 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { Button, IconButton } from '@/components/ui/button';
-import { Choices, type Choice } from '@/components/ui/choices';
 import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
 import { NumberPad } from '@/components/measure/number-pad';
 import { useKeypad } from '@/components/measure/use-keypad';
-import { Page } from '@/components/ui/page';
-import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { Unopened } from '@/components/records/unopened';
 import { useRecord } from '@/components/records/use-record';
+import { useQuestions } from '@/components/sheets/questions';
+import { Button, IconButton } from '@/components/ui/button';
+import { Choices, type Choice } from '@/components/ui/choices';
+import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
-import { drawToScale, fileSketch, sendSketch, type Filing } from '@/lib/data/sketch/sketching';
+import {
+  changeStrokes,
+  drawToScale,
+  fileSketch,
+  sendSketch,
+  type Filing,
+  type StrokeChange,
+  type StrokeStep,
+} from '@/lib/data/sketch/sketching';
 import { addStroke, labelStroke, removeStroke } from '@/lib/data/sketch/strokes';
 import { saving, type Step, type Typed } from '@/lib/editor/typing';
 import type { Point } from '@/lib/geometry/point';
-import { accept } from '@/lib/model/outcome';
+import { accept, type Outcome } from '@/lib/model/outcome';
 import type { Sketch } from '@/lib/model/sketch';
 
 import { FilingSheet, type FilingPurpose } from './filing-sheet';
 import { SketchCanvas, type SketchTool } from './sketch-canvas';
 import { useFilingName } from './use-filing-name';
-import { useSketchEdits } from './use-sketch-edits';
+
+type SketchEdits = {
+  change: (change: StrokeChange) => Outcome<StrokeStep>;
+  /** Missing when there is nothing to undo. */
+  undo?: () => Outcome<unknown>;
+};
+
+/** Saves each change to the lines, and keeps the way back for as long as the screen is open. */
+function useSketchEdits({ id, strokes }: Sketch): SketchEdits {
+  const dispatch = useAppDispatch();
+  const [steps, setSteps] = useState<StrokeStep[]>([]);
+  const last = steps.at(-1);
+  return {
+    change: (change) => {
+      const step = dispatch(changeStrokes(id, change));
+      if (step.ok && step.value.after !== step.value.before) setSteps((earlier) => [...earlier, step.value]);
+      return step;
+    },
+    // The editor can open the same sketch above this screen, and what was drawn there must not be undone from here.
+    undo:
+      last?.after === strokes
+        ? () => {
+            setSteps(steps.slice(0, -1));
+            return dispatch(changeStrokes(id, () => accept(last.before)));
+          }
+        : undefined,
+  };
+}
 
 const TOOLS: Choice<SketchTool>[] = [
   { value: 'straight', label: 'Straight' },

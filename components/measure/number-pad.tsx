@@ -1,17 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { watchReadings } from '@/lib/data/laser/link';
 import { KEEP_FOCUS } from '@/lib/device/input/touch-props';
 import { activeField, type Pad, type PadEvent, type Typing } from '@/lib/editor/typing';
 
-import { useLaserReading } from '../laser/use-laser-reading';
+import { useAppDispatch } from '../records/store-hooks';
 import { useUncovered } from '../sheets/sheet-stack';
 import { holdTouches } from '../ui/touch-hold';
 import { FaultText } from '../ui/words';
 import { Keypad, SIGN_LABEL } from './keypad';
 import { NumberInput } from './number-input';
+
+/** Calls back once for each reading that arrives while `listening`. */
+function useLaserReading(listening: boolean, onReading: (mm: number) => void): void {
+  const dispatch = useAppDispatch();
+  const take = useEffectEvent((mm: number) => {
+    // Android goes on delivering readings to a phone in a pocket, where a change would go unseen.
+    if (listening && AppState.currentState !== 'background') onReading(mm);
+  });
+  useEffect(() => dispatch(watchReadings((mm) => take(mm))), [dispatch]);
+}
 
 type Props<State> = {
   pad: Pad<State>;

@@ -1,7 +1,6 @@
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { redraw } from '@/lib/drawing/edits/redraw';
 import { copyPiece } from '@/lib/drawing/edits/whole-piece';
-import { freeName, usualName } from '@/lib/drawing/piece-names';
 import { pieceFromOutline, pieceFromTemplate, type Template } from '@/lib/drawing/templates';
 import type { Point } from '@/lib/geometry/point';
 import type { NewId } from '@/lib/model/fields';
@@ -10,9 +9,27 @@ import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import { oneLine, readName, readText } from '@/lib/units/text';
 
-import { changeProject } from './change-project';
 import type { AppState, Thunk } from '../store';
+import { changeProject } from './change-project';
 import { changePieces } from './undo';
+
+const USUAL: Record<Project['kind'], string> = {
+  kitchen: 'Worktop',
+  staircase: 'Tread',
+  window: 'Sill',
+  room: 'Piece',
+  other: 'Piece',
+};
+
+const usualName = (kind: Project['kind']): string => USUAL[kind];
+
+/** The name itself if it is free; otherwise its stem with the next number: Tread, Tread 2, Tread 3. */
+function freeName(name: string, taken: string[]): string {
+  const [, stem = name, number = '1'] = /^(.*\S) (\d{1,6})$/.exec(name) ?? [];
+  let candidate = name;
+  for (let next = Number(number) + 1; taken.includes(candidate); next++) candidate = `${stem} ${next}`;
+  return candidate;
+}
 
 const GONE = refuse('That piece is no longer there.');
 
