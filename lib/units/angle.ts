@@ -1,6 +1,6 @@
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 
-import { readNumber, tidy } from './read-number';
+import { readFraction, readNumber, tidy } from './read-number';
 
 const CORNER_HINT = 'Enter an angle between 1 and 359°.';
 const HEADING_HINT = 'Enter a direction between -360 and 360°.';
@@ -10,7 +10,12 @@ export const writeDegrees = (degrees: number): string => String(Math.round(degre
 function readDegrees(typed: string, hint: string): Outcome<number> {
   // NFKC turns the ordinal º, which some keyboards offer for degrees, into o.
   const text = tidy(typed).replace(/ ?(°|o|deg|degrees)$/i, '');
-  return andThen(readNumber(text, { hint, thousandsLikely: false }), (value) => accept(value.toNumber()));
+  const [, whole, minutes] = /^(\d{1,3}) ?[°o] ?([0-5]?\d) ?'$/.exec(text) ?? [];
+  if (minutes) return accept(Number(whole) + Number(minutes) / 60);
+  const fraction = readFraction(text);
+  return andThen(fraction ? accept(fraction) : readNumber(text, { hint, thousandsLikely: false }), (value) =>
+    accept(value.toNumber()),
+  );
 }
 
 export const checkCornerAngle = (degrees: number): Outcome<number> =>

@@ -2,11 +2,30 @@ import { Big } from 'big.js';
 
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
-/** Full-width digits, odd spaces and typographic minus signs, as keyboards and pasting give them. */
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode gives every script its ten digits in a row, starting from zero. */
+function plainDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(code - before - 1))) before++;
+  return String(before % 10);
+}
+
+/** Other scripts' digits and marks, odd spaces and typographic signs, as keyboards and pasting give them. */
 export const tidy = (typed: string): string =>
   typed
+    // Normalising would make 251⁄2 of 25½.
+    .replace(/(\p{Nd})(\p{No})/gu, '$1 $2')
     .normalize('NFKC')
-    .replace(/[\u200b-\u200f\ufeff]/g, '')
+    .replace(/\p{Nd}/gu, plainDigit)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u066b\u3002]/g, '.')
+    .replace(/\u060c/g, ',')
+    .replace(/\u066c/g, ' ')
+    .replace(/[\u2044\u2215]/g, '/')
+    .replace(/[‘’′]/g, "'")
+    .replace(/[“”]|''/g, '"')
     .replace(/[\u2212\u2012-\u2014]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
@@ -19,7 +38,7 @@ type NumberRule = {
 };
 
 const LONGEST = 32;
-const GROUPED = /^([1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}([ .,'])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
 
 /** Reads a decimal written with a point or a comma, with or without thousands marks. */
 export function readNumber(text: string, rule: NumberRule): Outcome<Big> {
@@ -38,4 +57,10 @@ export function readNumber(text: string, rule: NumberRule): Outcome<Big> {
   if (plain && /\d/.test(digits)) return value(plain[1], plain[2]);
   const grouped = GROUPED.exec(digits);
   return grouped && grouped[2] !== grouped[3] ? value(grouped[1], grouped[4]) : refuse(rule.hint);
+}
+
+/** `25 1/2`, `25-1/2` or `1/2`. Not `251/2`, which has lost its space. */
+export function readFraction(text: string): Big | undefined {
+  const [, whole = 0, over, under] = /^(?:(\d{1,6})[ -])?(\d{1,3})\/(\d{1,3})$/.exec(text) ?? [];
+  return Number(over) < Number(under) ? new Big(over).div(under).plus(whole) : undefined;
 }
