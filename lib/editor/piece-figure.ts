@@ -3,7 +3,7 @@ import { sideById } from '@/lib/drawing/station';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import { editorFigure } from '@/lib/figure/editor/editor-figure';
 import { toolMarks } from '@/lib/figure/editor/tool-marks';
-import type { Labelled } from '@/lib/figure/labels/drafter';
+import type { Labelled } from '@/lib/figure/labels/labeller';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import { line } from '@/lib/geometry/span';
 import type { CutPiece } from '@/lib/parts/cut-piece';

@@ -1,1 +1,0 @@
-export type { Labelled } from './labeller';
