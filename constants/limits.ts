@@ -12,6 +12,10 @@ export const LIMITS = {
   sidesPerPiece: 100,
   diagonalsPerPiece: 30,
   seamsPerPiece: 30,
+  /** Of joints, and of sockets. */
+  entriesPerSplash: 30,
+  quantity: 99,
+  copiedPartsPerProject: 500,
   textLength: 2_000,
   projects: 5_000,
 } as const;

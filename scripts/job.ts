@@ -4,27 +4,31 @@ import { basename, join } from 'node:path';
 
 import { saveQuote } from '@/lib/data/quote/quoting';
 import { createPacker, packAll } from '@/lib/data/sending/packer';
+import { jobDxfs } from '@/lib/documents/dxf';
 import { andThen } from '@/lib/model/outcome';
 import { priceQuote } from '@/lib/quote/price-quote';
 import { fakeStorageDevices } from '@/testing/fake-storage';
+import { parseJob } from '@/testing/job-file';
+import { replayJob } from '@/testing/replay-job';
 import { startTestStore } from '@/testing/test-store';
 
-import { replayJob } from '@/testing/replay-job';
-import type { Job } from '@/testing/replay-pieces';
-
-async function run(job: Job, out: string): Promise<object> {
-  const stored = fakeStorageDevices();
-  const { dispatch, getState } = await startTestStore(stored);
-  const quoted = andThen(replayJob(dispatch, job), (projectId) => dispatch(saveQuote(projectId)));
+async function run(json: unknown, out: string): Promise<object> {
+  const devices = fakeStorageDevices();
+  const { dispatch, getState } = await startTestStore(devices);
+  const entered = andThen(parseJob(json), (job) => replayJob(dispatch, job));
+  const quoted = andThen(entered, (projectId) => dispatch(saveQuote(projectId)));
   if (!quoted.ok) return { refused: quoted.reason };
 
   const packer = dispatch(createPacker(quoted.value.id, () => {}));
-  const packed = await packAll(packer, ['dxf', 'quote'], 'production');
+  const packed = await packAll(packer, ['quote'], 'production');
   if (!packed.ok) return { refused: packed.reason };
   // The stand-in printer's "PDF" is the HTML that it was given.
-  const [dxf, quote] = packed.value;
-  writeFileSync(`${out}.dxf`, await stored.files.read(dxf.uri));
-  writeFileSync(`${out}.quote.html`, await stored.files.read(quote.uri));
+  const [quote] = packed.value;
+  const dxfs = jobDxfs(quoted.value);
+  dxfs.forEach(({ text }, index) =>
+    writeFileSync(dxfs.length > 1 ? `${out}.${index + 1}.dxf` : `${out}.dxf`, text),
+  );
+  writeFileSync(`${out}.quote.html`, await devices.files.read(quote.uri));
 
   const { lines, subtotal, tax, total } = priceQuote(quoted.value, getState());
   return {

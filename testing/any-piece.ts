@@ -4,7 +4,7 @@ import type { Piece } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
 
 import { pieceOf } from './jobs';
-import type { JobPiece } from './replay-pieces';
+import type { JobPiece } from './job-file';
 
 type Corner = [number, number];
 

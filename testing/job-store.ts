@@ -6,7 +6,7 @@ import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
 import { replayJob } from './replay-job';
-import type { Job } from './replay-pieces';
+import type { Job } from './job-file';
 
 import { fakeStorageDevices, type FakeStorageDevices } from './fake-storage';
 import { fakeSendingDevices, type FakeSending } from './fake-sending';

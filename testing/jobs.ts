@@ -7,7 +7,8 @@ import type { NewId } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import { blankProject, type Project } from '@/lib/model/project';
-import { editsOf, outlineOf, type Job, type JobPiece } from './replay-pieces';
+import { editsOf, outlineOf } from './replay-pieces';
+import type { Job, JobPiece } from './job-file';
 
 import { countingIds } from './ids';
 
@@ -35,14 +36,19 @@ export function pieceOf(job: Omit<JobPiece, 'name'> & { name?: string }, newId: 
   return must(composeEdits(...editsOf(named, drawn))(drawn, newId));
 }
 
-function projectOf({ title, thicknessMm, pieces }: Pick<Job, 'title' | 'thicknessMm' | 'pieces'>): Project {
+function projectOf({
+  title,
+  material = 'Carrara',
+  thicknessMm,
+  pieces,
+}: Pick<Job, 'title' | 'material' | 'thicknessMm' | 'pieces'>): Project {
   const newId = countingIds(500_000);
   const blank = blankProject('project', 'client', '2027-01-06T09:00:00.000Z');
   return {
     ...blank,
     title,
     thicknessMm,
-    material: 'Carrara',
+    material,
     status: 'measured',
     pieces: pieces.map((job) => pieceOf(job, newId)),
   };

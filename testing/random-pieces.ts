@@ -1,6 +1,11 @@
 import { array, boolean, constantFrom, integer, nat, record, type Arbitrary } from 'fast-check';
 
-import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
+import { setOval } from '@/lib/drawing/edits/cutout-work';
+import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
+import { setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
+import { addJoint, addSocket, setSplashStone, setStop } from '@/lib/drawing/edits/splash';
+import type { Along } from '@/lib/model/work';
 import { curveSide, setMajor, setRadius, setRise } from '@/lib/drawing/edits/curve';
 import { addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { setAllowance, setEdge, setTreatment } from '@/lib/drawing/edits/finishes';
@@ -33,6 +38,10 @@ type Dice = { side: SolvedSide; other: SolvedSide; id: string; n: number; flag: 
 
 const along = ({ side, n }: Dice): number => Math.round((chordOf(side) * n) / 1000);
 
+const onWall = (dice: Dice): Along => ({ alongMm: along(dice), fromEnd: dice.flag });
+const splashed = (id: string, edit: PieceEdit): PieceEdit =>
+  composeEdits(setEdge(id, 'backsplash', 560), edit);
+
 /** Every kind of edit, with its numbers taken from `n` (0 to 1000). */
 const EDITS = {
   length: ({ id, side, n }) => measureSide(id, Math.round(chordOf(side) * (0.9 + n / 5000))),
@@ -48,6 +57,20 @@ const EDITS = {
   rise: ({ id, n }) => setRise(id, n / 4),
   major: ({ id, flag }) => setMajor(id, flag),
   edge: ({ id, n }) => setEdge(id, (['plain', 'polished', 'mitre45', 'backsplash'] as const)[n % 4], 100),
+  profile: ({ id, flag }) =>
+    composeEdits(setEdge(id, 'polished', 0), setProfile(id, flag ? 'Ogee' : 'Bevel')),
+  drop: ({ id, flag }) => composeEdits(setEdge(id, 'mitre45', 0), setDrop(id, flag ? 900 : 60)),
+  extra: ({ id }) => setSideExtras(id, ['Drip groove']),
+  stop: (dice) => splashed(dice.id, setStop(dice.id, dice.n % 2 ? 'start' : 'end', onWall(dice))),
+  joint: (dice) => splashed(dice.id, addJoint(dice.id, onWall(dice))),
+  socket: (dice) =>
+    splashed(dice.id, addSocket(dice.id, { ...onWall(dice), aboveMm: 200, widthMm: 140, heightMm: 75 })),
+  splashStone: ({ id, flag }) =>
+    splashed(id, setSplashStone(id, flag ? { thicknessMm: 12 } : { material: 'Nero' })),
+  stone: ({ n, flag }) =>
+    setPieceStone(flag ? { thicknessMm: 30 } : { material: ['Nero', 'CARRARA'][n % 2] }),
+  quantity: ({ n }) => setQuantity(1 + (n % 3)),
+  oval: () => (piece, newId) => setOval(piece.cutouts[0]?.id, true)(piece, newId),
   allowance: ({ id, n, flag }) => setAllowance(id, flag ? n % 40 : -(n % 6)),
   treatment: ({ id, n, flag }) =>
     setTreatment(id, { kind: flag ? 'radius' : 'chamfer', sizeMm: [10, 30, 100, 300][n % 4] }),

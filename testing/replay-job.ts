@@ -8,7 +8,8 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import { ALL_KINDS, KINDS } from '@/lib/quote/kinds';
 import { readTaxRate } from '@/lib/units/money';
 
-import { replayPieces, type Job } from './replay-pieces';
+import { replayPieces } from './replay-pieces';
+import type { Job } from './job-file';
 
 function replayPrices(dispatch: AppDispatch, { prices, taxPercent }: Job): Outcome<unknown> {
   for (const appliesTo of ALL_KINDS) {
@@ -24,11 +25,11 @@ function replayPrices(dispatch: AppDispatch, { prices, taxPercent }: Job): Outco
 
 /** Enters a job's prices, a client, the project and its pieces. Gives the project's id. */
 export function replayJob(dispatch: AppDispatch, job: Job, clientName = 'Reference client'): Outcome<string> {
-  const { title, thicknessMm } = job;
+  const { title, material, thicknessMm } = job;
   const client = andThen(replayPrices(dispatch, job), () => dispatch(saveClient({ name: clientName })));
   const blank = andThen(client, ({ id }) => dispatch(createProject(id)));
   const project = andThen(blank, ({ id }) =>
-    dispatch(changeProject(id, (old) => accept({ ...old, title, thicknessMm }))),
+    dispatch(changeProject(id, (old) => accept({ ...old, title, material, thicknessMm }))),
   );
   return andThen(project, ({ id }) => andThen(replayPieces(dispatch, id, job.pieces), () => accept(id)));
 }

@@ -70,6 +70,8 @@ test.each([
   ['Küche groß', 'P01_KUCHE_GROSS'],
   ['Sink L/R, più', 'P01_SINK_L_R_PIU'],
   ['台面/1', 'P01_1'],
+  ['Main staircase, first flight, tread 12', 'P01_MAIN_STAIRCASE_FI_TREAD_12'],
+  ['Treppenhausfensterbankabdeckung12', 'P01_TREPPENHAUSFENSTERBAKUNG12'],
   ['台面', 'P01'],
   ['a\r\n0\r\nEOF', 'P01_A_0_EOF'],
   ['ß'.repeat(40), `P01_${'S'.repeat(26)}`],

@@ -4,7 +4,8 @@ import { sum } from '@/lib/geometry/loop';
 import { plus } from '@/lib/geometry/point';
 import type { EdgeKind } from '@/lib/model/piece';
 import { blockage, partsOf, type Drawing } from '@/lib/parts/cut-list';
-import { movePart, type Part } from '@/lib/parts/part';
+import { byStone, movePart, type Part } from '@/lib/parts/part';
+import type { Stone } from '@/lib/parts/stone';
 import { unaccented } from '@/lib/units/letters';
 
 import { writeDxf, type DxfLayer } from './dxf-writer';
@@ -17,12 +18,16 @@ const GAP_MM = 100;
 const LONGEST_NAME = 30;
 
 /** `P01_WORKTOP`. The number keeps layers apart, however little of the name survives in ASCII. */
-export const layerName = ({ number, name }: Pick<Part, 'number' | 'name'>): string =>
-  unaccented(`${number} ${name}`)
+export function layerName({ number, name }: Pick<Part, 'number' | 'name'>): string {
+  const whole = unaccented(`${number} ${name}`)
     .toUpperCase()
     .replace(/[^A-Z0-9-]+/g, '_')
-    .slice(0, LONGEST_NAME)
     .replace(/_$/, '');
+  if (whole.length <= LONGEST_NAME) return whole;
+  // Names that are alike differ in their endings, as "… tread 12" does, so the middle goes.
+  const ending = /_.{1,11}$/.exec(whole)?.[0] ?? whole.slice(-6);
+  return whole.slice(0, LONGEST_NAME - ending.length).replace(/_$/, '') + ending;
+}
 
 const spansOf = ({ edges, cutouts }: Part): DxfLayer['spans'] =>
   [...edges, ...cutouts.flatMap(({ loop }) => loop)].map((edge) => ({
@@ -66,4 +71,13 @@ function laidApart(parts: readonly Part[]): Part[] {
 export function jobDxf(drawing: Drawing): string {
   requireSound(drawing);
   return writeDxf(partLayers(laidApart(partsOf(drawing))));
+}
+
+/** A file for each stone, in the order of their lowest part numbers. Throws, naming the pieces, if any is at fault. */
+export function jobDxfs(drawing: Drawing): { stone: Stone; text: string }[] {
+  requireSound(drawing);
+  return byStone(partsOf(drawing)).map(({ stone, parts }) => ({
+    stone,
+    text: writeDxf(partLayers(laidApart(parts))),
+  }));
 }

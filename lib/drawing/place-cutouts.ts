@@ -1,5 +1,6 @@
+import { oval } from '@/lib/geometry/oval';
 import { advance, leftOf, towards, type Point } from '@/lib/geometry/point';
-import { chordOf, line, type Span } from '@/lib/geometry/span';
+import { chordOf, line, moveSpan, type Span } from '@/lib/geometry/span';
 import type { Cutout } from '@/lib/model/piece';
 
 import type { PlacedCutout, SolvedSide } from './shapes';
@@ -15,9 +16,11 @@ export const CUTOUT_NAMES: Record<Cutout['kind'], string> = {
 /** How far a cut-out's centre lies beyond its setback. */
 export const centreOffset = ({ kind, depthMm }: Cutout): number => (kind === 'hole' ? 0 : depthMm / 2);
 
-function loopOf({ kind, widthMm, depthMm, radiusMm }: Cutout, centre: Point, along: Point): Span[] {
+function loopOf(cutout: Cutout, centre: Point, along: Point): Span[] {
+  const { kind, widthMm, depthMm, radiusMm } = cutout;
   const at = (x: number, y: number): Point => advance(advance(centre, along, x), leftOf(along), y);
   const [x, y] = [widthMm / 2, depthMm / 2];
+  if (cutout.oval) return oval(x, y).map((arc) => moveSpan(arc, (point) => at(point.x, point.y)));
   if (kind === 'hole') {
     return [
       { from: at(x, 0), to: at(-x, 0), sweep: Math.PI },

@@ -63,5 +63,5 @@ export type PlacedCutout = {
   loop: CutEdge[];
 };
 
-/** Runs from its reference side across the stone. */
-export type PlacedSeam = Span & { seam: Seam };
+/** Runs from its reference side across the stone. `corner` is the inside corner, as measured, that it snapped to. */
+export type PlacedSeam = Span & { seam: Seam; corner?: Point };

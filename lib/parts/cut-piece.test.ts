@@ -1,32 +1,14 @@
-import { assert, property } from 'fast-check';
-
 import { wordFinding } from '@/lib/drawing/checks/findings';
-import { mirrorPiece } from '@/lib/drawing/edits/whole-piece';
 import { heightOf, widthOf } from '@/lib/geometry/box';
-import { encloses } from '@/lib/geometry/contact';
-import { around, signedArea, sum } from '@/lib/geometry/loop';
-import { distance } from '@/lib/geometry/point';
-import { chordOf, lengthOf } from '@/lib/geometry/span';
-import { edited, JOB_NAMES, pieceOf, projectOfJob, readJob, rectangle } from '@/testing/jobs';
-import { anyRecipe, cook } from '@/testing/random-pieces';
+import { signedArea, sum } from '@/lib/geometry/loop';
+import { lengthOf, radiusOf } from '@/lib/geometry/span';
+import { JOB_NAMES, projectOfJob, readJob, rectangle } from '@/testing/jobs';
+import { cutOf, faultsOf, L_OUTLINE as L, sizesOf } from '@/testing/cut-jobs';
 
-import { blockage, cutList } from './cut-list';
-import { cutPiece, splashesOf, topsOf } from './cut-piece';
+import { blockage, partsOf } from './cut-list';
 import { doubtsOf } from './doubts';
 
-const L = [
-  [0, 0],
-  [3000, 0],
-  [3000, 600],
-  [600, 600],
-  [600, 2000],
-  [0, 2000],
-  [0, 0],
-];
-const finished = (job) => cutPiece(pieceOf(job), { thicknessMm: 20 });
-const sizes = ({ parts }) =>
-  parts.map(({ box }) => [widthOf(box), heightOf(box)].map((mm) => Math.round(mm * 100) / 100));
-const messages = (job) => finished(job).faults.map(wordFinding);
+const sizes = ({ parts }) => sizesOf(parts);
 const sink = (alongMm, setbackMm = 90) => ({
   kind: 'sink',
   side: 0,
@@ -41,7 +23,7 @@ test.each(JOB_NAMES)('the reference job %s gives its parts, or is blocked by nam
   const project = projectOfJob(name);
   if (wanted.refusedNaming) return expect(blockage(project)).toContain(wanted.refusedNaming);
   expect(blockage(project)).toBeUndefined();
-  const parts = cutList(project).flatMap(topsOf);
+  const parts = partsOf(project).filter(({ role }) => role !== 'splash');
   expect(
     parts.map(({ edges, box, cutouts }) => [
       widthOf(box),
@@ -68,19 +50,59 @@ describe('allowances', () => {
       [0, 600],
       [0, 0],
     ];
-    expect(finished({ outline, sides: { 0: { allowanceMm: 30 } } }).parts[0].areaMm2).toBeCloseTo(1_230_000);
+    expect(cutOf({ outline, sides: { 0: { allowanceMm: 30 } } }).parts[0].areaMm2).toBeCloseTo(1_230_000);
   });
 
   test('extend a neighbouring arc along its own circle', () => {
-    const { edges } = finished({
+    const { edges } = cutOf({
       outline: rectangle(3000, 600),
       sides: { 0: { radiusMm: 2500, bulge: 'right' }, 1: { allowanceMm: 500 } },
     });
     expect(edges[0].to).toEqual({ x: expect.closeTo(3500), y: expect.closeTo(500) });
   });
 
+  test('move a bowed front about its centre, and its neighbours meet it', () => {
+    for (const [bulge, radius] of [
+      ['right', 5030],
+      ['left', 4970],
+    ]) {
+      const { edges, faults } = cutOf({
+        outline: rectangle(3000, 600),
+        sides: { 0: { radiusMm: 5000, bulge, allowanceMm: 30 } },
+      });
+      expect([faults, radiusOf(edges[0]), edges[0].from.x, edges[0].to.x]).toEqual([
+        [],
+        expect.closeTo(radius),
+        expect.closeTo(0),
+        expect.closeTo(3000),
+      ]);
+    }
+  });
+
+  test('keep a half-round end tangent, and a circle round', () => {
+    const [over, half] = [{ allowanceMm: 30 }, { radiusMm: 300, bulge: 'right', allowanceMm: 30 }];
+    const bar = cutOf({ outline: rectangle(2000, 600), sides: { 0: over, 1: half, 2: over } });
+    expect([bar.edges.length, signedArea(bar.edges)]).toEqual([
+      4,
+      expect.closeTo(2000 * 660 + (Math.PI * 330 ** 2) / 2),
+    ]);
+    expect(sizes(cutOf({ outline: rectangle(2000, 600), sides: { 1: half } }))).toEqual([[2330, 600]]);
+    const circle = (side) => ({
+      outline: [
+        [0, 0],
+        [600, 0],
+        [0, 0],
+      ],
+      sides: { 0: side, 1: side },
+    });
+    expect(sizes(cutOf(circle(half)))).toEqual([[660, 660]]);
+    expect(faultsOf(circle({ ...half, allowanceMm: -400 }))).toEqual([
+      expect.stringContaining('does not fit'),
+    ]);
+  });
+
   test('that swallow a side are a fault', () => {
-    expect(messages({ outline: rectangle(2000, 40), sides: { 0: { allowanceMm: -50 } } })).toEqual([
+    expect(faultsOf({ outline: rectangle(2000, 40), sides: { 0: { allowanceMm: -50 } } })).toEqual([
       expect.stringContaining('-50 mm on side A does not fit'),
     ]);
   });
@@ -88,7 +110,7 @@ describe('allowances', () => {
 
 describe('corners', () => {
   test('radii that meet leave no edge between them', () => {
-    const { edges, faults } = finished({
+    const { edges, faults } = cutOf({
       outline: rectangle(2000, 600),
       corners: { 1: { radiusMm: 300 }, 2: { radiusMm: 300 } },
     });
@@ -100,10 +122,8 @@ describe('corners', () => {
   });
 
   test('a radius may take a whole side, and four may make a circle', () => {
-    expect(finished({ outline: rectangle(2000, 600), corners: { 1: { radiusMm: 600 } } }).edges).toHaveLength(
-      4,
-    );
-    const round = finished({
+    expect(cutOf({ outline: rectangle(2000, 600), corners: { 1: { radiusMm: 600 } } }).edges).toHaveLength(4);
+    const round = cutOf({
       outline: rectangle(600, 600),
       corners: Object.fromEntries([0, 1, 2, 3].map((i) => [i, { radiusMm: 300 }])),
     });
@@ -115,7 +135,7 @@ describe('corners', () => {
 
   test('radii that overlap are a fault', () => {
     expect(
-      messages({ outline: rectangle(2000, 600), corners: { 1: { radiusMm: 300 }, 2: { radiusMm: 301 } } }),
+      faultsOf({ outline: rectangle(2000, 600), corners: { 1: { radiusMm: 300 }, 2: { radiusMm: 301 } } }),
     ).toEqual(['The radius at corner B/C does not fit: 601 mm would come off side B, which is 600 mm long.']);
   });
 });
@@ -123,7 +143,7 @@ describe('corners', () => {
 describe('seams', () => {
   test('snap to the finished inside corner, or to where its radius starts, from either end', () => {
     const sides = { 2: { allowanceMm: 25 }, 3: { allowanceMm: 25 } };
-    expect(sizes(finished({ outline: L, sides, seams: [{ side: 2, alongMm: 2400 }] }))).toEqual([
+    expect(sizes(cutOf({ outline: L, sides, seams: [{ side: 2, alongMm: 2400 }] }))).toEqual([
       [2375, 625],
       [625, 2000],
     ]);
@@ -131,25 +151,37 @@ describe('seams', () => {
       { side: 2, alongMm: 2400 },
       { side: 0, alongMm: 600 },
     ]) {
-      expect(sizes(finished({ outline: L, corners: { 3: { radiusMm: 10 } }, seams: [seam] }))).toEqual([
+      expect(sizes(cutOf({ outline: L, corners: { 3: { radiusMm: 10 } }, seams: [seam] }))).toEqual([
         [2390, 600],
         [610, 2000],
       ]);
     }
-    expect(sizes(finished({ outline: L, seams: [{ side: 2, alongMm: 2380 }] }))).toEqual([
+    expect(sizes(cutOf({ outline: L, seams: [{ side: 2, alongMm: 2380 }] }))).toEqual([
       [2380, 600],
       [620, 2000],
     ]);
   });
 
+  test.each([
+    { side: 0, alongMm: 700 },
+    { side: 2, alongMm: 2300 },
+  ])('stay where they were typed beside an overhang: %j', (seam) => {
+    const { seams, faults } = cutOf({ outline: L, sides: { 3: { allowanceMm: 300 } }, seams: [seam] });
+    expect([faults, seams[0].from.x, lengthOf(seams[0])]).toEqual([
+      [],
+      expect.closeTo(700),
+      expect.closeTo(2000),
+    ]);
+  });
+
   test('two from one inside corner leave a block, and one that meets another ends there', () => {
     const corner = { side: 2, alongMm: 2400 };
-    expect(sizes(finished({ outline: L, seams: [corner, { side: 3, alongMm: 0 }] }))).toEqual([
+    expect(sizes(cutOf({ outline: L, seams: [corner, { side: 3, alongMm: 0 }] }))).toEqual([
       [2400, 600],
       [600, 1400],
       [600, 600],
     ]);
-    expect(sizes(finished({ outline: L, seams: [corner, { side: 1, alongMm: 200 }] }))).toEqual([
+    expect(sizes(cutOf({ outline: L, seams: [corner, { side: 1, alongMm: 200 }] }))).toEqual([
       [600, 2000],
       [2400, 400],
       [2400, 200],
@@ -158,7 +190,7 @@ describe('seams', () => {
 
   test('cross an arc, a radius and a circle', () => {
     expect(
-      finished({
+      cutOf({
         outline: rectangle(3000, 600),
         sides: { 0: { radiusMm: 5000, bulge: 'right' } },
         seams: [{ side: 2, alongMm: 1000 }],
@@ -166,7 +198,7 @@ describe('seams', () => {
     ).toHaveLength(2);
     expect(
       sizes(
-        finished({
+        cutOf({
           outline: rectangle(3000, 600),
           corners: { 0: { radiusMm: 300 } },
           seams: [{ side: 0, alongMm: 100 }],
@@ -176,7 +208,7 @@ describe('seams', () => {
     const half = { radiusMm: 450, bulge: 'right' };
     expect(
       sizes(
-        finished({
+        cutOf({
           outline: [
             [0, 0],
             [900, 0],
@@ -196,51 +228,27 @@ describe('seams', () => {
     'at %j along a side of 3000 are a fault',
     (places) => {
       expect(
-        messages({ outline: rectangle(3000, 600), seams: places.map((alongMm) => ({ side: 0, alongMm })) }),
+        faultsOf({ outline: rectangle(3000, 600), seams: places.map((alongMm) => ({ side: 0, alongMm })) }),
       ).toEqual([expect.stringContaining('The seam from side A')]);
     },
   );
-});
-
-describe('back splashes', () => {
-  const splash = { edge: 'backsplash', splashMm: 100 };
-  const cut = (job) => splashesOf(finished(job)).map(({ box }) => widthOf(box));
-
-  test('the shorter gives way in a sharp wall corner, at each end if need be', () => {
-    expect(cut({ outline: rectangle(500, 600), sides: { 0: splash, 1: splash, 3: splash } })).toEqual([
-      460, 600, 600,
-    ]);
-    expect(cut({ outline: rectangle(600, 600), sides: { 0: splash, 1: splash } })).toEqual([600, 580]);
-  });
-
-  test('stop at a radius, are not split by a seam, and keep their length round a pillar', () => {
-    expect(
-      cut({
-        outline: L,
-        sides: { 0: splash, 5: splash },
-        corners: { 0: { radiusMm: 50 } },
-        seams: [{ side: 0, alongMm: 1500 }],
-      }),
-    ).toEqual([2950, 1950]);
-    expect(cut({ outline: L, sides: { 2: splash, 3: splash } })).toEqual([2400, 1400]);
-  });
 });
 
 describe('cut-outs', () => {
   const top = (...cutouts) => ({ outline: rectangle(3000, 600), cutouts });
 
   test('that touch the edge or each other, or lie outside, are faults', () => {
-    expect(messages(top(sink(1000, 200)))).toEqual(['Sink reaches the edge of the stone.']);
-    expect(messages(top(sink(4000)))).toEqual(['Sink lies outside the stone.']);
-    expect(messages(top(sink(1000), sink(1500)))).toEqual(['Sink 2 touches the sink 1.']);
+    expect(faultsOf(top(sink(1000, 200)))).toEqual(['Sink reaches the edge of the stone.']);
+    expect(faultsOf(top(sink(4000)))).toEqual(['Sink lies outside the stone.']);
+    expect(faultsOf(top(sink(1000), sink(1500)))).toEqual(['Sink 2 touches the sink 1.']);
     expect(
-      messages(top(sink(1000), { kind: 'hole', side: 0, alongMm: 1000, setbackMm: 300, diameterMm: 35 })),
+      faultsOf(top(sink(1000), { kind: 'hole', side: 0, alongMm: 1000, setbackMm: 300, diameterMm: 35 })),
     ).toEqual(['Hole touches the sink.']);
   });
 
   test('with under 50 mm of stone beside them, or still at their starting size, are doubts', () => {
     const doubts = (job) =>
-      doubtsOf(finished(job))
+      doubtsOf(cutOf(job))
         .filter(({ kind }) => kind !== 'guess')
         .map(wordFinding);
     expect(doubts(top(sink(1000, 50)))).toEqual([]);
@@ -248,68 +256,5 @@ describe('cut-outs', () => {
     expect(doubts(top({ kind: 'hob', side: 0, alongMm: 1000, setbackMm: 55 }))).toEqual([
       'Hob is still at its starting size, 560 × 490 mm.',
     ]);
-  });
-});
-
-describe('any sound piece', () => {
-  const kinds = [
-    'length',
-    'angle',
-    'curve',
-    'edge',
-    'allowance',
-    'treatment',
-    'treatment',
-    'cutout',
-    'seam',
-    'seam',
-    'cornerSeam',
-    'notch',
-    'mirror',
-    'turn',
-  ];
-  const soundPiece = anyRecipe(kinds, 14).map((recipe) =>
-    cook(recipe, (piece) => cutPiece(piece, { thicknessMm: 20 }).faults.length === 0),
-  );
-
-  test('has closed parts with no zero-length edge, whose areas sum to the whole, and each cut-out in exactly one', () => {
-    assert(
-      property(soundPiece, (piece) => {
-        const cut = cutPiece(piece, { thicknessMm: 20 });
-        const [{ edges, cutouts }, parts] = [cut, topsOf(cut)];
-        expect(parts).toHaveLength(piece.seams.length + 1);
-        for (const part of parts) {
-          expect(part.areaMm2).toBeGreaterThan(0);
-          part.edges.forEach((edge, index) => {
-            expect(chordOf(edge)).toBeGreaterThan(0.005);
-            expect(distance(edge.to, around(part.edges, index, 1).from)).toBeLessThan(1e-7);
-          });
-        }
-        expect(sum(parts, (part) => signedArea(part.edges))).toBeCloseTo(signedArea(edges), 0);
-        for (const placed of cutouts) {
-          const holders = parts.filter((part) => part.cutouts.includes(placed));
-          expect(holders).toHaveLength(1);
-          expect(placed.loop.every(({ from }) => encloses(holders[0].edges, from))).toBe(true);
-        }
-      }),
-    );
-  });
-
-  test('has the same quantities mirrored', () => {
-    const quantities = (piece) => {
-      const { parts, faults } = cutPiece(piece, { thicknessMm: 20 });
-      const edges = parts.flatMap((part) => part.edges);
-      const edgeWork = ['plain', 'polished', 'mitre45', 'backsplash'].map((kind) =>
-        sum(edges, (edge) => (edge.finish === kind ? lengthOf(edge) : 0)),
-      );
-      return [faults.length, ...parts.map((part) => signedArea(part.edges, 64) / 1000), ...edgeWork];
-    };
-    assert(
-      property(soundPiece, (piece) => {
-        expect(quantities(edited(piece, mirrorPiece))).toEqual(
-          quantities(piece).map((value) => expect.closeTo(value, 2)),
-        );
-      }),
-    );
   });
 });

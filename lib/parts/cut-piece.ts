@@ -10,9 +10,12 @@ import type { Piece } from '@/lib/model/piece';
 
 import { allowanceOf, applyAllowances, asMeasured } from './allowances';
 import { treatCorners } from './corners';
+import { apronParts } from './aprons';
 import { cutoutFaults } from './cutouts';
+import { withExtras } from './extras';
 import { outlined, type Part, type PartShape } from './part';
 import { applySeams } from './seams';
+import { sideRuns } from './side-runs';
 import { splashParts } from './splashes';
 import { stoneOf, type Stone } from './stone';
 
@@ -55,6 +58,20 @@ function loopFault(loop: Span[], winding: 1 | -1, finished: boolean): Finding | 
   return { kind: 'no-area', finished, at: loop[0]?.from };
 }
 
+function copiesOf(piece: Piece, shapes: PartShape[]): Part[] {
+  const nextNumber = partNumbers();
+  return Array.from({ length: piece.quantity ?? 1 }, (_, index) => index + 1).flatMap((copy) =>
+    shapes.map((shape) => ({
+      ...shape,
+      piece,
+      copy,
+      key: copy > 1 ? `${shape.key}#${copy}` : shape.key,
+      number: nextNumber(shape.role),
+      name: `${piece.name} ${shape.name}`.trim(),
+    })),
+  );
+}
+
 function cut(piece: Piece, stone: Stone): CutPiece {
   const outline = solveOutline(piece);
   const { sides, winding } = outline;
@@ -82,23 +99,15 @@ function cut(piece: Piece, stone: Stone): CutPiece {
   }
 
   const edges = winding === 1 ? treated.edges : reverseLoop(treated.edges);
-  const seamed = applySeams(piece.seams, sides, edges);
+  const seamed = applySeams(piece.seams, outline.sides, sides, edges);
   const tops = seamed.loops
     .map(({ key, edges }): PartShape => {
       const held = cutouts.filter(({ centre }) => seamed.loops.length === 1 || encloses(edges, centre));
       return { key, name: '', role: 'top', stone, ...outlined(edges), cutouts: held };
     })
     .sort((a, b) => Math.round(signedArea(b.edges)) - Math.round(signedArea(a.edges)));
-  const nextNumber = partNumbers();
-  const parts = [...tops, ...splashParts(edges, sides, stone)].map((shape): Part => {
-    return {
-      ...shape,
-      piece,
-      copy: 1,
-      number: nextNumber(shape.role),
-      name: `${piece.name} ${shape.name}`.trim(),
-    };
-  });
+  const runs = sideRuns(edges, sides);
+  const [aprons, splashes] = [apronParts(runs, sides, tops, stone), splashParts(runs, stone)];
   return {
     piece,
     stone,
@@ -107,13 +116,15 @@ function cut(piece: Piece, stone: Stone): CutPiece {
     edges,
     cutouts,
     seams: seamed.seams,
-    parts,
+    parts: copiesOf(piece, [...withExtras(tops, piece, sides), ...aprons.parts, ...splashes.parts]),
     faults: [
       ...outline.faults,
       ...allowed.faults,
       ...treated.faults,
       ...seamed.faults,
       ...cutoutFaults(cutouts, edges, seamed.seams),
+      ...aprons.faults,
+      ...splashes.faults,
     ],
   };
 }

@@ -1,65 +1,87 @@
 import { TOLERANCE } from '@/constants/limits';
+import { wholeOf } from '@/lib/drawing/along';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import type { CutEdge, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
 import { alongSide, inwardOf, isInsideCorner, sideById, stationPoint } from '@/lib/drawing/station';
-import { carrierCrossings, distanceTo } from '@/lib/geometry/contact';
+import { carrierCrossings, distanceTo, encloses } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
-import { advance, distance, dot, type Point } from '@/lib/geometry/point';
+import { advance, distance, dot, minus, type Point } from '@/lib/geometry/point';
 import { chordOf, line, reverseSpan, type Span } from '@/lib/geometry/span';
 import { spanAcross, splitLoop } from '@/lib/geometry/split-loop';
 import type { Seam } from '@/lib/model/piece';
 
 type Loop = { key: string; edges: CutEdge[] };
 
-/** Where the square line through `foot` leaves the finished side, or the radius or chamfer at either end of it. */
-function startOn(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], foot: Point): Point | undefined {
-  const nextId = around(sides, sides.indexOf(side), 1).segment.id;
+/**
+ * Where a seam through `foot` can start, nearest first: where its line leaves the finished side, a notch in it, or
+ * the radius or chamfer at either end. Under a neighbour's overhang, where the line leaves the stone.
+ */
+function startsOn(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], foot: Point): Point[] {
   const square = line(foot, advance(foot, side.outward, 1));
-  const own = edges.filter(
-    ({ origin }) => origin.id === side.segment.id || (origin.kind === 'corner' && origin.id === nextId),
-  );
-  const starts = own.flatMap((edge) =>
-    carrierCrossings(square, edge).filter((point) => distanceTo(edge, point) <= TOLERANCE.touchMm),
-  );
-  return best(starts, (point) => -distance(point, foot));
+  const crossed = (spans: Span[]): Point[] =>
+    spans
+      .flatMap((span) =>
+        carrierCrossings(square, span).filter((point) => distanceTo(span, point) <= TOLERANCE.touchMm),
+      )
+      .sort((a, b) => distance(a, foot) - distance(b, foot));
+  const own = sides.flatMap((each, index) => {
+    if (each !== side && wholeOf(each) !== side) return [];
+    const nextId = around(sides, index, 1).segment.id;
+    return edges.filter(
+      ({ origin }) => origin.id === each.segment.id || (origin.kind === 'corner' && origin.id === nextId),
+    );
+  });
+  const starts = crossed(own);
+  if (starts.length > 0 || isBeyond(side, foot) || !encloses(edges, foot)) return starts;
+  return crossed(edges)
+    .filter((point) => dot(minus(point, foot), side.outward) > 0)
+    .slice(0, 1);
 }
 
-/** The finished inside corners that a seam comes near to: the corner itself, or where its radius starts. */
-function snapTargets(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], alongMm: number): Point[] {
+const isBeyond = (side: SolvedSide, foot: Point): boolean =>
+  Math.abs(alongSide(side, foot) - chordOf(side) / 2) > chordOf(side) / 2 + TOLERANCE.touchMm;
+
+/** The inside corners that a seam is near as measured, each with where it then runs: the finished corner, or the end of its radius. */
+function snapsOf(
+  side: SolvedSide,
+  sides: SolvedSide[],
+  edges: CutEdge[],
+  foot: Point,
+): { corner: Point; target: Point }[] {
   return sides.flatMap((after, index) => {
-    if (!isInsideCorner(after)) return [];
+    const corner = after.from;
+    const awayMm = Math.abs(alongSide(side, corner) - alongSide(side, foot));
+    if (!isInsideCorner(after) || awayMm > TOLERANCE.seamSnapMm + TOLERANCE.touchMm) return [];
     const crossed = best([around(sides, index, -1), after], ({ outward }) =>
       Math.abs(dot(outward, side.outward)),
     );
     const run = edges.find(({ origin }) => origin.kind === 'side' && origin.id === crossed?.segment.id);
-    const target = run && best([run.from, run.to], (end) => -distance(end, after.from));
-    if (!target) return [];
-    const ends = [alongSide(side, after.from), alongSide(side, target)];
-    const reach = TOLERANCE.seamSnapMm + TOLERANCE.touchMm;
-    const near = alongMm >= Math.min(...ends) - reach && alongMm <= Math.max(...ends) + reach;
-    return near ? [target] : [];
+    const target = run && best([run.from, run.to], (end) => -distance(end, corner));
+    return target ? { corner, target } : [];
   });
 }
 
+type Cut = { loop: Loop; span: Span; corner?: Point };
+
 function cutAcross(
-  seam: Seam,
+  side: SolvedSide,
+  foot: Point,
   sides: SolvedSide[],
   edges: CutEdge[],
   loops: Loop[],
-): { loop: Loop; span: Span } | undefined {
-  const side = sideById(sides, seam.sideId);
-  const cutThrough = (point: Point): { loop: Loop; span: Span } | undefined => {
-    const start = startOn(side, sides, edges, point);
-    for (const loop of loops) {
-      const span = start && spanAcross(loop.edges, start, inwardOf(side));
-      if (span) return { loop, span };
+): Cut | undefined {
+  const cutThrough = (point: Point): Cut | undefined => {
+    for (const start of startsOn(side, sides, edges, point)) {
+      for (const loop of loops) {
+        const span = spanAcross(loop.edges, start, inwardOf(side));
+        if (span) return { loop, span };
+      }
     }
     return undefined;
   };
-  const foot = stationPoint(sides, seam);
-  for (const target of snapTargets(side, sides, edges, alongSide(side, foot))) {
+  for (const { corner, target } of snapsOf(side, sides, edges, foot)) {
     const cut = cutThrough(target);
-    if (cut && distanceTo(cut.span, target) <= TOLERANCE.touchMm) return cut;
+    if (cut && distanceTo(cut.span, target) <= TOLERANCE.touchMm) return { ...cut, corner };
   }
   return cutThrough(foot);
 }
@@ -67,6 +89,7 @@ function cutAcross(
 /** Parts the finished loop at each seam in turn. A seam that meets an earlier one ends there. */
 export function applySeams(
   seams: Seam[],
+  measured: SolvedSide[],
   sides: SolvedSide[],
   edges: CutEdge[],
 ): { loops: Loop[]; seams: PlacedSeam[]; faults: Finding[] } {
@@ -75,14 +98,11 @@ export function applySeams(
   const faults: Finding[] = [];
   for (const seam of seams) {
     const origin = { kind: 'seam', id: seam.id } as const;
-    const cut = cutAcross(seam, sides, edges, loops);
+    const [side, at] = [sideById(measured, seam.sideId), stationPoint(measured, seam)];
+    const cut = cutAcross(side, at, sides, edges, loops);
     if (!cut) {
-      const side = sideById(sides, seam.sideId);
-      const at = stationPoint(sides, seam);
-      const beyond =
-        Math.abs(alongSide(side, at) - chordOf(side) / 2) > chordOf(side) / 2 + TOLERANCE.touchMm;
       faults.push({
-        kind: beyond ? 'seam-off-side' : 'seam-along-edge',
+        kind: isBeyond(side, at) ? 'seam-off-side' : 'seam-along-edge',
         name: side.letter,
         at,
         feature: origin,
@@ -96,7 +116,7 @@ export function applySeams(
       { key: `${seam.id}:left`, edges: [...left, edge] },
       { key: `${seam.id}:right`, edges: [...right, reverseSpan(edge)] },
     ];
-    placed.push({ ...cut.span, seam });
+    placed.push({ ...cut.span, seam, corner: cut.corner });
   }
   return { loops, seams: placed, faults };
 }

@@ -1,46 +1,152 @@
 import { LIMITS, TOLERANCE } from '@/constants/limits';
+import { fromFirstCorner, wholeOf } from '@/lib/drawing/along';
+import type { Finding } from '@/lib/drawing/checks/findings';
 import type { CutEdge, SolvedSide } from '@/lib/drawing/shapes';
-import { sideById } from '@/lib/drawing/station';
-import { around, rectangleOf } from '@/lib/geometry/loop';
-import { cross, dot, toRadians } from '@/lib/geometry/point';
-import { directionAt, lengthOf } from '@/lib/geometry/span';
+import { boxesMeet, type Box } from '@/lib/geometry/box';
+import { rectangleOf } from '@/lib/geometry/loop';
+import { plus } from '@/lib/geometry/point';
+import { lengthOf, moveSpan, pointAt, respan } from '@/lib/geometry/span';
+import type { Socket } from '@/lib/model/work';
+import { writeMm } from '@/lib/units/length';
 
-import { outlined, type PartShape } from './part';
+import { outlined, type PartCutout, type PartShape } from './part';
+import type { SideRun } from './side-runs';
+import { fromLeft, isCheek, stopsOf, stripsOf, type Strip, type StripEnd } from './splash-strips';
 import type { Stone } from './stone';
 
-/** Two walls that close in on the stone, so that one splash would run into the other. Round a pillar they do not. */
-function meetInWallCorner(before: CutEdge, after: CutEdge): boolean {
-  if (before.finish !== 'backsplash' || after.finish !== 'backsplash') return false;
-  const [into, onward] = [directionAt(before, 1), directionAt(after, 0)];
-  return Math.atan2(cross(into, onward), dot(into, onward)) > toRadians(TOLERANCE.parallelDeg);
+/** A strip between two of its joints or ends. */
+type Section = Strip & { key: string };
+
+/** How far from a section's left end a place on its side lies, if it lies on the section at all. */
+function placeOn(strip: Strip, mm: number): number | undefined {
+  const x = fromLeft(strip, mm);
+  const roomMm = Math.min(x - strip.left.cutMm, lengthOf(strip.edge) - strip.right.cutMm - x);
+  return !isCheek(strip) && roomMm >= LIMITS.minLengthMm ? x - strip.left.cutMm : undefined;
 }
 
-/** A splash for each splash side of the whole finished loop, in the order of the sides. */
-export function splashParts(edges: CutEdge[], sides: SolvedSide[], stone: Stone): PartShape[] {
-  const orderOf = ({ origin }: CutEdge): number => sideById(sides, origin.id).segment.order;
-  const yieldsTo = (edge: CutEdge, other: CutEdge): boolean => {
-    const shorterBy = lengthOf(other) - lengthOf(edge);
-    return Math.abs(shorterBy) > TOLERANCE.touchMm ? shorterBy > 0 : orderOf(edge) > orderOf(other);
+const jointAt = (mm: number): StripEnd => ({ stopMm: mm, cutMm: mm, polished: false });
+
+/** The two sections either side of a joint. The one nearer the side's first corner comes first and keeps the key. */
+function joined(section: Section, jointId: string, mm: number): Section[] {
+  const x = fromLeft(section, mm);
+  const halves = [
+    { ...section, right: jointAt(lengthOf(section.edge) - x) },
+    { ...section, left: jointAt(x) },
+  ];
+  const [near, far] = fromLeft(section, mm + 1) > x ? halves : halves.reverse();
+  return [near, { ...far, key: `splash:${section.side.segment.id}:${jointId}` }];
+}
+
+export const socketName = (sockets: readonly Socket[], socket: Socket): string =>
+  sockets.length > 1 ? `Socket ${sockets.indexOf(socket) + 1}` : 'Socket';
+
+function socketCutout({ id, aboveMm, widthMm, heightMm }: Socket, name: string, x: number): PartCutout {
+  const corner = { x: x - widthMm / 2, y: aboveMm };
+  return {
+    cutout: { id, kind: 'socket', widthMm, depthMm: heightMm, radiusMm: 0 },
+    name,
+    centre: { x, y: aboveMm + heightMm / 2 },
+    loop: rectangleOf(widthMm, heightMm).map((span) => ({
+      ...moveSpan(span, (point) => plus(point, corner)),
+      finish: 'plain',
+      name,
+      origin: { kind: 'cutout', id },
+    })),
   };
-  return edges
-    .flatMap((edge, index): PartShape[] => {
-      if (edge.finish !== 'backsplash') return [];
-      const [before, after] = [around(edges, index, -1), around(edges, index, 1)];
-      const butts =
-        Number(meetInWallCorner(before, edge) && yieldsTo(edge, before)) +
-        Number(meetInWallCorner(edge, after) && yieldsTo(edge, after));
-      const side = sideById(sides, edge.origin.id);
-      const lengthMm = lengthOf(edge) - butts * stone.thicknessMm;
-      // A step no deeper than the stone is covered by its neighbour's end.
-      if (lengthMm < LIMITS.minLengthMm) return [];
-      const { id, backsplashHeightMm = 0 } = side.segment;
-      const strip = rectangleOf(lengthMm, backsplashHeightMm).map((span): CutEdge => ({
-        ...edge,
-        ...span,
-        finish: 'plain',
-      }));
-      const named = { key: `splash:${id}`, name: `splash ${side.letter}`, role: 'splash' } as const;
-      return [{ ...named, stone, side, run: edge, ...outlined(strip) }];
-    })
-    .sort((a, b) => orderOf(a.edges[0]) - orderOf(b.edges[0]));
+}
+
+function cornerRemark(name: string, { stopMm, cutMm }: StripEnd): string[] {
+  const mm = writeMm(Math.abs(cutMm - stopMm));
+  if (mm === '0') return [];
+  return [
+    cutMm > stopMm
+      ? `${name} end ${mm} short, to butt at the corner`
+      : `${name} end ${mm} long, to run past the corner`,
+  ];
+}
+
+function partOf({ key, edge, side, stone, heightMm, left, right }: Section): PartShape {
+  const length = lengthOf(edge);
+  const polished = [false, right.polished, true, left.polished];
+  const edges = rectangleOf(length - left.cutMm - right.cutMm, heightMm).map((span, index): CutEdge => ({
+    ...span,
+    finish: polished[index] ? 'polished' : 'plain',
+    name: ['foot', 'right end', 'top', 'left end'][index],
+    origin: edge.origin,
+  }));
+  return {
+    ...outlined(edges),
+    key,
+    name: `splash ${side.letter}`,
+    role: 'splash',
+    stone,
+    side,
+    run: respan(edge, pointAt(edge, right.stopMm / length), pointAt(edge, 1 - left.stopMm / length)),
+    remarks: [...cornerRemark('Left', left), ...cornerRemark('Right', right)],
+  };
+}
+
+/** The strips of one side as measured, parted at its joints and with its sockets cut. */
+function splashOnSide(whole: SolvedSide, strips: Strip[]): { parts: PartShape[]; faults: Finding[] } {
+  const { joints = [], sockets = [] } = whole.segment.splash ?? {};
+  const faults: Finding[] = [];
+  const place = {
+    side: whole.letter,
+    at: pointAt(whole, 0.5),
+    feature: { kind: 'side', id: whole.segment.id },
+  } as const;
+
+  const [start, end] = stopsOf(whole);
+  const offSide = (mm: number): boolean =>
+    Number.isFinite(mm) && (mm < -TOLERANCE.closingMm || mm > lengthOf(whole) + TOLERANCE.closingMm);
+  const nothingLeft =
+    end - start < LIMITS.minLengthMm || (strips.length === 0 && [start, end].some(Number.isFinite));
+  if (offSide(start) || offSide(end)) faults.push({ kind: 'stop-off-side', ...place });
+  else if (nothingLeft) faults.push({ kind: 'stops-cross', ...place });
+
+  const sections = strips.map((strip): Section => ({ ...strip, key: `splash:${strip.side.segment.id}` }));
+  const sectionAt = (mm: number): Section | undefined =>
+    sections.find((each) => placeOn(each, mm) !== undefined);
+  for (const joint of joints) {
+    const mm = fromFirstCorner(whole, joint);
+    const section = sectionAt(mm);
+    if (section) sections.splice(sections.indexOf(section), 1, ...joined(section, joint.id, mm));
+    else faults.push({ kind: 'joint-misfit', mm: joint.alongMm, ...place });
+  }
+
+  const boxOnWall = (socket: Socket): Box => {
+    const [mm, { aboveMm, widthMm, heightMm }] = [fromFirstCorner(whole, socket), socket];
+    return { minX: mm - widthMm / 2, maxX: mm + widthMm / 2, minY: aboveMm, maxY: aboveMm + heightMm };
+  };
+  const parts = sections.map(partOf);
+  sockets.forEach((socket, index) => {
+    const [mm, box, name] = [fromFirstCorner(whole, socket), boxOnWall(socket), socketName(sockets, socket)];
+    const section = sectionAt(mm);
+    const part = section && parts[sections.indexOf(section)];
+    const [x, half] = [(section && placeOn(section, mm)) ?? 0, socket.widthMm / 2];
+    part?.cutouts.push(socketCutout(socket, name, x));
+    const other = sockets.slice(0, index).find((each) => boxesMeet(boxOnWall(each), box, TOLERANCE.touchMm));
+    if (joints.some((joint) => Math.abs(fromFirstCorner(whole, joint) - mm) <= half + TOLERANCE.touchMm))
+      faults.push({ kind: 'socket-on-joint', name, ...place });
+    else if (
+      !part ||
+      Math.min(x - half, part.box.maxX - x - half, box.minY, part.box.maxY - box.maxY) <= TOLERANCE.touchMm
+    )
+      faults.push({ kind: 'socket-on-edge', name, ...place });
+    else if (other) faults.push({ kind: 'sockets-touch', name, other: socketName(sockets, other), ...place });
+  });
+  return { parts, faults };
+}
+
+/** The back splashes of a piece, in the order of their sides. */
+export function splashParts(runs: SideRun[], pieceStone: Stone): { parts: PartShape[]; faults: Finding[] } {
+  const strips = stripsOf(runs, pieceStone);
+  const splashed = runs.filter(({ edge }) => edge.finish === 'backsplash').sort((a, b) => a.order - b.order);
+  const made = [...new Set(splashed.map(({ side }) => wholeOf(side)))].map((whole) =>
+    splashOnSide(
+      whole,
+      strips.filter(({ side }) => wholeOf(side) === whole),
+    ),
+  );
+  return { parts: made.flatMap(({ parts }) => parts), faults: made.flatMap(({ faults }) => faults) };
 }

@@ -58,3 +58,42 @@ test('a part weighs less by its cut-outs', () => {
   });
   expect(weightKg(part)).toBeCloseTo(54);
 });
+
+const amounts = (piece, kind) =>
+  takeOff(partsOf(projectWith(piece))).flatMap((row) =>
+    row.kind === kind ? `${row.profile ?? row.name ?? ''} ${quantityOf([row])} ${row.unit}`.trim() : [],
+  );
+
+test('polishing has a row for each profile, and a radius takes its neighbour’s', () => {
+  const sides = { 0: { edge: 'polished', profile: 'Ogee' }, 2: { edge: 'polished' } };
+  const piece = pieceOf({ outline: rectangle(2000, 600), sides, corners: { 1: { radiusMm: 100 } } });
+  expect(amounts(piece, 'polished')).toEqual(['Ogee 2.057 m', '2.000 m']);
+});
+
+test('extra work counts its side’s length, the piece’s area or one, for each copy and however many seams cross it', () => {
+  const job = {
+    outline: rectangle(2000, 600),
+    quantity: 2,
+    sides: { 0: { extras: ['Drip groove'] } },
+    seams: [{ side: 0, alongMm: 700 }],
+  };
+  expect(amounts(pieceOf(job), 'manual')).toEqual([
+    'Drip groove 4.000 m',
+    'Drip groove 2.400 m2',
+    'Drip groove 2.000 piece',
+  ]);
+});
+
+test('parts are numbered copy by copy, each with its aprons, and the first copy keeps its keys', () => {
+  const sides = { 0: { edge: 'mitre45', dropMm: 60 }, 2: { edge: 'backsplash' } };
+  const parts = partsOf(projectWith(pieceOf({ outline: rectangle(2000, 600), quantity: 2, sides })));
+  expect(parts.map(({ number, role, copy }) => `${number} ${role} ${copy}`)).toEqual([
+    'P01 top 1',
+    'P02 apron 1',
+    'P03 top 2',
+    'P04 apron 2',
+    'S01 splash 1',
+    'S02 splash 2',
+  ]);
+  expect([parts[0].key, parts[2].key]).toEqual(['whole', 'whole#2']);
+});

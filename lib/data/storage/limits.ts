@@ -2,12 +2,19 @@ import { LIMITS } from '@/constants/limits';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { pieceSchema, type Piece, type Segment } from '@/lib/model/piece';
 import { projectSchema, type Project } from '@/lib/model/project';
+import { cutPiece } from '@/lib/parts/cut-piece';
 import { writeCount } from '@/lib/units/length';
 
 import { byteLength } from './documents';
 
 const total = <T>(items: T[], count: (item: T) => number): number =>
   items.reduce((sum, item) => sum + count(item), 0);
+
+/** A piece that is still open counts as the one part that it will have. */
+function copiedParts(piece: Piece, project: Project): number {
+  const { quantity = 1 } = piece;
+  return quantity > 1 ? (quantity - 1) * Math.max(1, cutPiece(piece, project).parts.length / quantity) : 0;
+}
 
 const COUNTS: { noun: string; most: number; count: (project: Project) => number }[] = [
   { noun: 'pieces', most: LIMITS.piecesPerProject, count: ({ pieces }) => pieces.length },
@@ -19,7 +26,13 @@ const COUNTS: { noun: string; most: number; count: (project: Project) => number 
   {
     noun: 'cut-outs',
     most: LIMITS.cutoutsPerProject,
-    count: ({ pieces }) => total(pieces, (p) => p.cutouts.length),
+    count: ({ pieces }) =>
+      total(pieces, (p) => p.cutouts.length + total(p.segments, ({ splash }) => splash?.sockets.length ?? 0)),
+  },
+  {
+    noun: 'parts added by quantities',
+    most: LIMITS.copiedPartsPerProject,
+    count: (project) => total(project.pieces, (piece) => copiedParts(piece, project)),
   },
   { noun: 'photos', most: LIMITS.photosPerProject, count: ({ photos }) => photos.length },
 ];

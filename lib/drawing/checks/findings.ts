@@ -8,6 +8,7 @@ import type { Feature } from '../shapes';
 /** `name` is what the drawing calls it: a side's letter, a corner's two letters, "Sink 2". */
 type Named = { name: string };
 type Length = { mm: number };
+type OnSide = { side: string };
 type Miss = { entered: number; found: number };
 
 const mm = (length: number): string => `${writeMm(length)} mm`;
@@ -45,6 +46,19 @@ const FAULTS = {
     }.`,
   'seam-off-side': (f: Named) => `The seam from side ${f.name} lies beyond the end of that side.`,
   'seam-along-edge': (f: Named) => `The seam from side ${f.name} runs along an edge or another seam.`,
+  'drop-on-arc': (f: Named) => `A drop needs a straight side, and side ${f.name} is curved.`,
+  'drop-at-cut-corner': (f: Named) =>
+    `The drop on side ${f.name} needs a sharp corner at each end, with no radius or chamfer.`,
+  'drop-too-small': (f: Named & Length & { thicknessMm: number }) =>
+    `The drop of ${mm(f.mm)} on side ${f.name} must be more than the stone’s thickness, ${mm(f.thicknessMm)}.`,
+  'stop-off-side': (f: OnSide) => `The back splash on side ${f.side} is stopped beyond the end of that side.`,
+  'stops-cross': (f: OnSide) => `The stops leave nothing of the back splash on side ${f.side}.`,
+  'joint-misfit': (f: OnSide & Length) =>
+    `The joint at ${mm(f.mm)} lies off the back splash on side ${f.side}, or on another joint.`,
+  'socket-on-edge': (f: Named & OnSide) => `${f.name} reaches the edge of the back splash on side ${f.side}.`,
+  'socket-on-joint': (f: Named & OnSide) => `${f.name} touches a joint of the back splash on side ${f.side}.`,
+  'sockets-touch': (f: Named & OnSide & { other: string }) =>
+    `${f.name} touches ${f.other.toLowerCase()} in the back splash on side ${f.side}.`,
   'cutout-on-edge': (f: Named) => `${f.name} reaches the edge of the stone.`,
   'cutout-outside': (f: Named) => `${f.name} lies outside the stone.`,
   'cutout-on-seam': (f: Named) => `${f.name} touches a seam.`,

@@ -1,6 +1,7 @@
 import { migrateDeliveries } from './format-2/deliveries';
 import { migratePieces } from './format-2/pieces';
 import { migratePrices, migrateQuote } from './format-2/quote';
+import { migrateSeams } from './format-2/seams';
 import { migrateSlabs } from './format-2/slabs';
 
 type Fields = Record<string, unknown>;
@@ -11,7 +12,8 @@ type Step = Record<string, ((value: never) => unknown) | undefined>;
 /** The first step takes format 1 to format 2. Nothing outside this folder knows an old format. */
 const STEPS: Step[] = [
   {
-    project: (project: Fields) => migrateDeliveries(migrateQuote(migrateSlabs(migratePieces(project)))),
+    project: (project: Fields) =>
+      migrateDeliveries(migrateQuote(migrateSlabs(migrateSeams(migratePieces(project))))),
     head: ({ loose, surveyed, ...rest }: Fields) => ({
       ...rest,
       pendingFiles: loose,

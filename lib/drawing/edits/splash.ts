@@ -1,0 +1,80 @@
+import { LIMITS } from '@/constants/limits';
+import type { NewId } from '@/lib/model/fields';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import type { Along, OwnStone, Socket, Splash } from '@/lib/model/work';
+import { ANY_DISTANCE, ANY_LENGTH, checkLength, type LengthRange } from '@/lib/units/length';
+
+import { onSide, patchSide, type PieceEdit } from './change';
+import { withStone } from './piece-work';
+
+export type SocketEntry = Omit<Socket, 'id'>;
+type SplashNumber = Exclude<keyof SocketEntry, 'fromEnd'>;
+
+export const SPLASH_RANGES: Record<SplashNumber, LengthRange> = {
+  alongMm: ANY_DISTANCE,
+  aboveMm: { ...ANY_DISTANCE, noun: 'a height' },
+  widthMm: { ...ANY_LENGTH, noun: 'a width' },
+  heightMm: { ...ANY_LENGTH, noun: 'a height' },
+};
+
+export const PLAIN_SPLASH: Splash = { joints: [], sockets: [] };
+
+/** An edit of the splash on a side as measured, once the numbers that it enters are known to be in range. */
+const onSplash = (
+  sideId: string,
+  entered: Partial<SocketEntry>,
+  change: (splash: Splash, newId: NewId) => Outcome<Partial<Splash>>,
+): PieceEdit =>
+  onSide(sideId, (piece, side, newId) => {
+    for (const [name, range] of Object.entries(SPLASH_RANGES)) {
+      const inRange = checkLength(entered[name as SplashNumber] ?? range.minMm, range);
+      if (!inRange.ok) return inRange;
+    }
+    const splash = side.segment.splash ?? PLAIN_SPLASH;
+    return andThen(change(splash, newId), (patch) =>
+      patchSide(piece, side, { splash: { ...splash, ...patch } }),
+    );
+  });
+
+const tooMany = (noun: string): Outcome<never> =>
+  refuse(`A back splash can have up to ${LIMITS.entriesPerSplash} ${noun}.`);
+
+export const setSplashStone = (sideId: string, patch: OwnStone): PieceEdit =>
+  onSplash(sideId, {}, (splash) => withStone(splash, patch));
+
+/** With no place, the splash runs to the corner again. */
+export const setStop = (sideId: string, stop: 'start' | 'end', place?: Along): PieceEdit =>
+  onSplash(sideId, place ?? {}, () => accept({ [stop]: place }));
+
+export const addJoint = (sideId: string, place: Along): PieceEdit =>
+  onSplash(sideId, place, ({ joints }, newId) =>
+    joints.length < LIMITS.entriesPerSplash
+      ? accept({ joints: [...joints, { ...place, id: newId() }] })
+      : tooMany('joints'),
+  );
+
+export const moveJoint = (sideId: string, jointId: string, place: Along): PieceEdit =>
+  onSplash(sideId, place, ({ joints }) =>
+    accept({ joints: joints.map((each) => (each.id === jointId ? { ...each, ...place } : each)) }),
+  );
+
+export const addSocket = (sideId: string, socket: SocketEntry): PieceEdit =>
+  onSplash(sideId, socket, ({ sockets }, newId) =>
+    sockets.length < LIMITS.entriesPerSplash
+      ? accept({ sockets: [...sockets, { ...socket, id: newId() }] })
+      : tooMany('sockets'),
+  );
+
+export const setSocket = (sideId: string, socketId: string, patch: Partial<SocketEntry>): PieceEdit =>
+  onSplash(sideId, patch, ({ sockets }) =>
+    accept({ sockets: sockets.map((each) => (each.id === socketId ? { ...each, ...patch } : each)) }),
+  );
+
+/** Removes a joint or a socket. */
+export const removeFromSplash = (sideId: string, entryId: string): PieceEdit =>
+  onSplash(sideId, {}, ({ joints, sockets }) =>
+    accept({
+      joints: joints.filter(({ id }) => id !== entryId),
+      sockets: sockets.filter(({ id }) => id !== entryId),
+    }),
+  );

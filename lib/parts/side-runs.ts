@@ -1,0 +1,25 @@
+import type { CutEdge, SolvedSide } from '@/lib/drawing/shapes';
+import { cross, dot } from '@/lib/geometry/point';
+import { directionAt } from '@/lib/geometry/span';
+
+/** A side's own edge in the anticlockwise loop, without the radii and chamfers at its ends. */
+export type SideRun = {
+  edge: CutEdge;
+  side: SolvedSide;
+  /** The side's place in the order in which they were drawn. */
+  order: number;
+};
+
+export function sideRuns(edges: CutEdge[], sides: SolvedSide[]): SideRun[] {
+  const orders = new Map(sides.map(({ segment }, order) => [segment.id, order]));
+  return edges.flatMap((edge) => {
+    const order = edge.origin.kind === 'side' ? orders.get(edge.origin.id) : undefined;
+    return order === undefined ? [] : { edge, side: sides[order], order };
+  });
+}
+
+/** Positive at an outside corner of the stone, which is the corner of a room; negative round a pillar. */
+export function turnBetween(before: SideRun, after: SideRun): number {
+  const [into, onward] = [directionAt(before.edge, 1), directionAt(after.edge, 0)];
+  return Math.atan2(cross(into, onward), dot(into, onward));
+}
