@@ -3,6 +3,7 @@ import { distanceTo, encloses } from '@/lib/geometry/contact';
 import { best, sum } from '@/lib/geometry/loop';
 import type { Point } from '@/lib/geometry/point';
 import { chordOf, fractionAt, line, type Span } from '@/lib/geometry/span';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 import { movePart, type Part, type PartCutout } from '@/lib/parts/part';
 import { writeMm } from '@/lib/units/length';
 
@@ -22,6 +23,16 @@ const ROW = 20;
 const MOST_SOCKET_ROWS = 3;
 const LEADERS = [14, 28];
 
+/** The splash or apron on one side: the sections of its first copy, and those of all copies. */
+export type Elevation = { sections: Part[]; copies: Part[] };
+
+export function elevationsOf({ parts }: CutPiece): Elevation[] {
+  return [...new Set(parts.flatMap(({ side }) => side ?? []))].map((side) => {
+    const copies = parts.filter((part) => part.side === side);
+    return { copies, sections: copies.filter(({ copy }) => copy === 1) };
+  });
+}
+
 /** The sections of a splash or an apron, moved apart from left to right. They come in order from their side's first corner. */
 function sideBySide(parts: readonly Part[]): Part[] {
   const { role, side, run } = parts.at(0) ?? {};
@@ -36,7 +47,8 @@ function sideBySide(parts: readonly Part[]): Part[] {
   });
 }
 
-export const elevationBox = (parts: readonly Part[]): Box => boxOf(sideBySide(parts).flatMap(({ edges }) => edges));
+export const elevationBox = (parts: readonly Part[]): Box =>
+  boxOf(sideBySide(parts).flatMap(({ edges }) => edges));
 
 const socketRows = (parts: readonly Part[]): number =>
   Math.min(MOST_SOCKET_ROWS, Math.max(0, ...parts.map(({ cutouts }) => cutouts.length)));
@@ -44,7 +56,12 @@ const socketRows = (parts: readonly Part[]): number =>
 /** The points that the sockets' dimensions take up beneath the parts. */
 export const roomBeneath = (parts: readonly Part[]): number => ROW * socketRows(parts);
 
-function writeSocket(labeller: Labeller, view: Viewport, { box }: Part, { name, cutout, centre }: PartCutout): void {
+function writeSocket(
+  labeller: Labeller,
+  view: Viewport,
+  { box }: Part,
+  { name, cutout, centre }: PartCutout,
+): void {
   const foot = { x: centre.x, y: 0 };
   const fromEnd = writeMm(centre.x - box.minX);
   const gaps = Array.from({ length: MOST_SOCKET_ROWS }, (_, row) => 8 + row * ROW);
@@ -53,10 +70,20 @@ function writeSocket(labeller: Labeller, view: Viewport, { box }: Part, { name, 
   writeAny(labeller, distances, alongside(run, { gaps, ruled: 'witnessed' }));
 
   const [lower, upper] = [-1, 1].map((sign) => ({ x: centre.x, y: centre.y + (sign * cutout.depthMm) / 2 }));
-  writeRun(labeller, spanOnScreen(view, line(foot, lower)), [{ ...TEXT.note, text: writeMm(lower.y) }], 'dimension');
+  writeRun(
+    labeller,
+    spanOnScreen(view, line(foot, lower)),
+    [{ ...TEXT.note, text: writeMm(lower.y) }],
+    'dimension',
+  );
 
-  const [named, size] = [{ ...TEXT.strong, text: name }, { ...TEXT.note, text: cutoutSizeText(cutout) }];
-  const [right, left] = [1, -1].map((sign) => toScreen(view, { ...centre, x: centre.x + (sign * cutout.widthMm) / 2 }));
+  const [named, size] = [
+    { ...TEXT.strong, text: name },
+    { ...TEXT.note, text: cutoutSizeText(cutout) },
+  ];
+  const [right, left] = [1, -1].map((sign) =>
+    toScreen(view, { ...centre, x: centre.x + (sign * cutout.widthMm) / 2 }),
+  );
   const close = { gaps: [3], leaderFrom: Infinity, fan: 1 };
   const candidates = inOrder(
     aroundPoint(toScreen(view, upper), VERTICAL, close),
@@ -68,7 +95,12 @@ function writeSocket(labeller: Labeller, view: Viewport, { box }: Part, { name, 
 }
 
 /** A splash as seen from the room, or an apron from outside, with its sizes as cut. */
-export function drawElevation(labeller: Labeller, view: Viewport, parts: readonly Part[], sizes = true): void {
+export function drawElevation(
+  labeller: Labeller,
+  view: Viewport,
+  parts: readonly Part[],
+  sizes = true,
+): void {
   const sections = sideBySide(parts);
   for (const part of sections)
     [part.edges, ...part.cutouts.map(({ loop }) => loop)].forEach((loop, index) => {
@@ -81,7 +113,11 @@ export function drawElevation(labeller: Labeller, view: Viewport, parts: readonl
 
   const writeLength = (span: Span, number?: string | false, style = TEXT.measured): boolean => {
     const label = [{ ...style, text: joined(' · ', number, writeMm(chordOf(span))) }];
-    return dimension(labeller, spanOnScreen(view, span), [label], { rows: [9, 9 + ROW], leaders: LEADERS, witnessed: true });
+    return dimension(labeller, spanOnScreen(view, span), [label], {
+      rows: [9, 9 + ROW],
+      leaders: LEADERS,
+      witnessed: true,
+    });
   };
   for (const part of sections) {
     const { minX, maxX, maxY } = part.box;
@@ -96,10 +132,15 @@ export function drawElevation(labeller: Labeller, view: Viewport, parts: readonl
   }
 }
 
-const socketsOf = (parts: readonly Part[]): PartCutout[] => sideBySide(parts).flatMap(({ cutouts }) => cutouts);
+const socketsOf = (parts: readonly Part[]): PartCutout[] =>
+  sideBySide(parts).flatMap(({ cutouts }) => cutouts);
 
 /** The same drawing on a canvas. `selected` is a socket's id. */
-export function partsFigure(parts: readonly Part[], view: Viewport, { selected }: { selected?: string } = {}): Mark[] {
+export function partsFigure(
+  parts: readonly Part[],
+  view: Viewport,
+  { selected }: { selected?: string } = {},
+): Mark[] {
   const labeller = createLabeller(boxOfFrame(view));
   drawElevation(labeller, view, parts);
   for (const span of socketsOf(parts).find(({ cutout }) => cutout.id === selected)?.loop ?? [])

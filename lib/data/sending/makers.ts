@@ -63,7 +63,7 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
     const today = devices.now();
     await put(
       packageName(packing, 'png', 'Rendering'),
-      await scenePng(devices, renderingScene(project, client, today)),
+      await scenePng(devices, renderingScene(project, client, { audience, date: today })),
     );
     tell('shop drawings');
     await put(

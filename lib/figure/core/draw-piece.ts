@@ -1,10 +1,10 @@
 import { boxOf, type Box } from '@/lib/geometry/box';
 import { reverseLoop } from '@/lib/geometry/loop';
 import { reverseSpan, type Span } from '@/lib/geometry/span';
-import type { CutPiece } from '@/lib/parts/cut-piece';
+import { splashesOf, type CutPiece } from '@/lib/parts/cut-piece';
 
 import type { Labeller } from '../labels/labeller';
-import { BAND_WIDTH, drawEdges, type MarkedEdge } from './edge-marks';
+import { BAND_WIDTH, drawBands, drawEdges, type MarkedEdge } from './edge-marks';
 import type { Pen } from './pen';
 import { loopPath, offsetSpan, spanOnScreen } from './screen-spans';
 import type { Viewport } from './viewport';
@@ -24,6 +24,12 @@ function edgesOf({ edges, outline }: CutPiece): MarkedEdge[] {
   return outline.winding > 0 ? sides : reverseLoop(sides);
 }
 
+/** Where back splashes stand, between their stops and joints. Until there are parts, along their whole sides. */
+const bandsOf = (cut: CutPiece): Span[] =>
+  cut.parts.length > 0
+    ? splashesOf(cut).flatMap(({ run, copy }) => (run && copy === 1 ? run : []))
+    : edgesOf(cut).filter(({ finish }) => finish === 'backsplash');
+
 export const extentOf = (cut: CutPiece): Box => boxOf(edgesOf(cut));
 
 /** A side on screen, turned if need be to run anticlockwise round the part as `outwardAt` expects. */
@@ -35,10 +41,15 @@ export function drawPiece(pen: Pen, view: Viewport, cut: CutPiece, unsure: reado
   const edges = edgesOf(cut).map((edge) => spanOnScreen(view, edge));
   if (cut.piece.closed || cut.outline.closed) pen.add('face', loopPath(edges));
   drawEdges(pen, edges);
+  drawBands(
+    pen,
+    bandsOf(cut).map((run) => spanOnScreen(view, run)),
+  );
   for (const { cutout, loop } of cut.cutouts) {
     const shown = loop.map((span) => spanOnScreen(view, span));
     pen.add('opening', loopPath(shown));
-    for (const span of shown) pen.stroke(unsure.includes(cutout.id) ? 'doubt' : 'plain', span);
+    if (unsure.includes(cutout.id)) for (const span of shown) pen.stroke('doubt', span);
+    else drawEdges(pen, shown);
   }
   for (const seam of cut.seams) pen.stroke('seam', spanOnScreen(view, seam));
 }

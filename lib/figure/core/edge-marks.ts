@@ -1,4 +1,3 @@
-import { around } from '@/lib/geometry/loop';
 import { advance, cross, distance, dot, minus } from '@/lib/geometry/point';
 import { directionAt, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import type { EdgeKind } from '@/lib/model/piece';
@@ -19,12 +18,12 @@ export const BAND_WIDTH = 6;
 const HATCH_STEP = 4.5;
 const MITRE_INSET = 4;
 
-/** How far a band's outer line runs on, in band widths, to meet the next band. Nothing if there is none. */
-function overrun(before: MarkedEdge, after: MarkedEdge): number | undefined {
-  if (before === after || before.finish !== after.finish || distance(before.to, after.from) > 0.5)
-    return undefined;
+/** How far a band's outer line runs on, in band widths, to meet the next round a corner. A joint ends both. */
+function overrun(before: Span | undefined, after: Span | undefined): number | undefined {
+  if (!before || !after) return undefined;
   const [a, b] = [directionAt(before, 1), directionAt(after, 0)];
-  return Math.max(-2, Math.min(2, Math.tan(-Math.atan2(cross(a, b), dot(a, b)) / 2)));
+  const turn = Math.atan2(cross(a, b), dot(a, b));
+  return Math.abs(turn) < 1e-6 ? undefined : Math.max(-2, Math.min(2, Math.tan(-turn / 2)));
 }
 
 function drawBand(pen: Pen, edge: Span, atStart?: number, atEnd?: number): void {
@@ -53,12 +52,20 @@ function drawBand(pen: Pen, edge: Span, atStart?: number, atEnd?: number): void 
   }
 }
 
-/** The app's one vocabulary of edge marks. The edges are on screen, in order round the part. */
+/** The hatched band of a back splash outside each run. The runs are on screen. */
+export function drawBands(pen: Pen, runs: readonly Span[]): void {
+  const meet = (before: Span, after: Span): boolean =>
+    before !== after && distance(before.to, after.from) < 0.5;
+  for (const run of runs) {
+    const [before, after] = [runs.find((other) => meet(other, run)), runs.find((other) => meet(run, other))];
+    drawBand(pen, run, overrun(before, run), overrun(run, after));
+  }
+}
+
+/** The app's one vocabulary of edge marks. The edges are on screen. */
 export function drawEdges(pen: Pen, edges: readonly MarkedEdge[]): void {
-  edges.forEach((edge, index) => {
+  for (const edge of edges) {
     pen.stroke(edge.finish === 'polished' ? 'polished' : 'plain', edge);
     if (edge.finish === 'mitre45') pen.stroke('mitre', offsetSpan(edge, -MITRE_INSET * pen.weight));
-    if (edge.finish === 'backsplash')
-      drawBand(pen, edge, overrun(around(edges, index, -1), edge), overrun(edge, around(edges, index, 1)));
-  });
+  }
 }

@@ -1,4 +1,4 @@
-import { boxOfPoints, middleOf, type Box } from '@/lib/geometry/box';
+import { boxOfPoints, heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { advance, leftOf, type Point } from '@/lib/geometry/point';
 import {
   centreOf,
@@ -29,6 +29,13 @@ export function holds(box: Box, { x, y }: Point): boolean {
 export function viewInto(box: Box, centre: Point, scale: number): Viewport {
   const { x, y } = middleOf(box);
   return { width: 2 * x, height: 2 * y, centre, scale };
+}
+
+/** A window that shows all of `extent` in one box on a larger sheet. */
+export function fitInto(box: Box, extent: Box, margin: number): Viewport {
+  const inner = grown(box, -margin);
+  const scale = Math.min(widthOf(inner) / widthOf(extent), heightOf(inner) / heightOf(extent));
+  return viewInto(box, middleOf(extent), scale);
 }
 
 export const boxOnScreen = (view: Viewport, box: Box): Box =>

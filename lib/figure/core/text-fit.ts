@@ -57,16 +57,21 @@ export function textLine(text: string, style: TextStyle, x: number, y: number, w
   return { kind: 'text', ...style, text: clipText(text, style, width), x, y, anchor: 'start' };
 }
 
-/** Breaks at line ends and spaces, and within a word only if it is wider than a line. Blank lines are dropped. */
-export const wrapText = (text: string, style: TextStyle, width: number): string[] =>
-  text.split(/[\r\n]+/).flatMap((paragraph) => {
-    const lines: string[] = [];
+/**
+ * Breaks at line ends and spaces, and within a word only if it is wider than a line. Blank lines are dropped. Past
+ * `mostLines`, the last one ends in an ellipsis.
+ */
+export function wrapText(text: string, style: TextStyle, width: number, mostLines = Infinity): string[] {
+  const lines: string[] = [];
+  for (const paragraph of text.split(/[\r\n]+/))
     for (let rest = oneLine(paragraph); rest;) {
+      if (lines.length === mostLines)
+        return [...lines.slice(0, -1), clipText(`${lines.at(-1)}…`, style, width)];
       const fits = leading(rest, style, width);
       const space = fits === rest ? -1 : rest.lastIndexOf(' ', fits.length);
       const line = space > 0 ? rest.slice(0, space) : fits;
       lines.push(line);
       rest = rest.slice(line.length).trimStart();
     }
-    return lines;
-  });
+  return lines;
+}

@@ -25,6 +25,7 @@ import {
   isMeasured,
   isRound,
   joined,
+  sideWorkText,
   styleOf,
   treatmentText,
 } from '../labels/wording';
@@ -48,6 +49,7 @@ function sideLabels(
     !round && curveText(side, side),
     side.segment.riseMm !== undefined && `rise ${writeMm(side.segment.riseMm)}`,
     differs && `cut ${sign}${writeMm(cutMm)}`,
+    sideWorkText(side),
   );
   const full = more
     ? [[{ ...length, text: `${length.text} · ${more}` }], [length, { ...TEXT.quiet, size: 10, text: more }]]

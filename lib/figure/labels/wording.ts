@@ -1,12 +1,14 @@
 import { isSquare } from '@/lib/drawing/drawn';
 import type { SolvedSide } from '@/lib/drawing/shapes';
-import { heightOf, widthOf } from '@/lib/geometry/box';
-import { around } from '@/lib/geometry/loop';
+import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
+import { around, signedArea } from '@/lib/geometry/loop';
 import { bearing, toDegrees, wrapAngle } from '@/lib/geometry/point';
 import { chordOf, radiusOf, type Span } from '@/lib/geometry/span';
 import type { Treatment } from '@/lib/model/piece';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import type { Part, PartCutout } from '@/lib/parts/part';
+import { areaOf } from '@/lib/parts/take-off';
+import { counted } from '@/lib/units/count';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
@@ -20,6 +22,9 @@ export const TEXT = {
   quiet: { size: 11, tone: 'textSoft' },
   part: { size: 13, tone: 'ink', bold: true },
 } satisfies Record<string, TextStyle>;
+
+/** More runs of part numbers than this are given by the first and the last. */
+const MOST_RUNS = 4;
 
 export const isMeasured = ({ segment }: SolvedSide): boolean => segment.measuredMm !== undefined;
 export const styleOf = (side: SolvedSide): TextStyle => (isMeasured(side) ? TEXT.measured : TEXT.derived);
@@ -58,10 +63,46 @@ export const sizeText = (widthMm: number, heightMm: number): string =>
 
 export const overallText = ({ box }: Pick<Part, 'box'>): string => sizeText(widthOf(box), heightOf(box));
 
-export const cutoutSizeText = ({ kind, widthMm, depthMm, radiusMm }: PartCutout['cutout']): string =>
-  kind === 'hole'
-    ? `Ø${writeMm(widthMm)}`
-    : joined(' ', sizeText(widthMm, depthMm), radiusMm > 0 && `R${writeMm(radiusMm)}`);
+export function cutoutSizeText({ kind, widthMm, depthMm, radiusMm, oval }: PartCutout['cutout']): string {
+  if (kind === 'hole') return `Ø${writeMm(widthMm)}`;
+  return joined(' ', sizeText(widthMm, depthMm), oval ? 'oval' : radiusMm > 0 && `R${writeMm(radiusMm)}`);
+}
+
+export const cutoutText = ({ name, cutout }: PartCutout): string => `${name} ${cutoutSizeText(cutout)}`;
+
+/** It fills its box, so its overall size says all. */
+export function isRectangle(loop: readonly Span[]): boolean {
+  const box = boxOf(loop);
+  return widthOf(box) * heightOf(box) - signedArea(loop) < 0.1;
+}
+
+/** "P01", "P01, P03", "P01–P05". */
+export function numbersOf(parts: readonly Part[]): string {
+  const runs: string[][] = [];
+  parts.forEach(({ number }, index) => {
+    const follows = index > 0 && Number(number.slice(1)) === Number(parts[index - 1].number.slice(1)) + 1;
+    if (follows) runs[runs.length - 1].push(number);
+    else runs.push([number]);
+  });
+  const written = runs.map((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.join(', ')));
+  return written.length > MOST_RUNS ? `${written[0]} … ${written.at(-1)}` : written.join(', ');
+}
+
+/** Splashes are counted apart, since the quote's area leaves them out. */
+export function totalsText(parts: readonly Part[]): string {
+  const splashes = parts.filter(({ role }) => role === 'splash').length;
+  return joined(
+    ' · ',
+    parts.length > splashes && `${counted(parts.length - splashes, 'part')} · ${areaOf(parts)} m²`,
+    splashes > 0 && `${splashes} back splash${splashes > 1 ? 'es' : ''}`,
+  );
+}
+
+/** What a side's edge mark cannot show: its profile, its drop and its extra work. */
+export function sideWorkText({ segment: { edge, profile, dropMm, extras = [] } }: SolvedSide): string {
+  const drop = edge === 'mitre45' && dropMm !== undefined && `drop ${writeMm(dropMm)}`;
+  return joined(' · ', edge === 'polished' && profile, drop, ...extras);
+}
 
 /** Inside the part where finished side `index` starts, between chords. An allowance beside an arc changes it. */
 export function finishedAngle({ sides, outline }: CutPiece, index: number): number | undefined {

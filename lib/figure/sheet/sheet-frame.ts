@@ -3,7 +3,7 @@ import { line, type Span } from '@/lib/geometry/span';
 import type { EdgeKind } from '@/lib/model/piece';
 import { oneLine } from '@/lib/units/text';
 
-import { drawEdges, EDGE_NAMES } from '../core/edge-marks';
+import { drawBands, drawEdges, EDGE_NAMES } from '../core/edge-marks';
 import { createPen } from '../core/pen';
 import { boxOfFrame } from '../core/screen-spans';
 import { TEXT } from '../labels/wording';
@@ -15,7 +15,7 @@ import type { Frame } from '../core/viewport';
 /** `share` is the cell's width beside the others'. */
 export type TitleCell = { caption: string; text: string; share: number; code?: boolean };
 
-const BLOCK_HEIGHT = 58;
+export const BLOCK_HEIGHT = 58;
 const LEGEND_HEIGHT = 30;
 const SAMPLE = 30;
 /** Moves a sample so that its whole mark, and not its line, is level with its name. */
@@ -35,9 +35,9 @@ function cellMarks({ caption, text, code }: TitleCell, x: number, top: number, w
   const heading = write(caption.toUpperCase(), CAPTION, 15);
   if (!code && textWidth(text, LARGE) <= width) return [heading, write(text, LARGE, 36)];
   const style = code ? CODE : SMALL;
-  const [first = '', ...rest] = wrapText(oneLine(text), style, width);
-  return rest.length > 0
-    ? [heading, write(first, style, 31), write(rest.join(' '), style, 46)]
+  const [first = '', second] = wrapText(oneLine(text), style, width, 2);
+  return second
+    ? [heading, write(first, style, 31), write(second, style, 46)]
     : [heading, write(first, style, 36)];
 }
 
@@ -52,26 +52,29 @@ function legendMarks(frame: Frame, y: number, remark: string): Mark[] {
     x += SAMPLE + 7 + textWidth(name, TEXT.note) + PADDING;
     return span;
   };
-  for (const finish of Object.keys(EDGE_NAMES) as EdgeKind[])
-    drawEdges(pen, [{ ...sample(EDGE_NAMES[finish], SAMPLE_SHIFTS[finish]), finish }]);
+  for (const finish of Object.keys(EDGE_NAMES) as EdgeKind[]) {
+    const edge = { ...sample(EDGE_NAMES[finish], SAMPLE_SHIFTS[finish]), finish };
+    drawEdges(pen, [edge]);
+    if (finish === 'backsplash') drawBands(pen, [edge]);
+  }
   pen.stroke('seam', sample('Seam', 0));
-  return [...pen.marks(), ...texts, textLine('( ) Derived, not measured', TEXT.note, x, y)];
+  const rule: Mark = { kind: 'path', d: `M1 ${y - LEGEND_HEIGHT / 2}H${frame.width - 1}`, stroke: 'rule' };
+  return [rule, ...pen.marks(), ...texts, textLine('( ) Derived, not measured', TEXT.note, x, y)];
 }
 
-/** A sheet's border, its legend and its title block. */
-export function sheetFrame({ width, height }: Frame, cells: readonly TitleCell[], remark: string): Mark[] {
-  const [top, legendTop] = [height - BLOCK_HEIGHT, height - FOOT_HEIGHT];
+/** A sheet's border and title block and, with a remark, its legend. */
+export function sheetFrame({ width, height }: Frame, cells: readonly TitleCell[], remark?: string): Mark[] {
+  const top = height - BLOCK_HEIGHT;
   const unit = width / sum(cells, ({ share }) => share);
   const lefts = cells.map((_, index) => rounded(unit * sum(cells.slice(0, index), ({ share }) => share)));
   const dividers = lefts.slice(1).map((x) => `M${x} ${top}V${height - 1}`);
   return [
-    { kind: 'path', d: `M1 ${legendTop}H${width - 1}`, stroke: 'rule' },
     {
       kind: 'path',
       d: `M1 1H${width - 1}V${height - 1}H1ZM1 ${top}H${width - 1}${dividers.join('')}`,
       stroke: 'text',
     },
-    ...legendMarks({ width, height }, (legendTop + top) / 2, remark),
+    ...(remark ? legendMarks({ width, height }, top - LEGEND_HEIGHT / 2, remark) : []),
     ...cells.flatMap((cell, index) =>
       cellMarks(cell, lefts[index] + PADDING, top, cell.share * unit - 1.5 * PADDING),
     ),

@@ -3,13 +3,12 @@ import { heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import { advance, type Point } from '@/lib/geometry/point';
 import { chordOf, line, pointAt, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
-import { splashesOf, topsOf, type CutPiece } from '@/lib/parts/cut-piece';
+import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
 import type { Mark } from '../core/marks';
-import { holds, spanOnScreen, viewInto } from '../core/screen-spans';
+import { fitInto, holds, spanOnScreen } from '../core/screen-spans';
 import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
-import { fitViewport } from '../core/viewport';
 import { setbackFrom, sideIndexOf, stationOn } from '../labels/cutout-position';
 import {
   bandOf,
@@ -30,14 +29,15 @@ import {
   TEXT,
   isRound,
   joined,
+  numbersOf,
   overallText,
+  sideWorkText,
   styleOf,
 } from '../labels/wording';
 
 /** `complete` says that every side and corner found room for its figures, so that no table of sides is needed. */
 export type ShopFigure = { marks: Mark[]; complete: boolean };
 
-const MARGIN = 58;
 const ROW = 22;
 const MOST_ROWS = 3;
 const LEADERS = [16, 30, 48];
@@ -97,24 +97,29 @@ function sideLabels(cut: CutPiece, side: CutSide): LabelText[] {
   const arc = side.sweep !== 0 && !round;
   const main = { ...styleOf(solved), text: joined(' ', solved.letter, arc && 'chord', length) };
   const curve = arc && `${curveText(side, side.solved)} · rise ${writeMm(riseOf(side))}`;
-  const splash = splashesOf(cut).find((each) => each.side === solved);
-  const stacked = (more: string): LabelText => (more ? [main, { ...TEXT.note, text: more }] : [main]);
-  const whole = joined(' · ', main.text, curve, splash && `splash ${splash.number} ${overallText(splash)}`);
+  const attached = cut.parts.filter((part) => part.side === solved && part.copy === 1);
+  const [work, numbers] = [sideWorkText(solved), numbersOf(attached)];
+  const splash =
+    attached.at(0)?.role === 'splash' &&
+    joined(' ', 'splash', numbers, attached.length === 1 && overallText(attached[0]));
+  const whole = joined(' · ', main.text, curve, work, splash || numbers);
   if (whole === main.text) return [[main]];
-  return [[{ ...main, text: whole }], stacked(joined(' · ', curve, splash?.number))];
+  // The tables repeat all but the curve.
+  const stacked = (more: string | false): LabelText => (more ? [main, { ...TEXT.note, text: more }] : [main]);
+  return [[{ ...main, text: whole }], stacked(joined(' · ', curve, work, numbers)), stacked(curve)];
 }
 
 function writeSide(context: Context, side: CutSide, lettersOnly: boolean): boolean {
   const { labeller, cut } = context;
   const span = sideOnScreen(context, side);
   const first = 16 + ROW * stationRows(cut, side);
-  const reach = {
+  const options = {
     rows: [...rowsFrom(first, 2), first - 8],
     leaders: LEADERS,
     clearance: bandOf(side.solved),
     witnessed: true,
   };
-  if (!lettersOnly && dimension(labeller, span, sideLabels(cut, side), reach)) return true;
+  if (!lettersOnly && dimension(labeller, span, sideLabels(cut, side), options)) return true;
   writeLetter(labeller, span, side.solved.letter, LEADERS);
   return false;
 }
@@ -136,16 +141,23 @@ function writeCutoutSizes(context: Context, placed: PlacedCutout): void {
   writeRun(labeller, spanOnScreen(view, setback.run), [{ ...size, text: writeMm(setback.mm) }], 'dimension');
 }
 
-function draw(cut: CutPiece, bounds: Box, lettersOnly: boolean): ShopFigure & { missed: number } {
+function draw(
+  cut: CutPiece,
+  bounds: Box,
+  margin: number,
+  lettersOnly: boolean,
+): ShopFigure & { missed: number } {
   const extent = extentOf(cut);
   const nearby = Math.max(widthOf(extent), heightOf(extent)) / 8;
   // A side that faces into an L or a U has its rows of dimensions there, and needs no margin for them.
   const outer = cut.sides.filter(
     (side) => !holds(extent, advance(pointAt(side, 0.5), side.solved.outward, nearby)),
   );
-  const margin = MARGIN + ROW * Math.max(0, ...outer.map((side) => stationRows(cut, side)));
-  const fitted = fitViewport(extent, { width: widthOf(bounds), height: heightOf(bounds) }, margin);
-  const view = viewInto(bounds, fitted.centre, fitted.scale);
+  const view = fitInto(
+    bounds,
+    extent,
+    margin + ROW * Math.max(0, ...outer.map((side) => stationRows(cut, side))),
+  );
   const labeller = createLabeller(bounds);
   const context = { labeller, view, cut };
   drawPiece(labeller.pen, view, cut);
@@ -165,7 +177,7 @@ function draw(cut: CutPiece, bounds: Box, lettersOnly: boolean): ShopFigure & { 
 }
 
 /** A sound piece with its finished sizes, as large as fits. */
-export function shopFigure(cut: CutPiece, bounds: Box): ShopFigure {
-  const full = draw(cut, bounds, false);
-  return full.missed > MOST_MISSED * cut.sides.length ? draw(cut, bounds, true) : full;
+export function shopFigure(cut: CutPiece, bounds: Box, margin: number): ShopFigure {
+  const full = draw(cut, bounds, margin, false);
+  return full.missed > MOST_MISSED * cut.sides.length ? draw(cut, bounds, margin, true) : full;
 }

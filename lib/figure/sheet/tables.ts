@@ -33,26 +33,30 @@ function linesOf(row: readonly string[], starts: readonly number[]): Line[] {
 const heightOfLines = (lines: readonly Line[]): number =>
   lines.reduce((total, { kind }) => total + HEIGHTS[kind], 0);
 
-/** Runs tables down columns of one height. A row is split only if it is long, and a table's caption is repeated. */
-export function flowTables(tables: readonly Table[], height: number): Column[] {
-  const columns: Column[] = [];
-  let left = 0;
-  for (const { caption, starts, rows } of tables) {
+/** Runs tables down columns of a given height. A row is split only if it is long, and a table's caption is repeated. */
+export function flowTables(tables: readonly Table[]): (height: number) => Column[] {
+  // Wrapped once, however many heights are tried.
+  const blocks = tables.flatMap(({ caption, starts, rows }) => {
     const heading: Line = { kind: 'caption', cells: [{ text: caption.toUpperCase(), x: 0, style: CAPTION }] };
-    const blocks = rows
+    return rows
       .map((row) => linesOf(row, starts))
-      .flatMap((lines) => (lines.length > 6 ? lines.map((each) => [each]) : [lines]));
-    blocks.forEach((block, index) => {
-      let lines = index === 0 ? [heading, ...block] : block;
-      if (heightOfLines(lines) > left) {
+      .flatMap((lines) => (lines.length > 6 ? lines.map((each) => [each]) : [lines]))
+      .map((lines, index) => ({ heading, lines, first: index === 0 }));
+  });
+  return (height) => {
+    const columns: Column[] = [];
+    let left = 0;
+    for (const { heading, lines, first } of blocks) {
+      let added = first ? [heading, ...lines] : lines;
+      if (heightOfLines(added) > left) {
         columns.push([]);
-        [left, lines] = [height - PADDING, [heading, ...block]];
+        [left, added] = [height - PADDING, [heading, ...lines]];
       }
-      columns[columns.length - 1].push(...lines);
-      left -= heightOfLines(lines);
-    });
-  }
-  return columns;
+      columns[columns.length - 1].push(...added);
+      left -= heightOfLines(added);
+    }
+    return columns;
+  };
 }
 
 /** A column with a rule down its left. */

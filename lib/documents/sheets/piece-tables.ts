@@ -1,0 +1,133 @@
+import { cornerName } from '@/lib/drawing/drawn';
+import type { CutSide, PlacedCutout } from '@/lib/drawing/shapes';
+import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
+import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/labels/cutout-position';
+import {
+  bracketed,
+  cornerText,
+  cutoutSizeText,
+  finishedAngle,
+  isRound,
+  joined,
+  numbersOf,
+  overallText,
+  radiusText,
+  sideWorkText,
+} from '@/lib/figure/labels/wording';
+import type { Table } from '@/lib/figure/sheet/tables';
+import { distance, type Point } from '@/lib/geometry/point';
+import { centreOf, chordOf, riseOf } from '@/lib/geometry/span';
+import type { Station } from '@/lib/model/piece';
+import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
+import { sameStone, writeStone } from '@/lib/parts/stone';
+import { areaOf } from '@/lib/parts/take-off';
+import { writeDegrees } from '@/lib/units/angle';
+import { writeMm } from '@/lib/units/length';
+
+import { layerName } from '../dxf';
+
+const datumOf = ({ sweep, solved }: CutSide): string => `${sweep ? 'the chord of' : 'side'} ${solved.letter}`;
+
+function placeText(cut: CutPiece, station: Station, point: Point): string {
+  const index = sideIndexOf(cut, station);
+  const { mm } = stationOn(cut.sides[index], station, point);
+  const corner = cornerName((index + (station.fromEnd ? 1 : 0)) % cut.sides.length, cut.sides.length);
+  return `${writeMm(Math.abs(mm))} ${mm < -0.05 ? 'beyond' : 'from'} corner ${corner}`;
+}
+
+/** Each edge of each part, since the drawing gives a side's length across its seams. */
+const partRows = (cut: CutPiece, forShop: boolean): string[][] =>
+  topsOf(cut).map((part) => {
+    const copies = cut.parts.filter(({ edges, copy }) => edges === part.edges && copy > 1);
+    const edges = part.edges.map(
+      (edge) =>
+        (edge.origin.kind === 'corner' && radiusText(edge)) || `${edge.name} ${writeMm(chordOf(edge))}`,
+    );
+    const size = joined(
+      ' · ',
+      overallText(part),
+      `${areaOf([part])} m²`,
+      copies.length > 0 && `also ${numbersOf(copies)}`,
+    );
+    return [part.number, joined('\n', size, `Edges: ${edges.join(', ')}`, forShop && layerName(part))];
+  });
+
+const workRows = ({ piece, sides }: CutPiece): string[][] =>
+  [
+    ['Piece', piece.extras?.join(' · ') ?? ''],
+    ...sides.map(({ solved }) => [solved.letter, sideWorkText(solved)]),
+  ].filter(([, work]) => work);
+
+function positionLines(cut: CutPiece, placed: PlacedCutout): string[] {
+  const { cutout, centre } = placed;
+  const side = cut.sides[sideIndexOf(cut, cutout)];
+  const hole = cutout.kind === 'hole';
+  if (hole && isRound(cut) && distance(centre, centreOf(side)) < 0.05) return ['At the centre of the circle'];
+  return [
+    `Centre ${placeText(cut, cutout, centre)}`,
+    `${hole ? 'Centre' : 'Near edge'} ${writeMm(setbackFrom(side, placed).mm)} from ${datumOf(side)}`,
+  ];
+}
+
+const cutoutRows = (cut: CutPiece): string[][] =>
+  cut.cutouts.map((placed) => {
+    const { cutout, name } = placed;
+    const part = topsOf(cut).length > 1 && topsOf(cut).find(({ cutouts }) => cutouts.includes(placed));
+    const lines = [
+      joined(', ', cutoutSizeText(cutout), part && `in ${part.number}`),
+      ...positionLines(cut, placed),
+      joined(' · ', placed.loop[0].finish === 'polished' && 'Polished edge', ...(cutout.extras ?? [])),
+    ];
+    return [name, lines.join('\n')];
+  });
+
+const seamRows = (cut: CutPiece): string[][] =>
+  cut.seams.map((placed) => {
+    const { seam } = placed;
+    const parts = topsOf(cut).filter(({ edges }) => edges.some(({ origin }) => origin.id === seam.id));
+    const side = cut.sides[sideIndexOf(cut, seam)];
+    const between = parts.map(({ number }) => number).join(' and ');
+    const lines = [
+      `${writeMm(chordOf(placed))} long, between ${between}`,
+      `Square to ${datumOf(side)}`,
+      placeText(cut, seam, placed.from),
+    ];
+    return ['Seam', lines.join('\n')];
+  });
+
+const attachedRows = ({ parts, stone }: CutPiece): string[][] =>
+  parts.flatMap((part) => {
+    if (!part.side || part.copy > 1) return [];
+    const place = `${overallText(part)} ${part.role === 'splash' ? 'on' : 'under'} side ${part.side.letter}`;
+    return [[part.number, joined('\n', place, !sameStone(part.stone, stone) && writeStone(part.stone))]];
+  });
+
+const sideRows = (cut: CutPiece): string[][] =>
+  cut.sides.flatMap((side, index) => {
+    const { letter, segment } = side.solved;
+    const angle = finishedAngle(cut, index);
+    const corner = joined(' ', angle !== undefined && `${writeDegrees(angle)}°`, cornerText(cut, index));
+    const row = [letter, bracketed(side.solved, writeMm(chordOf(side))), EDGE_NAMES[segment.edge], corner];
+    if (!side.sweep) return [row];
+    const bulge = side.sweep * cut.outline.winding > 0 ? 'outward' : 'inward';
+    return [row, ['', `Arc ${radiusText(side)}, rise ${writeMm(riseOf(side))} ${bulge}`]];
+  });
+
+/** What a sheet says in words. The sides are listed only where the drawing could not label them all. */
+export const pieceTables = (cut: CutPiece, forShop: boolean, withSides: boolean): Table[] => [
+  { caption: 'Note', starts: [0], rows: forShop && cut.piece.note ? [[cut.piece.note]] : [] },
+  { caption: 'Parts', starts: [0, 38], rows: topsOf(cut).length > 1 ? partRows(cut, forShop) : [] },
+  { caption: 'Seams', starts: [0, 38], rows: seamRows(cut) },
+  {
+    caption: 'Cut-outs and holes',
+    starts: [0, cut.cutouts.some(({ cutout }) => cutout.kind === 'undermount') ? 72 : 52],
+    rows: cutoutRows(cut),
+  },
+  { caption: 'Profiles, drops and extra work', starts: [0, 38], rows: workRows(cut) },
+  { caption: 'Splashes and aprons', starts: [0, 38], rows: attachedRows(cut) },
+  {
+    caption: 'Side · size · edge · first corner',
+    starts: [0, 28, 84, 154],
+    rows: withSides ? sideRows(cut) : [],
+  },
+];
