@@ -3,7 +3,7 @@ import { grown } from '@/lib/figure/core/screen-spans';
 import { joined, totalsText } from '@/lib/figure/labels/wording';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
 import { FOOT_HEIGHT, sheetFrame } from '@/lib/figure/sheet/sheet-frame';
-import { elevationsOf } from '@/lib/figure/parts-figure';
+import { elevationsOf } from '@/lib/figure/sheet/elevation';
 import { heightOf } from '@/lib/geometry/box';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';

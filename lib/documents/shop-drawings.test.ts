@@ -52,7 +52,7 @@ test('the kitchen’s sheet says all that is needed to make it', () => {
       'Centre 550 from side C',
       'P01_WORKTOP, BACKSPLASH',
       'PIECE 1 OF 2',
-      '6 Jan 2027',
+      '6 JAN 2027',
     ]),
   );
   expect(island).toEqual(expect.arrayContaining(['Chamfer 40', 'R50', 'P02_ISLAND']));

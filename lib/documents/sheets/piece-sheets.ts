@@ -7,6 +7,7 @@ import { shopFigure } from '@/lib/figure/sheet/shop-figure';
 import { COLUMN_WIDTH, columnMarks, flowTables, type Column } from '@/lib/figure/sheet/tables';
 import { best } from '@/lib/geometry/loop';
 import type { CutPiece } from '@/lib/parts/cut-piece';
+import { writeStone } from '@/lib/parts/stone';
 
 import { layerName, SPLASH_LAYER } from '../dxf';
 import { pieceTables } from './piece-tables';
@@ -79,7 +80,7 @@ function layersCell({ parts }: CutPiece): TitleCell {
 /** A piece's sheet, followed by any that its tables run on to. `place` is such as "Piece 1 of 2". */
 export function pieceSheets(cut: CutPiece, place: string, forShop: boolean): Sheet[] {
   const parts = cut.parts.filter(({ role }) => role === 'top');
-  const title = joined(' · ', `${numbersOf(parts)} ${cut.piece.name}`);
+  const title = joined(' · ', `${numbersOf(parts)} ${cut.piece.name}`, writeStone(cut.stone));
   const { bodies, withSides } = bodiesOf(cut, title, forShop);
   const corners = withSides ? 'corners as listed' : 'unmarked corners are square';
   return bodies.map((marks, index) => ({

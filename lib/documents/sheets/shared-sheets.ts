@@ -4,7 +4,7 @@ import { fitInto } from '@/lib/figure/core/screen-spans';
 import { textLine, wrapText } from '@/lib/figure/core/text-fit';
 import { createLabeller } from '@/lib/figure/labels/labeller';
 import { cutoutText, isRectangle, joined, numbersOf, radiusText, TEXT } from '@/lib/figure/labels/wording';
-import { drawElevation, elevationBox, elevationsOf, roomBeneath } from '@/lib/figure/parts-figure';
+import { drawElevation, elevationBox, elevationsOf, roomBeneath } from '@/lib/figure/sheet/elevation';
 import { shopFigure } from '@/lib/figure/sheet/shop-figure';
 import { heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import type { CutPiece } from '@/lib/parts/cut-piece';

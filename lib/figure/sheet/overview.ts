@@ -31,7 +31,7 @@ import {
   sideWorkText,
   styleOf,
 } from '../labels/wording';
-import { drawElevation, elevationBox, type Elevation } from '../parts-figure';
+import { drawElevation, elevationBox, type Elevation } from './elevation';
 import { layOutInRows, type RowLayout } from './rows';
 
 /** What surrounds each piece, in points. `nameGap` is from the piece down to its name. */
@@ -107,10 +107,8 @@ function writeSizes(context: Context): void {
       ...TEXT.quiet,
       text,
     }));
-    const hole = placed.cutout.kind === 'hole';
-    writeCutout(context, placed, hole ? [[size]] : [[name, size], [name]], {
-      leaders: leaders.slice(0, hole ? 1 : 0),
-    });
+    const versions = placed.cutout.kind === 'hole' ? [[size]] : [[name, size], [name]];
+    writeCutout(context, placed, versions, { leaders });
   }
   writeCorners(context, TEXT.note, leaders);
   if (topsOf(cut).length > 1) writeParts(context);

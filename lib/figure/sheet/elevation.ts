@@ -1,21 +1,17 @@
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
-import { distanceTo, encloses } from '@/lib/geometry/contact';
-import { best, sum } from '@/lib/geometry/loop';
-import type { Point } from '@/lib/geometry/point';
+import { sum } from '@/lib/geometry/loop';
 import { chordOf, fractionAt, line, type Span } from '@/lib/geometry/span';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { movePart, type Part, type PartCutout } from '@/lib/parts/part';
 import { writeMm } from '@/lib/units/length';
 
-import { drawEdges } from './core/edge-marks';
-import type { Mark } from './core/marks';
-import { boxOfFrame, loopPath, spanOnScreen } from './core/screen-spans';
-import { fromScreen, toScreen, type Viewport } from './core/viewport';
-import { REACH } from './editor/pick';
-import { dimension, writeAny, writeRun } from './labels/dimensions';
-import { alongside, aroundPoint, HORIZONTAL, inOrder, VERTICAL } from './labels/label-candidates';
-import { createLabeller, type Labeller } from './labels/labeller';
-import { cutoutSizeText, joined, TEXT } from './labels/wording';
+import { drawEdges } from '../core/edge-marks';
+import { loopPath, spanOnScreen } from '../core/screen-spans';
+import { toScreen, type Viewport } from '../core/viewport';
+import { dimension, writeAny, writeRun } from '../labels/dimensions';
+import { alongside, aroundPoint, HORIZONTAL, inOrder, VERTICAL } from '../labels/label-candidates';
+import type { Labeller } from '../labels/labeller';
+import { cutoutSizeText, joined, TEXT } from '../labels/wording';
 
 /** Between two sections, as a share of their whole length. */
 const JOINT_GAP = 0.03;
@@ -130,29 +126,4 @@ export function drawElevation(
     for (const socket of [...part.cutouts].sort((a, b) => a.centre.x - b.centre.x))
       writeSocket(labeller, view, part, socket);
   }
-}
-
-const socketsOf = (parts: readonly Part[]): PartCutout[] =>
-  sideBySide(parts).flatMap(({ cutouts }) => cutouts);
-
-/** The same drawing on a canvas. `selected` is a socket's id. */
-export function partsFigure(
-  parts: readonly Part[],
-  view: Viewport,
-  { selected }: { selected?: string } = {},
-): Mark[] {
-  const labeller = createLabeller(boxOfFrame(view));
-  drawElevation(labeller, view, parts);
-  for (const span of socketsOf(parts).find(({ cutout }) => cutout.id === selected)?.loop ?? [])
-    labeller.pen.stroke('glow', spanOnScreen(view, span));
-  return labeller.result().marks;
-}
-
-/** The id of the socket under a touch. */
-export function socketAt(parts: readonly Part[], view: Viewport, touch: Point): string | undefined {
-  const at = fromScreen(view, touch);
-  const off = ({ loop }: PartCutout): number =>
-    encloses(loop, at) ? 0 : Math.min(...loop.map((span) => distanceTo(span, at))) * view.scale;
-  const near = socketsOf(parts).filter((socket) => off(socket) <= REACH);
-  return best(near, (socket) => -off(socket))?.cutout.id;
 }
