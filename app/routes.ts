@@ -18,7 +18,7 @@ export type Routes = {
   /** `validate` opens on the list of what is wrong. */
   Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean };
   Quote: { projectId: string };
-  PriceForm: { workingTypeId?: string };
+  PriceForm: { workingTypeId?: string; copyOfId?: string };
   Send: { projectId: string; recipient: 'production' | 'client' };
   SlabLayout: { projectId: string; slabPhotoId: string };
   SketchPad: { sketchId: string };

@@ -30,12 +30,16 @@ async function run(json: unknown, out: string): Promise<object> {
   );
   writeFileSync(`${out}.quote.html`, await devices.files.read(quote.uri));
 
-  const { lines, subtotal, tax, total } = priceQuote(quoted.value, getState());
+  const { lines, subtotal, tax, total, deposit, alternatives } = priceQuote(quoted.value, getState());
   return {
     lines: lines.map(({ appliesTo, quantity, total }) => ({ appliesTo, quantity, total })),
     subtotal,
     tax,
     total,
+    deposit: deposit?.amount ?? '0.00',
+    alternatives: Object.fromEntries(
+      alternatives.filter(({ flaws }) => flaws.length === 0).map((each) => [each.material, each.total]),
+    ),
   };
 }
 

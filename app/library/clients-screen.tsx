@@ -9,7 +9,7 @@ import { counted } from '@/lib/units/count';
 
 import { ClientEntry, NoClients, NoMatch } from './entries';
 import { RowList } from './row-list';
-import { SearchBox } from './search-box';
+import { SearchBox } from '@/components/ui/search-box';
 
 export function ClientsScreen({ navigation }: RouteProps<'Clients'>): ReactNode {
   const { rows, fault } = useRows('clients');

@@ -10,7 +10,7 @@ import { counted } from '@/lib/units/count';
 
 import { NoMatch, ProjectEntry } from './entries';
 import { RowList } from './row-list';
-import { SearchBox } from './search-box';
+import { SearchBox } from '@/components/ui/search-box';
 
 export const FOLDER_NAMES = { working: 'Workings', contract: 'Contracts' } as const;
 

@@ -17,7 +17,7 @@ import { ClientEntry, NoClients, NoMatch, ProjectEntry } from './entries';
 import { FOLDER_NAMES } from './folder-screen';
 import { ProjectPicture } from './project-picture';
 import { RowList } from './row-list';
-import { SearchBox } from './search-box';
+import { SearchBox } from '@/components/ui/search-box';
 
 type FolderProps = { name: string; icon: IconName; count: number; onPress: () => void };
 

@@ -1,34 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { SettingBox } from '@/components/records/setting-box';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { Button, IconButton } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
-import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Page } from '@/components/ui/page';
 import { Picker } from '@/components/ui/picker';
-import { SavingBox } from '@/components/ui/saving-box';
-import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { SearchBox } from '@/components/ui/search-box';
 import { Words } from '@/components/ui/words';
-import { space } from '@/constants/theme';
+import { size, space, tint } from '@/constants/theme';
 import { settingsChanged } from '@/lib/data/settings';
-import { accept, andThen } from '@/lib/model/outcome';
+import type { AppliesTo } from '@/lib/model/quote';
 import { ALL_KINDS, KINDS } from '@/lib/quote/kinds';
+import { findPrices } from '@/lib/quote/offered';
+import { describeType } from '@/lib/quote/wording';
 import { typesOfKind } from '@/lib/quote/working-types';
-import { readTaxRate } from '@/lib/units/money';
 import { CURRENCIES } from '@/lib/units/money-currencies';
-import { UNIT_NAMES, writeMoney } from '@/lib/units/money-display';
+
+import { TypeEntry } from './type-entry';
 
 const CURRENCY_CHOICES = Object.entries(CURRENCIES).map(([value, name]) => ({
   value,
   label: `${value} · ${name}`,
 }));
 
+/** A longer list gets a search field, and a longer group starts with a few of its prices. */
+const SHORT = 8;
+const FEW = 4;
+
 export function PricesScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const prices = useAppSelector((state) => state.prices);
-  const { currency, defaultTaxRate } = useAppSelector((state) => state.settings);
+  const currency = useAppSelector((state) => state.settings.currency);
+  const [query, setQuery] = useState('');
+  const [opened, setOpened] = useState<AppliesTo[]>([]);
+
+  const found = findPrices(prices, query);
+  const groups = ALL_KINDS.flatMap((kind) => {
+    const types = typesOfKind(found, kind);
+    const isWhole = query !== '' || types.length <= SHORT || opened.includes(kind);
+    return types.length > 0
+      ? { key: kind, count: types.length, data: isWhole ? types : types.slice(0, FEW) }
+      : [];
+  });
   const add = (
     <Button
       label="Add a price"
@@ -37,58 +54,96 @@ export function PricesScreen(): ReactNode {
       onPress={() => navigation.navigate('PriceForm', {})}
     />
   );
-  return (
-    <Page home title="Prices" actions={prices.length > 0 && add}>
-      <View style={styles.terms}>
-        <View style={styles.currency}>
-          <Picker
-            label="Currency"
-            choices={CURRENCY_CHOICES}
-            value={currency}
-            onChoose={(chosen) => dispatch(settingsChanged({ currency: chosen }))}
-          />
+  const rates = (
+    <View style={styles.rates}>
+      <Picker
+        label="Currency"
+        choices={CURRENCY_CHOICES}
+        value={currency}
+        onChoose={(chosen) => dispatch(settingsChanged({ currency: chosen }))}
+      />
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <SettingBox field="defaultTaxRate" label="Tax rate, %" inputMode="decimal" selectTextOnFocus />
         </View>
-        <View style={styles.tax}>
-          <SavingBox
-            label="Tax rate, %"
+        <View style={styles.half}>
+          <SettingBox
+            field="minimumCharge"
+            label="Minimum charge"
+            placeholder="None"
             inputMode="decimal"
             selectTextOnFocus
-            value={defaultTaxRate}
-            save={(typed) =>
-              andThen(readTaxRate(typed), (rate) =>
-                accept(dispatch(settingsChanged({ defaultTaxRate: rate }))),
-              )
-            }
           />
         </View>
       </View>
-      {prices.length === 0 ? (
-        <EmptyNote text="Add your first working price.">{add}</EmptyNote>
-      ) : (
-        <EntryGroup caption="Working types">
-          {ALL_KINDS.flatMap((kind) => typesOfKind(prices, kind)).map(
-            ({ id, name, appliesTo, unit, price }) => {
-              const [money, per] = [writeMoney(price, currency), `per ${UNIT_NAMES[unit]}`];
-              return (
-                <Entry
-                  key={id}
-                  title={name}
-                  label={`${name}, ${money} ${per}`}
-                  detail={name === KINDS[appliesTo].name ? per : `${KINDS[appliesTo].name} · ${per}`}
-                  trail={<Words as="item">{money}</Words>}
-                  onPress={() => navigation.navigate('PriceForm', { workingTypeId: id })}
-                />
-              );
-            },
-          )}
-        </EntryGroup>
+    </View>
+  );
+  return (
+    <Page home title="Prices" body="list" actions={prices.length > 0 && add}>
+      {(prices.length > SHORT || query !== '') && (
+        <SearchBox label="Search prices" query={query} onChange={setQuery} />
       )}
+      <SectionList
+        sections={groups}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        stickySectionHeadersEnabled
+        initialNumToRender={16}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={query ? null : rates}
+        ListEmptyComponent={
+          prices.length > 0 ? (
+            <EmptyNote text="No price has those words." />
+          ) : (
+            <EmptyNote text="Add your first working price.">{add}</EmptyNote>
+          )
+        }
+        renderSectionHeader={({ section }) => (
+          <Words as="caption" role="heading" aria-level={2} style={styles.caption}>
+            {KINDS[section.key].name}
+          </Words>
+        )}
+        renderItem={({ item: type }) => (
+          <TypeEntry
+            type={type}
+            currency={currency}
+            aside={
+              <IconButton
+                icon="copy"
+                tone="textSoft"
+                label={`Copy ${describeType(type)} for another stone`}
+                onPress={() => navigation.navigate('PriceForm', { copyOfId: type.id })}
+              />
+            }
+            onPress={() => navigation.navigate('PriceForm', { workingTypeId: type.id })}
+          />
+        )}
+        renderSectionFooter={({ section: { key, count, data } }) =>
+          data.length < count ? (
+            <Button
+              label={`${KINDS[key].name}: show all ${count}`}
+              word={`Show all ${count}`}
+              icon="chevron-down"
+              look="quiet"
+              onPress={() => setOpened([...opened, key])}
+            />
+          ) : null
+        }
+      />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  terms: { flexDirection: 'row', gap: space.md },
-  currency: { flex: 2 },
-  tax: { flex: 1 },
+  list: { paddingBottom: space.xl },
+  rates: { gap: space.sm, paddingTop: space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+  caption: {
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    borderBottomWidth: size.hairline,
+    borderColor: tint.hairline,
+    backgroundColor: tint.page,
+  },
 });

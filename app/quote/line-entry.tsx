@@ -1,37 +1,44 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { Words } from '@/components/ui/words';
-import type { PricedLine } from '@/lib/quote/lines';
-import { writeAmount, writeQuantity } from '@/lib/units/money-display';
+import type { PricedLine } from '@/lib/model/quote';
+import { noteOf, writeDrawn, writeLineQuantity } from '@/lib/quote/wording';
+import { writeAmount } from '@/lib/units/money-display';
 
-type Props = {
-  line: PricedLine;
-  /** Whether the price list has something for this kind of work. */
-  choosable: boolean;
-  onPress: () => void;
-  onReset: () => void;
+const PROMPTS: Record<NonNullable<PricedLine['lacks']>, string> = {
+  price: 'no price yet, tap to set',
+  choice: 'which price? tap to choose',
+  currency: 'priced in another currency',
+  count: 'a part fits no slab, tap to count',
 };
 
-export function LineEntry({ line, choosable, onPress, onReset }: Props): ReactNode {
-  const { description, unit, unitPrice, drawn, overridden } = line;
-  const quantity = writeQuantity(line.quantity, unit);
-  const sum = unitPrice === undefined ? quantity : `${quantity} × ${writeAmount(unitPrice)}`;
-  const beside = overridden && drawn ? ` · drawn ${writeQuantity(drawn, unit)}` : '';
-  const lack = choosable ? 'which price? tap to choose' : 'no price yet, tap to set';
-  const total = unitPrice === undefined ? undefined : writeAmount(line.total);
+type Props = { line: PricedLine; currency: string; onPress: () => void; onReset: () => void };
+
+export function LineEntry({ line, currency, onPress, onReset }: Props): ReactNode {
+  const { description, unitPrice, drawn, overridden, lacks, outrun } = line;
+  const quantity = lacks === 'count' ? writeDrawn(line) : writeLineQuantity(line, line.quantity);
+  const detail = [
+    unitPrice && !lacks ? `${quantity} × ${writeAmount(unitPrice, currency)}` : quantity,
+    overridden && drawn && `drawn ${writeDrawn(line)}`,
+    !line.slabMm && noteOf(line),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const prompt = lacks ? PROMPTS[lacks] : outrun && 'the drawing has changed, tap to check';
+  const total = lacks ? undefined : writeAmount(line.total, currency);
   return (
     <Entry
       title={description}
-      label={`${description}, ${sum}${beside}, ${total ?? lack}`}
+      label={[description, detail, total, prompt].filter(Boolean).join(', ')}
       detail={
         <>
-          {sum + beside}
-          {!total && ' · '}
-          {!total && (
-            <Words as="detail" tone="fault" style={{ fontWeight: '600' }}>
-              {lack}
+          {prompt ? `${detail} · ` : detail}
+          {prompt && (
+            <Words as="detail" tone="fault" style={styles.prompt}>
+              {prompt}
             </Words>
           )}
         </>
@@ -42,3 +49,5 @@ export function LineEntry({ line, choosable, onPress, onReset }: Props): ReactNo
     />
   );
 }
+
+const styles = StyleSheet.create({ prompt: { fontWeight: '600' } });

@@ -1,48 +1,50 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TypeEntry } from '@/app/prices/type-entry';
 import { UnitChoices } from '@/app/prices/unit-choices';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useDraft } from '@/components/records/use-draft';
+import { useQuestions } from '@/components/sheets/questions';
+import { Sheet } from '@/components/sheets/sheet';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/choices';
 import { EntryGroup } from '@/components/ui/entry';
-import { useQuestions } from '@/components/sheets/questions';
-import { Sheet } from '@/components/sheets/sheet';
-import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { useDraft } from '@/components/records/use-draft';
 import { TextBox } from '@/components/ui/text-box';
 import { space } from '@/constants/theme';
-import { addTypeLine, saveManualLine } from '@/lib/data/quote/quoting';
-import type { WorkingType } from '@/lib/model/quote';
-import type { ManualFields } from '@/lib/quote/edits';
-import { checkManualLine } from '@/lib/quote/forms';
-import type { PricedLine } from '@/lib/quote/lines';
+import { saveManualLine } from '@/lib/data/quote/quoting';
+import type { Project } from '@/lib/model/project';
+import type { PricedLine } from '@/lib/model/quote';
+import { checkManualLine, type ManualEntry } from '@/lib/quote/forms';
+import { findPrices } from '@/lib/quote/offered';
+import { ratesOf } from '@/lib/quote/rates';
+import { typesOfKind } from '@/lib/quote/working-types';
 import { typedQuantity } from '@/lib/units/money-display';
 
 import { DeleteLine } from './delete-line';
-import { TypeEntry } from './type-entry';
+import { useTariff } from './use-quote';
 
-type Props = { projectId: string; lines: PricedLine[]; line?: PricedLine; onClose: () => void };
+type Props = { project: Project; line?: PricedLine; onClose: () => void };
 
-const MINUS = /^\s*[-−]\s*/;
-
-const fieldsOf = (line?: PricedLine): ManualFields => ({
+const entryOf = (line?: PricedLine): ManualEntry => ({
   description: line?.description ?? '',
   quantity: typedQuantity(line?.quantity ?? '1'),
   unit: line?.unit ?? 'piece',
-  unitPrice: line?.unitPrice ?? '',
+  unitPrice: line?.unitPrice?.replace('-', '') ?? '',
+  discount: Number(line?.unitPrice) < 0,
   workingTypeId: line?.workingTypeId,
 });
 
-/** Edits a manual line, or adds a line: by hand or from the price list. */
-export function ManualLineSheet({ projectId, lines, line, onClose }: Props): ReactNode {
+/** Edits a manual line, or adds one: by hand or from the price list. */
+export function ManualLineSheet({ project, line, onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
-  const prices = useAppSelector((state) => state.prices);
-  const draft = useDraft(`line:${projectId}:${line?.id ?? 'new'}`, fieldsOf(line));
+  const { prices, currency, priceOf } = ratesOf(project, useTariff());
+  const draft = useDraft(`line:${project.id}:${line?.id ?? 'new'}`, entryOf(line));
   const entry = draft.fields;
   const [faults, setFaults] = useState<ReturnType<typeof checkManualLine>['faults']>({});
 
-  const change = (fields: Partial<ManualFields>): void => {
+  const change = (fields: Partial<ManualEntry>): void => {
     draft.change(fields);
     setFaults({});
   };
@@ -53,24 +55,16 @@ export function ManualLineSheet({ projectId, lines, line, onClose }: Props): Rea
   const save = (): void => {
     const checked = checkManualLine(draft.latest());
     setFaults(checked.faults);
-    if (checked.value && report(dispatch(saveManualLine(projectId, checked.value, line?.id)))) close();
+    if (checked.value && report(dispatch(saveManualLine(project.id, checked.value, line?.id)))) close();
   };
   const leave = async (): Promise<void> => {
     if (!draft.changed || (await confirm('Discard what you typed?', undefined, 'Discard'))) close();
   };
-  const take = (type: WorkingType): void => {
-    if (type.appliesTo === 'manual')
-      change({ description: type.name, unit: type.unit, unitPrice: type.price, workingTypeId: type.id });
-    else if (report(dispatch(addTypeLine(projectId, type)))) onClose();
-  };
 
-  const discount = MINUS.test(entry.unitPrice);
-  const addable = prices.filter(
-    ({ id, appliesTo }) =>
-      appliesTo === 'manual' ||
-      (lines.some((other) => other.appliesTo === appliesTo && other.workingTypeId) &&
-        lines.every(({ workingTypeId }) => workingTypeId !== id)),
-  );
+  const listed =
+    line || entry.unitPrice
+      ? []
+      : findPrices(typesOfKind(prices, 'manual').filter(priceOf), entry.description);
   return (
     <Sheet title={line ? 'Edit line' : 'Add a line'} onClose={() => void leave()}>
       <TextBox
@@ -93,6 +87,7 @@ export function ManualLineSheet({ projectId, lines, line, onClose }: Props): Rea
         <View style={styles.half}>
           <TextBox
             label="Unit price"
+            placeholder={currency}
             inputMode="decimal"
             value={entry.unitPrice}
             fault={faults.unitPrice}
@@ -106,18 +101,28 @@ export function ManualLineSheet({ projectId, lines, line, onClose }: Props): Rea
         <Chip
           role="checkbox"
           label="Take off as a discount"
-          on={discount}
-          onPress={() =>
-            change({ unitPrice: discount ? entry.unitPrice.replace(MINUS, '') : `-${entry.unitPrice}` })
-          }
+          on={entry.discount}
+          onPress={() => change({ discount: !draft.latest().discount })}
         />
       </ChipRow>
       <Button label="Save line" look="filled" onPress={save} />
-      {line && <DeleteLine line={line} onDeleted={close} />}
-      {!line && !draft.changed && addable.length > 0 && (
+      {line && <DeleteLine projectId={project.id} line={line} onDeleted={close} />}
+      {listed.length > 0 && (
         <EntryGroup caption="Or from the price list">
-          {addable.map((type) => (
-            <TypeEntry key={type.id} type={type} onPress={() => take(type)} />
+          {listed.map((type) => (
+            <TypeEntry
+              key={type.id}
+              type={type}
+              currency={currency}
+              onPress={() =>
+                change({
+                  description: type.name,
+                  unit: type.unit,
+                  unitPrice: type.price,
+                  workingTypeId: type.id,
+                })
+              }
+            />
           ))}
         </EntryGroup>
       )}

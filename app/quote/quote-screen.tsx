@@ -2,68 +2,65 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { WithProject } from '@/components/records/with-project';
+import { useQuestions } from '@/components/sheets/questions';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
-import { useQuestions } from '@/components/sheets/questions';
-import { useAppDispatch } from '@/components/records/store-hooks';
-import { WithProject } from '@/components/records/with-project';
-import { editQuote, markAccepted, saveQuote } from '@/lib/data/quote/quoting';
+import { markAccepted, saveQuote, takeBackAcceptance } from '@/lib/data/quote/quoting';
 import { writeDay } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
-import type { Quote } from '@/lib/model/quote';
-import { resetQuantity, updatePrices } from '@/lib/quote/edits';
-import { hasExpired, needsSaving } from '@/lib/quote/issue';
-import { priceAfresh, quoteName, type PricedQuote } from '@/lib/quote/price-quote';
-import { typesOfKind } from '@/lib/quote/working-types';
+import { lineConcerns } from '@/lib/quote/concerns';
+import { resetQuantity } from '@/lib/quote/edits';
+import { needsSaving } from '@/lib/quote/issue';
+import { quoteName } from '@/lib/quote/price-quote';
+import { MOST_ALTERNATIVES } from '@/lib/quote/terms';
 import { writeMoney } from '@/lib/units/money-display';
+import { isolated } from '@/lib/units/text';
 
+import { Alternatives, AlternativeSheet } from './alternatives';
 import { DrawnLineSheet } from './drawn-line-sheet';
 import { FaultyPieces } from './faulty-pieces';
 import { LineEntry } from './line-entry';
 import { ManualLineSheet } from './manual-line-sheet';
+import { Notices } from './notices';
+import { TermsSheet } from './terms-sheet';
 import { Totals } from './totals';
-import { useQuote, useTariff } from './use-quote';
+import { useQuote, useQuoteEdit } from './use-quote';
 
-const NEW_LINE = 'new';
-
-function noticeOf(quote: Quote, { standing }: PricedQuote, now: Date): string | undefined {
-  if (standing === 'stale') return 'This quote is stale: the drawing has changed since it was saved.';
-  if (standing === 'changed') return 'This quote has changed since it was saved.';
-  if (hasExpired(quote, now))
-    return `This quote ran out on ${writeDay(quote.validUntil)}. Save it to renew it.`;
-  if (quote.acceptedAt) return `Accepted on ${writeDay(quote.acceptedAt)}.`;
-  return quote.sentAt && `Sent on ${writeDay(quote.sentAt)}.`;
-}
-
+type Open = { sheet: 'new-line' | 'terms' | 'alternative' } | { sheet: 'line'; lineId: string };
 type Props = { project: Project; client: Client; onSend: () => void };
 
 function QuotePage({ project, client, onSend }: Props): ReactNode {
+  const { id: projectId, quote } = project;
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
-  const tariff = useTariff();
   const priced = useQuote(project);
+  const edit = useQuoteEdit(projectId);
   const [now] = useState(() => new Date());
-  const [openId, setOpenId] = useState<string>();
+  const [open, setOpen] = useState<Open>();
 
-  const { id: projectId, quote } = project;
-  const fresh = priceAfresh(project, tariff);
-  const notice = quote && noticeOf(quote, priced, now);
   const unsaved = needsSaving(project, priced, now);
-  const open = priced.lines.find(({ id }) => id === openId);
-  const close = (): void => setOpenId(undefined);
-  const update = async (): Promise<void> => {
-    const change = `The total goes from ${writeMoney(priced.total, priced.currency)} to ${writeMoney(fresh.total, fresh.currency)}.`;
-    if (await confirm('Use today’s prices?', change, 'Update prices'))
-      report(dispatch(editQuote(projectId, updatePrices)));
+  const openLine = priced.lines.find(({ id }) => open?.sheet === 'line' && id === open.lineId);
+  const close = (): void => setOpen(undefined);
+  const accept = async (): Promise<void> => {
+    const concerns = lineConcerns(priced).map(({ text }) => text);
+    const title = `Accept at ${writeMoney(priced.total, priced.currency)}?`;
+    if (concerns.length === 0 || (await confirm(title, concerns.join('\n'), 'Accept anyway')))
+      report(dispatch(markAccepted(projectId)));
+  };
+  const takeBack = async (): Promise<void> => {
+    if (await confirm('Take back the acceptance?', 'The quote stays as it is saved.', 'Take it back'))
+      report(dispatch(takeBackAcceptance(projectId)));
   };
 
   return (
     <>
       <Page
         title={quote ? `Quote ${quoteName(quote)}` : 'Quote'}
-        caption={`${client.name} · ${quote && !unsaved ? `valid until ${writeDay(quote.validUntil)}` : 'not saved'}`}
+        caption={`${isolated(client.name)} · ${quote && !unsaved ? `valid until ${writeDay(quote.validUntil)}` : 'not saved'}`}
         bar={
           <>
             <Button
@@ -79,36 +76,56 @@ function QuotePage({ project, client, onSend }: Props): ReactNode {
       >
         <FaultyPieces project={project} />
         {project.pieces.length === 0 && <Banner text="Draw a piece, and its lines will appear here." />}
-        {notice ? <Banner text={notice} /> : null}
-        {fresh.offer !== priced.offer && (
-          <Banner
-            text="Prices, tax or currency have changed. This quote keeps its own."
-            action={{ label: 'Update', onPress: () => void update() }}
-          />
-        )}
+        {quote && <Notices project={project} client={client} quote={quote} priced={priced} now={now} />}
         <View>
           {priced.lines.map((line) => (
             <LineEntry
               key={line.id}
               line={line}
-              choosable={typesOfKind(tariff.prices, line.appliesTo).length > 0}
-              onPress={() => setOpenId(line.id)}
-              onReset={() => report(dispatch(editQuote(projectId, resetQuantity(line.id))))}
+              currency={priced.currency}
+              onPress={() => setOpen({ sheet: 'line', lineId: line.id })}
+              onReset={() => edit(resetQuantity(line.id))}
             />
           ))}
-          <Button label="Add a line" icon="plus" look="quiet" onPress={() => setOpenId(NEW_LINE)} />
+          <Button
+            label="Add a line"
+            icon="plus"
+            look="quiet"
+            onPress={() => setOpen({ sheet: 'new-line' })}
+          />
           <Totals priced={priced} />
         </View>
-        {(unsaved || project.status !== 'accepted' || !quote?.acceptedAt) && (
-          <Button label="Mark accepted" onPress={() => report(dispatch(markAccepted(projectId)))} />
+        <Alternatives project={project} priced={priced} />
+        <View>
+          <Button
+            label="Discount and deposit"
+            icon="percent"
+            look="quiet"
+            onPress={() => setOpen({ sheet: 'terms' })}
+          />
+          {priced.alternatives.length < MOST_ALTERNATIVES && (
+            <Button
+              label="Compare another material"
+              icon="columns"
+              look="quiet"
+              onPress={() => setOpen({ sheet: 'alternative' })}
+            />
+          )}
+        </View>
+        {quote?.acceptedAt && !unsaved && project.status === 'accepted' ? (
+          <Button label="Take back acceptance" onPress={() => void takeBack()} />
+        ) : (
+          <Button label="Mark accepted" onPress={() => void accept()} />
         )}
       </Page>
-      {open && open.appliesTo !== 'manual' && (
-        <DrawnLineSheet project={project} line={open} kind={open.appliesTo} onClose={close} />
+      {openLine && openLine.role !== 'manual' && (
+        <DrawnLineSheet project={project} line={openLine} onClose={close} />
       )}
-      {(openId === NEW_LINE || open?.appliesTo === 'manual') && (
-        <ManualLineSheet projectId={projectId} lines={priced.lines} line={open} onClose={close} />
+      {(open?.sheet === 'new-line' || openLine?.role === 'manual') && (
+        <ManualLineSheet project={project} line={openLine} onClose={close} />
       )}
+      {open?.sheet === 'terms' && <TermsSheet project={project} priced={priced} onClose={close} />}
+      {open?.sheet === 'alternative' && <AlternativeSheet project={project} onClose={close} />}
     </>
   );
 }

@@ -12,10 +12,12 @@ import { writeMoney } from '@/lib/units/money-display';
 
 import { useQuote } from './use-quote';
 
-function stateOf(project: Project, { standing, unpriced }: PricedQuote): string {
+function stateOf(project: Project, { standing, lines, unpriced }: PricedQuote): string {
   const faulty = faultyPieces(project).length;
   if (faulty > 0) return `Without ${counted(faulty, 'unfinished piece')}`;
   if (unpriced.length > 0) return `${counted(unpriced.length, 'line')} with no price`;
+  const outrun = lines.filter((line) => line.outrun).length;
+  if (outrun > 0) return `${counted(outrun, 'line')} to check`;
   if (!project.quote) return 'Not saved yet';
   return standing === 'saved' ? `Saved as ${quoteName(project.quote)}` : 'Changed since it was saved';
 }

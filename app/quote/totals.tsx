@@ -4,25 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import type { PricedQuote } from '@/lib/quote/price-quote';
-import { writeAmount, writeMoney, writeTaxRate } from '@/lib/units/money-display';
+import { sumRows, type SumRow } from '@/lib/quote/wording';
+import { writeMoney } from '@/lib/units/money-display';
+
+const row = ({ name, amount }: SumRow): ReactNode => (
+  <View key={name} style={styles.row}>
+    <Words tone="textSoft" style={styles.name}>
+      {name}
+    </Words>
+    <Words as="item">{amount}</Words>
+  </View>
+);
 
 export function Totals({ priced }: { priced: PricedQuote }): ReactNode {
+  const { above, below } = sumRows(priced);
   return (
     <View role="group" aria-label="Totals" style={styles.totals}>
-      <View style={styles.row}>
-        <Words tone="textSoft">Subtotal</Words>
-        <Words as="item">{writeAmount(priced.subtotal)}</Words>
-      </View>
-      <View style={styles.row}>
-        <Words tone="textSoft">{`Tax ${writeTaxRate(priced.taxRate)}`}</Words>
-        <Words as="item">{writeAmount(priced.tax)}</Words>
-      </View>
+      {above.map(row)}
       <View style={styles.row}>
         <Words as="caption">Total</Words>
         <Words as="display" tone="ink" style={styles.total}>
           {writeMoney(priced.total, priced.currency)}
         </Words>
       </View>
+      {below.map(row)}
     </View>
   );
 }
@@ -35,5 +40,6 @@ const styles = StyleSheet.create({
     borderColor: tint.text,
   },
   row: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md },
+  name: { flexShrink: 1 },
   total: { flexShrink: 1, textAlign: 'right' },
 });

@@ -17,8 +17,8 @@ import { space } from '@/constants/theme';
 import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
 import { exportDxf } from '@/lib/data/sending/share-one';
 import type { Delivery } from '@/lib/model/delivery';
-import { cutList } from '@/lib/parts/cut-list';
-import { drawnQuantity } from '@/lib/quote/quantities';
+import { partsOf } from '@/lib/parts/cut-list';
+import { areaOf } from '@/lib/parts/take-off';
 import { writeAmount, writeCurrencySign, writeMeasure } from '@/lib/units/money-display';
 
 import { Deliveries, DeliverySheet } from './deliveries';
@@ -68,10 +68,10 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
         )}
         <View style={styles.headlines}>
           <Headline caption={pieces.length === 1 ? 'Piece' : 'Pieces'} value={String(pieces.length)} />
-          <Headline caption="Area m²" value={writeMeasure(drawnQuantity(cutList(project), 'area'))} />
+          <Headline caption="Area m²" value={writeMeasure(areaOf(partsOf(project)))} />
           <Headline
             caption={`Total ${writeCurrencySign(priced.currency)}`}
-            value={writeAmount(priced.total)}
+            value={writeAmount(priced.total, priced.currency)}
           />
         </View>
         <FaultyPieces project={project} />

@@ -1,34 +1,17 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
-import { SavingBox, type Committer } from '@/components/ui/saving-box';
-import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { EMAIL_INPUT, type TextBoxProps } from '@/components/ui/text-box';
+import { SettingBox } from '@/components/records/setting-box';
+import { useAppSelector } from '@/components/records/store-hooks';
+import { EMAIL_INPUT } from '@/components/ui/text-box';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { typeSetting, type TypedSetting } from '@/lib/data/settings';
 
-type BoxProps = Omit<TextBoxProps, 'value'> & { field: TypedSetting; draftKey?: string };
-
-function SettingBox({ field, ...box }: BoxProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const value = useAppSelector((state) => state.settings[field]);
-  const input = useRef<Committer>(null);
-  // On a phone, changing tabs neither blurs nor unmounts the field.
-  useFocusEffect(useCallback(() => () => void input.current?.commit(), []));
-  return (
-    <SavingBox
-      {...box}
-      ref={input}
-      value={String(value)}
-      save={(typed) => dispatch(typeSetting(field, typed))}
-    />
-  );
-}
+import { LogoField } from './logo-field';
 
 function Heading({ children }: { children: string }): ReactNode {
   return (
@@ -74,6 +57,7 @@ export function SettingsScreen(): ReactNode {
       <SettingBox multiline field="companyAddress" label="Company address" autoCapitalize="words" />
       <SettingBox field="companyPhone" label="Company phone" inputMode="tel" />
       <SettingBox field="taxNumber" label="Tax number" autoCapitalize="characters" autoCorrect={false} />
+      <LogoField />
       <Heading>Quotes</Heading>
       <View style={styles.pair}>
         <View style={styles.half}>

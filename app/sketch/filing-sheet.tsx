@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { NoClients, NoMatch } from '@/app/library/entries';
-import { SearchBox } from '@/app/library/search-box';
+import { SearchBox } from '@/components/ui/search-box';
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';

@@ -3,7 +3,7 @@ import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit
 import type { Outcome } from '@/lib/model/outcome';
 import { FRESH_SETTINGS, type Settings } from '@/lib/model/settings';
 import { readCount } from '@/lib/units/count';
-import { readTaxRate } from '@/lib/units/money';
+import { readPrice, readTaxRate, unlessNone } from '@/lib/units/money';
 import { readEmail, readText } from '@/lib/units/text';
 
 const MOST_VALID_DAYS = 365;
@@ -27,6 +27,7 @@ const READERS = {
   terms: readText,
   productionEmail: readEmail,
   defaultTaxRate: readTaxRate,
+  minimumCharge: (typed: string) => unlessNone(typed, readPrice(typed)),
   quoteValidDays: (typed: string) => readCount(typed.replace(/\s*days?\s*$/i, ''), 1, MOST_VALID_DAYS),
 } satisfies { [Field in keyof Settings]?: (typed: string) => Outcome<Settings[Field]> };
 

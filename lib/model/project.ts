@@ -4,7 +4,7 @@ import { deliverySchema } from './delivery';
 import { idField, timeField } from './fields';
 import { photoSchema } from './photo';
 import { pieceSchema } from './piece';
-import { quoteLineSchema, quoteSchema } from './quote';
+import { quoteLineSchema, quoteSchema, quoteTermsSchema } from './quote';
 import { slabPhotoSchema } from './slab';
 
 export const projectSchema = z.object({
@@ -29,6 +29,7 @@ export const projectSchema = z.object({
   photos: z.array(photoSchema),
   slabPhotos: z.array(slabPhotoSchema),
   quoteLines: z.array(quoteLineSchema),
+  quoteTerms: quoteTermsSchema.optional(),
   quote: quoteSchema.optional(),
   deliveries: z.array(deliverySchema),
 });

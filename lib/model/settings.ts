@@ -15,17 +15,24 @@ const shopRulesSchema = z.object({
   smallMm: z.number().default(300),
 });
 
-export const settingsSchema = z.object({
+/** What a quote prints of the company. */
+export const letterheadSchema = z.object({
   companyName: z.string(),
   companyAddress: z.string(),
   companyPhone: z.string(),
   taxNumber: z.string(),
   terms: z.string(),
+  /** A PNG in the file store. */
+  logo: z.object({ uri: z.string(), widthPx: z.number(), heightPx: z.number() }).optional(),
+});
+
+export const settingsSchema = letterheadSchema.extend({
   productionEmail: z.string(),
   /** An ISO 4217 code. */
   currency: z.string(),
   /** In per cent. */
   defaultTaxRate: decimalField,
+  minimumCharge: decimalField.optional(),
   quoteValidDays: z.int(),
   shopRules: shopRulesSchema.prefault({}),
   laserDeviceId: z.string().optional(),

@@ -1,18 +1,58 @@
+import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
+import type { Heading, Quote } from '@/lib/model/quote';
+import type { Settings } from '@/lib/model/settings';
 import { writeMoney } from '@/lib/units/money-display';
 
-import { needsSaving } from './issue';
+import { headingOf, needsSaving, sameHeading } from './issue';
 import type { PricedQuote } from './price-quote';
+import { describeLack, describeOutrun } from './wording';
 
 export type QuoteConcern = { kind: 'unsaved' | 'unpriced' | 'outrun' | 'no-company'; text: string };
 
-/** What the user should hear before the quote is sent. */
-export function quoteConcerns(project: Project, priced: PricedQuote, now: Date): QuoteConcern[] {
-  const concerns: QuoteConcern[] = [];
-  const unpriced = priced.unpriced.map(({ description }) => description).join(', ');
-  const total = writeMoney(priced.total, priced.currency);
-  if (needsSaving(project, priced, now))
-    concerns.push({ kind: 'unsaved', text: `The quote is not saved. Its total is ${total}.` });
-  if (unpriced) concerns.push({ kind: 'unpriced', text: `The quote has no price for: ${unpriced}.` });
+/** What makes the total doubtful. It is put to the user before the quote is sent or accepted. */
+export function lineConcerns({ lines, unpriced }: PricedQuote): QuoteConcern[] {
+  const concerns: QuoteConcern[] = [
+    { kind: 'unpriced', text: unpriced.map(describeLack).join(' ') },
+    {
+      kind: 'outrun',
+      text: lines
+        .filter(({ outrun }) => outrun)
+        .map(describeOutrun)
+        .join(' '),
+    },
+  ];
+  return concerns.filter(({ text }) => text);
+}
+
+/** A saved quote keeps its names. Those corrected before anyone has had it, and a company's first name, belong on it. */
+function lacksNames({ heading, fixedAt, acceptedAt }: Quote, today: Heading): boolean {
+  if (!heading || acceptedAt) return false;
+  if (!heading.company.companyName && today.company.companyName) return true;
+  return !fixedAt && !sameHeading(heading, { ...today, company: heading.company });
+}
+
+type Subject = { project: Project; client: Client; settings: Settings };
+
+/** What the user should hear before the quote is sent. If there is an `unsaved` row, their yes saves it. */
+export function quoteConcerns(
+  { project, client, settings }: Subject,
+  priced: PricedQuote,
+  now: Date,
+): QuoteConcern[] {
+  const { quote } = project;
+  const concerns = lineConcerns(priced);
+  const unsaved = needsSaving(project, priced, now)
+    ? `The quote ${priced.standing === 'saved' ? 'has run out' : 'is not saved'}.`
+    : quote &&
+      lacksNames(quote, headingOf(project, client, settings)) &&
+      'The quote is not saved with today’s names.';
+  if (unsaved)
+    concerns.unshift({
+      kind: 'unsaved',
+      text: `${unsaved} Its total is ${writeMoney(priced.total, priced.currency)}.`,
+    });
+  const { companyName } = (!unsaved && quote?.heading?.company) || settings;
+  if (!companyName) concerns.push({ kind: 'no-company', text: 'The quote has no company name on it.' });
   return concerns;
 }

@@ -1,11 +1,12 @@
 import type { AppliesTo, Unit } from '@/lib/model/quote';
 
-/** A kind of work whose quantity follows from the drawing. */
-export type DrawnKind = Exclude<AppliesTo, 'manual'>;
-
 /** In the order of the quote's lines. */
 export const KINDS: Record<AppliesTo, { name: string; unit: Unit; counts: string }> = {
-  area: { name: 'Area', unit: 'm2', counts: 'The area of the finished parts. Cut-outs do not reduce it.' },
+  area: {
+    name: 'Area',
+    unit: 'm2',
+    counts: 'The area of the finished parts, aprons included. Cut-outs do not reduce it.',
+  },
   straight: {
     name: 'Straight cut',
     unit: 'm',
@@ -31,9 +32,9 @@ export const KINDS: Record<AppliesTo, { name: string; unit: Unit; counts: string
   manual: {
     name: 'Manual line',
     unit: 'piece',
-    counts: 'Added to a quote by hand, such as fitting or transport.',
+    counts:
+      'Added to a quote by hand, such as fitting, or to a side, cut-out or piece as extra work, such as a drip groove.',
   },
 };
 
 export const ALL_KINDS = Object.keys(KINDS) as AppliesTo[];
-export const DRAWN_KINDS = ALL_KINDS.filter((kind) => kind !== 'manual');

@@ -1,57 +1,97 @@
-import { Big } from 'big.js';
-
+import { fingerprint } from '@/lib/model/fingerprint';
 import type { Project } from '@/lib/model/project';
-import type { Quote, WorkingType } from '@/lib/model/quote';
-import type { Settings } from '@/lib/model/settings';
+import { figuresOf, type Figures, type PricedLine, type Quote } from '@/lib/model/quote';
+import { nameKey } from '@/lib/parts/stone';
 
-import { pricedLines, toCents, type PricedLine } from './lines';
+import { pricedLines } from './lines';
+import { ratesOf, type Rates, type Tariff } from './rates';
+import { pricedRows, type PricedRow } from './rows';
+import { totalsOf } from './totals';
 
-/** What a quote is priced from, besides its project. */
-export type Tariff = {
-  prices: readonly WorkingType[];
-  settings: Pick<Settings, 'currency' | 'defaultTaxRate' | 'quoteValidDays'>;
-};
-
-export type PricedQuote = Pick<Quote, 'currency' | 'taxRate' | 'subtotal' | 'tax' | 'total' | 'offer'> & {
-  lines: PricedLine[];
+export type PricedQuote = Figures & {
   unpriced: PricedLine[];
-  /** Only a `saved` quote is sent. `stale` follows a drawing change, and `changed` a change to the lines. */
+  /** Only a `saved` quote is sent. `stale` follows a drawing change, and `changed` a change to its lines or terms. */
   standing: 'new' | 'saved' | 'stale' | 'changed';
 };
 
-function standingOf(quote: Quote | undefined, offer: string): PricedQuote['standing'] {
+export const entriesOf = ({
+  quoteLines,
+  quoteTerms = {},
+}: Pick<Project, 'quoteLines' | 'quoteTerms'>): string => fingerprint([quoteLines, quoteTerms]);
+
+function standingOf(project: Project): PricedQuote['standing'] {
+  const { quote } = project;
   if (!quote) return 'new';
   if (quote.stale) return 'stale';
-  return quote.offer === offer ? 'saved' : 'changed';
+  return quote.repricing || quote.entries !== entriesOf(project) ? 'changed' : 'saved';
 }
 
-export function priceQuote(project: Project, { prices, settings }: Tariff): PricedQuote {
-  const lines = pricedLines(project, prices, settings.currency);
-  const currency = project.quote?.currency ?? settings.currency;
-  const taxRate = project.quote?.taxRate ?? settings.defaultTaxRate;
-  const subtotal = lines.reduce((total, line) => total.plus(line.total), new Big(0));
-  const tax = toCents(subtotal.times(taxRate).times('0.01'));
-  const offer = JSON.stringify([
-    [currency, taxRate, project.material ?? '', project.thicknessMm],
-    ...lines.map(({ description, quantity, unit, unitPrice }) => [description, quantity, unit, unitPrice]),
-  ]);
+/** The figures as the drawing stands, with the rows and lines behind all that they print. */
+export function workOut(
+  project: Project,
+  rates: Rates,
+): { figures: Figures; rows: PricedRow[]; lines: PricedLine[] } {
+  const { quoteLines, quoteTerms } = project;
+  const materials = (quoteTerms?.alternatives ?? []).filter(
+    (name) => nameKey(name) !== nameKey(project.material),
+  );
+  const [own, ...others] = [project.material, ...materials].map((material) => {
+    const rows = pricedRows({ ...project, material }, rates);
+    const lines = pricedLines(rows, quoteLines, rates);
+    const flaws = lines.filter(({ lacks, outrun }) => lacks ?? outrun);
+    return { rows, lines, flaws, totals: totalsOf(lines, rates, quoteTerms) };
+  });
+  const printed = [own, ...others.filter(({ flaws }) => flaws.length === 0)];
   return {
-    lines,
-    unpriced: lines.filter(({ unitPrice }) => unitPrice === undefined),
-    currency,
-    taxRate,
-    subtotal: toCents(subtotal),
-    tax,
-    total: toCents(subtotal.plus(tax)),
-    offer,
-    standing: standingOf(project.quote, offer),
+    figures: {
+      currency: rates.currency,
+      taxRate: rates.taxRate,
+      minimum: rates.minimum,
+      lines: own.lines,
+      ...own.totals,
+      alternatives: others.map(({ totals, flaws }, index) => ({
+        material: materials[index],
+        total: totals.total,
+        flaws,
+      })),
+      hideUnitPrices: quoteTerms?.hideUnitPrices,
+    },
+    rows: printed.flatMap(({ rows }) => rows),
+    lines: printed.flatMap(({ lines }) => lines),
   };
 }
 
-/** The same quote at today's prices, tax rate and currency. */
-export const priceAfresh = (project: Project, tariff: Tariff): PricedQuote =>
-  priceQuote({ ...project, quote: undefined }, tariff);
+/** A saved quote is read from its record, so nothing can alter it until it is stale or the user changes it. */
+export function priceQuote(project: Project, tariff: Tariff): PricedQuote {
+  const standing = standingOf(project);
+  const figures =
+    project.quote && standing === 'saved'
+      ? figuresOf(project.quote)
+      : workOut(project, ratesOf(project, tariff)).figures;
+  return { ...figures, standing, unpriced: figures.lines.filter(({ lacks }) => lacks) };
+}
+
+const moneyIn = ({ currency, taxRate, total, lines, alternatives }: Figures): string =>
+  JSON.stringify([
+    [currency, taxRate, total],
+    lines.map(({ quantity, unit, unitPrice }) => [quantity, unit, unitPrice].join()).sort(),
+    alternatives.map((each) => [each.total, each.flaws.length]),
+  ]);
+
+/** The quote at today's prices, minimum, tax rate and currency, if any figure would then be another. */
+export function priceAfresh(project: Project, tariff: Tariff): Figures | undefined {
+  if (!project.quote) return undefined;
+  const [own, fresh] = [project, { ...project, quote: undefined }].map(
+    (each) => workOut(project, ratesOf(each, tariff)).figures,
+  );
+  return moneyIn(own) === moneyIn(fresh) ? undefined : fresh;
+}
 
 /** "2027-014", or "2027-014 rev. 2". */
-export const quoteName = ({ number, revision }: Quote): string =>
+export const quoteName = ({ number, revision }: Pick<Quote, 'number' | 'revision'>): string =>
   revision > 1 ? `${number} rev. ${revision}` : number;
+
+/** The working types that cannot be deleted while the project is there. */
+export const usedTypeIds = ({ quoteLines, quote }: Project): string[] => [
+  ...new Set([...quoteLines, ...(quote?.lines ?? [])].flatMap(({ workingTypeId }) => workingTypeId ?? [])),
+];

@@ -47,3 +47,5 @@ export const CURRENCIES: Record<string, string> = {
   VND: 'Vietnamese đồng',
   ZAR: 'South African rand',
 };
+
+export const WITHOUT_CENTS = ['CLP', 'ISK', 'JPY', 'KRW', 'VND'];

@@ -1,5 +1,7 @@
 import type { Unit } from '@/lib/model/quote';
 
+import { WITHOUT_CENTS } from './money-currencies';
+
 export const UNIT_NAMES: Record<Unit, string> = { m: 'm', m2: 'm²', piece: 'piece' };
 
 // Making a format costs far more than using one.
@@ -19,9 +21,15 @@ function write(decimal: string, least: number, most: number, currency?: string):
   return format.format(Number(decimal) + 0);
 }
 
-export const writeAmount = (amount: string): string => write(amount, 2, 2);
-export const writeMoney = (amount: string, currency: string): string => write(amount, 2, 2, currency);
-export const writeTaxRate = (rate: string): string => `${write(rate, 0, 3)}%`;
+/** Money is rounded to two decimals in every currency, and a currency without cents shows them only if there are any. */
+const placesOf = (amount: string, currency: string): number =>
+  WITHOUT_CENTS.includes(currency) && Number.isInteger(Number(amount)) ? 0 : 2;
+
+export const writeAmount = (amount: string, currency: string): string =>
+  write(amount, placesOf(amount, currency), 2);
+export const writeMoney = (amount: string, currency: string): string =>
+  write(amount, placesOf(amount, currency), 2, currency);
+export const writePercent = (rate: string): string => `${write(rate, 0, 3)}%`;
 
 export const writeMeasure = (quantity: string): string => write(quantity, 2, 3);
 

@@ -43,14 +43,19 @@ export const readPrice = (typed: string): Outcome<string> =>
 export const readSignedPrice = (typed: string): Outcome<string> =>
   readMoney(typed, -MOST_PRICE, `Enter an amount of up to ${writeCount(MOST_PRICE)}, such as 150.50 or -50.`);
 
-/** In per cent. */
-export function readTaxRate(typed: string): Outcome<string> {
-  const hint = 'Enter a tax rate between 0 and 100%, with three decimals at most.';
-  const text = tidy(typed).replace(/^% ?| ?%$/, '');
+export function readPercent(typed: string, noun: string): Outcome<string> {
+  const hint = `Enter ${noun} between 0 and 100%, with three decimals at most.`;
+  const text = tidy(typed).replace(/^[%٪] ?| ?[%٪]$/, '');
   return andThen(readNumber(text, { hint, thousandsLikely: false }), (rate) =>
     rate.gte(0) && rate.lte(100) && hasPlaces(rate, 3) ? accept(rate.abs().toFixed()) : refuse(hint),
   );
 }
+
+export const readTaxRate = (typed: string): Outcome<string> => readPercent(typed, 'a tax rate');
+
+/** For a figure that may be left out: an empty field and 0 both mean none. */
+export const unlessNone = (typed: string, read: Outcome<string>): Outcome<string | undefined> =>
+  typed.trim() ? andThen(read, (figure) => accept(Number(figure) ? figure : undefined)) : accept(undefined);
 
 /** Metres and square metres are quoted to three decimals, so only a count of pieces can be ambiguous. */
 export function readQuantity(typed: string, unit: 'm' | 'm2' | 'piece'): Outcome<string> {

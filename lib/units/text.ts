@@ -25,3 +25,7 @@ export const readEmail = (typed: string): Outcome<string> =>
 
 /** For headers, labels and titles, where a line break or a control character would change the meaning. */
 export const oneLine = (text: string): string => text.replace(/[\s\u0000-\u001f\u007f\u0085]+/g, ' ').trim();
+
+/** A name in Arabic or Hebrew would turn round the figures beside it, and the whole line if it came first. */
+export const isolated = (name: string): string =>
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(name) ? `\u200e\u2068${name}\u2069\u200e` : name;

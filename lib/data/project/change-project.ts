@@ -15,7 +15,7 @@ function withStaleness(quote: Quote, was: string, now: string): Quote {
 }
 
 /** How far the project has come with the drawing that it now has. */
-function statusOf(project: Project): Project['status'] {
+export function statusOf(project: Project): Project['status'] {
   const { pieces, sentDrawing } = project;
   const quote = project.quote?.stale ? undefined : project.quote;
   if (quote?.acceptedAt) return 'accepted';

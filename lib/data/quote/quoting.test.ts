@@ -3,44 +3,29 @@ import { setEdge } from '@/lib/drawing/edits/finishes';
 import { deleteSide } from '@/lib/drawing/edits/outline';
 import { chooseType, overrideQuantity, removeLine, resetQuantity, updatePrices } from '@/lib/quote/edits';
 import { needsSaving } from '@/lib/quote/issue';
-import { quoteName } from '@/lib/quote/price-quote';
-import { startJobStore } from '@/testing/job-store';
-import { must, rectangle } from '@/testing/jobs';
+import { priceAfresh, quoteName } from '@/lib/quote/price-quote';
+import { setDiscount } from '@/lib/quote/terms';
+import { must } from '@/testing/jobs';
+import { startQuote } from '@/testing/quote-store';
 
 import { editPiece } from '../project/pieces';
 import { undoDrawing } from '../project/undo';
 import { settingsChanged } from '../settings';
 import { deleteWorkingType, saveWorkingType } from './price-list';
-import { addTypeLine, editQuote, markAccepted, priceLine, saveManualLine, saveQuote } from './quoting';
+import {
+  addTypeLine,
+  editQuote,
+  markAccepted,
+  priceLine,
+  saveManualLine,
+  saveQuote,
+  takeBackAcceptance,
+} from './quoting';
 
-const JOB = {
-  title: 'Kitchen',
-  thicknessMm: 20,
-  taxPercent: '22',
-  prices: { straight: '20', area: '150' },
-  pieces: [{ name: 'Top', outline: rectangle(3000, 600) }],
-};
 const DISCOUNT = { description: 'Discount', quantity: '1.000', unit: 'piece', unitPrice: '-14.00' };
 
-async function start(devices = {}) {
-  const store = await startJobStore(JOB, devices);
-  const { dispatch, projectId, project, priced, getState } = store;
-  const side = (index: number) => project().pieces[0].segments[index].id;
-  return {
-    ...store,
-    side,
-    line: (id: string) => priced().lines.find((line) => line.id === id),
-    type: (name: string) => getState().prices.find((type) => type.name === name),
-    edit: (edit) => must(dispatch(editQuote(projectId, edit))),
-    draw: (edit) => must(dispatch(editPiece(projectId, project().pieces[0].id, edit))),
-    save: () => must(dispatch(saveQuote(projectId))).quote,
-    price: (appliesTo, name, price, id?) =>
-      dispatch(saveWorkingType({ appliesTo, name, price, unit: 'piece' }, id)).value,
-  };
-}
-
 test('saving numbers and dates the quote; a drawing change makes it stale until it is saved again', async () => {
-  const { save, draw, side, project, priced } = await start();
+  const { save, draw, side, project, priced } = await startQuote();
   expect(save()).toMatchObject({
     number: '2027-001',
     revision: 1,
@@ -55,7 +40,7 @@ test('saving numbers and dates the quote; a drawing change makes it stale until 
 });
 
 test('a quote that cannot be saved says why and uses up no number', async () => {
-  const { dispatch, projectId, project, edit, draw, side, save, amend } = await start();
+  const { dispatch, projectId, project, edit, draw, side, save, amend } = await startQuote();
   const { pieces } = project();
   draw(deleteSide(side(1)));
   expect(dispatch(saveQuote(projectId)).reason).toMatch(/^Top: .*not closed/i);
@@ -67,7 +52,7 @@ test('a quote that cannot be saved says why and uses up no number', async () => 
 });
 
 test('the revision rises only for a change to a quote that the client has seen', async () => {
-  const { dispatch, projectId, save, amend, project } = await start();
+  const { dispatch, projectId, save, amend, project } = await startQuote();
   amend({ quote: { ...save(), sentAt: '2027-01-06T10:00:00.000Z' }, status: 'sent' });
   expect(save().revision).toBe(1);
   must(dispatch(saveManualLine(projectId, DISCOUNT)));
@@ -82,7 +67,7 @@ test('the revision rises only for a change to a quote that the client has seen',
 });
 
 test('an override outlasts drawing changes and saving, until it is reset', async () => {
-  const { edit, draw, side, line, save } = await start();
+  const { edit, draw, side, line, save } = await startQuote();
   edit(overrideQuantity('area', '2.000'));
   save();
   draw(measureSide(side(0), 2000));
@@ -92,10 +77,10 @@ test('an override outlasts drawing changes and saving, until it is reset', async
 });
 
 test('a saved quote keeps its prices, tax and currency until it is updated', async () => {
-  const { dispatch, save, price, type, priced, draw, side, edit, line } = await start();
+  const { dispatch, save, price, type, priced, draw, side, edit, line } = await startQuote();
   draw(setEdge(side(0), 'polished', 100));
   save();
-  price('area', '', '200', type('Area').id);
+  price('area', '', '200', { id: type('Area').id });
   price('polished', '', '10');
   dispatch(settingsChanged({ defaultTaxRate: '10', currency: 'CHF' }));
   expect(priced()).toMatchObject({ standing: 'saved', total: '505.08', currency: 'EUR' });
@@ -112,18 +97,18 @@ test('a saved quote keeps its prices, tax and currency until it is updated', asy
 });
 
 test('an unpriced line takes a price, which goes into the price list', async () => {
-  const { dispatch, draw, side, line, type, save, priced } = await start();
+  const { dispatch, projectId, draw, side, line, type, save, priced } = await startQuote();
   draw(setEdge(side(1), 'mitre45', 100));
   save();
-  expect(dispatch(priceLine(line('mitre45'), '1,250')).reason).toMatch(/ambiguous/);
-  must(dispatch(priceLine(line('mitre45'), '45,5')));
+  expect(dispatch(priceLine(projectId, 'mitre45', '1,250')).reason).toMatch(/ambiguous/);
+  must(dispatch(priceLine(projectId, 'mitre45', '45,5')));
   expect(line('mitre45').total).toBe('27.30');
   expect(type('45° cut').price).toBe('45.50');
   expect(priced()).toMatchObject({ standing: 'changed', unpriced: [] });
 });
 
 test('of several working types, the one named like the material is taken; otherwise the line asks', async () => {
-  const { price, amend, line, edit, save, dispatch, projectId, priced } = await start();
+  const { price, amend, line, edit, save, dispatch, projectId, priced } = await startQuote();
   const [, nero] = [price('area', 'Carrara', '200'), price('area', 'Néro Assoluto', '300')];
   expect(line('area').unitPrice).toBeUndefined();
   amend({ material: ' CARRARA marble' });
@@ -135,15 +120,18 @@ test('of several working types, the one named like the material is taken; otherw
   amend({ material: 'Quartz' });
   expect(line('area').unitPrice).toBeUndefined();
   edit(chooseType('area', nero));
+  expect(line('area').unitPrice).toBe('300.00');
   amend({ material: 'Quartz, black' });
+  expect(line('area').lacks).toBe('choice');
+  amend({ material: 'QUARTZ' });
   expect(line('area').unitPrice).toBe('300.00');
 
-  must(dispatch(addTypeLine(projectId, price('area', 'Sealing', '10'))));
+  must(dispatch(addTypeLine(projectId, 'area', price('area', 'Sealing', '10'))));
   expect(priced().lines.map(({ total }) => total)).toEqual(['540.00', '18.00', '144.00']);
 });
 
 test('a working type in use stays, and the refusal names the project', async () => {
-  const { dispatch, save, type, price } = await start();
+  const { dispatch, save, type, price } = await startQuote();
   save();
   expect((await dispatch(deleteWorkingType(type('Area')))).reason).toContain('Kitchen (Rossi)');
   must(await dispatch(deleteWorkingType(price('hole', '', '12'))));
@@ -151,7 +139,7 @@ test('a working type in use stays, and the refusal names the project', async () 
 });
 
 test('the price form names what is wrong and changes nothing', async () => {
-  const { dispatch, getState } = await start();
+  const { dispatch, getState } = await startQuote();
   const { prices } = getState();
   const faults = (entry) => dispatch(saveWorkingType({ unit: 'piece', ...entry })).faults;
   expect(faults({ appliesTo: 'manual', name: ' ', price: 'abc' })).toEqual({
@@ -164,17 +152,17 @@ test('the price form names what is wrong and changes nothing', async () => {
 
 test('a quote that has run out is renewed by saving, unless it was accepted', async () => {
   let today = new Date('2027-01-06T09:00:00Z');
-  const { save, project, priced, dispatch, projectId } = await start({ now: () => today });
-  save();
+  const { save, project, priced, dispatch, projectId, amend } = await startQuote({}, { now: () => today });
+  amend({ quote: { ...save(), sentAt: today.toISOString() } });
   today = new Date('2027-03-01T09:00:00Z');
   expect(needsSaving(project(), priced(), today)).toBe(true);
-  expect(save().savedAt).toBe(today.toISOString());
+  expect(save()).toMatchObject({ savedAt: today.toISOString(), revision: 2, sentAt: undefined });
   must(dispatch(markAccepted(projectId)));
   expect(needsSaving(project(), priced(), new Date('2028-01-01'))).toBe(false);
 });
 
 test('two currencies never meet in one sum', async () => {
-  const { dispatch, projectId, save, price, priced, draw, side, line, edit } = await start();
+  const { dispatch, projectId, save, price, priced, draw, side, line, edit } = await startQuote();
   must(dispatch(saveManualLine(projectId, DISCOUNT, 'discount')));
   save();
   dispatch(settingsChanged({ currency: 'CZK' }));
@@ -184,7 +172,7 @@ test('two currencies never meet in one sum', async () => {
   expect(line('mitre45').unitPrice).toBeUndefined();
   for (const action of [
     editQuote(projectId, chooseType('mitre45', mitre)),
-    addTypeLine(projectId, sealing),
+    addTypeLine(projectId, 'straight', sealing),
     saveManualLine(projectId, { ...DISCOUNT, unitPrice: fitting.price, workingTypeId: fitting.id }),
   ])
     expect(dispatch(action).reason).toMatch(/in EUR and the price list is in CZK/);
@@ -196,7 +184,7 @@ test('two currencies never meet in one sum', async () => {
 });
 
 test('a change is judged by content: undone or retyped, it leaves the status and the quote as they were', async () => {
-  const { dispatch, projectId, draw, side, project, priced, amend } = await start();
+  const { dispatch, projectId, draw, side, project, priced, amend } = await startQuote();
   const state = () => [project().status, priced().standing];
   amend({ material: 'Néro' });
   amend({ status: 'sent' });
@@ -216,5 +204,85 @@ test('a change is judged by content: undone or retyped, it leaves the status and
   draw(measureSide(side(0), 3000));
   expect(state()).toEqual(['accepted', 'saved']);
   for (const material of [undefined, 'N', 'NE', 'NER', 'NERO']) amend({ material });
-  expect([project().status, project().quote.stale]).toEqual(['accepted', false]);
+  expect(state()).toEqual(['accepted', 'saved']);
+});
+
+test('acceptance belongs to one revision, and can be taken back', async () => {
+  const { dispatch, projectId, project, edit, save, draw, side } = await startQuote();
+  const state = () => [project().status, quoteName(project().quote), Boolean(project().quote.acceptedAt)];
+  draw(setEdge(side(1), 'mitre45', 100));
+  must(dispatch(markAccepted(projectId)));
+  must(dispatch(takeBackAcceptance(projectId)));
+  expect(state()).toEqual(['quoted', '2027-001', false]);
+
+  must(dispatch(markAccepted(projectId)));
+  edit(setDiscount('5'));
+  edit(setDiscount(''));
+  save();
+  expect(state()).toEqual(['accepted', '2027-001', true]);
+  edit(setDiscount('5'));
+  const { total } = save();
+  expect(state()).toEqual(['quoted', '2027-001 rev. 2', false]);
+
+  must(dispatch(markAccepted(projectId)));
+  draw(setEdge(side(1), 'plain', 100));
+  draw(setEdge(side(3), 'mitre45', 100));
+  expect(save().total).toBe(total);
+  expect(state()).toEqual(['quoted', '2027-001 rev. 3', false]);
+});
+
+test('taking back an acceptance leaves a project that was sent as sent', async () => {
+  const { dispatch, projectId, amend, save } = await startQuote();
+  save();
+  amend({ status: 'sent' });
+  must(dispatch(markAccepted(projectId)));
+  expect(must(dispatch(takeBackAcceptance(projectId))).status).toBe('sent');
+});
+
+test('renaming a price offers no update, and repricing it does', async () => {
+  const { save, price, type, project, getState, line } = await startQuote();
+  const { id } = type('Area');
+  save();
+  price('area', 'Stone', '150', { id });
+  expect([priceAfresh(project(), getState()), line('area').description]).toEqual([undefined, 'Area']);
+  price('area', 'Stone', '150', { id, waste: '10' });
+  expect(priceAfresh(project(), getState()).total).toBe('538.02');
+});
+
+test('saving takes today’s names and terms, unless the quote was accepted', async () => {
+  const { dispatch, projectId, save, paper, amend } = await startQuote();
+  save();
+  dispatch(settingsChanged({ terms: 'Half on order' }));
+  expect(paper()).not.toContain('Half on order');
+  save();
+  expect(paper()).toContain('Half on order');
+
+  const { quote } = must(dispatch(markAccepted(projectId)));
+  const accepted = paper();
+  dispatch(settingsChanged({ terms: 'All on order', companyName: 'Marmi' }));
+  amend({ title: 'Scullery' });
+  expect([save(), paper()]).toEqual([quote, accepted]);
+});
+
+test('before sending, the user hears of what is unsaved, unpriced, outrun or nameless', async () => {
+  const { dispatch, concerns, edit, draw, side, save } = await startQuote();
+  edit(overrideQuantity('area', '2.000'));
+  draw(measureSide(side(0), 2000));
+  draw(setEdge(side(1), 'mitre45', 100));
+  expect(concerns()).toEqual([
+    { kind: 'unsaved', text: 'The quote is not saved. Its total is €478.24.' },
+    { kind: 'unpriced', text: '45° cut has no price.' },
+    { kind: 'outrun', text: 'Area: you typed 2.00 m². The drawing has changed, and gives 1.20 m².' },
+    { kind: 'no-company', text: 'The quote has no company name on it.' },
+  ]);
+  save();
+  expect(concerns().map(({ kind }) => kind)).toEqual(['unpriced', 'outrun', 'no-company']);
+
+  edit(overrideQuantity('area', '2.000'));
+  draw(setEdge(side(1), 'plain', 100));
+  save();
+  dispatch(settingsChanged({ companyName: 'Marmi' }));
+  expect(concerns()).toMatchObject([{ kind: 'unsaved', text: expect.stringContaining('today’s names') }]);
+  save();
+  expect(concerns()).toEqual([]);
 });

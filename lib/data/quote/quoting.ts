@@ -1,6 +1,6 @@
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
-import type { QuoteLine, WorkingType } from '@/lib/model/quote';
+import type { Unit, WorkingType } from '@/lib/model/quote';
 import {
   addFurtherLine,
   chooseType,
@@ -8,12 +8,14 @@ import {
   type ManualFields,
   type QuoteEdit,
 } from '@/lib/quote/edits';
-import { issueQuote } from '@/lib/quote/issue';
-import { KINDS } from '@/lib/quote/kinds';
+import { issueQuote, needsSaving } from '@/lib/quote/issue';
+import { priceQuote } from '@/lib/quote/price-quote';
+import { ratesOf } from '@/lib/quote/rates';
+import { pricedRows, type PricedRow } from '@/lib/quote/rows';
 
-import { changeProject } from '../project/change-project';
+import { changeProject, statusOf } from '../project/change-project';
 import { takeQuoteNumber } from '../storage/library';
-import type { Thunk } from '../store';
+import type { AppState, Thunk } from '../store';
 import { saveWorkingType } from './price-list';
 
 type Change = Thunk<Outcome<Project>>;
@@ -24,47 +26,77 @@ export const editQuote =
     dispatch(changeProject(projectId, (project) => edit(project, getState())));
 
 export const addTypeLine =
-  (projectId: string, type: WorkingType): Change =>
+  (projectId: string, lineId: string, type: WorkingType): Change =>
   (dispatch, _, { newId }) =>
-    dispatch(editQuote(projectId, addFurtherLine(newId(), type)));
+    dispatch(editQuote(projectId, addFurtherLine(newId(), lineId, type)));
 
 export const saveManualLine =
   (projectId: string, fields: ManualFields, lineId?: string): Change =>
   (dispatch, _, { newId }) =>
     dispatch(editQuote(projectId, putManualLine(lineId ?? newId(), fields)));
 
-/** Gives an unpriced line its price, which goes into the price list for the next quote too. */
+const rowIn = (project: Project, state: AppState, rowId?: string): PricedRow | undefined =>
+  pricedRows(project, ratesOf(project, state)).find(({ id }) => id === rowId);
+
+/**
+ * Gives an unpriced line its price, which goes into the price list: for its stone if it is an area, and otherwise for
+ * every stone. Only extra work takes a `unit`.
+ */
 export const priceLine =
-  ({ id, projectId, appliesTo }: QuoteLine, price: string): Change =>
-  (dispatch) => {
-    const { name, unit } = KINDS[appliesTo];
-    const { value, faults } = dispatch(saveWorkingType({ name, unit, appliesTo, price }));
-    return value
-      ? dispatch(editQuote(projectId, chooseType(id, value)))
-      : refuse(Object.values(faults).filter(Boolean).join(' '));
-  };
+  (projectId: string, lineId: string, price: string, unit: Unit = 'piece'): Change =>
+  (dispatch, getState) =>
+    dispatch(
+      changeProject(projectId, (project) => {
+        const line = priceQuote(project, getState()).lines.find(({ id }) => id === lineId);
+        const row = rowIn(project, getState(), line?.rows[0]);
+        if (!row) return refuse('This work is no longer in the drawing.');
+        const { kind: appliesTo, name = '', profile, stone } = row;
+        const itsStone = appliesTo === 'area' && {
+          material: stone.material,
+          thickness: String(stone.thicknessMm),
+        };
+        const { value: type, faults } = dispatch(
+          saveWorkingType({ appliesTo, name, profile, unit, price, ...itsStone }),
+        );
+        if (!type) return refuse(Object.values(faults).join(' '));
+        const takesIt = rowIn(project, getState(), row.id)?.type?.id === type.id;
+        return takesIt ? accept(project) : chooseType(lineId, type)(project, getState());
+      }),
+    );
 
 export const saveQuote =
   (projectId: string): Change =>
-  (dispatch, _, { now }) =>
+  (dispatch, getState, { now }) =>
     dispatch(
-      editQuote(projectId, (project, tariff) =>
-        issueQuote(project, tariff, now(), () => dispatch(takeQuoteNumber())),
-      ),
+      editQuote(projectId, (project, tariff) => {
+        const client = getState().clients[project.clientId];
+        if (!client) return refuse('This project’s client could not be opened.');
+        return issueQuote(project, tariff, {
+          client,
+          now: now(),
+          takeNumber: () => dispatch(takeQuoteNumber()),
+        });
+      }),
     );
 
-/** What is accepted is the quote as it stands, so it is saved first. */
+const setAcceptance = (projectId: string, acceptedAt?: string): Change =>
+  changeProject(projectId, ({ quote, ...project }) => {
+    const changed = {
+      ...project,
+      quote: quote && { ...quote, acceptedAt, fixedAt: quote.fixedAt ?? acceptedAt },
+    };
+    return accept({ ...changed, status: statusOf(changed) });
+  });
+
+/** What is accepted is the quote as it is shown, so one that is not saved is saved first. */
 export const markAccepted =
   (projectId: string): Change =>
-  (dispatch, _, { now }) =>
-    andThen(dispatch(saveQuote(projectId)), () =>
-      dispatch(
-        changeProject(projectId, ({ quote, ...project }) =>
-          accept({
-            ...project,
-            status: 'accepted',
-            quote: quote && { ...quote, acceptedAt: quote.acceptedAt ?? now().toISOString() },
-          }),
-        ),
-      ),
+  (dispatch, getState, { now }) => {
+    const project = getState().projects[projectId];
+    const isSaved = project && !needsSaving(project, priceQuote(project, getState()), now());
+    return andThen(isSaved ? accept(project) : dispatch(saveQuote(projectId)), ({ quote }) =>
+      dispatch(setAcceptance(projectId, quote?.acceptedAt ?? now().toISOString())),
     );
+  };
+
+export const takeBackAcceptance = (projectId: string): Change => setAcceptance(projectId);

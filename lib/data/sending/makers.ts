@@ -4,7 +4,7 @@ import { jobDxf } from '@/lib/documents/dxf';
 import { dxfName, fileName, packageName } from '@/lib/documents/file-names';
 import type { Parties } from '@/lib/documents/letterhead';
 import { photoList, type ListedPhoto } from '@/lib/documents/photo-list';
-import { quoteDocument } from '@/lib/documents/quote-document';
+import { printedHeading, quoteDocument } from '@/lib/documents/quote-document';
 import { renderingScene } from '@/lib/documents/rendering';
 import { shopDrawings } from '@/lib/documents/shop-drawings';
 import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
@@ -97,10 +97,13 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
 
   async quote(packing) {
     const { project, priced, devices, put } = packing;
+    const { logo } = printedHeading(packing, priced).company;
+    // A lost logo is no reason to hold back the quote.
+    const png = logo && (await devices.files.read(logo.uri).catch(() => undefined));
     const number = project.quote && priced.standing === 'saved' ? quoteName(project.quote) : 'draft';
     await put(
       packageName(packing, 'pdf', `Quote ${number}`),
-      await devices.printPdf(quoteDocument(packing, priced)),
+      await devices.printPdf(quoteDocument(packing, priced, { logo: png })),
     );
   },
 

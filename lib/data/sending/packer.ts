@@ -1,6 +1,7 @@
 import type { Parties } from '@/lib/documents/letterhead';
 import { blockage } from '@/lib/parts/cut-list';
 import type { PackedFile, Recipient } from '@/lib/model/delivery';
+import { fingerprint } from '@/lib/model/fingerprint';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
 
@@ -40,12 +41,14 @@ function inputsOf(
   const {
     quote,
     quoteLines: _lines,
+    quoteTerms: _terms,
+    sentDrawing: _drawing,
     status: _status,
     updatedAt: _time,
     deliveries: _sent,
     ...shown
   } = project;
-  const ofQuote = item === 'quote' ? [quote, priced.offer, client, settings] : [];
+  const ofQuote = item === 'quote' ? [quote, fingerprint(priced), client, settings] : [];
   return [...Object.values(shown), client.name, client.company, ...ofQuote];
 }
 

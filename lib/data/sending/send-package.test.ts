@@ -7,7 +7,7 @@ import { startSendJob } from '@/testing/send-job';
 
 import { saveClient } from '../library/clients';
 import { editPiece, notePiece } from '../project/pieces';
-import { markAccepted } from '../quote/quoting';
+import { markAccepted, saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { saveSketch } from '../sketch/sketches';
 import { packAll } from './packer';
@@ -134,9 +134,9 @@ test('a stale quote goes only once the user lets it be saved', async () => {
 });
 
 test('a quote with an unpriced line asks first', async () => {
-  const { send, amend, project, priced, asked, expectNothingSent } = await start();
-  amend({ quoteLines: project().quoteLines.map((line) => ({ ...line, unitPrice: undefined })) });
-  amend({ quote: { ...project().quote, offer: priced().offer } });
+  const { send, amend, dispatch, project, priced, asked, expectNothingSent } = await start();
+  amend({ pieces: project().pieces.map((piece) => ({ ...piece, extras: ['Sealing'] })) });
+  must(dispatch(saveQuote(project().id)));
   expect(await send({}, 'sendQuote')).toEqual(NOT_SENT);
   expect([priced().standing, asked]).toEqual(['saved', ['sendQuote']]);
   expectNothingSent();
@@ -265,6 +265,7 @@ test('awkward names come out as plain text everywhere', async () => {
     photos: project().photos.map((photo) => ({ ...photo, caption: name })),
   });
   amend({ pieces: project().pieces.map((piece) => ({ ...piece, name: '台面/1' })) });
+  must(dispatch(saveQuote(project().id)));
   await send();
 
   const [{ subject, body }] = sending.mailed;

@@ -35,8 +35,8 @@ export type Jpeg = { bytes: Uint8Array; widthPx: number; heightPx: number };
 export type PhotoDevice = {
   /** Empty when cancelled; refused when permission is. */
   pick(source: PhotoSource, most: number): Promise<Outcome<PickedPhoto[]>>;
-  /** Upright, and shrunk if need be to `longSidePx`. */
-  encode(uri: string, longSidePx: number): Promise<Jpeg>;
+  /** Upright, and shrunk if need be to `longSidePx`. Only a PNG keeps a clear ground. */
+  encode(uri: string, longSidePx: number, format?: 'jpeg' | 'png'): Promise<Jpeg>;
   /** What the camera took while Android had shut the app down. It is given once. */
   recover(): Promise<PickedPhoto[]>;
 };

@@ -4,6 +4,7 @@ import { clientSchema } from '@/lib/model/client';
 import { idField } from '@/lib/model/fields';
 import { projectSchema } from '@/lib/model/project';
 import { oneLine } from '@/lib/units/text';
+import { usedTypeIds } from '@/lib/quote/price-quote';
 
 import type { Collection, Records } from './records';
 
@@ -65,7 +66,7 @@ export const ROW_OF: { [C in Collection]: (record: Records[C]) => Rows[C] } = {
     material: project.material && clip(project.material),
     siteAddress: project.siteAddress && clip(project.siteAddress),
     updatedAt: project.updatedAt,
-    workingTypeIds: [...new Set(project.quoteLines.flatMap(({ workingTypeId }) => workingTypeId ?? []))],
+    workingTypeIds: usedTypeIds(project),
     quoteNumber: project.quote?.number,
   }),
   sketches: ({ id, projectId, clientId, photoUri, createdAt }) => ({

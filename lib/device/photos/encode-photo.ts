@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { JPEG_QUALITY, type PhotoDevice } from '@/lib/data/storage/devices';
 
-export const encodePhoto: PhotoDevice['encode'] = async (uri, longSidePx) => {
+export const encodePhoto: PhotoDevice['encode'] = async (uri, longSidePx, format) => {
   const context = ImageManipulator.manipulate(uri);
   const held: { release(): void }[] = [context];
   try {
@@ -16,7 +16,10 @@ export const encodePhoto: PhotoDevice['encode'] = async (uri, longSidePx) => {
       image = await context.renderAsync();
       held.push(image);
     }
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const saved = await image.saveAsync({
+      format: format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
     const file = new File(saved.uri);
     const bytes = await file.bytes();
     file.delete();

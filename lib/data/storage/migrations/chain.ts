@@ -1,6 +1,6 @@
 import { migrateDeliveries } from './format-2/deliveries';
 import { migratePieces } from './format-2/pieces';
-import { migratePrices, migrateQuote } from './format-2/quote';
+import { migrateQuote } from './format-2/quote';
 import { migrateSeams } from './format-2/seams';
 import { migrateSlabs } from './format-2/slabs';
 
@@ -19,7 +19,6 @@ const STEPS: Step[] = [
       pendingFiles: loose,
       allPagesRead: surveyed,
     }),
-    prices: migratePrices,
   },
 ];
 

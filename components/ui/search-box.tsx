@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { IconButton } from './button';
+import { Icon } from './icon';
 import { LIMITS } from '@/constants/limits';
 import { framedInput, size, space, tint } from '@/constants/theme';
 

@@ -1,0 +1,66 @@
+import { heightOf, widthOf } from '@/lib/geometry/box';
+import type { CutPiece } from '@/lib/parts/cut-piece';
+import type { Part, PartCutout } from '@/lib/parts/part';
+import { sameStone } from '@/lib/parts/stone';
+import { describeStone } from '@/lib/quote/wording';
+import { writeMm } from '@/lib/units/length';
+import { isolated } from '@/lib/units/text';
+
+/** A piece as the client is told of it. */
+export type Included = { numbers: string; name: string; words: string };
+
+const CUTOUTS: Record<PartCutout['cutout']['kind'], string> = {
+  sink: 'inset sink cut-out',
+  undermount: 'undermount sink cut-out',
+  hob: 'hob cut-out',
+  hole: 'hole',
+  socket: 'socket cut-out',
+};
+
+const sizeOf = (width: number, height: number): string => `${writeMm(width)} × ${writeMm(height)}`;
+const partSize = ({ box }: Part): string => sizeOf(widthOf(box), heightOf(box));
+
+/** Each once, with how often it comes. */
+const tallied = (items: string[]): string[] =>
+  [...new Set(items)].map((item) => {
+    const count = items.filter((other) => other === item).length;
+    return count > 1 ? `${item} (${count})` : item;
+  });
+
+function finishesOf(parts: Part[]): string[] {
+  const edges = parts.flatMap((part) => (part.role === 'splash' ? [] : part.edges));
+  const finishes = edges.flatMap(({ finish, profile }) => {
+    if (finish === 'polished') return profile ? `polished ${isolated(profile)} edge` : 'polished edge';
+    return finish === 'mitre45' ? 'mitred edge' : [];
+  });
+  return [...new Set(finishes)];
+}
+
+export function included({ piece, stone, parts: all }: CutPiece, name: string): Included {
+  const parts = all.filter(({ copy }) => copy === 1);
+  const tops = parts.filter(({ role }) => role === 'top');
+  const numbers = all.filter(({ role }) => role !== 'splash').map(({ number }) => number);
+  const uprights = parts
+    .filter(({ role }) => role !== 'top')
+    .map((part) => {
+      const own = sameStone(part.stone, stone) ? '' : ` in ${describeStone(part.stone)}`;
+      return `${part.role === 'splash' ? 'back splash' : 'drop'} ${partSize(part)}${own}`;
+    });
+  const cutouts = parts
+    .flatMap((part) => part.cutouts)
+    .map(
+      ({ cutout: { kind, widthMm, depthMm, oval } }) =>
+        `${oval ? 'oval ' : ''}${CUTOUTS[kind]} ${kind === 'hole' ? `Ø${writeMm(widthMm)}` : sizeOf(widthMm, depthMm)}`,
+    );
+  const extras = parts.flatMap((part) => part.extras).map((extra) => isolated(extra.name));
+  return {
+    numbers: numbers.length > 1 ? `${numbers[0]}–${numbers.at(-1)}` : numbers[0],
+    name: `${isolated(name)}${(piece.quantity ?? 1) > 1 ? ` × ${piece.quantity}` : ''}`,
+    words: [
+      describeStone(stone),
+      `${tops.map(partSize).join(' and ')} mm overall${tops.length > 1 ? ', joined' : ''}`,
+      ...finishesOf(parts),
+      ...tallied([...uprights, ...cutouts, ...extras]),
+    ].join(' · '),
+  };
+}
