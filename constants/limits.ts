@@ -29,7 +29,13 @@ export const TOLERANCE = {
   parallelDeg: 10,
   /** A corner freed by more than this may hide a typo. */
   freedCornerDeg: 3,
+  /** So may freed corners that close a gap wider than this. Rooms that are honestly out of square leave less. */
+  freedGapMm: 60,
+  /** A gap or a diagonal's miss over this, once freed corners have taken it up, wants a second measurement. */
+  uncheckedMm: 10,
   diagonalMissMm: 3,
+  stretchMissMm: 3,
+  checkedMm: 5,
   angleMissDeg: 0.3,
   /** A corner this near to 90° is shown as square. */
   squareDeg: 0.005,

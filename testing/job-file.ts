@@ -39,6 +39,7 @@ const measureSchema = z.union([
   z.strictObject({ diagonal: z.tuple([index, index]), mm }),
   z.strictObject({ corner: index, degrees: z.number() }),
   z.strictObject({ corner: index, legsMm: pair, acrossMm: mm }),
+  z.strictObject({ notch: index, alongMm: mm, widthMm: mm, depthMm: mm, farDepthMm: mm.optional() }),
 ]);
 
 const cutoutSchema = z.strictObject({

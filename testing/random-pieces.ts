@@ -11,7 +11,7 @@ import { addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { setAllowance, setEdge, setTreatment } from '@/lib/drawing/edits/finishes';
 import { measureAngle, measureAngleByLegs, measureDiagonal, measureSide } from '@/lib/drawing/edits/measure';
 import { joinEnds } from '@/lib/drawing/edits/near-miss';
-import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
+import { addCornerNotch, addNotch, countNotchFrom, measureStretch } from '@/lib/drawing/edits/notches';
 import {
   closeOutline,
   deleteCorner,
@@ -21,9 +21,11 @@ import {
   moveCorner,
   splitSide,
 } from '@/lib/drawing/edits/outline';
+import { notchToSides, removeNotch } from '@/lib/drawing/edits/remove-notch';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
+import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 import { pieceFromTemplate, type Template } from '@/lib/drawing/templates';
@@ -41,6 +43,18 @@ const along = ({ side, n }: Dice): number => Math.round((chordOf(side) * n) / 10
 const onWall = (dice: Dice): Along => ({ alongMm: along(dice), fromEnd: dice.flag });
 const splashed = (id: string, edit: PieceEdit): PieceEdit =>
   composeEdits(setEdge(id, 'backsplash', 560), edit);
+
+const onAnyNotch =
+  (n: number, edit: (notchId: string) => PieceEdit): PieceEdit =>
+  (piece, newId) =>
+    edit(piece.notches[n % piece.notches.length]?.id)(piece, newId);
+
+const onAnyNotchEdge =
+  (n: number, edit: (edge: SolvedSide) => PieceEdit): PieceEdit =>
+  (piece, newId) => {
+    const edges = notchedOutline(piece).edges.filter(({ whole }) => whole);
+    return edges.length > 0 ? edit(edges[n % edges.length])(piece, newId) : refuse('Nothing is notched.');
+  };
 
 /** Every kind of edit, with its numbers taken from `n` (0 to 1000). */
 const EDITS = {
@@ -83,14 +97,30 @@ const EDITS = {
   drag: ({ id, side, n }) => moveCorner(id, { x: side.from.x + n - 500, y: side.from.y + (n % 100) }),
   split: ({ id, side, n }) => splitSide(id, pointAt(side, n / 1000)),
   notch: (dice) =>
-    notchSide(dice.id, {
+    addNotch(dice.flag ? 'bump-out' : 'notch', dice.id, {
       alongMm: 1 + along(dice),
       widthMm: 150,
       depthMm: 60,
-      outward: dice.flag,
-      fromEnd: dice.n % 2 === 0,
+      ...(dice.n % 5 === 0 && { farDepthMm: 85 }),
     }),
-  cornerNotch: ({ id, n }) => notchCorner(id, 50, 1 + n / 4),
+  cornerNotch: ({ id, n }) => addCornerNotch(id, { beforeMm: 50, afterMm: 1 + n / 4 }),
+  notchFromEnd: ({ n, flag }) => onAnyNotch(n, (id) => countNotchFrom(id, flag)),
+  notchToSides: ({ n }) => onAnyNotch(n, notchToSides),
+  removeNotch: ({ n }) => onAnyNotch(n, removeNotch),
+  stretch: ({ n }) =>
+    onAnyNotchEdge(n, (edge) =>
+      edge.stretch
+        ? measureStretch(edge.stretch, Math.round(chordOf(edge)) + (n % 3))
+        : setAllowance(edge.segment.id, -(n % 6)),
+    ),
+  notchEdge: ({ n, flag }) =>
+    onAnyNotchEdge(n, ({ segment: { id } }) =>
+      flag ? setEdge(id, 'polished', 100) : setTreatment(id, { kind: 'radius', sizeMm: 10 }),
+    ),
+  fromNotch: ({ n, flag }) =>
+    onAnyNotchEdge(n, ({ segment: { id }, notch }) =>
+      flag && notch ? addCutout('hole', id, { alongMm: 30 }) : addCornerSeam(id),
+    ),
   deleteSide: ({ id }) => deleteSide(id),
   deleteCorner: ({ id }) => deleteCorner(id),
   drawTo: ({ n, flag }) => drawTo({ x: n * 3, y: (n * 37) % 2000 }, { curved: flag }),

@@ -7,6 +7,7 @@ import { addCutout } from '@/lib/drawing/edits/cutouts';
 import { setAllowance, setEdge, setTreatment } from '@/lib/drawing/edits/finishes';
 import { measureAngle, measureAngleByLegs, measureDiagonal, measureSide } from '@/lib/drawing/edits/measure';
 import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
+import { addNotch } from '@/lib/drawing/edits/notches';
 import { addSeam } from '@/lib/drawing/edits/seams';
 import { setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
 import { addJoint, addSocket, setSplashStone, setStop } from '@/lib/drawing/edits/splash';
@@ -60,6 +61,15 @@ export function editsOf(job: JobPiece, { segments }: Piece): PieceEdit[] {
     ...(job.measure ?? []).map((entry) => {
       if ('side' in entry) return measureSide(id(entry.side), entry.mm);
       if ('diagonal' in entry) return measureDiagonal(id(entry.diagonal[0]), id(entry.diagonal[1]), entry.mm);
+      if ('notch' in entry) {
+        const { notch, depthMm, farDepthMm, ...place } = entry;
+        const sign = Math.sign(depthMm);
+        const depths = {
+          depthMm: sign * depthMm,
+          ...(farDepthMm !== undefined && { farDepthMm: sign * farDepthMm }),
+        };
+        return addNotch(sign < 0 ? 'bump-out' : 'notch', id(notch), { ...place, ...depths });
+      }
       if ('degrees' in entry) return measureAngle(id(entry.corner), entry.degrees);
       return measureAngleByLegs(id(entry.corner), entry.legsMm, entry.acrossMm);
     }),

@@ -9,7 +9,7 @@ import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
 import { clearAngle, clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
-import { notchCorner, notchSide } from './edits/notches';
+import { addCornerNotch, addNotch } from './edits/notches';
 import { closeOutline, drawMeasured, drawTo } from './edits/outline';
 import { fitTriangle } from './edits/triangle';
 import { copyPiece } from './edits/whole-piece';
@@ -23,7 +23,7 @@ const U = {
   ways: [0, 270, 180, 90, 180, 270, 180, 90],
 };
 
-const PILLAR = { alongMm: 800, widthMm: 150, depthMm: 60, outward: false, fromEnd: false };
+const PILLAR = { alongMm: 800, widthMm: 150, depthMm: 60 };
 
 const typed = (lengths, ways = CLOCKWISE) =>
   edited(
@@ -84,12 +84,12 @@ describe('the suspects of a gap', () => {
     expect(suspectsOf(joined).map(({ closingMm }) => closingMm)).toEqual(Array(4).fill(undefined));
   });
 
-  test('are the overall length of a notched side, and not the notch', () => {
+  test('are the whole length of a notched side, and not the notch', () => {
     const top = pieceOf({ outline: rectangle(2000, 600), measure: [{ side: 0, mm: 2430 }] });
-    const notched = edited(top, notchSide(idOf(top, 0), PILLAR), measureSide(idOf(top, 2), 2340));
+    const notched = edited(top, addNotch('notch', idOf(top, 0), PILLAR), measureSide(idOf(top, 2), 2340));
     expect(named(notched)).toEqual([
-      ['the overall length from A to E', 2430, 2340],
-      ['side G', 2340, 2430],
+      ['side A', 2430, 2340],
+      ['side C', 2340, 2430],
     ]);
   });
 });
@@ -203,7 +203,7 @@ describe('a corner is a doubt', () => {
     expect(doubtsOf(cutPiece(confirmed, { thicknessMm: 20 }))).toEqual([]);
   });
 
-  test('when the angle that a notch was made at is cleared, and in a copy', () => {
+  test('in the copy of a skewed piece', () => {
     const top = pieceOf({
       outline: rectangle(2400, 600),
       measure: [
@@ -212,15 +212,16 @@ describe('a corner is a doubt', () => {
         { corner: 0, degrees: 88 },
       ],
     });
-    const notched = edited(top, notchSide(idOf(top, 0), PILLAR));
-    expect(loose(notched)).toEqual([]);
-    expect(loose(edited(notched, clearAngle(idOf(top, 0))))).toHaveLength(1);
+    expect(loose(top)).toEqual([]);
     expect(loose(edited(top, copyPiece('Copy')))).toHaveLength(1);
   });
 
-  test('but not when a notch takes away the diagonal that fixed it', () => {
+  test('but not when a notch takes away a corner of the diagonal that fixed it', () => {
     const [alcove] = piecesOfJob('site-alcove');
-    const notched = edited(alcove, notchCorner(alcove.diagonals[0].cornerIds[0], 200, 300));
+    const notched = edited(
+      alcove,
+      addCornerNotch(alcove.diagonals[0].cornerIds[0], { beforeMm: 200, afterMm: 300 }),
+    );
     expect(doubtsOf(cutPiece(notched, { thicknessMm: 20 }))).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import { TOLERANCE } from '@/constants/limits';
-import { signedArea } from '@/lib/geometry/loop';
-import { distance, toDegrees, toRadians, type Point } from '@/lib/geometry/point';
+import { around, signedArea } from '@/lib/geometry/loop';
+import { bearing, distance, toDegrees, toRadians, wrapAngle, type Point } from '@/lib/geometry/point';
 import { line, sweepForRadius, sweepForRise, type Span } from '@/lib/geometry/span';
 import type { CornerAngle, Piece, Segment } from '@/lib/model/piece';
 
@@ -59,6 +59,19 @@ export const drawnSpans = ({ segments, closed }: Piece): Span[] =>
 export function windingOf(spans: Span[]): 1 | -1 {
   if (spans.length === 0) return -1;
   return signedArea([...spans, line(spans[spans.length - 1].to, spans[0].from)]) > TOLERANCE.touchMm ? 1 : -1;
+}
+
+export const insideDegrees = (turn: number, winding: number): number =>
+  180 - winding * toDegrees(wrapAngle(turn));
+
+/** Each corner's angle inside the stone, before any measurement moved it. */
+export function drawnDegrees(piece: Piece): number[] {
+  const spans = drawnSpans(piece);
+  const [headings, winding] = [spans.map(({ from, to }) => bearing(from, to)), windingOf(spans)];
+  return piece.segments.map(
+    ({ cornerDrawnDeg }, at) =>
+      cornerDrawnDeg ?? insideDegrees(headings[at] - around(headings, at, -1), winding),
+  );
 }
 
 export function degreesOf(angle: CornerAngle): number {

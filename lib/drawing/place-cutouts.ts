@@ -4,7 +4,7 @@ import { chordOf, line, moveSpan, type Span } from '@/lib/geometry/span';
 import type { Cutout } from '@/lib/model/piece';
 
 import type { PlacedCutout, SolvedSide } from './shapes';
-import { inwardOf, sideById, stationPoint } from './station';
+import { baseOf, inwardOf, stationPoint } from './station';
 
 export const CUTOUT_NAMES: Record<Cutout['kind'], string> = {
   sink: 'Sink',
@@ -37,7 +37,7 @@ function loopOf(cutout: Cutout, centre: Point, along: Point): Span[] {
 /** Each cut-out follows its reference side as measured, whatever allowance that side has. */
 export function placeCutouts(cutouts: Cutout[], sides: SolvedSide[]): PlacedCutout[] {
   return cutouts.map((cutout) => {
-    const side = sideById(sides, cutout.sideId);
+    const side = baseOf(sides, cutout);
     const [along, inward] = [towards(side.from, side.to), inwardOf(side)];
     const centre = advance(stationPoint(sides, cutout), inward, cutout.setbackMm + centreOffset(cutout));
     const alike = cutouts.filter(({ kind }) => kind === cutout.kind);

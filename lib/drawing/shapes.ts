@@ -1,11 +1,20 @@
 import type { Point } from '@/lib/geometry/point';
 import type { Span } from '@/lib/geometry/span';
-import type { Cutout, Diagonal, EdgeKind, Seam, Segment } from '@/lib/model/piece';
+import type {
+  Cutout,
+  Diagonal,
+  EdgeKind,
+  Notch,
+  NotchSize,
+  Seam,
+  Segment,
+  StretchEnds,
+} from '@/lib/model/piece';
 
 import type { Finding } from './checks/findings';
 
 /** Something on a piece that can be selected or be at fault. A corner has the id of the side that starts there. */
-export type Feature = { kind: 'side' | 'corner' | 'diagonal' | 'cutout' | 'seam'; id: string };
+export type Feature = { kind: 'side' | 'corner' | 'diagonal' | 'notch' | 'cutout' | 'seam'; id: string };
 
 /** A side as measured, corner to corner, in the direction in which it was drawn. */
 export type SolvedSide = Span & {
@@ -22,6 +31,9 @@ export type SolvedSide = Span & {
   fixed: boolean;
   /** On an edge of a notched side: that side, corner to corner. */
   whole?: SolvedSide;
+  /** Such an edge is either one of a notch, or a stretch of the side between notches. */
+  notch?: Notch;
+  stretch?: StretchEnds;
 };
 
 export type SolvedDiagonal = Span & { diagonal: Diagonal };
@@ -36,6 +48,31 @@ export type SolvedOutline = {
   /** The place of a corner whose angle is still a guess. */
   looseCorner?: number;
   diagonals: SolvedDiagonal[];
+  /** If corners were freed: the gap (as a piece's `confirmedGap`) and their angles before that. */
+  freeing?: { gap: Point; gapMm: number; heldDegrees: number[] };
+  faults: Finding[];
+  doubts: Finding[];
+};
+
+export type PlacedNotch = {
+  notch: Notch;
+  /** "Notch", "Bump-out 2"… */
+  name: string;
+  /** For a corner notch, the side that starts at its corner. */
+  side: SolvedSide;
+  /** Cheek, back and cheek in the drawn direction; two for a corner notch. */
+  edges: SolvedSide[];
+  /** As the notch's own, unless typed stretches place it. */
+  alongMm: number;
+  guessed: NotchSize[];
+};
+
+export type NotchedOutline = {
+  /** In the drawn direction. The first stretch of a notched side has that side's id and letter. */
+  edges: SolvedSide[];
+  notches: PlacedNotch[];
+  /** What an id can name: the sides as measured, then the edges that notches add. */
+  references: SolvedSide[];
   faults: Finding[];
 };
 

@@ -1,5 +1,16 @@
 import { TOLERANCE } from '@/constants/limits';
-import { advance, cross, dot, minus, times, towards, type Point } from '@/lib/geometry/point';
+import { around } from '@/lib/geometry/loop';
+import {
+  advance,
+  bearing,
+  cross,
+  dot,
+  minus,
+  rotate,
+  times,
+  towards,
+  type Point,
+} from '@/lib/geometry/point';
 import type { Station } from '@/lib/model/piece';
 
 import type { SolvedSide } from './shapes';
@@ -26,9 +37,29 @@ export const alongSide = (side: SolvedSide, point: Point): number =>
 /** Along which side a distance runs, and from where. */
 export type Reference = Omit<Station, 'alongMm'>;
 
+/** The side that a distance runs along. An arc that has been split since has the chord of the whole, and several `sideIds`. */
+export type Base = SolvedSide & { sideIds: string[] };
+
+export function baseOf(sides: SolvedSide[], { sideId, lastSideId }: Reference): Base {
+  const first = sideById(sides, sideId);
+  if (!lastSideId) return { ...first, sideIds: [sideId] };
+  const [ring, { to, segment }] = [sides.filter(({ whole }) => !whole), sideById(sides, lastSideId)];
+  const count = ((segment.order - first.segment.order + ring.length) % ring.length) + 1;
+  const sideIds = Array.from(
+    { length: count },
+    (_, step) => around(ring, first.segment.order, step).segment.id,
+  );
+  return {
+    ...first,
+    to,
+    outward: rotate(first.outward, bearing(first.from, to) - bearing(first.from, first.to)),
+    sideIds,
+  };
+}
+
 /** The point that a distance counts from: an end of its side, or where that side's line meets its datum. */
-export function zeroOf(sides: SolvedSide[], { sideId, fromEnd, datumId }: Reference): Point {
-  const side = sideById(sides, sideId);
+export function zeroOf(sides: SolvedSide[], reference: Reference): Point {
+  const [side, { fromEnd, datumId }] = [baseOf(sides, reference), reference];
   if (!datumId) return fromEnd ? side.to : side.from;
   const datum = sideById(sides, datumId);
   const [way, across] = [side, datum].map(({ from, to }) => towards(from, to));
@@ -39,18 +70,18 @@ export function zeroOf(sides: SolvedSide[], { sideId, fromEnd, datumId }: Refere
   return advance(side.from, way, mm);
 }
 
-function directionOf(sides: SolvedSide[], { sideId, fromEnd }: Reference): Point {
-  const { from, to } = sideById(sides, sideId);
-  return fromEnd ? towards(to, from) : towards(from, to);
+function directionOf(sides: SolvedSide[], reference: Reference): Point {
+  const { from, to } = baseOf(sides, reference);
+  return reference.fromEnd ? towards(to, from) : towards(from, to);
 }
 
 export const stationPoint = (sides: SolvedSide[], station: Station): Point =>
   advance(zeroOf(sides, station), directionOf(sides, station), station.alongMm);
 
 export function stationAt(sides: SolvedSide[], reference: Reference, point: Point): Station {
-  const { sideId, fromEnd, datumId } = reference;
+  const { sideId, fromEnd, datumId, lastSideId } = reference;
   const alongMm = neat(dot(minus(point, zeroOf(sides, reference)), directionOf(sides, reference)));
-  return { sideId, fromEnd, datumId, alongMm };
+  return { sideId, fromEnd, datumId, lastSideId, alongMm };
 }
 
 /** What a side's first and last end are called, as the drawing lies. */

@@ -1,18 +1,16 @@
 import { TOLERANCE } from '@/constants/limits';
-import { advance, distance, dot, minus, ORIGIN, towards, type Point } from '@/lib/geometry/point';
+import { distance, dot, minus, towards } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 import { checkLength, writeMm } from '@/lib/units/length';
 
-import { drawnSpans, letterOf } from './drawn';
 import type { Feature } from './shapes';
 import { cornersByEye } from './solve/loose-corner';
-import { knownLengths, sidesUnder } from './solve/overalls';
 import { solveOutline } from './solve/solve-outline';
 import { nearlyParallel } from './solve/traverse';
 import { diagonalName, sideById } from './station';
 
-/** A measured side, a diagonal, or the overall length of a notched side. */
+/** A measured side or diagonal. */
 type Reading = { feature: Feature; name: string; mm: number };
 
 /** `closingMm` would close the outline in its place. `expectedMm` is what the sides alone make a diagonal. */
@@ -22,17 +20,9 @@ const MOST_SUSPECTS = 4;
 
 function readingsOf(piece: Piece): Reading[] {
   const { sides } = solveOutline(piece);
-  const overalls = piece.diagonals
-    .filter(({ overall }) => overall)
-    .map((overall): Reading => {
-      const letters = sidesUnder(overall, piece).map(letterOf);
-      const name = `the overall length from ${letters[0]} to ${letters.at(-1)}`;
-      return { feature: { kind: 'diagonal', id: overall.id }, name, mm: overall.measuredMm };
-    });
-  const lengths = sides.flatMap(({ letter, segment: { id, measuredMm: mm } }): Reading[] =>
+  return sides.flatMap(({ letter, segment: { id, measuredMm: mm } }): Reading[] =>
     mm === undefined ? [] : [{ feature: { kind: 'side', id }, name: `side ${letter}`, mm }],
   );
-  return [...overalls, ...lengths];
 }
 
 function rereadAs(piece: Piece, { feature }: Reading, measuredMm: number): Piece {
@@ -41,26 +31,15 @@ function rereadAs(piece: Piece, { feature }: Reading, measuredMm: number): Piece
   return { ...piece, segments: piece.segments.map(reread), diagonals: piece.diagonals.map(reread) };
 }
 
-/** How far the outline's end moves for a millimetre more. For a notch it does not: the rest of its side gives. */
-function pullOf(piece: Piece, reading: Reading): Point {
-  const drawn = drawnSpans(piece);
-  const [before, after] = [piece, rereadAs(piece, reading, reading.mm + 1)].map(
-    (each) => knownLengths(each, drawn).lengths,
-  );
-  return solveOutline(piece).sides.reduce(
-    (pull, { from, to }, side) => advance(pull, towards(from, to), (after[side] ?? 0) - (before[side] ?? 0)),
-    ORIGIN,
-  );
-}
-
 /** The measurements in which a wrong number would leave this gap: those that run along it, or failing that, nearest to it. */
 function gapSuspects(piece: Piece): Suspect[] {
-  const { gap } = solveOutline(piece);
+  const { gap, sides } = solveOutline(piece);
   if (!gap || !piece.closed) return [];
   const way = towards(gap.from, gap.to);
-  const pulling = readingsOf(piece)
-    .map((reading) => ({ reading, pull: pullOf(piece, reading) }))
-    .filter(({ pull }) => distance(pull, ORIGIN) > 0.5);
+  const pulling = readingsOf(piece).map((reading) => {
+    const { from, to } = sideById(sides, reading.feature.id);
+    return { reading, pull: towards(from, to) };
+  });
   const parallel = pulling.filter(({ pull }) => nearlyParallel(pull, way));
   const nearest = (): typeof pulling =>
     pulling.sort((a, b) => Math.abs(dot(b.pull, way)) - Math.abs(dot(a.pull, way)));
@@ -76,8 +55,8 @@ function gapSuspects(piece: Piece): Suspect[] {
  * their own: a diagonal is suspect if it is further off than they are.
  */
 export function suspectsOf(piece: Piece): Suspect[] {
-  const bare = { ...piece, diagonals: piece.diagonals.filter(({ overall }) => overall) };
-  const freed = solveOutline(bare).faults.some(({ kind }) => kind === 'freed-corner');
+  const bare = { ...piece, diagonals: [] };
+  const freed = solveOutline(bare).faults.some(({ kind }) => kind.startsWith('freed-'));
   const segments = piece.segments.map((each) => ({ ...each, cornerAngle: undefined }));
   const held = freed ? { ...bare, segments } : bare;
   const { sides, gap } = solveOutline(held);
@@ -86,7 +65,7 @@ export function suspectsOf(piece: Piece): Suspect[] {
   const missOf = ({ mm, expectedMm = mm }: Suspect): number => Math.abs(mm - expectedMm);
   const diagonals = piece.diagonals
     // Corners drawn by eye say nothing of what a diagonal should be.
-    .filter(({ overall }) => !overall && !byEye)
+    .filter(() => !byEye)
     .map(({ id, cornerIds, measuredMm }): Suspect => {
       const [a, b] = cornerIds.map((corner) => sideById(sides, corner));
       const name = `diagonal ${diagonalName(cornerIds, sides)}`;

@@ -48,6 +48,8 @@ export function pieceFromOutline(projectId: string, name: string, points: Point[
     closed: false,
     segments: [],
     diagonals: [],
+    notches: [],
+    stretches: [],
     cutouts: [],
     seams: [],
     placements: {},
@@ -93,8 +95,8 @@ export const setPolygonSides =
         const segment = piece.segments[index] ?? { ...piece.segments[0], id: newId() };
         return { ...drawnBetween(segment, points[index], to), cornerAngle: undefined };
       });
-      return andThen(redraw(piece, segments), (redrawn) =>
-        accept({ ...redrawn, regular: true, diagonals: [] }),
+      return andThen(redraw(piece, segments, { stillTrue: () => false }), (redrawn) =>
+        accept({ ...redrawn, regular: true }),
       );
     });
 

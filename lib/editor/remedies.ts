@@ -1,9 +1,9 @@
 import { isMisreading, type Finding } from '@/lib/drawing/checks/findings';
-import { cornerName, drawnSpans } from '@/lib/drawing/drawn';
+import { cornerName } from '@/lib/drawing/drawn';
 import { clearSide, removeDiagonal } from '@/lib/drawing/edits/measure';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
+import { lengthByStretches } from '@/lib/drawing/notches/layout';
 import { cornersByEye } from '@/lib/drawing/solve/loose-corner';
-import { knownLengths } from '@/lib/drawing/solve/overalls';
 import { suspectsOf, type Suspect } from '@/lib/drawing/suspects';
 import { best } from '@/lib/geometry/loop';
 import { distance } from '@/lib/geometry/point';
@@ -42,7 +42,9 @@ function reentry({ feature, name, mm, closingMm, expectedMm }: Suspect): Action 
 function outOfSquare(cut: CutPiece): Action[] {
   const { piece, outline } = cut;
   const triangle = outline.sides.length === 3;
-  const unmeasured = outline.sides[knownLengths(piece, drawnSpans(piece)).lengths.indexOf(undefined)];
+  const unmeasured = outline.sides.find(
+    ({ segment: { id, measuredMm } }) => !measuredMm && !lengthByStretches(piece, id),
+  );
   const diagonal: Action = {
     title: 'Measure a diagonal',
     detail: 'If the walls are out of square',

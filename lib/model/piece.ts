@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idField, sourceField } from './fields';
+import { idField, pointField, sourceField } from './fields';
 import { cutoutKindField, extrasField, ownStoneSchema, sideWorkSchema } from './work';
 
 const cornerAngleSchema = z.union([
@@ -23,10 +23,6 @@ const segmentSchema = z.object({
   y2: z.number(),
   /** Corner to corner; for an arc, its chord. Absent while the side is derived. */
   measuredMm: z.number().optional(),
-  /** While derived, as long as that side: the other side of its notch. */
-  twinId: idField.optional(),
-  /** Made by a notch: keeps its angle to that side when corners give. */
-  followsId: idField.optional(),
   source: sourceField,
   curved: z.boolean(),
   /** Which side of the direction of travel an arc lies on. */
@@ -40,14 +36,14 @@ const segmentSchema = z.object({
   cornerAngle: cornerAngleSchema.optional(),
   /** The angle at which the corner is known to be meant: accepted by the user, typed as a direction, or measured once. */
   cornerConfirmedDeg: z.number().optional(),
+  /** Its square or typed angle, once a redrawing or a copy has taken in what the measurements did to it. */
+  cornerDrawnDeg: z.number().optional(),
   cornerTreatment: treatmentSchema.optional(),
 });
 
 const diagonalSchema = z.object({
   id: idField,
   cornerIds: z.tuple([idField, idField]),
-  /** Not across the stone: the length of a side as measured before it was notched. It runs from the first corner. */
-  overall: z.boolean().optional(),
   measuredMm: z.number(),
   source: sourceField,
 });
@@ -57,8 +53,10 @@ const stationSchema = z.object({
   sideId: idField,
   alongMm: z.number(),
   fromEnd: z.boolean(),
-  /** Once a notch or a split has parted the side from that corner: the side that met it there. */
+  /** When it counts from where another side meets its own: a notch's cheek, or the side beyond a split. */
   datumId: idField.optional(),
+  /** Once its arc has been split: the last part. Distances still run along the chord of the whole. */
+  lastSideId: idField.optional(),
 });
 
 const cutoutSchema = stationSchema.extend({
@@ -80,6 +78,52 @@ const cutoutSchema = stationSchema.extend({
 });
 
 const seamSchema = stationSchema.extend({ id: idField });
+
+/** An edge that a notch adds, and the corner at which it starts. It holds only what differs from its side. */
+const notchEdgeSchema = sideWorkSchema
+  .omit({ splash: true })
+  .partial()
+  .extend({ id: idField, cornerTreatment: treatmentSchema.optional() });
+
+const notchSizeField = z.enum(['alongMm', 'widthMm', 'depthMm', 'beforeMm', 'afterMm']);
+
+const anyNotchSchema = z.object({
+  id: idField,
+  /** For a corner notch, its corner. */
+  sideId: idField,
+  /** The sizes that were never typed or confirmed. */
+  guessed: z.array(notchSizeField),
+});
+
+const sideNotchSchema = anyNotchSchema.extend({
+  kind: z.enum(['notch', 'bump-out']),
+  /** From the side's first corner, or from its last, to the near cheek. */
+  alongMm: z.number(),
+  fromEnd: z.boolean(),
+  widthMm: z.number(),
+  /** At the near cheek, and at the far one unless that has its own. */
+  depthMm: z.number(),
+  farDepthMm: z.number().optional(),
+  /** In the drawn direction: cheek, back, cheek, and the stretch of the side that follows. */
+  edges: z.array(notchEdgeSchema).length(4),
+});
+
+const cornerNotchSchema = anyNotchSchema.extend({
+  kind: z.literal('corner'),
+  /** Off the side that ends at the corner, and off the one that starts there. */
+  beforeMm: z.number(),
+  afterMm: z.number(),
+  edges: z.array(notchEdgeSchema).length(2),
+});
+
+/** A length along a side from one notch to another, in the drawn direction. Where none is named, it runs to the corner. */
+const stretchSchema = z.object({
+  sideId: idField,
+  fromId: idField.optional(),
+  toId: idField.optional(),
+  measuredMm: z.number(),
+  source: sourceField,
+});
 
 const placementSchema = z.object({
   slabPhotoId: idField,
@@ -109,6 +153,10 @@ export const pieceSchema = descriptionSchema.extend({
   regular: z.boolean().optional(),
   segments: z.array(segmentSchema),
   diagonals: z.array(diagonalSchema),
+  /** The gap that freed corners were closing when the user confirmed them: along the first side, and into the stone. */
+  confirmedGap: pointField.optional(),
+  notches: z.array(z.discriminatedUnion('kind', [sideNotchSchema, cornerNotchSchema])),
+  stretches: z.array(stretchSchema),
   /** A spare tape pull that the outline is held against. It changes no shape. */
   checkMeasure: diagonalSchema.pick({ cornerIds: true, measuredMm: true, source: true }).optional(),
   cutouts: z.array(cutoutSchema),
@@ -123,8 +171,19 @@ export type Diagonal = z.infer<typeof diagonalSchema>;
 export type Station = z.infer<typeof stationSchema>;
 export type Cutout = z.infer<typeof cutoutSchema>;
 export type Seam = z.infer<typeof seamSchema>;
+export type SideNotch = z.infer<typeof sideNotchSchema>;
+export type CornerNotch = z.infer<typeof cornerNotchSchema>;
+export type Notch = SideNotch | CornerNotch;
+export type NotchEdge = z.infer<typeof notchEdgeSchema>;
+export type NotchSize = z.infer<typeof notchSizeField>;
+export type Stretch = z.infer<typeof stretchSchema>;
+export type StretchEnds = Pick<Stretch, 'sideId' | 'fromId' | 'toId'>;
 export type Placement = z.infer<typeof placementSchema>;
 export type Piece = z.infer<typeof pieceSchema>;
+
+/** What counts against the limits on sides. */
+export const edgeCount = ({ segments, notches }: Piece): number =>
+  notches.reduce((count, { edges }) => count + edges.length, segments.length);
 
 type Description = z.infer<typeof descriptionSchema>;
 

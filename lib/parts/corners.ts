@@ -1,6 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
 import type { Finding } from '@/lib/drawing/checks/findings';
-import { cornerName } from '@/lib/drawing/drawn';
 import type { CutEdge, CutSide } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
 import { advance, bearing, distance, towards, wrapAngle } from '@/lib/geometry/point';
@@ -34,7 +33,7 @@ function misfits(sides: CutSide[], trims: Trim[]): Map<number, Finding> {
     const { id, cornerTreatment } = sides[corner].solved.segment;
     found.set(corner, {
       kind: 'treatment-misfit',
-      name: cornerName(corner, sides.length),
+      name: sides[corner].solved.cornerName,
       treatment: cornerTreatment?.kind ?? 'radius',
       mm: needed,
       side: side.solved.letter,

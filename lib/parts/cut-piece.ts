@@ -1,6 +1,14 @@
 import type { Finding } from '@/lib/drawing/checks/findings';
+import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import { placeCutouts } from '@/lib/drawing/place-cutouts';
-import type { CutEdge, CutSide, PlacedCutout, PlacedSeam, SolvedOutline } from '@/lib/drawing/shapes';
+import type {
+  CutEdge,
+  CutSide,
+  NotchedOutline,
+  PlacedCutout,
+  PlacedSeam,
+  SolvedOutline,
+} from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 import { encloses } from '@/lib/geometry/contact';
 import { reverseLoop, signedArea } from '@/lib/geometry/loop';
@@ -13,6 +21,7 @@ import { treatCorners } from './corners';
 import { apronParts } from './aprons';
 import { cutoutFaults } from './cutouts';
 import { withExtras } from './extras';
+import { notchThroughEdge } from './notches';
 import { outlined, type Part, type PartShape } from './part';
 import { applySeams } from './seams';
 import { sideRuns } from './side-runs';
@@ -24,6 +33,8 @@ export type CutPiece = {
   piece: Piece;
   stone: Stone;
   outline: SolvedOutline;
+  notched: NotchedOutline;
+  /** One for each of `notched.edges`. */
   sides: CutSide[];
   /** The whole loop, before seams. Empty unless the outline is closed and sound. */
   edges: CutEdge[];
@@ -73,22 +84,23 @@ function copiesOf(piece: Piece, shapes: PartShape[]): Part[] {
 }
 
 function cut(piece: Piece, stone: Stone): CutPiece {
-  const outline = solveOutline(piece);
-  const { sides, winding } = outline;
-  const cutouts = placeCutouts(piece.cutouts, sides);
+  const [outline, notched] = [solveOutline(piece), notchedOutline(piece)];
+  const [{ winding }, { edges: sides, references }] = [outline, notched];
+  const cutouts = placeCutouts(piece.cutouts, references);
   const uncut = (...faults: Finding[]): CutPiece => ({
     piece,
     stone,
     outline,
+    notched,
     sides: asMeasured(sides),
     edges: [],
     cutouts,
     seams: [],
     parts: [],
-    faults: [...outline.faults, ...faults],
+    faults: [...outline.faults, ...notched.faults, ...faults],
   });
   if (!outline.closed) return uncut();
-  const unsound = loopFault(sides, winding, false);
+  const unsound = loopFault(outline.sides, winding, false) ?? notchThroughEdge(notched);
   if (unsound) return uncut(unsound);
 
   const allowed = applyAllowances(sides);
@@ -99,7 +111,7 @@ function cut(piece: Piece, stone: Stone): CutPiece {
   }
 
   const edges = winding === 1 ? treated.edges : reverseLoop(treated.edges);
-  const seamed = applySeams(piece.seams, outline.sides, sides, edges);
+  const seamed = applySeams(piece.seams, references, sides, edges);
   const tops = seamed.loops
     .map(({ key, edges }): PartShape => {
       const held = cutouts.filter(({ centre }) => seamed.loops.length === 1 || encloses(edges, centre));
@@ -112,6 +124,7 @@ function cut(piece: Piece, stone: Stone): CutPiece {
     piece,
     stone,
     outline,
+    notched,
     sides: allowed.sides,
     edges,
     cutouts,
@@ -119,6 +132,7 @@ function cut(piece: Piece, stone: Stone): CutPiece {
     parts: copiesOf(piece, [...withExtras(tops, piece, sides), ...aprons.parts, ...splashes.parts]),
     faults: [
       ...outline.faults,
+      ...notched.faults,
       ...allowed.faults,
       ...treated.faults,
       ...seamed.faults,
@@ -134,7 +148,7 @@ const STONES_REMEMBERED = 4;
 const remembered = new WeakMap<Piece, CutPiece[]>();
 
 /**
- * Measurements → outline → allowances → radii, chamfers, cut-outs → seams → parts, numbered as if the piece were
+ * Measurements → outline → notches → allowances → radii, chamfers, cut-outs → seams → parts, numbered as if the piece were
  * alone. Worked out once for each state of a piece.
  */
 export function cutPiece(piece: Piece, projectStone: Stone): CutPiece {

@@ -3,6 +3,7 @@ import type { Finding } from '@/lib/drawing/checks/findings';
 import { cornerName } from '@/lib/drawing/drawn';
 import { STARTING } from '@/lib/drawing/edits/cutouts';
 import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
+import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
 import { isCircle } from '@/lib/drawing/templates';
 import { narrowest } from '@/lib/geometry/contact';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
@@ -74,6 +75,10 @@ export const doubtsOf = (finished: CutPiece): Finding[] => [
   ...narrowStone(finished),
   ...guessedCurves(finished),
   ...guessedCorner(finished),
+  ...finished.outline.doubts,
+  ...finished.notched.notches.flatMap((placed): Finding[] =>
+    placed.guessed.length > 0 ? [{ kind: 'guessed-notch', ...notchLandmark(placed) }] : [],
+  ),
   ...finished.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
   ...finished.outline.sides.filter(({ fixed }) => !fixed).map(guess),
 ];

@@ -1,9 +1,10 @@
-import { cornerName } from '@/lib/drawing/drawn';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { removeCutout } from '@/lib/drawing/edits/cutouts';
 import { removeDiagonal } from '@/lib/drawing/edits/measure';
 import { deleteCorner, deleteSide } from '@/lib/drawing/edits/outline';
+import { removeNotch } from '@/lib/drawing/edits/remove-notch';
 import { removeSeam } from '@/lib/drawing/edits/seams';
+import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
 import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
 import { diagonalName, stationPoint } from '@/lib/drawing/station';
 import { distanceTo } from '@/lib/geometry/contact';
@@ -16,19 +17,27 @@ import type { CutPiece } from './cut-piece';
 export type Landmark = { feature: Feature; name: string; at: Point };
 
 /** Everything on a piece that can be selected, with its name and its place. */
-export function landmarksOf({ piece, outline: { sides, diagonals }, cutouts, seams }: CutPiece): Landmark[] {
+export function landmarksOf({
+  piece,
+  outline: { diagonals },
+  notched,
+  cutouts,
+  seams,
+}: CutPiece): Landmark[] {
+  const sides = notched.references;
   return [
-    ...sides.flatMap((side): Landmark[] => {
-      const { id, order } = side.segment;
-      const name = piece.closed || order > 0 ? `Corner ${cornerName(order, sides.length)}` : 'First point';
+    ...notched.edges.flatMap((side, index): Landmark[] => {
+      const { id } = side.segment;
+      const name = piece.closed || index > 0 ? `Corner ${side.cornerName}` : 'First point';
       return [
         { feature: { kind: 'side', id }, name: `Side ${side.letter}`, at: pointAt(side, 0.5) },
         { feature: { kind: 'corner', id }, name, at: side.from },
       ];
     }),
-    ...diagonals.map(({ diagonal: { id, cornerIds, overall }, from, to }): Landmark => ({
+    ...notched.notches.map(notchLandmark),
+    ...diagonals.map(({ diagonal: { id, cornerIds }, from, to }): Landmark => ({
       feature: { kind: 'diagonal', id },
-      name: `${overall ? 'Overall length' : 'Diagonal'} ${diagonalName(cornerIds, sides)}`,
+      name: `Diagonal ${diagonalName(cornerIds, sides)}`,
       at: midpoint(from, to),
     })),
     ...cutouts.map(({ cutout: { id }, name, centre }): Landmark => ({
@@ -48,9 +57,18 @@ const REMOVALS: Record<Feature['kind'], (id: string) => PieceEdit> = {
   side: deleteSide,
   corner: deleteCorner,
   diagonal: removeDiagonal,
+  notch: removeNotch,
   cutout: removeCutout,
   seam: removeSeam,
 };
+
+/** What goes when something is deleted: for an edge or a corner that a notch adds, that notch. */
+export function deletedWith({ notched }: CutPiece, landmark: Landmark): Landmark {
+  const placed = notched.notches.find(({ notch }) =>
+    notch.edges.some(({ id }) => id === landmark.feature.id),
+  );
+  return placed ? notchLandmark(placed) : landmark;
+}
 
 export const removeFeature = ({ kind, id }: Feature): PieceEdit => REMOVALS[kind](id);
 

@@ -2,7 +2,7 @@ import { TOLERANCE } from '@/constants/limits';
 import { wholeOf } from '@/lib/drawing/along';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import type { CutEdge, PlacedSeam, SolvedSide } from '@/lib/drawing/shapes';
-import { alongSide, inwardOf, isInsideCorner, sideById, stationPoint } from '@/lib/drawing/station';
+import { alongSide, baseOf, inwardOf, isInsideCorner, stationPoint, type Base } from '@/lib/drawing/station';
 import { carrierCrossings, distanceTo, encloses } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import { advance, distance, dot, minus, type Point } from '@/lib/geometry/point';
@@ -16,7 +16,7 @@ type Loop = { key: string; edges: CutEdge[] };
  * Where a seam through `foot` can start, nearest first: where its line leaves the finished side, a notch in it, or
  * the radius or chamfer at either end. Under a neighbour's overhang, where the line leaves the stone.
  */
-function startsOn(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], foot: Point): Point[] {
+function startsOn(side: Base, sides: SolvedSide[], edges: CutEdge[], foot: Point): Point[] {
   const square = line(foot, advance(foot, side.outward, 1));
   const crossed = (spans: Span[]): Point[] =>
     spans
@@ -25,7 +25,7 @@ function startsOn(side: SolvedSide, sides: SolvedSide[], edges: CutEdge[], foot:
       )
       .sort((a, b) => distance(a, foot) - distance(b, foot));
   const own = sides.flatMap((each, index) => {
-    if (each !== side && wholeOf(each) !== side) return [];
+    if (![each, wholeOf(each)].some(({ segment }) => side.sideIds.includes(segment.id))) return [];
     const nextId = around(sides, index, 1).segment.id;
     return edges.filter(
       ({ origin }) => origin.id === each.segment.id || (origin.kind === 'corner' && origin.id === nextId),
@@ -64,7 +64,7 @@ function snapsOf(
 type Cut = { loop: Loop; span: Span; corner?: Point };
 
 function cutAcross(
-  side: SolvedSide,
+  side: Base,
   foot: Point,
   sides: SolvedSide[],
   edges: CutEdge[],
@@ -98,7 +98,7 @@ export function applySeams(
   const faults: Finding[] = [];
   for (const seam of seams) {
     const origin = { kind: 'seam', id: seam.id } as const;
-    const [side, at] = [sideById(measured, seam.sideId), stationPoint(measured, seam)];
+    const [side, at] = [baseOf(measured, seam), stationPoint(measured, seam)];
     const cut = cutAcross(side, at, sides, edges, loops);
     if (!cut) {
       faults.push({

@@ -1,6 +1,6 @@
 import { faultyPieces } from '@/lib/parts/cut-list';
-import { measureSide } from '@/lib/drawing/edits/measure';
-import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { sizeNotch } from '@/lib/drawing/edits/notches';
+import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import { chordOf } from '@/lib/geometry/span';
 import { pieceSchema } from '@/lib/model/piece';
 import { priceQuote } from '@/lib/quote/price-quote';
@@ -11,6 +11,7 @@ import { wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
 
 import { takeQuoteNumber } from './library';
+import { migratePieces } from './migrations/format-2/pieces';
 import { COLLECTIONS, RECORD_KINDS } from './records';
 
 // Users have libraries like this one. If a change breaks this test, migrate the data and leave the fixture alone.
@@ -37,9 +38,11 @@ test('a library stored in format 1 opens whole', async () => {
 });
 
 test('a notched piece stored in format 1 keeps its overall length and its even notch', () => {
-  const piece = pieceSchema.parse(notched);
-  expect(piece).toMatchObject(notched);
-  const [wall, depth] = piece.segments;
-  const { sides } = solveOutline(edited(piece, measureSide(wall.id, 900), measureSide(depth.id, 80)));
-  expect(sides.map((side) => Math.round(chordOf(side)))).toEqual([900, 80, 200, 80, 1240, 620, 2340, 620]);
+  const piece = pieceSchema.parse((migratePieces({ pieces: [notched] }).pieces as unknown[])[0]);
+  expect(piece.segments[0].measuredMm).toBe(2340);
+  expect(piece.notches).toMatchObject([{ alongMm: 800, widthMm: 200, depthMm: 60, guessed: [] }]);
+  const { edges } = notchedOutline(
+    edited(piece, sizeNotch(piece.notches[0].id, { alongMm: 900, depthMm: 80 })),
+  );
+  expect(edges.map((side) => Math.round(chordOf(side)))).toEqual([900, 80, 200, 80, 1240, 620, 2340, 620]);
 });

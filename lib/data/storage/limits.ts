@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
-import { pieceSchema, type Piece, type Segment } from '@/lib/model/piece';
+import { edgeCount, pieceSchema, type Piece, type Segment } from '@/lib/model/piece';
 import { projectSchema, type Project } from '@/lib/model/project';
 import { cutPiece } from '@/lib/parts/cut-piece';
 import { writeCount } from '@/lib/units/length';
@@ -21,7 +21,7 @@ const COUNTS: { noun: string; most: number; count: (project: Project) => number 
   {
     noun: 'sides',
     most: LIMITS.sidesPerProject,
-    count: ({ pieces }) => total(pieces, (p) => p.segments.length),
+    count: ({ pieces }) => total(pieces, edgeCount),
   },
   {
     noun: 'cut-outs',

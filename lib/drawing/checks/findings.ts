@@ -23,14 +23,20 @@ const FAULTS = {
   gap: (f: Length) => `Not closed: the measurements leave a gap of ${mm(f.mm)}.`,
   crossing: (f: { finished: boolean }) => `${outline(f)} crosses itself.`,
   'no-area': (f: { finished: boolean }) => `${outline(f)} encloses no area.`,
-  'freed-corner': (f: Named & { held: number; found: number }) =>
-    `Corner ${f.name} comes out at ${degrees(f.found)}, not ${degrees(f.held)}. Check for a mistyped length, or confirm the angle.`,
+  'freed-gap': (f: Length) =>
+    `The corners had to give to close a gap of ${mm(f.mm)}. Check for a mistyped length, or confirm the shape.`,
+  'freed-corner': (f: Named & { held: number; found: number; gapMm: number }) =>
+    `Corner ${f.name} comes out at ${degrees(f.found)}, not ${degrees(f.held)}${f.gapMm > 1 ? `, to close a gap of ${mm(f.gapMm)}` : ''}. Check for a mistyped length, or confirm the angle.`,
   'missed-angle': (f: Named & Miss) =>
     `Corner ${f.name} was measured as ${degrees(f.entered)}, but the other measurements make it ${degrees(f.found)}.`,
   'missed-diagonal': (f: Miss) =>
     `A diagonal was measured as ${mm(f.entered)}, but the other measurements make it ${mm(f.found)}.`,
-  'missed-overall': (f: Miss) =>
-    `A notched side was measured as ${mm(f.entered)} overall, but the other measurements make it ${mm(f.found)}.`,
+  'missed-stretch': (f: Named & Miss) =>
+    `A stretch of side ${f.name} was measured as ${mm(f.entered)}, but the side and its notches make it ${mm(f.found)}.`,
+  'notch-off-side': (f: Named & Length & { side: string; sideMm: number }) =>
+    `${f.name} does not fit: it reaches ${mm(f.mm)} along side ${f.side}, which is ${mm(f.sideMm)} long.`,
+  'notches-touch': (f: Named & { other: string }) => `${f.name} touches the ${f.other.toLowerCase()}.`,
+  'notch-too-deep': (f: Named) => `${f.name} does not fit: it reaches another edge of the stone.`,
   'side-too-long': (f: Named & Length) =>
     `Side ${f.name} works out at ${mm(f.mm)}, over the ${writeCount(LIMITS.maxLengthMm)} mm limit.`,
   'side-no-length': (f: Named) => `Side ${f.name} works out with no length.`,
@@ -72,6 +78,11 @@ const DOUBTS = {
     `The curve of side ${f.name} (R${writeMm(f.radiusMm)}) has not been measured.`,
   'guessed-corner': (f: Named & { degrees: number }) =>
     `Corner ${f.name} (${degrees(f.degrees)}) is still a guess. Measure its angle, or a diagonal.`,
+  'guessed-notch': (f: Named) => `${f.name} has a size that has not been measured.`,
+  'unchecked-gap': (f: Length) =>
+    `The corners gave to close a gap of ${mm(f.mm)}, and no spare measurement rules out a mistyped length.`,
+  'unchecked-diagonal': (f: Named & Length) =>
+    `Diagonal ${f.name} is ${mm(f.mm)} off what the sides suggest, and no spare measurement bears it out.`,
   'starting-size': (f: Named & { untyped: 'size' | 'width' | 'depth'; sizeMm: number[] }) =>
     `${f.name} is still at its starting ${f.untyped}, ${f.sizeMm.length > 1 ? '' : 'Ø'}${f.sizeMm.map((size) => writeMm(size)).join(' × ')} mm.`,
   narrow: (f: Named & Length) => `Only ${mm(f.mm)} of stone is left beside the ${f.name.toLowerCase()}.`,

@@ -9,7 +9,7 @@ import { checkLength, type LengthRange } from '@/lib/units/length';
 import type { SolvedSide } from '../shapes';
 import { CHORD_SLACK_MM } from '../solve/outline-faults';
 import { solveOutline } from '../solve/solve-outline';
-import { ARC_UNSHAPED, onSide, patchSide, STRAIGHT, type PieceEdit } from './change';
+import { ARC_UNSHAPED, onOutline, patchSide, STRAIGHT, type PieceEdit } from './change';
 
 export const STARTING_SWEEP_DEG = 60;
 
@@ -28,9 +28,17 @@ export const radiusRange = (side: SolvedSide): LengthRange => ({
 export const outwardBulge = (piece: Piece): 'left' | 'right' =>
   solveOutline(piece).winding === 1 ? 'right' : 'left';
 
-/** Allowances, radii and chamfers belong to straight sides, so they go when a side is curved. */
+/** Radii and chamfers belong to straight sides, so they go when a side is curved. */
 function curve(piece: Piece, side: SolvedSide, shape: Partial<Segment>): Outcome<Piece> {
   const next = around(piece.segments, side.segment.order, 1);
+  if (
+    piece.notches.some(
+      ({ kind, sideId }) => sideId === side.segment.id || (kind === 'corner' && sideId === next.id),
+    )
+  )
+    return refuse(
+      `Side ${side.letter} has a notch. Remove it, or make it into ordinary sides, before curving the side.`,
+    );
   const segments = piece.segments.map((each) =>
     each === next ? { ...each, cornerTreatment: undefined } : each,
   );
@@ -38,46 +46,45 @@ function curve(piece: Piece, side: SolvedSide, shape: Partial<Segment>): Outcome
     ...ARC_UNSHAPED,
     curved: true,
     bulge: side.segment.bulge ?? outwardBulge(piece),
-    allowanceMm: undefined,
     cornerTreatment: undefined,
     ...shape,
   });
 }
 
 export const curveSide = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, side) => {
+  onOutline(sideId, (piece, side) => {
     // No deeper than a bowed front, so that a long side does not swallow the drawing.
     const sweepDeg = Math.min(STARTING_SWEEP_DEG, Math.round(toDegrees(sweepForRise(chordOf(side), 150))));
     return side.sweep ? patchSide(piece, side, {}) : curve(piece, side, { sweepDeg });
   });
 
 export const straightenSide = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, side) => patchSide(piece, side, STRAIGHT));
+  onOutline(sideId, (piece, side) => patchSide(piece, side, STRAIGHT));
 
 export const isMajor = ({ sweep, segment }: SolvedSide): boolean =>
   segment.major ?? Math.abs(sweep) > Math.PI + 1e-9;
 
 export const setRadius = (sideId: string, mm: number): PieceEdit =>
-  onSide(sideId, (piece, side) =>
+  onOutline(sideId, (piece, side) =>
     andThen(checkLength(mm, radiusRange(side)), (radiusMm) =>
       curve(piece, side, { radiusMm, major: isMajor(side) }),
     ),
   );
 
 export const confirmCurve = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, side) => curve(piece, side, { radiusMm: radiusOf(side), major: isMajor(side) }));
+  onOutline(sideId, (piece, side) => curve(piece, side, { radiusMm: radiusOf(side), major: isMajor(side) }));
 
 export const setRise = (sideId: string, mm: number): PieceEdit =>
-  onSide(sideId, (piece, side) =>
+  onOutline(sideId, (piece, side) =>
     andThen(checkLength(mm, RISE_RANGE), (riseMm) => curve(piece, side, { riseMm })),
   );
 
 export const setBulge = (sideId: string, bulge: 'left' | 'right'): PieceEdit =>
-  onSide(sideId, (piece, side) => patchSide(piece, side, { bulge }));
+  onOutline(sideId, (piece, side) => patchSide(piece, side, { bulge }));
 
 /** Takes the other way round the same circle. */
 export const setMajor = (sideId: string, major: boolean): PieceEdit =>
-  onSide(sideId, (piece, side) => {
+  onOutline(sideId, (piece, side) => {
     if (!side.sweep) return refuse('Only an arc can go past a half circle.');
     if (major === isMajor(side)) return patchSide(piece, side, {});
     if (side.segment.radiusMm) return patchSide(piece, side, { major });

@@ -30,7 +30,8 @@ export const setAllowance = (sideId: string, mm: number): PieceEdit =>
 export const setTreatment = (cornerId: string, cornerTreatment: Treatment | undefined): PieceEdit =>
   onSide(cornerId, (piece, side) => {
     if (!cornerTreatment) return patchSide(piece, side, { cornerTreatment });
-    if (side.cornerDeg === undefined || side.sweep || around(piece.segments, side.segment.order, -1).curved) {
+    const curved = side.sweep || around(piece.segments, side.segment.order, -1).curved;
+    if (!side.whole && (side.cornerDeg === undefined || curved)) {
       return refuse(`A ${cornerTreatment.kind} needs a corner between two straight sides.`);
     }
     return andThen(checkLength(cornerTreatment.sizeMm, TREATMENT_RANGE), () =>

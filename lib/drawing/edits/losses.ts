@@ -1,28 +1,29 @@
-import type { Piece, Segment } from '@/lib/model/piece';
+import { TOLERANCE } from '@/constants/limits';
+import type { Piece, Segment, Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
-import { cornerName, degreesOf, letterOf } from '../drawn';
+import { degreesOf } from '../drawn';
+import { sameStretch } from '../notches/layout';
+import { notchedOutline } from '../notches/notched-outline';
 import { CUTOUT_NAMES } from '../place-cutouts';
+import type { SolvedSide } from '../shapes';
+import { endNames, sideById } from '../station';
+import { splashLosses } from './carry-splash';
 
-const goneFrom = <T extends { id: string }>(before: T[], after: T[]): T[] =>
-  before.filter(({ id }) => !after.some((kept) => kept.id === id));
-
-function lostFromSide(
-  was: Segment,
-  now: Segment | undefined,
-  sideCount: number,
-  overalls: number[],
-): string[] {
-  const [side, corner] = [`side ${letterOf(was.order)}`, `corner ${cornerName(was.order, sideCount)}`];
+function lostFromSide({ segment: was, letter, cornerName, whole }: SolvedSide, now?: Segment): string[] {
+  // What goes with a notch is not listed edge by edge, and its edges' lengths are its sizes.
+  if (whole && !now) return [];
+  const [side, corner] = [`side ${letter}`, `corner ${cornerName}`];
   return [
-    was.measuredMm &&
-      !now?.measuredMm &&
-      !overalls.includes(was.measuredMm) &&
+    !whole &&
+      was.measuredMm &&
+      now?.measuredMm !== was.measuredMm &&
       `the length of ${side}, ${writeMm(was.measuredMm)} mm`,
     was.radiusMm && !now?.radiusMm && `the radius of ${side}, ${writeMm(was.radiusMm)} mm`,
     was.riseMm && !now?.riseMm && `the rise of ${side}, ${writeMm(was.riseMm)} mm`,
     was.allowanceMm && !now?.allowanceMm && `the allowance on ${side}`,
+    was.dropMm && !now?.dropMm && `the drop of ${side}`,
     was.cornerAngle &&
       !now?.cornerAngle &&
       `the angle at ${corner}, ${writeDegrees(degreesOf(was.cornerAngle))}°`,
@@ -30,20 +31,52 @@ function lostFromSide(
   ].filter((loss) => typeof loss === 'string');
 }
 
-/** What the user entered and an edit would clear, so that it can be said first. */
-export const lossesBetween = (before: Piece, after: Piece): string[] => [
-  ...before.segments.flatMap((was) =>
-    lostFromSide(
-      was,
-      after.segments.find(({ id }) => id === was.id),
-      before.segments.length,
-      goneFrom(after.diagonals, before.diagonals).map(({ measuredMm }) => measuredMm),
-    ),
-  ),
-  ...goneFrom(before.diagonals, after.diagonals).map(
-    ({ measuredMm, overall }) =>
-      `the ${overall ? 'overall length' : 'diagonal'} of ${writeMm(measuredMm)} mm`,
-  ),
-  ...goneFrom(before.cutouts, after.cutouts).map(({ kind }) => `the ${CUTOUT_NAMES[kind].toLowerCase()}`),
-  ...goneFrom(before.seams, after.seams).map(() => 'a seam'),
+/** A notch, cut-out or seam, with the figures that place it. */
+type Placed = Partial<Station> & { id: string; sideId: string; noun: string; setbackMm?: number };
+
+const placedOn = ({ notches, cutouts, seams }: Piece): Placed[] => [
+  ...notches.map((notch) => ({ ...notch, noun: notch.kind === 'bump-out' ? 'a bump-out' : 'a notch' })),
+  ...cutouts.map((cutout) => ({ ...cutout, noun: `the ${CUTOUT_NAMES[cutout.kind].toLowerCase()}` })),
+  ...seams.map((seam) => ({ ...seam, noun: 'a seam' })),
 ];
+
+function lostFromPlace(was: Placed, now: Placed | undefined, sides: SolvedSide[]): string[] {
+  if (!now) return [was.noun];
+  const side = sideById(sides, now.sideId);
+  const figures = [
+    ['distance', was.alongMm, now.alongMm, `the ${endNames(side)[Number(now.fromEnd)]} end of side`],
+    ['setback', was.setbackMm, now.setbackMm, 'side'],
+  ] as const;
+  return figures.flatMap(([figure, oldMm = 0, newMm = 0, from]) =>
+    Math.abs(newMm - oldMm) > TOLERANCE.touchMm
+      ? `the ${figure} of ${was.noun}, ${writeMm(oldMm)} mm, which becomes ${writeMm(newMm)} mm from ${from} ${side.letter}`
+      : [],
+  );
+}
+
+/** What the user entered and an edit would clear or rewrite, so that it can be said first. */
+export function lossesBetween(before: Piece, after: Piece): string[] {
+  const [sides, placed] = [notchedOutline(after).references, placedOn(after)];
+  return [
+    ...notchedOutline(before).references.flatMap((was) =>
+      lostFromSide(was, sideById(sides, was.segment.id)?.segment),
+    ),
+    ...before.stretches
+      .filter((was) => !after.stretches.some((now) => sameStretch(was, now)))
+      .map(({ measuredMm }) => `the stretch of ${writeMm(measuredMm)} mm`),
+    ...before.diagonals
+      .filter((was) => !after.diagonals.some(({ id }) => id === was.id))
+      .map(({ measuredMm }) => `the diagonal of ${writeMm(measuredMm)} mm`),
+    ...(before.checkMeasure && !after.checkMeasure
+      ? [`the check measure of ${writeMm(before.checkMeasure.measuredMm)} mm`]
+      : []),
+    ...placedOn(before).flatMap((was) =>
+      lostFromPlace(
+        was,
+        placed.find(({ id }) => id === was.id),
+        sides,
+      ),
+    ),
+    ...splashLosses(before, after),
+  ];
+}

@@ -1,33 +1,41 @@
-import { LIMITS } from '@/constants/limits';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { chordOf } from '@/lib/geometry/span';
 import type { Source } from '@/lib/model/fields';
-import { accept, andThen, refuse } from '@/lib/model/outcome';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Diagonal, Piece } from '@/lib/model/piece';
 import { checkCornerAngle } from '@/lib/units/angle';
 import { checkLength, writeMm } from '@/lib/units/length';
 
+import type { Finding } from '../checks/findings';
+import { drawnBetween, drawnDegrees } from '../drawn';
 import { solveOutline } from '../solve/solve-outline';
-import { ANGLE_UNMEASURED, onSide, patchSide, UNMEASURED, type PieceEdit } from './change';
+import { isInsideCorner } from '../station';
+import { ANGLE_UNMEASURED, onOutline, patchSide, UNMEASURED, type PieceEdit } from './change';
+import { isNotchedCorner } from './notches';
 
 const NO_CORNER = refuse('Only a corner between two sides has an angle.');
 
 export const measureSide = (sideId: string, mm: number, source: Source = 'manual'): PieceEdit =>
-  onSide(sideId, (piece, side) =>
+  onOutline(sideId, (piece, side) =>
     andThen(checkLength(mm), (measuredMm) => patchSide(piece, side, { measuredMm, source })),
   );
 
 /** Takes the derived length, as it is shown, for a measured one. */
 export const confirmSide = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, side, newId) => measureSide(sideId, Number(writeMm(chordOf(side))))(piece, newId));
+  onOutline(sideId, (piece, side, newId) =>
+    measureSide(sideId, Number(writeMm(chordOf(side))))(piece, newId),
+  );
 
 export const clearSide = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, side) => patchSide(piece, side, { ...UNMEASURED, twinId: side.segment.twinId }));
+  onOutline(sideId, (piece, side) => patchSide(piece, side, UNMEASURED));
 
 export const measureAngle = (cornerId: string, typed: number): PieceEdit =>
-  onSide(cornerId, (piece, side) => {
+  onOutline(cornerId, (piece, side) => {
     if (side.cornerDeg === undefined) return NO_CORNER;
     // A protractor held into an inside corner reads the air, not the stone.
-    const readInAir = piece.closed && side.cornerDeg > 225 && typed < 135;
+    const inside =
+      isInsideCorner(side) || drawnDegrees(piece)[side.segment.order] > 180 + TOLERANCE.freedCornerDeg;
+    const readInAir = piece.closed && inside && typed < 180;
     return andThen(checkCornerAngle(typed), (degrees) =>
       patchSide(piece, side, {
         ...ANGLE_UNMEASURED,
@@ -37,7 +45,7 @@ export const measureAngle = (cornerId: string, typed: number): PieceEdit =>
   });
 
 export const measureAngleByLegs = (cornerId: string, legsMm: [number, number], acrossMm: number): PieceEdit =>
-  onSide(cornerId, (piece, side) => {
+  onOutline(cornerId, (piece, side) => {
     if (side.cornerDeg === undefined) return NO_CORNER;
     const outOfRange = [...legsMm, acrossMm].map((mm) => checkLength(mm)).find(({ ok }) => !ok);
     if (outOfRange && !outOfRange.ok) return outOfRange;
@@ -53,23 +61,50 @@ export const measureAngleByLegs = (cornerId: string, legsMm: [number, number], a
     });
   });
 
-/** Any corner may have been known only through a measurement that is being cleared. */
-const withCornersInDoubt = (piece: Piece): Piece => ({
-  ...piece,
-  segments: piece.segments.map((each) => ({ ...each, cornerConfirmedDeg: undefined })),
-});
+/**
+ * Any corner may have been known only through a measurement that is being cleared. So none stays confirmed, and those
+ * whose skew a redrawing took in are drawn as they were before. The measurements that are left skew them again.
+ */
+function withCornersReset(piece: Piece): Piece {
+  const asFirstDrawn = piece.segments.map((each) => ({
+    ...each,
+    measuredMm: undefined,
+    cornerAngle: each.cornerDrawnDeg === undefined ? undefined : { degrees: each.cornerDrawnDeg },
+  }));
+  const { sides, closed } = solveOutline({ ...piece, segments: asFirstDrawn, diagonals: [], stretches: [] });
+  const redrawn = closed === piece.closed && asFirstDrawn.some(({ cornerAngle }) => cornerAngle);
+  const segments = piece.segments.map((each, at) => ({
+    ...(redrawn ? drawnBetween(each, sides[at].from, sides[at].to) : each),
+    cornerConfirmedDeg: undefined,
+  }));
+  return { ...piece, segments, confirmedGap: undefined };
+}
 
 export const clearAngle = (cornerId: string): PieceEdit =>
-  onSide(cornerId, (piece, side) => patchSide(withCornersInDoubt(piece), side, ANGLE_UNMEASURED));
+  onOutline(cornerId, (piece, side) => patchSide(withCornersReset(piece), side, ANGLE_UNMEASURED));
 
-/** Accepts a corner that was moved far or is a guess, for as long as it stays at this angle. */
+/** Accepts what freed corners have taken up, until the gap moves by 10 mm or, for a corner, it moves by 0.3°. */
+export const confirmFreeing: PieceEdit = (piece) => {
+  const { sides, faults, freeing } = solveOutline(piece);
+  const segments = sides.map(({ segment, cornerDeg }) =>
+    isFreed(faults, segment.id) ? { ...segment, cornerConfirmedDeg: cornerDeg } : segment,
+  );
+  return accept({ ...piece, segments, confirmedGap: freeing?.gap });
+};
+
+/** Accepts one corner that was moved far or is a guess, for as long as it stays at this angle. */
 export const confirmCorner = (cornerId: string): PieceEdit =>
-  onSide(cornerId, (piece, side) => patchSide(piece, side, { cornerConfirmedDeg: side.cornerDeg }));
+  onOutline(cornerId, (piece, side) => {
+    const { faults, freeing } = solveOutline(piece);
+    const confirmedGap = isFreed(faults, cornerId) ? freeing?.gap : piece.confirmedGap;
+    return patchSide({ ...piece, confirmedGap }, side, { cornerConfirmedDeg: side.cornerDeg });
+  });
+
+const isFreed = (faults: Finding[], cornerId: string): boolean =>
+  faults.some(({ kind, feature }) => kind === 'freed-corner' && feature?.id === cornerId);
 
 export const diagonalBetween = (piece: Piece, a: string, b: string): Diagonal | undefined =>
-  piece.diagonals.find(
-    ({ cornerIds, overall }) => !overall && cornerIds.includes(a) && cornerIds.includes(b),
-  );
+  piece.diagonals.find(({ cornerIds }) => cornerIds.includes(a) && cornerIds.includes(b));
 
 /** The side that joins two corners, if they are neighbours. */
 export function sideBetween({ segments, closed }: Piece, a: string, b: string): string | undefined {
@@ -78,6 +113,14 @@ export function sideBetween({ segments, closed }: Piece, a: string, b: string): 
   return segments.find(
     ({ id }, index) => (id === a && nextOf(index) === b) || (id === b && nextOf(index) === a),
   )?.id;
+}
+
+export function tapeReaches(piece: Piece, cornerId: string): Outcome<void> {
+  if (isNotchedCorner(piece, cornerId))
+    return refuse('A notch has taken that corner away, so no diagonal can run to it.');
+  return piece.segments.some(({ id }) => id === cornerId)
+    ? accept(undefined)
+    : refuse('To measure a diagonal to a notch, make it into ordinary sides first.');
 }
 
 export const measureDiagonal =
@@ -89,7 +132,9 @@ export const measureDiagonal =
     if (sideId) return measureSide(sideId, mm, source)(piece, newId);
     const earlier = diagonalBetween(piece, a, b);
     if (earlier) return remeasureDiagonal(earlier.id, mm, source)(piece, newId);
-    if (piece.diagonals.filter(({ overall }) => !overall).length >= LIMITS.diagonalsPerPiece) {
+    const refusal = [a, b].map((id) => tapeReaches(piece, id)).find((reached) => !reached.ok);
+    if (refusal) return refusal;
+    if (piece.diagonals.length >= LIMITS.diagonalsPerPiece) {
       return refuse(`A piece can have up to ${LIMITS.diagonalsPerPiece} diagonals.`);
     }
     return andThen(checkLength(mm), (measuredMm) =>
@@ -116,6 +161,6 @@ export const removeDiagonal =
   (diagonalId: string): PieceEdit =>
   (piece) =>
     accept({
-      ...withCornersInDoubt(piece),
+      ...withCornersReset(piece),
       diagonals: piece.diagonals.filter(({ id }) => id !== diagonalId),
     });

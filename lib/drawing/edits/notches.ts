@@ -1,150 +1,188 @@
-import { LIMITS } from '@/constants/limits';
-import { around } from '@/lib/geometry/loop';
-import { advance, towards, type Point } from '@/lib/geometry/point';
-import { chordOf, type Span } from '@/lib/geometry/span';
-import type { NewId } from '@/lib/model/fields';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
+import { around, best } from '@/lib/geometry/loop';
+import { chordOf } from '@/lib/geometry/span';
+import type { NewId, Source } from '@/lib/model/fields';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
-import type { Diagonal, Piece, Segment } from '@/lib/model/piece';
-import { writeMm } from '@/lib/units/length';
+import {
+  edgeCount,
+  type Notch,
+  type NotchSize,
+  type Piece,
+  type SideNotch,
+  type StretchEnds,
+} from '@/lib/model/piece';
+import { checkLength } from '@/lib/units/length';
 
-import { drawnBetween, plainSegment } from '../drawn';
+import { countedAlong, lengthByStretches, sameStretch } from '../notches/layout';
+import { notchedOutline } from '../notches/notched-outline';
+import type { PlacedNotch } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
-import { breakSides } from './break-sides';
-import { ANGLE_UNMEASURED, onSide, UNMEASURED, type PieceEdit } from './change';
-import { sidesAsShown } from './redraw';
+import { alongSide, neat } from '../station';
+import { onOutline, onSide, patchSide, type PieceEdit } from './change';
 
-type Sizes = { alongMm: number; widthMm: number; depthMm: number };
+export type NotchSizes = Partial<Record<NotchSize | 'farDepthMm', number>>;
 
-/** A size that is left out is drawn at its starting value, and stays derived. */
-export type Notch = Partial<Sizes> & { outward: boolean; fromEnd: boolean };
+export const NOTCH_SIZES: Record<Notch['kind'], readonly NotchSize[]> = {
+  notch: ['alongMm', 'widthMm', 'depthMm'],
+  'bump-out': ['alongMm', 'widthMm', 'depthMm'],
+  corner: ['beforeMm', 'afterMm'],
+};
 
-export function startingNotch(side: Span): Sizes {
-  const third = Math.ceil(chordOf(side) / 30) * 10;
-  return { alongMm: third, widthMm: Math.min(300, third), depthMm: 100 };
-}
+const [STARTING_WIDTH_MM, STARTING_DEPTH_MM] = [300, 100];
 
-export const startingCornerNotchMm = (side: Span): number => Math.min(100, Math.ceil(chordOf(side) / 2));
+export const onNotch =
+  (notchId: string, edit: (piece: Piece, placed: PlacedNotch) => Outcome<Piece>): PieceEdit =>
+  (piece) => {
+    const placed = notchedOutline(piece).notches.find(({ notch }) => notch.id === notchId);
+    return placed ? edit(piece, placed) : refuse('That notch is no longer there.');
+  };
 
-/** A new side with the finish and allowance of the one that it is in, and true to it. */
-const within = (
-  { id: followsId, edge, backsplashHeightMm, allowanceMm }: Segment,
-  id: string,
-  from: Point,
-  to: Point,
-  measuredMm?: number,
-): Segment => ({
-  ...plainSegment(id, from, to),
-  edge,
-  backsplashHeightMm,
-  allowanceMm,
-  measuredMm,
-  followsId,
+const withNotch = (piece: Piece, notch: Notch): Piece => ({
+  ...piece,
+  notches: piece.notches.map((each) => (each.id === notch.id ? notch : each)),
 });
 
-/** A measured side keeps its length as an overall one, from which what is left of it is derived. */
-function overallOf(
-  { measuredMm, source }: Segment,
-  from: string,
-  to: string | undefined,
-  newId: NewId,
-): Diagonal[] {
-  return measuredMm && to ? [{ id: newId(), cornerIds: [from, to], overall: true, measuredMm, source }] : [];
+/** A size in range is stored even if the notch then does not fit: its side may not be measured yet. */
+function withSizes(piece: Piece, notch: Notch, sizes: NotchSizes): Outcome<Piece> {
+  const refusal = Object.values(sizes)
+    .map((mm) => checkLength(mm))
+    .find((length) => !length.ok);
+  const guessed = notch.guessed.filter((size) => !(size in sizes));
+  return refusal ?? accept(withNotch(piece, { ...notch, ...sizes, guessed }));
 }
 
-const cornerAfter = ({ segments, closed }: Piece, { order }: Segment): string | undefined =>
-  (segments[order + 1] ?? (closed ? segments[0] : undefined))?.id;
+function added(piece: Piece, notch: Notch, sizes: NotchSizes): Outcome<Piece> {
+  const notched = { ...piece, notches: [...piece.notches, notch] };
+  return edgeCount(notched) > LIMITS.sidesPerPiece
+    ? refuse(`A piece can have up to ${LIMITS.sidesPerPiece} sides, those of its notches included.`)
+    : withSizes(notched, notch, sizes);
+}
 
-/** Adds overall lengths to a notched piece, which already has the sides that they run along. */
-const withOveralls = (outcome: Outcome<Piece>, overalls: Diagonal[]): Outcome<Piece> =>
-  andThen(outcome, (piece) => accept({ ...piece, diagonals: [...piece.diagonals, ...overalls] }));
+const newEdges = (count: number, newId: NewId): Notch['edges'] =>
+  Array.from({ length: count }, () => ({ id: newId() }));
 
-/** A notch into a side, as for a pillar, or a bump-out from it. `alongMm` is from a corner to its near edge. */
-export const notchSide = (sideId: string, { outward, fromEnd, ...typed }: Notch): PieceEdit =>
-  onSide(sideId, (piece, side, newId) =>
-    andThen(sidesAsShown(piece), (shown) => {
-      if (side.sweep) return refuse('Only a straight side takes a notch or a bump-out.');
-      const whole = shown[side.segment.order];
-      const start = startingNotch(side);
-      const { alongMm = start.alongMm, widthMm = start.widthMm, depthMm = start.depthMm } = typed;
-      if (alongMm + widthMm > (whole.measuredMm ?? chordOf(side)) - LIMITS.minLengthMm) {
-        return refuse(
-          `That reaches ${writeMm(alongMm + widthMm)} mm along a side of ${writeMm(chordOf(side))} mm. At a corner, tap the corner instead.`,
-        );
-      }
-      const along = towards(side.from, side.to);
-      const startMm = fromEnd ? chordOf(side) - alongMm - widthMm : alongMm;
-      const [a, d] = [startMm, startMm + widthMm].map((mm) => advance(side.from, along, mm));
-      const [b, c] = [a, d].map((point) => advance(point, side.outward, outward ? depthMm : -depthMm));
-      const into = within(whole, newId(), a, b, typed.depthMm);
-      const parts: Segment[] = [
-        {
-          ...drawnBetween(whole, side.from, a),
-          ...UNMEASURED,
-          measuredMm: fromEnd ? undefined : typed.alongMm,
-        },
-        into,
-        within(whole, newId(), b, c, typed.widthMm),
-        { ...within(whole, newId(), c, d), twinId: into.id },
-        within(whole, newId(), d, side.to, fromEnd ? typed.alongMm : undefined),
+/** A size that is left out is a guess. The notch then starts a third of the way along the side's longest stretch. */
+export const addNotch = (kind: SideNotch['kind'], sideId: string, sizes: NotchSizes = {}): PieceEdit =>
+  onSide(sideId, (piece, edge, newId) => {
+    if (edge.sweep || edge.notch) return refuse('Only a straight side takes a notch or a bump-out.');
+    const side = edge.whole ?? edge;
+    const stretches = notchedOutline(piece).edges.filter(({ stretch }) => stretch?.sideId === sideId);
+    const free = best(stretches, chordOf) ?? edge;
+    const thirdMm = Math.ceil(chordOf(free) / 30) * 10;
+    const notch: Notch = {
+      id: newId(),
+      kind,
+      sideId: side.segment.id,
+      fromEnd: false,
+      alongMm: Math.round(alongSide(side, free.from)) + thirdMm,
+      widthMm: Math.min(STARTING_WIDTH_MM, thirdMm),
+      depthMm: STARTING_DEPTH_MM,
+      guessed: [...NOTCH_SIZES[kind]],
+      edges: newEdges(4, newId),
+    };
+    return added(piece, notch, sizes);
+  });
+
+/** Takes a block out of a corner. Its angle and diagonals stay, since the sides still run to it; its radius goes. */
+export const addCornerNotch = (cornerId: string, sizes: NotchSizes = {}): PieceEdit =>
+  onOutline(cornerId, (piece, after, newId) => {
+    const before = around(solveOutline(piece).sides, after.segment.order, -1);
+    if ((after.cornerDeg ?? 180) > 180 - TOLERANCE.parallelDeg || before.sweep || after.sweep)
+      return refuse('A corner notch needs an outside corner between two straight sides.');
+    if (isNotchedCorner(piece, cornerId)) return refuse('This corner has a notch already.');
+    const [beforeMm, afterMm] = [before, after].map((side) =>
+      Math.min(STARTING_DEPTH_MM, Math.ceil(chordOf(side) / 3)),
+    );
+    const notch: Notch = {
+      id: newId(),
+      kind: 'corner',
+      sideId: cornerId,
+      beforeMm,
+      afterMm,
+      guessed: [...NOTCH_SIZES.corner],
+      edges: newEdges(2, newId),
+    };
+    return andThen(patchSide(piece, after, { cornerTreatment: undefined }), (sharp) =>
+      added(sharp, notch, sizes),
+    );
+  });
+
+/** No tape reaches such a corner. */
+export const isNotchedCorner = ({ notches }: Piece, cornerId: string): boolean =>
+  notches.some(({ kind, sideId }) => kind === 'corner' && sideId === cornerId);
+
+export const sizeNotch = (notchId: string, sizes: NotchSizes): PieceEdit =>
+  onNotch(notchId, (piece, { notch }) => withSizes(piece, notch, sizes));
+
+/** Makes the far cheek as deep as the near one again. */
+export const evenNotch = (notchId: string): PieceEdit =>
+  onNotch(notchId, (piece, { notch }) =>
+    accept(notch.kind === 'corner' ? piece : withNotch(piece, { ...notch, farDepthMm: undefined })),
+  );
+
+/** Exchanges what a corner notch takes off its two sides. */
+export const swapCornerNotch = (notchId: string): PieceEdit =>
+  onNotch(notchId, (piece, { notch }) => {
+    if (notch.kind !== 'corner') return accept(piece);
+    const guessed = notch.guessed.map((size) => (size === 'afterMm' ? 'beforeMm' : 'afterMm'));
+    return accept(withNotch(piece, { ...notch, beforeMm: notch.afterMm, afterMm: notch.beforeMm, guessed }));
+  });
+
+/** The same notch, counted from the side's other corner. */
+export const fromOtherEnd = (notch: SideNotch, sideMm: number): SideNotch => ({
+  ...notch,
+  fromEnd: !notch.fromEnd,
+  alongMm: neat(sideMm - notch.alongMm - notch.widthMm),
+  ...(notch.farDepthMm && { depthMm: notch.farDepthMm, farDepthMm: notch.depthMm }),
+});
+
+/** Nothing moves, unless `asTyped`: then the figures stay, as they were meant from that corner. */
+export const countNotchFrom = (notchId: string, fromEnd: boolean, asTyped = false): PieceEdit =>
+  onNotch(notchId, (piece, { notch, side, alongMm }) => {
+    if (notch.kind === 'corner' || notch.fromEnd === fromEnd) return accept(piece);
+    const turned = fromOtherEnd({ ...notch, alongMm }, chordOf(side));
+    return accept(
+      withNotch(piece, asTyped || turned.alongMm < LIMITS.minLengthMm ? { ...notch, fromEnd } : turned),
+    );
+  });
+
+export const clearStretch =
+  (ends: StretchEnds): PieceEdit =>
+  (piece) =>
+    accept({ ...piece, stretches: piece.stretches.filter((each) => !sameStretch(each, ends)) });
+
+/** The stretch between a notch and the corner that it counts from is that notch's distance, and is stored as such. */
+export const measureStretch =
+  ({ sideId, fromId, toId }: StretchEnds, mm: number, source: Source = 'manual'): PieceEdit =>
+  (piece) =>
+    andThen(checkLength(mm), (measuredMm) => {
+      const stretch = { sideId, fromId, toId, measuredMm, source };
+      const [stretches, notch] = [
+        piece.stretches.filter((each) => !sameStretch(each, stretch)),
+        countedAlong(piece, stretch),
       ];
-      const segments = shown.flatMap((each) => (each === whole ? parts : [each]));
-      return withOveralls(
-        breakSides(piece, segments, [sideId]),
-        overallOf(whole, sideId, cornerAfter(piece, whole), newId),
-      );
-    }),
-  );
+      return notch
+        ? withSizes({ ...piece, stretches }, notch, { alongMm: measuredMm })
+        : accept({ ...piece, stretches: [...stretches, stretch] });
+    });
 
-/** Takes a block out of a corner: one length off the side that ends there, and one off the side that starts there. */
-export const notchCorner = (cornerId: string, typedBeforeMm?: number, typedAfterMm?: number): PieceEdit =>
-  onSide(cornerId, (piece, after, newId) =>
-    andThen(sidesAsShown(piece), (shown) => {
-      const before = around(solveOutline(piece).sides, after.segment.order, -1);
-      if (after.cornerDeg === undefined || before.sweep || after.sweep)
-        return refuse('A notch needs a corner between two straight sides.');
-      const beforeMm = typedBeforeMm ?? startingCornerNotchMm(before);
-      const afterMm = typedAfterMm ?? startingCornerNotchMm(after);
-      for (const [side, mm] of [
-        [before, beforeMm],
-        [after, afterMm],
-      ] as const) {
-        if (mm <= (side.segment.measuredMm ?? chordOf(side)) - LIMITS.minLengthMm) continue;
-        return refuse(
-          `A notch of ${writeMm(mm)} mm does not fit side ${side.letter}, which is ${writeMm(chordOf(side))} mm long.`,
-        );
-      }
-      const onward = towards(after.from, after.to);
-      const a = advance(after.from, towards(before.to, before.from), beforeMm);
-      const [b, c] = [a, after.from].map((point) => advance(point, onward, afterMm));
-      const step = within(after.segment, newId(), a, b, typedAfterMm);
-      const segments = shown.flatMap((each): Segment[] => {
-        if (each.id === cornerId) {
-          const rest = {
-            ...drawnBetween(each, c, after.to),
-            ...ANGLE_UNMEASURED,
-            cornerTreatment: undefined,
-          };
-          return [{ ...rest, ...UNMEASURED }];
-        }
-        if (each.id !== before.segment.id) return [each];
-        return [
-          { ...drawnBetween(each, before.from, a), ...UNMEASURED },
-          step,
-          within(each, newId(), b, c, typedBeforeMm),
-        ];
-      });
-      // The corner is gone, and its diagonals with it. An overall length that started there now starts at the notch.
-      const kept = piece.diagonals.filter(
-        ({ cornerIds, overall }) => !cornerIds.includes(cornerId) || (overall && cornerIds[0] !== cornerId),
-      );
-      const restarted = piece.diagonals
-        .filter(({ cornerIds, overall }) => overall && cornerIds[0] === cornerId)
-        .map((overall): Diagonal => ({ ...overall, cornerIds: [step.id, overall.cornerIds[1]] }));
-      const settled = { ...piece, segments: shown, diagonals: kept };
-      return withOveralls(breakSides(settled, segments, [before.segment.id, cornerId]), [
-        ...restarted,
-        ...overallOf(before.segment, before.segment.id, cornerId, newId),
-        ...overallOf(after.segment, step.id, cornerAfter(piece, after.segment), newId),
-      ]);
-    }),
+/** The same shape with no stretches typed on these sides: what they gave becomes the side's length and its notches' distances. */
+export function withoutStretches(piece: Piece, sideIds: string[]): Piece {
+  const typedOn = (id: string): boolean =>
+    sideIds.includes(id) && piece.stretches.some(({ sideId }) => sideId === id);
+  if (!sideIds.some(typedOn)) return piece;
+  const placed = notchedOutline(piece).notches.reduce(
+    (result, { notch, alongMm, guessed }) =>
+      notch.kind !== 'corner' && typedOn(notch.sideId)
+        ? withNotch(result, { ...notch, alongMm, guessed })
+        : result,
+    piece,
   );
+  return {
+    ...placed,
+    segments: piece.segments.map((each) =>
+      typedOn(each.id) ? { ...each, measuredMm: each.measuredMm ?? lengthByStretches(piece, each.id) } : each,
+    ),
+    stretches: piece.stretches.filter(({ sideId }) => !typedOn(sideId)),
+  };
+}

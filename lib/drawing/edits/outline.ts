@@ -1,4 +1,5 @@
-import { TOLERANCE } from '@/constants/limits';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
+import { around } from '@/lib/geometry/loop';
 import {
   advance,
   bearing,
@@ -12,18 +13,25 @@ import {
   wrapAngle,
   type Point,
 } from '@/lib/geometry/point';
-import { chordOf, fractionAt, pointAt, respan, type Span } from '@/lib/geometry/span';
-import type { Source } from '@/lib/model/fields';
-import { andThen, refuse } from '@/lib/model/outcome';
-import type { Segment } from '@/lib/model/piece';
+import { centreOf, chordOf, fractionAt, pointAt, respan, type Span } from '@/lib/geometry/span';
+import type { NewId, Source } from '@/lib/model/fields';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import type { Piece, Segment } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
+import { wordFinding } from '../checks/findings';
 import { drawnBetween, endOf, plainSegment, startOf } from '../drawn';
+import { edgeWork } from '../notches/edge-work';
+import { notchedOutline } from '../notches/notched-outline';
+import type { SolvedSide } from '../shapes';
 import { squareBeforeClosing } from '../snap';
 import { solveOutline } from '../solve/solve-outline';
-import { breakSides } from './break-sides';
-import { ANGLE_UNMEASURED, ARC_UNSHAPED, onSide, STRAIGHT, UNMEASURED, type PieceEdit } from './change';
+import { neat } from '../station';
+import { carrySplash } from './carry-splash';
+import { ANGLE_REDRAWN, ARC_UNSHAPED, onOutline, STRAIGHT, UNMEASURED, type PieceEdit } from './change';
 import { outwardBulge, STARTING_SWEEP_DEG } from './curve';
+import { keepPlaces } from './keep-places';
+import { withoutStretches } from './notches';
 import { redraw, sidesAsShown } from './redraw';
 
 const extend =
@@ -92,58 +100,74 @@ export const closeOutline =
 const neighbour = (shown: Segment[], closed: boolean, index: number, step: number): number =>
   closed ? (index + step + shown.length) % shown.length : index + step < shown.length ? index + step : -1;
 
+type Reshape = (piece: Piece, side: SolvedSide, shown: Segment[], newId: NewId) => Outcome<Piece>;
+
+/** An edit that changes the length of a side, or with `atCorner` of both sides at its corner, starting from what is shown. */
+const reshape = (sideId: string, atCorner: boolean, change: Reshape): PieceEdit =>
+  onOutline(sideId, (entered, side, newId) => {
+    const beforeId = around(entered.segments, side.segment.order, -1).id;
+    const piece = withoutStretches(entered, atCorner ? [beforeId, sideId] : [sideId]);
+    return andThen(sidesAsShown(entered), (shown) => change(piece, side, shown, newId));
+  });
+
 export const moveCorner = (cornerId: string, to: Point): PieceEdit =>
-  onSide(cornerId, (piece, { segment: { order } }) =>
-    andThen(sidesAsShown(piece), (shown) => {
-      const [before, after] = [-1, 1].map((step) => neighbour(shown, piece.closed, order, step));
-      const segments = shown.map((each, index) => {
-        const moved = drawnBetween(
-          each,
-          index === order ? to : startOf(each),
-          index === before ? to : endOf(each),
-        );
-        return {
-          ...moved,
-          ...((index === before || index === order) && UNMEASURED),
-          ...([before, order, after].includes(index) && ANGLE_UNMEASURED),
-        };
-      });
-      return redraw(piece, segments, (cornerIds) => !cornerIds.includes(cornerId));
-    }),
-  );
+  reshape(cornerId, true, (piece, { segment: { order } }, shown) => {
+    const [before, after] = [-1, 1].map((step) => neighbour(shown, piece.closed, order, step));
+    const segments = shown.map((each, index) => ({
+      ...drawnBetween(each, index === order ? to : startOf(each), index === before ? to : endOf(each)),
+      ...((index === before || index === order) && UNMEASURED),
+      ...([before, order, after].includes(index) && ANGLE_REDRAWN),
+    }));
+    return redraw(piece, segments, { stillTrue: (cornerIds) => !cornerIds.includes(cornerId) });
+  });
 
 export const splitSide = (sideId: string, near: Point): PieceEdit =>
-  onSide(sideId, (piece, side, newId) =>
-    andThen(sidesAsShown(piece), (shown) => {
-      const whole = shown[side.segment.order];
-      const at = pointAt(side, Math.round(fractionAt(side, near) * chordOf(side)) / chordOf(side));
-      if (Math.abs(fractionAt(side, at) - 0.5) >= 0.5) return refuse('Split a side between its two corners.');
-      const half = (span: Span): Segment => ({
-        ...drawnBetween(whole, span.from, span.to),
-        ...UNMEASURED,
-        ...(whole.curved && { ...ARC_UNSHAPED, sweepDeg: Math.abs(toDegrees(span.sweep)) }),
-      });
-      const first = half(respan(side, side.from, at));
-      const second = {
-        ...half(respan(side, at, side.to)),
-        ...ANGLE_UNMEASURED,
+  reshape(sideId, false, (piece, side, shown, newId) => {
+    const whole = shown[side.segment.order];
+    const at = pointAt(side, Math.round(fractionAt(side, near) * chordOf(side)) / chordOf(side));
+    const { edges, faults } = notchedOutline(piece);
+    if (faults.length > 0) return refuse(`Mend this first. ${wordFinding(faults[0])}`);
+    const within = (span: Span): boolean =>
+      (0.5 - Math.abs(fractionAt(span, at) - 0.5)) * chordOf(span) > LIMITS.minLengthMm - 1e-6;
+    const split = edges.find(
+      (edge) => (edge.whole ?? edge).segment.id === sideId && !edge.notch && within(edge),
+    );
+    if (!split)
+      return refuse(
+        `Split a side between its two corners${piece.notches.length ? ', and not in a notch' : ''}.`,
+      );
+    const half = (span: Span): Segment => ({
+      ...drawnBetween(whole, span.from, span.to),
+      ...UNMEASURED,
+      ...(whole.curved && { ...ARC_UNSHAPED, ...ANGLE_REDRAWN, sweepDeg: Math.abs(toDegrees(span.sweep)) }),
+    });
+    const [first, second] = [respan(side, side.from, at), respan(side, at, side.to)];
+    const halves = [
+      { ...half(first), ...carrySplash([side], first) },
+      {
+        ...half(second),
+        ...edgeWork({}, split.segment),
+        ...carrySplash([side], second),
+        ...ANGLE_REDRAWN,
         id: newId(),
         cornerTreatment: undefined,
-      };
-      // The angles at an arc's ends are those of its chord, which is no longer there.
-      const after = neighbour(shown, piece.closed, whole.order, 1);
-      const segments = shown
-        .map((each, index) => (whole.curved && index === after ? { ...each, ...ANGLE_UNMEASURED } : each))
-        .flatMap((each) =>
-          each.id === sideId ? [{ ...first, ...(whole.curved && ANGLE_UNMEASURED) }, second] : [each],
-        );
-      return breakSides(piece, segments, [sideId]);
-    }),
-  );
+      },
+    ];
+    // The angles at an arc's ends are those of its chord, which is no longer there.
+    const after = whole.curved ? neighbour(shown, piece.closed, whole.order, 1) : -1;
+    const segments = shown.flatMap((each, index) =>
+      each === whole ? halves : { ...each, ...(index === after && ANGLE_REDRAWN) },
+    );
+    return andThen(redraw(piece, segments), (redrawn) => accept(keepPlaces(piece, redrawn)));
+  });
 
 /** A closed outline opens there. In an open one, the sides that follow slide up. */
 export const deleteSide = (sideId: string): PieceEdit =>
-  onSide(sideId, (piece, { segment: { order } }) => {
+  onOutline(sideId, (entered, { segment: { order } }) => {
+    const piece = withoutStretches(
+      entered,
+      [-1, 1].map((step) => around(entered.segments, order, step).id),
+    );
     const { sides } = solveOutline(piece);
     const [before, after] = [sides.slice(0, order), sides.slice(order + 1)];
     const kept = piece.closed ? [...after, ...before] : [...before, ...after];
@@ -152,33 +176,54 @@ export const deleteSide = (sideId: string): PieceEdit =>
     const segments = kept.map((side) => {
       const from = end;
       end = plus(from, minus(side.to, side.from));
-      return { ...drawnBetween(side.segment, from, end), ...(side === following && ANGLE_UNMEASURED) };
+      return { ...drawnBetween(side.segment, from, end), ...(side === following && ANGLE_REDRAWN) };
     });
     const slid = (id: string): boolean => !piece.closed && after.some(({ segment }) => segment.id === id);
-    return redraw(piece, segments, ([a, b]) => slid(a) === slid(b));
+    return redraw(piece, segments, {
+      stillTrue: ([a, b]) => slid(a) === slid(b),
+      lostCornerId: following?.segment.id,
+    });
   });
 
-/** Its two sides become one straight one. */
-export const deleteCorner = (cornerId: string): PieceEdit =>
-  onSide(cornerId, (piece, { segment: { order } }, newId) => {
-    if (!piece.closed && order === 0) return deleteSide(cornerId)(piece, newId);
-    if (piece.closed && piece.segments.length <= 3)
+/** Two arcs of one circle, as a split leaves them. */
+const oneArc = (a: Span, b: Span): boolean =>
+  a.sweep * b.sweep > 0 &&
+  distance(centreOf(a), centreOf(b)) <= TOLERANCE.closingMm &&
+  distance(a.from, b.to) >= LIMITS.minLengthMm;
+
+/** Its two sides become one: straight, unless they are parts of one arc. */
+export const deleteCorner =
+  (cornerId: string): PieceEdit =>
+  (entered, newId) =>
+    (!entered.closed && entered.segments[0]?.id === cornerId ? deleteSide : joinSides)(cornerId)(
+      entered,
+      newId,
+    );
+
+const joinSides = (cornerId: string): PieceEdit =>
+  reshape(cornerId, true, (piece, second, shown) => {
+    const { order } = second.segment;
+    const first = around(solveOutline(piece).sides, order, -1);
+    const span = {
+      from: first.from,
+      to: second.to,
+      sweep: oneArc(first, second) ? first.sweep + second.sweep : 0,
+    };
+    if (piece.closed && shown.length <= (span.sweep ? 2 : 3))
       return refuse('A closed piece needs at least three corners.');
-    return andThen(sidesAsShown(piece), (shown) => {
-      const [before, after] = [-1, 1].map((step) => neighbour(shown, piece.closed, order, step));
-      const segments = shown.flatMap((each, index): Segment[] => {
-        if (index === order) return [];
-        if (index === after) return [{ ...each, ...ANGLE_UNMEASURED }];
-        if (index !== before) return [each];
-        return [
-          {
-            ...drawnBetween(each, startOf(each), endOf(shown[order])),
-            ...STRAIGHT,
-            ...UNMEASURED,
-            ...ANGLE_UNMEASURED,
-          },
-        ];
-      });
-      return redraw(piece, segments);
+    const straightOn =
+      !first.sweep && !second.sweep && Math.abs((second.cornerDeg ?? 0) - 180) <= TOLERANCE.squareDeg;
+    const joined: Segment = {
+      ...drawnBetween(shown[first.segment.order], span.from, span.to),
+      ...(span.sweep ? { ...ARC_UNSHAPED, sweepDeg: neat(Math.abs(toDegrees(span.sweep))) } : STRAIGHT),
+      ...UNMEASURED,
+      ...(!straightOn && ANGLE_REDRAWN),
+      ...carrySplash([first, second], span),
+    };
+    const after = straightOn ? -1 : neighbour(shown, piece.closed, order, 1);
+    const segments = shown.flatMap((each, index) => {
+      if (index === order) return [];
+      return each.id === joined.id ? joined : { ...each, ...(index === after && ANGLE_REDRAWN) };
     });
+    return andThen(redraw(piece, segments), (redrawn) => accept(keepPlaces(piece, redrawn)));
   });

@@ -4,6 +4,7 @@ import type { Piece, Station } from '@/lib/model/piece';
 
 import { drawnBetween, endOf, startOf, withSegments } from '../drawn';
 import { ANGLE_UNMEASURED, UNMEASURED, type PieceEdit } from './change';
+import { NOTCH_SIZES, withoutStretches } from './notches';
 import { sidesAsShown } from './redraw';
 
 const moved = (piece: Piece, move: (point: Point) => Point): Piece => ({
@@ -23,42 +24,50 @@ export const mirrorPiece: PieceEdit = (piece) => {
 /** A quarter turn clockwise. */
 export const turnPiece: PieceEdit = (piece) => accept(moved(piece, ({ x, y }) => ({ x: y, y: 0 - x })));
 
-/** The same shape as a new piece, with every side derived: nobody has measured this one yet. */
+/** The same shape as a new piece, with every side derived and every notch a guess: nobody has measured this one yet. */
 export const copyPiece =
   (name: string): PieceEdit =>
-  (piece, newId) =>
-    andThen(sidesAsShown(piece), (shown) => {
-      const ids = new Map([...shown, ...piece.cutouts, ...piece.seams].map(({ id }) => [id, newId()]));
-      const fresh = (id: string): string => ids.get(id) ?? id;
-      const reckoned = ({ sideId, datumId }: Station): Partial<Station> => ({
-        sideId: fresh(sideId),
-        datumId: datumId && fresh(datumId),
+  (original, newId) =>
+    andThen(sidesAsShown(original), (shown) => {
+      const piece = withoutStretches(
+        original,
+        shown.map(({ id }) => id),
+      );
+      const ids = new Map<string, string>();
+      const fresh = (id: string): string => ids.get(id) ?? (ids.set(id, newId()).get(id) as string);
+      const renamed = <S extends Station & { id: string }>(station: S): S => ({
+        ...station,
+        id: fresh(station.id),
+        sideId: fresh(station.sideId),
+        datumId: station.datumId && fresh(station.datumId),
+        lastSideId: station.lastSideId && fresh(station.lastSideId),
       });
+      const segments = shown.map((each) => ({
+        ...each,
+        ...UNMEASURED,
+        ...ANGLE_UNMEASURED,
+        id: fresh(each.id),
+      }));
       const copy: Piece = {
         ...piece,
         id: newId(),
         name,
         diagonals: [],
+        checkMeasure: undefined,
+        confirmedGap: undefined,
+        notches: piece.notches.map((notch) => ({
+          ...notch,
+          id: fresh(notch.id),
+          sideId: fresh(notch.sideId),
+          guessed: [...NOTCH_SIZES[notch.kind]],
+          edges: notch.edges.map((edge) => ({ ...edge, id: fresh(edge.id) })),
+        })),
         cutouts: piece.cutouts.map((each) => ({
-          ...each,
-          id: fresh(each.id),
-          ...reckoned(each),
+          ...renamed(each),
           tiedToId: each.tiedToId && fresh(each.tiedToId),
         })),
-        seams: piece.seams.map((each) => ({ ...each, id: fresh(each.id), ...reckoned(each) })),
+        seams: piece.seams.map(renamed),
         placements: {},
       };
-      return accept(
-        withSegments(
-          copy,
-          shown.map((each) => ({
-            ...each,
-            ...UNMEASURED,
-            ...ANGLE_UNMEASURED,
-            id: fresh(each.id),
-            twinId: each.twinId && fresh(each.twinId),
-            followsId: each.followsId && fresh(each.followsId),
-          })),
-        ),
-      );
+      return accept(withSegments(copy, segments));
     });

@@ -3,11 +3,16 @@ import { LuDecomposition, Matrix } from 'ml-matrix';
 import { TOLERANCE } from '@/constants/limits';
 import { toRadians, towards, wrapAngle, type Point } from '@/lib/geometry/point';
 
-import { followSlopes } from './followers';
 import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
 
 /** A condition on the unknowns (an angle for each side, then each derived side's log length), to first order, in millimetres. */
-type Condition = { slopes: Float64Array; miss: number; slack: number };
+export type Condition = {
+  slopes: Float64Array;
+  miss: number;
+  slack: number;
+  /** If it is on a distance: the corners that this runs between, and its direction. */
+  run?: { from: number; to: number; way: Point };
+};
 
 const CORNER_STIFFNESS = 10;
 /** Closing must hold. Diagonals and angles give way to each other where there are more than the shape needs. */
@@ -21,9 +26,8 @@ export function conditionsAt(traverse: Traverse, readings: Readings): Condition[
   const corners = traverse.turns.length;
   const blank = (): Float64Array => new Float64Array(corners + derived.length);
 
-  const reach = (from: number, to: number, { x, y }: Point, wanted: number, slack: number): Condition => {
-    const slopes = blank();
-    const end = points[to];
+  const reach = (from: number, to: number, way: Point, wanted: number, slack: number): Condition => {
+    const [slopes, end, { x, y }] = [blank(), points[to], way];
     for (let at = from + 1; at < to; at++)
       slopes[at] = GIVE * ((end.x - points[at].x) * y - (end.y - points[at].y) * x);
     derived.forEach((side, place) => {
@@ -31,7 +35,8 @@ export function conditionsAt(traverse: Traverse, readings: Readings): Condition[
       slopes[corners + place] =
         (points[side + 1].x - points[side].x) * x + (points[side + 1].y - points[side].y) * y;
     });
-    return { slopes, miss: wanted - ((end.x - points[from].x) * x + (end.y - points[from].y) * y), slack };
+    const miss = wanted - ((end.x - points[from].x) * x + (end.y - points[from].y) * y);
+    return { slopes, miss, slack, run: { from, to, way } };
   };
   const turning = (from: number, to: number, miss: number, slack: number): Condition => ({
     slopes: blank().fill(GIVE * MM_PER_RADIAN, from, to),
@@ -53,8 +58,6 @@ export function conditionsAt(traverse: Traverse, readings: Readings): Condition[
       turning(0, corners, -wrapAngle(whole), FIRM),
     );
   }
-  if (readings.leaders.some((leader) => leader !== undefined))
-    for (const { slopes } of conditions) followSlopes(slopes, readings.leaders);
   return conditions;
 }
 

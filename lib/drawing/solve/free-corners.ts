@@ -2,7 +2,6 @@ import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { distance } from '@/lib/geometry/point';
 
 import { conditionsAt, factorise, fixedBy, GIVE, leastChange } from './conditions';
-import { turnsFollowing } from './followers';
 import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
 
 const [MOST_STEPS, LONGEST_STEP] = [30, 0.3];
@@ -30,7 +29,6 @@ export function freeCorners(
       factors,
       conditions.map(({ miss }) => miss),
     );
-    change.set(turnsFollowing(change, readings.leaders));
     const longest = change.reduce((most, amount) => Math.max(most, Math.abs(amount)), 0);
     const part = Math.min(1, LONGEST_STEP / longest);
     for (let at = 0; at < corners; at++) traverse.turns[at] += GIVE * change[at] * part;

@@ -4,15 +4,28 @@ import type { Piece, Segment } from '@/lib/model/piece';
 
 import { drawnSpans, isSquare } from '../drawn';
 import { conditionsAt, fixedBy } from './conditions';
-import { traverseOf, type Readings, type Traverse } from './traverse';
+import { traverseOf, type Readings, type Stages, type Traverse } from './traverse';
 
 /** A corner that was moved by less than the first is taken as drawn, and by less than the second is not worth a word. */
 const [UNMOVED_DEG, MOVED_DEG] = [0.02, 0.1];
 
 /** Either way round, since an outline that is still growing can change which side the stone is on. */
-const isMeant = ({ cornerAngle, cornerConfirmedDeg = Infinity }: Segment, turn: number): boolean =>
-  cornerAngle !== undefined ||
+const isConfirmed = ({ cornerConfirmedDeg = Infinity }: Segment, turn: number): boolean =>
   Math.abs(Math.abs(180 - cornerConfirmedDeg) - Math.abs(toDegrees(turn))) <= TOLERANCE.angleMissDeg;
+
+const isMeant = (segment: Segment, turn: number): boolean =>
+  segment.cornerAngle !== undefined || isConfirmed(segment, turn);
+
+/** Whether a corner got its drawn angle from a finger, so that moving it is no sign of a typo. */
+export function isSketched({ regular, segments }: Piece, at: number, drawnTurn: number): boolean {
+  const segment = segments[at];
+  return (
+    !regular &&
+    segment.cornerDrawnDeg === undefined &&
+    !isSquare(toDegrees(drawnTurn)) &&
+    !isConfirmed(segment, drawnTurn)
+  );
+}
 
 /** The places of the corners that are out of square as drawn, at an angle that nobody has given. */
 export function cornersByEye(piece: Piece, drawn?: Traverse): number[] {
@@ -29,12 +42,11 @@ export function cornersByEye(piece: Piece, drawn?: Traverse): number[] {
  */
 export function looseCorner(
   piece: Piece,
-  { drawn, held, solved }: Record<'drawn' | 'held' | 'solved', Traverse>,
+  { drawn, held, solved }: Stages,
   readings: Readings,
 ): number | undefined {
   const byEye = cornersByEye(piece, drawn);
   const unsureBy = solved.turns.map((turn, at) => {
-    if (readings.leaders[at] !== undefined) return 0;
     if (byEye.includes(at)) return Infinity;
     return isMeant(piece.segments[at], turn) ? 0 : Math.abs(toDegrees(turn - held.turns[at]));
   });

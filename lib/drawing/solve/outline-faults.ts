@@ -24,39 +24,26 @@ function sideFaults(side: SolvedSide): Finding[] {
   return [];
 }
 
-function cornerFaults(
-  { segment, cornerDeg, cornerName: name, from }: SolvedSide,
-  heldDeg: number,
-): Finding[] {
-  if (cornerDeg === undefined) return [];
-  const place = { name, found: cornerDeg, at: from, feature: { kind: 'corner', id: segment.id } } as const;
-  const off = (degrees: number): number => Math.abs(cornerDeg - degrees);
-  if (segment.cornerAngle) {
-    const measured = degreesOf(segment.cornerAngle);
-    if (off(measured) <= TOLERANCE.angleMissDeg) return [];
-    return [{ kind: 'missed-angle', entered: measured, ...place }];
-  }
-  const confirmed = off(segment.cornerConfirmedDeg ?? Infinity) <= TOLERANCE.angleMissDeg;
-  if (confirmed || off(heldDeg) <= TOLERANCE.freedCornerDeg) return [];
-  return [{ kind: 'freed-corner', held: heldDeg, ...place }];
+function cornerFaults({ segment, cornerDeg: found, cornerName: name, from: at }: SolvedSide): Finding[] {
+  if (found === undefined || !segment.cornerAngle) return [];
+  const entered = degreesOf(segment.cornerAngle);
+  if (Math.abs(found - entered) <= TOLERANCE.angleMissDeg) return [];
+  return [{ kind: 'missed-angle', name, entered, found, at, feature: { kind: 'corner', id: segment.id } }];
 }
 
 function diagonalFaults(span: SolvedDiagonal): Finding[] {
-  const { id, measuredMm: entered, overall } = span.diagonal;
-  const allowedMm = overall ? TOLERANCE.closingMm + TOLERANCE.touchMm : TOLERANCE.diagonalMissMm;
-  if (Math.abs(chordOf(span) - entered) <= allowedMm) return [];
+  const { id, measuredMm: entered } = span.diagonal;
+  if (Math.abs(chordOf(span) - entered) <= TOLERANCE.diagonalMissMm) return [];
   const place = { at: pointAt(span, 0.5), feature: { kind: 'diagonal', id } } as const;
-  return [{ kind: overall ? 'missed-overall' : 'missed-diagonal', entered, found: chordOf(span), ...place }];
+  return [{ kind: 'missed-diagonal', entered, found: chordOf(span), ...place }];
 }
 
-/** `heldDegrees` are the corners before any was freed. */
 export const outlineFaults = (
-  { gap, sides, diagonals }: Omit<SolvedOutline, 'faults'>,
+  { gap, sides, diagonals }: Pick<SolvedOutline, 'gap' | 'sides' | 'diagonals'>,
   drawnClosed: boolean,
-  heldDegrees: number[],
 ): Finding[] => [
   ...(gap ? [{ kind: drawnClosed ? 'gap' : 'open', mm: chordOf(gap), at: pointAt(gap, 0.5) } as const] : []),
   ...diagonals.flatMap(diagonalFaults),
-  ...sides.flatMap((side, index) => cornerFaults(side, heldDegrees[index])),
+  ...sides.flatMap(cornerFaults),
   ...sides.flatMap(sideFaults),
 ];

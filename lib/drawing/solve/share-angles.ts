@@ -1,11 +1,7 @@
 import { best, sum } from '@/lib/geometry/loop';
 
 import type { Facing } from './facing';
-import { swingsOf, withFollowers } from './followers';
 import type { Readings, Traverse } from './traverse';
-
-/** More than any pair of facing sides weighs. */
-const NOTCH_WEIGHT = 1e5;
 
 /**
  * Sets each measured corner, and lets one other take up the difference: the one that keeps facing sides parallel.
@@ -15,20 +11,11 @@ export function shareAngles(drawn: Traverse, readings: Readings, facing: Facing[
   let changes = drawn.turns.map(() => 0);
   const settled = new Set<number>();
 
-  // The sides of a notch swing with the side that they follow, unless a corner of theirs was measured.
   const takenBy = (taker: number, difference: number): number[] =>
-    withFollowers(
-      changes.map((change, index) => change - (index === taker ? difference : 0)),
-      readings.leaders.map((leader, side) =>
-        settled.has(side) || settled.has((side + 1) % changes.length) ? undefined : leader,
-      ),
-    );
+    changes.map((change, index) => change - (index === taker ? difference : 0));
   const skewOf = (tried: number[]): number => {
-    const swings = swingsOf(tried);
-    let skew = 0;
-    readings.leaders.forEach((leader, side) => {
-      if (leader !== undefined) skew += NOTCH_WEIGHT * Math.abs(swings[side] - swings[leader]);
-    });
+    let [swing, skew] = [0, 0];
+    const swings = tried.map((change) => (swing += change));
     facing.forEach((others, side) => {
       for (const { other, weight } of others) skew += weight * Math.abs(swings[side] - swings[other]);
     });

@@ -1,35 +1,27 @@
 import { TOLERANCE } from '@/constants/limits';
-import {
-  bearing,
-  distance,
-  leftOf,
-  times,
-  toDegrees,
-  toRadians,
-  towards,
-  wrapAngle,
-  type Point,
-} from '@/lib/geometry/point';
+import { bearing, distance, leftOf, times, toRadians, towards, type Point } from '@/lib/geometry/point';
 import { line, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
-import { cornerName, degreesOf, drawnSpans, letterOf, sweepOf, windingOf } from '../drawn';
+import { cornerName, degreesOf, drawnSpans, insideDegrees, letterOf, sweepOf, windingOf } from '../drawn';
+import { lengthByStretches } from '../notches/layout';
 import type { SolvedOutline, SolvedSide } from '../shapes';
 import { sideById } from '../station';
 import { facingSides, type Facing } from './facing';
 import { freeCorners } from './free-corners';
 import { looseCorner } from './loose-corner';
 import { outlineFaults } from './outline-faults';
-import { knownLengths, overallSpan } from './overalls';
 import { shareAngles } from './share-angles';
 import { fixedByClosing, shareLengths } from './share-lengths';
-import { pointsOf, traverseOf, type Readings } from './traverse';
+import { diagonalReading, pointsOf, traverseOf, type Readings } from './traverse';
+import { judgeFreeing } from './typos';
 
 const NOTHING_DRAWN: SolvedOutline = {
   sides: [],
   winding: -1,
   closed: false,
   diagonals: [],
+  doubts: [],
   faults: [{ kind: 'empty' }],
 };
 
@@ -37,32 +29,15 @@ const NOTHING_DRAWN: SolvedOutline = {
 const isCorner = ({ closed, segments }: Piece, index: number): boolean =>
   closed ? segments.length > 2 : index > 0;
 
-/** A notch in what is left of a notched side follows the same wall. */
-function leaderOf({ segments }: Piece, side: number): number | undefined {
-  const chain = [side];
-  for (let id = segments[side].followsId; id; id = segments[chain[0]].followsId) {
-    const leader = segments.findIndex((segment) => segment.id === id);
-    if (leader < 0 || chain.includes(leader)) break;
-    chain.unshift(leader);
-  }
-  return chain[0] === side ? undefined : chain[0];
-}
-
-function readingsOf(piece: Piece, lengths: Readings['lengths'], winding: 1 | -1): Readings {
+function readingsOf(piece: Piece, winding: 1 | -1): Readings {
   const { segments, closed } = piece;
   return {
     closed,
-    lengths,
-    leaders: segments.map((_, side) => leaderOf(piece, side)),
+    lengths: segments.map(({ id, measuredMm }) => measuredMm ?? lengthByStretches(piece, id)),
     turns: segments.map(({ cornerAngle }, index) =>
       cornerAngle && isCorner(piece, index) ? winding * toRadians(180 - degreesOf(cornerAngle)) : undefined,
     ),
-    diagonals: piece.diagonals
-      .filter(({ overall }) => !overall)
-      .map(({ cornerIds, measuredMm }) => {
-        const [a, b] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
-        return { from: Math.min(a, b), to: Math.max(a, b), mm: measuredMm };
-      }),
+    diagonals: piece.diagonals.map((diagonal) => diagonalReading(piece, diagonal)),
   };
 }
 
@@ -89,8 +64,7 @@ function solve(piece: Piece): SolvedOutline {
   if (piece.segments.length === 0) return NOTHING_DRAWN;
   const drawn = drawnSpans(piece);
   const winding = windingOf(drawn);
-  const { lengths, guessed } = knownLengths(piece, drawn);
-  const readings = readingsOf(piece, lengths, winding);
+  const readings = readingsOf(piece, winding);
   const facing = piece.closed ? facingOf(drawn, winding) : [];
   const walk = traverseOf(drawn);
   const held = shareLengths(shareAngles(walk, readings, facing), readings, facing);
@@ -106,7 +80,6 @@ function solve(piece: Piece): SolvedOutline {
   // Taken before the ends are joined, so that a millimetre on a short last side is not read as a skew.
   const headings = drawn.map((_, index) => bearing(points[index], points[index + 1]));
   if (closed) points[last] = points[0];
-  const insideDegrees = (turn: number): number => 180 - winding * toDegrees(wrapAngle(turn));
 
   const sides = piece.segments.map((segment, index): SolvedSide => {
     const [from, to] = [points[index], points[index + 1]];
@@ -119,22 +92,24 @@ function solve(piece: Piece): SolvedOutline {
       letter: letterOf(index),
       cornerName: cornerName(index, last),
       outward: times(leftOf(towards(from, to)), -winding),
-      cornerDeg: isCorner(piece, index) ? insideDegrees(turn) : undefined,
-      fixed: fixed[index] && !guessed.has(index),
+      cornerDeg: isCorner(piece, index) ? insideDegrees(turn, winding) : undefined,
+      fixed: fixed[index],
     };
   });
+  const stages = { drawn: walk, held, solved };
   const outline = {
     sides,
     winding,
     closed,
-    looseCorner: closed ? looseCorner(piece, { drawn: walk, held, solved }, readings) : undefined,
+    looseCorner: closed ? looseCorner(piece, stages, readings) : undefined,
     gap: closed ? undefined : line(points[last], points[0]),
     diagonals: piece.diagonals.map((diagonal) => {
       const [a, b] = diagonal.cornerIds.map((id) => sideById(sides, id).from);
-      return { ...(diagonal.overall ? overallSpan(diagonal, piece, sides) : line(a, b)), diagonal };
+      return { ...line(a, b), diagonal };
     }),
   };
-  return { ...outline, faults: outlineFaults(outline, piece.closed, held.turns.map(insideDegrees)) };
+  const verdict = freed ? judgeFreeing(piece, outline, stages, readings) : { faults: [], doubts: [] };
+  return { ...outline, ...verdict, faults: [...outlineFaults(outline, piece.closed), ...verdict.faults] };
 }
 
 const outlines = new WeakMap<Piece, SolvedOutline>();

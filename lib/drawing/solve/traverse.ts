@@ -2,6 +2,7 @@ import { TOLERANCE } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { advance, bearing, cross, toRadians, unitAt, wrapAngle, type Point } from '@/lib/geometry/point';
 import { chordOf, type Span } from '@/lib/geometry/span';
+import type { Diagonal, Piece } from '@/lib/model/piece';
 
 /** An outline as a surveyor walks it: a turn at each corner, then a length. The first side keeps its heading. */
 export type Traverse = { start: Point; heading: number; turns: number[]; lengths: number[] };
@@ -11,10 +12,19 @@ export type Readings = {
   closed: boolean;
   turns: (number | undefined)[];
   lengths: (number | undefined)[];
-  /** For each side of a notch, the side that it keeps its angle to. */
-  leaders: (number | undefined)[];
   diagonals: { from: number; to: number; mm: number }[];
 };
+
+/** As drawn; with lengths and angles entered and the other corners held; and after those were freed, if they were. */
+export type Stages = Record<'drawn' | 'held' | 'solved', Traverse>;
+
+export function diagonalReading(
+  { segments }: Piece,
+  { cornerIds, measuredMm }: Pick<Diagonal, 'cornerIds' | 'measuredMm'>,
+): Readings['diagonals'][number] {
+  const [a, b] = cornerIds.map((id) => segments.findIndex((segment) => segment.id === id));
+  return { from: Math.min(a, b), to: Math.max(a, b), mm: measuredMm };
+}
 
 export const derivedSides = ({ lengths }: Readings): number[] =>
   [...lengths.keys()].filter((side) => lengths[side] === undefined);

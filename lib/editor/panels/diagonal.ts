@@ -13,7 +13,7 @@ import type { Editor, EditorField, Panel } from '../state';
 import { edit, select } from '../steps';
 import { lengthField } from '../typing';
 
-/** The distance between two corners, which a measured one replaces; or the overall length of a notched side. */
+/** The distance between two corners, which a measured one replaces. */
 export function diagonalPanel({ cut: { piece, outline } }: Editor, cornerIds: string[], id?: string): Panel {
   const ends = outline.sides.filter(({ segment }) => cornerIds.includes(segment.id));
   const [a, b] = ends.map(({ segment }) => segment.id);
@@ -21,10 +21,9 @@ export function diagonalPanel({ cut: { piece, outline } }: Editor, cornerIds: st
   const solved = outline.diagonals.find(({ diagonal }) => diagonal.id === diagonalId);
   const measured = solved?.diagonal;
   const drawnMm = solved ? chordOf(solved) : distance(ends[0].from, ends[1].from);
-  const label = measured?.overall ? 'Overall length' : 'Diagonal';
-  const name = measured?.overall ? label : `${label} ${diagonalName([a, b], outline.sides)}`;
+  const name = `Diagonal ${diagonalName([a, b], outline.sides)}`;
   const field: EditorField = {
-    ...lengthField(label, measured?.measuredMm ?? drawnMm, (mm, source) =>
+    ...lengthField('Diagonal', measured?.measuredMm ?? drawnMm, (mm, source) =>
       edit(measured ? remeasureDiagonal(measured.id, mm, source) : measureDiagonal(a, b, mm, source)),
     ),
     caption: `${name} · ${measured ? (measured.source === 'laser' ? 'laser' : 'typed') : 'derived'}`,

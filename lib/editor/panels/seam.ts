@@ -13,7 +13,7 @@ export function seamPanel(editor: Editor, seam: Seam, landmark: Landmark): Panel
     moveTo: (mm) => moveSeam(id, mm),
     countFrom: (fromEnd) => countSeamFrom(id, fromEnd),
   });
-  const caption = `Seam · ${alongMm === 0 ? 'at the corner of' : 'along'} side ${sideById(editor.cut.outline.sides, sideId).letter}`;
+  const caption = `Seam · ${alongMm === 0 ? 'at the corner of' : 'along'} side ${sideById(editor.cut.notched.references, sideId).letter}`;
   const spare = alongMm === 0 ? { label: 'Turn', run: edit(turnCornerSeam(id)) } : undefined;
   const toSide = select({ kind: 'side', id: sideId });
   return {

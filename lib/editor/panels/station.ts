@@ -7,7 +7,7 @@ import type { Station } from '@/lib/model/piece';
 import { ANY_DISTANCE } from '@/lib/units/length';
 
 import type { Chips, Editor, EditorField, EditorStep } from '../state';
-import { edit, select, set } from '../steps';
+import { edit, propose, select, set } from '../steps';
 import { chain, lengthField } from '../typing';
 import { choices } from './controls';
 
@@ -15,12 +15,22 @@ import { choices } from './controls';
 export const roundedAlong = (side: SolvedSide, at: Point): number =>
   Math.round(Math.max(0, Math.min(chordOf(side), alongSide(side, at))) / 10) * 10;
 
-/** Makes an edit, and selects the first cut-out or seam that it adds. */
+/** The side that distances run along. On a stretch between notches, they count from the corners of the whole side. */
+export function referenceAt({ notched }: Editor['cut'], sideId: string): SolvedSide {
+  const side = sideById(notched.references, sideId);
+  return (side.stretch && side.whole) ?? side;
+}
+
+const LISTS = { cutout: 'cutouts', seam: 'seams', notch: 'notches' } as const;
+
+/** Makes an edit, and selects the first cut-out, seam or notch that it adds. */
 export const addAndSelect =
-  (kind: 'cutout' | 'seam', add: PieceEdit): EditorStep =>
+  (kind: keyof typeof LISTS, add: PieceEdit): EditorStep =>
   (editor) => {
-    const count = editor.cut.piece[`${kind}s`].length;
-    return chain(edit(add), (now) => select({ kind, id: now.cut.piece[`${kind}s`][count].id })(now))(editor);
+    const count = editor.cut.piece[LISTS[kind]].length;
+    return propose(add, `Make the ${kind}`, (now) =>
+      select({ kind, id: now.cut.piece[LISTS[kind]][count].id })(now),
+    )(editor);
   };
 
 /** Which end of a side a distance is counted from, named as it lies on screen. */
@@ -48,7 +58,7 @@ export function stationControls(
   const keepNumber = tool.name === 'select' && tool.typedMm === alongMm ? [moveTo(alongMm)] : [];
   return {
     distance: lengthField(label, alongMm, (mm) => chain(edit(moveTo(mm)), typed(mm)), ANY_DISTANCE),
-    chips: endChoices(sideById(cut.outline.sides, sideId), fromEnd, (end) =>
+    chips: endChoices(sideById(cut.notched.references, sideId), fromEnd, (end) =>
       chain(edit(composeEdits(countFrom(end), ...keepNumber)), typed()),
     ),
   };

@@ -1,4 +1,4 @@
-import { sideBetween } from '@/lib/drawing/edits/measure';
+import { sideBetween, tapeReaches } from '@/lib/drawing/edits/measure';
 
 import { diagonalPanel } from '../panels/diagonal';
 import type { Editor, ToolNamed, ToolRules } from '../state';
@@ -17,6 +17,8 @@ export const dimensionTool: ToolRules<'dimension'> = {
   tap: (editor, { pick }, tool) => {
     const id = pick({ kinds: ['corner'] })?.id;
     if (!id) return undefined;
+    const reachable = tapeReaches(editor.cut.piece, id);
+    if (!reachable.ok) return () => reachable;
     const [first, second] = cornersOf(editor, tool);
     if (!first || second) return take({ ...tool, cornerIds: [id] });
     const sideId = sideBetween(editor.cut.piece, first, id);

@@ -3,13 +3,13 @@ import { curveSide, straightenSide } from '@/lib/drawing/edits/curve';
 import { joinEnds, nearMissMm } from '@/lib/drawing/edits/near-miss';
 import { closeOutline, drawMeasured, drawTo, splitSide } from '@/lib/drawing/edits/outline';
 import { onGrid, snapNextCorner } from '@/lib/drawing/snap';
-import { sideById } from '@/lib/drawing/station';
 import { bearing, distance, toDegrees } from '@/lib/geometry/point';
 import { accept } from '@/lib/model/outcome';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
 import { choices } from '../panels/controls';
+import { referenceAt } from '../panels/station';
 import type { Editor, EditorStep, Panel, ToolNamed, ToolRules, Touch } from '../state';
 import { edit, hold, propose, select, set, take } from '../steps';
 import { chain, entering, lengthField } from '../typing';
@@ -79,10 +79,11 @@ function typedSidePanel(editor: Editor, tool: DrawTool): Panel {
 }
 
 function reshapeSide({ cut }: Editor, { at, pick }: Touch, tool: DrawTool): EditorStep | undefined {
-  const side = pick({ kinds: ['side'] });
-  if (!side) return undefined;
+  const touched = pick({ kinds: ['side'] });
+  if (!touched) return undefined;
+  const side = { ...touched, id: referenceAt(cut, touched.id).segment.id };
   if (tool.name === 'arc') return propose(curveSide(side.id), 'Curve the side', select(side, 'Rise'));
-  return sideById(cut.outline.sides, side.id).sweep
+  return referenceAt(cut, side.id).sweep
     ? propose(straightenSide(side.id), 'Straighten the side', select(side))
     : propose(splitSide(side.id, at), 'Split the side', select(side));
 }

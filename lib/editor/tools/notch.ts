@@ -1,5 +1,5 @@
-import type { PieceEdit } from '@/lib/drawing/edits/change';
-import { notchCorner, notchSide, startingCornerNotchMm, startingNotch } from '@/lib/drawing/edits/notches';
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
+import { addCornerNotch, addNotch, countNotchFrom, type NotchSizes } from '@/lib/drawing/edits/notches';
 import type { Feature } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
 import { around } from '@/lib/geometry/loop';
@@ -17,9 +17,12 @@ function notchOf(
   { outward = false, fromEnd = false, sizesMm = [] }: ToolNamed<'notch'>,
 ): PieceEdit {
   const [{ kind, id }, [alongMm, widthMm, depthMm]] = [notched(editor), sizesMm];
-  return kind === 'corner'
-    ? notchCorner(id, sizesMm[0], sizesMm[1])
-    : notchSide(id, { outward, fromEnd, alongMm, widthMm, depthMm });
+  const typed = (sizes: NotchSizes): NotchSizes => JSON.parse(JSON.stringify(sizes));
+  if (kind === 'corner') return addCornerNotch(id, typed({ beforeMm: sizesMm[0], afterMm: sizesMm[1] }));
+  return composeEdits(
+    addNotch(outward ? 'bump-out' : 'notch', id, typed({ alongMm, widthMm, depthMm })),
+    (piece, newId) => countNotchFrom(piece.notches[piece.notches.length - 1].id, fromEnd, true)(piece, newId),
+  );
 }
 
 const toSide = (editor: Editor): EditorStep => select({ kind: 'side', id: notched(editor).id });
@@ -32,7 +35,7 @@ const leave = (editor: Editor, tool: ToolNamed<'notch'>): EditorStep =>
 export const notchTool: ToolRules<'notch'> = {
   panel: (editor, tool) => {
     const { sizesMm = [], fromEnd = false } = tool;
-    const side = sideById(editor.cut.outline.sides, notched(editor).id);
+    const side = sideById(editor.cut.notched.references, notched(editor).id);
     const atCorner = notched(editor).kind === 'corner';
     const size = (label: string, startingMm: number, index: number): EditorField => {
       const save = (mm: number): EditorStep =>
@@ -41,12 +44,11 @@ export const notchTool: ToolRules<'notch'> = {
       const spare = derived ? { label: 'Confirm', run: save(startingMm) } : undefined;
       return { ...lengthField(label, sizesMm[index] ?? startingMm, save), derived, spare };
     };
-    const { alongMm, widthMm, depthMm } = startingNotch(side);
     const fields = atCorner
       ? [around(editor.cut.outline.sides, side.segment.order, -1), side].map((each, index) =>
-          size(`Off side ${each.letter}`, startingCornerNotchMm(each), index),
+          size(`Off side ${each.letter}`, 100, index),
         )
-      : [size('Starts at', alongMm, 0), size('Width', widthMm, 1), size('Depth', depthMm, 2)];
+      : [size('Starts at', 100, 0), size('Width', 300, 1), size('Depth', 100, 2)];
     const swap = { label: 'Swap the two', run: hold({ ...tool, sizesMm: [sizesMm[1], sizesMm[0]] }) };
     return {
       pad: { fields, walk: true, even: true, nextLabel: 'Add', next: make(editor, tool) },

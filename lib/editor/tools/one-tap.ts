@@ -5,17 +5,20 @@ import { isInsideCorner, sideById } from '@/lib/drawing/station';
 import type { ToolRules } from '../state';
 import { edit, remove, select, selectedIn } from '../steps';
 import { chain } from '../typing';
-import { addAndSelect, roundedAlong } from '../panels/station';
+import { addAndSelect, referenceAt, roundedAlong } from '../panels/station';
 
 export const seamTool: ToolRules<'seam'> = {
   panel: () => ({ hint: 'Tap a side or an inside corner.' }),
-  tap: ({ cut: { outline } }, { at, pick }) => {
+  tap: ({ cut }, { at, pick }) => {
     const [corner, side] = [pick({ kinds: ['corner'] }), pick({ kinds: ['side'] })];
-    if (corner && isInsideCorner(sideById(outline.sides, corner.id)))
+    if (corner && isInsideCorner(sideById(cut.notched.references, corner.id)))
       return addAndSelect('seam', addCornerSeam(corner.id));
     if (!side) return undefined;
-    const alongMm = roundedAlong(sideById(outline.sides, side.id), at);
-    return addAndSelect('seam', addSeam({ sideId: side.id, alongMm, fromEnd: false }));
+    const along = referenceAt(cut, side.id);
+    return addAndSelect(
+      'seam',
+      addSeam({ sideId: along.segment.id, alongMm: roundedAlong(along, at), fromEnd: false }),
+    );
   },
 };
 
@@ -30,10 +33,10 @@ export const deleteTool: ToolRules<'delete'> = {
 
 export const squareTool: ToolRules<'square'> = {
   panel: () => ({ hint: 'Tap the corner that is square. The others will give.' }),
-  tap: ({ cut: { outline } }, { pick }) => {
+  tap: ({ cut: { notched } }, { pick }) => {
     const corner = pick({ kinds: ['corner'] });
     if (!corner) return undefined;
-    const degrees = isInsideCorner(sideById(outline.sides, corner.id)) ? 270 : 90;
+    const degrees = isInsideCorner(sideById(notched.references, corner.id)) ? 270 : 90;
     return chain(edit(measureAngle(corner.id, degrees)), select(corner));
   },
 };

@@ -8,27 +8,39 @@ import { sameFeature } from '@/lib/figure/editor/pick';
 import { around } from '@/lib/geometry/loop';
 import { plus, type Point } from '@/lib/geometry/point';
 import { accept } from '@/lib/model/outcome';
+import type { Piece } from '@/lib/model/piece';
 
 import { cornerPanel } from '../panels/corner';
 import { cutoutPanel } from '../panels/cutout';
 import { diagonalPanel } from '../panels/diagonal';
+import { notchPanel } from '../panels/notch';
 import { seamPanel } from '../panels/seam';
 import { sidePanel } from '../panels/side';
 import type { Editor, EditorStep, ToolRules } from '../state';
 import { propose, select, selectedIn, set } from '../steps';
 import { chain } from '../typing';
 
+/** A notch is smaller than a finger, so a tap means all of it. Once it is selected, a tap picks one of its edges or corners. */
+function notchFirst({ notches }: Piece, tapped: Feature, selected: Feature | undefined): Feature {
+  const notchOf = (feature?: Feature): string | undefined =>
+    notches.find((notch) => [notch, ...notch.edges.slice(0, 3)].some(({ id }) => id === feature?.id))?.id;
+  const id = notchOf(tapped);
+  return id && id !== notchOf(selected) ? { kind: 'notch', id } : tapped;
+}
+
 export const selectTool: ToolRules<'select'> = {
   panel: (editor) => {
     const landmark = selectedIn(editor);
     if (!landmark) return { hint: 'Take the Line tool to start drawing.' };
-    const { piece, outline } = editor.cut;
+    const { piece, notched } = editor.cut;
     const { kind, id } = landmark.feature;
     const withId = <T extends { id: string }>(list: T[]): T => list.find((each) => each.id === id) as T;
     if (kind === 'cutout') return cutoutPanel(editor, withId(piece.cutouts), landmark);
     if (kind === 'seam') return seamPanel(editor, withId(piece.seams), landmark);
     if (kind === 'diagonal') return diagonalPanel(editor, withId(piece.diagonals).cornerIds, id);
-    const side = sideById(outline.sides, id);
+    const placed = notched.notches.find(({ notch }) => notch.id === id);
+    if (placed) return notchPanel(editor, placed, landmark);
+    const side = sideById(notched.references, id);
     return (kind === 'corner' && side.cornerDeg !== undefined ? cornerPanel : sidePanel)(
       editor,
       side,
@@ -36,9 +48,9 @@ export const selectTool: ToolRules<'select'> = {
     );
   },
   // Only a second tap moves on to a neighbour. A first one on what Next has selected means just that.
-  tap: ({ tapped, selected }, { pick }) => {
+  tap: ({ tapped, selected, cut }, { pick }) => {
     const feature = pick({ selected: tapped ? selected : undefined });
-    return feature && chain(select(feature), set({ tapped: true }));
+    return feature && chain(select(notchFirst(cut.piece, feature, selected)), set({ tapped: true }));
   },
 };
 
@@ -58,7 +70,10 @@ export const canDrag = (
 ): boolean =>
   tool.name === 'select' &&
   sameFeature(feature, selected) &&
-  (feature.kind === 'cutout' || (feature.kind === 'corner' && !isCircle(cut.piece)));
+  (feature.kind === 'cutout' ||
+    (feature.kind === 'corner' &&
+      !isCircle(cut.piece) &&
+      cut.piece.segments.some(({ id }) => id === feature.id)));
 
 export function dragSelected(
   editor: Editor,
@@ -68,7 +83,9 @@ export function dragSelected(
   if (phase === 'cancel' || !held || !canDrag({ ...editor, selected: held.feature }, feature))
     return undefined;
   const { sides } = editor.cut.outline;
-  const [to, side] = [plus(held.at, by), sideById(sides, feature.id)];
+  const side = sideById(sides, feature.id);
+  // A notched corner is held where its side leaves the notch.
+  const to = plus(feature.kind === 'corner' ? side.from : held.at, by);
   const dragged =
     feature.kind === 'cutout'
       ? moveCutout(feature.id, to)

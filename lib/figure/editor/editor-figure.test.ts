@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { curveSide, setRadius } from '@/lib/drawing/edits/curve';
 import { confirmSide, measureSide } from '@/lib/drawing/edits/measure';
-import { notchCorner, notchSide } from '@/lib/drawing/edits/notches';
+import { addCornerNotch, addNotch } from '@/lib/drawing/edits/notches';
 import type { Feature } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 import { pieceFromTemplate } from '@/lib/drawing/templates';
@@ -109,11 +109,13 @@ test('a regular polygon is labelled by one side and one corner', () => {
 test.each(FRAMES)('an overall length keeps off its notch at $width × $height', (frame) => {
   const [top] = piecesOfJob('parts-kitchen');
   const wall = solveOutline(top).sides.find((side) => chordOf(side) === 3000)!.segment;
-  const pillar = { alongMm: 1400, widthMm: 200, depthMm: 60, outward: false, fromEnd: false };
-  const notched = listed(edited(top, confirmSide(wall.id), notchSide(wall.id, pillar)));
+  const pillar = { alongMm: 1400, widthMm: 200, depthMm: 60 };
+  const notched = listed(edited(top, confirmSide(wall.id), addNotch('notch', wall.id, pillar)));
   const view = fitted(notched, frame);
-  const overall = drawn(notched, undefined, view).labels.find(({ feature }) => feature.kind === 'diagonal')!;
-  const notch = boxOf([spanOnScreen(view, notched.outline.sides[wall.order + 2])]);
+  const overall = drawn(notched, undefined, view).labels.find(
+    ({ feature }) => feature.kind === 'side' && feature.id === wall.id,
+  )!;
+  const notch = boxOf([spanOnScreen(view, notched.notched.edges[wall.order + 2])]);
   expect(boxesMeet(overall.box, notch)).toBe(false);
 });
 
@@ -133,7 +135,11 @@ test('both ears of a sill show their typed width on a small phone', () => {
     ],
   });
   const sill = listed(
-    edited(top, notchCorner(top.segments[0].id, 180, 50), notchCorner(top.segments[1].id, 50, 180)),
+    edited(
+      top,
+      addCornerNotch(top.segments[0].id, { beforeMm: 180, afterMm: 50 }),
+      addCornerNotch(top.segments[1].id, { beforeMm: 50, afterMm: 180 }),
+    ),
   );
   const { marks } = drawn(sill, undefined, fitViewport(extentOf(sill), FRAMES[0], 44));
   expect(textsOf(marks).filter((text) => /^([A-Z] )?50$/.test(text))).toHaveLength(2);

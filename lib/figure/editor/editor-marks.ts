@@ -66,8 +66,7 @@ export function drawMeasurements({ labeller, view, cut }: Context): void {
   const { sides, diagonals } = cut.outline;
   if (cut.edges.length > 0 && sides.some(({ segment }) => segment.allowanceMm))
     for (const side of sides) labeller.pen.stroke('measured', spanOnScreen(view, side));
-  for (const span of diagonals)
-    if (!span.diagonal.overall) labeller.thinLine('centreLine', spanOnScreen(view, span));
+  for (const span of diagonals) labeller.thinLine('centreLine', spanOnScreen(view, span));
 }
 
 export function drawHandles(context: Context, selected: Feature | undefined): void {

@@ -53,10 +53,7 @@ function hitsNear(
     ...sides.map((side) => hit('side', side.solved.segment.id, from(side, side.solved))),
     ...cutouts.map((placed) => hit('cutout', placed.cutout.id, fromCutout(placed))),
     ...seams.map((span) => hit('seam', span.seam.id, from(span))),
-    // An overall length lies along its sides, so only its label picks it.
-    ...outline.diagonals
-      .filter(({ diagonal }) => !diagonal.overall)
-      .map((span) => hit('diagonal', span.diagonal.id, from(span) + 3)),
+    ...outline.diagonals.map((span) => hit('diagonal', span.diagonal.id, from(span) + 3)),
     // On a crowded drawing a diagonal's label lies over sides, and a touch on one of those means the side.
     ...labels.map(({ feature, box }) => ({
       feature,

@@ -32,7 +32,15 @@ const corpus = readFileSync('testing/fixtures/pieces-format-1.jsonl', 'utf8')
     const piece = pieceSchema.parse((migrate('project:p', 1, project) as typeof project).pieces[0]);
     return { recorded, piece, cut: cutPiece(piece, { thicknessMm: THICKNESS_MM }) };
   });
-const exact = corpus.filter(({ recorded }) => recorded.fixed && recorded.honoured);
+/**
+ * No side of these was a guess, yet the rules and not the measurements chose which corners gave, and the choice
+ * hung on a corner notch or a split. In 250 a seam cut off a 3 mm sliver.
+ */
+const LEFT_TO_THE_RULES = [12, 87, 176, 250, 278, 313, 370].map((number) => `Piece ${number}`);
+const exact = corpus.filter(
+  ({ recorded: { fixed, honoured, faults }, piece }) =>
+    fixed && honoured && faults.length === 0 && !LEFT_TO_THE_RULES.includes(piece.name),
+);
 
 type Case = (typeof corpus)[number];
 

@@ -1,4 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
+import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import { isInsideCorner, stationAt } from '@/lib/drawing/station';
 import { pieceSchema, type Piece } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
@@ -10,9 +11,7 @@ const REACH_MM = TOLERANCE.seamSnapMm + TOLERANCE.touchMm;
 /** The piece with one seam stored at the inside corner that format 1 cut it at, if there was one. */
 function withSeamAtItsCorner(piece: Piece, index: number): Piece {
   const seam = piece.seams[index];
-  const cut = cutPiece(piece, ANY_STONE);
-  const edges = cut.sides.map(({ solved }) => solved);
-  const sides = [...cut.outline.sides, ...edges];
+  const { edges, references: sides } = notchedOutline(piece);
   for (const { from } of edges.filter(isInsideCorner)) {
     const moved = { ...seam, alongMm: stationAt(sides, seam, from).alongMm };
     const tried = { ...piece, seams: piece.seams.map((each) => (each === seam ? moved : each)) };
@@ -29,7 +28,8 @@ function withSeamAtItsCorner(piece: Piece, index: number): Piece {
 export const migrateSeams = (project: Record<string, unknown>): Record<string, unknown> => ({
   ...project,
   pieces: (project.pieces as Piece[]).map((piece) =>
-    piece.seams.length > 0 && piece.segments.some((side) => side.allowanceMm || side.cornerTreatment)
+    piece.seams.length > 0 &&
+    notchedOutline(piece).edges.some(({ segment }) => segment.allowanceMm || segment.cornerTreatment)
       ? piece.seams.reduce((each, _, index) => withSeamAtItsCorner(each, index), pieceSchema.parse(piece))
       : piece,
   ),
