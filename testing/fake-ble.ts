@@ -4,6 +4,7 @@ type Link = {
   meter: FakeMeter;
   discovered?: boolean;
   enabled?: boolean;
+  autoOff?: ReturnType<typeof setTimeout>;
   monitor?: { transaction: string; uuid: string; live: boolean; end: (error: Error) => void };
 };
 
@@ -29,6 +30,7 @@ const CODE = { cancelled: 2, unauthorised: 101, off: 102, failed: 200, dropped: 
 const [NO_SERVICE, WRITE_FAILED, LOCATION_OFF] = [302, 401, 601];
 const ENABLING = 'wFUCAQAa';
 const CONNECTING_MS = 200;
+const AUTO_OFF_MS = 5 * 60_000;
 
 const failure = (errorCode: number): Error => new Error(JSON.stringify({ errorCode }));
 const base64 = (bytes: Uint8Array): string => Buffer.from(bytes).toString('base64');
@@ -56,6 +58,7 @@ export function createFakeBle(platform: string, emit: (event: string, payload: u
   };
   const end = (id: string): void => {
     links.get(id)?.monitor?.end(failure(CODE.dropped));
+    clearTimeout(links.get(id)?.autoOff);
     links.delete(id);
     emit('DisconnectionEvent', [null, { id }]);
   };
@@ -138,6 +141,8 @@ export function createFakeBle(platform: string, emit: (event: string, payload: u
       if (link.meter.takes !== (withResponse ? 'with response' : 'without response'))
         throw failure(WRITE_FAILED);
       link.enabled ||= value === ENABLING && link.meter.reply !== undefined;
+      clearTimeout(link.autoOff);
+      link.autoOff = setTimeout(() => end(link.meter.id), AUTO_OFF_MS);
       if (link.enabled) notify(link, link.meter.reply);
       return {};
     },

@@ -7,6 +7,8 @@ type Link = { status: 'disconnected' | 'connecting' | 'connected'; fault?: strin
 export type LaserState = {
   radio: Radio;
   link: Link;
+  /** The link was lost, and has not come back. */
+  dropped?: boolean;
   lastReading?: LaserReading;
   caution?: string;
   /** The notice that the user has closed. It shows again once its cause has changed. */
@@ -23,12 +25,13 @@ export const laserSlice = createSlice({
       radio === state.radio ? state : { ...state, radio, dismissed: undefined },
     cautionChanged: (state, { payload: caution }: PayloadAction<string | undefined>) =>
       caution === state.caution ? state : { ...state, caution, dismissed: undefined },
-    linkChanged: (state, { payload: link }: PayloadAction<Link>) => ({ ...state, link }),
+    linkChanged: (state, { payload: link }: PayloadAction<Link>) => ({ ...state, link, dropped: state.dropped && link.status !== 'connected' }),
+    linkDropped: (state) => ({ ...state, dropped: true, dismissed: undefined }),
     readingArrived: (state, { payload }: PayloadAction<LaserReading>) => ({ ...state, lastReading: payload }),
     noticeDismissed: (state, { payload }: PayloadAction<string>) => ({ ...state, dismissed: payload }),
     meterReleased: ({ radio }) => ({ ...AT_START, radio }),
   },
 });
 
-export const { radioChanged, cautionChanged, linkChanged, readingArrived, noticeDismissed, meterReleased } =
+export const { radioChanged, cautionChanged, linkChanged, linkDropped, readingArrived, noticeDismissed, meterReleased } =
   laserSlice.actions;

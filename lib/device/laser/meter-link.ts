@@ -74,6 +74,7 @@ export function createMeterLink(deviceId: string, events: LinkEvents): MeterLink
     );
     const answered = await protocol.handshake(() => closed);
     if (closed) return UNREACHABLE;
+    if (protocol.keepAwake) subscriptions.push(protocol.keepAwake());
     return answered ? accept(profile) : SILENT;
   };
 

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { Characteristic } from 'react-native-ble-plx';
+import type { Characteristic, Subscription } from 'react-native-ble-plx';
 
 import { ENABLING_COMMAND, isEnabledReply, isFromRearEdge, isMeasurement } from '@/lib/laser/bosch';
 import { LEICA_UNIT_CHARACTERISTIC, sameUuid, type MeterProfile } from '@/lib/laser/profiles';
@@ -11,10 +11,14 @@ type Protocol = {
   /** Sees every frame, and says whether it is worth decoding. */
   admit: (frame: Uint8Array) => boolean;
   caution: (reading: Uint8Array) => Promise<string | undefined>;
+  /** Keeps a ready meter from switching itself off, until removed. */
+  keepAwake?: () => Subscription;
 };
 
 const ENABLING_PAUSE_MS = 500;
 const ENABLING_TRIES = 10;
+/** A GLM switches off after five idle minutes, even while connected. */
+const KEEP_AWAKE_MS = 4 * 60_000;
 const STALE_WITHIN_MS = 1000;
 const LAST_METRIC_UNIT = 3;
 
@@ -22,6 +26,8 @@ const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout
 
 export function boschProtocol(carrier: Characteristic): Protocol {
   const command = fromByteArray(ENABLING_COMMAND);
+  const enable = (): Promise<unknown> =>
+    carrier.isWritableWithResponse ? carrier.writeWithResponse(command) : carrier.writeWithoutResponse(command);
   let answered = false;
   let previous: string | undefined;
   return {
@@ -29,8 +35,7 @@ export function boschProtocol(carrier: Characteristic): Protocol {
     handshake: async (closed) => {
       await pause(ENABLING_PAUSE_MS);
       for (let tries = 0; tries < ENABLING_TRIES && !answered && !closed(); tries++) {
-        if (carrier.isWritableWithResponse) await carrier.writeWithResponse(command);
-        else await carrier.writeWithoutResponse(command);
+        await enable();
         await pause(ENABLING_PAUSE_MS);
       }
       return answered;
@@ -43,6 +48,11 @@ export function boschProtocol(carrier: Characteristic): Protocol {
     },
     caution: async (reading) =>
       isFromRearEdge(reading) ? undefined : 'The meter is not measuring from its rear edge.',
+    keepAwake: () => {
+      // A write fails when the link is lost, which the link hears of by itself.
+      const timer = setInterval(() => enable().catch(() => {}), KEEP_AWAKE_MS);
+      return { remove: () => clearInterval(timer) };
+    },
   };
 }
 
