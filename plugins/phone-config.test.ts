@@ -64,19 +64,33 @@ test('the app has its identifiers, runs on tablets, and starts in the theme’s 
   });
 });
 
-describe('the image picker', () => {
-  const source = (path: string) => readFileSync(`node_modules/expo-image-picker/${path}`, 'utf8');
+test('Android does not restart the app when a meter connects as a keyboard', () => {
+  const changes = manifest.application[0].activity[0].$['android:configChanges'].split('|');
+  expect(changes).toEqual(
+    expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation', 'orientation']),
+  );
+});
 
-  test('is patched', () => {
+describe('patched modules', () => {
+  const source = (path: string, module = 'expo-image-picker') =>
+    readFileSync(`node_modules/${module}/${path}`, 'utf8');
+
+  test('printing holds its task until it ends', () => {
+    expect(source('android/src/main/java/expo/modules/print/PrintModule.kt', 'expo-print')).toMatch(
+      /renderTasks\.add\(renderTask\)[^]*finally \{\s*renderTasks\.remove\(renderTask\)/,
+    );
+  });
+
+  test('the image picker has its two fixes', () => {
     expect(source('ios/MediaHandler.swift')).toContain('contains(.livePhotos) && itemProvider.canLoadObject');
     expect(source('android/src/main/java/expo/modules/imagepicker/contracts/CameraContract.kt')).toContain(
       'FLAG_GRANT_WRITE_URI_PERMISSION',
     );
   });
 
-  // It ships precompiled, which would leave the patch out. The setting is expo.autolinking in package.json.
-  test.each(['android', 'apple'])('is built from source for %s', (platform) => {
+  // They ship precompiled, which would leave the patches out. The setting is expo.autolinking in package.json.
+  test.each(['android', 'apple'])('are built from source for %s', (platform) => {
     const { configuration } = run('expo/bin/autolinking', 'resolve', '--platform', platform);
-    expect(configuration?.buildFromSource).toEqual(['expo-image-picker']);
+    expect(configuration?.buildFromSource).toEqual(['expo-image-picker', 'expo-print']);
   });
 });
