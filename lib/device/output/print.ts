@@ -1,7 +1,9 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import type { PrintJob } from '@/lib/documents/html';
+import { forWebKit } from '@/lib/documents/webkit';
 
 import { createQueue } from './queue';
 
@@ -15,7 +17,7 @@ export const printPdf = ({ html, landscape, marginMm }: PrintJob): Promise<Uint8
   enqueue(async () => {
     const margin = Math.round(marginMm * POINTS_PER_MM);
     const { uri } = await printToFileAsync({
-      html,
+      html: Platform.OS === 'ios' ? forWebKit(html) : html,
       width: landscape ? A4_POINTS.long : A4_POINTS.short,
       height: landscape ? A4_POINTS.short : A4_POINTS.long,
       // For iOS. Android takes them from the document's @page rule.
