@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { holdTouches } from '@/components/ui/touch-hold';
 import { serif, tint } from '@/constants/theme';
 
 import { EditorScreen } from './editor/editor-screen';
@@ -71,7 +72,7 @@ const CANVAS = { gestureEnabled: false };
 
 export function Navigator(): ReactNode {
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onStateChange={holdTouches}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <PauseWhenCovered>{children}</PauseWhenCovered>}

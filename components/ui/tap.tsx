@@ -1,4 +1,5 @@
-import type { ReactNode, Ref } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -22,6 +23,7 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> & {
 /** The base of every control: a role, a label, room for a thumb, and a sign that it was pressed. */
 export function Tap({ label, onPress, style, disabled, role = 'button', ...pressable }: Props): ReactNode {
   const still = useReducedMotion();
+  const screen = use(NavigationContext);
   return (
     <Pressable
       {...pressable}
@@ -29,6 +31,8 @@ export function Tap({ label, onPress, style, disabled, role = 'button', ...press
       aria-label={label}
       disabled={disabled}
       onPress={() => {
+        // A screen that has been left stays under the finger while the next one slides in.
+        if (screen && !screen.isFocused()) return;
         tick();
         onPress();
       }}
