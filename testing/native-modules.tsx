@@ -3,6 +3,17 @@ import 'react-native-gesture-handler/jestSetup';
 
 import type { Component } from 'react';
 
+import {
+  fakeMailComposer as mockMailComposer,
+  fakePrint as mockPrint,
+  fakeSharing as mockSharing,
+  fakeViewShot as mockViewShot,
+} from './fake-output';
+import {
+  fakeImageManipulator as mockImageManipulator,
+  fakeImagePicker as mockImagePicker,
+} from './fake-picker';
+
 type Callbacks = { onLayout?: (event: object) => void; onLoad?: () => void };
 type MockModule = { default: new (props: Callbacks) => Component<Callbacks> };
 
@@ -38,12 +49,12 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   const { FakeStorage } = jest.requireActual('./fake-storage');
   return { __esModule: true, default: new FakeStorage() };
 });
-jest.mock('expo-image-picker', () => jest.requireActual('./fake-picker').fakeImagePicker);
-jest.mock('expo-image-manipulator', () => jest.requireActual('./fake-picker').fakeImageManipulator);
-jest.mock('expo-mail-composer', () => jest.requireActual('./fake-output').fakeMailComposer);
-jest.mock('expo-sharing', () => jest.requireActual('./fake-output').fakeSharing);
-jest.mock('expo-print', () => jest.requireActual('./fake-output').fakePrint);
-jest.mock('react-native-view-shot', () => jest.requireActual('./fake-output').fakeViewShot);
+jest.mock('expo-image-picker', () => mockImagePicker);
+jest.mock('expo-image-manipulator', () => mockImageManipulator);
+jest.mock('expo-mail-composer', () => mockMailComposer);
+jest.mock('expo-sharing', () => mockSharing);
+jest.mock('expo-print', () => mockPrint);
+jest.mock('react-native-view-shot', () => mockViewShot);
 jest.mock('react-native-ble-plx', () => {
   const { DeviceEventEmitter, NativeModules, Platform } = jest.requireActual('react-native');
   const { createFakeBle } = jest.requireActual('./fake-ble');

@@ -65,7 +65,8 @@ export function QuestionHost({ children }: { children: ReactNode }): ReactNode {
   };
   return (
     <QuestionsContext value={questions}>
-      <View aria-hidden={current !== undefined} style={styles.app}>
+      {/* Never flattened away, or hiding it would move every native view to another parent. */}
+      <View aria-hidden={current !== undefined} collapsable={false} style={styles.app}>
         {children}
       </View>
       {current && (

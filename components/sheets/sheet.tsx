@@ -1,5 +1,5 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, tint } from '@/constants/theme';
@@ -20,6 +20,10 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const id = useId();
   const onTop = useStackedSheet(id);
   useEffect(() => (onTop ? watchBackKey(onClose) : undefined), [onTop, onClose]);
+  useLayoutEffect(() => {
+    // Keyboard avoidance hears only of a keyboard that opens later, so one that is up would hide the sheet.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { lettering, size, space, tint } from '@/constants/theme';
 
@@ -19,6 +20,9 @@ type Props<T> = {
 /** One of many. The library's list has no roles and cannot scroll inside a page, so it opens as a modal of entries. */
 export function Picker<T extends string>({ label, choices, value, onChoose }: Props<T>): ReactNode {
   const [open, setOpen] = useState(false);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  // The library keeps its list clear of the system bars on iOS only, where this padding is overridden.
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   const chosen = choices.find((choice) => choice.value === value);
   const renderChoice = ({ item, isSelected }: RenderListItemPropsInterface<T>): ReactNode => (
     <Entry
@@ -58,7 +62,7 @@ export function Picker<T extends string>({ label, choices, value, onChoose }: Pr
         textStyle={styles.text}
         modalTitleStyle={lettering.title}
         searchContainerStyle={styles.head}
-        modalContentContainerStyle={styles.modal}
+        modalContentContainerStyle={[styles.modal, insets]}
         flatListProps={{ contentContainerStyle: styles.list }}
       />
     </View>

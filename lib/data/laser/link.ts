@@ -1,7 +1,14 @@
 import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
 import type { LinkWatcher, Meter, Radio, Simulator, Stop } from './devices';
-import { cautionChanged, linkChanged, linkDropped, meterReleased, radioChanged, readingArrived } from './slice';
+import {
+  cautionChanged,
+  linkChanged,
+  linkDropped,
+  meterReleased,
+  radioChanged,
+  readingArrived,
+} from './slice';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 8000;
@@ -31,9 +38,9 @@ export const holdLink =
     const attempt = async (): Promise<void> => {
       const watcher: LinkWatcher = {
         onDrop: () => {
- dispatch(linkDropped());
- tryLater();
-},
+          dispatch(linkDropped());
+          tryLater();
+        },
         onCaution: (caution) => dispatch(cautionChanged(caution)),
       };
       current = watcher;

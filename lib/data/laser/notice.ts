@@ -14,7 +14,12 @@ export function noticeOf({ radio, link, dropped, caution }: LaserState): Notice 
   const cause = UNAVAILABLE[radio];
   if (cause)
     return { text: `Laser unavailable: ${cause}`, fault: false, curedInSettings: radio !== 'absent' };
-  if (dropped) return { text: 'The meter has disconnected. Switch it on, or type the length.', fault: false, curedInSettings: false };
+  if (dropped)
+    return {
+      text: 'The meter has disconnected. Switch it on, or type the length.',
+      fault: false,
+      curedInSettings: false,
+    };
   return caution && link.status === 'connected'
     ? { text: caution, fault: true, curedInSettings: false }
     : undefined;

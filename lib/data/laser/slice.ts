@@ -25,7 +25,11 @@ export const laserSlice = createSlice({
       radio === state.radio ? state : { ...state, radio, dismissed: undefined },
     cautionChanged: (state, { payload: caution }: PayloadAction<string | undefined>) =>
       caution === state.caution ? state : { ...state, caution, dismissed: undefined },
-    linkChanged: (state, { payload: link }: PayloadAction<Link>) => ({ ...state, link, dropped: state.dropped && link.status !== 'connected' }),
+    linkChanged: (state, { payload: link }: PayloadAction<Link>) => ({
+      ...state,
+      link,
+      dropped: state.dropped && link.status !== 'connected',
+    }),
     linkDropped: (state) => ({ ...state, dropped: true, dismissed: undefined }),
     readingArrived: (state, { payload }: PayloadAction<LaserReading>) => ({ ...state, lastReading: payload }),
     noticeDismissed: (state, { payload }: PayloadAction<string>) => ({ ...state, dismissed: payload }),
@@ -33,5 +37,12 @@ export const laserSlice = createSlice({
   },
 });
 
-export const { radioChanged, cautionChanged, linkChanged, linkDropped, readingArrived, noticeDismissed, meterReleased } =
-  laserSlice.actions;
+export const {
+  radioChanged,
+  cautionChanged,
+  linkChanged,
+  linkDropped,
+  readingArrived,
+  noticeDismissed,
+  meterReleased,
+} = laserSlice.actions;

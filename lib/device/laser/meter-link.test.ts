@@ -36,19 +36,22 @@ test('a meter that drops is told in words until it is back', async () => {
 });
 
 describe('a Bosch', () => {
-  test.each([GLM_50_27, ADVANCED_DISTANCE])('stays on through an idle hour, until it is let go', async (meter) => {
-    const { ble, filled, hold } = await startLaserPhone([meter]);
-    const letGo = await hold(meter);
-    // A meter that has switched off cannot be reached again.
-    ble.world.inRange = [];
-    await pass(3_600_000);
-    ble.press(meter, boschFrame(2.345));
-    await pass(0);
-    expect(filled).toEqual([2345]);
-    letGo();
-    await pass(1000);
-    expect(jest.getTimerCount()).toBe(0);
-  });
+  test.each([GLM_50_27, ADVANCED_DISTANCE])(
+    'stays on through an idle hour, until it is let go',
+    async (meter) => {
+      const { ble, filled, hold } = await startLaserPhone([meter]);
+      const letGo = await hold(meter);
+      // A meter that has switched off cannot be reached again.
+      ble.world.inRange = [];
+      await pass(3_600_000);
+      ble.press(meter, boschFrame(2.345));
+      await pass(0);
+      expect(filled).toEqual([2345]);
+      letGo();
+      await pass(1000);
+      expect(jest.getTimerCount()).toBe(0);
+    },
+  );
 
   test('is enabled again when the first reply is lost', async () => {
     const { ble, store, hold } = await startLaserPhone([GLM_50_C]);

@@ -27,7 +27,9 @@ const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout
 export function boschProtocol(carrier: Characteristic): Protocol {
   const command = fromByteArray(ENABLING_COMMAND);
   const enable = (): Promise<unknown> =>
-    carrier.isWritableWithResponse ? carrier.writeWithResponse(command) : carrier.writeWithoutResponse(command);
+    carrier.isWritableWithResponse
+      ? carrier.writeWithResponse(command)
+      : carrier.writeWithoutResponse(command);
   let answered = false;
   let previous: string | undefined;
   return {

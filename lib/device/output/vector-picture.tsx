@@ -7,10 +7,13 @@ export type VectorProps = { marks: readonly Mark[]; width: number; height: numbe
 
 /** react-native-svg parses every attribute again at each render, so a mark that has not changed is passed over. */
 const Drawn = memo(function Drawn(mark: Mark): ReactNode {
+  // iOS never clears a dash or a transform that is left out later, so a mark that loses one gets a new node.
   return mark.kind === 'path' ? (
-    <Path {...attributesOf(mark)} />
+    <Path key={mark.dash ? 'dashed' : 'solid'} {...attributesOf(mark)} />
   ) : (
-    <Text {...attributesOf(mark)}>{mark.text}</Text>
+    <Text key={mark.turnDeg ? 'turned' : 'level'} {...attributesOf(mark)}>
+      {mark.text}
+    </Text>
   );
 });
 
