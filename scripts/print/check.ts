@@ -25,11 +25,11 @@ const SLACK_POINTS = 4;
 async function printJobsOf(file: string, page: Page): Promise<PrintJob[]> {
   const job = await startJobStore(JSON.parse(readFileSync(file, 'utf8')));
   const bytes = await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 400, height: 300 } });
-  job.keeping.photos.encode = async () => ({ bytes, widthPx: 400, heightPx: 300 });
+  job.stored.photos.encode = async () => ({ bytes, widthPx: 400, heightPx: 300 });
   await job.takePhotos(7);
   must(job.dispatch(saveQuote(job.projectId)));
   const packer = job.dispatch(createPacker(job.projectId, () => {}));
-  must(await packAll(packer, ['rendering', 'photo-list', 'quote']));
+  must(await packAll(packer, ['rendering', 'photo-list', 'quote'], 'production'));
   return job.sending.printed;
 }
 
