@@ -24,6 +24,7 @@ import { PauseWhenCovered } from './pause-when-covered';
 import type { HomeRoutes, Routes } from './routes';
 import { SendScreen } from './send/send-screen';
 import { SettingsScreen } from './settings/settings-screen';
+import { ShopRulesScreen } from './settings/shop-rules-screen';
 import { SketchPadScreen } from './sketch/sketch-pad-screen';
 import { SketchesScreen } from './sketch/sketches-screen';
 import { SlabLayoutScreen } from './slab/slab-layout-screen';
@@ -90,6 +91,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="Send" component={SendScreen} />
         <Stack.Screen name="SlabLayout" component={SlabLayoutScreen} options={CANVAS} />
         <Stack.Screen name="SketchPad" component={SketchPadScreen} options={CANVAS} />
+        <Stack.Screen name="ShopRules" component={ShopRulesScreen} />
         <Stack.Screen name="Laser" component={LaserScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -23,6 +23,7 @@ export type Routes = {
   SlabLayout: { projectId: string; slabPhotoId: string };
   SketchPad: { sketchId: string };
   Laser: undefined;
+  ShopRules: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -37,6 +37,13 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Laser')}
         />
         <Entry
+          title="Shop rules"
+          detail="Narrow stone, radii, slab size and weight"
+          lead={<Icon name="tool" />}
+          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          onPress={() => navigation.navigate('ShopRules')}
+        />
+        <Entry
           title="Units"
           lead={<Icon name="maximize-2" />}
           trail={

@@ -1,8 +1,9 @@
 import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Outcome } from '@/lib/model/outcome';
-import { FRESH_SETTINGS, type Settings } from '@/lib/model/settings';
+import { FRESH_SETTINGS, type Settings, type ShopRules } from '@/lib/model/settings';
 import { readCount } from '@/lib/units/count';
+import { ANY_DISTANCE, readLength } from '@/lib/units/length';
 import { readPrice, readTaxRate, unlessNone } from '@/lib/units/money';
 import { readEmail, readText } from '@/lib/units/text';
 
@@ -38,5 +39,19 @@ export const typeSetting =
   (dispatch: Dispatch): Outcome<unknown> => {
     const read = READERS[field](typed);
     if (read.ok) dispatch(settingsChanged({ [field]: read.value }));
+    return read;
+  };
+
+const MOST_KG = 10_000;
+
+export const typeShopRule =
+  (rule: keyof ShopRules, typed: string) =>
+  (dispatch: Dispatch, getState: () => { settings: Settings }): Outcome<number> => {
+    const read =
+      rule === 'heavyKg'
+        ? readCount(typed.replace(/\s*kg\s*$/i, ''), 0, MOST_KG)
+        : readLength(typed, ANY_DISTANCE);
+    if (read.ok)
+      dispatch(settingsChanged({ shopRules: { ...getState().settings.shopRules, [rule]: read.value } }));
     return read;
   };
