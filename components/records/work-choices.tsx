@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { nameKey } from '@/lib/parts/stone';
+import { offeredExtras, offeredProfiles } from '@/lib/quote/offered';
+
+import { Chip } from '../ui/choices';
+import { Words } from '../ui/words';
+import { useAppSelector } from './store-hooks';
+
+type TickProps<Name> = {
+  label: string;
+  offered: readonly Name[];
+  ticked: readonly Name[];
+  onChange: (ticked: Name[]) => void;
+  /** Said when nothing is offered. */
+  empty?: string;
+};
+
+/** Any number of names. One that is ticked stays on show when it is no longer offered. */
+export function Ticks<Name extends string>({
+  label,
+  offered,
+  ticked,
+  onChange,
+  empty,
+}: TickProps<Name>): ReactNode {
+  const names = [...new Map([...offered, ...ticked].map((name) => [nameKey(name), name])).values()];
+  const toggle = (name: Name): void =>
+    onChange(ticked.includes(name) ? ticked.filter((other) => other !== name) : [...ticked, name]);
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      <Words as="caption" aria-hidden>
+        {label}
+      </Words>
+      <View style={styles.chips}>
+        {names.map((name) => (
+          <View key={name} style={styles.chip}>
+            <Chip role="checkbox" label={name} on={ticked.includes(name)} onPress={() => toggle(name)} />
+          </View>
+        ))}
+      </View>
+      {names.length === 0 && <Words as="detail">{empty}</Words>}
+    </View>
+  );
+}
+
+type ExtraProps = { label?: string; names?: readonly string[]; onChange: (names: string[]) => void };
+
+export function ExtraWorkChoices({ label = 'Extra work', names = [], onChange }: ExtraProps): ReactNode {
+  const offered = offeredExtras(useAppSelector((state) => state.prices));
+  const empty = 'Add a price for other work, such as a drip groove, and it is offered here.';
+  return <Ticks label={label} offered={offered} ticked={names} onChange={onChange} empty={empty} />;
+}
+
+/** One profile, or none. */
+export function ProfileChoices({
+  name,
+  onChange,
+}: {
+  name?: string;
+  onChange: (name?: string) => void;
+}): ReactNode {
+  const offered = offeredProfiles(useAppSelector((state) => state.prices));
+  return (
+    <Ticks
+      label="Profile"
+      offered={offered}
+      ticked={name ? [name] : []}
+      onChange={(names) => onChange(names.at(-1))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { flexGrow: 1, minWidth: '22%', maxWidth: '100%' },
+});
