@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
-import { Choices } from '@/components/ui/choices';
 import { Entry } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Picker } from '@/components/ui/picker';
 import { useQuestions } from '@/components/sheets/questions';
-import { SavingBox, type SavingBoxHandle } from '@/components/ui/saving-box';
+import { SavingBox } from '@/components/ui/saving-box';
+import { StoneFields } from '@/components/records/stone-fields';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useDeleting } from '@/components/records/use-deleting';
 import { space } from '@/constants/theme';
 import { changeProject } from '@/lib/data/project/change-project';
-import { setFolder, setKind, setNote, setThickness, setTitle } from '@/lib/data/project/project-info';
+import { setFolder, setKind, setSiteAddress, setStone, setTitle } from '@/lib/data/project/project-info';
 import type { Outcome } from '@/lib/model/outcome';
 import { KIND_NAMES, projectSchema, type Project } from '@/lib/model/project';
 
@@ -24,14 +24,12 @@ const FOLDERS = [
   { value: 'working', label: 'Working' },
   { value: 'contract', label: 'Contract' },
 ] as const;
-const USUAL_THICKNESSES = [12, 20, 30, 40].map((value) => ({ value, label: `${value} mm` }));
 
 export function InfoStep({ project, client }: StepProps): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
   const askToDelete = useDeleting();
-  const thickness = useRef<SavingBoxHandle>(null);
   const edit = (change: (project: Project) => Outcome<Project>): Outcome<Project> =>
     dispatch(changeProject(project.id, change));
   const remove = async (): Promise<void> => {
@@ -69,38 +67,13 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
           />
         </View>
       </View>
-      <SavingBox
-        label="Material"
-        autoCapitalize="words"
-        autoCorrect={false}
-        value={project.material ?? ''}
-        save={(typed) => edit(setNote('material', typed))}
-      />
-      <View style={styles.thickness}>
-        <SavingBox
-          ref={thickness}
-          label="Thickness (mm)"
-          inputMode="decimal"
-          selectTextOnFocus
-          value={String(project.thicknessMm)}
-          save={(typed) => edit(setThickness(typed))}
-        />
-        <Choices
-          label="Usual thicknesses"
-          choices={USUAL_THICKNESSES}
-          value={project.thicknessMm}
-          onChoose={(mm) => {
-            thickness.current?.reset();
-            report(edit(setThickness(String(mm))));
-          }}
-        />
-      </View>
+      <StoneFields own={project} save={(stone) => edit(setStone(stone))} />
       <SavingBox
         multiline
         label="Site address"
         autoCapitalize="words"
         value={project.siteAddress ?? ''}
-        save={(typed) => edit(setNote('siteAddress', typed))}
+        save={(typed) => edit(setSiteAddress(typed))}
       />
       <Entry
         title={client.name}
@@ -119,5 +92,4 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1 },
-  thickness: { gap: space.sm },
 });

@@ -19,7 +19,7 @@ import { saveClient } from './library/clients';
 import { changeProject } from './project/change-project';
 import { addPhotos, deletePhoto } from './project/photos';
 import { addPiece, deletePiece, editPiece, notePiece } from './project/pieces';
-import { setFolder, setNote, setThickness, setTitle } from './project/project-info';
+import { setFolder, setStone, setTitle } from './project/project-info';
 import { createProject } from './project/projects';
 import { stepHistory } from './project/undo';
 import { deleteWorkingType, saveWorkingType } from './quote/price-list';
@@ -54,9 +54,10 @@ const DRAWING: Record<string, Step> = {
   deletePiece: ({ dispatch }, { id, pieces }, dice) => dispatch(deletePiece(id, one(pieces, dice)?.id ?? '')),
   undo: ({ dispatch }, { id }) => dispatch(stepHistory(id, 'undo')),
   redo: ({ dispatch }, { id }) => dispatch(stepHistory(id, 'redo')),
-  thickness: ({ dispatch }, { id }, dice) => dispatch(changeProject(id, setThickness(`${dice % 40}`))),
+  thickness: ({ dispatch }, { id }, dice) =>
+    dispatch(changeProject(id, setStone({ thicknessMm: 1 + (dice % 40) }))),
   material: ({ dispatch }, { id }, dice) =>
-    dispatch(changeProject(id, setNote('material', `Stone ${dice % 3}`))),
+    dispatch(changeProject(id, setStone({ material: `Stone ${dice % 3}` }))),
 };
 
 const QUOTING: Record<string, Step> = {

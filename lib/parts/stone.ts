@@ -1,5 +1,7 @@
+import { THICKNESS_RANGE } from '@/lib/drawing/edits/piece-work';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { OwnStone } from '@/lib/model/work';
-import { writeMm } from '@/lib/units/length';
+import { readLength, writeMm } from '@/lib/units/length';
 import { unaccented } from '@/lib/units/letters';
 import { oneLine } from '@/lib/units/text';
 
@@ -21,3 +23,8 @@ export const stoneOf = (own: OwnStone | undefined, inherited: Stone): Stone => (
 /** "Nero Assoluto 30 mm", or "30 mm" with no material. */
 export const writeStone = ({ material = '', thicknessMm }: Stone): string =>
   oneLine(`${material} ${writeMm(thicknessMm)} mm`);
+
+export const readThickness = (typed: string): Outcome<number> =>
+  andThen(readLength(typed, THICKNESS_RANGE), (mm) =>
+    Number.isInteger(mm) ? accept(mm) : refuse('Enter the thickness in whole millimetres.'),
+  );

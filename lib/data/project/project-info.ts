@@ -1,11 +1,9 @@
-import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
+import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import { KIND_NAMES, type Project } from '@/lib/model/project';
-import { readLength, type LengthRange } from '@/lib/units/length';
+import type { OwnStone } from '@/lib/model/work';
 import { readText } from '@/lib/units/text';
 
 type Edit = (project: Project) => Outcome<Project>;
-
-const THICKNESS: LengthRange = { noun: 'a thickness', minMm: 1, maxMm: 500 };
 
 /** A project is never without a title: an empty one goes back to the name of its type. */
 export const setTitle =
@@ -28,16 +26,12 @@ export const setFolder =
   (project) =>
     accept({ ...project, folder });
 
-export const setThickness =
+export const setStone =
+  (stone: OwnStone): Edit =>
+  (project) =>
+    accept({ ...project, ...stone });
+
+export const setSiteAddress =
   (typed: string): Edit =>
   (project) =>
-    andThen(readLength(typed, THICKNESS), (thicknessMm) =>
-      Number.isInteger(thicknessMm)
-        ? accept({ ...project, thicknessMm })
-        : refuse('Enter the thickness in whole millimetres.'),
-    );
-
-export const setNote =
-  (field: 'material' | 'siteAddress', typed: string): Edit =>
-  (project) =>
-    andThen(readText(typed), (text) => accept({ ...project, [field]: text || undefined }));
+    andThen(readText(typed), (text) => accept({ ...project, siteAddress: text || undefined }));
