@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { KeyCatcher } from '@/components/measure/key-catcher';
 import { NumberPad } from '@/components/measure/number-pad';
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/choices';
@@ -53,6 +54,7 @@ export function EditorPanel({ send }: { send: Send }): ReactNode {
           </>
         )}
       </View>
+      <KeyCatcher hasKeypad={pad !== undefined} />
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStable } from '@/components/ui/use-stable';
 import type { Landmark } from '@/lib/parts/features';
 import { boxOfFrame, holds } from '@/lib/figure/core/screen-spans';
 import { toScreen, type Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
 
-type Props = { landmarks: Landmark[]; view: Viewport; onActivate: (landmark: Landmark) => void };
+import type { Send } from './use-editor';
+
+type Props = { landmarks: Landmark[]; view: Viewport; send: Send };
 
 const WIDTH = 4;
 const ACTIONS = [{ name: 'activate' }];
@@ -17,12 +18,8 @@ const SETTLE_MS = 150;
  * Names each side, corner and cut-out to a screen reader. Fingers pass through to the canvas, which has a wider
  * reach. The targets follow the drawing a moment later, so that they never hold up its repainting.
  */
-export function LandmarkTargets({ landmarks, view, onActivate }: Props): ReactNode {
+export function LandmarkTargets({ landmarks, view, send }: Props): ReactNode {
   const [settled, setSettled] = useState({ landmarks, view });
-  const activate = useStable((name: string) => {
-    const landmark = landmarks.find((each) => each.name === name);
-    if (landmark) onActivate(landmark);
-  });
   useEffect(() => {
     const timer = setTimeout(() => startTransition(() => setSettled({ landmarks, view })), SETTLE_MS);
     return () => clearTimeout(timer);
@@ -32,31 +29,20 @@ export function LandmarkTargets({ landmarks, view, onActivate }: Props): ReactNo
       aria-busy={settled.landmarks !== landmarks || settled.view !== view}
       style={StyleSheet.absoluteFill}
     >
-      <Targets {...settled} onActivate={activate} />
+      <Targets {...settled} send={send} />
     </View>
   );
 }
 
-type ByName = { onActivate: (name: string) => void };
-
-const Targets = memo(function Targets({
-  landmarks,
-  view,
-  onActivate,
-}: Omit<Props, 'onActivate'> & ByName): ReactNode {
+const Targets = memo(function Targets({ landmarks, view, send }: Props): ReactNode {
   return landmarks.map(({ name, at }) => {
     const { x, y } = toScreen(view, at);
     if (!holds(boxOfFrame(view), { x, y })) return null;
-    return <Target key={name} name={name} x={Math.round(x)} y={Math.round(y)} onActivate={onActivate} />;
+    return <Target key={name} name={name} x={Math.round(x)} y={Math.round(y)} send={send} />;
   });
 });
 
-const Target = memo(function Target({
-  name,
-  x,
-  y,
-  onActivate,
-}: Point & ByName & { name: string }): ReactNode {
+const Target = memo(function Target({ name, x, y, send }: Point & { name: string; send: Send }): ReactNode {
   return (
     <View
       accessible
@@ -64,7 +50,7 @@ const Target = memo(function Target({
       aria-label={name}
       tabIndex={-1}
       accessibilityActions={ACTIONS}
-      onAccessibilityAction={() => onActivate(name)}
+      onAccessibilityAction={() => send({ type: 'activate', name })}
       style={[styles.target, { left: x - WIDTH / 2, top: y - WIDTH / 2 }]}
     />
   );

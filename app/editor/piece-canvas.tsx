@@ -63,8 +63,6 @@ const Drawing = memo(function Drawing({
     if (x !== undefined && y !== undefined) canvas.current?.reveal({ x, y });
   }, [x, y]);
 
-  const tap = (at: Point, view: Viewport, pick: Touch['pick']): void =>
-    send({ type: 'tap', touch: { at, reachMm: REACH / view.scale, pick } });
   const grab = (start: Point, view: Viewport): Drag | undefined => {
     const feature = pickFeature(cut, [], view, start);
     if (!feature || !canDrag({ tool, selected, cut }, feature)) return undefined;
@@ -98,22 +96,15 @@ const Drawing = memo(function Drawing({
       }
       onTap={(at, view) => {
         const { labels } = pieceFigure(shown, view, tool, landmark?.feature);
-        tap(fromScreen(view, at), view, (wanted) => pickFeature(cut, labels, view, at, wanted));
+        const pick: Touch['pick'] = (wanted) => pickFeature(cut, labels, view, at, wanted);
+        send({ type: 'tap', touch: { at: fromScreen(view, at), reachMm: REACH / view.scale, pick } });
       }}
       grab={grab}
     >
       {(view) => (
         <>
           <MarksView marks={pieceFigure(shown, view, tool, landmark?.feature).marks} frame={view} />
-          <LandmarkTargets
-            landmarks={landmarksOf(cut)}
-            view={view}
-            onActivate={({ feature, at }) =>
-              tap(at, view, ({ kinds = [feature.kind] } = {}) =>
-                kinds.includes(feature.kind) ? feature : undefined,
-              )
-            }
-          />
+          <LandmarkTargets landmarks={landmarksOf(cut)} view={view} send={send} />
         </>
       )}
     </ZoomCanvas>

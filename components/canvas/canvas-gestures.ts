@@ -7,7 +7,7 @@ import {
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import { shiftViewport, type Viewport } from '@/lib/figure/core/viewport';
-import { midpoint, ORIGIN, type Point } from '@/lib/geometry/point';
+import { midpoint, minus, ORIGIN, times, type Point } from '@/lib/geometry/point';
 
 /** A one-finger drag that the canvas's owner has taken. Points are on screen. */
 export type Drag = { move: (at: Point) => void; drop: (at: Point) => void; cancel: () => void };
@@ -18,22 +18,33 @@ export type CanvasTouches = {
   grab?: (at: Point, view: Viewport) => Drag | undefined;
 };
 
-type Surroundings = CanvasTouches & { view: Viewport; fitScale: number; onView: (view: Viewport) => void };
+type Surroundings = CanvasTouches & {
+  view: Viewport;
+  fitScale: number;
+  /** The motion that the view has in it. */
+  drawn: Motion;
+  onView: (view: Viewport, drawn: Motion) => void;
+};
 type Fingers = Point & { numberOfPointers: number };
-type Motion = { x: number; y: number; zoom: number };
+export type Motion = { x: number; y: number; zoom: number };
 
 export type CanvasGestures = {
   gesture: ComposedGesture;
-  /** How the picture is moved while fingers are down. Nothing is rendered until they lift. */
+  /**
+   * All the panning and zooming so far. Nothing is rendered until the fingers lift. It is not reset then, since that
+   * would reach the screen a frame before or after the new picture; the picture comes with its inverse.
+   */
   motion: SharedValue<Motion>;
   follow: (surroundings: Surroundings) => void;
   zoomAt: (factor: number, at: Point) => void;
   settle: () => void;
 };
 
-const AT_REST: Motion = { x: 0, y: 0, zoom: 1 };
+export const AT_REST: Motion = { x: 0, y: 0, zoom: 1 };
 const SLOP = 8;
 const [LEAST_ZOOM, MOST_ZOOM] = [0.1, 200];
+/** Past this, a motion and its inverse no longer cancel to within a pixel. */
+const MOST_SUMMED_ZOOM = 1000;
 
 export function createCanvasGestures(): CanvasGestures {
   const motion = makeMutable(AT_REST);
@@ -48,16 +59,21 @@ export function createCanvasGestures(): CanvasGestures {
     motion.set(next);
   };
   const zoomAt = (wanted: number, at: Point): void => {
-    const { view, fitScale } = around;
-    const now = (view.scale * moved.zoom) / fitScale;
+    const { view, fitScale, drawn } = around;
+    const now = (view.scale * moved.zoom) / drawn.zoom / fitScale;
     const factor =
       Math.min(Math.max(MOST_ZOOM, now), Math.max(Math.min(LEAST_ZOOM, now), now * wanted)) / now;
     const [x, y] = [at.x - view.width / 2, at.y - view.height / 2];
     show({ x: x + (moved.x - x) * factor, y: y + (moved.y - y) * factor, zoom: moved.zoom * factor });
   };
   const settle = (): void => {
-    if (!panning && !pinching && moved !== AT_REST)
-      around.onView(shiftViewport(around.view, moved, moved.zoom));
+    const { drawn, onView } = around;
+    if (panning || pinching || moved === drawn) return;
+    const zoom = moved.zoom / drawn.zoom;
+    const view = shiftViewport(around.view, minus(moved, times(drawn, zoom)), zoom);
+    if (Math.max(moved.zoom, 1 / moved.zoom) > MOST_SUMMED_ZOOM) show(AT_REST);
+    around = { ...around, view, drawn: moved };
+    onView(view, moved);
   };
   const letGo = (): void => {
     drag?.cancel();
@@ -130,7 +146,6 @@ export function createCanvasGestures(): CanvasGestures {
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
     motion,
     follow: (surroundings) => {
-      if (moved !== AT_REST && surroundings.view !== around.view) show(AT_REST);
       around = surroundings;
     },
     zoomAt,

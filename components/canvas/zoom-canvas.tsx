@@ -22,7 +22,13 @@ import type { Point } from '@/lib/geometry/point';
 
 import { IconButton } from '../ui/button';
 import { useStable } from '../ui/use-stable';
-import { createCanvasGestures, type CanvasGestures, type CanvasTouches } from './canvas-gestures';
+import {
+  AT_REST,
+  createCanvasGestures,
+  type CanvasGestures,
+  type CanvasTouches,
+  type Motion,
+} from './canvas-gestures';
 
 export type CanvasHandle = {
   /** Brings a point into view, if the user has zoomed or panned away from it. */
@@ -49,13 +55,18 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
   const surface = useRef<View>(null);
   const [frame, setFrame] = useState<Frame>();
   const [chosen, setChosen] = useState<Viewport>();
+  const [drawn, setDrawn] = useState(AT_REST);
   const [{ gesture, motion, follow, zoomAt, settle }] = useState(createCanvasGestures);
   const fitted = frame && fitAboveButtons(bounds, frame, margin);
   const view = chosen && frame ? reframe(chosen, frame) : fitted;
 
   useLayoutEffect(() => {
-    if (view && fitted) follow({ view, fitScale: fitted.scale, onView: setChosen, onTap, grab });
-  }, [view, fitted, follow, onTap, grab]);
+    const onView = (next: Viewport, motionInIt: Motion): void => {
+      setChosen(next);
+      setDrawn(motionInIt);
+    };
+    if (view && fitted) follow({ view, fitScale: fitted.scale, drawn, onView, onTap, grab });
+  }, [view, fitted, drawn, follow, onTap, grab]);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     return watchWheel(surface.current as View, (factor, at) => {
@@ -81,7 +92,7 @@ export function ZoomCanvas({ label, bounds, margin, children, corner, onTap, gra
   return (
     <Picture value={view && children(view)}>
       <View {...KEEP_FOCUS} ref={surface} style={styles.canvas}>
-        <Surface label={label} gesture={gesture} motion={motion} onFrame={setFrame} />
+        <Surface label={label} gesture={gesture} motion={motion} drawn={drawn} onFrame={setFrame} />
         <View style={styles.zoom}>
           <IconButton
             icon="zoom-out"
@@ -104,14 +115,16 @@ const ShownPicture = (): ReactNode => use(Picture);
 
 type SurfaceProps = Pick<CanvasGestures, 'gesture' | 'motion'> & {
   label: string;
+  drawn: Motion;
   onFrame: (frame: Frame) => void;
 };
 
-function Surface({ label, gesture, motion, onFrame }: SurfaceProps): ReactNode {
+function Surface({ label, gesture, motion, drawn, onFrame }: SurfaceProps): ReactNode {
   const moving = useAnimatedStyle(() => {
     const { x, y, zoom } = motion.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
+  const inverse = [{ scale: 1 / drawn.zoom }, { translateX: -drawn.x }, { translateY: -drawn.y }];
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -126,7 +139,9 @@ function Surface({ label, gesture, motion, onFrame }: SurfaceProps): ReactNode {
         style={StyleSheet.absoluteFill}
       >
         <Animated.View style={[StyleSheet.absoluteFill, moving]}>
-          <ShownPicture />
+          <View collapsable={false} style={[StyleSheet.absoluteFill, { transform: inverse }]}>
+            <ShownPicture />
+          </View>
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, Text, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { serif, size, tint } from '@/constants/theme';
@@ -19,6 +19,9 @@ type Props = {
   send: (event: PadEvent) => void;
 };
 
+/** Android reports a numeric pad's Enter as it goes down, and again as it comes up. By then one more key may be down. */
+const ENTER_ECHO_MS = Platform.OS === 'android' ? 300 : 0;
+
 function changeBetween(before: string, after: string): PadEvent {
   let kept = 0;
   while (kept < before.length && before[kept] === after[kept]) kept++;
@@ -29,11 +32,24 @@ function changeBetween(before: string, after: string): PadEvent {
 export function NumberInput({ field, leading, active, focused, typed, flashing, send }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const { label, caption, value, placeholder, unit, derived } = field;
+  // A phone reports focus late. What was asked for here must not pull the keypad back from where it has gone since.
+  const asked = useRef(false);
   useEffect(() => {
     if (focused === input.current?.isFocused()) return;
+    asked.current ||= focused;
     if (focused) input.current?.focus();
     else input.current?.blur();
   }, [focused, field]);
+  const focusChanged = (gained: boolean): void => {
+    if (gained && !asked.current) send({ type: 'focus', label });
+    asked.current = false;
+  };
+  const lastEnter = useRef({ time: 0, keysSince: 0 });
+  const submit = (): void => {
+    const echo = lastEnter.current.keysSince < 2 && Date.now() - lastEnter.current.time < ENTER_ECHO_MS;
+    lastEnter.current = { time: echo ? 0 : Date.now(), keysSince: 0 };
+    if (!echo) send({ type: 'key', key: 'next' });
+  };
   // An input reports its whole text, and keeps an entered number until a render reaches it. So only the change is sent.
   const texts = useRef({ typed: '', reported: '' });
   useLayoutEffect(() => {
@@ -43,6 +59,7 @@ export function NumberInput({ field, leading, active, focused, typed, flashing, 
     const { typed: known, reported } = texts.current;
     const addedToReported = text.slice(0, -1) === reported && text.length > known.length;
     texts.current = { typed: text, reported: text };
+    lastEnter.current.keysSince += 1;
     send(changeBetween(addedToReported ? reported : known, text));
   };
   const shown = typed ?? value;
@@ -78,9 +95,10 @@ export function NumberInput({ field, leading, active, focused, typed, flashing, 
           submitBehavior="submit"
           blurOnSubmit={false}
           maxFontSizeMultiplier={1.1}
-          onFocus={() => send({ type: 'focus', label })}
+          onFocus={() => focusChanged(true)}
+          onBlur={() => focusChanged(false)}
           onChangeText={change}
-          onSubmitEditing={() => send({ type: 'key', key: 'next' })}
+          onSubmitEditing={submit}
           style={[
             styles.input,
             styles.number,

@@ -2,6 +2,7 @@ import { around } from '@/lib/geometry/loop';
 import { accept } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
+import { landmarksOf } from '@/lib/parts/features';
 
 import type {
   Editor,
@@ -28,6 +29,8 @@ export type EditorEvent =
   | PadEvent
   | DragEvent
   | { type: 'tap'; touch: Touch }
+  /** A screen reader's tap on a side, a corner or a cut-out. */
+  | { type: 'activate'; name: string }
   /** A chip or the button of the panel. It goes by its label, since the panel may have moved on since it was drawn. */
   | { type: 'press'; label: string }
   | { type: 'tool'; tool: Tool }
@@ -93,6 +96,15 @@ export function reduceEditor(editor: Editor, event: EditorEvent): Editor {
   switch (event.type) {
     case 'tap':
       return run((now) => rulesOf(now).tap(now, event.touch, now.tool));
+    case 'activate':
+      return run((now) => {
+        const landmark = landmarksOf(now.cut).find(({ name }) => name === event.name);
+        if (!landmark) return undefined;
+        const { feature, at } = landmark;
+        const pick: Touch['pick'] = (wanted) =>
+          wanted?.kinds?.includes(feature.kind) === false ? undefined : feature;
+        return rulesOf(now).tap(now, { at, reachMm: 1, pick }, now.tool);
+      });
     case 'drag':
       return run((now) => dragSelected(now, event), { ...editor, dragged: undefined });
     case 'press':
