@@ -43,8 +43,8 @@ test('a dropdown’s list keeps clear of the system bars', async () => {
 
 test('a question puts the keyboard away, and hides the app without moving its native views', async () => {
   await startApp();
-  await tap('New project');
-  await type('Client name', 'Rossi');
+  await tap('Add');
+  await type('Name', 'Rossi');
   jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   const hidden = () =>
@@ -56,7 +56,7 @@ test('a question puts the keyboard away, and hides the app without moving its na
   expect(
     hidden()
       .filter((view) => !before.includes(view))
-      .filter((view) => view.findAllByProps({ 'aria-label': 'Client name' }).length)
+      .filter((view) => view.findAllByProps({ 'aria-label': 'Name' }).length)
       .map(({ props }) => props.collapsable),
   ).toEqual([false]);
 });

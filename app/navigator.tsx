@@ -15,6 +15,8 @@ import { ClientScreen } from './library/client-screen';
 import { ClientsScreen } from './library/clients-screen';
 import { FolderScreen } from './library/folder-screen';
 import { LibraryScreen } from './library/library-screen';
+import { RectanglesScreen } from './lists/rectangles-screen';
+import { StairScreen } from './lists/stair-screen';
 import { PriceFormScreen } from './prices/price-form-screen';
 import { PricesScreen } from './prices/prices-screen';
 import { NewProjectScreen } from './project/new-project-screen';
@@ -86,6 +88,8 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={CANVAS} />
+        <Stack.Screen name="Stair" component={StairScreen} />
+        <Stack.Screen name="Rectangles" component={RectanglesScreen} />
         <Stack.Screen name="Quote" component={QuoteScreen} />
         <Stack.Screen name="PriceForm" component={PriceFormScreen} />
         <Stack.Screen name="Send" component={SendScreen} />

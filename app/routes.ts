@@ -17,6 +17,8 @@ export type Routes = {
   Project: { projectId: string; step?: WizardStep };
   /** `validate` opens on the list of what is wrong. */
   Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean };
+  Stair: { projectId: string };
+  Rectangles: { projectId: string };
   Quote: { projectId: string };
   PriceForm: { workingTypeId?: string; copyOfId?: string };
   Send: { projectId: string; recipient: 'production' | 'client' };

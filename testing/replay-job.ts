@@ -1,7 +1,9 @@
 import { changeProject } from '@/lib/data/project/change-project';
 import { saveClient } from '@/lib/data/library/clients';
+import { addRectangles } from '@/lib/data/project/pieces';
 import { createProject } from '@/lib/data/project/projects';
 import type { AppDispatch } from '@/lib/data/store';
+import { stairRectangles } from '@/lib/drawing/lists';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 
 import { replayPieces } from './replay-pieces';
@@ -17,5 +19,14 @@ export function replayJob(dispatch: AppDispatch, job: Job, clientName = 'Referen
     dispatch(changeProject(id, (old) => accept({ ...old, title, material, thicknessMm }))),
   );
   const priced = andThen(project, ({ id }) => andThen(replayPrices(dispatch, id, job), () => accept(id)));
-  return andThen(priced, (id) => andThen(replayPieces(dispatch, id, job.pieces), () => accept(id)));
+  const drawn = andThen(priced, (id) => andThen(replayPieces(dispatch, id, job.pieces), () => accept(id)));
+  return (job.stairs ?? []).reduce(
+    (before, { steps: rows, ...sizes }) =>
+      andThen(before, (id) =>
+        andThen(stairRectangles({ ...sizes, rows }), (all) =>
+          andThen(dispatch(addRectangles(id, all)), () => accept(id)),
+        ),
+      ),
+    drawn,
+  );
 }

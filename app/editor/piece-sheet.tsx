@@ -1,19 +1,32 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { StoneFields } from '@/components/records/stone-fields';
+import { ExtraWorkChoices } from '@/components/records/work-choices';
+import { Button, IconButton } from '@/components/ui/button';
+import { Entry } from '@/components/ui/entry';
 import { useQuestions } from '@/components/sheets/questions';
 import { SavingBox } from '@/components/ui/saving-box';
 import { Sheet } from '@/components/sheets/sheet';
-import { useAppDispatch } from '@/components/records/store-hooks';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { TextBox } from '@/components/ui/text-box';
 import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/theme';
-import { deletePiece, duplicatePiece, editPiece, namePiece, notePiece } from '@/lib/data/project/pieces';
+import {
+  amendPiece,
+  deletePiece,
+  duplicatePiece,
+  editPiece,
+  movePiece,
+  namePiece,
+  notePiece,
+} from '@/lib/data/project/pieces';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { setPieceExtras, setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
 import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
 import { andThen, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
+import type { Project } from '@/lib/model/project';
 import { readCount } from '@/lib/units/count';
 
 import { ActionList } from './action-list';
@@ -21,12 +34,23 @@ import { ActionList } from './action-list';
 type Props = { piece: Piece; onClose: () => void };
 
 /** What concerns a piece as a whole, from its editor or from the list of pieces. */
-export function PieceSheet({ piece: { id, projectId, name, note }, onClose }: Props): ReactNode {
+export function PieceSheet({ piece, onClose }: Props): ReactNode {
+  const { id, projectId, name, note, quantity = 1, extras } = piece;
+  const project = useAppSelector((state) => state.projects[projectId]) as Project;
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
   const [copies, setCopies] = useState('1');
   const [copiesFault, setCopiesFault] = useState<string>();
   const apply = (edit: PieceEdit): Outcome<Piece> => dispatch(editPiece(projectId, id, edit));
+  const typedIn = useRef<string>(undefined);
+  // A field saves at each keystroke, and only its first is a step of undo.
+  const type = (field: string, edit: PieceEdit): Outcome<unknown> => {
+    const outcome = typedIn.current === field ? dispatch(amendPiece(projectId, id, edit)) : apply(edit);
+    if (outcome.ok) typedIn.current = field;
+    return outcome;
+  };
+  const place = project.pieces.findIndex((each) => each.id === id) + 1;
+  const move = (by: 1 | -1): boolean => report(dispatch(movePiece(projectId, id, by)));
 
   const duplicate = (): void => {
     const outcome = andThen(readCount(copies, 1, LIMITS.piecesPerProject - 1), (count) =>
@@ -47,10 +71,25 @@ export function PieceSheet({ piece: { id, projectId, name, note }, onClose }: Pr
         selectTextOnFocus
         save={(typed) => dispatch(namePiece(projectId, id, typed))}
       />
+      <StoneFields own={piece} inherited={project} save={(change) => type('stone', setPieceStone(change))} />
+      <SavingBox
+        label="Quantity, all cut to these sizes"
+        value={String(quantity)}
+        inputMode="numeric"
+        selectTextOnFocus
+        save={(typed) =>
+          andThen(readCount(typed, 1, LIMITS.quantity), (count) => type('quantity', setQuantity(count)))
+        }
+      />
+      <ExtraWorkChoices
+        label="Extra work on the whole piece"
+        names={extras}
+        onChange={(names) => report(apply(setPieceExtras(names)))}
+      />
       <SavingBox
         multiline
         label="Note for production"
-        placeholder="Undermount sink, edge profile, drip groove"
+        placeholder="Grain direction, access, fitting date"
         value={note ?? ''}
         save={(typed) => dispatch(notePiece(projectId, id, typed))}
       />
@@ -68,6 +107,23 @@ export function PieceSheet({ piece: { id, projectId, name, note }, onClose }: Pr
         </View>
         <Button label="Duplicate" icon="copy" onPress={duplicate} style={styles.duplicate} />
       </View>
+      {project.pieces.length > 1 && (
+        <Entry
+          title={`Piece ${place} of ${project.pieces.length}`}
+          detail="Parts are numbered in this order"
+          aside={
+            <>
+              <IconButton icon="arrow-up" label="Move up" disabled={place === 1} onPress={() => move(-1)} />
+              <IconButton
+                icon="arrow-down"
+                label="Move down"
+                disabled={place === project.pieces.length}
+                onPress={() => move(1)}
+              />
+            </>
+          }
+        />
+      )}
       <ActionList<() => unknown>
         onChoose={(run) => {
           onClose();

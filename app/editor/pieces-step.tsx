@@ -1,40 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { RunningTotal } from '@/app/quote/running-total';
 import { Thumbnail } from '@/components/canvas/thumbnail';
 import { useAppDispatch } from '@/components/records/store-hooks';
+import { useDraft } from '@/components/records/use-draft';
 import { useQuestions } from '@/components/sheets/questions';
+import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { addPiece } from '@/lib/data/project/pieces';
 import type { Template } from '@/lib/drawing/templates';
+import { joined } from '@/lib/figure/labels/wording';
 import type { Piece } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
-import type { Stone } from '@/lib/parts/stone';
-import { stateOfPiece } from '@/lib/parts/summary';
+import { sameStone, stoneOf, writeStone, type Stone } from '@/lib/parts/stone';
+import { sizeOfPiece, stateOfPiece } from '@/lib/parts/summary';
 
 import { PieceSheet } from './piece-sheet';
-import { TemplateTiles } from './template-tiles';
+import { TemplateTiles, type ListRoute } from './template-tiles';
 import { UndoButtons } from './undo-buttons';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
 
 type RowProps = Stone & { piece: Piece; onMore: (pieceId: string) => void };
 
 function PieceEntry({ piece, onMore, ...stone }: RowProps): ReactNode {
   const navigation = useNavigation();
-  const finished = cutPiece(piece, stone);
-  const state = stateOfPiece(finished);
+  const cut = cutPiece(piece, stone);
+  const state = stateOfPiece(cut);
+  const own = stoneOf(piece, stone);
+  const facts = joined(
+    ' · ',
+    piece.closed && sizeOfPiece(cut),
+    piece.quantity !== undefined && `quantity ${piece.quantity}`,
+    !sameStone(own, stone) && writeStone(own),
+  );
   return (
     <Entry
       title={piece.name}
       label={`${piece.name}, ${state}`}
       detail={
-        <Words as="detail" tone={finished.faults.length > 0 ? 'fault' : undefined}>
-          {state}
-        </Words>
+        <>
+          {facts && `${facts}\n`}
+          <Words as="detail" tone={cut.faults.length > 0 ? 'fault' : undefined}>
+            {state}
+          </Words>
+        </>
       }
       lead={<Thumbnail pieces={[piece]} {...stone} />}
       aside={
@@ -49,15 +63,30 @@ function PieceEntry({ piece, onMore, ...stone }: RowProps): ReactNode {
   );
 }
 
+function UnaddedList({
+  projectId,
+  route,
+  text,
+}: {
+  projectId: string;
+  route: ListRoute;
+  text: string;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { rows } = useDraft(`${route}:${projectId}`, { rows: [] }).fields;
+  const action = { label: 'Continue', onPress: () => navigation.navigate(route, { projectId }) };
+  return rows.length > 0 && <Banner fault text={text} action={action} />;
+}
+
 export function PiecesStep({ project }: StepProps): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
   const [openId, setOpenId] = useState<string>();
   const opened = project.pieces.find(({ id }) => id === openId);
-  const add = (template: Template): void => {
-    // A second tap can land while the editor is sliding in.
-    if (!navigation.isFocused()) return;
+  const add = (template: Template | ListRoute): void => {
+    if (template === 'Stair' || template === 'Rectangles')
+      return navigation.navigate(template, { projectId: project.id });
     const added = dispatch(addPiece(project.id, template));
     if (report(added) && added.ok)
       navigation.navigate('Editor', { projectId: project.id, pieceId: added.value.id });
@@ -70,6 +99,16 @@ export function PiecesStep({ project }: StepProps): ReactNode {
         body="list"
         actions={<UndoButtons projectId={project.id} />}
       >
+        <UnaddedList
+          projectId={project.id}
+          route="Stair"
+          text="The stair has not been added to the project yet."
+        />
+        <UnaddedList
+          projectId={project.id}
+          route="Rectangles"
+          text="The list of rectangles has not been added to the project yet."
+        />
         <FlatList
           data={project.pieces}
           keyExtractor={({ id }) => id}
@@ -84,7 +123,7 @@ export function PiecesStep({ project }: StepProps): ReactNode {
           ListFooterComponent={
             <View style={styles.adding}>
               <Words as="caption">{project.pieces.length ? 'Add a piece' : 'Start from a shape'}</Words>
-              <TemplateTiles onChoose={add} />
+              <TemplateTiles kind={project.kind} onChoose={add} />
             </View>
           }
         />

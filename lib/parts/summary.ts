@@ -1,3 +1,4 @@
+import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { chordOf } from '@/lib/geometry/span';
 import { counted } from '@/lib/units/count';
 import { writeMm } from '@/lib/units/length';
@@ -11,4 +12,14 @@ export function stateOfPiece({ piece, outline, parts, faults }: CutPiece): strin
   if (!outline.closed) return `Open · ${counted(piece.segments.length, 'side')}`;
   if (faults.length > 0) return `Closed · ${counted(faults.length, 'fault')}`;
   return `Closed · ${areaOf(parts)} m²`;
+}
+
+/** The overall size as measured. A figure that rests on a guessed side is in brackets: "3000 × (600)". */
+export function sizeOfPiece({ outline: { sides } }: CutPiece): string {
+  return [widthOf, heightOf]
+    .map((extent) => {
+      const figure = writeMm(extent(boxOf(sides)));
+      return sides.some((side) => !side.fixed && extent(boxOf([side])) >= 1) ? `(${figure})` : figure;
+    })
+    .join(' × ');
 }

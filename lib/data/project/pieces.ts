@@ -1,6 +1,8 @@
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { redraw } from '@/lib/drawing/edits/redraw';
 import { copyPiece } from '@/lib/drawing/edits/whole-piece';
+import { pieceFromRectangle, type ListedRectangle } from '@/lib/drawing/lists';
+import { freeName, numberedName, stemOf, USUAL_NAMES } from '@/lib/drawing/piece-names';
 import { pieceFromOutline, pieceFromTemplate, type Template } from '@/lib/drawing/templates';
 import type { Point } from '@/lib/geometry/point';
 import type { NewId } from '@/lib/model/fields';
@@ -12,24 +14,6 @@ import { oneLine, readName, readText } from '@/lib/units/text';
 import type { AppState, Thunk } from '../store';
 import { changeProject } from './change-project';
 import { changePieces } from './undo';
-
-const USUAL: Record<Project['kind'], string> = {
-  kitchen: 'Worktop',
-  staircase: 'Tread',
-  window: 'Sill',
-  room: 'Piece',
-  other: 'Piece',
-};
-
-const usualName = (kind: Project['kind']): string => USUAL[kind];
-
-/** The name itself if it is free; otherwise its stem with the next number: Tread, Tread 2, Tread 3. */
-function freeName(name: string, taken: string[]): string {
-  const [, stem = name, number = '1'] = /^(.*\S) (\d{1,6})$/.exec(name) ?? [];
-  let candidate = name;
-  for (let next = Number(number) + 1; taken.includes(candidate); next++) candidate = `${stem} ${next}`;
-  return candidate;
-}
 
 const GONE = refuse('That piece is no longer there.');
 
@@ -53,7 +37,7 @@ const append =
 
 export const addPiece = (projectId: string, template: Template): Thunk<Outcome<Piece>> =>
   append(projectId, ({ kind, pieces }, newId) =>
-    accept(pieceFromTemplate(projectId, freeName(usualName(kind), namesIn(pieces)), template, newId)),
+    accept(pieceFromTemplate(projectId, freeName(USUAL_NAMES[kind], namesIn(pieces)), template, newId)),
   );
 
 /** A freeform piece whose corners are already known. */
@@ -77,52 +61,73 @@ export const editPiece =
     );
   };
 
-/** The copies follow the original, numbered on from it. */
+/** Listed pieces are numbered on from any of the same name, and are added all or none. */
+export const addRectangles =
+  (projectId: string, rectangles: ListedRectangle[]): Thunk<Outcome<Project>> =>
+  (dispatch, _, { newId }) =>
+    dispatch(
+      changePieces(projectId, (project) => {
+        const pieces = [...project.pieces];
+        for (const rectangle of rectangles) {
+          const name = freeName(numberedName(rectangle.name), namesIn(pieces));
+          const piece = pieceFromRectangle(projectId, { ...rectangle, name }, newId);
+          if (!piece.ok) return piece;
+          pieces.push(piece.value);
+        }
+        return accept(pieces);
+      }),
+    );
+
+/** The copies follow the original and its earlier copies, numbered on from them. */
 export const duplicatePiece =
   (projectId: string, pieceId: string, count: number): Thunk<Outcome<Project>> =>
   (dispatch, _, { newId }) =>
     dispatch(
-      changePieces(projectId, ({ pieces }) => {
+      changePieces(projectId, (project) => {
+        const pieces = [...project.pieces];
         const original = pieces.find(({ id }) => id === pieceId);
         if (!original) return GONE;
-        const copies: Piece[] = [];
-        while (copies.length < count) {
-          const copy = copyPiece(freeName(original.name, namesIn([...pieces, ...copies])))(original, newId);
+        const last = namesIn(pieces).map(stemOf).lastIndexOf(stemOf(original.name));
+        for (let made = 1; made <= count; made++) {
+          const copy = copyPiece(freeName(original.name, namesIn(pieces)))(original, newId);
           if (!copy.ok) return copy;
-          copies.push(copy.value);
+          pieces.splice(last + made, 0, copy.value);
         }
-        return accept(pieces.flatMap((each) => (each === original ? [each, ...copies] : [each])));
+        return accept(pieces);
       }),
     );
+
+export const movePiece = (projectId: string, pieceId: string, by: 1 | -1): Thunk<Outcome<Project>> =>
+  changePieces(projectId, ({ pieces }) => {
+    const from = pieces.findIndex(({ id }) => id === pieceId);
+    const [moved, other] = [pieces[from], pieces[from + by]];
+    if (!moved || !other) return refuse('The piece can go no further.');
+    return accept(pieces.map((each) => (each === moved ? other : each === other ? moved : each)));
+  });
 
 export const deletePiece = (projectId: string, pieceId: string): Thunk<Outcome<Project>> =>
   changePieces(projectId, ({ pieces }) => accept(pieces.filter(({ id }) => id !== pieceId)));
 
-/** Names and notes are text, saved at each keystroke, and no step of the drawing's undo. */
-const describePiece = (
-  projectId: string,
-  pieceId: string,
-  words: Outcome<Partial<Piece>>,
-): Thunk<Outcome<Project>> =>
-  changeProject(projectId, (project) =>
-    andThen(words, (patch) =>
-      accept({
-        ...project,
-        pieces: project.pieces.map((each) => (each.id === pieceId ? { ...each, ...patch } : each)),
-      }),
-    ),
-  );
+/** For what is saved at each keystroke: an edit that is no step of undo. */
+export const amendPiece =
+  (projectId: string, pieceId: string, edit: PieceEdit): Thunk<Outcome<Project>> =>
+  (dispatch, getState, { newId }) => {
+    const piece = pieceIn(getState(), projectId, pieceId);
+    return andThen(piece ? edit(piece, newId) : GONE, (edited: Piece) =>
+      dispatch(
+        changeProject(projectId, (project) =>
+          accept({ ...project, pieces: withPiece(project.pieces, edited) }),
+        ),
+      ),
+    );
+  };
 
 export const namePiece = (projectId: string, pieceId: string, typed: string): Thunk<Outcome<Project>> =>
-  describePiece(
-    projectId,
-    pieceId,
-    andThen(readName(oneLine(typed)), (name) => accept({ name })),
+  amendPiece(projectId, pieceId, (piece) =>
+    andThen(readName(oneLine(typed)), (name) => accept({ ...piece, name })),
   );
 
 export const notePiece = (projectId: string, pieceId: string, typed: string): Thunk<Outcome<Project>> =>
-  describePiece(
-    projectId,
-    pieceId,
-    andThen(readText(typed), (note) => accept({ note: note || undefined })),
+  amendPiece(projectId, pieceId, (piece) =>
+    andThen(readText(typed), (note) => accept({ ...piece, note: note || undefined })),
   );

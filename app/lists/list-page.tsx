@@ -1,0 +1,160 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { LaserIndicator } from '@/components/laser/laser-indicator';
+import { NumberPad } from '@/components/measure/number-pad';
+import { PadLayout } from '@/components/measure/pad-layout';
+import { useKeypad } from '@/components/measure/use-keypad';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
+import { Button, IconButton } from '@/components/ui/button';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { Page } from '@/components/ui/page';
+import { Words } from '@/components/ui/words';
+import { space, tint } from '@/constants/theme';
+import { addRectangles } from '@/lib/data/project/pieces';
+import type { ListedRectangle, ListedRow } from '@/lib/drawing/lists';
+import { checkRow, listPad, type ListState, type RowList } from '@/lib/editor/list';
+import type { Pad } from '@/lib/editor/typing';
+import { accept, andThen, type Outcome } from '@/lib/model/outcome';
+import { counted } from '@/lib/units/count';
+
+/** The place of what all rows share, before the first of them. */
+const SHARED = -1;
+
+type Props<Key extends string> = {
+  title: string;
+  projectId: string;
+  /** Asked afresh for each event, since several may come between two renders. */
+  latest: () => RowList<Key>;
+  rows: ListedRow<Key>[];
+  describe: (row: ListedRow<Key>, at: number) => { title: string; detail: ReactNode };
+  /** What all rows share. It is entered first, on the keypad, or opened elsewhere. */
+  shared: { title: string; detail: string; pad?: () => Pad<ListState>; open?: () => void };
+  rectangles: () => Outcome<ListedRectangle[]>;
+  onAdded: () => void;
+};
+
+/** Rows of figures over the keypad, which become pieces when they are added. */
+export function ListPage<Key extends string>({
+  title,
+  projectId,
+  latest,
+  rows,
+  describe,
+  shared,
+  rectangles,
+  onAdded,
+}: Props<Key>): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { confirm } = useQuestions();
+  const scroller = useRef<ScrollView>(null);
+  const { noun } = latest();
+  const { pad, state, send, run } = useKeypad<ListState>(
+    `${title}:${projectId}`,
+    { at: shared.pad && rows.length === 0 ? SHARED : rows.length, typing: {} },
+    ({ at }) => (at === SHARED ? shared.pad?.() : listPad(latest(), at)),
+  );
+  const goTo = (at: number): unknown => run(() => accept({ at, typing: {} }));
+
+  const add = (): unknown =>
+    run((now) => {
+      const list = latest();
+      const checks = (list.rows.length > 0 ? list.rows : [list.blank]).map((row, at) =>
+        checkRow(list, row, at),
+      );
+      const listed = andThen(checks.find(({ ok }) => !ok) ?? checks[0], rectangles);
+      return andThen(
+        andThen(listed, (all) => dispatch(addRectangles(projectId, all))),
+        () => {
+          navigation.goBack();
+          onAdded();
+          return accept(now);
+        },
+      );
+    });
+  const remove = async (at: number): Promise<void> => {
+    if (!(await confirm(`Delete ${noun} ${at + 1}?`))) return;
+    run(() => {
+      const kept = latest().rows.filter((_, other) => other !== at);
+      latest().save(kept);
+      return accept({ at: kept.length, typing: {} });
+    });
+  };
+
+  return (
+    <Page
+      title={title}
+      caption={state.at === SHARED ? `For every ${noun}` : `${noun} ${state.at + 1}`}
+      body="full"
+      actions={<LaserIndicator onPress={() => navigation.navigate('Laser')} />}
+    >
+      <PadLayout
+        panel={
+          pad && (
+            <View style={styles.panel}>
+              <NumberPad pad={pad} typing={state.typing} send={send} />
+              <Button
+                icon="check"
+                label="Add to the project"
+                word={rows.length > 0 ? `Add ${counted(rows.length, noun)} to the project` : undefined}
+                onPress={add}
+              />
+            </View>
+          )
+        }
+      >
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="always"
+          onContentSizeChange={() =>
+            state.at >= rows.length - 1 && scroller.current?.scrollToEnd({ animated: false })
+          }
+        >
+          <View style={[styles.row, state.at === SHARED && styles.current]}>
+            <Entry
+              title={shared.title}
+              detail={shared.detail}
+              trail={<Icon name="edit-2" size={16} />}
+              onPress={() => (shared.open ? (run(accept).typing.fault ?? shared.open()) : goTo(SHARED))}
+            />
+          </View>
+          {rows.map((row, at) => (
+            <View key={at} style={[styles.row, state.at === at && styles.current]}>
+              <Entry
+                {...describe(row, at)}
+                lead={
+                  <Words as="caption" style={styles.number}>
+                    {at + 1}
+                  </Words>
+                }
+                aside={
+                  <IconButton
+                    icon="trash-2"
+                    tone="textFaint"
+                    label={`Delete ${noun} ${at + 1}`}
+                    onPress={() => void remove(at)}
+                  />
+                }
+                onPress={() => goTo(at)}
+              />
+            </View>
+          ))}
+          <View style={[styles.row, state.at === rows.length && styles.current]}>
+            <Button look="quiet" icon="plus" label={`New ${noun}`} onPress={() => goTo(rows.length)} />
+          </View>
+        </ScrollView>
+      </PadLayout>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 6, padding: space.sm },
+  row: { paddingHorizontal: space.md },
+  current: { backgroundColor: tint.wash },
+  number: { minWidth: space.md + space.xs },
+});
