@@ -9,12 +9,17 @@ export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
 
 /** From the Library to the Pieces step of a new project for a new client: three touches. */
-export async function startProject(page: Page, clientName: string) {
+export async function startProject(
+  page: Page,
+  clientName: string,
+  describe?: (page: Page) => Promise<unknown>,
+) {
   await tap(page, 'New project');
   await expect(field(page, 'Client name')).toBeFocused();
   await page.keyboard.insertText(clientName);
   await tap(page, 'Next');
   await expect(heading(page, 'Project info')).toBeVisible();
+  await describe?.(page);
   await tap(page, 'Next');
   await expect(heading(page, 'Pieces')).toBeVisible();
 }

@@ -15,18 +15,27 @@ const COUNT_TOUCHES = `window.touches = 0;
     if (!/^(\\d|Decimal point)$/.test(target.closest('[aria-label]')?.ariaLabel)) touches++;
   }, true);`;
 
-/** From the Library to a sent package: a new client, the Worktop, a photo and a saved quote. Gives the touches taken. */
-export async function sendWorktop(page: Page): Promise<number> {
+async function typeInto(page: Page, label: string, text: string) {
+  await field(page, label).tap();
+  await page.keyboard.insertText(text);
+}
+
+type JobSteps = { describe?: (page: Page) => Promise<unknown>; draw: (page: Page) => Promise<unknown> };
+
+/** From the Library to a sent package: a new client, the pieces, a photo and a saved quote. Gives the touches taken. */
+export async function sendJob(page: Page, { describe, draw }: JobSteps): Promise<number> {
   await page.evaluate(COUNT_TOUCHES);
-  await startProject(page, 'Rossi');
-  await drawWorktop(page);
+  await startProject(page, 'Rossi', describe);
+  await draw(page);
   await tap(page, 'Next');
   await addPhoto(page);
   await tap(page, 'Next', 'Next', 'Export / Send');
-  await field(page, 'Production e-mail').tap();
-  await page.keyboard.insertText('saw@example.com');
+  await typeInto(page, 'Production e-mail', 'saw@example.com');
   await downloaded(page, 'Send', 'Save and send');
   await tap(page, 'Yes, sent');
-  await expect(page.getByText('Kitchen top · sent')).toBeVisible();
+  await expect(page.getByText(/ · sent$/)).toBeVisible();
   return page.evaluate<number>('touches');
 }
+
+export const sendWorktop = (page: Page) =>
+  sendJob(page, { describe: (page) => typeInto(page, 'Material', 'Carrara'), draw: drawWorktop });
