@@ -25,6 +25,7 @@ import { sendingDevices } from '@/lib/device/output/devices';
 import { storageDevices } from '@/lib/device/storage/devices';
 
 import { Navigator } from './navigator';
+import { SlabWatch } from './slab/slab-watch';
 import { SaveWatch } from './start/save-watch';
 import { LibraryUnavailable, ScreenFailed } from './start/stop-pages';
 
@@ -90,6 +91,7 @@ function Opened(): ReactNode {
       <CaptureHost />
       <TouchHold>
         <QuestionHost>
+          <SlabWatch />
           <TopStrip strip={<SaveWatch />}>
             <Navigator />
           </TopStrip>

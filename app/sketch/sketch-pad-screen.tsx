@@ -19,6 +19,7 @@ import { size, space, tint } from '@/constants/theme';
 import {
   changeStrokes,
   drawToScale,
+  dropUntouched,
   fileSketch,
   sendSketch,
   type Filing,
@@ -112,10 +113,12 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
     // A refused length keeps the keypad, and its message, on the line that it was meant for.
     if (report(step) && step.ok && labelled) select(step.value.before.length);
   };
-  const takeBack = (): void => {
-    keypad.update((now) => ({ ...now, typing: {} }));
-    if (undo) report(undo());
-  };
+  // A half-typed number is the last thing done, so it goes first, and alone.
+  const takeBack = (): void =>
+    void keypad.update((now) => {
+      if (!now.typing.text && undo) report(undo());
+      return { ...now, typing: {} };
+    });
   const deleteLine = async (index: number): Promise<void> => {
     if (!committed()) return;
     select(undefined);
@@ -131,12 +134,17 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
     setBusy(true);
     const piece = await dispatch(drawToScale(sketch.id, filing));
     setBusy(false);
-    if (report(piece) && piece.ok)
-      navigation.navigate('Editor', {
-        projectId: piece.value.projectId,
-        pieceId: piece.value.id,
-        sketchId: sketch.id,
-      });
+    if (!report(piece) || !piece.ok) return;
+    const stopListening = navigation.addListener('focus', () => {
+      stopListening();
+      dispatch(dropUntouched(piece.value));
+    });
+    // If the editor opened this screen, this goes back to it.
+    navigation.navigate(
+      'Editor',
+      { projectId: piece.value.projectId, pieceId: piece.value.id, sketchId: sketch.id },
+      { pop: true },
+    );
   };
   const file = (filing: Filing): void => {
     setAsking(undefined);
@@ -161,7 +169,12 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
                 onPress={() => void deleteLine(selected)}
               />
             )}
-            <IconButton icon="corner-up-left" label="Undo" disabled={!undo} onPress={takeBack} />
+            <IconButton
+              icon="corner-up-left"
+              label="Undo"
+              disabled={!undo && !typing.text}
+              onPress={takeBack}
+            />
           </>
         }
       >

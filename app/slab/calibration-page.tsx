@@ -90,7 +90,7 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   return (
     <Page
       title="Calibrate"
-      caption={slabName(project, slab)}
+      caption={slabName(slab)}
       body="full"
       onBack={isCalibrated(slab) ? onDone : undefined}
     >

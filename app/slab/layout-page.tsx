@@ -12,7 +12,7 @@ import { Chip, ChipRow } from '@/components/ui/choices';
 import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
-import { liftPart, placePart } from '@/lib/data/project/slabs';
+import { calibrateSlab, setSlabStone } from '@/lib/data/project/slabs';
 import { shareScene, shareText } from '@/lib/data/sending/share-one';
 import { dxfName, packageName } from '@/lib/documents/file-names';
 import { slabDxf, slabScene } from '@/lib/documents/slab';
@@ -24,17 +24,20 @@ import type { Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
 import { blockage, partsOf } from '@/lib/parts/cut-list';
-import type { Part } from '@/lib/parts/part';
-import { scaleDoubt } from '@/lib/slab/calibration';
-import { layoutOf, placementOf, slabName, troublesOf, type LaidPart } from '@/lib/slab/layout';
+import { byStone, type Part } from '@/lib/parts/part';
+import { sameStone, writeStone } from '@/lib/parts/stone';
+import { scaleDoubt, swappedSize } from '@/lib/slab/calibration';
+import { layoutOf, placementOf, slabName, slabStone, troublesOf, type LaidPart } from '@/lib/slab/layout';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 import { ANY_DISTANCE } from '@/lib/units/length';
 
 import { LayoutCanvas } from './layout-canvas';
+import { usePlacing, type Place } from './use-placing';
+
+type PositionProps = { part: LaidPart; onPlace: Place; onClose: () => void };
 
 /** A part's place by numbers: from the slab's left and lower edges to its nearest point, and its angle. */
-function PositionSheet({ part, onClose }: { part: LaidPart; onClose: () => void }): ReactNode {
-  const dispatch = useAppDispatch();
+function PositionSheet({ part, onPlace, onClose }: PositionProps): ReactNode {
   const { projectId, id } = part.piece;
   const { pad, state, send } = useKeypad<Typed>(
     `${projectId}:${id}:${part.key}`,
@@ -49,7 +52,7 @@ function PositionSheet({ part, onClose }: { part: LaidPart; onClose: () => void 
       if (!now) return undefined;
       const { placement, box } = now;
       const place = (patch: Partial<Placement>): Step<Typed> =>
-        saving(() => dispatch(placePart(part, { ...placement, ...patch })));
+        saving(() => onPlace(now, { ...placement, ...patch }));
       const offset = (label: string, key: 'slabX' | 'slabY', nowMm: number): NumberField<Typed> =>
         lengthField(label, nowMm, (mm) => place({ [key]: placement[key] + mm - nowMm }), ANY_DISTANCE);
       const enter = entering(readHeading, (rotationDeg) => place({ rotationDeg }));
@@ -79,20 +82,20 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
   const { confirm, report } = useQuestions();
   const [selected, setSelected] = useState<string>();
   const [positioning, setPositioning] = useState(false);
+  const placing = usePlacing();
   const parts = partsOf(project);
   const layout = layoutOf(parts, slab);
   const chosen = layout.find(({ number }) => number === selected);
-  const [name, troubles, doubt] = [slabName(project, slab), troublesOf(layout), scaleDoubt(slab)];
+  const [name, troubles, doubt] = [slabName(slab), troublesOf(layout), scaleDoubt(slab)];
+  const [swapped, stone, stones] = [swappedSize(slab), slabStone(slab, layout), byStone(layout)];
+  const newStone = stone && stones.length === 1 && !sameStone(stones[0].stone, stone) && stones[0].stone;
 
-  const place = (part: Part, placement: Placement): void => void report(dispatch(placePart(part, placement)));
+  const place = (part: Part, placement?: Placement): void => void report(placing.place(part, placement));
   const pick = async (part: Part): Promise<void> => {
     const lyingOn = project.slabPhotos.find(({ id }) => id === placementOf(part)?.slabPhotoId);
     if (lyingOn?.id !== slab.id) {
       const question = `Move ${part.number} to ${name}?`;
-      if (
-        lyingOn &&
-        !(await confirm(question, `It leaves its place on ${slabName(project, lyingOn)}.`, 'Move'))
-      )
+      if (lyingOn && !(await confirm(question, `It leaves its place on ${slabName(lyingOn)}.`, 'Move')))
         return;
       place(part, {
         slabPhotoId: slab.id,
@@ -105,7 +108,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
   };
   const lift = async (part: Part): Promise<void> => {
     if (await confirm(`Take ${part.number} off the slab?`, 'The piece itself stays.', 'Take off'))
-      report(dispatch(liftPart(part)));
+      place(part);
   };
   const share = async (extension: 'dxf' | 'png'): Promise<void> => {
     const blocked = blockage(project);
@@ -119,7 +122,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
       await dispatch(
         extension === 'dxf'
           ? shareText(slabDxf(project, slab), file)
-          : shareScene(slabScene(project, slab, 'client'), file),
+          : shareScene(slabScene(project, slab, { audience: 'client', date: new Date() }), file),
       ),
     );
   };
@@ -134,7 +137,17 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
         title={name}
         caption={`${sizeText(slab.widthMm, slab.heightMm)} mm`}
         body="full"
-        actions={<IconButton icon="crop" label="Calibrate again" onPress={onCalibrate} />}
+        actions={
+          <>
+            <IconButton icon="crop" label="Calibrate again" onPress={onCalibrate} />
+            <IconButton
+              icon="corner-up-left"
+              label="Undo"
+              disabled={!placing.canUndo}
+              onPress={() => report(placing.undo())}
+            />
+          </>
+        }
         bar={
           <>
             <Button
@@ -153,7 +166,20 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
           </>
         }
       >
-        {doubt && <Banner text={doubt} />}
+        {doubt && (
+          <Banner
+            text={doubt}
+            action={
+              swapped && { label: 'Swap them', onPress: () => report(dispatch(calibrateSlab(slab, swapped))) }
+            }
+          />
+        )}
+        {stone && newStone && (
+          <Banner
+            text={`${name} was laid as ${writeStone(stone)}, and its parts are now ${writeStone(newStone)}.`}
+            action={{ label: 'Same slab', onPress: () => report(dispatch(setSlabStone(slab, newStone))) }}
+          />
+        )}
         <LayoutCanvas slab={slab} parts={parts} selected={selected} onSelect={setSelected} onPlace={place} />
         <View style={styles.panel}>
           <View style={styles.content}>
@@ -199,7 +225,9 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
           </View>
         </View>
       </Page>
-      {positioning && chosen && <PositionSheet part={chosen} onClose={() => setPositioning(false)} />}
+      {positioning && chosen && (
+        <PositionSheet part={chosen} onPlace={placing.place} onClose={() => setPositioning(false)} />
+      )}
     </>
   );
 }

@@ -48,8 +48,7 @@ export function SlabStep({ project }: StepProps): ReactNode {
   };
   const remove = async (slab: SlabPhoto): Promise<void> => {
     const message = 'Its photo and the positions on it are deleted. The pieces stay.';
-    if (await confirm(`Delete ${slabName(project, slab)}?`, message))
-      report(await dispatch(deleteSlab(slab)));
+    if (await confirm(`Delete ${slabName(slab)}?`, message)) report(await dispatch(deleteSlab(slab)));
   };
   return (
     <WizardPage project={project} step="slab">
@@ -61,7 +60,7 @@ export function SlabStep({ project }: StepProps): ReactNode {
           {project.slabPhotos.map((slab) => (
             <Entry
               key={slab.id}
-              title={slabName(project, slab)}
+              title={slabName(slab)}
               detail={<SlabDetail project={project} slab={slab} />}
               lead={<StoredImage path={slab.photoUri} label="Slab photo" style={styles.photo} />}
               onPress={() => open(slab)}
@@ -69,7 +68,7 @@ export function SlabStep({ project }: StepProps): ReactNode {
                 <IconButton
                   icon="trash-2"
                   tone="fault"
-                  label={`Delete ${slabName(project, slab)}`}
+                  label={`Delete ${slabName(slab)}`}
                   onPress={() => void remove(slab)}
                 />
               }

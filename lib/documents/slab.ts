@@ -6,20 +6,25 @@ import { boxOnScreen } from '@/lib/figure/core/screen-spans';
 import { slabFigure } from '@/lib/figure/slab';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { rectangleOf } from '@/lib/geometry/loop';
-import type { Recipient } from '@/lib/model/delivery';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
 import { partsOf } from '@/lib/parts/cut-list';
+import { writeStone } from '@/lib/parts/stone';
 import { photoExtent } from '@/lib/slab/calibration';
-import { layoutOf, placementOf, slabName, troublesOf } from '@/lib/slab/layout';
+import { layoutOf, placementOf, slabName, slabStone, troublesOf } from '@/lib/slab/layout';
 
+import { writeDay } from './dates';
 import { partLayers, requireSound } from './dxf';
 import { writeDxf } from './dxf-writer';
+import type { Edition } from './edition';
+import { revisionText } from './sheets/title-cells';
 
 const SLAB_LAYER = { name: 'SLAB', colour: 8 };
 const WIDTH = 1024;
 const MARGIN = 20;
 const FOOT = 58;
+const REVISION_WIDTH = 180;
+const MOST_NAMED = 6;
 const TITLE: TextStyle = { size: 18, tone: 'text', face: 'serif' };
 const DETAIL: TextStyle = { size: 12, tone: 'textSoft' };
 
@@ -29,14 +34,21 @@ export function laidOutSlabs(project: Project): CalibratedSlab[] {
   return project.slabPhotos.filter(isCalibrated).filter(({ id }) => used.has(id));
 }
 
-/** A line for each slab on which a part overlaps another or leaves the slab. */
-export const layoutTroubles = (project: Project): string =>
-  laidOutSlabs(project)
-    .flatMap((slab) => {
-      const troubles = troublesOf(layoutOf(partsOf(project), slab));
-      return troubles ? `${slabName(project, slab)}: ${troubles}` : [];
-    })
-    .join('\n');
+/** A line for each slab with a part that cannot be cut there and, once any slab is in use, one for the parts on none. */
+export function layoutTroubles(project: Project): string {
+  const [parts, slabs] = [partsOf(project), laidOutSlabs(project)];
+  const clashes = slabs.map((slab) => {
+    const troubles = troublesOf(layoutOf(parts, slab));
+    return troubles && `${slabName(slab)}: ${troubles}`;
+  });
+  const unplaced = slabs.length > 0 ? parts.filter((part) => !placementOf(part)) : [];
+  const named = unplaced
+    .slice(0, MOST_NAMED)
+    .map(({ number, name }) => `${number} ${name}`)
+    .join(', ');
+  const more = unplaced.length > MOST_NAMED && `${unplaced.length - MOST_NAMED} more`;
+  return joined('\n', ...clashes, named && `Not on a slab: ${joined(' and ', named, more)}.`);
+}
 
 /** The slab's lower left corner is the origin. Throws if a piece is at fault. */
 export function slabDxf(project: Project, slab: CalibratedSlab): string {
@@ -46,16 +58,17 @@ export function slabDxf(project: Project, slab: CalibratedSlab): string {
 }
 
 /** The parts on the slab's photo, over a line that names them or tells production what is wrong. */
-export function slabScene(project: Project, slab: CalibratedSlab, audience: Recipient): Scene {
+export function slabScene(project: Project, slab: CalibratedSlab, edition: Edition): Scene {
   const layout = layoutOf(partsOf(project), slab);
   const shown = boxOf([...rectangleOf(slab.widthMm, slab.heightMm), ...layout.flatMap(({ edges }) => edges)]);
   const height = Math.round(
     Math.min(WIDTH - FOOT, ((WIDTH - 2 * MARGIN) * heightOf(shown)) / widthOf(shown) + 2 * MARGIN),
   );
   const view = fitViewport(shown, { width: WIDTH, height }, MARGIN);
-  const troubles = audience === 'production' && troublesOf(layout);
+  const stone = slabStone(slab, layout);
+  const troubles = edition.audience === 'production' && troublesOf(layout);
   const write = (text: string, style: TextStyle, down: number): Mark =>
-    textLine(text, style, MARGIN, height + down, WIDTH - 2 * MARGIN);
+    textLine(text, style, MARGIN, height + down, WIDTH - 2 * MARGIN - REVISION_WIDTH);
   const names = layout.map(({ number, name }) => `${number} ${name}`);
   return {
     frame: { width: WIDTH, height: height + FOOT },
@@ -66,14 +79,19 @@ export function slabScene(project: Project, slab: CalibratedSlab, audience: Reci
       write(
         joined(
           ' · ',
-          slabName(project, slab),
-          `${sizeText(slab.widthMm, slab.heightMm)} mm`,
-          project.material,
+          slabName(slab),
+          sizeText(slab.widthMm, slab.heightMm),
+          stone && writeStone(stone),
           project.title,
         ),
         TITLE,
         20,
       ),
+      { ...textLine(revisionText(edition), TITLE, WIDTH - MARGIN, height + 20), anchor: 'end' },
+      {
+        ...textLine(`${writeDay(edition.date)} · Face up`, DETAIL, WIDTH - MARGIN, height + 42),
+        anchor: 'end',
+      },
       troubles ? write(troubles, { ...DETAIL, tone: 'fault' }, 42) : write(names.join(' · '), DETAIL, 42),
     ],
   };

@@ -50,13 +50,8 @@ export function slabFigure(
   const shown = layout.map((part) => {
     const edges = part.edges.map((edge) => spanOnScreen(view, edge));
     const openings = part.cutouts.map(({ loop }) => loop.map((span) => spanOnScreen(view, span)));
-    // A hatched band would seem to use up more of the slab.
-    drawEdges(
-      pen,
-      edges.map((edge) => (edge.finish === 'backsplash' ? { ...edge, finish: 'plain' } : edge)),
-    );
+    drawEdges(pen, [...edges, ...openings.flat()]);
     for (const loop of openings) pen.add('offcut', loopPath(loop));
-    for (const span of openings.flat()) pen.stroke('plain', span);
     for (const edge of [...edges, ...openings.flat()]) labeller.addOutline(edge);
     for (const edge of edges) {
       pen.stroke(part.number === selected ? 'wideHalo' : 'halo', edge);

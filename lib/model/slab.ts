@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idField, pointField } from './fields';
+import { ownStoneSchema } from './work';
 
 const calibrationSchema = z.object({
   widthMm: z.number(),
@@ -15,6 +16,10 @@ const calibrationSchema = z.object({
 export const slabPhotoSchema = calibrationSchema.partial().extend({
   id: idField,
   projectId: idField,
+  /** Stays when an earlier slab is deleted. */
+  number: z.int(),
+  /** That of the first part laid on it. */
+  stone: ownStoneSchema.required({ thicknessMm: true }).optional(),
   photoUri: z.string(),
   widthPx: z.number(),
   heightPx: z.number(),

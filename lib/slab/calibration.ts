@@ -4,7 +4,7 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { CalibratedSlab, Calibration } from '@/lib/model/slab';
 import { checkLength } from '@/lib/units/length';
 
-export type Survey = Omit<Calibration, 'pxPerMm'>;
+export type CalibrationInput = Omit<Calibration, 'pxPerMm'>;
 
 const LEAST_APART_PX = 50;
 const MOST_SCALE_DIFFERENCE = 0.03;
@@ -17,28 +17,46 @@ export function checkCorners(corner1: Point, corner2: Point): Outcome<undefined>
 }
 
 /** Pixels to the millimetre along each axis, such that the slab's corners land on the taps. */
-function scalesOf({ corner1, corner2, widthMm, heightMm }: Survey): Point {
+function scalesOf({ corner1, corner2, widthMm, heightMm }: CalibrationInput): Point {
   const box = boxOfPoints([corner1, corner2]);
   return { x: widthOf(box) / widthMm, y: heightOf(box) / heightMm };
 }
 
-export const calibrationOf = (survey: Survey): Outcome<Calibration> =>
-  andThen(checkCorners(survey.corner1, survey.corner2), () =>
-    andThen(checkLength(survey.widthMm), () =>
-      andThen(checkLength(survey.heightMm), () => {
-        const { x, y } = scalesOf(survey);
-        return accept({ ...survey, pxPerMm: (x + y) / 2 });
+export const calibrationOf = (input: CalibrationInput): Outcome<Calibration> =>
+  andThen(checkCorners(input.corner1, input.corner2), () =>
+    andThen(checkLength(input.widthMm), () =>
+      andThen(checkLength(input.heightMm), () => {
+        const { x, y } = scalesOf(input);
+        return accept({ ...input, pxPerMm: (x + y) / 2 });
       }),
     ),
   );
 
+function stretchOf(input: CalibrationInput): number {
+  const { x, y } = scalesOf(input);
+  return Math.max(x / y, y / x) - 1;
+}
+
+/** With width and height the other way round, if that fits the photo far better, as for a slab that stands upright. */
+export function swappedSize({
+  corner1,
+  corner2,
+  widthMm,
+  heightMm,
+}: CalibrationInput): CalibrationInput | undefined {
+  const swapped = { corner1, corner2, widthMm: heightMm, heightMm: widthMm };
+  return stretchOf(swapped) < stretchOf({ ...swapped, widthMm, heightMm }) / 2 ? swapped : undefined;
+}
+
 /** Unequal scales mean a photo taken at an angle, or a mistyped size. */
-export function scaleDoubt(survey: Survey): string | undefined {
-  const { x, y } = scalesOf(survey);
-  const difference = Math.max(x / y, y / x) - 1;
+export function scaleDoubt(input: CalibrationInput): string | undefined {
+  const difference = stretchOf(input);
   if (difference <= MOST_SCALE_DIFFERENCE + 1e-9) return undefined;
   const percent = Math.round(difference * 1000) / 10;
-  return `The scales across and down differ by ${percent}%. Check the corners and the size, or take the photo square on.`;
+  const advice = swappedSize(input)
+    ? 'Are the width and height the wrong way round?'
+    : 'Check the corners and the size, or take the photo square on.';
+  return `The scales across and down differ by ${percent}%. ${advice}`;
 }
 
 /** Where the whole photo lies, in millimetres from the slab's lower left corner with y up. */

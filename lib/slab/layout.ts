@@ -4,9 +4,10 @@ import { distanceTo, encloses, narrowest } from '@/lib/geometry/contact';
 import { best } from '@/lib/geometry/loop';
 import { minus, plus, rotate, toRadians, type Point } from '@/lib/geometry/point';
 import type { Placement } from '@/lib/model/piece';
-import type { Project } from '@/lib/model/project';
 import type { CalibratedSlab, SlabPhoto } from '@/lib/model/slab';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 import { movePart, type Part } from '@/lib/parts/part';
+import { sameStone, writeStone, type Stone } from '@/lib/parts/stone';
 
 /** A part where it lies, in millimetres from the slab's lower left corner. */
 export type LaidPart = Part & { placement: Placement; trouble?: string };
@@ -16,8 +17,24 @@ export const pivotOf = ({ slabX, slabY }: Placement): Point => ({ x: slabX, y: s
 
 export const placementOf = ({ piece, key }: Part): Placement | undefined => piece.placements[key];
 
-export const slabName = ({ slabPhotos }: Project, { id }: SlabPhoto): string =>
-  `Slab ${slabPhotos.findIndex((slab) => slab.id === id) + 1}`;
+export const slabName = ({ number }: SlabPhoto): string => `Slab ${number}`;
+
+/** A slab that was laid before the job named a material takes that of a part on it. */
+export function slabStone({ stone }: SlabPhoto, laid: readonly Part[]): Stone | undefined {
+  if (stone?.material) return stone;
+  return laid.find((part) => part.stone.thicknessMm === stone?.thicknessMm)?.stone ?? stone;
+}
+
+/** The parts that a change to a piece has left without the place that they had, or that they were cut from. */
+export function displacedParts(before: CutPiece, after: CutPiece): Part[] {
+  const [was, now] = [before, after].map(
+    ({ parts }) => new Map(parts.map((part) => [part.key, placementOf(part)])),
+  );
+  const lostPlace = before.parts.some(
+    ({ key }) => was.get(key) && !now.get(key) && after.piece.placements[key],
+  );
+  return lostPlace ? after.parts.filter(({ key }) => !now.get(key) && (was.get(key) || !was.has(key))) : [];
+}
 
 function lay(part: Part, placement: Placement): LaidPart {
   const [middle, turn] = [middleOf(part.box), toRadians(placement.rotationDeg)];
@@ -47,7 +64,10 @@ export function layoutOf(
     const placement = moving?.number === part.number ? moving.placement : placementOf(part);
     return placement?.slabPhotoId === slab.id ? [lay(part, placement)] : [];
   });
+  const stone = slabStone(slab, laid);
   return laid.map((part) => {
+    if (stone && !sameStone(part.stone, stone))
+      return { ...part, trouble: `${part.number} is ${writeStone(part.stone)}, not ${writeStone(stone)}.` };
     if (leaves(part, slab)) return { ...part, trouble: `${part.number} leaves the slab.` };
     const other = laid.find((each) => each !== part && overlap(part, each));
     return other ? { ...part, trouble: `${part.number} overlaps ${other.number}.` } : part;

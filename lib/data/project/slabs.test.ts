@@ -2,7 +2,7 @@ import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
 import { boxOf } from '@/lib/geometry/box';
 import type { CalibratedSlab } from '@/lib/model/slab';
 import { partsOf } from '@/lib/parts/cut-list';
-import { photoExtent, scaleDoubt, type Survey } from '@/lib/slab/calibration';
+import { photoExtent, scaleDoubt, type CalibrationInput } from '@/lib/slab/calibration';
 import { layoutOf, partAt, troublesOf } from '@/lib/slab/layout';
 import { fakeStorageDevices } from '@/testing/fake-storage';
 import { must, readJob } from '@/testing/jobs';
@@ -15,7 +15,7 @@ import { saveClient } from '../library/clients';
 import { createProject } from './projects';
 import { addSlab, calibrateSlab, deleteSlab, liftPart, placePart } from './slabs';
 
-const SURVEY: Survey = {
+const CALIBRATION: CalibrationInput = {
   corner1: { x: 1700, y: 100 },
   corner2: { x: 100, y: 1300 },
   widthMm: 3200,
@@ -23,13 +23,13 @@ const SURVEY: Survey = {
 };
 
 /** An L of 3000 × 2000 with two back splashes, and a slab to lay them on. */
-async function yard() {
+async function projectWithSlab() {
   const devices = fakeStorageDevices();
   const { dispatch, getState } = await startTestStore(devices);
   const { id } = must(dispatch(createProject(must(dispatch(saveClient({ name: 'Rossi' }))).id)));
   must(replayPieces(dispatch, id, readJob('core-l-with-splash').pieces));
   const photo = must(await dispatch(addSlab(id, 'library')))!;
-  must(dispatch(calibrateSlab(photo, SURVEY)));
+  must(dispatch(calibrateSlab(photo, CALIBRATION)));
   const project = () => getState().projects[id];
   const slab = project().slabPhotos[0] as CalibratedSlab;
   const part = (number: string) => partsOf(project()).find((each) => each.number === number)!;
@@ -49,8 +49,8 @@ async function yard() {
 test.each([[{ x: 1730, y: 130 }], [{ x: 1651, y: 1300 }], [{ x: 100, y: 149 }]])(
   'a second corner at %j is too near the first, and the old calibration stays',
   async (corner2) => {
-    const { dispatch, project, slab } = await yard();
-    expect(dispatch(calibrateSlab(slab, { ...SURVEY, corner2 }))).toEqual({
+    const { dispatch, project, slab } = await projectWithSlab();
+    expect(dispatch(calibrateSlab(slab, { ...CALIBRATION, corner2 }))).toEqual({
       ok: false,
       reason: expect.stringContaining('50 px'),
     });
@@ -59,16 +59,16 @@ test.each([[{ x: 1730, y: 130 }], [{ x: 1651, y: 1300 }], [{ x: 100, y: 149 }]])
 );
 
 test('each axis has its own scale, and a difference over 3% is mentioned', async () => {
-  const { slab } = await yard();
+  const { slab } = await projectWithSlab();
   expect(slab.pxPerMm).toBe(0.5);
   const stretched = { ...slab, widthPx: 2000, heightPx: 1500, heightMm: 1200 };
   expect(photoExtent(stretched)).toEqual({ minX: -200, maxX: 3800, minY: -200, maxY: 1300 });
-  expect(scaleDoubt({ ...SURVEY, heightMm: 2472 })).toBeUndefined();
-  expect(scaleDoubt({ ...SURVEY, heightMm: 2480 })).toContain('3.3%');
+  expect(scaleDoubt({ ...CALIBRATION, heightMm: 2472 })).toBeUndefined();
+  expect(scaleDoubt({ ...CALIBRATION, heightMm: 2480 })).toContain('3.3%');
 });
 
 test('a part that leaves the slab or lies on another is marked, but not one in the crook of an L', async () => {
-  const { place, layout, project, slab } = await yard();
+  const { place, layout, project, slab } = await projectWithSlab();
   place('P01', 1500, 1000);
   place('S02', 2000, 1000);
   expect(troublesOf(layout())).toBe('');
@@ -78,13 +78,13 @@ test('a part that leaves the slab or lies on another is marked, but not one in t
   expect(troublesOf(layout())).toBe('P01 overlaps S02. S02 overlaps P01.');
   place('S02', 2000, 1700, 90);
   expect(troublesOf(layout())).toBe('S02 leaves the slab.');
-  expect(textsOf(slabScene(project(), slab, 'production').marks)).toEqual(
+  expect(textsOf(slabScene(project(), slab, { audience: 'production', date: new Date() }).marks)).toEqual(
     expect.arrayContaining(['P01', 'S02', 'S02 leaves the slab.']),
   );
 });
 
 test('the layout DXF has the slab and what lies on it, in the same hand and at the same angle', async () => {
-  const { place, project, slab } = await yard();
+  const { place, project, slab } = await projectWithSlab();
   place('P01', 1100, 1500, -270);
   const layers = readDxf(slabDxf(project(), slab));
   const [outline, part] = Object.values(layers);
@@ -97,7 +97,7 @@ test('the layout DXF has the slab and what lies on it, in the same hand and at t
 });
 
 test('placing is no drawing change, and deleting a slab takes its file and its places', async () => {
-  const { devices, dispatch, place, project, slab, part } = await yard();
+  const { devices, dispatch, place, project, slab, part } = await projectWithSlab();
   const { drawingRevision } = project();
   expect(laidOutSlabs(project())).toEqual([]);
   place('P01', 1500, 1000);

@@ -117,7 +117,10 @@ export const MAKERS: Record<Item, (packing: Packing) => Promise<void>> = {
   async 'slab-png'(packing) {
     for (const slab of laidOutSlabs(packing.project)) {
       const number = packing.project.slabPhotos.findIndex(({ id }) => id === slab.id) + 1;
-      const png = await scenePng(packing.devices, slabScene(packing.project, slab, packing.audience));
+      const png = await scenePng(
+        packing.devices,
+        slabScene(packing.project, slab, { audience: packing.audience, date: packing.devices.now() }),
+      );
       await packing.put(packageName(packing, 'png', `Slab ${number}`), png);
     }
   },

@@ -1,11 +1,14 @@
 import { format } from 'date-fns';
+import equal from 'fast-deep-equal';
 
 import { fileName } from '@/lib/documents/file-names';
 import { sketchScene } from '@/lib/figure/sketch';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
+import type { Project } from '@/lib/model/project';
 import type { Sketch } from '@/lib/model/sketch';
 
+import { changeProject } from '../project/change-project';
 import { addPiece } from '../project/pieces';
 import type { PhotoSource } from '../storage/devices';
 import { importPhoto } from '../storage/files';
@@ -65,7 +68,10 @@ export const sendSketch = (sketchId: string): Thunk<Promise<Outcome<unknown>> | 
     shareScene(sketchScene(sketch), fileName(['Sketch', format(sketch.createdAt, 'yyyy-MM-dd-HHmm')], 'png')),
   );
 
-/** Adds a freeform piece to the project and files the sketch there. Given a client alone, it starts a project. */
+/**
+ * The sketch's piece in the project, which is added if it is not there. The sketch is filed with it. Given a client
+ * alone, it starts a project.
+ */
 export const drawToScale =
   (sketchId: string, { projectId, clientId }: Filing): Thunk<Promise<Outcome<Piece>>> =>
   async (dispatch) => {
@@ -74,9 +80,22 @@ export const drawToScale =
       : clientId
         ? dispatch(createProject(clientId))
         : refuse('Choose a project first.');
-    return andThen(project, ({ id, clientId: owner }) =>
-      andThen(dispatch(fileSketch(sketchId, { projectId: id, clientId: owner })), () =>
-        dispatch(addPiece(id, 'freeform')),
-      ),
+    return andThen(project, ({ id, clientId: owner, pieces }) =>
+      andThen(dispatch(fileSketch(sketchId, { projectId: id, clientId: owner })), (sketch) => {
+        const earlier = pieces.find((piece) => piece.id === sketch.pieceId);
+        if (earlier) return accept(earlier);
+        return andThen(dispatch(addPiece(id, 'freeform')), (piece) =>
+          andThen(dispatch(saveSketch({ ...sketch, pieceId: piece.id })), () => accept(piece)),
+        );
+      }),
     );
   };
+
+/** Removes an empty piece that is still as it was opened, since it would block the job's export. */
+export const dropUntouched = (opened: Piece): Thunk<Outcome<Project>> =>
+  changeProject(opened.projectId, (project) => {
+    const pieces = project.pieces.filter(
+      (piece) => piece.segments.length > 0 || piece.note || !equal(piece, opened),
+    );
+    return accept(pieces.length < project.pieces.length ? { ...project, pieces } : project);
+  });
