@@ -19,15 +19,19 @@ export function SlabWatch(): null {
     const lastSound = new Map<string, Piece>();
     const compare = (before: Project, after: Project): void => {
       for (const cut of cutList(after)) {
-        const { id, name } = cut.piece;
+        const { id, name, placements, mirrored } = cut.piece;
         const was = lastSound.get(id) ?? before.pieces.find((piece) => piece.id === id);
-        if (!was || was === cut.piece) continue;
+        if (!was || was === cut.piece || Object.keys(placements).length === 0) continue;
         lastSound.set(id, was);
         if (cut.faults.length > 0) continue;
         lastSound.delete(id);
         const parts = displacedParts(cutPiece(was, before), cut);
         if (parts.length === 0) continue;
-        const message = `${name} is now cut into other parts. Lay ${numbersOf(parts)} again on the Slab step.`;
+        const cause =
+          mirrored === was.mirrored
+            ? 'is now cut into other parts'
+            : 'is mirrored, and a part cannot lie face down';
+        const message = `${name} ${cause}. Lay ${numbersOf(parts)} again on the Slab step.`;
         void ask({ title: 'Taken off the slab', message, answers: [{ label: 'OK', value: true }] });
       }
     };

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check';
 
-import { boxesMeet, middleOf } from '@/lib/geometry/box';
+import { boxesMeet, heightOf, middleOf, widthOf } from '@/lib/geometry/box';
+import { distanceTo } from '@/lib/geometry/contact';
+import { advance, toRadians, unitAt } from '@/lib/geometry/point';
+import { line } from '@/lib/geometry/span';
 import { sketchOf, straight } from '@/testing/sketches';
 
-import { photoBounds, pixelAt } from './photo';
+import { HORIZONTAL } from './labels/label-candidates';
+import { passageThrough, rectAt } from './labels/rotated-rect';
+import { photoBounds, pixelAt, pixelOnScreen } from './photo';
 import { sketchFigure, sketchScene, strokeAt } from './sketch';
 import { fitViewport } from './core/viewport';
 
@@ -54,4 +59,29 @@ test('the labels of two crossing lines keep off the crossing', () => {
   const [across, down] = sketchFigure(sketch, view).labels.map(middleOf);
   expect(across).toEqual({ x: 196, y: 192 });
   expect(down).toEqual({ x: expect.closeTo(256), y: expect.closeTo(139.5) });
+});
+
+test('wherever and however flatly two lines cross, each label is off the other line and nearer its own', () => {
+  const arm = fc.integer({ min: 60, max: 700 });
+  const degrees = fc.tuple(fc.nat(179), fc.integer({ min: 4, max: 176 }));
+  fc.assert(
+    fc.property(degrees, fc.tuple(arm, arm, arm, arm), ([heading, between], arms) => {
+      const strokes = [heading, heading + between].map((angle, index) => ({
+        points: [-arms[2 * index], arms[2 * index + 1]].map((px) =>
+          advance({ x: 1024, y: 768 }, unitAt(toRadians(angle)), px),
+        ),
+        label: '1200',
+      }));
+      const lines = strokes.map(({ points }) =>
+        line(pixelOnScreen(view, points[0]), pixelOnScreen(view, points[1])),
+      );
+      sketchFigure(sketchOf(strokes), view).labels.forEach((box, index) => {
+        const [own, other, at] = [lines[index], lines[1 - index], middleOf(box)];
+        const rect = rectAt(at, HORIZONTAL, { width: widthOf(box), height: heightOf(box) });
+        expect(passageThrough(rect, other, 2)).toBeUndefined();
+        expect(distanceTo(own, at)).toBeLessThan(distanceTo(other, at));
+      });
+    }),
+    { numRuns: 500 },
+  );
 });

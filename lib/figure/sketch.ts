@@ -59,10 +59,11 @@ const labelCandidates = ({ spans }: Polyline, others: Polyline[]): Candidates =>
       holds(grown(bounds, 1), at),
     );
     const near = (at: Point): Span[] =>
-      others.flatMap((other) => (holds(grown(other.box, size.width), at) ? other.spans : []));
+      others.flatMap((other) => (holds(grown(other.box, 2 * size.width), at) ? other.spans : []));
     const isClear = ({ at }: Candidate): boolean => {
       const rect = rectAt(at, HORIZONTAL, size);
-      return !near(at).some((span) => passageThrough(rect, span, CLEARANCE));
+      const own = distanceFrom(spans, at);
+      return !near(at).some((span) => passageThrough(rect, span, CLEARANCE) || distanceTo(span, at) <= own);
     };
     // A label would hide the whole of a short line.
     for (const { at } of length < 1.5 * size.width ? [] : points)
@@ -71,7 +72,7 @@ const labelCandidates = ({ spans }: Polyline, others: Polyline[]): Candidates =>
     const onLeaders = points
       .map((point) => ({ ...point, apart: Math.min(size.height, distanceFrom(near(point.at), point.at)) }))
       .sort((a, b) => b.apart - a.apart)
-      .slice(0, 2)
+      .slice(0, 4)
       .flatMap(({ at, sideways }) => [
         ...aroundPoint(at, sideways, { gaps: LEADERS, leaderFrom: 0 })(size, bounds),
       ]);
@@ -93,9 +94,10 @@ export function sketchFigure(
       lines[index],
       lines.filter((other) => other !== lines[index]),
     );
-    return labeller.write([{ ...LABEL_STYLE, text: label }], candidates, {
-      tag: index === selected ? 'tag' : 'lightTag',
-    });
+    const [text, tag] = [[{ ...LABEL_STYLE, text: label }], index === selected ? 'tag' : 'lightTag'] as const;
+    return (
+      labeller.write(text, candidates, { tag }) ?? labeller.write(text, candidates, { tag, overlap: 'any' })
+    );
   });
   const marks = strokes.flatMap((stroke, index) => strokeMarks(stroke, view, index === selected));
   return { marks: [...marks, ...labeller.result().marks], labels };

@@ -129,7 +129,10 @@ const placementSchema = z.object({
   slabPhotoId: idField,
   slabX: z.number(),
   slabY: z.number(),
+  /** As if the piece had never been turned in the editor. */
   rotationDeg: z.number(),
+  /** Whether the piece was mirrored when the part was laid. */
+  mirrored: z.boolean().optional(),
 });
 
 /** What is said of a piece besides its drawing. Undo leaves it alone, and a change to it is no drawing change. */
@@ -151,6 +154,9 @@ export const pieceSchema = descriptionSchema.extend({
   closed: z.boolean(),
   /** A regular polygon, edited by its number of sides and one length. */
   regular: z.boolean().optional(),
+  /** What Mirror and Turn have done to the drawn outline, so that places on a slab can follow. Turns are clockwise. */
+  mirrored: z.boolean().optional(),
+  quarterTurns: z.int().optional(),
   segments: z.array(segmentSchema),
   diagonals: z.array(diagonalSchema),
   /** The gap that freed corners were closing when the user confirmed them: along the first side, and into the stone. */

@@ -15,7 +15,23 @@ export type LaidPart = Part & { placement: Placement; trouble?: string };
 /** A placement turns a part about the middle of its box, anticlockwise, and puts that middle here. */
 export const pivotOf = ({ slabX, slabY }: Placement): Point => ({ x: slabX, y: slabY });
 
-export const placementOf = ({ piece, key }: Part): Placement | undefined => piece.placements[key];
+/** A splash or an apron lies the right way up however its piece is turned. */
+const turnedDeg = ({ piece, role }: Part): number => (role === 'top' ? 90 * (piece.quarterTurns ?? 0) : 0);
+const withinTurn = (degrees: number): number => ((degrees % 360) + 360) % 360;
+
+/** A part keeps its place when its piece is turned. Mirrored, it is another shape face up, and has none. */
+export function placementOf(part: Part): Placement | undefined {
+  const stored = part.piece.placements[part.key];
+  if (!stored || !stored.mirrored !== !part.piece.mirrored) return undefined;
+  return { ...stored, rotationDeg: withinTurn(stored.rotationDeg + turnedDeg(part)) };
+}
+
+/** What to store so that `placementOf` gives this placement. */
+export const storedPlacement = (part: Part, placement: Placement): Placement => ({
+  ...placement,
+  rotationDeg: withinTurn(placement.rotationDeg - turnedDeg(part)),
+  mirrored: part.piece.mirrored,
+});
 
 export const slabName = ({ number }: SlabPhoto): string => `Slab ${number}`;
 
@@ -31,7 +47,7 @@ export function displacedParts(before: CutPiece, after: CutPiece): Part[] {
     ({ parts }) => new Map(parts.map((part) => [part.key, placementOf(part)])),
   );
   const lostPlace = before.parts.some(
-    ({ key }) => was.get(key) && !now.get(key) && after.piece.placements[key],
+    ({ key }) => was.get(key) && !now.get(key) && key in after.piece.placements,
   );
   return lostPlace ? after.parts.filter(({ key }) => !now.get(key) && (was.get(key) || !was.has(key))) : [];
 }

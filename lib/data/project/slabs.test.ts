@@ -1,19 +1,23 @@
-import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
+import { laidOutSlabs, layoutTroubles, slabDxf, slabScene } from '@/lib/documents/slab';
+import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
+import { addSeam } from '@/lib/drawing/edits/seams';
+import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
 import { boxOf } from '@/lib/geometry/box';
 import type { CalibratedSlab } from '@/lib/model/slab';
-import { partsOf } from '@/lib/parts/cut-list';
-import { photoExtent, scaleDoubt, type CalibrationInput } from '@/lib/slab/calibration';
-import { layoutOf, partAt, troublesOf } from '@/lib/slab/layout';
+import { cutList, partsOf } from '@/lib/parts/cut-list';
+import { photoExtent, scaleDoubt, swappedSize, type CalibrationInput } from '@/lib/slab/calibration';
+import { displacedParts, layoutOf, slabName, partAt, troublesOf } from '@/lib/slab/layout';
 import { fakeStorageDevices } from '@/testing/fake-storage';
-import { must, readJob } from '@/testing/jobs';
+import { must, readJob, rectangle } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
 import { textsOf } from '@/testing/read-marks';
 import { replayPieces } from '@/testing/replay-pieces';
 import { startTestStore } from '@/testing/test-store';
 
 import { saveClient } from '../library/clients';
+import { editPiece } from './pieces';
 import { createProject } from './projects';
-import { addSlab, calibrateSlab, deleteSlab, liftPart, placePart } from './slabs';
+import { addSlab, calibrateSlab, deleteSlab, liftPart, placePart, setSlabStone } from './slabs';
 
 const CALIBRATION: CalibrationInput = {
   corner1: { x: 1700, y: 100 },
@@ -42,7 +46,8 @@ async function projectWithSlab() {
     slab,
     part,
     place,
-    layout: () => layoutOf(partsOf(project()), slab),
+    edit: (change, index = 0) => must(dispatch(editPiece(id, project().pieces[index].id, change))),
+    layout: () => layoutOf(partsOf(project()), project().slabPhotos[0] as CalibratedSlab),
   };
 }
 
@@ -104,11 +109,87 @@ test('placing is no drawing change, and deleting a slab takes its file and its p
   place('S01', 1500, 2200);
   must(dispatch(liftPart(part('S01'))));
   expect(Object.keys(project().pieces[0].placements)).toEqual([part('P01').key]);
-  expect(laidOutSlabs(project())).toEqual([slab]);
+  expect(laidOutSlabs(project())).toEqual([{ ...slab, stone: { thicknessMm: 20 } }]);
 
   await expect(devices.files.read(slab.photoUri)).resolves.toBeDefined();
   must(await dispatch(deleteSlab(slab)));
   expect(project()).toMatchObject({ drawingRevision, slabPhotos: [] });
   expect(project().pieces[0].placements).toEqual({});
   await expect(devices.files.read(slab.photoUri)).rejects.toThrow();
+});
+
+test('a slab keeps its number when an earlier one is deleted', async () => {
+  const { dispatch, project, slab } = await projectWithSlab();
+  await dispatch(addSlab(slab.projectId, 'library'));
+  await dispatch(deleteSlab(slab));
+  await dispatch(addSlab(slab.projectId, 'library'));
+  expect(project().slabPhotos.map(slabName)).toEqual(['Slab 2', 'Slab 3']);
+});
+
+test('swapping is offered for an upright slab, and not for a skewed photo or a square slab', () => {
+  const upright = { corner1: { x: 0, y: 0 }, corner2: { x: 600, y: 1190 }, widthMm: 3200, heightMm: 1600 };
+  expect(swappedSize(upright)).toMatchObject({ widthMm: 1600, heightMm: 3200 });
+  expect(swappedSize({ ...CALIBRATION, heightMm: 2600 })).toBeUndefined();
+  expect(swappedSize({ ...upright, widthMm: 1600 })).toBeUndefined();
+});
+
+test('a slab takes the stone of its first part, and a part in another is marked', async () => {
+  const { dispatch, edit, place, part, layout, project, slab } = await projectWithSlab();
+  must(replayPieces(dispatch, slab.projectId, [{ name: 'Sill', outline: rectangle(500, 200) }]));
+  edit(setPieceStone({ material: 'Carrara' }));
+  edit(setPieceStone({ material: 'Nero' }), 1);
+  place('P02', 2500, 1500);
+  place('P01', 1500, 1000);
+  expect(troublesOf(layout())).toBe('P01 is Carrara 20 mm, not Nero 20 mm.');
+  must(dispatch(liftPart(part('P02'))));
+  expect(troublesOf(layout())).toBe('P01 is Carrara 20 mm, not Nero 20 mm.');
+  must(dispatch(setSlabStone(slab, { material: 'CARRARA', thicknessMm: 20 })));
+  expect(troublesOf(layout())).toBe('');
+  must(dispatch(liftPart(part('P01'))));
+  place('P02', 2500, 1500);
+  expect([troublesOf(layout()), project().slabPhotos[0].stone?.material]).toEqual(['', 'Nero']);
+});
+
+test('naming the material after laying marks nothing, but another thickness does', async () => {
+  const { edit, place, layout } = await projectWithSlab();
+  place('P01', 1500, 1000);
+  edit(setPieceStone({ material: 'Carrara' }));
+  expect(troublesOf(layout())).toBe('');
+  edit(setPieceStone({ thicknessMm: 30 }));
+  expect(troublesOf(layout())).toBe('P01 is Carrara 30 mm, not 20 mm.');
+});
+
+test('parts stay where they lie through any turns, and are off the slab only while mirrored', async () => {
+  const { edit, place, layout } = await projectWithSlab();
+  const corners = () =>
+    layout().map(({ edges }) => edges.map(({ from }) => `${from.x.toFixed(2)} ${from.y.toFixed(2)}`).sort());
+  edit(turnPiece);
+  place('P01', 1600, 1100, 93);
+  place('S01', 1600, 2300);
+  const laid = corners();
+  let mirrored = false;
+  for (const step of 'TTMTMTTMMTT') {
+    edit(step === 'T' ? turnPiece : mirrorPiece);
+    if (step === 'M') mirrored = !mirrored;
+    expect(corners()).toEqual(mirrored ? [] : laid);
+  }
+});
+
+test('a seam or a mirror displaces laid parts, which sending then names; fewer copies displace none', async () => {
+  const { edit, place, project } = await projectWithSlab();
+  const displacedBy = (change) => {
+    const [before] = cutList(project());
+    edit(change);
+    return displacedParts(before, cutList(project())[0]).map(({ number }) => number);
+  };
+  expect(layoutTroubles(project())).toBe('');
+  edit(setQuantity(2));
+  for (const number of ['P01', 'P02', 'S01']) place(number, 1500, 1000);
+  expect(displacedBy(setQuantity(1))).toEqual([]);
+  expect(displacedBy(turnPiece)).toEqual([]);
+  expect(
+    displacedBy(addSeam({ sideId: project().pieces[0].segments[0].id, alongMm: 1500, fromEnd: false })),
+  ).toEqual(['P01', 'P02']);
+  expect(layoutTroubles(project())).toMatch(/^Not on a slab: P01 .*, P02 .*, S02 .* splash F\.$/);
+  expect(displacedBy(mirrorPiece)).toEqual(['S01']);
 });

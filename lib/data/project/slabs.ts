@@ -6,7 +6,7 @@ import { cutList } from '@/lib/parts/cut-list';
 import type { Part } from '@/lib/parts/part';
 import type { Stone } from '@/lib/parts/stone';
 import { calibrationOf, type CalibrationInput } from '@/lib/slab/calibration';
-import { placementOf } from '@/lib/slab/layout';
+import { placementOf, storedPlacement } from '@/lib/slab/layout';
 
 import type { PhotoSource } from '../storage/devices';
 import { dropFile, importPhoto } from '../storage/files';
@@ -67,10 +67,9 @@ const withPieceOf = (
 /** A part lies on one slab at most, so this also takes it off any other. An empty slab takes the part's stone. */
 export const placePart = (part: Part, placement: Placement): Thunk<Outcome<Project>> =>
   changeProject(part.piece.projectId, (project) => {
-    const rotationDeg = ((placement.rotationDeg % 360) + 360) % 360;
     const placed = withPieceOf(project, part, (piece) => ({
       ...piece,
-      placements: { ...piece.placements, [part.key]: { ...placement, rotationDeg } },
+      placements: { ...piece.placements, [part.key]: storedPlacement(part, placement) },
     }));
     const inUse = cutList(project)
       .flatMap(({ parts }) => parts)

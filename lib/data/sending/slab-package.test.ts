@@ -9,7 +9,12 @@ import { addSlab, calibrateSlab, placePart } from '../project/slabs';
 import { saveSketch } from '../sketch/sketches';
 import { startSketch } from '../sketch/sketching';
 
-const SURVEY = { corner1: { x: 100, y: 100 }, corner2: { x: 1700, y: 1300 }, widthMm: 3200, heightMm: 2400 };
+const CALIBRATION = {
+  corner1: { x: 100, y: 100 },
+  corner2: { x: 1700, y: 1300 },
+  widthMm: 3200,
+  heightMm: 2400,
+};
 
 /** The worktop lies on the second of two slabs. */
 async function laidOut(slabX: number) {
@@ -17,7 +22,7 @@ async function laidOut(slabX: number) {
   const { dispatch, projectId, project } = job;
   await dispatch(addSlab(projectId, 'library'));
   const slab = must(await dispatch(addSlab(projectId, 'library')))!;
-  must(dispatch(calibrateSlab(slab, SURVEY)));
+  must(dispatch(calibrateSlab(slab, CALIBRATION)));
   must(
     dispatch(placePart(partsOf(project())[0], { slabPhotoId: slab.id, slabX, slabY: 1200, rotationDeg: 0 })),
   );
@@ -31,7 +36,7 @@ test('a slab with parts on it goes as a DXF and a picture, beside a sketch', asy
   must(await send({ items: ['slab-dxf', 'slab-png', 'sketches'] }));
   const [{ files }] = project().deliveries;
   expect([asked, files.map(({ name }) => name.replace('Rossi_Reference-kitchen_', ''))]).toEqual([
-    [],
+    ['sendLayout'],
     ['Slab-2-mm.dxf', 'Slab-2.png', 'Sketch-1.png'],
   ]);
   expect(Object.keys(readDxf(strFromU8(await stored.files.read(files[0].uri))))).toEqual([

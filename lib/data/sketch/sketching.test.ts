@@ -6,9 +6,10 @@ import { startTestStore } from '@/testing/test-store';
 
 import { saveClient } from '../library/clients';
 import { flushSaves, listRows } from '../storage/library';
+import { namePiece } from '../project/pieces';
 import { createProject } from '../project/projects';
 import { openSketch } from './sketches';
-import { changeStrokes, drawToScale, fileSketch, sendSketch, startSketch } from './sketching';
+import { changeStrokes, drawToScale, dropUntouched, fileSketch, sendSketch, startSketch } from './sketching';
 import { addStroke, labelStroke } from './strokes';
 
 function valueOf<T>(outcome: Outcome<T>): NonNullable<T> {
@@ -67,4 +68,19 @@ test('drawing to scale for a client starts a project', async () => {
   expect(valueOf(await dispatch(listRows('projects')))).toMatchObject([
     { id: projectId, clientId: client.id },
   ]);
+});
+
+test('drawing to scale again opens the same piece, which is kept only if it was touched', async () => {
+  const { dispatch, getState, client, id } = await labelledSketch();
+  const first = valueOf(await dispatch(drawToScale(id, { clientId: client.id })));
+  const { projectId } = first;
+  const names = () => getState().projects[projectId]!.pieces.map(({ name }) => name);
+  expect(valueOf(await dispatch(drawToScale(id, { projectId })))).toEqual(first);
+  dispatch(dropUntouched(first));
+  expect(names()).toEqual([]);
+
+  const second = valueOf(await dispatch(drawToScale(id, { projectId })));
+  dispatch(namePiece(projectId, second.id, 'Hearth'));
+  dispatch(dropUntouched(second));
+  expect(names()).toEqual(['Hearth']);
 });

@@ -18,11 +18,16 @@ export const mirrorPiece: PieceEdit = (piece) => {
   const segments = mirrored.segments.map((each) =>
     each.curved ? { ...each, bulge: each.bulge === 'left' ? ('right' as const) : ('left' as const) } : each,
   );
-  return accept({ ...mirrored, segments });
+  const quarterTurns = piece.quarterTurns && 4 - piece.quarterTurns;
+  return accept({ ...mirrored, segments, mirrored: !piece.mirrored || undefined, quarterTurns });
 };
 
 /** A quarter turn clockwise. */
-export const turnPiece: PieceEdit = (piece) => accept(moved(piece, ({ x, y }) => ({ x: y, y: 0 - x })));
+export const turnPiece: PieceEdit = (piece) =>
+  accept({
+    ...moved(piece, ({ x, y }) => ({ x: y, y: 0 - x })),
+    quarterTurns: ((piece.quarterTurns ?? 0) + 1) % 4 || undefined,
+  });
 
 /** The same shape as a new piece, with every side derived and every notch a guess: nobody has measured this one yet. */
 export const copyPiece =
