@@ -19,7 +19,7 @@ import { RectanglesScreen } from './lists/rectangles-screen';
 import { StairScreen } from './lists/stair-screen';
 import { PriceFormScreen } from './prices/price-form-screen';
 import { PricesScreen } from './prices/prices-screen';
-import { NewProjectScreen } from './project/new-project-screen';
+import { MoveProjectScreen, NewProjectScreen } from './project/client-choice-screens';
 import { ProjectScreen } from './project/project-screen';
 import { QuoteScreen } from './quote/quote-screen';
 import { PauseWhenCovered } from './pause-when-covered';
@@ -86,6 +86,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="ClientForm" component={ClientFormScreen} />
         <Stack.Screen name="Folder" component={FolderScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="MoveProject" component={MoveProjectScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={CANVAS} />
         <Stack.Screen name="Stair" component={StairScreen} />

@@ -14,6 +14,7 @@ export type Routes = {
   ClientForm: { clientId?: string };
   Folder: { folder: Project['folder'] };
   NewProject: undefined;
+  MoveProject: { projectId: string };
   Project: { projectId: string; step?: WizardStep };
   /** `validate` opens on the list of what is wrong. */
   Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean };

@@ -1,5 +1,5 @@
 import { saveClient } from '@/lib/data/library/clients';
-import { listRows, openRecord, refreshLibrary } from '@/lib/data/storage/library';
+import { listRows, openRecord, prepareSearch, refreshLibrary } from '@/lib/data/storage/library';
 import { COLLECTIONS, keyOf, type Records } from '@/lib/data/storage/records';
 import { ROW_OF } from '@/lib/data/storage/rows';
 
@@ -35,6 +35,7 @@ async function openAll<C extends keyof Records>({ dispatch }: Phone, collection:
 
 /** Opens every record, and checks that rows, counts, owners, keys and files all agree with them. */
 export async function wholeContents(phone: Phone): Promise<Contents> {
+  await phone.dispatch(prepareSearch());
   const contents = {
     clients: await openAll(phone, 'clients'),
     projects: await openAll(phone, 'projects'),
@@ -62,7 +63,7 @@ export async function wholeContents(phone: Phone): Promise<Contents> {
   const ids = [...clients, ...projects].map(({ id }) => id);
   const owners = [
     ...projects.map(({ clientId }) => clientId),
-    ...sketches.flatMap((s) => [s.clientId, s.projectId]),
+    ...sketches.map(({ projectId, clientId }) => projectId ?? clientId),
   ];
   expect(owners.filter((id) => id && !ids.includes(id))).toEqual([]);
 

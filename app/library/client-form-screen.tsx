@@ -11,6 +11,8 @@ import { useRecord } from '@/components/records/use-record';
 import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/library/clients';
 import type { Client } from '@/lib/model/client';
 
+import { useAddingClient } from './use-adding-client';
+
 const FIELDS: ({ field: keyof ClientFields } & TextBoxProps)[] = [
   { field: 'name', label: 'Name', autoCapitalize: 'words', autoCorrect: false },
   { field: 'company', label: 'Company', autoCapitalize: 'words', autoCorrect: false },
@@ -34,14 +36,15 @@ function ClientForm({ stored, navigation }: Props): ReactNode {
     const read = CLIENT_READERS[field](draft.fields[field]);
     return tried && !read.ok ? read.reason : undefined;
   };
+  const add = useAddingClient((id) => leave(() => navigation.replace('Client', { clientId: id })));
   const save = (): void => {
+    const typed = draft.latest();
+    const sound = FIELDS.every(({ field }) => CLIENT_READERS[field](typed[field]).ok);
     if (isDone()) return;
-    const client = dispatch(saveClient(draft.latest(), clientId));
-    setTried(!client.ok);
-    if (!client.ok) return;
-    leave(() =>
-      clientId ? navigation.goBack() : navigation.replace('Client', { clientId: client.value.id }),
-    );
+    setTried(!sound);
+    if (!sound) return;
+    if (!clientId) void add(typed);
+    else if (dispatch(saveClient(typed, clientId)).ok) leave(navigation.goBack);
   };
 
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
+import { FiledSketches } from '@/app/sketch/sketch-entries';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -85,6 +86,7 @@ export function ClientScreen({ navigation, route }: RouteProps<'Client'>): React
         rows={rows?.filter((row) => row.clientId === clientId)}
         fault={fault}
         header={<ClientDetails client={client} />}
+        footer={<FiledSketches ownerId={clientId} />}
         empty={<EmptyNote text="No projects yet – start one below" />}
         entry={(row) => <ProjectEntry row={row} lead={<ProjectPicture projectId={row.id} />} />}
       />

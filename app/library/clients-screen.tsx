@@ -1,9 +1,9 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
 import { IconButton } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
-import { useRows } from '@/components/records/use-record';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { findClients } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 
@@ -14,7 +14,7 @@ import { SearchBox } from '@/components/ui/search-box';
 export function ClientsScreen({ navigation }: RouteProps<'Clients'>): ReactNode {
   const { rows, fault } = useRows('clients');
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
+  const sought = useSearch(query);
   return (
     <Page
       title="Clients"

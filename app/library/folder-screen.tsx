@@ -1,10 +1,10 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Page } from '@/components/ui/page';
-import { useRows } from '@/components/records/use-record';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { findProjects } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 
@@ -19,7 +19,7 @@ export function FolderScreen({ navigation, route }: RouteProps<'Folder'>): React
   const projects = useRows('projects');
   const clients = useRows('clients');
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
+  const sought = useSearch(query);
   const rows = projects.rows?.filter((row) => row.folder === folder);
   const none =
     folder === 'working' ? (

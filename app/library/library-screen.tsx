@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -7,7 +7,7 @@ import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { useRows } from '@/components/records/use-record';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { refreshLibrary } from '@/lib/data/storage/library';
@@ -95,7 +95,7 @@ export function LibraryScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query.trim());
+  const sought = useSearch(query);
   useFocusEffect(useCallback(() => void dispatch(refreshLibrary()), [dispatch]));
   return (
     <Page

@@ -9,6 +9,7 @@ type Props<Row> = {
   rows: Row[] | undefined;
   fault?: string;
   header?: ReactElement;
+  footer?: ReactElement;
   empty: ReactElement | null;
   entry: (row: Row) => ReactElement;
 };
@@ -18,6 +19,7 @@ export function RowList<Row extends { id: string }>({
   rows,
   fault,
   header,
+  footer,
   empty,
   entry,
 }: Props<Row>): ReactNode {
@@ -30,6 +32,8 @@ export function RowList<Row extends { id: string }>({
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => entry(item)}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={fault ? null : rows ? empty : reading}
         initialNumToRender={12}
         windowSize={5}
@@ -40,4 +44,8 @@ export function RowList<Row extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: space.lg }, reading: { padding: space.xl } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
+  footer: { paddingTop: space.md },
+  reading: { padding: space.xl },
+});

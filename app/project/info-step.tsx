@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
-import { Entry } from '@/components/ui/entry';
+import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Picker } from '@/components/ui/picker';
 import { useQuestions } from '@/components/sheets/questions';
@@ -75,16 +75,24 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
         value={project.siteAddress ?? ''}
         save={(typed) => edit(setSiteAddress(typed))}
       />
-      <Entry
-        title={client.name}
-        label={`Edit client ${client.name}`}
-        detail={
-          [client.phone, client.email].filter(Boolean).join(' · ') || 'Add a phone number or e-mail address'
-        }
-        lead={<Icon name="user" />}
-        trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
-        onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}
-      />
+      <EntryGroup caption="Client">
+        <Entry
+          title={client.name}
+          label={`Edit client ${client.name}`}
+          detail={
+            [client.phone, client.email].filter(Boolean).join(' · ') || 'Add a phone number or e-mail address'
+          }
+          lead={<Icon name="user" />}
+          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}
+        />
+        <Entry
+          title="Move to another client"
+          lead={<Icon name="corner-up-right" />}
+          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          onPress={() => navigation.navigate('MoveProject', { projectId: project.id })}
+        />
+      </EntryGroup>
     </WizardPage>
   );
 }

@@ -1,7 +1,8 @@
 import { format } from 'date-fns';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 
+import { FiledSketches } from '@/app/sketch/sketch-entries';
 import { IconButton } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { PhotoSourceButtons } from '@/components/records/photo-source-buttons';
@@ -11,12 +12,15 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { StoredImage } from '@/components/records/stored-image';
 import { Tap } from '@/components/ui/tap';
+import { useStable } from '@/components/ui/use-stable';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { addPhotos, captionPhoto, deletePhoto, movePhoto } from '@/lib/data/project/photos';
 import type { Photo } from '@/lib/model/photo';
 
 import { WizardPage, type StepProps } from './wizard-page';
+
+const IN_VIEW = { itemVisiblePercentThreshold: 90 };
 
 type Props = { photo: Photo; number: number; last: boolean; onView: () => void };
 
@@ -69,6 +73,16 @@ function PhotoEntry({ photo, number, last, onView }: Props): ReactNode {
 export function PhotosStep({ project }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
   const [viewed, setViewed] = useState<Photo>();
+  const list = useRef<FlatList<Photo>>(null);
+  // New photos come last. A long list learns its length as it scrolls, so it goes on until it has reached them.
+  const seen = useRef(project.photos.length);
+  const showNewPhotos = (): void => {
+    seen.current = Math.min(seen.current, project.photos.length);
+    if (seen.current < project.photos.length) list.current?.scrollToEnd({ animated: false });
+  };
+  const noteSeen = useStable(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    seen.current = Math.max(seen.current, ...viewableItems.map(({ index }) => (index ?? 0) + 1));
+  });
   return (
     <>
       <WizardPage project={project} step="photos" body="list">
@@ -76,6 +90,12 @@ export function PhotosStep({ project }: StepProps): ReactNode {
           <PhotoSourceButtons onPick={(source) => dispatch(addPhotos(project.id, source))} />
         </View>
         <FlatList
+          ref={list}
+          onContentSizeChange={showNewPhotos}
+          onLayout={showNewPhotos}
+          viewabilityConfig={IN_VIEW}
+          onViewableItemsChanged={noteSeen}
+          ListHeaderComponent={<FiledSketches ownerId={project.id} />}
           data={project.photos}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { NoClients, NoMatch } from '@/app/library/entries';
 import { SearchBox } from '@/components/ui/search-box';
@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/sheets/sheet';
-import { useRows } from '@/components/records/use-record';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { FaultText, Words } from '@/components/ui/words';
 import { findClients, findProjects } from '@/lib/data/library/search';
 import type { Filing } from '@/lib/data/sketch/sketching';
@@ -32,7 +32,7 @@ export function FilingSheet({ purpose, filing, onChoose, onClose }: Props): Reac
   const allProjects = useRows('projects');
   const allClients = useRows('clients');
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
+  const sought = useSearch(query);
   const projects = findProjects(allProjects.rows ?? [], allClients.rows ?? [], sought);
   const clients = findClients(allClients.rows ?? [], sought);
   const present = purpose === 'save' ? (filing.projectId ?? filing.clientId) : undefined;

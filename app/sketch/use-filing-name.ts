@@ -7,10 +7,8 @@ export function useFilingName(): (filing: Filing) => string | undefined {
   const { rows: clients } = useRows('clients');
   return ({ projectId, clientId }) => {
     if (!clientId) return 'No project or client';
-    const names = [
-      clients?.find(({ id }) => id === clientId)?.name,
-      projects?.find(({ id }) => id === projectId)?.title,
-    ];
+    const project = projects?.find(({ id }) => id === projectId);
+    const names = [clients?.find(({ id }) => id === (project?.clientId ?? clientId))?.name, project?.title];
     return names.filter(Boolean).join(' · ') || undefined;
   };
 }

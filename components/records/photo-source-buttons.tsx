@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 
 import { space, tint } from '@/constants/theme';
 import { CAMERA_REFUSED, type PhotoSource } from '@/lib/data/storage/devices';
 import type { Outcome } from '@/lib/model/outcome';
 
+import { useQuestions } from '../sheets/questions';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 
@@ -14,16 +16,21 @@ const OPEN_SETTINGS = { label: 'Open settings', onPress: () => void Linking.open
 
 /** The camera and the photo library, side by side. A refusal is explained below them, and the other still works. */
 export function PhotoSourceButtons({ onPick }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { report } = useQuestions();
+  const view = useRef<View>(null);
   const [busy, setBusy] = useState(false);
   const [fault, setFault] = useState<string>();
   const pick = async (source: PhotoSource): Promise<void> => {
     setBusy(true);
     setFault(undefined);
     const outcome = await onPick(source).finally(() => setBusy(false));
-    if (!outcome.ok) setFault(outcome.reason);
+    // An import takes a while, and the user may have gone on to another step or screen.
+    if (!view.current || !navigation.isFocused()) report(outcome);
+    else if (!outcome.ok) setFault(outcome.reason);
   };
   return (
-    <View style={styles.sources}>
+    <View ref={view} style={styles.sources}>
       <View style={styles.row}>
         <Button grow label="Take photo" icon="camera" disabled={busy} onPress={() => void pick('camera')} />
         <Button grow label="Choose photo" icon="image" disabled={busy} onPress={() => void pick('library')} />

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 
-import { listFault, listRows, openRecord } from '@/lib/data/storage/library';
+import { listFault, listRows, openRecord, prepareSearch } from '@/lib/data/storage/library';
 import type { Collection, Records } from '@/lib/data/storage/records';
 import type { RowLists } from '@/lib/data/storage/rows';
 
@@ -35,4 +35,14 @@ export function useRows<C extends Collection>(collection: C): { rows?: RowLists[
   const rows = useAppSelector((state) => state.library.rows?.[collection]);
   const fault = useAppSelector((state) => listFault(state, collection));
   return { rows, fault };
+}
+
+/** The query to search the rows for, which may lag behind the typing. Its first letter has long texts read in. */
+export function useSearch(query: string): string {
+  const dispatch = useAppDispatch();
+  const searching = query.trim() !== '';
+  useEffect(() => {
+    if (searching) void dispatch(prepareSearch());
+  }, [dispatch, searching]);
+  return useDeferredValue(query.trim());
 }

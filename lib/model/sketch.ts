@@ -13,7 +13,7 @@ const strokeSchema = z.object({
 export const sketchSchema = z.object({
   id: idField,
   projectId: idField.optional(),
-  /** A project's sketch names the project's client too. */
+  /** Counts only without a project. A project's sketch is of whichever client the project is. */
   clientId: idField.optional(),
   /** The piece that Draw to scale made from it. It may have been deleted since. */
   pieceId: idField.optional(),

@@ -1,9 +1,12 @@
 import type { Client } from '@/lib/model/client';
-import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import { readEmail, readName, readText } from '@/lib/units/text';
 
+import { openRecord } from '../storage/library';
+import { ROW_OF } from '../storage/rows';
 import { recordChanged } from '../storage/slice';
 import type { Thunk } from '../store';
+import { findClients } from './search';
 
 export type ClientFields = Omit<Client, 'id' | 'createdAt'>;
 
@@ -31,3 +34,14 @@ export const saveClient =
     dispatch(recordChanged({ collection: 'clients', record: client }));
     return accept(client);
   };
+
+/** Gives a known client the details that it lacks. Those that it has otherwise go into its notes, so none is lost. */
+export const addDetails =
+  (clientId: string, { notes, ...typed }: ClientFields): Thunk<Promise<Outcome<Client>>> =>
+  async (dispatch) =>
+    andThen(await dispatch(openRecord('clients', clientId)), (known) => {
+      const fields = { ...typed, ...known };
+      const isNew = (text = ''): boolean => findClients([ROW_OF.clients(fields)], text).length === 0;
+      const remarks = [typed.company, typed.phone, typed.email, notes].filter(isNew);
+      return dispatch(saveClient({ ...fields, notes: [known.notes, ...remarks].join('\n') }, clientId));
+    });

@@ -5,6 +5,7 @@ import { writeCount } from '@/lib/units/length';
 
 import { projectCounted, recordChanged } from '../storage/slice';
 import type { Thunk } from '../store';
+import { changeProject } from './change-project';
 
 export const createProject =
   (clientId: string): Thunk<Outcome<Project>> =>
@@ -21,3 +22,15 @@ export const createProject =
     dispatch(projectCounted());
     return accept(project);
   };
+
+/** A quote that names the wrong client has to be saved again before it is sent. Sketches go with their project. */
+export const moveProject = (projectId: string, clientId: string): Thunk<Outcome<Project>> =>
+  changeProject(projectId, (project) => {
+    const { quote } = project;
+    if (project.clientId === clientId) return accept(project);
+    return accept({
+      ...project,
+      clientId,
+      quote: quote && !quote.acceptedAt ? { ...quote, entries: '' } : quote,
+    });
+  });

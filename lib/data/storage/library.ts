@@ -45,6 +45,14 @@ export const listRows =
     return rows && !fault ? accept(rows[collection]) : refuse(fault ?? explainFault('The list', 'unread'));
   };
 
+/** Makes all of every record's text searchable. */
+export const prepareSearch =
+  (): Thunk<Promise<void>> =>
+  async (_, __, { repository }) => {
+    await repository.refresh();
+    await repository.completeRows();
+  };
+
 /** The next number of this year, such as 2027-014. It is stored before any quote that bears it. */
 export const takeQuoteNumber =
   (): Thunk<string> =>
@@ -64,9 +72,7 @@ const DEPENDANTS: Record<Collection, Collection[]> = {
 function withDependants(ref: RecordRef, rows: RowLists): RecordRef[] {
   const projects = rows.projects.filter(({ clientId }) => clientId === ref.id);
   const owners = new Set<string | undefined>([ref.id, ...projects.map(({ id }) => id)]);
-  const sketches = rows.sketches.filter(
-    ({ clientId, projectId }) => owners.has(clientId) || owners.has(projectId),
-  );
+  const sketches = rows.sketches.filter(({ clientId, projectId }) => owners.has(projectId ?? clientId));
   return [
     ref,
     ...projects.map(({ id }): RecordRef => ({ collection: 'projects', id })),

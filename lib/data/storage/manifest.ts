@@ -14,7 +14,7 @@ const refSchema = z.object({ collection: z.enum(COLLECTIONS), id: idField });
 
 const summarySchema = z.object({
   counts: z.object({ clients: z.int(), working: z.int(), contract: z.int() }),
-  recent: z.array(projectRowSchema.extend({ clientName: z.string() })),
+  recent: z.array(projectRowSchema.omit({ searchText: true }).extend({ clientName: z.string() })),
 });
 
 export const manifestSchema = z.object({
@@ -53,7 +53,7 @@ export function summarise({ clients, projects }: RowLists): Summary {
   const working = projects.filter(({ folder }) => folder === 'working').length;
   return {
     counts: { clients: clients.length, working, contract: projects.length - working },
-    recent: projects.slice(0, RECENT_PROJECTS).map((row) => ({
+    recent: projects.slice(0, RECENT_PROJECTS).map(({ searchText: _, ...row }) => ({
       ...row,
       clientName: clients.find(({ id }) => id === row.clientId)?.name ?? '',
     })),

@@ -1,7 +1,7 @@
 import type { Documents, ReadFault, Reading } from './documents';
 import type { Manifest } from './manifest';
 import { COLLECTIONS, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
-import { newestFirst, PAGE_SCHEMAS, ROW_OF, type RowLists, type Rows } from './rows';
+import { newestFirst, PAGE_SCHEMAS, ROW_OF, storedRow, type RowLists, type Rows } from './rows';
 
 /** Part of the stored format: a row's page follows from its id. */
 const PAGE_COUNT = 16;
@@ -90,7 +90,7 @@ export class RowPages {
 
   async write(onWritten: (key: string) => void): Promise<void> {
     for (const key of [...this.changed].filter((key) => this.loaded.has(key))) {
-      await this.documents.write(key, [...this.page(key).values()]);
+      await this.documents.write(key, [...this.page(key).values()].map(storedRow));
       this.changed.delete(key);
       onWritten(key);
     }

@@ -3,7 +3,7 @@ import type { Store } from '@reduxjs/toolkit';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { StorageDevices } from './devices';
-import { Documents, explainFault } from './documents';
+import { Documents, explainFault, type Reading } from './documents';
 import { FRESH_MANIFEST, MANIFEST_KEY, recountQuotes, summarise, type Manifest } from './manifest';
 import { RowPages } from './pages';
 import { folderOf, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
@@ -72,11 +72,19 @@ export class Repository {
     });
   }
 
+  /** A record as it is now, without opening it. */
+  async read<C extends Collection>(collection: C, id: string): Promise<Reading<Records[C]>> {
+    const value = this.inMemory({ collection, id }) as Records[C] | undefined;
+    return value
+      ? { ok: true, value }
+      : this.documents.read(keyOf({ collection, id }), RECORD_KINDS[collection].schema);
+  }
+
   async open<C extends Collection>(collection: C, id: string): Promise<Outcome<Records[C]>> {
     const ref = { collection, id };
-    const { noun, schema } = RECORD_KINDS[collection];
+    const { noun } = RECORD_KINDS[collection];
     if (!this.inMemory(ref)) {
-      const reading = await this.documents.read(keyOf(ref), schema);
+      const reading = await this.read(collection, id);
       if (this.isDeleted(ref)) return refuse(`This ${noun} has been deleted.`);
       if (!reading.ok) {
         this.store().dispatch(recordFailed({ ref, fault: reading.fault }));
@@ -97,6 +105,15 @@ export class Repository {
   /** Brings the rows up to date, in memory even if nothing can be written, and empties the trash. */
   refresh(): Promise<boolean> {
     return this.attempt(() => this.writeRows());
+  }
+
+  /** Reads the records whose stored rows lack their search text. Other writes get their turn in between. */
+  async completeRows(): Promise<void> {
+    for (const collection of ['clients', 'projects'] as const) {
+      const lacking = this.pages.rows()[collection].filter(({ searchText }) => searchText === undefined);
+      for (const { id } of lacking) await this.enqueue(() => this.updateRow({ collection, id }));
+      if (lacking.length > 0) this.store().dispatch(libraryChanged({ rows: this.pages.rows() }));
+    }
   }
 
   /** One write of the manifest decides a deletion. What is left of it after a stop is finished at the next start. */
@@ -187,17 +204,23 @@ export class Repository {
     if (refused.length > 0) throw new Error(`Not saved: ${refused.join(', ')}`);
   }
 
+  /** Says whether the row is as true as it can be made. A record that is not open does not stay in memory. */
+  private async updateRow(ref: RecordRef): Promise<boolean> {
+    if (this.isDeleted(ref)) return true;
+    const reading = await this.read(ref.collection, ref.id);
+    if (reading.ok) this.pages.put(ref.collection, reading.value);
+    else this.store().dispatch(recordFailed({ ref, fault: reading.fault }));
+    return reading.ok || reading.fault !== 'unread';
+  }
+
   /** Gives the dirty records whose rows are now true, each with the version that its row shows. */
   private async refreshRows(): Promise<Map<RecordRef, unknown>> {
     for (const key of await this.pages.load(this.manifest)) this.noteWritten(key);
     const shown = new Map<RecordRef, unknown>();
     this.markDirty();
     for (const ref of this.manifest.dirty) {
-      if (!this.inMemory(ref)) await this.open(ref.collection, ref.id);
-      const record = this.inMemory(ref);
-      if (record) this.pages.put(ref.collection, record);
-      const unread = !record && this.store().getState().library.recordFaults[keyOf(ref)] === 'unread';
-      if (!unread && this.pages.isWritable(ref)) shown.set(ref, record);
+      const version = this.inMemory(ref);
+      if ((await this.updateRow(ref)) && this.pages.isWritable(ref)) shown.set(ref, version);
     }
     for (const ref of this.manifest.trash) this.pages.drop(ref);
 

@@ -10,8 +10,14 @@ import type { Collection, Records } from './records';
 
 /** More than a list can show, and little enough for a page of rows to stay readable on Android. */
 const ROW_TEXT_LENGTH = 120;
+const STORED_SEARCH_LENGTH = 400;
 
-const clientRowSchema = clientSchema.pick({ id: true, name: true, company: true, phone: true, email: true });
+/** What the search looks through. A stored row goes without it if it is long, and the record is then read. */
+const searchText = z.string().optional();
+
+const clientRowSchema = clientSchema
+  .pick({ id: true, name: true, company: true, phone: true, email: true })
+  .extend({ searchText });
 
 export const projectRowSchema = projectSchema
   .pick({
@@ -24,7 +30,12 @@ export const projectRowSchema = projectSchema
     material: true,
     siteAddress: true,
   })
-  .extend({ updatedAt: z.string(), workingTypeIds: z.array(idField), quoteNumber: z.string().optional() });
+  .extend({
+    updatedAt: z.string(),
+    workingTypeIds: z.array(idField),
+    quoteNumber: z.string().optional(),
+    searchText,
+  });
 
 const sketchRowSchema = z.object({
   id: idField,
@@ -49,12 +60,13 @@ export const PAGE_SCHEMAS: { [C in Collection]: z.ZodType<Rows[C][]> } = {
 const clip = (text: string): string => [...oneLine(text)].slice(0, ROW_TEXT_LENGTH).join('');
 
 export const ROW_OF: { [C in Collection]: (record: Records[C]) => Rows[C] } = {
-  clients: ({ id, name, company, phone, email }) => ({
+  clients: ({ id, name, company, phone, email, notes }) => ({
     id,
     name: clip(name),
     company: company && clip(company),
     phone: phone && clip(phone),
     email: email && clip(email),
+    searchText: oneLine([name, company, phone, email, notes].join(' ')),
   }),
   projects: (project) => ({
     id: project.id,
@@ -67,7 +79,14 @@ export const ROW_OF: { [C in Collection]: (record: Records[C]) => Rows[C] } = {
     siteAddress: project.siteAddress && clip(project.siteAddress),
     updatedAt: project.updatedAt,
     workingTypeIds: usedTypeIds(project),
-    quoteNumber: project.quote?.number,
+    quoteNumber: project.quote && clip(project.quote.number),
+    searchText: oneLine(
+      [
+        ...[project.title, project.material, project.siteAddress, project.quote?.number],
+        ...project.pieces.flatMap(({ material, note }) => [material, note]),
+        ...project.photos.map(({ caption }) => caption),
+      ].join(' '),
+    ),
   }),
   sketches: ({ id, projectId, clientId, photoUri, createdAt }) => ({
     id,
@@ -77,6 +96,11 @@ export const ROW_OF: { [C in Collection]: (record: Records[C]) => Rows[C] } = {
     createdAt,
   }),
 };
+
+export const storedRow = (row: Rows[Collection]): Rows[Collection] =>
+  'searchText' in row && (row.searchText ?? '').length > STORED_SEARCH_LENGTH
+    ? { ...row, searchText: undefined }
+    : row;
 
 const ascending = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
