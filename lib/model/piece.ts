@@ -23,6 +23,8 @@ const segmentSchema = z.object({
   y2: z.number(),
   /** Corner to corner; for an arc, its chord. Absent while the side is derived. */
   measuredMm: z.number().optional(),
+  /** Of a front between two inside corners, as in a U: from its middle to the side behind it. */
+  runDepthMm: z.number().optional(),
   source: sourceField,
   curved: z.boolean(),
   /** Which side of the direction of travel an arc lies on. */
@@ -73,6 +75,8 @@ const cutoutSchema = stationSchema.extend({
   extras: extrasField,
   /** False until both sizes are entered, or confirmed. */
   sized: z.boolean(),
+  /** The figures that were entered, and did not come from a starting size or a drag. */
+  typed: z.array(z.enum(['alongMm', 'setbackMm', 'widthMm', 'depthMm', 'radiusMm'])).optional(),
   /** The cut-out that a tap hole moves with. */
   tiedToId: idField.optional(),
 });

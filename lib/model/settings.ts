@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { decimalField } from './fields';
+import { pieceSchema } from './piece';
 
 /** What the shop can cut and carry. 0 turns a rule off. */
 const shopRulesSchema = z.object({
@@ -44,6 +45,19 @@ export const settingsSchema = letterheadSchema.extend({
     fittingGapMm: z.number(),
     radiusMm: z.number(),
     chamferMm: z.number(),
+    /** The latest cut-outs that were sized, to be offered again. */
+    cutouts: z
+      .array(
+        pieceSchema.shape.cutouts.element.pick({
+          id: true,
+          kind: true,
+          oval: true,
+          widthMm: true,
+          depthMm: true,
+          radiusMm: true,
+        }),
+      )
+      .optional(),
   }),
 });
 

@@ -1,13 +1,13 @@
-import { advance, dot, minus, type Point } from '@/lib/geometry/point';
+import { advance, distance, dot, minus, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
-import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Cutout, Piece } from '@/lib/model/piece';
 import { ANY_DISTANCE, ANY_LENGTH, checkLength, writeMm, type LengthRange } from '@/lib/units/length';
 
+import { notchedOutline } from '../notches/notched-outline';
 import { centreOffset, placeCutouts } from '../place-cutouts';
 import type { PlacedCutout, SolvedSide } from '../shapes';
-import { solveOutline } from '../solve/solve-outline';
-import { inwardOf, neat, sideById, stationAt, type Reference } from '../station';
+import { baseOf, inwardOf, neat, stationAt, type Reference } from '../station';
 import { onSide, type PieceEdit } from './change';
 
 export type CutoutNumbers = Partial<
@@ -29,10 +29,11 @@ export const RANGES: Record<keyof CutoutNumbers, LengthRange> = {
   radiusMm: ANY_DISTANCE,
 };
 const TAP_BEHIND_SINK_MM = 60;
+const BETWEEN_TAPS_MM = 100;
 
 /** The same cut-out, with its centre at a point and counted in the given way. */
 export function standAt(cutout: Cutout, sides: SolvedSide[], reference: Reference, centre: Point): Cutout {
-  const side = sideById(sides, reference.sideId);
+  const side = baseOf(sides, reference);
   const setbackMm = dot(minus(centre, side.from), inwardOf(side)) - centreOffset(cutout);
   return { ...cutout, ...stationAt(sides, reference, centre), setbackMm: neat(setbackMm) };
 }
@@ -40,9 +41,9 @@ export function standAt(cutout: Cutout, sides: SolvedSide[], reference: Referenc
 const backOf = ({ centre, inward, cutout }: PlacedCutout): Point =>
   advance(centre, inward, cutout.depthMm / 2);
 
-/** Replaces a cut-out. The holes tied to it keep their place behind it. */
+/** Replaces a cut-out. The holes tied to it keep their place behind it, but a setback that was typed stays. */
 function replace(piece: Piece, before: Cutout, after: Cutout): Piece {
-  const { sides } = solveOutline(piece);
+  const sides = notchedOutline(piece).references;
   const [was, now] = placeCutouts([before, after], sides);
   const follow = (hole: Cutout): Cutout => {
     const offset = minus(placeCutouts([hole], sides)[0].centre, backOf(was));
@@ -51,7 +52,9 @@ function replace(piece: Piece, before: Cutout, after: Cutout): Piece {
       now.inward,
       dot(offset, was.inward),
     );
-    return standAt(hole, sides, after, centre);
+    const countedAlike = hole.sideId === before.sideId && hole.fromEnd === before.fromEnd;
+    const moved = standAt(hole, sides, countedAlike ? after : hole, centre);
+    return hole.typed?.includes('setbackMm') ? { ...moved, setbackMm: hole.setbackMm } : moved;
   };
   return {
     ...piece,
@@ -69,7 +72,7 @@ const onCutout =
   (piece) => {
     const cutout = piece.cutouts.find(({ id }) => id === cutoutId);
     if (!cutout) return refuse('That cut-out is no longer there.');
-    const { sides } = solveOutline(piece);
+    const sides = notchedOutline(piece).references;
     const changed = change(placeCutouts([cutout], sides)[0], sides, piece);
     return changed.ok ? accept(replace(piece, cutout, changed.value)) : changed;
   };
@@ -79,15 +82,14 @@ function checked(cutout: Cutout, numbers: CutoutNumbers): Outcome<Cutout> {
     const inRange = checkLength(mm, RANGES[name as keyof CutoutNumbers]);
     if (!inRange.ok) return inRange;
   }
-  // One size typed says nothing of the other.
-  const given = (size: 'widthMm' | 'depthMm'): boolean =>
-    size in numbers || cutout[size] !== STARTING[cutout.kind][size];
-  const sized = cutout.sized || (given('widthMm') && (cutout.kind === 'hole' || given('depthMm')));
-  const next = { ...cutout, ...numbers, sized };
+  const typed = [...new Set([...(cutout.typed ?? []), ...(Object.keys(numbers) as (keyof CutoutNumbers)[])])];
+  const sized =
+    cutout.sized || (typed.includes('widthMm') && (cutout.kind === 'hole' || typed.includes('depthMm')));
+  const next = { ...cutout, ...numbers, typed, sized };
   if (next.kind === 'hole') return accept({ ...next, depthMm: next.widthMm });
   const most = Math.min(next.widthMm, next.depthMm) / 2;
-  return next.radiusMm <= most
-    ? accept(next)
+  return next.oval || next.radiusMm <= most
+    ? accept({ ...next, radiusMm: Math.min(next.radiusMm, most) })
     : refuse(
         `A corner radius of ${writeMm(next.radiusMm)} mm does not fit: it can be between 0 and ${writeMm(most)} mm.`,
       );
@@ -107,10 +109,10 @@ export const addCutout = (
   });
 
 /** A circle has no front edge, so a cut-out starts in its middle. */
-export const addCentredCutout = (kind: Cutout['kind'], sideId: string): PieceEdit =>
+export const addCentredCutout = (kind: Cutout['kind'], sideId: string, size: CutoutNumbers = {}): PieceEdit =>
   onSide(sideId, (piece, side, newId) => {
-    const setbackMm = kind === 'hole' ? 0 : -STARTING[kind].depthMm / 2;
-    return addCutout(kind, sideId, { alongMm: chordOf(side) / 2, setbackMm })(piece, newId);
+    const setbackMm = kind === 'hole' ? 0 : -(size.depthMm ?? STARTING[kind].depthMm) / 2;
+    return addCutout(kind, sideId, { ...size, alongMm: chordOf(side) / 2, setbackMm })(piece, newId);
   });
 
 export const setCutout = (cutoutId: string, numbers: CutoutNumbers): PieceEdit =>
@@ -123,10 +125,9 @@ export const confirmCutoutSize = (cutoutId: string): PieceEdit =>
 export const moveCutout = (cutoutId: string, centre: Point): PieceEdit =>
   onCutout(cutoutId, ({ cutout }, sides) => {
     const { alongMm, setbackMm } = standAt(cutout, sides, cutout, centre);
-    return checked(cutout, {
-      alongMm: Math.max(0, Math.round(alongMm)),
-      setbackMm: Math.round(setbackMm) + 0,
-    });
+    const place = { alongMm: Math.max(0, Math.round(alongMm)), setbackMm: Math.round(setbackMm) + 0 };
+    const typed = cutout.typed?.filter((name) => !(name in place));
+    return andThen(checked(cutout, place), (moved) => accept({ ...moved, typed }));
   });
 
 /** Counts from the other end of the reference side. Nothing moves. */
@@ -142,20 +143,36 @@ export const countCutoutFrom = (cutoutId: string, fromEnd: boolean): PieceEdit =
 export const untieHole = (holeId: string): PieceEdit =>
   onCutout(holeId, ({ cutout }) => accept({ ...cutout, tiedToId: undefined }));
 
+/** Behind the sink's middle. Further ones stand beside the first, on either hand in turn. */
 export const addTapHole =
   (sinkId: string): PieceEdit =>
   (piece, newId) => {
     const sink = piece.cutouts.find(({ id }) => id === sinkId);
     if (!sink) return refuse('That cut-out is no longer there.');
     const setbackMm = sink.setbackMm + sink.depthMm + TAP_BEHIND_SINK_MM;
-    const hole: Cutout = {
+    const first = piece.cutouts.find(({ tiedToId }) => tiedToId === sinkId) ?? {
       ...sink,
       ...STARTING.hole,
-      id: newId(),
       kind: 'hole',
       setbackMm,
+      oval: undefined,
+      typed: undefined,
       sized: false,
+    };
+    const sides = notchedOutline(piece).references;
+    const [{ centre, along }, ...holes] = placeCutouts(
+      [first, ...piece.cutouts.filter(({ kind }) => kind === 'hole')],
+      sides,
+    );
+    const placeAt = (steps: number): Point => advance(centre, along, steps * BETWEEN_TAPS_MM);
+    let steps = 0;
+    while (holes.some((hole) => distance(hole.centre, placeAt(steps)) < BETWEEN_TAPS_MM - 1))
+      steps = steps > 0 ? -steps : 1 - steps;
+    const hole = {
+      ...standAt(first, sides, first, placeAt(steps)),
+      id: newId(),
       tiedToId: sinkId,
+      extras: undefined,
     };
     return accept({ ...piece, cutouts: [...piece.cutouts, hole] });
   };
