@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Place } from '@/lib/editor/state';
 import type { Project } from '@/lib/model/project';
 
 export type WizardStep = 'info' | 'pieces' | 'photos' | 'slab' | 'review';
@@ -16,8 +17,8 @@ export type Routes = {
   NewProject: undefined;
   MoveProject: { projectId: string };
   Project: { projectId: string; step?: WizardStep };
-  /** `validate` opens on the list of what is wrong. */
-  Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean };
+  /** `validate` opens on the list of what is wrong, and `place` on a tool or a selection. */
+  Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean; place?: Place };
   Stair: { projectId: string };
   Rectangles: { projectId: string };
   Quote: { projectId: string };

@@ -39,8 +39,8 @@ export const TOLERANCE = {
   angleMissDeg: 0.3,
   /** A corner this near to 90° is shown as square. */
   squareDeg: 0.005,
-  /** Less stone than this beside a sink or hob is a doubt. */
-  narrowStoneMm: 50,
+  /** A length, or the place of a notch, cut-out or seam, is missed by more than this. */
+  auditMm: 1,
   /** A seam this near to an inside corner moves onto it. */
   seamSnapMm: 5,
   /** Points this near are one point to the saw. */

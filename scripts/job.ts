@@ -2,6 +2,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { openDoubts } from '@/lib/data/project/doubts';
 import { saveQuote } from '@/lib/data/quote/quoting';
 import { createPacker, packAll } from '@/lib/data/sending/packer';
 import { jobDxfs } from '@/lib/documents/dxf';
@@ -33,6 +34,9 @@ async function run(json: unknown, out: string): Promise<object> {
   const { lines, subtotal, tax, total, deposit, alternatives } = priceQuote(quoted.value, getState());
   return {
     lines: lines.map(({ appliesTo, quantity, total }) => ({ appliesTo, quantity, total })),
+    doubts: openDoubts(quoted.value, getState().settings, getState().prices).map(
+      ([{ finding }]) => finding.kind,
+    ),
     subtotal,
     tax,
     total,

@@ -34,10 +34,16 @@ export function EditorScreen({ route: { params } }: RouteProps<'Editor'>): React
   );
 }
 
-function PieceEditor({ project, pieceId, sketchId, validate }: Params & { project: Project }): ReactNode {
+function PieceEditor({
+  project,
+  pieceId,
+  sketchId,
+  validate,
+  place,
+}: Params & { project: Project }): ReactNode {
   const navigation = useNavigation();
   const start = startOn(project.pieces.find(({ id }) => id === pieceId) ?? { id: pieceId, closed: true });
-  const [editor, send] = useEditor(project, { ...start, sheet: validate ? 'findings' : undefined });
+  const [editor, send] = useEditor(project, { ...start, ...place, sheet: validate ? 'findings' : undefined });
   useEffect(() => (editor ? undefined : navigation.goBack()), [editor, navigation]);
   if (!editor) return null;
   const close = (): void => send({ type: 'choose' });

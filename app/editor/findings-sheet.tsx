@@ -1,70 +1,106 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { FindingEntry, type FindingAction } from '@/components/records/finding-entry';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
 import { Sheet } from '@/components/sheets/sheet';
+import { EntryGroup } from '@/components/ui/entry';
 import { Words } from '@/components/ui/words';
-import { wordFinding, type Finding } from '@/lib/drawing/checks/findings';
-import { doubtsOf } from '@/lib/parts/doubts';
-import type { PieceEdit } from '@/lib/drawing/edits/change';
-import { confirmCurve } from '@/lib/drawing/edits/curve';
-import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
-import { confirmCorner, confirmSide } from '@/lib/drawing/edits/measure';
-import { remediesFor, showFinding } from '@/lib/editor/remedies';
+import { acceptDoubts, mendDoubts, pieceDoubts, reopenDoubt, type Doubt } from '@/lib/data/project/doubts';
+import type { Finding } from '@/lib/drawing/checks/findings';
+import { placeOfFinding, remedyOfDoubt, type DoubtRemedy } from '@/lib/editor/doubt-remedies';
+import { checkMeasureActions, confirmationOf, remediesFor } from '@/lib/editor/remedies';
 import type { Editor, EditorStep } from '@/lib/editor/state';
-import { edit } from '@/lib/editor/steps';
+import { edit, set } from '@/lib/editor/steps';
+import type { CutPiece } from '@/lib/parts/cut-piece';
 import { stateOfPiece } from '@/lib/parts/summary';
 
 import { ActionList } from './action-list';
 import type { Send } from './use-editor';
 
-const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>> = {
-  'freed-corner': confirmCorner,
-  'starting-size': confirmCutoutSize,
-  guess: confirmSide,
-  'guessed-curve': confirmCurve,
-  'guessed-corner': confirmCorner,
-};
-
 /** What Validate says: each fault and doubt with its numbers, a tap from where it is and from mending it. */
-export function FindingsSheet({ editor: { cut }, send }: { editor: Editor; send: Send }): ReactNode {
-  const doubts = doubtsOf(cut);
+export function FindingsSheet({ editor: { cut, project }, send }: { editor: Editor; send: Send }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const settings = useAppSelector((state) => state.settings);
+  const prices = useAppSelector((state) => state.prices);
+  // The material is the project's, so Review asks for it.
+  const doubts = pieceDoubts(cut, project, settings, prices).filter(
+    ({ finding }) => finding.kind !== 'no-material',
+  );
+  const [projectId, pieceId] = [project.id, cut.piece.id];
+
   const choose = (step?: EditorStep, keepOpen?: boolean): void => send({ type: 'choose', step, keepOpen });
-  const row = (finding: Finding, fault: boolean): ReactNode => {
-    const { kind, feature } = finding;
-    const message = wordFinding(finding);
-    const confirmation = feature && CONFIRMATIONS[kind]?.(feature.id);
+  const mend = (remedy: DoubtRemedy): void => {
+    if ('edit' in remedy) report(dispatch(mendDoubts(projectId, [{ pieceId, edit: remedy.edit }])));
+    else if ('place' in remedy) choose(set(remedy.place()));
+    else choose(set({ selected: { kind: 'side', id: remedy.splashSideId } }));
+  };
+  const entry = (finding: Finding, others: FindingAction[], confirmable = true): ReactNode => {
+    const confirmation = confirmable && confirmationOf(cut, finding);
+    const actions = confirmation
+      ? [{ label: 'Confirm', run: () => choose(edit(confirmation), true) }]
+      : others;
     return (
-      <View key={message}>
-        <Entry
-          title={message}
-          sentence
-          lead={<Icon name={fault ? 'alert-circle' : 'help-circle'} tone={fault ? 'fault' : 'textFaint'} />}
-          aside={
-            confirmation && (
-              <Button look="quiet" label="Confirm" onPress={() => choose(edit(confirmation), true)} />
-            )
-          }
-          onPress={finding.at && (() => choose(showFinding(cut, finding)))}
-        />
-        <ActionList actions={remediesFor(cut, finding)} onChoose={choose} />
-      </View>
+      <FindingEntry
+        finding={finding}
+        actions={actions}
+        onPress={() => choose(set(placeOfFinding(cut, finding)))}
+      />
     );
   };
+  const actionsOf = ({ key, finding, accepted }: Doubt): FindingAction[] => {
+    if (accepted) return [{ label: 'Ask again', run: () => dispatch(reopenDoubt(projectId, key)) }];
+    const remedy = remedyOfDoubt(cut, finding, settings.shopRules);
+    return [
+      ...(remedy ? [{ label: remedy.label, run: () => mend(remedy) }] : []),
+      { label: 'Accept', run: () => report(dispatch(acceptDoubts(projectId, [key]))) },
+    ];
+  };
+  const group = (caption: string, listed: Doubt[]): ReactNode =>
+    listed.length > 0 && (
+      <EntryGroup caption={caption}>
+        {listed.map((doubt, at) => (
+          <View key={`${at} ${doubt.key}`}>{entry(doubt.finding, actionsOf(doubt), !doubt.accepted)}</View>
+        ))}
+      </EntryGroup>
+    );
+
   return (
     <Sheet title={stateOfPiece(cut)} onClose={() => choose()}>
       {cut.faults.length > 0 ? (
         <EntryGroup caption="To mend before quoting or sending">
-          {cut.faults.map((fault) => row(fault, true))}
+          {cut.faults.map((fault, at) => (
+            <View key={at}>
+              {entry(fault, [])}
+              <ActionList actions={remediesFor(cut, fault)} onChoose={choose} />
+            </View>
+          ))}
         </EntryGroup>
       ) : (
         <Words tone="textSoft">The outline is closed and can be cut.</Words>
       )}
-      {doubts.length > 0 && (
-        <EntryGroup caption="Worth a second look">{doubts.map((doubt) => row(doubt, false))}</EntryGroup>
+      {group(
+        'Worth a second look',
+        doubts.filter(({ accepted }) => !accepted),
+      )}
+      <CheckMeasure cut={cut} onChoose={choose} />
+      {group(
+        'Accepted',
+        doubts.filter(({ accepted }) => accepted),
       )}
     </Sheet>
+  );
+}
+
+function CheckMeasure({ cut, onChoose }: { cut: CutPiece; onChoose: (step: EditorStep) => void }): ReactNode {
+  const actions = checkMeasureActions(cut);
+  return (
+    actions.length > 0 && (
+      <EntryGroup caption="Check measure">
+        <ActionList actions={actions} onChoose={onChoose} />
+      </EntryGroup>
+    )
   );
 }

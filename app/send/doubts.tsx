@@ -1,60 +1,104 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { FindingEntry, type FindingAction } from '@/components/records/finding-entry';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
+import { EntryGroup } from '@/components/ui/entry';
+import { acceptDoubts, mendDoubts, openDoubts, type Doubt } from '@/lib/data/project/doubts';
 import { wordFinding } from '@/lib/drawing/checks/findings';
+import { placeOfFinding, remedyOfDoubt } from '@/lib/editor/doubt-remedies';
 import type { Project } from '@/lib/model/project';
-import { cutList } from '@/lib/parts/cut-list';
-import type { CutPiece } from '@/lib/parts/cut-piece';
-import { doubtsOf } from '@/lib/parts/doubts';
+import { counted } from '@/lib/units/count';
 
-/** Several unmeasured sides are one sentence, so that they do not crowd out the rest. */
-function messagesOf(finished: CutPiece): string[] {
-  const doubts = doubtsOf(finished);
-  const guessed = finished.outline.sides.filter(({ fixed }) => !fixed).map(({ letter }) => letter);
-  if (guessed.length < 2) return doubts.map(wordFinding);
-  const others = doubts.filter(({ kind }) => kind !== 'guess').map(wordFinding);
-  return [`Sides ${guessed.join(', ')} have not been measured.`, ...others];
-}
+/** `onLeave` is called before a row leads to another screen. */
+type Props = { project: Project; onLeave?: () => void };
 
-/** What deserves a second look, piece by piece. None of it holds the package back. */
-export function Doubts({ project }: { project: Project }): ReactNode {
-  const navigation = useNavigation<RouteProps<'Send'>['navigation']>();
-  const doubted = cutList(project)
-    .filter(({ faults }) => faults.length === 0)
-    .map((finished) => ({
-      piece: finished.piece,
-      messages: messagesOf(finished),
-    }))
-    .filter(({ messages }) => messages.length > 0);
-  if (doubted.length === 0 && project.material) return null;
+const SHOWN_AT_ONCE = 20;
+
+/** The doubts that have not been accepted, a row for each kind. None of them holds the package back. */
+export function Doubts({ project, onLeave }: Props): ReactNode {
+  const settings = useAppSelector((state) => state.settings);
+  const prices = useAppSelector((state) => state.prices);
+  const rows = openDoubts(project, settings, prices);
+  if (rows.length === 0) return null;
   return (
     <EntryGroup caption="Worth a second look">
-      {doubted.map(({ piece, messages }) => (
-        <Entry
-          key={piece.id}
-          sentence
-          title={piece.name}
-          label={`${piece.name}: ${messages.join(' ')}`}
-          lead={<Icon name="help-circle" tone="textFaint" />}
-          detail={messages.join(' ')}
-          trail={<Icon name="chevron-right" tone="textFaint" />}
-          onPress={() =>
-            navigation.navigate('Editor', { projectId: project.id, pieceId: piece.id, validate: true })
-          }
-        />
+      {rows.map((doubts) => (
+        <DoubtRow key={doubts[0].finding.kind} project={project} doubts={doubts} onLeave={onLeave} />
       ))}
-      {!project.material && (
-        <Entry
-          sentence
-          title="No material is given."
-          lead={<Icon name="help-circle" tone="textFaint" />}
-          trail={<Icon name="chevron-right" tone="textFaint" />}
-          onPress={() => navigation.popTo('Project', { projectId: project.id, step: 'info' })}
-        />
-      )}
     </EntryGroup>
+  );
+}
+
+function DoubtRow({ project, doubts, onLeave }: Props & { doubts: Doubt[] }): ReactNode {
+  const navigation = useNavigation<RouteProps<'Send'>['navigation']>();
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  const rules = useAppSelector((state) => state.settings.shopRules);
+  const [unfolded, setUnfolded] = useState(false);
+  if (unfolded) {
+    const rows = [...doubts.slice(0, SHOWN_AT_ONCE).map((doubt) => [doubt]), doubts.slice(SHOWN_AT_ONCE)];
+    return rows.map(
+      (row, at) => row.length > 0 && <DoubtRow key={at} project={project} doubts={row} onLeave={onLeave} />,
+    );
+  }
+
+  const [projectId, { cut, finding }] = [project.id, doubts[0]];
+  const show = (): void => {
+    onLeave?.();
+    if (finding.kind === 'no-material') navigation.popTo('Project', { projectId, step: 'info' });
+    else
+      navigation.navigate('Editor', {
+        projectId,
+        pieceId: cut.piece.id,
+        place: placeOfFinding(cut, finding),
+      });
+  };
+  const remedies = doubts.flatMap((doubt) => {
+    const remedy = remedyOfDoubt(doubt.cut, doubt.finding, rules);
+    return remedy ? { ...remedy, pieceId: doubt.cut.piece.id } : [];
+  });
+  const edits = remedies.filter((remedy) => 'edit' in remedy);
+  const mend = (): void => {
+    const [{ pieceId, ...remedy }] = remedies;
+    if ('edit' in remedy) return void report(dispatch(mendDoubts(projectId, edits)));
+    onLeave?.();
+    if ('place' in remedy) navigation.navigate('Editor', { projectId, pieceId, place: remedy.place() });
+    else show();
+  };
+
+  const several = doubts.length > 1;
+  const actions: FindingAction[] = [
+    ...remedies
+      .slice(0, 1)
+      .map(({ label }) => ({ label: edits.length > 1 ? edits[0].labelFor(edits.length) : label, run: mend })),
+    {
+      label: several ? 'Accept all' : 'Accept',
+      run: () =>
+        report(
+          dispatch(
+            acceptDoubts(
+              projectId,
+              doubts.map(({ key }) => key),
+            ),
+          ),
+        ),
+    },
+    ...(several ? [{ label: 'Show all', run: () => setUnfolded(true) }] : []),
+  ];
+  const pieceCount = new Set(doubts.map((doubt) => doubt.cut)).size;
+  const others = several
+    ? ` · ${doubts.length} like it${pieceCount > 1 ? ` in ${counted(pieceCount, 'piece')}` : ''}`
+    : '';
+  return (
+    <FindingEntry
+      finding={finding}
+      label={`${cut.piece.name}: ${wordFinding(finding)}`}
+      detail={cut.piece.name + others}
+      actions={actions}
+      onPress={show}
+    />
   );
 }

@@ -14,7 +14,7 @@ import { closeOutline, drawMeasured, drawTo } from './edits/outline';
 import { fitTriangle } from './edits/triangle';
 import { copyPiece } from './edits/whole-piece';
 import { solveOutline } from './solve/solve-outline';
-import { suspectsOf } from './suspects';
+import { suspectsOf } from './checks/suspects';
 import { pieceFromTemplate, setPolygonSides } from './templates';
 
 const CLOCKWISE = [0, 270, 180, 90];
@@ -32,7 +32,8 @@ const typed = (lengths, ways = CLOCKWISE) =>
   );
 const idOf = (piece, index) => piece.segments[index].id;
 const lengthsOf = (piece) => solveOutline(piece).sides.map((side) => Math.round(chordOf(side) * 100) / 100);
-const named = (piece) => suspectsOf(piece).map(({ name, mm, closingMm }) => [name, mm, closingMm]);
+const named = (piece) =>
+  suspectsOf(piece).map(({ name, value, suggested, closes }) => [name, value, closes && suggested]);
 
 describe('a typed outline that misses its first corner', () => {
   test('is a near miss when the closing side would be a sliver or in line with another', () => {
@@ -57,7 +58,9 @@ describe('a typed outline that misses its first corner', () => {
         expect(solveOutline(joined).faults.map(wordFinding)).toEqual([
           `Not closed: the measurements leave a gap of ${slip} mm.`,
         ]);
-        expect(suspectsOf(joined).map(({ closingMm }) => closingMm)).toContain(U.lengths[wrong]);
+        expect(suspectsOf(joined).map(({ suggested, closes }) => closes && suggested)).toContain(
+          U.lengths[wrong],
+        );
         const mended = edited(joined, clearSide(idOf(joined, wrong)));
         expect([solveOutline(mended).faults, lengthsOf(mended)]).toEqual([[], U.lengths]);
       }),
@@ -81,7 +84,7 @@ describe('the suspects of a gap', () => {
 
   test('have no such number when two are wrong', () => {
     const joined = edited(typed([2340, 600, 2343, 604]), joinEnds);
-    expect(suspectsOf(joined).map(({ closingMm }) => closingMm)).toEqual(Array(4).fill(undefined));
+    expect(suspectsOf(joined).map(({ suggested }) => suggested)).toEqual(Array(4).fill(undefined));
   });
 
   test('are the whole length of a notched side, and not the notch', () => {
@@ -107,7 +110,7 @@ describe('the suspects behind a diagonal', () => {
 
   test.each([2849, 249])('are the diagonal alone, when that is typed as %d', (mm) => {
     expect(suspectsOf(alcove(2417, mm))).toMatchObject([
-      { name: 'diagonal D/A to B/C', expectedMm: expect.closeTo(2483.6, 1) },
+      { name: 'diagonal D/A to B/C', suggested: expect.closeTo(2483.6, 1) },
     ]);
   });
 
@@ -135,8 +138,8 @@ describe('the suspects behind a diagonal', () => {
     expect(names(bay)).toEqual([]);
   });
 
-  test('are the sides, when one of those is mistyped', () => {
-    expect(names(alcove(2471, 2489))).toEqual(['side A', 'side C']);
+  test('are the mistyped side, and not the one that the diagonal bears out', () => {
+    expect(names(alcove(2471, 2489))).toEqual(['side C']);
   });
 });
 

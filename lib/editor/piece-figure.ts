@@ -2,12 +2,11 @@ import type { Feature } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import { editorFigure } from '@/lib/figure/editor/editor-figure';
-import { toolMarks } from '@/lib/figure/editor/tool-marks';
+import { findingMarks, toolMarks } from '@/lib/figure/editor/tool-marks';
 import type { Labelled } from '@/lib/figure/labels/labeller';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import { line } from '@/lib/geometry/span';
 import type { CutPiece } from '@/lib/parts/cut-piece';
-import { doubtsOf } from '@/lib/parts/doubts';
 
 import type { Tool } from './state';
 
@@ -36,8 +35,15 @@ export function pieceFigure(cut: CutPiece, view: Viewport, tool: Tool, selected?
   const { sides } = cut.outline;
   // An outline that is still being drawn is not at fault for being open.
   const faults = cut.faults.filter(({ kind }) => kind !== 'open' || !isDrawing(cut, tool));
-  const { marks, labels } = editorFigure(cut, view, { selected, findings: [...faults, ...doubtsOf(cut)] });
+  const { marks, labels } = editorFigure(cut, view, { selected, findings: faults });
   const start = 'start' in tool && tool.start && sides.length === 0 ? [tool.start] : [];
   const held = 'cornerIds' in tool ? tool.cornerIds.flatMap((id) => sideById(sides, id)?.from ?? []) : start;
-  return { marks: [...marks, ...toolMarks(held, view)], labels };
+  return {
+    marks: [
+      ...marks,
+      ...toolMarks(held, view),
+      ...findingMarks('marked' in tool ? tool.marked : undefined, view),
+    ],
+    labels,
+  };
 }

@@ -1,40 +1,68 @@
+import { isChecked, offeredCheck } from '@/lib/drawing/checks/check-measure';
+import { tapePull } from '@/lib/drawing/checks/audit';
 import { isMisreading, type Finding } from '@/lib/drawing/checks/findings';
-import { cornerName } from '@/lib/drawing/drawn';
-import { clearSide, removeDiagonal } from '@/lib/drawing/edits/measure';
+import { suspectsOf, type Suspect } from '@/lib/drawing/checks/suspects';
+import type { PieceEdit } from '@/lib/drawing/edits/change';
+import { removeCheck } from '@/lib/drawing/edits/check-measure';
+import { confirmCurve } from '@/lib/drawing/edits/curve';
+import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
+import {
+  clearAngle,
+  clearSide,
+  confirmCorner,
+  confirmFreeing,
+  confirmSide,
+  removeDiagonal,
+} from '@/lib/drawing/edits/measure';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { lengthByStretches } from '@/lib/drawing/notches/layout';
 import { cornersByEye } from '@/lib/drawing/solve/loose-corner';
-import { suspectsOf, type Suspect } from '@/lib/drawing/suspects';
-import { best } from '@/lib/geometry/loop';
-import { distance } from '@/lib/geometry/point';
+import { diagonalName } from '@/lib/drawing/station';
 import type { CutPiece } from '@/lib/parts/cut-piece';
-import { landmarksOf } from '@/lib/parts/features';
+import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
-import type { Action, EditorStep } from './state';
-import { edit, select, take } from './steps';
+import { placeOfCheck } from './doubt-remedies';
+import type { Action } from './state';
+import { edit, select, set, take } from './steps';
 import { closeDrawing } from './tools/draw';
 import { chain } from './typing';
 
-export const showFinding = (cut: CutPiece, { feature, at }: Finding): EditorStep =>
-  select(feature ?? (at && best(landmarksOf(cut), (landmark) => -distance(landmark.at, at))?.feature));
+const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>> = {
+  'starting-size': confirmCutoutSize,
+  guess: confirmSide,
+  'guessed-curve': confirmCurve,
+  'guessed-corner': confirmCorner,
+};
 
-function reentry({ feature, name, mm, closingMm, expectedMm }: Suspect): Action {
-  const clear = feature.kind === 'side' ? clearSide : removeDiagonal;
-  const hints = [
-    closingMm && `${writeMm(closingMm)} would close it`,
-    expectedMm && `the sides suggest ${writeMm(Math.round(expectedMm))}`,
-  ];
+/** The edit that says "it is so". Freed corners are confirmed together, at the first of them. */
+export function confirmationOf({ faults }: CutPiece, finding: Finding): PieceEdit | undefined {
+  if (finding === faults.find(({ kind }) => kind.startsWith('freed-'))) return confirmFreeing;
+  return finding.feature && CONFIRMATIONS[finding.kind]?.(finding.feature.id);
+}
+
+function reentry({ piece }: CutPiece, { feature, name, value, suggested, closes }: Suspect): Action {
+  const angle = feature.kind === 'corner';
+  const clear = angle ? clearAngle : feature.kind === 'side' ? clearSide : removeDiagonal;
+  const hint =
+    suggested &&
+    (closes
+      ? `${writeMm(suggested)} would close it`
+      : `the rest suggest ${angle ? suggested : Math.round(suggested)}`);
+  const open = select(feature, angle ? 'Angle' : undefined);
+  const derive = {
+    word: 'Derive',
+    label: `Let ${name} be derived`,
+    run: chain(edit(clear(feature.id)), open),
+  };
   return {
     title: `Re-enter ${name}`,
-    detail: [`Entered as ${writeMm(mm)} mm`, ...hints].filter(Boolean).join('; '),
+    detail: [`Entered as ${angle ? `${writeDegrees(value)}°` : `${writeMm(value)} mm`}`, hint]
+      .filter(Boolean)
+      .join('; '),
     icon: 'edit-2',
-    run: select(feature),
-    instead: {
-      word: 'Derive',
-      label: `Let ${name} be derived`,
-      run: chain(edit(clear(feature.id)), select(feature)),
-    },
+    run: open,
+    instead: feature.kind === 'side' && lengthByStretches(piece, feature.id) ? undefined : derive,
   };
 }
 
@@ -77,18 +105,30 @@ function outOfSquare(cut: CutPiece): Action[] {
 
 /** A corner that was drawn by eye is the likeliest cause of a gap. */
 function cornerByEye(cut: CutPiece): Action[] {
-  const { piece } = cut;
+  const { piece, outline } = cut;
   const [place] = piece.segments.length > 3 ? cornersByEye(piece) : [];
   if (place === undefined) return [];
   return [
     {
-      title: `Measure corner ${cornerName(place, piece.segments.length)}`,
+      title: `Measure corner ${outline.sides[place].cornerName}`,
       detail: 'Its angle is only as drawn',
       icon: 'corner-down-right',
       run: select({ kind: 'corner', id: piece.segments[place].id }, 'Angle'),
     },
   ];
 }
+
+const stretchReentries = ({ notched }: CutPiece, { feature }: Finding): Action[] =>
+  notched.edges.flatMap(({ stretch, letter, segment: { id, measuredMm } }) =>
+    measuredMm && stretch?.sideId === feature?.id
+      ? {
+          title: `Re-enter stretch ${letter}`,
+          detail: `Entered as ${writeMm(measuredMm)} mm`,
+          icon: 'edit-2',
+          run: select({ kind: 'side', id }),
+        }
+      : [],
+  );
 
 /** What can be done about a fault. One wrong number causes several, so its suspects stand under the first. */
 export function remediesFor(cut: CutPiece, finding: Finding): Action[] {
@@ -97,7 +137,43 @@ export function remediesFor(cut: CutPiece, finding: Finding): Action[] {
   if (finding.kind === 'empty') return [drawOn];
   if (finding.kind === 'open')
     return [{ title: 'Close the outline', icon: 'check', run: closeDrawing }, drawOn];
+  if (finding.kind === 'missed-stretch') return stretchReentries(cut, finding);
   if (finding !== faults.find(isMisreading)) return [];
-  const suspects = suspectsOf(piece).map(reentry);
+  const suspects = suspectsOf(piece).map((suspect) => reentry(cut, suspect));
   return finding.kind === 'gap' ? [...cornerByEye(cut), ...suspects, ...outOfSquare(cut)] : suspects;
+}
+
+const MOST_NAMED = 4;
+
+/** The check measure that was taken; or, once every side is known and nothing is at fault, the one worth taking. */
+export function checkMeasureActions(cut: CutPiece): Action[] {
+  const { piece, outline, faults } = cut;
+  if (piece.checkMeasure) {
+    const { name, entered, found } = tapePull(piece.checkMeasure, outline.sides);
+    return [
+      {
+        title: isChecked(cut) ? `Checked, ${name}` : `Measure ${name} again`,
+        detail: `Measured ${writeMm(entered)} mm; the drawing has ${writeMm(found)}`,
+        icon: isChecked(cut) ? 'check-circle' : 'edit-2',
+        run: set(placeOfCheck(piece.checkMeasure.cornerIds)),
+        instead: {
+          word: 'Clear',
+          label: 'Clear the check measure',
+          run: chain(edit(removeCheck), set({ sheet: 'findings' })),
+        },
+      },
+    ];
+  }
+  const offer = faults.length === 0 && outline.sides.every(({ fixed }) => fixed) && offeredCheck(piece);
+  if (!offer) return [];
+  const { cornerIds, exposed } = offer;
+  const shown = exposed.length > MOST_NAMED ? `any of ${exposed.length} measurements` : exposed.join(' or ');
+  return [
+    {
+      title: `Measure ${diagonalName(cornerIds, outline.sides)}`,
+      detail: `Optional. It would show ${shown ? `a slip in ${shown}` : 'a corner that is not as drawn'}.`,
+      icon: 'maximize-2',
+      run: set(placeOfCheck(cornerIds)),
+    },
+  ];
 }

@@ -11,9 +11,9 @@ import type { NumberField, Pad, Step, Typing } from './typing';
 
 /** The tool in hand, with what it has been given so far. */
 export type Tool = (
-  | { name: 'select'; typedMm?: number }
+  | { name: 'select'; marked?: Point; typedMm?: number }
   | { name: 'line' | 'arc'; start?: Point; keypad?: boolean; mm?: number; source?: Source; heading?: number }
-  | { name: 'dimension'; cornerIds: string[] }
+  | { name: 'dimension'; cornerIds: string[]; check?: boolean }
   | { name: 'cutout'; kind: Cutout['kind'] | 'sink-and-tap' }
   | { name: 'legs'; legsMm?: [number, number] }
   | { name: 'notch'; outward?: boolean; fromEnd?: boolean; sizesMm?: (number | undefined)[] }

@@ -1,3 +1,4 @@
+import { auditPlaces } from '@/lib/drawing/checks/audit-places';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import { placeCutouts } from '@/lib/drawing/place-cutouts';
@@ -120,7 +121,7 @@ function cut(piece: Piece, stone: Stone): CutPiece {
     .sort((a, b) => Math.round(signedArea(b.edges)) - Math.round(signedArea(a.edges)));
   const runs = sideRuns(edges, sides);
   const [aprons, splashes] = [apronParts(runs, sides, tops, stone), splashParts(runs, stone)];
-  return {
+  const result: CutPiece = {
     piece,
     stone,
     outline,
@@ -141,6 +142,7 @@ function cut(piece: Piece, stone: Stone): CutPiece {
       ...splashes.faults,
     ],
   };
+  return result.faults.length > 0 ? result : { ...result, faults: auditPlaces(result) };
 }
 
 /** A quote prices a piece in its own material and in up to three others. */

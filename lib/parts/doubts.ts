@@ -1,14 +1,12 @@
-import { TOLERANCE } from '@/constants/limits';
+import { checkDoubts } from '@/lib/drawing/checks/check-measure';
 import type { Finding } from '@/lib/drawing/checks/findings';
-import { cornerName } from '@/lib/drawing/drawn';
 import { STARTING } from '@/lib/drawing/edits/cutouts';
 import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
 import { isCircle } from '@/lib/drawing/templates';
-import { narrowest } from '@/lib/geometry/contact';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
 
-import { topsOf, type CutPiece } from './cut-piece';
+import type { CutPiece } from './cut-piece';
 
 const guess = (side: SolvedSide): Finding<'guess'> => ({
   kind: 'guess',
@@ -29,8 +27,7 @@ const guessedCurves = ({ piece, outline }: CutPiece): Finding[] =>
 
 function guessedCorner({ outline: { sides, looseCorner } }: CutPiece): Finding[] {
   if (looseCorner === undefined) return [];
-  const { segment, from, cornerDeg = 0 } = sides[looseCorner];
-  const name = cornerName(looseCorner, sides.length);
+  const { segment, from, cornerName: name, cornerDeg = 0 } = sides[looseCorner];
   return [
     {
       kind: 'guessed-corner',
@@ -57,28 +54,15 @@ function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   };
 }
 
-const narrowStone = (cut: CutPiece): Finding[] =>
-  topsOf(cut).flatMap(({ edges, cutouts }) => {
-    const large = cutouts.filter(({ cutout }) => cutout.kind !== 'hole');
-    return large.flatMap(({ cutout, name, loop }, index): Finding[] => {
-      const beside = [...edges, ...large.slice(0, index).flatMap((other) => other.loop)];
-      const narrow = narrowest(loop, beside, TOLERANCE.narrowStoneMm - TOLERANCE.touchMm);
-      if (!narrow || narrow.mm < TOLERANCE.touchMm) return [];
-      return [
-        { kind: 'narrow', name, mm: narrow.mm, at: narrow.at, feature: { kind: 'cutout', id: cutout.id } },
-      ];
-    });
-  });
-
-/** What deserves a second look before the job is sent. None of it blocks. */
-export const doubtsOf = (finished: CutPiece): Finding[] => [
-  ...narrowStone(finished),
-  ...guessedCurves(finished),
-  ...guessedCorner(finished),
-  ...finished.outline.doubts,
-  ...finished.notched.notches.flatMap((placed): Finding[] =>
+/** The doubts about how a piece was measured. Those of the shop rules are in `shopDoubts`. */
+export const doubtsOf = (cut: CutPiece): Finding[] => [
+  ...checkDoubts(cut),
+  ...guessedCurves(cut),
+  ...guessedCorner(cut),
+  ...cut.outline.doubts,
+  ...cut.notched.notches.flatMap((placed): Finding[] =>
     placed.guessed.length > 0 ? [{ kind: 'guessed-notch', ...notchLandmark(placed) }] : [],
   ),
-  ...finished.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
-  ...finished.outline.sides.filter(({ fixed }) => !fixed).map(guess),
+  ...cut.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
+  ...cut.outline.sides.filter(({ fixed }) => !fixed).map(guess),
 ];

@@ -9,10 +9,16 @@ import type { Feature } from '../shapes';
 type Named = { name: string };
 type Length = { mm: number };
 type OnSide = { side: string };
+/** A part other than a top goes by its side. */
+type OfPart = { role?: 'top' | 'splash' | 'apron'; side?: string };
 type Miss = { entered: number; found: number };
 
 const mm = (length: number): string => `${writeMm(length)} mm`;
 const degrees = (angle: number): string => `${writeDegrees(angle)}°`;
+const size = (lengths: number[]): string => `${lengths.map(writeMm).join(' × ')} mm`;
+const part = ({ role, side }: OfPart): string =>
+  `${role === 'splash' ? 'back splash' : 'apron'} on side ${side}`;
+const aPart = (f: OfPart): string => (f.side ? `The ${part(f)}` : 'A part');
 const outline = ({ finished }: { finished: boolean }): string =>
   finished ? 'With its allowances, radii and chamfers, the outline' : 'The outline';
 
@@ -31,6 +37,10 @@ const FAULTS = {
     `Corner ${f.name} was measured as ${degrees(f.entered)}, but the other measurements make it ${degrees(f.found)}.`,
   'missed-diagonal': (f: Miss) =>
     `A diagonal was measured as ${mm(f.entered)}, but the other measurements make it ${mm(f.found)}.`,
+  'missed-size': (f: Named & Miss & { figure: string }) =>
+    `The ${f.figure} of ${f.name} was entered as ${mm(f.entered)}, but the drawing ${Number.isNaN(f.found) ? 'lacks it' : `makes it ${mm(f.found)}`}.`,
+  'missed-check': (f: Named & Miss) =>
+    `The check measure ${f.name} is ${mm(f.entered)}, but the other measurements make it ${mm(f.found)}. One of them is wrong.`,
   'missed-stretch': (f: Named & Miss) =>
     `A stretch of side ${f.name} was measured as ${mm(f.entered)}, but the side and its notches make it ${mm(f.found)}.`,
   'notch-off-side': (f: Named & Length & { side: string; sideMm: number }) =>
@@ -84,8 +94,24 @@ const DOUBTS = {
   'unchecked-diagonal': (f: Named & Length) =>
     `Diagonal ${f.name} is ${mm(f.mm)} off what the sides suggest, and no spare measurement bears it out.`,
   'starting-size': (f: Named & { untyped: 'size' | 'width' | 'depth'; sizeMm: number[] }) =>
-    `${f.name} is still at its starting ${f.untyped}, ${f.sizeMm.length > 1 ? '' : 'Ø'}${f.sizeMm.map((size) => writeMm(size)).join(' × ')} mm.`,
-  narrow: (f: Named & Length) => `Only ${mm(f.mm)} of stone is left beside the ${f.name.toLowerCase()}.`,
+    `${f.name} is still at its starting ${f.untyped}, ${f.sizeMm.length > 1 ? '' : 'Ø'}${size(f.sizeMm)}.`,
+  'check-off': (f: Named & Miss) =>
+    `The check measure ${f.name} is ${mm(f.entered)}, and the drawing makes it ${mm(f.found)}. The walls may be out of square.`,
+  'no-material': () => 'No material is given.',
+  narrow: (f: Partial<Named> & Length & OfPart) => {
+    const where = f.side ? ` in the ${part(f)}` : '';
+    if (f.name) return `Only ${mm(f.mm)} of stone is left beside the ${f.name.toLowerCase()}${where}.`;
+    return f.mm
+      ? `The stone is only ${mm(f.mm)} wide${where || ' in one place'}.`
+      : `The stone runs out to a thin point${where}.`;
+  },
+  'sharp-corner': (f: Named & { cutout: boolean; radiusMm: number }) =>
+    `${f.cutout ? `Each corner of the ${f.name.toLowerCase()}` : `Inside corner ${f.name}`} ${f.radiusMm ? `has a radius of only ${mm(f.radiusMm)}` : 'is sharp'}, and could start a crack.`,
+  'seam-near-cutout': (f: Named & Length) => `A seam runs ${mm(f.mm)} from the ${f.name.toLowerCase()}.`,
+  'over-slab': (f: OfPart & { sizeMm: number[]; slabMm: number[] }) =>
+    `${aPart(f)} is ${size(f.sizeMm)}, and does not fit a slab of ${size(f.slabMm)}.`,
+  heavy: (f: OfPart & { kg: number }) => `${aPart(f)} weighs ${Math.ceil(f.kg)} kg.`,
+  small: (f: { sizeMm: number[] }) => `The piece is only ${size(f.sizeMm)}. Were centimetres typed?`,
 };
 
 const SENTENCES = { ...FAULTS, ...DOUBTS };

@@ -2,8 +2,7 @@ import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { chordOf, pointAt } from '@/lib/geometry/span';
 
 import type { Finding } from '../checks/findings';
-import { degreesOf } from '../drawn';
-import type { SolvedDiagonal, SolvedOutline, SolvedSide } from '../shapes';
+import type { SolvedOutline, SolvedSide } from '../shapes';
 
 /** A chord shown as twice the radius may be this much more. */
 export const CHORD_SLACK_MM = 0.1;
@@ -24,26 +23,10 @@ function sideFaults(side: SolvedSide): Finding[] {
   return [];
 }
 
-function cornerFaults({ segment, cornerDeg: found, cornerName: name, from: at }: SolvedSide): Finding[] {
-  if (found === undefined || !segment.cornerAngle) return [];
-  const entered = degreesOf(segment.cornerAngle);
-  if (Math.abs(found - entered) <= TOLERANCE.angleMissDeg) return [];
-  return [{ kind: 'missed-angle', name, entered, found, at, feature: { kind: 'corner', id: segment.id } }];
-}
-
-function diagonalFaults(span: SolvedDiagonal): Finding[] {
-  const { id, measuredMm: entered } = span.diagonal;
-  if (Math.abs(chordOf(span) - entered) <= TOLERANCE.diagonalMissMm) return [];
-  const place = { at: pointAt(span, 0.5), feature: { kind: 'diagonal', id } } as const;
-  return [{ kind: 'missed-diagonal', entered, found: chordOf(span), ...place }];
-}
-
 export const outlineFaults = (
-  { gap, sides, diagonals }: Pick<SolvedOutline, 'gap' | 'sides' | 'diagonals'>,
+  { gap, sides }: Pick<SolvedOutline, 'gap' | 'sides'>,
   drawnClosed: boolean,
 ): Finding[] => [
   ...(gap ? [{ kind: drawnClosed ? 'gap' : 'open', mm: chordOf(gap), at: pointAt(gap, 0.5) } as const] : []),
-  ...diagonals.flatMap(diagonalFaults),
-  ...sides.flatMap(cornerFaults),
   ...sides.flatMap(sideFaults),
 ];

@@ -3,6 +3,7 @@ import { bearing, distance, leftOf, times, toRadians, towards, type Point } from
 import { line, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
+import { auditOutline } from '../checks/audit';
 import { cornerName, degreesOf, drawnSpans, insideDegrees, letterOf, sweepOf, windingOf } from '../drawn';
 import { lengthByStretches } from '../notches/layout';
 import type { SolvedOutline, SolvedSide } from '../shapes';
@@ -109,7 +110,11 @@ function solve(piece: Piece): SolvedOutline {
     }),
   };
   const verdict = freed ? judgeFreeing(piece, outline, stages, readings) : { faults: [], doubts: [] };
-  return { ...outline, ...verdict, faults: [...outlineFaults(outline, piece.closed), ...verdict.faults] };
+  return {
+    ...outline,
+    ...verdict,
+    faults: [...outlineFaults(outline, piece.closed), ...auditOutline(piece, outline), ...verdict.faults],
+  };
 }
 
 const outlines = new WeakMap<Piece, SolvedOutline>();

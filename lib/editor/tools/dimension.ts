@@ -1,5 +1,6 @@
 import { sideBetween, tapeReaches } from '@/lib/drawing/edits/measure';
 
+import { checkMeasurePanel } from '../panels/check-measure';
 import { diagonalPanel } from '../panels/diagonal';
 import type { Editor, ToolNamed, ToolRules } from '../state';
 import { select, take } from '../steps';
@@ -11,7 +12,7 @@ const cornersOf = ({ cut }: Editor, { cornerIds }: ToolNamed<'dimension'>): stri
 export const dimensionTool: ToolRules<'dimension'> = {
   panel: (editor, tool) => {
     const corners = cornersOf(editor, tool);
-    if (corners.length === 2) return diagonalPanel(editor, corners);
+    if (corners.length === 2) return (tool.check ? checkMeasurePanel : diagonalPanel)(editor, corners);
     return { hint: corners.length ? 'Tap the second corner.' : 'Tap two corners to measure between them.' };
   },
   tap: (editor, { pick }, tool) => {
@@ -22,7 +23,7 @@ export const dimensionTool: ToolRules<'dimension'> = {
     const [first, second] = cornersOf(editor, tool);
     if (!first || second) return take({ ...tool, cornerIds: [id] });
     const sideId = sideBetween(editor.cut.piece, first, id);
-    if (sideId) return select({ kind: 'side', id: sideId });
+    if (sideId && !tool.check) return select({ kind: 'side', id: sideId });
     return take({ ...tool, cornerIds: first === id ? [] : [first, id] });
   },
 };

@@ -94,8 +94,7 @@ export function drawFindings(context: Context, findings: readonly Finding[]): vo
   if (gap && sides.length > 1)
     labeller.thinLine(findings.some(isGap) ? 'gap' : 'doubt', spanOnScreen(view, gap));
   for (const finding of findings) {
-    const { kind, at, feature } = finding;
-    if (kind === 'narrow' && at) encircle(context, 'doubt', toScreen(view, at), FAULT_RING);
+    const { at, feature } = finding;
     if (!isFault(finding)) continue;
     // A gap too small to see is ringed; a wide one shows itself.
     const plain = isGap(finding) && (!gap || chordOf(gap) * view.scale > 2 * FAULT_RING);

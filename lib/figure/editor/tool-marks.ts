@@ -4,7 +4,7 @@ import type { Mark } from '../core/marks';
 import { pointData, ringPath } from '../core/screen-spans';
 import { toScreen, type Viewport } from '../core/viewport';
 
-const DOT = 6;
+const [DOT, RING] = [6, 14];
 
 /** The points that a tool has been given so far, joined by a dashed line. */
 export function toolMarks(points: Point[], view: Viewport): Mark[] {
@@ -15,3 +15,7 @@ export function toolMarks(points: Point[], view: Viewport): Mark[] {
     { kind: 'path', d: shown.map((at) => ringPath(at, DOT)).join(''), fill: 'ink' },
   ];
 }
+
+/** A ring round the spot that a finding is about. */
+export const findingMarks = (at: Point | undefined, view: Viewport): Mark[] =>
+  at ? [{ kind: 'path', d: ringPath(toScreen(view, at), RING), stroke: 'ink', width: 2 }] : [];

@@ -1,0 +1,122 @@
+import { LIMITS, TOLERANCE } from '@/constants/limits';
+import { crossings, encloses } from '@/lib/geometry/contact';
+import { distance, midpoint, type Point } from '@/lib/geometry/point';
+import { line, pointAt } from '@/lib/geometry/span';
+import type { Piece } from '@/lib/model/piece';
+
+import { diagonalBetween } from '../edits/measure';
+import { isNotchedCorner } from '../edits/notches';
+import { notchedOutline } from '../notches/notched-outline';
+import type { SolvedOutline } from '../shapes';
+import { solveOutline } from '../solve/solve-outline';
+import { misses, tapePull } from './audit';
+import type { Finding } from './findings';
+import { measurementsOf } from './measurements';
+
+type Solved = { piece: Piece; outline: SolvedOutline; faults: Finding[] };
+
+/** A check measure that is off, but by no more than walls out of square could explain. Past that it is a fault. */
+export function checkDoubts({ piece, outline, faults }: Solved): Finding[] {
+  const pull = faults.length === 0 && piece.checkMeasure && tapePull(piece.checkMeasure, outline.sides);
+  return pull && misses(pull.entered, pull.found, TOLERANCE.checkedMm)
+    ? [{ kind: 'check-off', ...pull }]
+    : [];
+}
+
+/** A pull that is also a diagonal has shaped the outline, so its agreeing says nothing. */
+export function isChecked(solved: Solved): boolean {
+  const { piece, faults } = solved;
+  if (!piece.checkMeasure || diagonalBetween(piece, ...piece.checkMeasure.cornerIds)) return false;
+  return faults.length === 0 && checkDoubts(solved).length === 0;
+}
+
+/** `exposed` names the measurements in which it would show a slip that nothing else does. */
+export type CheckOffer = { cornerIds: [string, string]; exposed: string[] };
+
+const [SLIP_MM, SLIP_DEG] = [50, 2];
+
+/** Where the corners would be after a slip in each measurement that no other would contradict. */
+function unseenSlips(piece: Piece): { name: string; corners: Point[] }[] {
+  // The sides of a regular polygon are one entry.
+  const slipped = piece.regular
+    ? [
+        {
+          name: 'the sides',
+          piece: {
+            ...piece,
+            segments: piece.segments.map((each) => ({
+              ...each,
+              measuredMm: each.measuredMm && each.measuredMm + SLIP_MM,
+            })),
+          },
+        },
+      ]
+    : measurementsOf(piece).map(({ name, feature, value, pieceWith }) => ({
+        name,
+        piece: pieceWith(value + (feature.kind === 'corner' ? SLIP_DEG : SLIP_MM)),
+      }));
+  return slipped.flatMap(({ name, piece: tried }) => {
+    const { sides, faults } = solveOutline(tried);
+    const seen = [...faults, ...notchedOutline(tried).faults].some(
+      ({ kind }) => kind === 'gap' || kind.startsWith('missed-'),
+    );
+    return seen ? [] : { name, corners: sides.map(({ from }) => from) };
+  });
+}
+
+/**
+ * The one tape pull, corner to corner, that would expose the most measurements. Among equals, the one that shows the
+ * least of them best, and then the longest. None runs through a pillar, or leaves the stone where it meets a wall.
+ */
+export function offeredCheck(entered: Piece): CheckOffer | undefined {
+  const piece = { ...entered, checkMeasure: undefined };
+  const [{ sides }, { edges }, slips] = [solveOutline(piece), notchedOutline(piece), unseenSlips(piece)];
+  const corners = [...sides.keys()].filter((at) => !isNotchedCorner(piece, sides[at].segment.id));
+  const pulls = corners.flatMap((a, place) =>
+    corners.slice(place + 1).flatMap((b) => {
+      const cornerIds: [string, string] = [sides[a].segment.id, sides[b].segment.id];
+      const side = b === a + 1 ? sides[a] : b - a === sides.length - 1 ? sides[b] : undefined;
+      const mm = distance(sides[a].from, sides[b].from);
+      // Only a triangle, which has no diagonal, is checked along a side.
+      const spare = side
+        ? sides.length === 3 && !side.segment.measuredMm
+        : !diagonalBetween(piece, ...cornerIds);
+      if (!spare || mm > LIMITS.maxLengthMm) return [];
+      const exposed: string[] = [];
+      let leastMm = SLIP_MM;
+      for (const { name, corners: moved } of slips) {
+        const shownMm = Math.abs(distance(moved[a], moved[b]) - mm);
+        if (shownMm <= TOLERANCE.checkedMm) continue;
+        exposed.push(name);
+        leastMm = Math.min(leastMm, Math.round(shownMm));
+      }
+      return {
+        cornerIds,
+        exposed,
+        leastMm,
+        mm: Math.round(mm),
+        side,
+        span: line(sides[a].from, sides[b].from),
+      };
+    }),
+  );
+  const walls = edges.filter(
+    ({ notch, segment: { edge, allowanceMm = 0 } }) =>
+      edge === 'backsplash' || allowanceMm < 0 || (notch && notch.kind !== 'bump-out'),
+  );
+  const pull = pulls
+    .sort((a, b) => b.exposed.length - a.exposed.length || b.leastMm - a.leastMm || b.mm - a.mm)
+    .find(({ span, side }) => {
+      const inner = line(pointAt(span, 0.001), pointAt(span, 0.999));
+      if (side) return !walls.some(({ notch }) => notch?.sideId === side.segment.id);
+      if (walls.some((wall) => crossings(inner, wall).length > 0)) return false;
+      const betweenWalls = [span.from, span.to].every((end) =>
+        walls.some(({ from, to }) => from === end || to === end),
+      );
+      return (
+        !betweenWalls ||
+        [inner.from, midpoint(span.from, span.to), inner.to].some((point) => encloses(edges, point))
+      );
+    });
+  return pull && { cornerIds: pull.cornerIds, exposed: pull.exposed };
+}

@@ -1,0 +1,71 @@
+import { chordOf } from '@/lib/geometry/span';
+import type { Piece, Segment } from '@/lib/model/piece';
+
+import { degreesOf } from '../drawn';
+import { lengthByStretches } from '../notches/layout';
+import type { Feature, SolvedOutline } from '../shapes';
+import { solveOutline } from '../solve/solve-outline';
+import { diagonalName } from '../station';
+import { tapePull } from './audit';
+
+/** A length, diagonal or angle that shapes the outline, so that the outline can be tried with another value or none. */
+export type Measurement = {
+  feature: Feature;
+  /** "side A", "diagonal D/A to B/C", "corner A/B". */
+  name: string;
+  /** Degrees for a corner, otherwise millimetres. */
+  value: number;
+  pieceWith: (value: number | undefined) => Piece;
+  valueOn: (outline: SolvedOutline) => number;
+};
+
+export function measurementsOf(piece: Piece): Measurement[] {
+  const { sides } = solveOutline(piece);
+  const patched = (index: number, patch: Partial<Segment>): Piece => ({
+    ...piece,
+    segments: piece.segments.map((each, at) => (at === index ? { ...each, ...patch } : each)),
+  });
+  const diagonals = piece.diagonals.map((diagonal): Measurement => ({
+    feature: { kind: 'diagonal', id: diagonal.id },
+    name: `diagonal ${diagonalName(diagonal.cornerIds, sides)}`,
+    value: diagonal.measuredMm,
+    pieceWith: (measuredMm) => ({
+      ...piece,
+      diagonals: piece.diagonals.flatMap((each) =>
+        each !== diagonal ? each : measuredMm ? { ...each, measuredMm } : [],
+      ),
+    }),
+    valueOn: (outline) => tapePull(diagonal, outline.sides).found,
+  }));
+  const lengths = sides.flatMap(({ letter, segment: { id, measuredMm } }, index): Measurement[] => {
+    const value = measuredMm ?? lengthByStretches(piece, id);
+    if (value === undefined) return [];
+    const pieceWith = (mm: number | undefined): Piece => ({
+      ...patched(index, { measuredMm: mm }),
+      stretches: piece.stretches.filter(({ sideId }) => sideId !== id || (mm && measuredMm)),
+    });
+    return [
+      {
+        feature: { kind: 'side', id },
+        name: `side ${letter}`,
+        value,
+        pieceWith,
+        valueOn: (outline) => chordOf(outline.sides[index]),
+      },
+    ];
+  });
+  const angles = sides.flatMap(({ cornerName, segment: { id, cornerAngle } }, index): Measurement[] =>
+    cornerAngle
+      ? [
+          {
+            feature: { kind: 'corner', id },
+            name: `corner ${cornerName}`,
+            value: degreesOf(cornerAngle),
+            pieceWith: (degrees) => patched(index, { cornerAngle: degrees ? { degrees } : undefined }),
+            valueOn: (outline) => outline.sides[index].cornerDeg ?? 0,
+          },
+        ]
+      : [],
+  );
+  return [...diagonals, ...lengths, ...angles];
+}

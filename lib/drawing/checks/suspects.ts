@@ -1,0 +1,74 @@
+import { TOLERANCE } from '@/constants/limits';
+import type { Piece } from '@/lib/model/piece';
+import { checkLength, writeMm } from '@/lib/units/length';
+
+import { cornersByEye } from '../solve/loose-corner';
+import { solveOutline } from '../solve/solve-outline';
+import { isMisreading } from './findings';
+import { measurementsOf, type Measurement } from './measurements';
+
+/** `suggested` is what the other measurements make it. It `closes` a gap if nothing would be at fault with that value. */
+export type Suspect = Pick<Measurement, 'feature' | 'name' | 'value'> & {
+  suggested?: number;
+  closes: boolean;
+};
+
+const MOST_SUSPECTS = 6;
+const MM_PER_DEGREE = TOLERANCE.diagonalMissMm / TOLERANCE.angleMissDeg;
+
+/** How far the measurements disagree with each other and with the corners as drawn. */
+function disagreementMm(piece: Piece, byEye: number[]): number {
+  const { sides, faults, freeing } = solveOutline(piece);
+  const missed = faults.map((fault) => {
+    if (fault.kind === 'gap') return fault.mm;
+    return 'entered' in fault
+      ? Math.abs(fault.found - fault.entered) * (fault.kind === 'missed-angle' ? MM_PER_DEGREE : 1)
+      : 0;
+  });
+  const turned = (freeing?.heldDegrees ?? []).map((held, at) =>
+    byEye.includes(at) ? 0 : Math.abs((sides[at].cornerDeg ?? held) - held) * MM_PER_DEGREE,
+  );
+  return (freeing?.gapMm ?? 0) + Math.max(0, ...missed) + Math.max(0, ...turned);
+}
+
+/**
+ * The measurements to take again when they disagree, likeliest first. Each is left out in turn, and is suspect if the
+ * rest then agree much better and make something else of it.
+ */
+export function suspectsOf(entered: Piece): Suspect[] {
+  const { checkMeasure } = entered;
+  const { faults } = solveOutline(entered);
+  if (!faults.some(isMisreading)) return [];
+  const missesCheck = faults.some(({ kind }) => kind === 'missed-check');
+  const check = checkMeasure && missesCheck ? [{ ...checkMeasure, id: '' }] : [];
+  const piece = { ...entered, checkMeasure: undefined, diagonals: [...entered.diagonals, ...check] };
+  const byEye = cornersByEye(piece);
+  const wholeMm = disagreementMm(piece, byEye);
+
+  const trials = measurementsOf(piece).flatMap((measurement) => {
+    const { feature, value, pieceWith, valueOn } = measurement;
+    const without = pieceWith(undefined);
+    const suggested = Number(writeMm(valueOn(solveOutline(without))));
+    const leftMm = Math.round(disagreementMm(without, byEye));
+    return feature.id && leftMm < wholeMm && Math.abs(suggested - value) > TOLERANCE.closingMm
+      ? { ...measurement, suggested, leftMm }
+      : [];
+  });
+  // With two wrong numbers, no single one explains much, and all that explain something are named.
+  const explaining = trials.filter(({ leftMm }) => leftMm < wholeMm / 2);
+  return (explaining.length > 0 ? explaining : trials)
+    .sort((a, b) => a.leftMm - b.leftMm)
+    .slice(0, MOST_SUSPECTS)
+    .map(({ feature, name, value, suggested, pieceWith }) => {
+      const possible = checkLength(suggested).ok;
+      const closes =
+        possible && faults[0].kind === 'gap' && !solveOutline(pieceWith(suggested)).faults.some(isMisreading);
+      return {
+        feature,
+        name,
+        value,
+        closes,
+        suggested: closes || (possible && explaining.length > 0) ? suggested : undefined,
+      };
+    });
+}
