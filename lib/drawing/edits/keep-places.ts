@@ -104,7 +104,7 @@ function newReference(
     fromEnd,
   };
   const zero = zeroOf(before, station);
-  const meeting = sides.filter((each) => each !== side && near(fromEnd ? each.from : each.to, zero));
+  const meeting = [...before, ...sides].filter((each) => !each.stretch && each.segment.id !== plain.sideId && near(fromEnd ? each.from : each.to, zero));
   const datumIds = [undefined, station.datumId, ...meeting.map(({ segment }) => segment.id)];
   const same = datumIds
     .filter((id) => !id || sideById(after, id))

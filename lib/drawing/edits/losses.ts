@@ -57,6 +57,7 @@ function lostFromPlace(was: Placed, now: Placed | undefined, sides: SolvedSide[]
 /** What the user entered and an edit would clear or rewrite, so that it can be said first. */
 export function lossesBetween(before: Piece, after: Piece): string[] {
   const [sides, placed] = [notchedOutline(after).references, placedOn(after)];
+  const notches = before.notches.filter(({ edges }) => !after.segments.some(({ id }) => id === edges[0].id));
   return [
     ...notchedOutline(before).references.flatMap((was) =>
       lostFromSide(was, sideById(sides, was.segment.id)?.segment),
@@ -70,7 +71,8 @@ export function lossesBetween(before: Piece, after: Piece): string[] {
     ...(before.checkMeasure && !after.checkMeasure
       ? [`the check measure of ${writeMm(before.checkMeasure.measuredMm)} mm`]
       : []),
-    ...placedOn(before).flatMap((was) =>
+    // A notch that has become ordinary sides is not lost.
+...placedOn({ ...before, notches }).flatMap((was) =>
       lostFromPlace(
         was,
         placed.find(({ id }) => id === was.id),

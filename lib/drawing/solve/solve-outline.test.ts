@@ -121,9 +121,9 @@ describe('closing', () => {
     const [piece] = piecesOfJob('site-typo-behind-a-diagonal');
     const confirmed = edited(
       piece,
-      ...solveOutline(piece).faults.map(({ feature }) => confirmCorner(feature.id)),
+      ...solveOutline(piece).faults.flatMap(({ feature }) => (feature ? confirmCorner(feature.id) : [])),
     );
-    expect(kinds(piece)).toEqual(['freed-corner', 'freed-corner']);
+    expect(kinds(piece)).toEqual(['freed-gap', 'freed-corner', 'freed-corner']);
     expect(kinds(confirmed)).toEqual([]);
     expect(kinds(edited(confirmed, measureSide(idOf(piece, 2), 2470)))).toContain('freed-corner');
   });
