@@ -8,8 +8,7 @@ import { ZoomCanvas, type CanvasHandle } from '@/components/canvas/zoom-canvas';
 import { Button, IconButton } from '@/components/ui/button';
 import { size } from '@/constants/theme';
 import { boundsOf, isDrawing, pieceFigure } from '@/lib/editor/piece-figure';
-import { panelOf } from '@/lib/editor/reducer';
-import type { Editor, Panel, Touch } from '@/lib/editor/state';
+import type { Editor, Touch } from '@/lib/editor/state';
 import { selectedIn } from '@/lib/editor/steps';
 import { canDrag, type DragEvent } from '@/lib/editor/tools/select';
 import { fromScreen, type Viewport } from '@/lib/figure/core/viewport';
@@ -27,18 +26,15 @@ type Props = { sketchId?: string; send: Send };
 const MARGIN = 44;
 
 export function PieceCanvas(props: Props): ReactNode {
-  const editor = useShownEditor();
-  const { project, cut, tool, selected, dragged } = editor;
-  return (
-    <Drawing {...props} {...{ project, cut, tool, selected }} preview={dragged ?? panelOf(editor).preview} />
-  );
+  const { project, cut, tool, selected, dragged } = useShownEditor();
+  return <Drawing {...props} {...{ project, cut, tool, selected, dragged }} />;
 }
 
-type Shown = Pick<Editor, 'project' | 'cut' | 'tool' | 'selected'> & Pick<Panel, 'preview'>;
+type Shown = Pick<Editor, 'project' | 'cut' | 'tool' | 'selected' | 'dragged'>;
 
-function shownPiece({ project, cut, preview }: Omit<Shown, 'tool'>): Editor['cut'] {
+function shownPiece({ project, cut, dragged }: Omit<Shown, 'tool'>): Editor['cut'] {
   let count = 0;
-  const tried = preview?.(cut.piece, () => `preview-${count++}`);
+  const tried = dragged?.(cut.piece, () => `dragged-${count++}`);
   return tried?.ok ? cutPiece(tried.value, project) : (listedPiece(project, cut.piece.id) ?? cut);
 }
 
@@ -48,13 +44,13 @@ const Drawing = memo(function Drawing({
   cut,
   tool,
   selected,
-  preview,
+  dragged,
   sketchId,
   send,
 }: Props & Shown): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
-  const shown = shownPiece({ project, cut, preview });
-  const landmark = ['select', 'legs', 'notch'].includes(tool.name)
+  const shown = shownPiece({ project, cut, dragged });
+  const landmark = ['select', 'legs', 'stretches'].includes(tool.name)
     ? selectedIn({ cut, selected })
     : undefined;
 

@@ -25,7 +25,7 @@ export const ToolRow = memo(function ToolRow({ inHand, send }: Props): ReactNode
   return (
     <View role="radiogroup" aria-label="Tools" style={styles.row}>
       {TOOLS.map(({ label, icon, tool }) => {
-        const on = tool.name === (inHand === 'legs' || inHand === 'notch' ? 'select' : inHand);
+        const on = tool.name === (inHand === 'legs' || inHand === 'stretches' ? 'select' : inHand);
         return (
           <Tap
             key={label}

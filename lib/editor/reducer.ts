@@ -20,9 +20,9 @@ import { cutoutTool } from './tools/cutout';
 import { dimensionTool } from './tools/dimension';
 import { drawTool } from './tools/draw';
 import { legsTool } from './tools/legs';
-import { notchTool } from './tools/notch';
 import { deleteTool, seamTool, squareTool } from './tools/one-tap';
 import { dragSelected, selectTool, type DragEvent } from './tools/select';
+import { stretchesTool } from './tools/stretches';
 import { afterTyping, chain, reduceTyping, type PadEvent } from './typing';
 
 export type EditorEvent =
@@ -53,7 +53,7 @@ const TOOLS: { [Name in Tool['name']]: ToolRules<Name> } = {
   delete: deleteTool,
   square: squareTool,
   legs: legsTool,
-  notch: notchTool,
+  stretches: stretchesTool,
 };
 
 const rulesOf = ({ tool }: Editor): ToolRules<Tool['name']> => TOOLS[tool.name] as ToolRules<Tool['name']>;

@@ -16,8 +16,7 @@ export type Tool = (
   | { name: 'dimension'; cornerIds: string[]; check?: boolean }
   | { name: 'cutout'; kind: Cutout['kind'] | 'sink-and-tap' }
   | { name: 'legs'; legsMm?: [number, number] }
-  | { name: 'notch'; outward?: boolean; fromEnd?: boolean; sizesMm?: (number | undefined)[] }
-  | { name: 'seam' | 'delete' | 'square' }
+  | { name: 'seam' | 'delete' | 'square' | 'stretches' }
 ) & {
   /** Before the last figure that the tool holds and has not stored. Undo goes there first. */
   earlier?: Place;
@@ -77,8 +76,6 @@ export type Panel = {
   button?: Control & { icon: string };
   /** The rows of the More sheet. */
   actions?: Action[];
-  /** Shown on the canvas, but not yet made. */
-  preview?: PieceEdit;
 };
 
 /** A touch on the drawing as it was shown: where, how far a finger reaches there, and what it hit. */

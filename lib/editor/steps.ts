@@ -4,7 +4,7 @@ import type { Feature } from '@/lib/drawing/shapes';
 import { sameFeature } from '@/lib/figure/editor/pick';
 import { accept, andThen } from '@/lib/model/outcome';
 import { cutPiece } from '@/lib/parts/cut-piece';
-import { landmarksOf, removeFeature, type Landmark } from '@/lib/parts/features';
+import { deletedWith, landmarksOf, removeFeature, type Landmark } from '@/lib/parts/features';
 
 import type { Editor, EditorState, EditorStep, Place, Tool } from './state';
 import { chain } from './typing';
@@ -76,12 +76,16 @@ export const propose = (change: PieceEdit, verb: string, then: EditorStep = acce
     return losses.length ? confirm(`${verb}?`, losses, verb, make) : make;
   });
 
-export const remove = ({ feature, name }: Landmark): EditorStep =>
-  withLosses(removeFeature(feature), (losses) =>
-    confirm(
-      `Delete ${name.charAt(0).toLowerCase()}${name.slice(1)}?`,
-      feature.kind === 'side' || feature.kind === 'corner' || losses.length > 1 ? losses : [],
-      'Delete',
-      chain(edit(removeFeature(feature)), take({ name: 'select' })),
-    ),
-  );
+export const remove =
+  (landmark: Landmark): EditorStep =>
+  (editor) => {
+    const { feature, name } = deletedWith(editor.cut, landmark);
+    return withLosses(removeFeature(feature), (losses) =>
+      confirm(
+        `Delete ${name.charAt(0).toLowerCase()}${name.slice(1)}?`,
+        feature.kind === 'side' || feature.kind === 'corner' || losses.length > 1 ? losses : [],
+        'Delete',
+        chain(edit(removeFeature(feature)), take({ name: 'select' })),
+      ),
+    )(editor);
+  };

@@ -1,8 +1,7 @@
 import { TOLERANCE } from '@/constants/limits';
-import { distanceTo } from '@/lib/geometry/contact';
 import { best } from '@/lib/geometry/loop';
 import { distance, dot, minus, type Point } from '@/lib/geometry/point';
-import { chordOf, line } from '@/lib/geometry/span';
+import { chordOf } from '@/lib/geometry/span';
 import type { Cutout, Notch, Piece, Seam, Station } from '@/lib/model/piece';
 
 import { edgeRecord } from '../notches/edge-work';
@@ -26,7 +25,10 @@ import { fromOtherEnd } from './notches';
 
 const near = (a: Point, b: Point): boolean => distance(a, b) <= TOLERANCE.closingMm;
 
-/** Of the sides that face the way `old` did, the nearest to a point on its line. With `inLine`, those on that line come first. */
+/**
+ * Of the sides that face the way `old` did, the nearest to a point on its line. With `inLine`, those on that line come
+ * first, so that a setback holds. Otherwise those abreast of the point do, since a seam has to start on its side.
+ */
 const sideAt = (
   sides: SolvedSide[],
   old: SolvedSide,
@@ -35,9 +37,13 @@ const sideAt = (
 ): SolvedSide | undefined =>
   best(
     sides.filter(({ outward }) => dot(outward, old.outward) > 0 && nearlyParallel(outward, old.outward)),
-    ({ from, to, outward }) => {
-      const offLine = inLine && Math.abs(dot(minus(point, from), outward)) > TOLERANCE.closingMm;
-      return -distanceTo(line(from, to), point) - (offLine ? 1e6 : 0);
+    (side) => {
+      const offMm = Math.abs(dot(minus(point, side.from), side.outward));
+      const beyondMm = Math.max(0, -alongSide(side, point), alongSide(side, point) - chordOf(side));
+      return (
+        -Math.hypot(offMm, beyondMm) -
+        ((inLine ? offMm > TOLERANCE.closingMm : beyondMm > TOLERANCE.touchMm) ? 1e6 : 0)
+      );
     },
   );
 
@@ -104,7 +110,9 @@ function newReference(
     fromEnd,
   };
   const zero = zeroOf(before, station);
-  const meeting = [...before, ...sides].filter((each) => !each.stretch && each.segment.id !== plain.sideId && near(fromEnd ? each.from : each.to, zero));
+  const meeting = [...before, ...sides].filter(
+    (each) => !each.stretch && each.segment.id !== plain.sideId && near(fromEnd ? each.from : each.to, zero),
+  );
   const datumIds = [undefined, station.datumId, ...meeting.map(({ segment }) => segment.id)];
   const same = datumIds
     .filter((id) => !id || sideById(after, id))

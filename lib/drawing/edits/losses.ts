@@ -72,7 +72,7 @@ export function lossesBetween(before: Piece, after: Piece): string[] {
       ? [`the check measure of ${writeMm(before.checkMeasure.measuredMm)} mm`]
       : []),
     // A notch that has become ordinary sides is not lost.
-...placedOn({ ...before, notches }).flatMap((was) =>
+    ...placedOn({ ...before, notches }).flatMap((was) =>
       lostFromPlace(
         was,
         placed.find(({ id }) => id === was.id),

@@ -38,20 +38,41 @@ const pillared = edited(top, addNotch('notch', A, PILLAR));
 const [{ id: pillarId }] = pillared.notches;
 
 test('a notch is lettered after its side, which keeps its length, and can be reopened and removed', () => {
-  expect(edgesOf(pillared).map(({ letter }) => letter).join(' ')).toBe('A A1 A2 A3 A4 B C D');
+  expect(
+    edgesOf(pillared)
+      .map(({ letter }) => letter)
+      .join(' '),
+  ).toBe('A A1 A2 A3 A4 B C D');
   expect(lengths(pillared)).toEqual([500, 100, 300, 100, 2200, 600, 3000, 600]);
-  expect(lengths(edited(pillared, sizeNotch(pillarId, { widthMm: 320, depthMm: 140 }))).slice(0, 5)).toEqual([500, 140, 320, 140, 2180]);
+  expect(lengths(edited(pillared, sizeNotch(pillarId, { widthMm: 320, depthMm: 140 }))).slice(0, 5)).toEqual([
+    500, 140, 320, 140, 2180,
+  ]);
   expect(edited(pillared, removeNotch(pillarId))).toEqual(top);
 });
 
 test('the solver never sees a notch, whatever the order of entry', () => {
-  const measures = [measureSide(A, 3000), measureSide(B, 600), measureSide(C, 3007), measureAngle(C, 88), measureDiagonal(A, C, 3061)];
+  const measures = [
+    measureSide(A, 3000),
+    measureSide(B, 600),
+    measureSide(C, 3007),
+    measureAngle(C, 88),
+    measureDiagonal(A, C, 3061),
+  ];
   const notch = addNotch('notch', A, { ...PILLAR, depthMm: 300 });
   assert(
     property(shuffledSubarray([...measures, notch], { minLength: 6 }), (edits) => {
       const piece = edited(drawn, ...edits);
-      expect(points(solveOutline(piece).sides)).toEqual(points(solveOutline(edited(drawn, ...measures)).sides));
-      expect(points(edgesOf(piece)).slice(0, 6)).toEqual([[0, 0], [500, 0], [500, 300], [800, 300], [800, 0], [3000, 0]]);
+      expect(points(solveOutline(piece).sides)).toEqual(
+        points(solveOutline(edited(drawn, ...measures)).sides),
+      );
+      expect(points(edgesOf(piece)).slice(0, 6)).toEqual([
+        [0, 0],
+        [500, 0],
+        [500, 300],
+        [800, 300],
+        [800, 0],
+        [3000, 0],
+      ]);
     }),
   );
 });
@@ -71,7 +92,11 @@ test('a size that was not typed is a guess, and so is every size of a copy', () 
 });
 
 describe('a corner notch', () => {
-  const sill = edited(top, addCornerNotch(A, { beforeMm: 150, afterMm: 50 }), addCornerNotch(B, { beforeMm: 60, afterMm: 150 }));
+  const sill = edited(
+    top,
+    addCornerNotch(A, { beforeMm: 150, afterMm: 50 }),
+    addCornerNotch(B, { beforeMm: 60, afterMm: 150 }),
+  );
 
   test('takes a length off each side', () => {
     expect(lengths(sill)).toEqual([2890, 150, 60, 450, 3000, 450, 50, 150]);
@@ -85,18 +110,27 @@ describe('a corner notch', () => {
 
   test('lets the stretch between two of them give the side', () => {
     const bare = { ...sill, segments: drawn.segments };
-    expect(chordOf(solveOutline(edited(bare, measureStretch(edge(bare, 'A').stretch, 1200))).sides[2])).toBeCloseTo(1310);
+    expect(
+      chordOf(solveOutline(edited(bare, measureStretch(edge(bare, 'A').stretch, 1200))).sides[2]),
+    ).toBeCloseTo(1310);
   });
 });
 
 describe('stretches', () => {
-  const two = edited(drawn, addNotch('notch', A, PILLAR), addNotch('bump-out', A, { widthMm: 900, depthMm: 150 }));
+  const two = edited(
+    drawn,
+    addNotch('notch', A, PILLAR),
+    addNotch('bump-out', A, { widthMm: 900, depthMm: 150 }),
+  );
   const stretch = (letter, mm) => measureStretch(edge(two, letter).stretch, mm);
   const walked = edited(two, stretch('A', 520), stretch('A4', 1000), stretch('A8', 780));
 
   test('stand in for the whole side, and place the notches between them', () => {
     expect(lengths(walked)).toEqual([520, 100, 300, 100, 1000, 150, 900, 150, 780, 600, 3500, 600]);
-    expect([solveOutline(walked).sides[0].fixed, ...notchedOutline(walked).notches.map(({ guessed }) => guessed)]).toEqual([true, [], []]);
+    expect([
+      solveOutline(walked).sides[0].fixed,
+      ...notchedOutline(walked).notches.map(({ guessed }) => guessed),
+    ]).toEqual([true, [], []]);
   });
 
   test('give way to the whole side, and are at fault if they miss it by over 3 mm', () => {
@@ -108,15 +142,21 @@ describe('stretches', () => {
   });
 
   test('leave the side and the other notch as they were when a notch is removed', () => {
-    expect(lengths(edited(walked, removeNotch(two.notches[0].id))).slice(0, 5)).toEqual([1820, 150, 900, 150, 780]);
+    expect(lengths(edited(walked, removeNotch(two.notches[0].id))).slice(0, 5)).toEqual([
+      1820, 150, 900, 150, 780,
+    ]);
   });
 });
 
 describe("a notch's edges", () => {
-  const work = (piece, field) => edgesOf(piece).slice(0, 5).map(({ segment }) => segment[field]);
+  const work = (piece, field) =>
+    edgesOf(piece)
+      .slice(0, 5)
+      .map(({ segment }) => segment[field]);
 
   test("take their side's fitting gap, and only a bump-out's take its overhang", () => {
-    const allowances = (kind, mm) => work(edited(top, addNotch(kind, A, PILLAR), setAllowance(A, mm)), 'allowanceMm');
+    const allowances = (kind, mm) =>
+      work(edited(top, addNotch(kind, A, PILLAR), setAllowance(A, mm)), 'allowanceMm');
     expect(allowances('notch', -3)).toEqual([-3, -3, -3, -3, -3]);
     expect(allowances('notch', 20)).toEqual([20, undefined, undefined, undefined, 20]);
     expect(allowances('bump-out', 20)).toEqual([20, 20, 20, 20, 20]);
@@ -124,7 +164,13 @@ describe("a notch's edges", () => {
 
   test('follow their side unless given their own finish or gap', () => {
     const [cheek, back] = ['A1', 'A2'].map((letter) => edge(pillared, letter).segment.id);
-    const own = edited(pillared, setAllowance(A, -3), setAllowance(cheek, 0), setEdge(back, 'polished', 0), setEdge(A, 'backsplash', 100));
+    const own = edited(
+      pillared,
+      setAllowance(A, -3),
+      setAllowance(cheek, 0),
+      setEdge(back, 'polished', 0),
+      setEdge(A, 'backsplash', 100),
+    );
     const stored = pieceSchema.parse(JSON.parse(JSON.stringify(own)));
     expect(work(stored, 'backsplashHeightMm')).toEqual([100, 100, undefined, 100, 100]);
     expect(work(stored, 'allowanceMm')).toEqual([-3, undefined, -3, -3, -3]);
@@ -134,50 +180,85 @@ describe("a notch's edges", () => {
     const { id } = edge(pillared, 'A2').segment;
     const rounded = cut(edited(pillared, setTreatment(id, { kind: 'radius', sizeMm: 10 })));
     expect(points(rounded.edges.filter(({ sweep }) => sweep))).toEqual([[500, 90]]);
-    for (const edit of [measureAngle(id, 271), curveSide(id), curveSide(A)]) expect(() => edited(pillared, edit)).toThrow('ordinary sides');
+    for (const edit of [measureAngle(id, 271), curveSide(id), curveSide(A)])
+      expect(() => edited(pillared, edit)).toThrow('ordinary sides');
   });
 
   test('carry the holes and seams that are placed from them', () => {
     const { id } = edge(pillared, 'A2').segment;
-    const placed = edited(pillared, addCutout('hole', id, { alongMm: 150 }), addCornerSeam(id), sizeNotch(pillarId, { alongMm: 700, depthMm: 120 }));
+    const placed = edited(
+      pillared,
+      addCutout('hole', id, { alongMm: 150 }),
+      addCornerSeam(id),
+      sizeNotch(pillarId, { alongMm: 700, depthMm: 120 }),
+    );
     expect(cut(placed).cutouts[0].centre).toEqual({ x: 850, y: 180 });
     const seamEnd = (piece) => cut(piece).seams.map(({ to }) => [round(to.x), round(to.y)]);
-    expect([seamEnd(placed), seamEnd(edited(placed, turnCornerSeam(placed.seams[0].id)))]).toEqual([[[0, 120]], [[700, 600]]]);
-    expect(points(cut(edited(pillared, addSeam({ sideId: A, alongMm: 650, fromEnd: false }))).seams)).toEqual([[650, 100]]);
+    expect([seamEnd(placed), seamEnd(edited(placed, turnCornerSeam(placed.seams[0].id)))]).toEqual([
+      [[0, 120]],
+      [[700, 600]],
+    ]);
+    expect(points(cut(edited(pillared, addSeam({ sideId: A, alongMm: 650, fromEnd: false }))).seams)).toEqual(
+      [[650, 100]],
+    );
   });
 });
 
 test('a notch that does not fit is stored, and is a fault until it does', () => {
   const beyond = edited(drawn, addNotch('notch', A, { ...PILLAR, alongMm: 2900 }));
-  expect(faults(beyond)).toEqual(['Notch does not fit: it reaches 3200 mm along side A, which is 3000 mm long.']);
+  expect(faults(beyond)).toEqual([
+    'Notch does not fit: it reaches 3200 mm along side A, which is 3000 mm long.',
+  ]);
   expect(faults(edited(beyond, measureSide(A, 3600)))).toEqual([]);
-  expect(faults(edited(pillared, addNotch('notch', A, { ...PILLAR, alongMm: 800 })))).toEqual(['Notch 2 touches the notch 1.']);
-  expect(faults(edited(pillared, sizeNotch(pillarId, { depthMm: 600 })))).toEqual(['Notch does not fit: it reaches another edge of the stone.']);
+  expect(faults(edited(pillared, addNotch('notch', A, { ...PILLAR, alongMm: 800 })))).toEqual([
+    'Notch 2 touches the notch 1.',
+  ]);
+  expect(faults(edited(pillared, sizeNotch(pillarId, { depthMm: 600 })))).toEqual([
+    'Notch does not fit: it reaches another edge of the stone.',
+  ]);
   expect(() => edited(pillared, sizeNotch(pillarId, { widthMm: 0 }))).toThrow('between 1 and 20,000');
 });
 
 describe('a notch made into ordinary sides', () => {
   test('is measured as it was, and takes an angle', () => {
     const sides = edited(pillared, notchToSides(pillarId));
-    expect(sides.segments.map(({ measuredMm }) => measuredMm).slice(0, 5)).toEqual([500, 100, 300, 100, 2200]);
+    expect(sides.segments.map(({ measuredMm }) => measuredMm).slice(0, 5)).toEqual([
+      500, 100, 300, 100, 2200,
+    ]);
     expect(lossesBetween(pillared, sides)).toEqual(['the length of side A, 3000 mm']);
     expect(solveOutline(edited(sides, measureAngle(idOf(sides, 1), 92))).sides[1].cornerDeg).toBeCloseTo(92);
   });
 
   test('is cut the same, and so is a copy, whatever else is on the piece', () => {
     const shapeOf = (piece) =>
-      cut(piece).parts.map(({ edges, cutouts, areaMm2 }) => [Math.round(areaMm2 / 2000), edges.map(({ finish }) => finish).sort(), cutouts.length]).sort();
+      cut(piece)
+        .parts.map(({ edges, cutouts, areaMm2 }) => [
+          Math.round(areaMm2 / 2000),
+          edges.map(({ finish }) => finish).sort(),
+          cutouts.length,
+        ])
+        .sort();
     const sound = (piece) => cut(piece).faults.length === 0;
     assert(
-      property(anyRecipe(), nat(), boolean(), constantFrom('notch', 'bump-out'), integer({ min: 50, max: 300 }), (recipe, place, corner, kind, mm) => {
-        const plain = cook(recipe, sound);
-        const id = idOf(plain, place % plain.segments.length);
-        const add = corner ? addCornerNotch(id, { afterMm: mm }) : addNotch(kind, id, { alongMm: mm, widthMm: 90, depthMm: 50, farDepthMm: 70 });
-        if (!add(plain, () => 'tried').ok) return;
-        const piece = edited(plain, add);
-        if (!sound(piece)) return;
-        for (const edit of [notchToSides(piece.notches.at(-1).id), copyPiece('Copy')]) expect(shapeOf(edited(piece, edit))).toEqual(shapeOf(piece));
-      }),
+      property(
+        anyRecipe(),
+        nat(),
+        boolean(),
+        constantFrom('notch', 'bump-out'),
+        integer({ min: 50, max: 300 }),
+        (recipe, place, corner, kind, mm) => {
+          const plain = cook(recipe, sound);
+          const id = idOf(plain, place % plain.segments.length);
+          const add = corner
+            ? addCornerNotch(id, { afterMm: mm })
+            : addNotch(kind, id, { alongMm: mm, widthMm: 90, depthMm: 50, farDepthMm: 70 });
+          if (!add(plain, () => 'tried').ok) return;
+          const piece = edited(plain, add);
+          if (!sound(piece)) return;
+          for (const edit of [notchToSides(piece.notches.at(-1).id), copyPiece('Copy')])
+            expect(shapeOf(edited(piece, edit))).toEqual(shapeOf(piece));
+        },
+      ),
     );
   });
 });

@@ -41,14 +41,28 @@ describe('a gap that freed corners close', () => {
   test('shows a slip of 90 mm or more in any side of any U', () => {
     const skew = array(integer({ min: -6, max: 6 }), { minLength: 16, maxLength: 16 });
     assert(
-      property(skew, nat(7), integer({ min: 90, max: 270 }), constantFrom(1, -1), (offsets, slipped, mm, sign) => {
-        const room = U_CORNERS.map(([x, y], at) => ({ x: x + offsets[2 * at], y: y + offsets[2 * at + 1] }));
-        const lengths = room.map((corner, at) => Math.round(distance(corner, room[(at + 1) % 8])));
-        const measure = [...sides(...lengths), { diagonal: [1, 7], mm: Math.round(distance(room[1], room[7])) }];
-        const honest = pieceOf({ outline: closed(U_CORNERS), measure });
-        expect(faults(honest)).toEqual([]);
-        expect(faults(edited(honest, measureSide(idOf(honest, slipped), lengths[slipped] + sign * mm)))).not.toEqual([]);
-      }),
+      property(
+        skew,
+        nat(7),
+        integer({ min: 90, max: 270 }),
+        constantFrom(1, -1),
+        (offsets, slipped, mm, sign) => {
+          const room = U_CORNERS.map(([x, y], at) => ({
+            x: x + offsets[2 * at],
+            y: y + offsets[2 * at + 1],
+          }));
+          const lengths = room.map((corner, at) => Math.round(distance(corner, room[(at + 1) % 8])));
+          const measure = [
+            ...sides(...lengths),
+            { diagonal: [1, 7], mm: Math.round(distance(room[1], room[7])) },
+          ];
+          const honest = pieceOf({ outline: closed(U_CORNERS), measure });
+          expect(faults(honest)).toEqual([]);
+          expect(
+            faults(edited(honest, measureSide(idOf(honest, slipped), lengths[slipped] + sign * mm))),
+          ).not.toEqual([]);
+        },
+      ),
     );
   });
 
@@ -74,12 +88,14 @@ describe('a gap that freed corners close', () => {
 
 describe('a spare measurement', () => {
   const tapered = run(...sides(3000, 620, 3000, 640), SQUARE);
-  const across = (piece, a, b) => Math.round(distance(...[a, b].map((at) => solveOutline(piece).sides[at].from)));
+  const across = (piece, a, b) =>
+    Math.round(distance(...[a, b].map((at) => solveOutline(piece).sides[at].from)));
 
   test('vouches for a gap if it agrees, be it a diagonal or a check measure', () => {
     const [cornerIds, mm] = [[idOf(tapered, 1), idOf(tapered, 3)], across(tapered, 1, 3)];
     const both = edited(tapered, measureDiagonal(idOf(tapered, 0), idOf(tapered, 2), across(tapered, 0, 2)));
-    const checked = (measuredMm) => doubts({ ...both, checkMeasure: { cornerIds, measuredMm, source: 'manual' } });
+    const checked = (measuredMm) =>
+      doubts({ ...both, checkMeasure: { cornerIds, measuredMm, source: 'manual' } });
     expect(doubts(edited(both, measureDiagonal(...cornerIds, mm)))).toEqual([]);
     expect([checked(mm + 4), checked(mm + 20)]).toEqual([[], ['unchecked-gap']]);
   });
@@ -97,7 +113,12 @@ describe('a spare measurement', () => {
 });
 
 describe('corners drawn by eye', () => {
-  const KITE = [[0, 0], [700, -450], [1900, 0], [700, 450]];
+  const KITE = [
+    [0, 0],
+    [700, -450],
+    [1900, 0],
+    [700, 450],
+  ];
   const between = (a, b) => Math.hypot(KITE[a][0] - KITE[b][0], KITE[a][1] - KITE[b][1]);
   const kiteSides = sides(...KITE.map((_, at) => between(at, (at + 1) % 4)));
 
@@ -105,7 +126,10 @@ describe('corners drawn by eye', () => {
     const wobble = array(integer({ min: -160, max: 160 }), { minLength: 8, maxLength: 8 });
     assert(
       property(wobble, double({ min: 0.3, max: 3, noNaN: true }), nat(1), (offsets, scale, from) => {
-        const sketch = KITE.map(([x, y], at) => [scale * (x + offsets[2 * at]), scale * (y + offsets[2 * at + 1])]);
+        const sketch = KITE.map(([x, y], at) => [
+          scale * (x + offsets[2 * at]),
+          scale * (y + offsets[2 * at + 1]),
+        ]);
         const measure = [...kiteSides, { diagonal: [from, from + 2], mm: between(from, from + 2) }];
         const kite = pieceOf({ outline: closed(sketch), measure });
         const corners = solveOutline(kite).sides.map((side) => side.from);
@@ -116,7 +140,13 @@ describe('corners drawn by eye', () => {
   });
 
   test('are no excuse for a gap while the measurements leave the shape free', () => {
-    const outline = closed([[0, 0], [900, -300], [1700, 200], [1300, 1000], [200, 800]]);
+    const outline = closed([
+      [0, 0],
+      [900, -300],
+      [1700, 200],
+      [1300, 1000],
+      [200, 800],
+    ]);
     const measure = [...sides(950, 940, 1200, 1120, 820), { diagonal: [0, 2], mm: 1710 }];
     expect(faults(pieceOf({ outline, measure }))).toEqual(['freed-gap']);
     expect(faults(pieceOf({ outline, measure: [...measure, { diagonal: [0, 3], mm: 1640 }] }))).toEqual([]);
@@ -125,19 +155,31 @@ describe('corners drawn by eye', () => {
   test('are not those of the copy of a skewed piece', () => {
     const copy = edited(run(...sides(3000, 620, 3008, 627), { corner: 0, degrees: 89.5 }), copyPiece('Copy'));
     const lengths = [3000, 620, 3008, 727].map((mm, side) => measureSide(idOf(copy, side), mm));
-    expect(faults(edited(copy, ...lengths, measureDiagonal(idOf(copy, 0), idOf(copy, 2), 3075)))).toContain('freed-gap');
+    expect(faults(edited(copy, ...lengths, measureDiagonal(idOf(copy, 0), idOf(copy, 2), 3075)))).toContain(
+      'freed-gap',
+    );
   });
 });
 
 describe('an angle', () => {
-  test.each([190.5, 200, 225, 270, 300])('at an inside corner of %d° means the same from either side', (degrees) => {
-    const turn = ((degrees - 180) * Math.PI) / 180;
-    const [x, y] = [1500 - 800 * Math.cos(turn), 600 + 800 * Math.sin(turn)];
-    const outline = closed([[0, 0], [3000, 0], [3000, 600], [1500, 600], [x, y], [0, y]]);
-    const typed = (entry) => angles(pieceOf({ outline, measure: [{ corner: 3, degrees: entry }] }));
-    expect(typed(360 - degrees - 1)).toEqual(typed(degrees + 1));
-    expect(typed(360 - degrees)[3]).toBe(degrees);
-  });
+  test.each([190.5, 200, 225, 270, 300])(
+    'at an inside corner of %d° means the same from either side',
+    (degrees) => {
+      const turn = ((degrees - 180) * Math.PI) / 180;
+      const [x, y] = [1500 - 800 * Math.cos(turn), 600 + 800 * Math.sin(turn)];
+      const outline = closed([
+        [0, 0],
+        [3000, 0],
+        [3000, 600],
+        [1500, 600],
+        [x, y],
+        [0, y],
+      ]);
+      const typed = (entry) => angles(pieceOf({ outline, measure: [{ corner: 3, degrees: entry }] }));
+      expect(typed(360 - degrees - 1)).toEqual(typed(degrees + 1));
+      expect(typed(360 - degrees)[3]).toBe(degrees);
+    },
+  );
 
   test('that is cleared leaves its corners square again, even after a split', () => {
     const top = run(...sides(3000, 600), { corner: 1, degrees: 88 });

@@ -1,17 +1,21 @@
 import {
+  clearStretch,
   countNotchFrom,
   evenNotch,
+  measureStretch,
   sizeNotch,
   swapCornerNotch,
   type NotchSizes,
 } from '@/lib/drawing/edits/notches';
 import { notchToSides } from '@/lib/drawing/edits/remove-notch';
-import type { PlacedNotch } from '@/lib/drawing/shapes';
-import type { CornerNotch, Notch, SideNotch } from '@/lib/model/piece';
+import { sameStretch } from '@/lib/drawing/notches/layout';
+import type { PlacedNotch, SolvedSide } from '@/lib/drawing/shapes';
+import { chordOf } from '@/lib/geometry/span';
+import type { CornerNotch, Notch, SideNotch, StretchEnds } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
 
 import type { Action, Editor, EditorField, Panel } from '../state';
-import { edit, propose, select } from '../steps';
+import { edit, propose, select, take } from '../steps';
 import { chain, focusOn, lengthField } from '../typing';
 import { more } from './controls';
 import { stationControls } from './station';
@@ -26,11 +30,58 @@ function sizeField(label: string, notch: Notch, size: keyof NotchSizes): EditorF
   };
 }
 
+export function stretchField(
+  { cut: { piece } }: Editor,
+  { letter, segment, ...span }: SolvedSide,
+  ends: StretchEnds,
+): EditorField {
+  const stored = piece.stretches.find((each) => sameStretch(each, ends));
+  const derived = segment.measuredMm === undefined;
+  return {
+    ...lengthField('Length', segment.measuredMm ?? chordOf(span), (mm, source) =>
+      edit(measureStretch(ends, mm, source)),
+    ),
+    caption: `Stretch ${letter} · ${derived ? 'derived' : segment.source === 'laser' ? 'laser' : 'typed'}`,
+    derived,
+    spare: stored && { label: 'Clear', run: edit(clearStretch(ends)) },
+  };
+}
+
+/** The entry that gives an edge of a notched side its length. */
+export function edgeField(editor: Editor, edge: SolvedSide): EditorField {
+  const { notch, stretch, letter } = edge;
+  if (!notch) return stretchField(editor, edge, stretch as StretchEnds);
+  const at = notch.edges.findIndex(({ id }) => id === edge.segment.id);
+  const size = (label: string, name: keyof NotchSizes): EditorField => ({
+    ...sizeField(label, notch, name),
+    caption: `Edge ${letter} · ${label}`,
+  });
+  if (notch.kind === 'corner') return size('Length', at === 0 ? 'afterMm' : 'beforeMm');
+  if (at === 1) return size('Width', 'widthMm');
+  return size('Depth', notch.farDepthMm && (at === 0) === notch.fromEnd ? 'farDepthMm' : 'depthMm');
+}
+
+const typeStretches = (sideId: string): Action => ({
+  title: 'Type the stretches',
+  detail: 'Between the notches, in place of the whole side',
+  icon: 'more-horizontal',
+  run: chain(select({ kind: 'side', id: sideId }), take({ name: 'stretches' })),
+});
+
 export const reopenNotch = ({ name, notch }: PlacedNotch): Action => ({
   title: `Change ${name.toLowerCase()}`,
   icon: 'edit-2',
   run: select({ kind: 'notch', id: notch.id }),
 });
+
+/** For a side or one of its edges: a way to each notch in it, and to its stretches. */
+export function notchActions({ cut: { notched } }: Editor, { whole, segment }: SolvedSide): Action[] {
+  const { id } = whole?.segment ?? segment;
+  const notches = notched.notches
+    .filter(({ edges }) => edges.some((edge) => edge.whole?.segment.id === id))
+    .map(reopenNotch);
+  return notches.length > 0 ? [...notches, typeStretches(id)] : [];
+}
 
 type Controls = Pick<Panel, 'chips'> & { fields: EditorField[]; actions: Action[] };
 
@@ -67,7 +118,7 @@ function inSide(editor: Editor, notch: SideNotch, { alongMm, guessed }: PlacedNo
       ...(farDepthMm ? [far] : []),
     ],
     chips,
-    actions: farDepthMm ? [] : [taper],
+    actions: [...(farDepthMm ? [] : [taper]), typeStretches(notch.sideId)],
   };
 }
 

@@ -14,6 +14,7 @@ import type { Editor, EditorField, EditorStep, Panel } from '../state';
 import { edit, propose, remember, select } from '../steps';
 import { chain, entering, lengthField } from '../typing';
 import { angleFields, choices, more } from './controls';
+import { edgeField } from './notch';
 import { allowanceLabel, flipArc, sideActions } from './side-actions';
 
 const EDGES = { Plain: 'plain', Polished: 'polished', '45° mitre': 'mitre45', Splash: 'backsplash' } as const;
@@ -72,6 +73,7 @@ function shapeFields(piece: Piece, side: SolvedSide): EditorField[] {
   if (isCircle(piece)) return [];
   if (side.sweep) return arcFields(side);
   const allowance = allowanceMm ? [allowanceField(id, allowanceMm)] : undefined;
+  if (side.whole) return allowance ?? [];
   if (piece.regular) {
     const enter = entering(
       (text) => readCount(text, POLYGON_SIDES.least, POLYGON_SIDES.most),
@@ -87,7 +89,7 @@ function shapeFields(piece: Piece, side: SolvedSide): EditorField[] {
 /** A side's length first, then only the fields that apply to it. */
 export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark): Panel {
   const { piece } = editor.cut;
-  const { order, edge, backsplashHeightMm } = side.segment;
+  const { id, edge, backsplashHeightMm } = side.segment;
   const alike = isCircle(piece) ? piece.segments : [side.segment];
   const saveHeight = (splashMm: number): EditorStep =>
     chain(
@@ -96,8 +98,15 @@ export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark):
     );
   const height =
     edge === 'backsplash' ? [lengthField('Height', backsplashHeightMm, saveHeight, SPLASH_RANGE)] : [];
-  const fields = [sizeField(piece, side), ...shapeFields(piece, side), ...height];
-  const step = (by: number): EditorStep => select({ kind: 'side', id: around(piece.segments, order, by).id });
+  const fields = [
+    side.whole ? edgeField(editor, side) : sizeField(piece, side),
+    ...shapeFields(piece, side),
+    ...height,
+  ];
+  // Next goes round the sides as measured, and through a notch only from within it.
+  const ring = side.whole ? editor.cut.notched.edges.map(({ segment }) => segment) : piece.segments;
+  const at = ring.findIndex((segment) => segment.id === id);
+  const step = (by: number): EditorStep => select({ kind: 'side', id: around(ring, at, by).id });
   return {
     pad: { fields, next: step(1), previous: step(-1) },
     chips: choices('Edge', EDGES, edge, (kind) =>
