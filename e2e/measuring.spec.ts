@@ -44,14 +44,16 @@ test('a window sill gets its ears from two corner notches', async ({ page }) => 
   await tap(page, 'More for this corner', 'Notch');
   await enter(page, 50);
   await key(page, 180);
-  await tap(page, 'Add');
-  await touch(page, 'Corner F/A');
+  await tap(page, 'Done');
+  await touch(page, 'Corner D/A');
   await tap(page, 'More for this corner', 'Notch');
   await enter(page, 180);
   await key(page, 50);
-  await tap(page, 'Add');
+  await tap(page, 'Done');
   await expect(pieceState(page)).toContainText('Closed · 0.268 m²');
-  expect(await readLengths(page)).toEqual([1200, 180, 50, 40, 1300, 40, 50, 180]);
+  expect(await readLengths(page)).toEqual([1300, 220, 1300, 220]);
+  await tap(page, 'More for this side', 'Type the stretches');
+  await expect(field(page, 'Length')).toHaveValue('1200');
 });
 
 test('14 stair treads are one tread, copied and then measured piece by piece', async ({ page }) => {
@@ -235,8 +237,9 @@ test('a notch goes into a side for a pillar', async ({ page }) => {
   await choose(page, 'From right');
   await enter(page, 800, 400);
   await key(page, 250);
-  await tap(page, 'Add');
-  expect(await readLengths(page)).toEqual([1800, 250, 400, 250, 800, 600, 3000, 600]);
+  await tap(page, 'Done', 'More for this side', 'Type the stretches');
+  await expect(field(page, 'Length')).toHaveValue('1800');
+  await expect(pieceState(page)).toContainText('Closed · 1.70 m²');
 });
 
 test('an arc is given by its rise or its radius, and bulges either way', async ({ page }) => {

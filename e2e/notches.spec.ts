@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { enter, pieceState, placeOf, readLengths, retype, touch } from './support/drawing';
+import { enter, placeOf, readLengths, retype, touch } from './support/drawing';
 import { startProject } from './support/library';
 import { button, choose, field, key, tap } from './support/touch';
 

@@ -114,7 +114,9 @@ test('a quick keyboard overwrites each field whole, however it was reached', asy
   await tap(page, 'More for this side', 'Notch');
   await expect(field(page, 'Starts at')).toBeFocused();
   await page.keyboard.type('1850\n425\n260\n', { delay: 5 });
-  expect((await readLengths(page)).slice(0, 3)).toEqual([1850, 260, 425]);
+  await tap(page, 'More for this side', 'Change notch');
+  for (const [label, mm] of Object.entries({ 'Starts at': '1850', Width: '425', Depth: '260' }))
+    await expect(field(page, label)).toHaveValue(mm);
 });
 
 test('two thumbs whose taps overlap lose no key and repeat none', async ({ page }) => {
