@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeyCatcher } from '@/components/measure/key-catcher';
@@ -9,6 +9,7 @@ import type { IconName } from '@/components/ui/icon';
 import { FaultText, Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { panelOf } from '@/lib/editor/reducer';
+import type { Chips } from '@/lib/editor/state';
 
 import { ToolRow } from './tool-row';
 import { useShownEditor, type Send } from './use-editor';
@@ -16,23 +17,15 @@ import { useShownEditor, type Send } from './use-editor';
 /** Every keypad has one row above its keys, so the drawing keeps still. A hint alone gives the drawing the room. */
 export function EditorPanel({ send }: { send: Send }): ReactNode {
   const editor = useShownEditor();
-  const { pad, hint, chips, button } = panelOf(editor);
+  const { pad, hint, chips, chipsAbove, button } = panelOf(editor);
   const row = (
     <View style={styles.row}>
-      <View
-        role={chips?.label ? 'radiogroup' : undefined}
-        aria-label={chips?.label}
-        style={[styles.row, styles.chips]}
-      >
-        {chips?.options.map(({ label, on }) => (
-          <Control key={label} label={label} on={on} send={send} />
-        ))}
-        {pad && hint ? (
-          <Words as="detail" style={styles.chips}>
-            {hint}
-          </Words>
-        ) : null}
-      </View>
+      {chips && <ChipRow {...chips} send={send} />}
+      {pad && hint ? (
+        <Words as="detail" style={styles.fill}>
+          {hint}
+        </Words>
+      ) : null}
       {button && <Control label={button.label} icon={button.icon as IconName} send={send} />}
     </View>
   );
@@ -50,6 +43,9 @@ export function EditorPanel({ send }: { send: Send }): ReactNode {
               {hint}
             </Words>
             <FaultText>{editor.typing.fault}</FaultText>
+            {chipsAbove?.map(
+              (above, index) => above.options.length > 0 && <ChipRow key={index} {...above} send={send} />,
+            )}
             {row}
           </>
         )}
@@ -59,21 +55,36 @@ export function EditorPanel({ send }: { send: Send }): ReactNode {
   );
 }
 
-type ControlProps = { label: string; on?: boolean; icon?: IconName; send: Send };
+function ChipRow({ label, options, send }: Chips & { send: Send }): ReactNode {
+  return (
+    <View role={label ? 'radiogroup' : undefined} aria-label={label} style={[styles.row, styles.fill]}>
+      {options.map(({ run: _, ...chip }) => (
+        <Control
+          key={chip.label}
+          {...chip}
+          role={label ? 'radio' : chip.on === undefined ? 'button' : 'checkbox'}
+          send={send}
+        />
+      ))}
+    </View>
+  );
+}
 
-const Control = memo(function Control({ label, on, icon, send }: ControlProps): ReactNode {
-  const press = (): void => send({ type: 'press', label });
+type ControlProps = Omit<ComponentProps<typeof Chip>, 'onPress'> & { icon?: IconName; send: Send };
+
+const Control = memo(function Control({ icon, send, ...chip }: ControlProps): ReactNode {
+  const press = (): void => send({ type: 'press', label: chip.label });
   return icon ? (
-    <IconButton label={label} icon={icon} onPress={press} style={styles.button} />
+    <IconButton label={chip.label} icon={icon} onPress={press} style={styles.button} />
   ) : (
-    <Chip label={label} role={on === undefined ? 'button' : 'radio'} on={on} onPress={press} />
+    <Chip {...chip} onPress={press} />
   );
 });
 
 const styles = StyleSheet.create({
-  panel: { gap: space.xs, paddingHorizontal: 12, paddingVertical: space.sm },
+  panel: { gap: 6, paddingHorizontal: 12, paddingVertical: space.sm },
   hint: { minHeight: size.touch, textAlignVertical: 'center', paddingTop: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.touch },
-  chips: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   button: { borderWidth: size.hairline, borderColor: tint.rule, borderRadius: size.corner },
 });

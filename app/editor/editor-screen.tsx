@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
+import { PadLayout } from '@/components/measure/pad-layout';
 import { WithProject } from '@/components/records/with-project';
 import { Sheet } from '@/components/sheets/sheet';
 import { Page } from '@/components/ui/page';
-import { size, tint } from '@/constants/theme';
 import { panelOf, startOn } from '@/lib/editor/reducer';
 import { selectedIn } from '@/lib/editor/steps';
 import type { Project } from '@/lib/model/project';
@@ -21,10 +19,9 @@ import { PieceCanvas } from './piece-canvas';
 import { PieceSheet } from './piece-sheet';
 import { UndoButtons } from './undo-buttons';
 import { EditorContext, useEditor, useShownEditor, type Send } from './use-editor';
+import { WorkSheet } from './work-sheet';
 
 type Params = RouteProps<'Editor'>['route']['params'];
-
-const PANEL_WIDTH = 380;
 
 export function EditorScreen({ route: { params } }: RouteProps<'Editor'>): ReactNode {
   return (
@@ -43,24 +40,33 @@ function PieceEditor({
 }: Params & { project: Project }): ReactNode {
   const navigation = useNavigation();
   const start = startOn(project.pieces.find(({ id }) => id === pieceId) ?? { id: pieceId, closed: true });
-  const [editor, send] = useEditor(project, { ...start, ...place, sheet: validate ? 'findings' : undefined });
+  const [editor, send] = useEditor(
+    project,
+    { ...start, ...place, sheet: validate ? 'findings' : undefined },
+    !place,
+  );
   useEffect(() => (editor ? undefined : navigation.goBack()), [editor, navigation]);
   if (!editor) return null;
-  const close = (): void => send({ type: 'choose' });
   return (
     <EditorContext value={editor}>
       <EditorPage pieceId={editor.pieceId} name={editor.cut.piece.name} sketchId={sketchId} send={send} />
-      {editor.sheet === 'piece' && <PieceSheet piece={editor.cut.piece} onClose={close} />}
-      {editor.sheet === 'findings' && <FindingsSheet editor={editor} send={send} />}
-      {editor.sheet === 'more' && (
-        <Sheet title={selectedIn(editor)?.name ?? ''} onClose={close}>
-          <ActionList
-            actions={panelOf(editor).actions ?? []}
-            onChoose={(step) => send({ type: 'choose', step })}
-          />
-        </Sheet>
-      )}
+      {editor.sheet && <EditorSheet send={send} />}
     </EditorContext>
+  );
+}
+
+function EditorSheet({ send }: { send: Send }): ReactNode {
+  const editor = useShownEditor();
+  const close = (): void => send({ type: 'choose' });
+  if (editor.sheet === 'piece') return <PieceSheet piece={editor.cut.piece} onClose={close} />;
+  if (editor.sheet === 'findings') return <FindingsSheet editor={editor} send={send} />;
+  const { actions = [], work } = panelOf(editor);
+  const title = selectedIn(editor)?.name ?? '';
+  if (editor.sheet === 'work' && work) return <WorkSheet title={title} work={work} send={send} />;
+  return (
+    <Sheet title={title} onClose={close}>
+      <ActionList actions={actions} onChoose={(step) => send({ type: 'choose', step })} />
+    </Sheet>
   );
 }
 
@@ -83,8 +89,6 @@ type PageProps = { pieceId: string; name: string; sketchId?: string; send: Send 
 
 function EditorPage({ pieceId, name, sketchId, send }: PageProps): ReactNode {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const beside = width >= size.wide || width > height;
   return (
     <Page
       title={name}
@@ -101,26 +105,9 @@ function EditorPage({ pieceId, name, sketchId, send }: PageProps): ReactNode {
         </>
       }
     >
-      <LaserBanner />
-      <View style={[styles.body, beside && styles.bodyBeside]}>
+      <PadLayout panel={<EditorPanel send={send} />}>
         <PieceCanvas key={pieceId} sketchId={sketchId} send={send} />
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="always"
-          style={[styles.controls, beside ? styles.controlsBeside : styles.controlsBelow]}
-        >
-          <EditorPanel send={send} />
-        </ScrollView>
-      </View>
+      </PadLayout>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  bodyBeside: { flexDirection: 'row' },
-  // Scrolls only on a phone held sideways.
-  controls: { flexGrow: 0, flexShrink: 0, backgroundColor: tint.surface },
-  controlsBelow: { borderTopWidth: size.hairline, borderColor: tint.hairline },
-  controlsBeside: { width: PANEL_WIDTH, borderLeftWidth: size.hairline, borderColor: tint.rule },
-});

@@ -19,12 +19,17 @@ export const useShownEditor = (): Editor => use(EditorContext) as Editor;
 const NO_ID = (): string => '';
 
 /** The editor to show, and the one way to change it. */
-export function useEditor(project: Project, initial: EditorState): [Editor | undefined, Send] {
+export function useEditor(
+  project: Project,
+  initial: EditorState,
+  resumes: boolean,
+): [Editor | undefined, Send] {
   const dispatch = useAppDispatch();
   const { ask } = useQuestions();
   const lastUsed = useAppSelector((app) => app.settings.lastUsed);
   const [state, send] = useTypedState<EditorState, EditorEvent>({
     initial,
+    resumes,
     reduce: (before, event, sendLater) => {
       const after = dispatch(sendToEditor(project.id, before, event));
       if (after.question && after.question !== before.question)

@@ -20,6 +20,8 @@ import { useStable } from '../ui/use-stable';
 
 type Reduction<State, Event> = {
   initial: State;
+  /** Whether a stored half-typed number takes the place of `initial`. */
+  resumes?: boolean;
   /** `send` is for what follows later, such as the answer to a question. */
   reduce: (state: State, event: Event, send: (event: Event) => void) => State;
   /** Sent as the screen goes. */
@@ -31,6 +33,7 @@ type Reduction<State, Event> = {
 /** A phone delivers several events between two renders, so each is reduced at once, against the state that the last one left. */
 export function useTypedState<State extends Typed, Event>({
   initial,
+  resumes = true,
   reduce,
   leave,
   draftOf,
@@ -43,7 +46,7 @@ export function useTypedState<State extends Typed, Event>({
       ? { ...start, ...draft, typing: { ...draft.typing, unfinished: Boolean(draft.typing?.text) } }
       : start;
   };
-  const [state, setState] = useState(() => resume(initial));
+  const [state, setState] = useState(() => (resumes ? resume(initial) : initial));
   const latest = useRef(state);
   function receive(event: Event): State {
     const reduced = reduce(latest.current, event, receive);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { framed, tint } from '@/constants/theme';
 
+import { Icon } from './icon';
 import { Tap } from './tap';
 import { useStable } from './use-stable';
 import { Words } from './words';
@@ -34,21 +35,37 @@ export function Choices<T>({ label, choices, value, onChoose }: Props<T>): React
   );
 }
 
-type ChipProps = { label: string; onPress: () => void; role?: 'radio' | 'checkbox' | 'button'; on?: boolean };
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox' | 'button';
+  on?: boolean;
+  /** Shown in place of the label. */
+  word?: string;
+  /** Leads on to details. */
+  opens?: boolean;
+};
 
-export function Chip({ label, onPress, role, on }: ChipProps): ReactNode {
+export function Chip({ label, onPress, role, on, word, opens }: ChipProps): ReactNode {
   const press = useStable(onPress);
   return (
-    <Tap label={label} onPress={press} role={role} aria-checked={on} style={[styles.chip, on && styles.on]}>
+    <Tap
+      label={label}
+      onPress={press}
+      role={role}
+      aria-checked={on}
+      style={[styles.chip, on && styles.on, opens && styles.opens]}
+    >
       <Words
         as="control"
         tone={on ? 'onInk' : 'text'}
         maxFontSizeMultiplier={1.05}
-        numberOfLines={2}
+        numberOfLines={opens ? 1 : 2}
         style={styles.label}
       >
-        {label}
+        {word ?? label}
       </Words>
+      {opens && <Icon name="chevron-right" size={14} tone={on ? 'onInk' : 'text'} />}
     </Tap>
   );
 }
@@ -68,5 +85,6 @@ const styles = StyleSheet.create({
     ...framed,
   },
   on: { backgroundColor: tint.ink, borderColor: tint.ink },
-  label: { fontSize: 16, lineHeight: 19, textAlign: 'center' },
+  opens: { flexDirection: 'row', alignItems: 'center', maxWidth: '36%', paddingLeft: 5 },
+  label: { flexShrink: 1, fontSize: 16, lineHeight: 19, textAlign: 'center' },
 });

@@ -87,10 +87,10 @@ export function reduceEditor(editor: Editor, event: EditorEvent): Editor {
   if (event.type === 'leave') return run(() => chain(putToolDown, take({ name: 'select' })));
   if (event.type === 'answer')
     return run(() => event.step, { ...editor, question: undefined, dragged: undefined });
-  if (event.type === 'choose')
-    return editor.sheet
-      ? run(() => event.step, event.keepOpen ? editor : { ...editor, sheet: undefined })
-      : editor;
+  if (event.type === 'choose') {
+    const from = event.keepOpen ? editor : { ...editor, sheet: undefined };
+    return editor.sheet && event.step ? run(() => event.step, from) : from;
+  }
   if (editor.sheet || editor.question) return editor;
 
   switch (event.type) {
@@ -109,8 +109,9 @@ export function reduceEditor(editor: Editor, event: EditorEvent): Editor {
       return run((now) => dragSelected(now, event), { ...editor, dragged: undefined });
     case 'press':
       return run((now) => {
-        const { chips, button } = panelOf(now);
-        return [...(chips?.options ?? []), button].find((control) => control?.label === event.label)?.run;
+        const { chips, chipsAbove = [], button } = panelOf(now);
+        const controls = [button, ...[chips, ...chipsAbove].flatMap((row) => row?.options)];
+        return controls.find((control) => control?.label === event.label)?.run;
       });
     case 'tool':
       return run(() => chain(putToolDown, take(event.tool)));

@@ -2,7 +2,7 @@ import type { PieceEdit } from '@/lib/drawing/edits/change';
 import type { Feature } from '@/lib/drawing/shapes';
 import type { Point } from '@/lib/geometry/point';
 import type { NewId, Source } from '@/lib/model/fields';
-import type { Cutout, Piece } from '@/lib/model/piece';
+import type { Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import type { Settings } from '@/lib/model/settings';
 import type { CutPiece } from '@/lib/parts/cut-piece';
@@ -14,7 +14,14 @@ export type Tool = (
   | { name: 'select'; marked?: Point; typedMm?: number }
   | { name: 'line' | 'arc'; start?: Point; keypad?: boolean; mm?: number; source?: Source; heading?: number }
   | { name: 'dimension'; cornerIds: string[]; check?: boolean }
-  | { name: 'cutout'; kind: Cutout['kind'] | 'sink-and-tap' }
+  | {
+      name: 'cutout';
+      kind: 'sink-and-tap' | 'sink' | 'hob' | 'hole';
+      undermount?: boolean;
+      oval?: boolean;
+      /** The label of a size used before. */
+      size?: string;
+    }
   | { name: 'legs'; legsMm?: [number, number] }
   | { name: 'seam' | 'delete' | 'square' | 'stretches' }
 ) & {
@@ -33,7 +40,7 @@ export type EditorState = Place & {
   tapped?: boolean;
   /** The edit that a drag would make if the finger lifted. */
   dragged?: PieceEdit;
-  sheet?: 'piece' | 'findings' | 'more';
+  sheet?: 'piece' | 'findings' | 'more' | 'work';
   question?: {
     title: string;
     message?: string;
@@ -53,7 +60,22 @@ export type Editor = EditorState & EditorInputs & EditorRequests & { cut: CutPie
 export type EditorStep = Step<Editor>;
 export type EditorField = NumberField<Editor>;
 export type Control = { label: string; run: EditorStep };
-export type Chips = { label?: string; options: (Control & { on?: boolean })[] };
+type Chip = Control & {
+  on?: boolean;
+  /** Shown in place of the label. */
+  word?: string;
+  /** Leads on to details. */
+  opens?: boolean;
+};
+/** One row. With a label, one of them is chosen; without, each is on or off by itself. */
+export type Chips = { label?: string; options: Chip[] };
+
+/** What is done to a side or cut-out besides cutting it. */
+export type Work = {
+  extras?: string[];
+  setExtras: (names: string[]) => EditorStep;
+  profile?: { name?: string; choose: (name?: string) => EditorStep; copyToOthers?: EditorStep };
+};
 
 /** A row of a sheet. */
 export type Action<Run = EditorStep> = {
@@ -70,10 +92,12 @@ export type Action<Run = EditorStep> = {
 export type Panel = {
   pad?: Pad<Editor>;
   hint?: string;
-  /** One row. With a label, one of them is chosen. */
   chips?: Chips;
-  /** A square control at the end of that row. */
+  /** A square control at the end of the chips. */
   button?: Control & { icon: string };
+  /** Further rows, where there is no keypad. They lie above, so that the first keeps still as they come and go. */
+  chipsAbove?: Chips[];
+  work?: Work;
   /** The rows of the More sheet. */
   actions?: Action[];
 };

@@ -1,11 +1,14 @@
 import { degreesOf } from '@/lib/drawing/drawn';
+import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { clearAngle, measureAngle } from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
+import { isCircle } from '@/lib/drawing/templates';
 import { accept } from '@/lib/model/outcome';
+import type { Segment } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
 import { readCornerAngle, writeDegrees } from '@/lib/units/angle';
 
-import type { Action, Chips, EditorField, EditorStep, Panel } from '../state';
+import type { Action, Chips, EditorField, EditorStep, Panel, Work } from '../state';
 import { edit, remove, set } from '../steps';
 import { entering } from '../typing';
 
@@ -28,6 +31,24 @@ export const more = (noun: string, landmark: Landmark, actions: Action[]): Panel
   button: { label: `More for this ${noun}`, icon: 'more-horizontal', run: set({ sheet: 'more' }) },
   actions: [...actions, { title: 'Delete', icon: 'trash-2', run: remove(landmark) }],
 });
+
+export const workAction = ({ profile, extras = [] }: Work): Action => ({
+  title: profile ? 'Profile and extra work' : 'Extra work',
+  detail: [profile?.name, ...extras].filter(Boolean).join(', '),
+  icon: 'tool',
+  run: set({ sheet: 'work' }),
+});
+
+export const editEach = (
+  segments: Pick<Segment, 'id'>[],
+  change: (sideId: string) => PieceEdit,
+): EditorStep => edit(composeEdits(...segments.map(({ id }) => change(id))));
+
+/** An edit of one side, or of both halves of a circle. */
+export const editSide =
+  (id: string, change: (sideId: string) => PieceEdit): EditorStep =>
+  (editor) =>
+    editEach(isCircle(editor.cut.piece) ? editor.cut.piece.segments : [{ id }], change)(editor);
 
 /** The angle at a side's first corner, if it has one. */
 export function angleFields({ cornerDeg, segment: { id, cornerAngle } }: SolvedSide): EditorField[] {

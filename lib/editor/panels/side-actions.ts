@@ -10,6 +10,7 @@ import type { Landmark } from '@/lib/parts/features';
 import type { Action, Editor, EditorStep } from '../state';
 import { edit, propose } from '../steps';
 import { chain, focusOn } from '../typing';
+import { editSide } from './controls';
 import { notchActions } from './notch';
 import { addAndSelect } from './station';
 
@@ -19,7 +20,11 @@ export const flipArc = ({ segment: { id, bulge } }: SolvedSide): EditorStep =>
   edit(setBulge(id, bulge === 'left' ? 'right' : 'left'));
 
 function allowanceActions({ lastUsed }: Editor, { segment: { id } }: SolvedSide): Action[] {
-  const allow = (mm: number): EditorStep => chain(edit(setAllowance(id, mm)), focusOn(allowanceLabel(mm)));
+  const allow = (mm: number): EditorStep =>
+    chain(
+      editSide(id, (sideId) => setAllowance(sideId, mm)),
+      focusOn(allowanceLabel(mm)),
+    );
   const [overhang, gap] = [allow(lastUsed.overhangMm), allow(-lastUsed.fittingGapMm)];
   return [
     { title: 'Overhang', detail: 'The stone reaches past the measured line', icon: 'log-out', run: overhang },
@@ -27,11 +32,10 @@ function allowanceActions({ lastUsed }: Editor, { segment: { id } }: SolvedSide)
   ];
 }
 
-function straightActions(editor: Editor, side: SolvedSide): Action[] {
+function straightActions(side: SolvedSide): Action[] {
   const { id } = side.segment;
   const add = (kind: SideNotch['kind']): EditorStep => addAndSelect('notch', addNotch(kind, id));
   return [
-    ...allowanceActions(editor, side),
     { title: 'Notch', detail: 'For a pillar or a pipe', icon: 'download', run: add('notch') },
     { title: 'Bump-out', detail: 'Into a window recess', icon: 'upload', run: add('bump-out') },
     { title: 'Curve', icon: 'rotate-cw', run: propose(curveSide(id), 'Curve the side', focusOn('Rise')) },
@@ -56,7 +60,8 @@ export function sideActions(editor: Editor, side: SolvedSide, { at }: Landmark):
   return [
     ...notchActions(editor, side),
     ...(piece.regular ? [free] : []),
-    ...(isCircle(piece) ? [] : side.sweep ? arcActions(side) : straightActions(editor, side)),
+    ...allowanceActions(editor, side),
+    ...(isCircle(piece) ? [] : side.sweep ? arcActions(side) : straightActions(side)),
     { title: 'Split in two', icon: 'git-commit', run: split },
   ];
 }

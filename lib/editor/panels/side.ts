@@ -1,26 +1,21 @@
-import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { radiusRange, RISE_RANGE, setRadius, setRise } from '@/lib/drawing/edits/curve';
-import { ALLOWANCE_RANGE, setAllowance, setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
+import { ALLOWANCE_RANGE, setAllowance } from '@/lib/drawing/edits/finishes';
 import { clearSide, confirmSide, measureSide } from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { isCircle, measureEverySide, POLYGON_SIDES, setPolygonSides } from '@/lib/drawing/templates';
 import { around } from '@/lib/geometry/loop';
 import { chordOf, radiusOf, riseOf } from '@/lib/geometry/span';
-import type { Piece, Segment } from '@/lib/model/piece';
+import type { Piece } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
 import { readCount } from '@/lib/units/count';
 
 import type { Editor, EditorField, EditorStep, Panel } from '../state';
 import { edit, propose, remember, select } from '../steps';
 import { chain, entering, lengthField } from '../typing';
-import { angleFields, choices, more } from './controls';
+import { angleFields, editEach, editSide, more, workAction } from './controls';
 import { edgeField } from './notch';
 import { allowanceLabel, flipArc, sideActions } from './side-actions';
-
-const EDGES = { Plain: 'plain', Polished: 'polished', '45° mitre': 'mitre45', Splash: 'backsplash' } as const;
-
-const editEach = (segments: Segment[], change: (sideId: string) => PieceEdit): EditorStep =>
-  edit(composeEdits(...segments.map(({ id }) => change(id))));
+import { finishChips, finishFields, sideWork } from './side-finish';
 
 function sizeField(piece: Piece, side: SolvedSide): EditorField {
   const { id, measuredMm, source } = side.segment;
@@ -58,7 +53,7 @@ function arcFields(side: SolvedSide): EditorField[] {
 function allowanceField(id: string, allowanceMm: number): EditorField {
   const save = (mm: number): EditorStep =>
     chain(
-      edit(setAllowance(id, mm * Math.sign(allowanceMm))),
+      editSide(id, (sideId) => setAllowance(sideId, mm * Math.sign(allowanceMm))),
       remember(mm ? { [allowanceMm > 0 ? 'overhangMm' : 'fittingGapMm']: mm } : {}),
     );
   return {
@@ -70,38 +65,33 @@ function allowanceField(id: string, allowanceMm: number): EditorField {
 
 function shapeFields(piece: Piece, side: SolvedSide): EditorField[] {
   const { id, allowanceMm, measuredMm } = side.segment;
-  if (isCircle(piece)) return [];
+  if (isCircle(piece) || side.whole) return [];
   if (side.sweep) return arcFields(side);
-  const allowance = allowanceMm ? [allowanceField(id, allowanceMm)] : undefined;
-  if (side.whole) return allowance ?? [];
   if (piece.regular) {
     const enter = entering(
       (text) => readCount(text, POLYGON_SIDES.least, POLYGON_SIDES.most),
       (count) => propose(setPolygonSides(count, measuredMm ?? chordOf(side)), 'Change the polygon'),
     );
-    return [{ label: 'Sides', value: String(piece.segments.length), unit: '', enter }, ...(allowance ?? [])];
+    return [{ label: 'Sides', value: String(piece.segments.length), unit: '', enter }];
   }
   const bend = (mm: number): EditorStep => propose(setRadius(id, mm), 'Curve the side');
   const curve = lengthField('Radius', undefined, bend, radiusRange(side));
-  return [...angleFields(side), ...(allowance ?? [{ ...curve, caption: 'Curve', placeholder: 'None' }])];
+  return [
+    ...angleFields(side),
+    ...(allowanceMm ? [] : [{ ...curve, caption: 'Curve', placeholder: 'None' }]),
+  ];
 }
 
 /** A side's length first, then only the fields that apply to it. */
 export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark): Panel {
   const { piece } = editor.cut;
-  const { id, edge, backsplashHeightMm } = side.segment;
-  const alike = isCircle(piece) ? piece.segments : [side.segment];
-  const saveHeight = (splashMm: number): EditorStep =>
-    chain(
-      editEach(alike, (id) => setEdge(id, edge, splashMm)),
-      remember({ splashMm }),
-    );
-  const height =
-    edge === 'backsplash' ? [lengthField('Height', backsplashHeightMm, saveHeight, SPLASH_RANGE)] : [];
+  const { id, allowanceMm } = side.segment;
+  const work = sideWork(editor, side);
   const fields = [
     side.whole ? edgeField(editor, side) : sizeField(piece, side),
     ...shapeFields(piece, side),
-    ...height,
+    ...(allowanceMm ? [allowanceField(id, allowanceMm)] : []),
+    ...finishFields(side),
   ];
   // Next goes round the sides as measured, and through a notch only from within it.
   const ring = side.whole ? editor.cut.notched.edges.map(({ segment }) => segment) : piece.segments;
@@ -109,9 +99,8 @@ export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark):
   const step = (by: number): EditorStep => select({ kind: 'side', id: around(ring, at, by).id });
   return {
     pad: { fields, next: step(1), previous: step(-1) },
-    chips: choices('Edge', EDGES, edge, (kind) =>
-      editEach(alike, (id) => setEdge(id, kind, editor.lastUsed.splashMm)),
-    ),
-    ...more('side', landmark, sideActions(editor, side, landmark)),
+    chips: finishChips(editor, side),
+    work,
+    ...more('side', landmark, [workAction(work), ...sideActions(editor, side, landmark)]),
   };
 }

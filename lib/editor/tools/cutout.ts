@@ -1,30 +1,54 @@
 import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
+import { setOval } from '@/lib/drawing/edits/cutout-work';
 import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
-import { sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
+import type { Cutout } from '@/lib/model/piece';
 import { referenceSide } from '@/lib/parts/features';
 
 import { choices } from '../panels/controls';
-import { addAndSelect, roundedAlong } from '../panels/station';
-import type { ToolRules } from '../state';
+import { sizesUsedFor } from '../panels/cutout';
+import { addAndSelect, referenceAt, roundedAlong } from '../panels/station';
+import type { Chips, ToolNamed, ToolRules } from '../state';
 import { take } from '../steps';
 
 const KINDS = { 'Sink + tap': 'sink-and-tap', Sink: 'sink', Hob: 'hob', Hole: 'hole' } as const;
 
+const shapeOf = ({ kind, undermount, oval }: ToolNamed<'cutout'>): Pick<Cutout, 'kind' | 'oval'> =>
+  kind === 'hob' || kind === 'hole' ? { kind } : { kind: undermount ? 'undermount' : 'sink', oval };
+
 export const cutoutTool: ToolRules<'cutout'> = {
-  panel: (_, tool) => ({
-    hint: 'Tap the front edge, where it goes.',
-    chips: choices('Kind of cut-out', KINDS, tool.kind, (kind) => take({ ...tool, kind })),
-  }),
-  tap: ({ cut: { piece, outline } }, { at, pick }, tool) => {
+  panel: (editor, tool) => {
+    const { kind, undermount = false, oval = false } = tool;
+    const unsized = { ...tool, size: undefined };
+    const sink: Chips['options'] = [
+      { label: 'Undermount', on: undermount, run: take({ ...unsized, undermount: !undermount }) },
+      { label: 'Oval', on: oval, run: take({ ...unsized, oval: !oval }) },
+    ];
+    const sizes = sizesUsedFor(editor, shapeOf(tool)).map(({ label }) => {
+      const on = label === tool.size;
+      return { label, on, run: take({ ...tool, size: on ? undefined : label }) };
+    });
+    return {
+      hint: 'Tap the front edge, where it goes.',
+      chipsAbove: [{ options: sizes }, { options: kind === 'hob' || kind === 'hole' ? [] : sink }],
+      chips: choices('Kind of cut-out', KINDS, kind, (chosen) => take({ ...unsized, kind: chosen })),
+    };
+  },
+  tap: (editor, { at, pick }, tool) => {
+    const { piece, outline } = editor.cut;
     const touched = pick({ kinds: ['side'] });
-    const side = touched ? sideById(outline.sides, touched.id) : referenceSide(outline.sides, at);
+    const side = touched ? referenceAt(editor.cut, touched.id) : referenceSide(outline.sides, at);
     if (!side) return undefined;
-    const kind = tool.kind === 'sink-and-tap' ? 'sink' : tool.kind;
+    const shape = shapeOf(tool);
+    const size = sizesUsedFor(editor, shape).find(({ label }) => label === tool.size)?.numbers;
     const add = isCircle(piece)
-      ? addCentredCutout(kind, side.segment.id)
-      : addCutout(kind, side.segment.id, { alongMm: roundedAlong(side, at) });
-    const addTap: PieceEdit = (next, newId) => addTapHole(next.cutouts[piece.cutouts.length].id)(next, newId);
-    return addAndSelect('cutout', kind === tool.kind ? add : composeEdits(add, addTap));
+      ? addCentredCutout(shape.kind, side.segment.id, size)
+      : addCutout(shape.kind, side.segment.id, { ...size, alongMm: roundedAlong(side, at) });
+    const complete: PieceEdit = (added, newId) => {
+      const { id } = added.cutouts[piece.cutouts.length];
+      const tap = tool.kind === 'sink-and-tap' ? [addTapHole(id)] : [];
+      return composeEdits(setOval(id, shape.oval ?? false), ...tap)(added, newId);
+    };
+    return addAndSelect('cutout', composeEdits(add, complete));
   },
 };

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { ExtraWorkChoices, ProfileChoices } from '@/components/records/work-choices';
+import { Sheet } from '@/components/sheets/sheet';
+import { Button } from '@/components/ui/button';
+import type { EditorStep, Work } from '@/lib/editor/state';
+
+import type { Send } from './use-editor';
+
+type Props = { title: string; work: Work; send: Send };
+
+/** The profile and the extra work of the selected side or cut-out. Every tap saves. */
+export function WorkSheet({ title, work: { profile, extras, setExtras }, send }: Props): ReactNode {
+  const save = (step: EditorStep): void => send({ type: 'choose', step, keepOpen: true });
+  return (
+    <Sheet title={title} onClose={() => send({ type: 'choose' })}>
+      {profile && (
+        <>
+          <ProfileChoices name={profile.name} onChange={(name) => save(profile.choose(name))} />
+          <Button
+            look="quiet"
+            icon="copy"
+            label="Same on every polished side"
+            disabled={!profile.copyToOthers}
+            onPress={() => send({ type: 'choose', step: profile.copyToOthers })}
+          />
+        </>
+      )}
+      <ExtraWorkChoices names={extras} onChange={(names) => save(setExtras(names))} />
+    </Sheet>
+  );
+}

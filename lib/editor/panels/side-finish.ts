@@ -1,0 +1,55 @@
+import { setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
+import { DROP_RANGE, setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
+import type { SolvedSide } from '@/lib/drawing/shapes';
+
+import type { Chips, Editor, EditorField, EditorStep, Work } from '../state';
+import { remember, set } from '../steps';
+import { chain, lengthField } from '../typing';
+import { choices, editEach, editSide } from './controls';
+
+const EDGES = { Plain: 'plain', Polished: 'polished', '45° mitre': 'mitre45', Splash: 'backsplash' } as const;
+
+/** The one figure that a side's finish asks for, if it asks for one. */
+export function finishFields({
+  segment: { id, edge, backsplashHeightMm, dropMm },
+}: SolvedSide): EditorField[] {
+  const saveHeight = (splashMm: number): EditorStep =>
+    chain(
+      editSide(id, (sideId) => setEdge(sideId, edge, splashMm)),
+      remember({ splashMm }),
+    );
+  if (edge === 'backsplash') return [lengthField('Height', backsplashHeightMm, saveHeight, SPLASH_RANGE)];
+  if (edge !== 'mitre45') return [];
+  const saveDrop = (mm: number): EditorStep => editSide(id, (sideId) => setDrop(sideId, mm));
+  const spare = dropMm ? { label: 'Clear', run: saveDrop(0) } : undefined;
+  return [{ ...lengthField('Drop', dropMm, saveDrop, DROP_RANGE), placeholder: 'None', spare }];
+}
+
+/** A chosen finish that has details opens them at a second tap. */
+export function finishChips({ lastUsed }: Editor, { segment: { id, edge, profile } }: SolvedSide): Chips {
+  const { label, options } = choices('Edge', EDGES, edge, (chosen) =>
+    editSide(id, (sideId) => setEdge(sideId, chosen, lastUsed.splashMm)),
+  );
+  const run = edge === 'polished' ? set({ sheet: 'work' }) : undefined;
+  return {
+    label,
+    options: options.map((chip) => (chip.on && run ? { ...chip, word: profile, opens: true, run } : chip)),
+  };
+}
+
+export function sideWork({ cut }: Editor, { segment: { id, edge, profile, extras } }: SolvedSide): Work {
+  const work: Work = { extras, setExtras: (names) => editSide(id, (sideId) => setSideExtras(sideId, names)) };
+  if (edge !== 'polished') return work;
+  const unlike = cut.notched.references
+    .map(({ segment }) => segment)
+    .filter((other) => other.edge === 'polished' && other.profile !== profile);
+  return {
+    ...work,
+    profile: {
+      name: profile,
+      choose: (name) => editSide(id, (sideId) => setProfile(sideId, name)),
+      copyToOthers:
+        profile && unlike.length > 0 ? editEach(unlike, (sideId) => setProfile(sideId, profile)) : undefined,
+    },
+  };
+}
