@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Place } from '@/lib/editor/state';
+import type { HistoryEntry, Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 
 export type WizardStep = 'info' | 'pieces' | 'photos' | 'slab' | 'review';
@@ -23,7 +24,8 @@ export type Routes = {
   Rectangles: { projectId: string };
   Quote: { projectId: string };
   PriceForm: { workingTypeId?: string; copyOfId?: string };
-  Send: { projectId: string; recipient: 'production' | 'client' };
+  /** `again` sends that entry's revisions as they were. */
+  Send: { projectId: string; recipient: Recipient; again?: HistoryEntry };
   SlabLayout: { projectId: string; slabPhotoId: string };
   SketchPad: { sketchId: string };
   Laser: undefined;

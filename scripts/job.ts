@@ -4,8 +4,8 @@ import { basename, join } from 'node:path';
 
 import { openDoubts } from '@/lib/data/project/doubts';
 import { saveQuote } from '@/lib/data/quote/quoting';
-import { createPacker, packAll } from '@/lib/data/sending/packer';
-import { jobDxfs } from '@/lib/documents/dxf';
+import { createPacker } from '@/lib/data/sending/packer';
+import { readSource } from '@/lib/data/sending/source';
 import { andThen } from '@/lib/model/outcome';
 import { priceQuote } from '@/lib/quote/price-quote';
 import { fakeStorageDevices } from '@/testing/fake-storage';
@@ -20,15 +20,15 @@ async function run(json: unknown, out: string): Promise<object> {
   const quoted = andThen(entered, (projectId) => dispatch(saveQuote(projectId)));
   if (!quoted.ok) return { refused: quoted.reason };
 
-  const packer = dispatch(createPacker(quoted.value.id, () => {}));
-  const packed = await packAll(packer, ['quote'], 'production');
-  if (!packed.ok) return { refused: packed.reason };
-  // The stand-in printer's "PDF" is the HTML that it was given.
-  const [quote] = packed.value;
-  const dxfs = jobDxfs(quoted.value);
-  dxfs.forEach(({ text }, index) =>
-    writeFileSync(dxfs.length > 1 ? `${out}.${index + 1}.dxf` : `${out}.dxf`, text),
+  const source = await dispatch(
+    readSource({ projectId: quoted.value.id, recipient: 'production', items: ['quote', 'dxf'] }),
   );
+  const packed = source.ok ? await dispatch(createPacker(() => {}))(source.value) : source;
+  if (!packed.ok) return { refused: packed.reason };
+  const [quote, ...dxfs] = packed.value;
+  for (const [index, { uri }] of dxfs.entries())
+    writeFileSync(dxfs.length > 1 ? `${out}.${index + 1}.dxf` : `${out}.dxf`, await devices.files.read(uri));
+  // The stand-in printer's "PDF" is the HTML that it was given.
   writeFileSync(`${out}.quote.html`, await devices.files.read(quote.uri));
 
   const { lines, subtotal, tax, total, deposit, alternatives } = priceQuote(quoted.value, getState());

@@ -1,4 +1,5 @@
 import type { LocatedFile, MailMessage, MailResult, SendingDevices } from '@/lib/data/sending/devices';
+import type { FileStore } from '@/lib/data/storage/devices';
 import type { PrintJob } from '@/lib/documents/html';
 import type { Scene } from '@/lib/figure/core/marks';
 
@@ -15,7 +16,7 @@ export type FakeSending = SendingDevices & {
 };
 
 /** A "PDF" holds its document's HTML and a "PNG" its scene's JSON, so that tests can read them. */
-export function fakeSendingDevices(): FakeSending {
+export function fakeSendingDevices(files?: FileStore): FakeSending {
   const fake: FakeSending = {
     mailbox: { result: 'sent' },
     mailed: [],
@@ -34,6 +35,7 @@ export function fakeSendingDevices(): FakeSending {
       fake.parts = [];
       return fill((part) => fake.parts.push(part));
     },
+    readBase64: async (path) => Buffer.from((await files?.read(path)) ?? []).toString('base64'),
     printPdf: async (job) => {
       fake.printed.push(job);
       return Buffer.from(job.html);

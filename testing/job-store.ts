@@ -25,7 +25,8 @@ export type JobStore = AppStore & {
 
 /** The store with one job entered, its prices too, for a client named Rossi. */
 export async function startJobStore(job: Job, devices: Partial<Devices> = {}): Promise<JobStore> {
-  const [stored, sending] = [fakeStorageDevices(), fakeSendingDevices()];
+  const stored = fakeStorageDevices();
+  const sending = fakeSendingDevices(stored.files);
   const store = await startTestStore({ ...stored, ...sending, ...devices });
   const projectId = must(replayJob(store.dispatch, job, 'Rossi'));
   const project = (): Project => store.getState().projects[projectId] as Project;

@@ -1,4 +1,5 @@
 import { saveClient } from '@/lib/data/library/clients';
+import { readHistory } from '@/lib/data/sending/history';
 import { listRows, openRecord, prepareSearch, refreshLibrary } from '@/lib/data/storage/library';
 import { COLLECTIONS, keyOf, type Records } from '@/lib/data/storage/records';
 import { ROW_OF } from '@/lib/data/storage/rows';
@@ -51,10 +52,12 @@ export async function wholeContents(phone: Phone): Promise<Contents> {
     keys.sort(),
   );
 
+  const histories = await Promise.all(projects.map((project) => phone.dispatch(readHistory(project))));
   const named = [
+    ...new Set(histories.flatMap(must).flatMap((entry) => entry.files.map(({ uri }) => uri))),
     ...sketches.map(({ photoUri }) => photoUri),
-    ...projects.flatMap(({ photos, slabPhotos, deliveries }) => [
-      ...[...photos, ...deliveries.flatMap((delivery) => delivery.files)].map(({ uri }) => uri),
+    ...projects.flatMap(({ photos, slabPhotos }) => [
+      ...photos.map(({ uri }) => uri),
       ...slabPhotos.map(({ photoUri }) => photoUri),
     ]),
   ];

@@ -8,7 +8,8 @@ import { useQuestions } from '@/components/sheets/questions';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
-import { markAccepted, saveQuote, takeBackAcceptance } from '@/lib/data/quote/quoting';
+import { saveQuote } from '@/lib/data/quote/quoting';
+import { recordAcceptance } from '@/lib/data/sending/revisions';
 import { writeDay } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
@@ -49,11 +50,11 @@ function QuotePage({ project, client, onSend }: Props): ReactNode {
     const concerns = lineConcerns(priced).map(({ text }) => text);
     const title = `Accept at ${writeMoney(priced.total, priced.currency)}?`;
     if (concerns.length === 0 || (await confirm(title, concerns.join('\n'), 'Accept anyway')))
-      report(dispatch(markAccepted(projectId)));
+      report(await dispatch(recordAcceptance(projectId, 'accepted')));
   };
   const takeBack = async (): Promise<void> => {
     if (await confirm('Take back the acceptance?', 'The quote stays as it is saved.', 'Take it back'))
-      report(dispatch(takeBackAcceptance(projectId)));
+      report(await dispatch(recordAcceptance(projectId, 'taken-back')));
   };
 
   return (

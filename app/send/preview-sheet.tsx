@@ -5,38 +5,43 @@ import { StoredImage } from '@/components/records/stored-image';
 import { Sheet } from '@/components/sheets/sheet';
 import { FaultText, Words } from '@/components/ui/words';
 import { tint } from '@/constants/theme';
-import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
-import type { Packer } from '@/lib/data/sending/packer';
+import { ITEM_TITLES } from '@/lib/data/sending/items';
+import type { Selection } from '@/lib/data/sending/source';
 import { partLayers } from '@/lib/documents/dxf';
 import { mimeTypeOf } from '@/lib/documents/file-names';
-import type { Recipient } from '@/lib/model/delivery';
+import type { Item } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import { partsOf } from '@/lib/parts/cut-list';
 
 import { FileEntry } from './file-entry';
 import { Overview } from './overview';
 import { usePacked } from './use-package';
+import type { Sender } from './use-sender';
 
 /** More would hold too many pictures in memory; each can still be opened. */
 const PICTURES_SHOWN = 8;
 
-type Props = {
+type Props = Pick<Selection, 'recipient' | 'again'> & {
   project: Project;
-  packer: Packer;
+  sender: Sender;
   item: Item;
-  audience: Recipient;
-  progress?: string;
   onClose: () => void;
 };
 
-/** An item's files as they would be sent. */
-export function PreviewSheet({ project, packer, item, audience, progress, onClose }: Props): ReactNode {
-  const packed = usePacked(packer, project, [item], audience)[item];
+/** An item's files, with no number fixed. A DXF opens only in another app, so that is an export. */
+export function PreviewSheet({ project, sender, item, recipient, again, onClose }: Props): ReactNode {
+  const isDxf = item === 'dxf' || item === 'slab-dxf';
+  const packed = usePacked(sender.packer, project, { items: [item], recipient, again, preview: !isDxf })
+    .packed[item];
+  const exportIt = (): void => {
+    onClose();
+    sender.exportDxf({ items: [item], again });
+  };
   return (
     <Sheet title={ITEM_TITLES[item]} onClose={onClose}>
-      {!packed && <Words role="status">{progress ?? 'Making the files…'}</Words>}
+      {!packed && <Words role="status">{sender.progress ?? 'Making the files…'}</Words>}
       {packed?.ok === false && <FaultText>{packed.reason}</FaultText>}
-      {packed?.ok && item === 'dxf' && (
+      {packed?.ok && item === 'dxf' && !again && (
         <>
           <Overview drawing={project} />
           <Words as="detail">{`Layers: ${partLayers(partsOf(project))
@@ -50,7 +55,7 @@ export function PreviewSheet({ project, packer, item, audience, progress, onClos
             {index < PICTURES_SHOWN && mimeTypeOf(file.name).startsWith('image/') && (
               <StoredImage path={file.uri} label={file.name} fit="contain" style={styles.picture} />
             )}
-            <FileEntry file={file} />
+            <FileEntry file={file} onExport={isDxf ? exportIt : undefined} />
           </View>
         ))}
     </Sheet>

@@ -6,25 +6,24 @@ import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { FaultyPieces } from '@/app/quote/faulty-pieces';
 import { RunningTotal } from '@/app/quote/running-total';
 import { useQuote } from '@/app/quote/use-quote';
-import { useAppDispatch } from '@/components/records/store-hooks';
-import { useQuestions } from '@/components/sheets/questions';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { ITEM_TITLES, type Item } from '@/lib/data/sending/items';
-import { exportDxf } from '@/lib/data/sending/share-one';
-import type { Delivery } from '@/lib/model/delivery';
+import { ITEM_TITLES } from '@/lib/data/sending/items';
+import type { HistoryEntry, Item } from '@/lib/model/history';
 import { partsOf } from '@/lib/parts/cut-list';
 import { areaOf } from '@/lib/parts/take-off';
 import { writeAmount, writeCurrencySign, writeMeasure } from '@/lib/units/money-display';
 
-import { Deliveries, DeliverySheet } from './deliveries';
+import { HistoryList } from './history-list';
+import { HistorySheet } from './history-sheet';
 import { Overview } from './overview';
 import { PreviewSheet } from './preview-sheet';
-import { useOfferedItems, usePacker } from './use-package';
+import { useOfferedItems } from './use-package';
+import { useSender } from './use-sender';
 
 function Headline({ caption, value }: { caption: string; value: string }): ReactNode {
   return (
@@ -37,13 +36,11 @@ function Headline({ caption, value }: { caption: string; value: string }): React
 
 export function ReviewStep({ project, client }: StepProps): ReactNode {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const { report } = useQuestions();
   const priced = useQuote(project);
   const offered = useOfferedItems(project, priced);
-  const { packer, progress } = usePacker(project.id);
+  const sender = useSender(project);
   const [previewed, setPreviewed] = useState<Item>();
-  const [delivery, setDelivery] = useState<Delivery>();
+  const [opened, setOpened] = useState<HistoryEntry>();
 
   const { id: projectId, pieces } = project;
   const toSend = (): void => navigation.navigate('Send', { projectId, recipient: 'production' });
@@ -75,7 +72,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
           />
         </View>
         <FaultyPieces project={project} />
-        <Deliveries project={project} onOpen={setDelivery} />
+        <HistoryList {...{ project, client, priced }} onOpen={setOpened} />
         <EntryGroup caption="Package">
           {offered.map(({ item, detail, blocked }) =>
             item === 'quote' ? (
@@ -92,21 +89,25 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
             ),
           )}
         </EntryGroup>
-        <Button
-          label="Export DXF"
-          icon="share"
-          onPress={() => void dispatch(exportDxf({ project, client })).then(report)}
-        />
+        <Button label="Export DXF" icon="share" onPress={() => sender.exportDxf({ items: ['dxf'] })} />
       </WizardPage>
       {previewed && (
         <PreviewSheet
-          {...{ project, packer, progress }}
+          {...{ project, sender }}
           item={previewed}
-          audience="production"
+          recipient="production"
           onClose={() => setPreviewed(undefined)}
         />
       )}
-      {delivery && <DeliverySheet delivery={delivery} onClose={() => setDelivery(undefined)} />}
+      {opened && (
+        <HistorySheet
+          project={project}
+          entry={opened}
+          packer={sender.packer}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+      {sender.question}
     </>
   );
 }

@@ -17,18 +17,14 @@ import { WithProject } from '@/components/records/with-project';
 import { FaultText } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { saveQuote } from '@/lib/data/quote/quoting';
-import { HEAVY_BYTES, USUAL_ITEMS, type Item } from '@/lib/data/sending/items';
+import { HEAVY_BYTES, offeredAgain, USUAL_ITEMS } from '@/lib/data/sending/items';
 import { bytesOf } from '@/lib/data/sending/packer';
-import {
-  addressOf,
-  NO_ADDRESS,
-  rememberAddress,
-  sendPackage,
-  type Order,
-} from '@/lib/data/sending/send-package';
+import { addressOf } from '@/lib/data/sending/revisions';
+import { NO_ADDRESS, rememberAddress, type Order } from '@/lib/data/sending/send-package';
+import type { Edition } from '@/lib/documents/edition';
 import { writeBytes } from '@/lib/documents/file-names';
 import type { Client } from '@/lib/model/client';
-import type { Recipient } from '@/lib/model/delivery';
+import { holds, type HistoryEntry, type Item, type Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import { needsSaving } from '@/lib/quote/issue';
 import { writeMoney } from '@/lib/units/money-display';
@@ -36,8 +32,8 @@ import { writeMoney } from '@/lib/units/money-display';
 import { Doubts } from './doubts';
 import { ItemEntry } from './item-entry';
 import { PreviewSheet } from './preview-sheet';
-import { useOfferedItems, usePacked, usePacker } from './use-package';
-import { useSendQuestions } from './use-send-questions';
+import { useOfferedItems, usePacked } from './use-package';
+import { useSender } from './use-sender';
 
 const RECIPIENTS: Choice<Recipient>[] = [
   { value: 'production', label: 'Production' },
@@ -48,16 +44,21 @@ const PHOTO_FORMS: Choice<Item>[] = [
   { value: 'photo-images', label: 'Photos as images' },
 ];
 
-type Props = { project: Project; client: Client; first: Recipient; onSent: () => void };
+const describeEdition = ({ revision, replaces, audience }: Edition): string =>
+  `Drawing revision ${revision}${replaces ? `, which replaces revision ${replaces.revision}` : ''}.` +
+  (audience === 'client' ? ' The client’s copy has no notes for production.' : '');
 
-function SendPage({ project, client, first, onSent }: Props): ReactNode {
+type Props = { project: Project; client: Client; first: Recipient; again?: HistoryEntry; onSent: () => void };
+
+function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
-  const questions = useSendQuestions();
   const settings = useAppSelector((state) => state.settings);
   const priced = useQuote(project);
-  const offered = useOfferedItems(project, priced);
-  const { packer, progress } = usePacker(project.id);
+  const current = useOfferedItems(project, priced);
+  const offered = again ? offeredAgain(again) : current;
+  const sender = useSender(project);
+  const { packer, progress } = sender;
   const addressBox = useRef<Committer>(null);
   const [now] = useState(() => new Date());
   const [recipient, setRecipient] = useState(first);
@@ -70,10 +71,11 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
   const formOf = (item: Item): Item => (item === 'photo-list' ? photoForm : item);
   const isTicked = (item: Item): boolean => ticks[recipient].includes(item);
   const items = offered.filter(({ item }) => isTicked(item)).map(({ item }) => formOf(item));
-  const packed = usePacked(packer, project, items, recipient);
+  const { packed, edition } = usePacked(packer, project, { items, recipient, again });
   const files = items.flatMap((item) => (packed[item]?.ok ? packed[item].value : []));
   const bytes = bytesOf(files);
   const quoteUnsaved =
+    !again &&
     offered.some(({ item, blocked }) => item === 'quote' && isTicked(item) && !blocked) &&
     needsSaving(project, priced, now);
 
@@ -85,7 +87,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
     setUnaddressed(undefined);
     if (!addressBox.current?.commit()) return;
     setSending(true);
-    const sent = await dispatch(sendPackage(packer, { recipient, items, route }, questions));
+    const sent = await sender.send({ recipient, items, again, route });
     setSending(false);
     if (!sent.ok && sent.reason === NO_ADDRESS) setUnaddressed(recipient);
     else if (report(sent) && sent.ok && sent.value) onSent();
@@ -94,7 +96,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
   return (
     <>
       <Page
-        title="Send"
+        title={again ? 'Send again' : 'Send'}
         caption={progress ?? `${client.name} · ${project.title}`}
         bar={
           <>
@@ -111,7 +113,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
         }
       >
         <FaultyPieces project={project} />
-        <View style={[styles.form, sending && styles.held]}>
+        <View collapsable={false} style={[styles.form, sending && styles.held]}>
           <Choices
             label="Recipient"
             choices={RECIPIENTS}
@@ -141,7 +143,7 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
               text={`Some mail servers refuse over ${writeBytes(HEAVY_BYTES)}. Leave something out, or share instead.`}
             />
           )}
-          <Doubts project={project} />
+          {edition && holds(items, 'drawing') && <Banner text={describeEdition(edition)} />}
           <EntryGroup caption={progress ?? (bytes > 0 ? `Package · ${writeBytes(bytes)}` : 'Package')}>
             {offered.map((offer) => (
               <ItemEntry
@@ -162,16 +164,18 @@ function SendPage({ project, client, first, onSent }: Props): ReactNode {
               onChoose={setPhotoForm}
             />
           )}
+          {!again && recipient === 'production' && <Doubts project={project} />}
         </View>
       </Page>
       {previewed && (
         <PreviewSheet
-          {...{ project, packer, progress }}
+          {...{ project, sender, recipient, again }}
           item={previewed}
-          audience={recipient}
+
           onClose={() => setPreviewed(undefined)}
         />
       )}
+      {sender.question}
     </>
   );
 }
@@ -183,7 +187,13 @@ export function SendScreen({ route: { params }, navigation }: RouteProps<'Send'>
   return (
     <WithProject projectId={params.projectId}>
       {(project, client) => (
-        <SendPage project={project} client={client} first={params.recipient} onSent={leave} />
+        <SendPage
+          project={project}
+          client={client}
+          first={params.recipient}
+          again={params.again}
+          onSent={leave}
+        />
       )}
     </WithProject>
   );

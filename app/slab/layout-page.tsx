@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useSender } from '@/app/send/use-sender';
 import { NumberPad } from '@/components/measure/number-pad';
 import { useKeypad } from '@/components/measure/use-keypad';
 import { useAppDispatch } from '@/components/records/store-hooks';
@@ -13,9 +14,10 @@ import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { calibrateSlab, setSlabStone } from '@/lib/data/project/slabs';
-import { shareScene, shareText } from '@/lib/data/sending/share-one';
-import { dxfName, packageName } from '@/lib/documents/file-names';
-import { slabDxf, slabScene } from '@/lib/documents/slab';
+import { shareScene } from '@/lib/data/sending/outbox';
+import { projectFolder } from '@/lib/data/storage/records';
+import { drawingName } from '@/lib/documents/file-names';
+import { slabScene } from '@/lib/documents/slab';
 import { entering, lengthField, saving, type NumberField, type Step, type Typed } from '@/lib/editor/typing';
 import { sizeText } from '@/lib/figure/labels/wording';
 import type { Client } from '@/lib/model/client';
@@ -82,6 +84,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
   const { confirm, report } = useQuestions();
   const [selected, setSelected] = useState<string>();
   const [positioning, setPositioning] = useState(false);
+  const sender = useSender(project);
   const placing = usePlacing();
   const parts = partsOf(project);
   const layout = layoutOf(parts, slab);
@@ -110,19 +113,14 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
     if (await confirm(`Take ${part.number} off the slab?`, 'The piece itself stays.', 'Take off'))
       place(part);
   };
-  const share = async (extension: 'dxf' | 'png'): Promise<void> => {
+  const sharePicture = async (): Promise<void> => {
     const blocked = blockage(project);
     if (blocked) return void report(refuse(blocked));
     if (troubles && !(await confirm('This layout cannot be cut', troubles, 'Export anyway'))) return;
-    const file =
-      extension === 'dxf'
-        ? dxfName({ client, project }, name)
-        : packageName({ client, project }, extension, name);
+    const scene = slabScene(project, slab, { audience: 'client', date: new Date() });
     report(
       await dispatch(
-        extension === 'dxf'
-          ? shareText(slabDxf(project, slab), file)
-          : shareScene(slabScene(project, slab, { audience: 'client', date: new Date() }), file),
+        shareScene(scene, drawingName({ client, project }, 'png', name), projectFolder(project.id)),
       ),
     );
   };
@@ -154,14 +152,14 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
               grow
               label="Export PNG"
               disabled={layout.length === 0}
-              onPress={() => void share('png')}
+              onPress={() => void sharePicture()}
             />
             <Button
               grow
               label="Export DXF"
               look="filled"
               disabled={layout.length === 0}
-              onPress={() => void share('dxf')}
+              onPress={() => sender.exportDxf({ items: ['slab-dxf'], slab })}
             />
           </>
         }
@@ -228,6 +226,7 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
       {positioning && chosen && (
         <PositionSheet part={chosen} onPlace={placing.place} onClose={() => setPositioning(false)} />
       )}
+      {sender.question}
     </>
   );
 }

@@ -24,7 +24,8 @@ import { createProject } from './project/projects';
 import { stepHistory } from './project/undo';
 import { deleteWorkingType, saveWorkingType } from './quote/price-list';
 import { editQuote, markAccepted, saveQuote } from './quote/quoting';
-import { recordDelivery } from './sending/deliveries';
+import { createPacker } from './sending/packer';
+import { sendPackage } from './sending/send-package';
 import { deleteRecord, flushSaves, listRows } from './storage/library';
 
 type Step = (phone: Phone, project: Project, dice: number) => unknown;
@@ -65,9 +66,16 @@ const QUOTING: Record<string, Step> = {
   accept: ({ dispatch }, { id }) => dispatch(markAccepted(id)),
   override: ({ dispatch }, { id }, dice) =>
     dispatch(editQuote(id, overrideQuantity('area', `${dice % 9}.125`))),
-  send: ({ dispatch }, { id, drawingRevision, quote, status }) =>
-    status !== 'draft' &&
-    dispatch(recordDelivery(id, { recipient: 'production', address: '', drawingRevision, files: [] }, quote)),
+  send: ({ dispatch }, { id }, dice) => {
+    const order = {
+      projectId: id,
+      recipient: 'production',
+      items: [dice % 2 ? 'dxf' : 'quote'],
+      route: 'share',
+    } as const;
+    const yes = async () => true;
+    return dispatch(sendPackage(dispatch(createPacker(() => {})), order, { goAhead: yes, wasSent: yes }));
+  },
   addPrice: ({ dispatch }, _, dice) =>
     dispatch(
       saveWorkingType({ name: `Stone ${dice % 3}`, unit: 'm2', appliesTo: 'area', price: `${dice}.35` }),

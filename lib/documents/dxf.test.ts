@@ -9,7 +9,9 @@ import { projectOfJob } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
 import { projectWith } from '@/testing/shapes';
 
-import { jobDxf, layerName } from './dxf';
+import { jobDxfs, layerName } from './dxf';
+
+const jobDxf = (project) => jobDxfs(project)[0].text;
 import { writeDxf } from './dxf-writer';
 
 const anyJob = fc

@@ -67,12 +67,6 @@ function laidApart(parts: readonly Part[]): Part[] {
   });
 }
 
-/** Throws, naming the pieces, if any is at fault. */
-export function jobDxf(drawing: Drawing): string {
-  requireSound(drawing);
-  return writeDxf(partLayers(laidApart(partsOf(drawing))));
-}
-
 /** A file for each stone, in the order of their lowest part numbers. Throws, naming the pieces, if any is at fault. */
 export function jobDxfs(drawing: Drawing): { stone: Stone; text: string }[] {
   requireSound(drawing);

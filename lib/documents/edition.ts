@@ -1,4 +1,4 @@
-import type { Recipient } from '@/lib/model/delivery';
+import type { Recipient } from '@/lib/model/history';
 
 /** Parts by number and name, such as "P02 Island". A part that went has the number that it had. */
 type PartChanges = { changed: string[]; added: string[]; removed: string[] };

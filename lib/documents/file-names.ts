@@ -1,4 +1,10 @@
+import { transliterate } from 'transliteration';
+
+import { fingerprint } from '@/lib/model/fingerprint';
+import type { Project } from '@/lib/model/project';
 import { unaccented } from '@/lib/units/letters';
+
+import type { Edition } from './edition';
 
 const LONGEST_PART = 32;
 
@@ -10,30 +16,46 @@ const MIME_TYPES: Record<string, string> = {
   zip: 'application/zip',
 };
 
-const safePart = (text: string): string =>
-  unaccented(text)
-    .replace(/<[^<>]*>|['’]/g, '')
+type Words = (string | undefined)[];
+type Named = { client: { name: string }; project: Pick<Project, 'id' | 'title'> };
+type Revised = Named & { edition?: Edition };
+
+const asciiWords = (text: string): string =>
+  transliterate(text.normalize('NFKC').replace(/<[^<>]*>/g, ''))
+    .replace(/'/g, '')
     .replace(/[^A-Za-z0-9]+/g, '-')
-    .replace(/^-/, '')
-    .slice(0, LONGEST_PART)
-    .replace(/-$/, '');
+    .replace(/^-|-$/g, '');
 
-/** `Rossi_Kitchen-top_Drawing-mm.dxf`: plain ASCII, which every mail app, archive and machine keeps as it is. */
-export const fileName = (parts: readonly (string | undefined)[], extension: string): string =>
-  `${
-    parts
-      .map((part) => safePart(part ?? ''))
-      .filter(Boolean)
-      .join('_') || 'File'
-  }.${extension}`;
+/** `Rossi_Kitchen-top_Photos.pdf`: plain ASCII, which every mail app, archive and machine keeps as it is. */
+export function fileName(parts: Readonly<Words>, extension: string): string {
+  const safe = parts.map((part = '') => asciiWords(part).slice(0, LONGEST_PART).replace(/-$/, ''));
+  return `${safe.filter(Boolean).join('_') || 'File'}.${extension}`;
+}
 
-export type Named = { client: { name: string }; project: { title: string } };
+/** Names in another script, or cut short, can come out alike: 王 and 汪 are both Wang. */
+const losesLetters = (name: string): boolean =>
+  /[^\t-\u00ff\u2000-\u206f]/.test(unaccented(name)) ||
+  asciiWords(name).length > LONGEST_PART ||
+  !asciiWords(name);
 
-export const packageName = ({ client, project }: Named, extension: string, what: string): string =>
-  fileName([client.name, project.title, what], extension);
+/** Where the names alone might not tell one job from another, four letters that are the project's own follow them. */
+export function packageName({ client, project }: Named, extension: string, ...what: Words): string {
+  const names = [client.name, project.title];
+  const tag = names.some(losesLetters) ? fingerprint(project.id).slice(-4) : undefined;
+  return fileName([...names, tag, ...what], extension);
+}
 
-/** An R12 file cannot state its unit, so its name does. */
-export const dxfName = (named: Named, what = 'Drawing'): string => packageName(named, 'dxf', `${what} mm`);
+/** `…_Drawing-rev-2-mm.dxf`. An R12 file cannot state its unit, so its name does. */
+export function drawingName(drawing: Revised, extension: string, what: string, ...ending: Words): string {
+  const revision = drawing.edition?.revision;
+  const name = packageName(
+    drawing,
+    extension,
+    `${what} ${revision ? `rev ${revision}` : 'preview'}`,
+    ...ending,
+  );
+  return name.replace(/\.dxf$/, '-mm.dxf');
+}
 
 /** The same for a whole name, such as "Sketch 6 Jan.png". */
 export function safeFileName(name: string): string {

@@ -1,5 +1,3 @@
-import { fromByteArray } from 'base64-js';
-
 import { tint } from '@/constants/theme';
 import type { Photo } from '@/lib/model/photo';
 import { oneLine } from '@/lib/units/text';
@@ -8,7 +6,7 @@ import { writeMoment } from './dates';
 import { a4Document, html, type Html, type PrintJob } from './html';
 import { RUNNING_HEAD_CSS, runningHead, type Parties } from './letterhead';
 
-export type ListedPhoto = { number: number; photo: Photo; jpeg: Uint8Array };
+export type ListedPhoto = { number: number; photo: Photo; base64: string };
 
 /** Two fit a page, with three lines of caption each. */
 const FRAME_MM = { width: 180, height: 100 };
@@ -21,11 +19,11 @@ const CSS = `${RUNNING_HEAD_CSS}
 .document .legend .serif { font-size: 14pt; line-height: 1; font-weight: bold; color: ${tint.ink}; }
 .document .legend .words { flex: 1; min-width: 0; }`;
 
-function photoBlock({ number, photo, jpeg }: ListedPhoto): Html {
+function photoBlock({ number, photo, base64 }: ListedPhoto): Html {
   const mmPerPx = Math.min(FRAME_MM.width / photo.widthPx, FRAME_MM.height / photo.heightPx);
   const [width, height] = [photo.widthPx, photo.heightPx].map((px) => (px * mmPerPx).toFixed(1));
   // Inline, since iOS prints no image from a file. Base64 has nothing to escape.
-  const source: Html = { markup: `data:image/jpeg;base64,${fromByteArray(jpeg)}` };
+  const source: Html = { markup: `data:image/jpeg;base64,${base64}` };
   return html`<div class="photo whole">
     <img alt="" style="width: ${width}mm; height: ${height}mm" src="${source}" />
     <div class="legend">

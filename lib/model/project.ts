@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { deliverySchema } from './delivery';
 import { idField, timeField } from './fields';
+import { historyEntrySchema } from './history';
 import { photoSchema } from './photo';
 import { pieceSchema } from './piece';
 import { quoteLineSchema, quoteSchema, quoteTermsSchema } from './quote';
@@ -19,8 +19,6 @@ export const projectSchema = z.object({
   siteAddress: z.string().optional(),
   createdAt: timeField,
   updatedAt: timeField,
-  /** Goes up with every drawing change, so that a delivery can tell whether it is out of date. */
-  drawingRevision: z.int(),
   /** A fingerprint of the drawing with which the project was `sent`, so that undoing a change restores that. */
   sentDrawing: z.string().optional(),
   pieces: z.array(pieceSchema),
@@ -31,7 +29,8 @@ export const projectSchema = z.object({
   quoteLines: z.array(quoteLineSchema),
   quoteTerms: quoteTermsSchema.optional(),
   quote: quoteSchema.optional(),
-  deliveries: z.array(deliverySchema),
+  /** Entries on their way to the history's own document. They are saved here first, with what they change. */
+  pendingHistory: z.array(historyEntrySchema),
 });
 
 export type Project = z.infer<typeof projectSchema>;
@@ -55,10 +54,9 @@ export const blankProject = (id: string, clientId: string, now: string): Project
   thicknessMm: 20,
   createdAt: now,
   updatedAt: now,
-  drawingRevision: 0,
   pieces: [],
   photos: [],
   slabPhotos: [],
   quoteLines: [],
-  deliveries: [],
+  pendingHistory: [],
 });

@@ -7,7 +7,8 @@ import { basename, resolve } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 
 import { saveQuote } from '@/lib/data/quote/quoting';
-import { createPacker, packAll } from '@/lib/data/sending/packer';
+import { createPacker } from '@/lib/data/sending/packer';
+import { readSource } from '@/lib/data/sending/source';
 import type { PrintJob } from '@/lib/documents/html';
 import { forWebKit } from '@/lib/documents/webkit';
 import { startJobStore } from '@/testing/job-store';
@@ -28,8 +29,13 @@ async function printJobsOf(file: string, page: Page): Promise<PrintJob[]> {
   job.stored.photos.encode = async () => ({ bytes, widthPx: 400, heightPx: 300 });
   await job.takePhotos(7);
   must(job.dispatch(saveQuote(job.projectId)));
-  const packer = job.dispatch(createPacker(job.projectId, () => {}));
-  must(await packAll(packer, ['rendering', 'photo-list', 'quote'], 'production'));
+  const pack = job.dispatch(createPacker(() => {}));
+  const items = ['rendering', 'photo-list', 'quote'] as const;
+  must(
+    await pack(
+      must(await job.dispatch(readSource({ projectId: job.projectId, recipient: 'production', items }))),
+    ),
+  );
   return job.sending.printed;
 }
 

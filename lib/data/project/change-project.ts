@@ -32,7 +32,7 @@ function applyStatusRule(before: Project, after: Project): Project {
     before.status === 'sent' ? was : before.status === 'quoted' ? undefined : after.sentDrawing;
   if (was === now) return after.status === before.status ? after : { ...after, sentDrawing };
   const changed = { ...after, sentDrawing, quote: after.quote && withStaleness(after.quote, was, now) };
-  return { ...changed, status: statusOf(changed), drawingRevision: before.drawingRevision + 1 };
+  return { ...changed, status: statusOf(changed) };
 }
 
 /** The one way to change an open project: it applies the limits and the status rule, and the result is saved. */

@@ -12,6 +12,7 @@ import { overLimit } from '../storage/limits';
 import { ownerOf, projectFolder } from '../storage/records';
 import { saveSketch } from '../sketch/sketches';
 import type { Thunk } from '../store';
+import { makeSmallCopy } from './small-photos';
 
 const changePhotos = (projectId: string, change: (photos: Photo[]) => Photo[]): Thunk<Outcome<Project>> =>
   changeProject(projectId, (project) => accept({ ...project, photos: change(project.photos) }));
@@ -19,12 +20,13 @@ const changePhotos = (projectId: string, change: (photos: Photo[]) => Photo[]): 
 /** The file is whole before the record that names it is saved. */
 const attachPhoto =
   (projectId: string, picked: PickedPhoto): Thunk<Promise<Outcome<Project>>> =>
-  async (dispatch, _, { files, newId, now }) => {
+  async (dispatch, _, devices) => {
+    const { files, newId, now } = devices;
     const stored = await dispatch(storePhoto(picked, projectFolder(projectId)));
     if (!stored.ok) return stored;
     const photo = { id: newId(), projectId, ...stored.value, takenAt: picked.takenAt ?? now().toISOString() };
     const changed = dispatch(changePhotos(projectId, (photos) => [...photos, photo]));
-    if (!changed.ok) await Promise.allSettled([files.remove(photo.uri)]);
+    await Promise.allSettled([changed.ok ? makeSmallCopy(devices, photo) : files.remove(photo.uri)]);
     return changed;
   };
 

@@ -103,7 +103,7 @@ test('the layout DXF has the slab and what lies on it, in the same hand and at t
 
 test('placing is no drawing change, and deleting a slab takes its file and its places', async () => {
   const { devices, dispatch, place, project, slab, part } = await projectWithSlab();
-  const { drawingRevision } = project();
+  const { status } = project();
   expect(laidOutSlabs(project())).toEqual([]);
   place('P01', 1500, 1000);
   place('S01', 1500, 2200);
@@ -113,7 +113,7 @@ test('placing is no drawing change, and deleting a slab takes its file and its p
 
   await expect(devices.files.read(slab.photoUri)).resolves.toBeDefined();
   must(await dispatch(deleteSlab(slab)));
-  expect(project()).toMatchObject({ drawingRevision, slabPhotos: [] });
+  expect(project()).toMatchObject({ status, slabPhotos: [] });
   expect(project().pieces[0].placements).toEqual({});
   await expect(devices.files.read(slab.photoUri)).rejects.toThrow();
 });

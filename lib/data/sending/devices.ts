@@ -17,6 +17,8 @@ export type SendingDevices = {
   openFile: (file: LocatedFile) => Promise<void>;
   /** Makes a file of the file store from the parts that `fill` writes, without holding them in memory. */
   writeInParts: (path: string, fill: (write: (part: Uint8Array) => void) => Promise<void>) => Promise<void>;
+  /** A file of the file store, encoded by the platform: in JavaScript twenty photos would freeze the screen. */
+  readBase64: (path: string) => Promise<string>;
   printPdf: (job: PrintJob) => Promise<Uint8Array>;
   /** `photoUri` is where the scene's photo can be loaded. */
   capturePng: (scene: Scene, photoUri?: string) => Promise<Uint8Array>;

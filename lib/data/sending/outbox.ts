@@ -1,6 +1,6 @@
-import { mimeTypeOf } from '@/lib/documents/file-names';
+import { mimeTypeOf, safeFileName } from '@/lib/documents/file-names';
 import type { Scene } from '@/lib/figure/core/marks';
-import type { PackedFile } from '@/lib/model/delivery';
+import type { PackedFile } from '@/lib/model/history';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Devices } from '../devices';
@@ -20,12 +20,27 @@ export async function attempt<T>(failure: string, work: () => Promise<T>): Promi
   }
 }
 
-/** Each file has a fresh folder: Android hands a mail app a link to it, which may be read much later. */
-export const outboxPath = ({ newId }: Devices, name: string): string => `${CACHE}${newId()}/${name}`;
+/** For use inside `attempt`, which turns the throw back into a refusal. */
+export function required<T>(outcome: Outcome<T>): T {
+  if (!outcome.ok) throw new Error(outcome.reason);
+  return outcome.value;
+}
 
-export async function putInOutbox(devices: Devices, name: string, content: Uint8Array): Promise<PackedFile> {
+/**
+ * Under its record's folder, so that it is deleted with the record. Each file has a fresh folder there: Android hands
+ * a mail app a link to it, which may be read much later.
+ */
+export const outboxPath = ({ newId }: Devices, recordFolder: string, name: string): string =>
+  `${CACHE}${recordFolder}/${newId()}/${name}`;
+
+export async function putInOutbox(
+  devices: Devices,
+  recordFolder: string,
+  name: string,
+  content: Uint8Array,
+): Promise<PackedFile> {
   if (content.length === 0) throw new Error(`${name} came out empty.`);
-  const uri = outboxPath(devices, name);
+  const uri = outboxPath(devices, recordFolder, name);
   await devices.files.write(uri, content);
   return { name, uri, bytes: content.length };
 }
@@ -57,3 +72,20 @@ export const openPackedFile =
     attempt(`${file.name} could not be opened.`, async () =>
       devices.openFile(await forOtherApps(devices, file)),
     );
+
+/** Android throws if a share sheet is opened over another, as a double tap would. */
+const sharing = new WeakSet<Devices>();
+
+/** One PNG to the share sheet, or as a download in the browser. The name includes its extension. */
+export const shareScene =
+  (scene: Scene, name: string, recordFolder: string): Thunk<Promise<Outcome<unknown>>> =>
+  async (_, __, devices) => {
+    if (sharing.has(devices)) return accept(undefined);
+    sharing.add(devices);
+    const shared = await attempt('The file could not be shared.', async () => {
+      const png = await scenePng(devices, scene);
+      await openShareSheet(devices, await putInOutbox(devices, recordFolder, safeFileName(name), png));
+    });
+    sharing.delete(devices);
+    return shared;
+  };

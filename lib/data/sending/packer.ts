@@ -1,118 +1,93 @@
-import type { Parties } from '@/lib/documents/letterhead';
-import { blockage } from '@/lib/parts/cut-list';
-import type { PackedFile, Recipient } from '@/lib/model/delivery';
+import { writeDay } from '@/lib/documents/dates';
 import { fingerprint } from '@/lib/model/fingerprint';
-import { accept, refuse, type Outcome } from '@/lib/model/outcome';
-import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
+import { PAPER_OF, type Item, type PackedFile } from '@/lib/model/history';
+import { accept, type Outcome } from '@/lib/model/outcome';
 
-import type { AppState, Thunk } from '../store';
-import { ITEM_TITLES, needsDrawing, type Item } from './items';
-import { MAKERS } from './makers';
+import { projectFolder } from '../storage/records';
+import type { Thunk } from '../store';
+import { ITEM_TITLES } from './items';
+import { MAKERS, numberedQuote } from './makers';
 import { attempt, putInOutbox } from './outbox';
+import type { Source } from './source';
 
 export type Packed = Outcome<PackedFile[]>;
 
-/** Makes a project's files, once each for as long as what they show stays the same. */
-export type Packer = {
-  projectId: string;
-  pack: (item: Item, audience: Recipient) => Promise<Packed>;
-  /** For when the system has emptied the cache. */
-  forget: () => void;
-};
+/** Gives the files of all the source's items, or the first failure. */
+export type Packer = (source: Source) => Promise<Packed>;
 
-export const CLOSED = 'This project is no longer open.';
-
-export function partiesOf(
-  state: AppState,
-  projectId: string,
-): (Parties & { priced: PricedQuote }) | undefined {
-  const project = state.projects[projectId];
-  const client = project && state.clients[project.clientId];
-  return (
-    project && client && { project, client, settings: state.settings, priced: priceQuote(project, state) }
-  );
+/** Names an item's files among those that are kept. A DXF is the same for both readers. */
+function copyKeyOf(item: Item, source: Source): string | undefined {
+  if (!PAPER_OF[item]) return undefined;
+  const revision = item === 'quote' ? numberedQuote(source)?.revision : source.drawing?.edition.revision;
+  const reader = item === 'rendering' || item === 'slab-png' ? source.recipient : 'both';
+  return revision ? `${item} ${revision} ${reader}` : undefined;
 }
 
-/** Saving the quote or entering an address must not have twenty photos made again. */
-function inputsOf(
-  item: Item,
-  { project, client, settings, priced }: Parties & { priced: PricedQuote },
-): unknown[] {
-  const {
-    quote,
-    quoteLines: _lines,
-    quoteTerms: _terms,
-    sentDrawing: _drawing,
-    status: _status,
-    updatedAt: _time,
-    deliveries: _sent,
-    ...shown
-  } = project;
-  const ofQuote = item === 'quote' ? [quote, fingerprint(priced), client, settings] : [];
-  return [...Object.values(shown), client.name, client.company, ...ofQuote];
+/** What an item's files show. Saving the quote or entering an address must not have twenty photos printed again. */
+function inputsOf(item: Item, { project, client, settings, drawing, quote, sketches }: Source): unknown {
+  if (item === 'quote')
+    return [quote?.priced, quote?.project.quote?.offer, quote?.project.pieces, client, settings];
+  if (PAPER_OF[item] && drawing)
+    return [drawing.content, { ...drawing.edition, date: writeDay(drawing.edition.date) }];
+  return [client.name, project.title, item === 'sketches' ? sketches : project.photos];
 }
 
-/** `tell` hears what is being made, and undefined once it is done. */
+/**
+ * A packer makes each item once for as long as it shows the same, and never one that the history has kept.
+ * `tell` hears what is being made, and undefined once it is done.
+ */
 export const createPacker =
-  (projectId: string, tell: (step: string | undefined) => void): Thunk<Packer> =>
-  (dispatch, getState, devices) => {
-    const made = new Map<Item, { inputs: unknown[]; packed: Promise<Packed> }>();
+  (tell: (step: string | undefined) => void): Thunk<Packer> =>
+  (_, __, devices) => {
+    const made = new Map<string, Promise<Packed>>();
 
-    async function make(
-      item: Item,
-      audience: Recipient,
-      parties: Parties & { priced: PricedQuote },
-    ): Promise<Packed> {
+    async function make(item: Item, source: Source, copyKey?: string): Promise<Packed> {
       const files: PackedFile[] = [];
-      const put = async (name: string, content: Uint8Array): Promise<void> =>
-        void files.push(await putInOutbox(devices, name, content));
+      const put = async (name: string, content: Uint8Array): Promise<void> => {
+        const file = await putInOutbox(devices, projectFolder(source.projectId), name, content);
+        files.push(copyKey ? { ...file, copyKey } : file);
+      };
       tell(ITEM_TITLES[item].replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()));
       const packed = await attempt(`${ITEM_TITLES[item]} could not be made.`, async () => {
-        await MAKERS[item]({ ...parties, audience, devices, dispatch, put, tell });
+        await MAKERS[item](source, { devices, put, tell });
         if (files.length === 0) throw new Error('There is nothing in it.');
         return files;
       });
       tell(undefined);
-      if (!packed.ok) made.delete(item);
       return packed;
     }
 
-    function pack(item: Item, audience: Recipient): Promise<Packed> {
-      const parties = partiesOf(getState(), projectId);
-      if (!parties) return Promise.resolve(refuse(CLOSED));
-      const blocked = needsDrawing(item) && blockage(parties.project);
-      if (blocked) return Promise.resolve(refuse(blocked));
-      const [inputs, known] = [
-        [
-          ...inputsOf(item, parties),
-          needsDrawing(item) && audience,
-          item === 'sketches' && getState().sketches,
-        ],
-        made.get(item),
-      ];
-      if (
-        known?.inputs.length === inputs.length &&
-        known.inputs.every((input, index) => input === inputs[index])
-      )
-        return known.packed;
-      const packed = make(item, audience, parties);
-      made.set(item, { inputs, packed });
+    /** The system may empty the cache at any time, and Android would mail an attachment that is gone. */
+    async function arePresent(files: readonly PackedFile[]): Promise<boolean> {
+      for (const { uri } of files) if (!(await devices.files.read(uri).catch(() => undefined))) return false;
+      return files.length > 0;
+    }
+
+    async function pack(item: Item, source: Source): Promise<Packed> {
+      const copyKey = copyKeyOf(item, source);
+      const kept = source.history
+        .map(({ files }) => files.filter((file) => copyKey && file.copyKey === copyKey))
+        .find((files) => files.length > 0);
+      if (kept && (await arePresent(kept))) return accept(kept);
+
+      const key = fingerprint([item, copyKey, inputsOf(item, source)]);
+      const earlier = made.has(key) && (await made.get(key));
+      if (earlier && earlier.ok && (await arePresent(earlier.value))) return earlier;
+      const packed = make(item, source, copyKey);
+      made.set(key, packed);
       return packed;
     }
 
-    return { projectId, pack, forget: () => made.clear() };
+    return async (source) => {
+      const files: PackedFile[] = [];
+      for (const item of source.items) {
+        const packed = await pack(item, source);
+        if (!packed.ok) return packed;
+        files.push(...packed.value);
+      }
+      return accept(files);
+    };
   };
-
-/** All of the items or none: the first failure is the result. */
-export async function packAll(packer: Packer, items: readonly Item[], audience: Recipient): Promise<Packed> {
-  const files: PackedFile[] = [];
-  for (const item of items) {
-    const packed = await packer.pack(item, audience);
-    if (!packed.ok) return packed;
-    files.push(...packed.value);
-  }
-  return accept(files);
-}
 
 export const bytesOf = (files: readonly PackedFile[]): number =>
   files.reduce((total, { bytes }) => total + bytes, 0);

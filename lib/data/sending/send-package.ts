@@ -1,48 +1,44 @@
-import { packageName } from '@/lib/documents/file-names';
-import type { Parties } from '@/lib/documents/letterhead';
-import { mailText } from '@/lib/documents/mail-text';
-import { layoutTroubles } from '@/lib/documents/slab';
-import { blockage } from '@/lib/parts/cut-list';
-import type { Recipient } from '@/lib/model/delivery';
-import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
-import { needsSaving } from '@/lib/quote/issue';
-import type { PricedQuote } from '@/lib/quote/price-quote';
+import { strToU8 } from 'fflate';
+
+import { drawingName, packageName } from '@/lib/documents/file-names';
+import { mailText, type MailText } from '@/lib/documents/mail-text';
+import type { Client } from '@/lib/model/client';
+import type { HistoryEntry, PackedFile, Recipient } from '@/lib/model/history';
+import { accept, andThen, type Outcome } from '@/lib/model/outcome';
+import type { SlabPhoto } from '@/lib/model/slab';
+import { quoteName } from '@/lib/quote/price-quote';
+import { slabName } from '@/lib/slab/layout';
 import { readEmail } from '@/lib/units/text';
 
-import { saveClient } from '../library/clients';
 import type { Devices } from '../devices';
-import { flushSaves } from '../storage/library';
+import { saveClient } from '../library/clients';
+import { acceptDoubts } from '../project/doubts';
 import { saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
+import { projectFolder } from '../storage/records';
+import { writeZip } from '../storage/zip-writer';
 import type { Thunk } from '../store';
-import { recordDelivery } from './deliveries';
-import { HEAVY_BYTES, needsDrawing, type Item } from './items';
-import { attempt, openShareSheet } from './outbox';
-import { bytesOf, CLOSED, packAll, partiesOf, type Packed, type Packer } from './packer';
-import { zipUp } from './zip';
+import { concernsOf, type Concern } from './concerns';
+import { attempt, openShareSheet, outboxPath, required } from './outbox';
+import { bytesOf, type Packer } from './packer';
+import { addressOf, fixRevisions, alignQuoteRevision, settleEntry } from './revisions';
+import { readSource, replacedEntry, type Selection, type Source } from './source';
 
-export type Order = { recipient: Recipient; items: readonly Item[]; route: 'mail' | 'share' };
+/** An export is shared like a package, but marks nothing as sent. `slab` narrows it to one slab's DXF. */
+export type Order = Selection & { route: 'mail' | 'share' | 'export'; slab?: SlabPhoto };
 
 /** What only the user can decide on the way. No is always safe. */
 export type SendQuestions = {
-  /** Asked when the quote is unsaved or has unpriced lines. Yes saves it. */
-  sendQuote: (priced: PricedQuote, unsaved: boolean) => Promise<boolean>;
-  /** Asked when stones overlap or leave their slab. */
-  sendLayout: (troubles: string) => Promise<boolean>;
-  sendHeavy: (bytes: number) => Promise<boolean>;
+  /** Yes saves an unsaved quote, and accepts the doubts. */
+  goAhead: (concerns: Concern[]) => Promise<boolean>;
   wasSent: (address: string, route: Order['route']) => Promise<boolean>;
 };
 
 export const NO_ADDRESS = 'Enter the address to send to.';
 
-export const addressOf = (
-  { client, settings }: Pick<Parties, 'client' | 'settings'>,
-  recipient: Recipient,
-): string => (recipient === 'client' ? (client.email ?? '') : settings.productionEmail);
-
 /** An address entered for sending is kept: production's in Settings, a client's with the client. */
 export const rememberAddress =
-  (client: Parties['client'], recipient: Recipient, typed: string): Thunk<Outcome<unknown>> =>
+  (client: Client, recipient: Recipient, typed: string): Thunk<Outcome<unknown>> =>
   (dispatch) =>
     andThen<string, unknown>(readEmail(typed), (email) =>
       recipient === 'client'
@@ -50,111 +46,115 @@ export const rememberAddress =
         : accept(dispatch(settingsChanged({ productionEmail: email }))),
     );
 
-/** The system may empty the cache at any time, and Android would mail an attachment that is gone. */
-async function packPresent(
-  { files }: Devices,
-  packer: Packer,
-  { items, recipient }: Omit<Order, 'route'>,
-): Promise<Packed> {
-  const packed = await packAll(packer, items, recipient);
-  try {
-    for (const { uri } of packed.ok ? packed.value : []) await files.read(uri);
-    return packed;
-  } catch {
-    packer.forget();
-    return packAll(packer, items, recipient);
-  }
+function messageFor(source: Source, files: readonly PackedFile[]): MailText {
+  const { recipient, items, drawing } = source;
+  const quote = source.quote?.project.quote;
+  return mailText(drawing ?? source.quote ?? source, {
+    recipient,
+    fileNames: files.map(({ name }) => name),
+    edition: drawing?.edition,
+    earlierDrawing: drawing && replacedEntry(source, 'drawing', drawing.edition.revision ?? 0),
+    quote,
+    earlierQuote: quote && replacedEntry(source, 'quote', quote.revision),
+    loosePhotos: items.includes('photo-images'),
+  });
 }
 
-const send =
-  (
-    packer: Packer,
-    { recipient, items, route }: Order,
-    ask: SendQuestions,
-  ): Thunk<Promise<Outcome<boolean>>> =>
-  async (dispatch, getState, devices) => {
-    const before = partiesOf(getState(), packer.projectId);
-    if (!before) return refuse(CLOSED);
-    if (items.length === 0) return refuse('Tick at least one thing to send.');
-    const blocked = items.some(needsDrawing) && blockage(before.project);
-    if (blocked) return refuse(blocked);
-    const address = addressOf(before, recipient);
-    if (route === 'mail' && !address) return refuse(NO_ADDRESS);
-    const troubles = items.some((item) => item.startsWith('slab')) && layoutTroubles(before.project);
-    if (troubles && !(await ask.sendLayout(troubles))) return accept(false);
+/** The share sheet takes one file and no message, so several go as a ZIP that holds the message too. */
+async function share(devices: Devices, source: Source, files: readonly PackedFile[]): Promise<void> {
+  if (files.length === 1) return openShareSheet(devices, files[0]);
+  const { subject, body } = messageFor(source, files);
+  const what = source.recipient === 'client' ? 'Client package' : 'Package';
+  const quote = source.quote?.project.quote;
+  const ending = quote && `Quote ${quoteName(quote)}`;
+  const name = source.drawing
+    ? drawingName(source.drawing, 'zip', what, ending)
+    : packageName(source, 'zip', what, ending);
+  const uri = outboxPath(devices, projectFolder(source.projectId), name);
+  const bytes = await writeZip(devices, uri, async (add) => {
+    await add('Message.txt', strToU8(`${subject}\n\n${body}\n`.replace(/\n/g, '\r\n')));
+    for (const file of files) await add(file.name, await devices.files.read(file.uri));
+  });
+  await openShareSheet(devices, { name, uri, bytes });
+}
 
-    if (items.includes('quote')) {
-      const unsaved = needsSaving(before.project, before.priced, devices.now());
-      if ((unsaved || before.priced.unpriced.length > 0) && !(await ask.sendQuote(before.priced, unsaved)))
-        return accept(false);
-      const saved = unsaved && dispatch(saveQuote(packer.projectId));
-      if (saved && !saved.ok) return saved;
-    }
-
-    const parties = partiesOf(getState(), packer.projectId) ?? before;
-    const { id, drawingRevision } = parties.project;
-    const packed = await packPresent(devices, packer, { items, recipient });
-    if (!packed.ok) return packed;
-    const files = packed.value;
-    if (getState().projects[id]?.drawingRevision !== drawingRevision)
-      return refuse('The drawing changed while the package was being made. Send it again.');
-    if (bytesOf(files) > HEAVY_BYTES && route === 'mail' && !(await ask.sendHeavy(bytesOf(files))))
-      return accept(false);
-
-    const quote = items.includes('quote') ? parties.project.quote : undefined;
-    const fileNames = files.map(({ name }) => name);
-    const text = mailText(parties, {
-      recipient,
-      fileNames,
-      quote,
-      loosePhotos: items.includes('photo-images'),
-    });
-    // Android may shut the app down while another is in front.
-    await dispatch(flushSaves());
-
-    const mailed = await attempt('The mail app failed. Try “Share instead”.', async () => {
-      if (route === 'share') return 'no-mail-app';
-      const attachments = await Promise.all(files.map(({ uri }) => devices.files.locate(uri)));
-      return devices.composeMail({ to: address, ...text, attachments });
-    });
-    if (!mailed.ok) return mailed;
-    if (mailed.value === 'no-mail-app') {
-      const shared = await attempt('The package could not be shared.', async () =>
-        openShareSheet(
-          devices,
-          // The share sheet takes one file and no message.
-          files.length === 1
-            ? files[0]
-            : await zipUp(devices, packageName(parties, 'zip', 'Package'), files, text),
-        ),
-      );
-      if (!shared.ok) return shared;
-    }
-    if (mailed.value === 'not-sent') return accept(false);
-    if (
-      mailed.value !== 'sent' &&
-      !(await ask.wasSent(address, mailed.value === 'unknown' ? 'mail' : 'share'))
-    )
-      return accept(false);
-
-    const drawn = items.some((item) => needsDrawing(item) && item !== 'quote');
-    const recorded = await dispatch(
-      recordDelivery(id, { recipient, address, files, ...(drawn && { drawingRevision }) }, quote),
+/** Gives the files to the mail app or the share sheet, and finds out what became of them. */
+async function handOver(
+  devices: Devices,
+  source: Source,
+  files: readonly PackedFile[],
+  route: Order['route'],
+  ask: SendQuestions,
+): Promise<HistoryEntry['event']> {
+  const to = addressOf(source, source.recipient);
+  if (route === 'mail') {
+    const mailed = required(
+      await attempt('The mail app failed. Try “Share instead”.', async () => {
+        const attachments = await Promise.all(files.map(({ uri }) => devices.files.locate(uri)));
+        return devices.composeMail({ to, ...messageFor(source, files), attachments });
+      }),
     );
-    return andThen(recorded, () => accept(true));
+    if (mailed === 'unknown') return (await ask.wasSent(to, 'mail')) ? 'sent' : 'cancelled';
+    if (mailed !== 'no-mail-app') return mailed === 'sent' ? 'sent' : 'cancelled';
+  }
+  required(await attempt('The package could not be shared.', () => share(devices, source, files)));
+  if (route === 'export') return 'exported';
+  return (await ask.wasSent(to, 'share')) ? 'sent' : 'cancelled';
+}
+
+/** Puts the one question, and does what a yes means. */
+const clearConcerns =
+  (pack: Packer, order: Order, ask: SendQuestions, heard: Concern[] = []): Thunk<Promise<boolean>> =>
+  async (dispatch) => {
+    const { projectId, recipient, route } = order;
+    const draft = required(await dispatch(readSource(order)));
+    if (route === 'mail' && !addressOf(draft, recipient)) throw new Error(NO_ADDRESS);
+    const concerns = dispatch(concernsOf(draft, route === 'mail' ? bytesOf(required(await pack(draft))) : 0));
+    // A doubt can be mended from the question itself, which may change the quote. So the answer is checked afresh.
+    if (
+      concerns.some(
+        ({ kind, text }) =>
+          !heard.some((old) => old.kind === kind && (kind === 'doubt' || old.text === text)),
+      )
+    )
+      return (await ask.goAhead(concerns)) && dispatch(clearConcerns(pack, order, ask, concerns));
+
+    const has = (kind: Concern['kind']): boolean => concerns.some((concern) => concern.kind === kind);
+    if (has('doubt') && !has('outdated')) dispatch(acceptDoubts(projectId));
+    if (has('unsaved')) required(dispatch(saveQuote(projectId)));
+    required(dispatch(alignQuoteRevision(draft)));
+    return true;
+  };
+
+const send =
+  (pack: Packer, order: Order, ask: SendQuestions): Thunk<Promise<boolean>> =>
+  async (dispatch, _, devices) => {
+    const { projectId, route, slab } = order;
+    if (order.items.length === 0) throw new Error('Tick at least one thing to send.');
+    if (!(await dispatch(clearConcerns(pack, order, ask)))) return false;
+
+    const source = required(await dispatch(readSource(order)));
+    const packed = required(await pack(source));
+    const only = slab && source.drawing && drawingName(source.drawing, 'dxf', slabName(slab));
+    const files = packed.filter(({ name }) => !only || name === only);
+
+    const entry = required(
+      await dispatch(fixRevisions(source, route === 'export' ? 'exported' : 'unconfirmed', packed)),
+    );
+    const result = await attempt('', () => handOver(devices, source, files, route, ask));
+    await dispatch(settleEntry(projectId, { ...entry, event: result.ok ? result.value : 'cancelled' }));
+    return required(result) === 'sent';
   };
 
 const underWay = new WeakSet<Packer>();
 
-/** Resolves to whether the package went. A second call while one is under way, as from a double tap, does nothing. */
+/** Resolves to whether the package was sent. A second call while one is under way, as from a double tap, does nothing. */
 export const sendPackage =
   (packer: Packer, order: Order, ask: SendQuestions): Thunk<Promise<Outcome<boolean>>> =>
   async (dispatch) => {
     if (underWay.has(packer)) return accept(false);
     underWay.add(packer);
-    try {
-      return await dispatch(send(packer, order, ask));
-    } finally {
-      underWay.delete(packer);
-    }
+    const sent = await attempt('', () => dispatch(send(packer, order, ask)));
+    underWay.delete(packer);
+    return sent;
   };

@@ -30,14 +30,14 @@ async function laidOut(slabX: number) {
 }
 
 test('a slab with parts on it goes as a DXF and a picture, beside a sketch', async () => {
-  const { send, asked, project, stored, sending, slab, dispatch, projectId } = await laidOut(1600);
+  const { send, asked, history, stored, sending, slab, dispatch, projectId } = await laidOut(1600);
   const sketch = must(await dispatch(startSketch('library')))!;
   must(dispatch(saveSketch({ ...sketch, projectId })));
   must(await send({ items: ['slab-dxf', 'slab-png', 'sketches'] }));
-  const [{ files }] = project().deliveries;
-  expect([asked, files.map(({ name }) => name.replace('Rossi_Reference-kitchen_', ''))]).toEqual([
-    ['sendLayout'],
-    ['Slab-2-mm.dxf', 'Slab-2.png', 'Sketch-1.png'],
+  const [{ files }] = await history();
+  expect([asked, sending.mailed[0].attachments.map((uri) => uri.split('_').pop())]).toEqual([
+    ['layout'],
+    ['Slab-2-rev-1-mm.dxf', 'Slab-2-rev-1.png', 'Sketch-1.png'],
   ]);
   expect(Object.keys(readDxf(strFromU8(await stored.files.read(files[0].uri))))).toEqual([
     'SLAB',
@@ -48,8 +48,8 @@ test('a slab with parts on it goes as a DXF and a picture, beside a sketch', asy
 
 test.each(['slab-dxf', 'slab-png'] as const)('%s asks first when a part leaves the slab', async (item) => {
   const { send, asked, sending } = await laidOut(2500);
-  expect([must(await send({ items: [item] }, 'sendLayout')), sending.mailed]).toEqual([false, []]);
-  expect(must(await send({ items: ['dxf'] }, 'sendLayout'))).toBe(true);
+  expect([must(await send({ items: [item] }, 'layout')), sending.mailed]).toEqual([false, []]);
+  expect(must(await send({ items: ['dxf'] }, 'layout'))).toBe(true);
   expect(must(await send({ items: [item] }))).toBe(true);
-  expect(asked).toEqual(['sendLayout', 'sendLayout']);
+  expect(asked).toEqual(['layout', 'layout']);
 });

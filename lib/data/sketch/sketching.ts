@@ -15,7 +15,7 @@ import { importPhoto } from '../storage/files';
 import { openRecord } from '../storage/library';
 import { sketchFolder } from '../storage/records';
 import { createProject } from '../project/projects';
-import { shareScene } from '../sending/share-one';
+import { shareScene } from '../sending/outbox';
 import { saveSketch } from './sketches';
 import type { Thunk } from '../store';
 
@@ -65,7 +65,11 @@ export const fileSketch = (sketchId: string, { projectId, clientId }: Filing): T
 
 export const sendSketch = (sketchId: string): Thunk<Promise<Outcome<unknown>> | Outcome<never>> =>
   withSketch(sketchId, (sketch) =>
-    shareScene(sketchScene(sketch), fileName(['Sketch', format(sketch.createdAt, 'yyyy-MM-dd-HHmm')], 'png')),
+    shareScene(
+      sketchScene(sketch),
+      fileName(['Sketch', format(sketch.createdAt, 'yyyy-MM-dd-HHmm')], 'png'),
+      sketchFolder(sketch.id),
+    ),
   );
 
 /**

@@ -1,8 +1,9 @@
+import { historySchema } from '@/lib/model/history';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Thunk } from '../store';
-import type { PhotoSource, PickedPhoto } from './devices';
-import { keyOf, ownerOf } from './records';
+import { CACHE, type PhotoSource, type PickedPhoto } from './devices';
+import { historyKey, keyOf, ownerOf } from './records';
 
 const LONG_SIDE_PX = 2048;
 
@@ -55,17 +56,18 @@ export const markPending =
     return repository.save();
   };
 
-/** Drops a file from its record. The file goes once that is stored; failing that, at the next start. */
+/** Drops a file from its record. The file and its cached copy go once that is stored; failing that, at the next start. */
 export const dropFile =
   <T>(path: string, change: Thunk<Outcome<T>>): Thunk<Promise<Outcome<T>>> =>
   async (dispatch, _, { repository, files }) => {
     await dispatch(markPending(path));
     const changed = dispatch(change);
-    if (changed.ok && (await repository.save())) await Promise.allSettled([files.remove(path)]);
+    if (changed.ok && (await repository.save()))
+      await Promise.allSettled([files.remove(path), files.remove(CACHE + path)]);
     return changed;
   };
 
-/** Removes those of an earlier run's pending files that their record does not name. When in doubt, a file stays. */
+/** Removes those of an earlier run's pending files that neither their record nor its history names. When in doubt, a file stays. */
 export const removeStrayFiles =
   (paths: string[]): Thunk<Promise<void>> =>
   async (_, getState, { repository, files }) => {
@@ -74,8 +76,9 @@ export const removeStrayFiles =
       const owner = ownerOf(path);
       if (!owner) continue;
       const opened = await repository.open(owner.collection, owner.id);
+      const history = await repository.documents.read(historyKey(owner.id), historySchema);
       const stray = opened.ok
-        ? !JSON.stringify(opened.value).includes(path)
+        ? (history.ok || history.fault === 'missing') && !JSON.stringify([opened, history]).includes(path)
         : getState().library.recordFaults[keyOf(owner)] === 'missing';
       if (stray) await Promise.allSettled([files.remove(path)]);
     }

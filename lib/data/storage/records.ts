@@ -18,6 +18,10 @@ export const RECORD_KINDS: { [C in Collection]: { noun: string; schema: z.ZodTyp
 
 export const keyOf = ({ collection, id }: RecordRef): string => `${RECORD_KINDS[collection].noun}:${id}`;
 
+/** A project's history and each of its revisions are documents of their own, which go with it. */
+export const historyKey = (projectId: string): string => `history:${projectId}`;
+export const revisionPrefix = (projectId: string): string => `revision:${projectId}:`;
+
 /** Whatever is stored in a record's folder is removed with the record. */
 export const folderOf = ({ collection, id }: RecordRef): string => `${collection}/${id}`;
 export function ownerOf(path: string): RecordRef | undefined {

@@ -2,11 +2,20 @@ import type { Store } from '@reduxjs/toolkit';
 
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
-import type { StorageDevices } from './devices';
+import { CACHE, type StorageDevices } from './devices';
 import { Documents, explainFault, type Reading } from './documents';
 import { FRESH_MANIFEST, MANIFEST_KEY, recountQuotes, summarise, type Manifest } from './manifest';
 import { RowPages } from './pages';
-import { folderOf, keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
+import {
+  folderOf,
+  historyKey,
+  keyOf,
+  RECORD_KINDS,
+  revisionPrefix,
+  type Collection,
+  type RecordRef,
+  type Records,
+} from './records';
 import type { RowLists } from './rows';
 import {
   libraryChanged,
@@ -144,7 +153,8 @@ export class Repository {
     return outcome;
   }
 
-  private enqueue<T>(work: () => Promise<T>): Promise<T> {
+  /** Runs `work` between other writes. It must not wait for a save. */
+  enqueue<T>(work: () => Promise<T>): Promise<T> {
     const turn = this.queue.then(work);
     this.queue = Promise.allSettled([turn]);
     return turn;
@@ -240,6 +250,13 @@ export class Repository {
   private async erase(ref: RecordRef): Promise<boolean> {
     try {
       await this.devices.files.remove(folderOf(ref));
+      await this.devices.files.remove(CACHE + folderOf(ref));
+      if (ref.collection === 'projects') {
+        const revisions = await this.documents.endingsOf(revisionPrefix(ref.id));
+        if (!revisions) return false;
+        for (const name of revisions) await this.documents.remove(revisionPrefix(ref.id) + name);
+        await this.documents.remove(historyKey(ref.id));
+      }
       await this.documents.remove(keyOf(ref));
       return this.pages.isWritable(ref);
     } catch {

@@ -1,13 +1,11 @@
-import { toByteArray } from 'base64-js';
+import { File, Paths } from 'expo-file-system';
 import { PixelRatio, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Scene } from '@/lib/figure/core/marks';
 
+import { pixelsPerUnit } from './capture-size';
 import { createQueue } from './queue';
-
-/** A larger view can come out blank on iOS. A photo makes a heavy PNG, so it is kept smaller. */
-const LONG_SIDE_PX = { drawing: 2048, photo: 1400 };
 
 /** A scene for the host to mount, off screen, at `zoom` times its frame. */
 export type CaptureRequest = {
@@ -30,17 +28,26 @@ export function hostCaptures(show: NonNullable<typeof host>): () => void {
   return () => (host = undefined);
 }
 
+/** By way of a file, since decoding megabytes in JavaScript would freeze the screen. */
+async function decodeBase64(base64: string): Promise<Uint8Array> {
+  const file = new File(Paths.cache, 'capture.png');
+  file.create({ overwrite: true });
+  file.write(base64, { encoding: 'base64' });
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}
+
 export const capturePng = (scene: Scene, photoUri?: string): Promise<Uint8Array> =>
   enqueue(async () => {
     // The view is sized in points for the pixels wanted: view-shot's own sizes differ by platform.
-    const pixels = LONG_SIDE_PX[scene.photo ? 'photo' : 'drawing'];
-    const zoom = pixels / PixelRatio.get() / Math.max(scene.frame.width, scene.frame.height);
+    const zoom = pixelsPerUnit(scene) / PixelRatio.get();
     const id = ++requests;
     try {
       const view = await new Promise<View>((ready, failed) =>
         host?.({ id, scene, photoUri, zoom, ready, failed }),
       );
-      return toByteArray(await captureRef(view, { format: 'png', result: 'base64' }));
+      return await decodeBase64(await captureRef(view, { format: 'png', result: 'base64' }));
     } finally {
       if (id === requests) host?.(undefined);
     }

@@ -1,7 +1,7 @@
 import type { SendingDevices } from '@/lib/data/sending/devices';
 
 import { capturePng } from './capture';
-import { writeInParts } from '../storage/files';
+import { readBase64, writeInParts } from '../storage/files';
 import { composeMail } from './mail';
 import { printPdf } from './print';
 import { openFile, shareFile } from './share';
@@ -11,6 +11,7 @@ export const sendingDevices: SendingDevices = {
   shareFile,
   openFile,
   writeInParts,
+  readBase64,
   printPdf,
   capturePng,
 };

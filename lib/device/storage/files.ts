@@ -30,6 +30,8 @@ export const writeInParts: SendingDevices['writeInParts'] = async (path, fill) =
   await fill((part) => file.write(part, { append: true }));
 };
 
+export const readBase64: SendingDevices['readBase64'] = async (path) => fileAt(path).base64();
+
 export const files: FileStore = {
   write: async (path, bytes) => emptyFileAt(path).write(bytes),
   read: async (path) => fileAt(path).bytes(),

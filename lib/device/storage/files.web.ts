@@ -38,6 +38,13 @@ export const writeInParts: SendingDevices['writeInParts'] = async (path, fill) =
   await store(path, parts);
 };
 
+export const readBase64: SendingDevices['readBase64'] = async (path) => {
+  const reader = new FileReader();
+  reader.readAsDataURL(await blobAt(path));
+  await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }));
+  return (reader.result as string).replace(/^[^,]*,/, '');
+};
+
 export const files: FileStore = {
   write: (path, bytes) => store(path, [bytes as BlobPart]),
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),

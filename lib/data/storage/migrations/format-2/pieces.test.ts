@@ -20,7 +20,13 @@ type Recorded = {
 };
 
 const THICKNESS_MM = 20;
-const EMPTY_PROJECT = { thicknessMm: THICKNESS_MM, slabPhotos: [], quoteLines: [], deliveries: [] };
+const EMPTY_PROJECT = {
+  thicknessMm: THICKNESS_MM,
+  slabPhotos: [],
+  quoteLines: [],
+  drawingRevision: 0,
+  deliveries: [],
+};
 
 // Recorded from release 1.0. If a change breaks these tests, migrate the data and leave the fixture alone.
 const corpus = readFileSync('testing/fixtures/pieces-format-1.jsonl', 'utf8')

@@ -1,0 +1,51 @@
+import type { Edition } from '@/lib/documents/edition';
+import type { Parties } from '@/lib/documents/letterhead';
+import { laidOutSlabs } from '@/lib/documents/slab';
+import { isChecked } from '@/lib/drawing/checks/check-measure';
+import { fingerprint } from '@/lib/model/fingerprint';
+import type { Project } from '@/lib/model/project';
+import type { PartRecord } from '@/lib/model/revision';
+import { partContent } from '@/lib/parts/content';
+import { cutList, partsOf } from '@/lib/parts/cut-list';
+import { placementOf } from '@/lib/slab/layout';
+import { oneLine } from '@/lib/units/text';
+
+export type DrawingContent = { content: string; parts: PartRecord[] };
+
+const partRecords = (project: Project): PartRecord[] =>
+  partsOf(project).map((part) => ({
+    key: `${part.piece.id}/${part.key}`,
+    label: oneLine(`${part.number} ${part.name}`),
+    content: fingerprint([partContent(part), part.name, part.role === 'top' && (part.piece.note ?? '')]),
+  }));
+
+/** All that production cuts from, which is what a revision of the drawing numbers. */
+export function contentOfDrawing({ project, client }: Pick<Parties, 'project' | 'client'>): DrawingContent {
+  const parts = partRecords(project);
+  // A drawing brackets the lengths that were not measured, and says which pieces were checked.
+  const certainty = cutList(project).map((cut) => [
+    isChecked(cut),
+    cut.outline.sides.map(({ fixed }) => fixed),
+  ]);
+  const placements = partsOf(project).map(placementOf);
+  const layout = laidOutSlabs(project).map((slab) => [
+    [slab.number, slab.stone, slab.widthMm, slab.heightMm],
+    placements.map((placement) => placement?.slabPhotoId === slab.id && placement),
+  ]);
+  return { parts, content: fingerprint([parts, certainty, layout, client.name, project.title]) };
+}
+
+type Changes = Omit<NonNullable<Edition['replaces']>, 'revision'>;
+
+/** Parts are matched by key, since their numbers move up when one goes. */
+export function partChanges(earlier: readonly PartRecord[], later: readonly PartRecord[]): Changes {
+  const [before, after] = [earlier, later].map(
+    (parts) => new Map(parts.map((part) => [part.key, part.content])),
+  );
+  const labels = (parts: PartRecord[]): string[] => parts.map(({ label }) => label);
+  return {
+    changed: labels(later.filter(({ key, content }) => before.has(key) && before.get(key) !== content)),
+    added: labels(later.filter(({ key }) => !before.has(key))),
+    removed: labels(earlier.filter(({ key }) => !after.has(key))),
+  };
+}

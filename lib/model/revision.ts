@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { clientSchema } from './client';
+import { historyEntrySchema } from './history';
+import { projectSchema } from './project';
+
+/** `label` is the part's number and name, and `content` the fingerprint of what is cut. */
+const partRecordSchema = z.object({ key: z.string(), label: z.string(), content: z.string() });
+
+/** The job as it stood when a revision of its drawing or its quote was fixed. It is written once. */
+export const revisionSchema = z.object({
+  /** What fixed it, and so dates it. */
+  entry: historyEntrySchema,
+  project: projectSchema,
+  client: clientSchema,
+  parts: z.array(partRecordSchema),
+});
+
+export type PartRecord = z.infer<typeof partRecordSchema>;
+export type Revision = z.infer<typeof revisionSchema>;
