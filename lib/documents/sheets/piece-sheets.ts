@@ -1,3 +1,4 @@
+import { isChecked } from '@/lib/drawing/checks/check-measure';
 import { extentOf } from '@/lib/figure/core/draw-piece';
 import type { Mark } from '@/lib/figure/core/marks';
 import { fitViewport, type Frame } from '@/lib/figure/core/viewport';
@@ -80,7 +81,12 @@ function layersCell({ parts }: CutPiece): TitleCell {
 /** A piece's sheet, followed by any that its tables run on to. `place` is such as "Piece 1 of 2". */
 export function pieceSheets(cut: CutPiece, place: string, forShop: boolean): Sheet[] {
   const parts = cut.parts.filter(({ role }) => role === 'top');
-  const title = joined(' · ', `${numbersOf(parts)} ${cut.piece.name}`, writeStone(cut.stone));
+  const title = joined(
+    ' · ',
+    `${numbersOf(parts)} ${cut.piece.name}`,
+    writeStone(cut.stone),
+    isChecked(cut) && 'Checked',
+  );
   const { bodies, withSides } = bodiesOf(cut, title, forShop);
   const corners = withSides ? 'corners as listed' : 'unmarked corners are square';
   return bodies.map((marks, index) => ({

@@ -1,7 +1,6 @@
-import { cornerName } from '@/lib/drawing/drawn';
 import type { CutSide, PlacedCutout } from '@/lib/drawing/shapes';
 import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
-import { setbackFrom, sideIndexOf, stationOn } from '@/lib/figure/labels/cutout-position';
+import { datumOf, setbackFrom, stationOn } from '@/lib/figure/labels/cutout-position';
 import {
   bracketed,
   cornerText,
@@ -9,6 +8,7 @@ import {
   finishedAngle,
   isRound,
   joined,
+  named,
   numbersOf,
   overallText,
   radiusText,
@@ -19,21 +19,23 @@ import { distance, type Point } from '@/lib/geometry/point';
 import { centreOf, chordOf, riseOf } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
-import { sameStone, writeStone } from '@/lib/parts/stone';
 import { areaOf } from '@/lib/parts/take-off';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
 import { layerName } from '../dxf';
 
-const datumOf = ({ sweep, solved }: CutSide): string => `${sweep ? 'the chord of' : 'side'} ${solved.letter}`;
+const datumText = ({ sweep, solved }: CutSide): string =>
+  `${sweep ? 'the chord of' : 'side'} ${solved.letter}`;
 
 function placeText(cut: CutPiece, station: Station, point: Point): string {
-  const index = sideIndexOf(cut, station);
-  const { mm } = stationOn(cut.sides[index], station, point);
-  const corner = cornerName((index + (station.fromEnd ? 1 : 0)) % cut.sides.length, cut.sides.length);
+  const datum = datumOf(cut, station);
+  const [{ mm }, corner] = [stationOn(datum, station, point), datum.corners[Number(station.fromEnd)]];
   return `${writeMm(Math.abs(mm))} ${mm < -0.05 ? 'beyond' : 'from'} corner ${corner}`;
 }
+
+const threeToALine = (texts: string[]): string[] =>
+  texts.flatMap((_, index) => (index % 3 === 0 ? texts.slice(index, index + 3).join(' · ') : []));
 
 /** Each edge of each part, since the drawing gives a side's length across its seams. */
 const partRows = (cut: CutPiece, forShop: boolean): string[][] =>
@@ -41,7 +43,7 @@ const partRows = (cut: CutPiece, forShop: boolean): string[][] =>
     const copies = cut.parts.filter(({ edges, copy }) => edges === part.edges && copy > 1);
     const edges = part.edges.map(
       (edge) =>
-        (edge.origin.kind === 'corner' && radiusText(edge)) || `${edge.name} ${writeMm(chordOf(edge))}`,
+        (edge.origin.kind === 'corner' && radiusText(edge)) || named(edge.name, writeMm(chordOf(edge))),
     );
     const size = joined(
       ' · ',
@@ -49,23 +51,27 @@ const partRows = (cut: CutPiece, forShop: boolean): string[][] =>
       `${areaOf([part])} m²`,
       copies.length > 0 && `also ${numbersOf(copies)}`,
     );
-    return [part.number, joined('\n', size, `Edges: ${edges.join(', ')}`, forShop && layerName(part))];
+    return [part.number, joined('\n', size, ...threeToALine(edges), forShop && layerName(part))];
   });
 
-const workRows = ({ piece, sides }: CutPiece): string[][] =>
-  [
-    ['Piece', piece.extras?.join(' · ') ?? ''],
-    ...sides.map(({ solved }) => [solved.letter, sideWorkText(solved)]),
-  ].filter(([, work]) => work);
+function workRows({ piece, sides }: CutPiece): string[][] {
+  const letters = new Map<string, string>();
+  for (const { solved } of sides) {
+    const work = sideWorkText(solved);
+    if (work) letters.set(work, joined(', ', letters.get(work), solved.letter));
+  }
+  const onSides = [...letters].map(([work, place]) => [place, work]);
+  return piece.extras?.length ? [['Piece', piece.extras.join(' · ')], ...onSides] : onSides;
+}
 
 function positionLines(cut: CutPiece, placed: PlacedCutout): string[] {
   const { cutout, centre } = placed;
-  const side = cut.sides[sideIndexOf(cut, cutout)];
+  const side = datumOf(cut, cutout);
   const hole = cutout.kind === 'hole';
   if (hole && isRound(cut) && distance(centre, centreOf(side)) < 0.05) return ['At the centre of the circle'];
   return [
     `Centre ${placeText(cut, cutout, centre)}`,
-    `${hole ? 'Centre' : 'Near edge'} ${writeMm(setbackFrom(side, placed).mm)} from ${datumOf(side)}`,
+    `${hole ? 'Centre' : 'Near edge'} ${writeMm(setbackFrom(side, placed).mm)} from ${datumText(side)}`,
   ];
 }
 
@@ -85,21 +91,14 @@ const seamRows = (cut: CutPiece): string[][] =>
   cut.seams.map((placed) => {
     const { seam } = placed;
     const parts = topsOf(cut).filter(({ edges }) => edges.some(({ origin }) => origin.id === seam.id));
-    const side = cut.sides[sideIndexOf(cut, seam)];
+    const side = datumOf(cut, seam);
     const between = parts.map(({ number }) => number).join(' and ');
     const lines = [
       `${writeMm(chordOf(placed))} long, between ${between}`,
-      `Square to ${datumOf(side)}`,
+      `Square to ${datumText(side)}`,
       placeText(cut, seam, placed.from),
     ];
     return ['Seam', lines.join('\n')];
-  });
-
-const attachedRows = ({ parts, stone }: CutPiece): string[][] =>
-  parts.flatMap((part) => {
-    if (!part.side || part.copy > 1) return [];
-    const place = `${overallText(part)} ${part.role === 'splash' ? 'on' : 'under'} side ${part.side.letter}`;
-    return [[part.number, joined('\n', place, !sameStone(part.stone, stone) && writeStone(part.stone))]];
   });
 
 const sideRows = (cut: CutPiece): string[][] =>
@@ -123,8 +122,7 @@ export const pieceTables = (cut: CutPiece, forShop: boolean, withSides: boolean)
     starts: [0, cut.cutouts.some(({ cutout }) => cutout.kind === 'undermount') ? 72 : 52],
     rows: cutoutRows(cut),
   },
-  { caption: 'Profiles, drops and extra work', starts: [0, 38], rows: workRows(cut) },
-  { caption: 'Splashes and aprons', starts: [0, 38], rows: attachedRows(cut) },
+  { caption: 'Profiles, drops and extra work', starts: [0, 52], rows: workRows(cut) },
   {
     caption: 'Side · size · edge · first corner',
     starts: [0, 28, 84, 154],

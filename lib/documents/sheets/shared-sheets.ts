@@ -1,9 +1,18 @@
+import { isChecked } from '@/lib/drawing/checks/check-measure';
 import { extentOf } from '@/lib/figure/core/draw-piece';
 import type { Mark } from '@/lib/figure/core/marks';
 import { fitInto } from '@/lib/figure/core/screen-spans';
 import { textLine, wrapText } from '@/lib/figure/core/text-fit';
 import { createLabeller } from '@/lib/figure/labels/labeller';
-import { cutoutText, isRectangle, joined, numbersOf, radiusText, TEXT } from '@/lib/figure/labels/wording';
+import {
+  cutoutText,
+  isRectangle,
+  joined,
+  numbersOf,
+  overallText,
+  radiusText,
+  TEXT,
+} from '@/lib/figure/labels/wording';
 import { drawElevation, elevationBox, elevationsOf, roomBeneath } from '@/lib/figure/sheet/elevation';
 import { shopFigure } from '@/lib/figure/sheet/shop-figure';
 import { heightOf, widthOf, type Box } from '@/lib/geometry/box';
@@ -62,7 +71,8 @@ export const isPlainRectangle = (cut: CutPiece, forShop: boolean): boolean =>
   isRectangle(cut.edges) &&
   linesOf(rectangleLines(cut, forShop), 3).length <= MOST_LINES;
 
-function rowOf(cells: Cell[], columns: number): Block {
+/** A row of cells. Lines past the first few are blocks of their own, which can run on to the next sheet. */
+function rowOf(cells: Cell[], columns: number): Block[] {
   const across = cells[0].wide ? 1 : columns;
   const width = SHEET.width / across;
   const texts = cells.map(({ lines }) => linesOf(lines, across));
@@ -74,28 +84,36 @@ function rowOf(cells: Cell[], columns: number): Block {
       }),
     ),
   );
-  const height = HEADING + drawingHeight + LINE * Math.max(...texts.map((lines) => lines.length)) + 8;
-  const draw = (top: number): Mark[] => [
-    ruleAcross(top + height),
-    ...cells.flatMap(({ parts, detail, draw }, index): Mark[] => {
-      const [left, right, textWidth] = [index * width + PADDING, (index + 1) * width, width - 2 * PADDING];
-      const bounds = {
-        minX: left,
-        maxX: right - PADDING,
-        minY: top + HEADING,
-        maxY: top + HEADING + drawingHeight,
-      };
-      const { name, piece, stone } = parts[0];
-      return [
-        { kind: 'path', d: `M${Math.round(right) - 1} ${top}v${height}`, stroke: 'rule' },
-        ...headingMarks(`${numbersOf(parts)} ${name}`, piece.quantity ?? 1, left, top + 17, textWidth),
-        textLine(joined(' · ', writeStone(stone), detail), TEXT.quiet, left, top + 34, textWidth),
-        ...draw(bounds),
-        ...texts[index].map((line, row) => textLine(line, TEXT.note, left, bounds.maxY + (row + 0.5) * LINE)),
-      ];
-    }),
-  ];
-  return { height, parts: cells.flatMap(({ parts }) => parts), draw };
+  const strip = (height: number, draw: (index: number, left: number, top: number) => Mark[]): Block => ({
+    height,
+    parts: [],
+    draw: (top) =>
+      cells.flatMap((_, index): Mark[] => [
+        { kind: 'path', d: `M${Math.round((index + 1) * width) - 1} ${top}v${height}`, stroke: 'rule' },
+        ...draw(index, index * width + PADDING, top),
+      ]),
+  });
+  const inner = width - 2 * PADDING;
+  const drawings = strip(HEADING + drawingHeight, (index, left, top) => {
+    const { parts, detail, draw } = cells[index];
+    const { name, piece, stone } = parts[0];
+    return [
+      ...headingMarks(`${numbersOf(parts)} ${name}`, piece.quantity ?? 1, left, top + 17, inner),
+      textLine(joined(' · ', writeStone(stone), detail), TEXT.quiet, left, top + 34, inner),
+      ...draw({ minX: left, maxX: left + inner, minY: top + HEADING, maxY: top + HEADING + drawingHeight }),
+    ];
+  });
+  const lines = Array.from({ length: Math.max(...texts.map(({ length }) => length)) }, (_, row) =>
+    strip(LINE, (index, left, top) =>
+      texts[index].slice(row, row + 1).map((text) => textLine(text, TEXT.note, left, top + LINE / 2)),
+    ),
+  );
+  const foot = strip(8, (index, _, top) => (index === 0 ? [ruleAcross(top + 8)] : []));
+  const [strips, parts] = [[drawings, ...lines, foot], cells.flatMap((cell) => cell.parts)];
+  return [stack(strips.slice(0, MOST_LINES + 2)), ...strips.slice(MOST_LINES + 2)].map((block) => ({
+    ...block,
+    parts,
+  }));
 }
 
 /** As few to a row as fit one sheet, and three at most. */
@@ -108,7 +126,7 @@ function sheetsOf(cells: Cell[], title: string, remark: string): Sheet[] {
       else rows.push([cell]);
     }
     return paginate(
-      rows.map((row) => rowOf(row, columns)),
+      rows.flatMap((row) => rowOf(row, columns)),
       BODY_HEIGHT,
     );
   };
@@ -125,7 +143,12 @@ function sheetsOf(cells: Cell[], title: string, remark: string): Sheet[] {
 export function rectangleSheets(pieces: readonly CutPiece[], forShop: boolean): Sheet[] {
   const cells = pieces.map((cut): Cell => ({
     parts: cut.parts,
-    detail: joined(' · ', forShop && layerName(cut.parts[0])),
+    detail: joined(
+      ' · ',
+      overallText(cut.parts[0]),
+      isChecked(cut) && 'Checked',
+      forShop && layerName(cut.parts[0]),
+    ),
     lines: rectangleLines(cut, forShop),
     extent: extentOf(cut),
     draw: (bounds) => shopFigure(cut, bounds, MARGIN).marks,

@@ -13,9 +13,9 @@ import type { Viewport } from './viewport';
 export type Context = { labeller: Labeller; view: Viewport; cut: CutPiece };
 
 /** The finished loop or, while the piece is open or at fault, its sides as far as they go. */
-function edgesOf({ edges, outline }: CutPiece): MarkedEdge[] {
+function edgesOf({ edges, outline, notched }: CutPiece): MarkedEdge[] {
   if (edges.length > 0) return edges;
-  const sides = outline.sides.map(({ from, to, sweep, segment }) => ({
+  const sides = notched.edges.map(({ from, to, sweep, segment }) => ({
     from,
     to,
     sweep,

@@ -9,11 +9,11 @@ import { boxOfFrame } from '../core/screen-spans';
 import { drawPiece, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import type { Frame, Viewport } from '../core/viewport';
 import { writeOnLine } from './diagonal-labels';
-import { writeParts, writeSplashNumbers } from '../labels/dimensions';
+import { largestFirst, writeParts, writeSplashNumbers } from '../labels/dimensions';
 import { createLabeller, type Labelled } from '../labels/labeller';
 import { TEXT, isMeasured, isRound } from '../labels/wording';
 import { optionsFor } from './label-options';
-import { labelFeature } from './editor-labels';
+import { labelFeature, writeStretches } from './editor-labels';
 import { dotGrid, drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
 import { sameFeature } from './pick';
 
@@ -38,10 +38,13 @@ function featuresOf(cut: CutPiece, selected: Feature | undefined): Feature[] {
   );
   const alike = isRound(cut) || isUniform(cut);
   const labelled = alike ? ranked.slice(0, selected?.kind === 'side' ? 0 : 1) : ranked;
-  const corners = sides.filter(({ segment }, index) => !alike || index === 0 || segment.cornerTreatment);
+  const corners = cut.notched.edges.filter(
+    ({ segment, notch }, index) => segment.cornerTreatment || (!notch && (!alike || index === 0)),
+  );
   return [
     ...labelled.map(({ segment }): Feature => ({ kind: 'side', id: segment.id })),
-    ...cut.cutouts.map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),
+    ...cut.notched.notches.map(({ notch }): Feature => ({ kind: 'notch', id: notch.id })),
+    ...largestFirst(cut.cutouts).map(({ cutout }): Feature => ({ kind: 'cutout', id: cutout.id })),
     ...diagonals.map(({ diagonal }): Feature => ({ kind: 'diagonal', id: diagonal.id })),
     ...corners.map(({ segment }): Feature => ({ kind: 'corner', id: segment.id })),
   ];
@@ -80,6 +83,7 @@ export function editorFigure(cut: CutPiece, view: Viewport, emphasis: Emphasis):
   for (const faulty of [true, false])
     for (const feature of others)
       if (isFaulty(feature) === faulty) labelFeature(context, optionsFor(context, feature, false, faulty));
+  writeStretches(context);
   writeSplashNumbers(context);
 
   const { marks, labels } = labeller.result();

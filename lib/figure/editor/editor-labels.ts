@@ -1,9 +1,9 @@
-import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
-import { zeroOf } from '@/lib/drawing/station';
+import { sameStretch } from '@/lib/drawing/notches/layout';
+import type { PlacedCutout, PlacedNotch, SolvedSide } from '@/lib/drawing/shapes';
+import { baseOf, zeroOf, type Reference } from '@/lib/drawing/station';
 import { around } from '@/lib/geometry/loop';
-import type { Point } from '@/lib/geometry/point';
+import { midpoint, times, type Point } from '@/lib/geometry/point';
 import { chordOf, lengthOf, line, pointAt } from '@/lib/geometry/span';
-import type { Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
@@ -11,9 +11,10 @@ import { stationOn, setbackFrom } from '../labels/cutout-position';
 import { labelDiagonal } from './diagonal-labels';
 import { dimension, writeAngle, writeCornerCut, writeCutout, writeRun } from '../labels/dimensions';
 import type { LabelText } from '../labels/labeller';
-import { aroundPoint } from '../labels/label-candidates';
+import { alongside, aroundPoint, exactly, HORIZONTAL, inOrder } from '../labels/label-candidates';
 import { clearanceOf, labelSelected, LEADERS, ROWS, type FeatureOptions } from './label-options';
 import { outwardAt, spanOnScreen } from '../core/screen-spans';
+import { toScreen } from '../core/viewport';
 import { sideOnScreen, type Context } from '../core/draw-piece';
 import {
   angleText,
@@ -25,7 +26,9 @@ import {
   isMeasured,
   isRound,
   joined,
+  named,
   sideWorkText,
+  sizeText,
   styleOf,
   treatmentText,
 } from '../labels/wording';
@@ -41,8 +44,9 @@ function sideLabels(
   const round = isRound(cut);
   const sign = round ? 'Ø' : '';
   const figure = { ...styleOf(side), text: bracketed(side, sign + writeMm(enteredMm(side))) };
-  const length = round ? figure : { ...figure, text: `${side.letter} ${figure.text}` };
-  const cutMm = chordOf(cut.sides[side.segment.order]);
+  const length = round ? figure : { ...figure, text: named(side.letter, figure.text) };
+  // A notched side is cut as several edges, so it has no one length as cut.
+  const cutMm = chordOf(cut.sides.find(({ solved }) => solved.segment === side.segment) ?? side);
   const differs = Math.abs(cutMm - chordOf(side)) >= 0.5;
   const more = joined(
     ' · ',
@@ -71,7 +75,12 @@ function labelSide(context: Context, options: FeatureOptions, side: SolvedSide):
   const span = sideOnScreen(context, side);
   const write = (tried: LabelText[]): boolean =>
     dimension(context.labeller, span, tried, { ...options, clearance: clearanceOf(context, side) });
-  if ((!isTooSmall(context, options, LEAST_LETTERED, side) && write(full)) || write([bare])) return;
+  if (
+    (!isTooSmall(context, options, LEAST_LETTERED, side) &&
+      (write(full) || (full.length > 1 && write([lettered])))) ||
+    write([bare])
+  )
+    return;
   if (options.selected || !isMeasured(side)) return labelSelected(context, lettered, options);
   // A typed number is worth a leader that crosses the outline.
   const gaps = [...options.leaders, ...options.leaders.map((gap) => gap + 28)];
@@ -84,7 +93,7 @@ function labelSide(context: Context, options: FeatureOptions, side: SolvedSide):
 }
 
 function labelCorner(context: Context, options: FeatureOptions, index: number): void {
-  const { sides } = context.cut.outline;
+  const sides = context.cut.notched.edges;
   const { cornerDeg, segment } = sides[index];
   if (isTooSmall(context, options, LEAST_LABELLED, around(sides, index, -1), sides[index])) return;
   const wanted = options.selected || options.faulty;
@@ -99,10 +108,9 @@ function labelCorner(context: Context, options: FeatureOptions, index: number): 
 }
 
 /** The distance along the side as measured, which is the one that was typed. Gives the side. */
-function writeStation(context: Context, station: Station, point: Point): SolvedSide | undefined {
-  const side = context.cut.outline.sides.find(({ segment }) => segment.id === station.sideId);
-  if (!side) return undefined;
-  const zero = zeroOf(context.cut.outline.sides, station);
+function writeStation(context: Context, station: Reference, point: Point): SolvedSide {
+  const { references } = context.cut.notched;
+  const [side, zero] = [baseOf(references, station), zeroOf(references, station)];
   const counted = station.fromEnd ? line(side.from, zero) : line(zero, side.to);
   const { run, mm, foot } = stationOn(counted, station, point);
   const label = [{ ...TEXT.part, size: 12, text: writeMm(mm) }];
@@ -119,26 +127,70 @@ function writeStation(context: Context, station: Station, point: Point): SolvedS
 
 function labelCutout(context: Context, options: FeatureOptions, placed: PlacedCutout): void {
   const { cutout, name, centre } = placed;
-  const [named, size] = [name, cutoutSizeText(cutout)].map((text) => ({ ...TEXT.quiet, text }));
+  const [title, size] = [name, cutoutSizeText(cutout)].map((text) => ({ ...TEXT.quiet, text }));
   const hole = cutout.kind === 'hole';
-  const short = [hole ? size : named];
+  const short = [hole ? size : title];
   const leaders = options.selected || options.faulty || !hole ? options.leaders : [];
-  const versions = hole || options.selected ? [short] : [[named, size], short];
+  const versions = hole || options.selected ? [short] : [[title, size], short];
   if (!writeCutout(context, placed, versions, { ...options, leaders }))
     labelSelected(context, short, options);
-  const side = options.selected ? writeStation(context, cutout, centre) : undefined;
-  if (!side) return;
-  const setback = setbackFrom(side, placed);
+  if (!options.selected) return;
+  const setback = setbackFrom(writeStation(context, cutout, centre), placed);
   const figure = [{ ...TEXT.part, size: 12, text: writeMm(setback.mm) }];
   writeRun(context.labeller, spanOnScreen(context.view, setback.run), figure, 'chosen');
 }
 
+/** Its sizes in one label, since its edges are mostly too short for their own; when selected, its distance too. */
+function labelNotch(
+  context: Context,
+  options: FeatureOptions,
+  { notch, side, edges, guessed }: PlacedNotch,
+): void {
+  const sizes =
+    notch.kind === 'corner'
+      ? sizeText(notch.beforeMm, notch.afterMm)
+      : joined(
+          '/',
+          sizeText(notch.widthMm, notch.depthMm),
+          notch.farDepthMm !== undefined && writeMm(notch.farDepthMm),
+        );
+  const label = [
+    guessed.length > 0 ? { ...TEXT.quiet, text: `(${sizes})` } : { ...TEXT.strong, text: sizes },
+  ];
+  const middle = toScreen(context.view, midpoint(edges[0].from, edges[1].to));
+  const back = toScreen(context.view, pointAt(edges[1], notch.kind === 'corner' ? 0 : 0.5));
+  const inward = times(outwardAt(sideOnScreen(context, side), 0.5), -1);
+  const candidates = inOrder(
+    exactly(middle, HORIZONTAL),
+    alongside(sideOnScreen(context, edges[1]), { gaps: [-4], overhang: 20 }),
+    aroundPoint(back, inward, { gaps: [4], leaderFrom: Infinity, fan: 3 }),
+    aroundPoint(middle, inward, { gaps: options.leaders, leaderFrom: 0, free: true }),
+  );
+  if (!context.labeller.write(label, candidates, options)) labelSelected(context, label, options);
+  if (options.selected && notch.kind !== 'corner')
+    writeStation(context, notch, notch.fromEnd ? edges[2].to : edges[0].from);
+}
+
+/** The typed lengths between notches, on the part, since the whole side's length lies outside. */
+export function writeStretches(context: Context): void {
+  for (const edge of context.cut.notched.edges)
+    if (context.cut.piece.stretches.some((typed) => edge.stretch && sameStretch(typed, edge.stretch)))
+      context.labeller.write(
+        [{ ...TEXT.strong, text: writeMm(enteredMm(edge)) }],
+        alongside(sideOnScreen(context, edge), { gaps: [-4] }),
+        { feature: { kind: 'side', id: edge.segment.id } },
+      );
+}
+
 export function labelFeature(context: Context, options: FeatureOptions): void {
   const { kind, id } = options.feature;
-  const { outline, cutouts, seams } = context.cut;
-  const index = outline.sides.findIndex(({ segment }) => segment.id === id);
-  if (kind === 'side' && index >= 0) labelSide(context, options, outline.sides[index]);
-  if (kind === 'corner' && index >= 0) labelCorner(context, options, index);
+  const { outline, notched, cutouts, seams } = context.cut;
+  const side = kind === 'side' && notched.references.find(({ segment }) => segment.id === id);
+  if (side) labelSide(context, options, side);
+  const corner = kind === 'corner' ? notched.edges.findIndex(({ segment }) => segment.id === id) : -1;
+  if (corner >= 0) labelCorner(context, options, corner);
+  const notch = kind === 'notch' && notched.notches.find((each) => each.notch.id === id);
+  if (notch) labelNotch(context, options, notch);
   const placed = kind === 'cutout' && cutouts.find(({ cutout }) => cutout.id === id);
   if (placed) labelCutout(context, options, placed);
   const diagonal = kind === 'diagonal' && outline.diagonals.find((each) => each.diagonal.id === id);

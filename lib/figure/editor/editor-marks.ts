@@ -47,15 +47,16 @@ function encircle({ labeller }: Context, style: LineStyle, at: Point, radius: nu
 
 /** The lines on screen that stand for a feature. For a corner, the start of each side that meets there. */
 export function spansOf({ view, cut }: Context, { kind, id }: Feature): Span[] {
-  const { sides, diagonals } = cut.outline;
+  const [{ diagonals }, { edges: sides, notches, references }] = [cut.outline, cut.notched];
   const shown = (spans: readonly Span[]): Span[] => spans.map((span) => spanOnScreen(view, span));
   if (kind === 'diagonal') return shown(diagonals.filter(({ diagonal }) => diagonal.id === id));
   if (kind === 'seam') return shown(cut.seams.filter(({ seam }) => seam.id === id));
   if (kind === 'cutout') return shown(cut.cutouts.find(({ cutout }) => cutout.id === id)?.loop ?? []);
+  if (kind === 'notch') return shown(notches.find(({ notch }) => notch.id === id)?.edges ?? []);
+  if (kind === 'side') return shown(references.filter(({ segment }) => segment.id === id));
   const index = sides.findIndex(({ segment }) => segment.id === id);
   if (index < 0) return [];
   const [side, before] = shown([sides[index], around(sides, index, -1)]);
-  if (kind === 'side') return [side];
   const arm = (of: Span, end: number, sign: number): Span =>
     line(side.from, advance(side.from, directionAt(of, end), sign * Math.min(ARM, chordOf(of))));
   return sides[index].cornerDeg === undefined ? [arm(side, 0, 1)] : [arm(side, 0, 1), arm(before, 1, -1)];
@@ -63,7 +64,7 @@ export function spansOf({ view, cut }: Context, { kind, id }: Feature): Span[] {
 
 /** The outline as measured, where an allowance has moved the finished one off it, and the measured diagonals. */
 export function drawMeasurements({ labeller, view, cut }: Context): void {
-  const { sides, diagonals } = cut.outline;
+  const [{ diagonals }, sides] = [cut.outline, cut.notched.edges];
   if (cut.edges.length > 0 && sides.some(({ segment }) => segment.allowanceMm))
     for (const side of sides) labeller.pen.stroke('measured', spanOnScreen(view, side));
   for (const span of diagonals) labeller.thinLine('centreLine', spanOnScreen(view, span));
@@ -71,7 +72,7 @@ export function drawMeasurements({ labeller, view, cut }: Context): void {
 
 export function drawHandles(context: Context, selected: Feature | undefined): void {
   const { labeller, view, cut } = context;
-  const { sides, closed } = cut.outline;
+  const [{ closed }, sides] = [cut.outline, cut.notched.edges];
   sides.forEach((side, index) => {
     const nearest = Math.min(chordOf(side), chordOf(around(sides, index, -1))) * view.scale;
     if (nearest > CROWDED) labeller.pen.ring('corner', toScreen(view, side.from), CORNER);
@@ -81,7 +82,7 @@ export function drawHandles(context: Context, selected: Feature | undefined): vo
   if (!selected) return;
   const spans = spansOf(context, selected);
   for (const span of spans) labeller.pen.stroke('glow', span);
-  if (selected.kind === 'cutout' || spans.length === 0) return;
+  if (selected.kind === 'cutout' || selected.kind === 'notch' || spans.length === 0) return;
   encircle(context, 'handle', spans[0].from, HANDLE);
   if (selected.kind !== 'corner') encircle(context, 'handle', spans[0].to, HANDLE);
 }

@@ -5,7 +5,7 @@ import { pointAt } from '@/lib/geometry/span';
 
 import { outwardAt } from '../core/screen-spans';
 import type { Context } from '../core/draw-piece';
-import { bandOf, type DimensionOptions } from '../labels/dimensions';
+import { bandOf, bumpOutOf, type DimensionOptions } from '../labels/dimensions';
 import type { LabelText } from '../labels/labeller';
 import {
   inOrder,
@@ -23,7 +23,7 @@ export const ROWS = [11, 5, 28];
 export const LEADERS = [14, 28];
 /** With more sides than this, leaders would tangle: short sides wait for the user to zoom in. */
 const FEW_SIDES = 16;
-/** A side's figure steps over an overhang up to this wide, and lies on a wider one. */
+/** A side's figure steps over an overhang or a bump-out up to this wide, and lies on a wider one. */
 const MOST_CLEARANCE = 38;
 /** Keeps a pinned label above the canvas's buttons. */
 const PIN_MARGIN = { side: 4, bottom: 56 };
@@ -39,8 +39,8 @@ export function optionsFor(
   return { feature, selected, faulty, leaders, rows: ROWS, tag, tone: faulty ? 'fault' : undefined };
 }
 
-export function clearanceOf({ view }: Context, side: SolvedSide): number {
-  const overhang = Math.max(0, side.segment.allowanceMm ?? 0) * view.scale;
+export function clearanceOf(context: Context, side: SolvedSide): number {
+  const overhang = Math.max(0, side.segment.allowanceMm ?? 0) * context.view.scale + bumpOutOf(context, side);
   return bandOf(side) + (overhang > MOST_CLEARANCE ? 0 : overhang);
 }
 

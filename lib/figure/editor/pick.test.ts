@@ -54,3 +54,19 @@ test('a touch on a side is for that side, though a diagonal’s label lies over 
     'diagonal',
   ]);
 });
+
+test('the edges and corners of a notch are hit, and so is a side by the band of its splash', () => {
+  const notch = { notch: 0, alongMm: 500, widthMm: 600, depthMm: 400 };
+  const sides = { 2: { edge: 'backsplash', splashMm: 100 } };
+  const cut = cutPiece(pieceOf({ outline: rectangle(2000, 900), measure: [notch], sides }), {
+    thicknessMm: 20,
+  });
+  const view = fitted(cut);
+  const at = (x, y) => pickFeature(cut, [], view, toScreen(view, { x, y }));
+  const back = cut.piece.notches[0].edges[1].id;
+  expect([at(800, 390), at(500, 400), at(1000, 940)]).toEqual([
+    { kind: 'side', id: back },
+    { kind: 'corner', id: back },
+    { kind: 'side', id: cut.piece.segments[2].id },
+  ]);
+});

@@ -26,7 +26,7 @@ const hit = (kind: Feature['kind'], id: string, off: number): Hit => ({ feature:
 
 /** Everything within reach of a touch, likeliest first. */
 function hitsNear(
-  { outline, sides, cutouts, seams }: CutPiece,
+  { outline, notched, sides, cutouts, seams }: CutPiece,
   labels: Label[],
   view: Viewport,
   touch: Point,
@@ -41,9 +41,9 @@ function hitsNear(
       ? 2
       : from(...loop) + 2;
   };
-  const corners = outline.sides.map((side, index) => {
+  const corners = notched.edges.map((side, index) => {
     // A corner wins over its own sides, but leaves the middle of a short one to that side.
-    const shortest = Math.min(chordOf(side), chordOf(around(outline.sides, index, -1))) * view.scale;
+    const shortest = Math.min(chordOf(side), chordOf(around(notched.edges, index, -1))) * view.scale;
     const points = distance(side.from, at) * view.scale;
     const off = points <= REACH ? points - Math.min(REACH * 0.75, shortest / 5) : Infinity;
     return hit('corner', side.segment.id, off);
@@ -51,6 +51,10 @@ function hitsNear(
   return [
     ...corners,
     ...sides.map((side) => hit('side', side.solved.segment.id, from(side, side.solved))),
+    // One that does not fit its side has no edges in the outline.
+    ...notched.notches.flatMap(({ notch, edges }) =>
+      notched.edges.includes(edges[0]) ? [] : hit('notch', notch.id, from(...edges)),
+    ),
     ...cutouts.map((placed) => hit('cutout', placed.cutout.id, fromCutout(placed))),
     ...seams.map((span) => hit('seam', span.seam.id, from(span))),
     ...outline.diagonals.map((span) => hit('diagonal', span.diagonal.id, from(span) + 3)),

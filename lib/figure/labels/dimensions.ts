@@ -2,7 +2,7 @@ import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { middleOf } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
 import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
-import { lengthOf, pointAt, type Span } from '@/lib/geometry/span';
+import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import { splashesOf, topsOf } from '@/lib/parts/cut-piece';
 
 import { BAND_WIDTH } from '../core/edge-marks';
@@ -51,6 +51,16 @@ export const writeAny = (
 ): boolean => versions.some((label) => labeller.write(label, candidates, options));
 
 export const bandOf = ({ segment }: SolvedSide): number => (segment.edge === 'backsplash' ? BAND_WIDTH : 0);
+
+/** How many points the bump-outs of a side stand out from it. */
+export const bumpOutOf = ({ cut, view }: Context, { segment }: SolvedSide): number =>
+  view.scale *
+  Math.max(
+    0,
+    ...cut.piece.notches.flatMap((notch) =>
+      notch.kind === 'bump-out' && notch.sideId === segment.id ? [notch.depthMm, notch.farDepthMm ?? 0] : [],
+    ),
+  );
 
 /**
  * Labels a span on screen: on a dimension line if it is long enough, else beside it, inside it or on a leader.
@@ -169,6 +179,10 @@ export function writeCorners(context: Context, style: TextStyle, leaders: readon
   return placed.every(Boolean);
 }
 
+/** The order in which to label cut-outs. */
+export const largestFirst = (cutouts: readonly PlacedCutout[]): PlacedCutout[] =>
+  [...cutouts].sort((a, b) => b.cutout.widthMm - a.cutout.widthMm);
+
 /** Inside a cut-out if there is room, else beside it on a leader. */
 export function writeCutout(
   { labeller, view }: Context,
@@ -192,8 +206,15 @@ export function writeCutout(
       }),
     );
   const outside = cutout.kind === 'hole' ? versions : versions.slice(-1);
+  const written = writeAny(labeller, versions, inside, options);
+  // Any other label in a sink would seem to be the sink's.
+  const across = line(
+    advance(centre, along, -cutout.widthMm / 2),
+    advance(centre, along, cutout.widthMm / 2),
+  );
+  labeller.avoid(spanOnScreen(view, across), depth);
   return (
-    writeAny(labeller, versions, inside, options) ||
+    written ||
     (leaders.length > 0 && [false, true].some((free) => writeAny(labeller, outside, beside(free), options)))
   );
 }

@@ -33,6 +33,10 @@ export const styleOf = (side: SolvedSide): TextStyle => (isMeasured(side) ? TEXT
 export const joined = (separator: string, ...texts: (string | false | undefined)[]): string =>
   texts.filter(Boolean).join(separator);
 
+/** A colon keeps a name's own number apart from the figure: "A 300", but "A1: 300". */
+export const named = (name: string, figure: string): string =>
+  `${name}${/\d$/.test(name) ? ':' : ''} ${figure}`;
+
 export const bracketed = (side: SolvedSide, text: string): string => (isMeasured(side) ? text : `(${text})`);
 
 /** Two half circles, however they were drawn. They are known by their diameter. */
@@ -68,7 +72,7 @@ export function cutoutSizeText({ kind, widthMm, depthMm, radiusMm, oval }: PartC
   return joined(' ', sizeText(widthMm, depthMm), oval ? 'oval' : radiusMm > 0 && `R${writeMm(radiusMm)}`);
 }
 
-export const cutoutText = ({ name, cutout }: PartCutout): string => `${name} ${cutoutSizeText(cutout)}`;
+export const cutoutText = ({ name, cutout }: PartCutout): string => named(name, cutoutSizeText(cutout));
 
 /** It fills its box, so its overall size says all. */
 export function isRectangle(loop: readonly Span[]): boolean {

@@ -13,6 +13,7 @@ import type { Frame, Viewport } from '../core/viewport';
 import {
   bandOf,
   dimension,
+  largestFirst,
   writeCorners,
   writeCutout,
   writeParts,
@@ -102,7 +103,7 @@ function writeSizes(context: Context): void {
     ]);
     dimension(labeller, sideOnScreen(context, side), versions, options);
   }
-  for (const placed of cut.cutouts) {
+  for (const placed of largestFirst(cut.cutouts)) {
     const [name, size] = [placed.name, cutoutSizeText(placed.cutout)].map((text) => ({
       ...TEXT.quiet,
       text,

@@ -1,27 +1,30 @@
+import { wholeOf } from '@/lib/drawing/along';
 import type { CutSide, PlacedCutout } from '@/lib/drawing/shapes';
 import { heightOf, widthOf, type Box } from '@/lib/geometry/box';
-import { advance, type Point } from '@/lib/geometry/point';
+import { advance, dot, times } from '@/lib/geometry/point';
 import { chordOf, line, pointAt, riseOf } from '@/lib/geometry/span';
-import type { Station } from '@/lib/model/piece';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
 import type { Mark } from '../core/marks';
-import { fitInto, holds, spanOnScreen } from '../core/screen-spans';
+import { fitInto, holds, outwardAt, spanOnScreen } from '../core/screen-spans';
 import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
-import { setbackFrom, sideIndexOf, stationOn } from '../labels/cutout-position';
+import { datumOf, setbackFrom, stationOn, type Datum } from '../labels/cutout-position';
 import {
   bandOf,
+  bumpOutOf,
   dimension,
+  largestFirst,
   writeAny,
   writeCorners,
   writeCutout,
   writeLetter,
   writeParts,
   writeRun,
+  type DimensionOptions,
 } from '../labels/dimensions';
 import { createLabeller, type LabelText } from '../labels/labeller';
-import { alongside } from '../labels/label-candidates';
+import { alongside, aroundPoint, inOrder } from '../labels/label-candidates';
 import {
   bracketed,
   curveText,
@@ -29,73 +32,33 @@ import {
   TEXT,
   isRound,
   joined,
+  named,
   numbersOf,
   overallText,
   sideWorkText,
   styleOf,
 } from '../labels/wording';
+import { ROW, stationRows, stationsOf, writeStations } from './stations';
 
 /** `complete` says that every side and corner found room for its figures, so that no table of sides is needed. */
 export type ShopFigure = { marks: Mark[]; complete: boolean };
 
-const ROW = 22;
-const MOST_ROWS = 3;
 const LEADERS = [16, 30, 48];
 /** With more than this share of the sides unlabelled, letters alone read better. */
 const MOST_MISSED = 0.2;
-const LEAST_MM = 0.05;
 
-const rowsFrom = (first: number, count: number): number[] =>
-  Array.from({ length: count }, (_, row) => first + row * ROW);
-
-type Located = { station: Station; point: Point; to: string };
-
-/** The centre lines and seams that are dimensioned along one side, nearest first, each place once. */
-function stationsOn(cut: CutPiece, side: CutSide): (Located & { mm: number })[] {
-  const all: Located[] = [
-    ...cut.cutouts.map(({ cutout, centre }) => ({ station: cutout, point: centre, to: 'centre' })),
-    ...cut.seams.map(({ seam, from }) => ({ station: seam, point: from, to: 'seam' })),
-  ];
-  return all
-    .filter(({ station }) => station.sideId === side.solved.segment.id)
-    .map((each) => ({ ...each, mm: stationOn(side, each.station, each.point).mm }))
-    .filter(({ mm }) => Math.abs(mm) > LEAST_MM && Math.abs(mm - chordOf(side)) > LEAST_MM)
-    .sort((a, b) => a.mm - b.mm)
-    .filter((each, index, sorted) => {
-      const last = sorted[index - 1];
-      return !last || each.mm - last.mm > LEAST_MM || last.station.fromEnd !== each.station.fromEnd;
-    });
-}
-
-const stationRows = (cut: CutPiece, side: CutSide): number =>
-  side.sweep ? 0 : Math.min(MOST_ROWS, stationsOn(cut, side).length);
-
-function writeStations(context: Context, side: CutSide): void {
-  const { labeller, view, cut } = context;
-  const gaps = rowsFrom(12, stationRows(cut, side));
-  for (const { station, point, to, mm } of stationsOn(cut, side)) {
-    const run = sideOnScreen(context, stationOn(side, station, point).run);
-    const versions = [`${writeMm(mm)} to ${to}`, writeMm(mm)].map((text) => [{ ...TEXT.strong, text }]);
-    const clearance = bandOf(side.solved);
-    writeAny(
-      labeller,
-      versions,
-      alongside(run, { gaps: side.sweep ? [-8] : gaps, clearance, ruled: 'witnessed' }),
-    );
-  }
-  const located = cut.cutouts.filter(({ cutout }) => cutout.sideId === side.solved.segment.id);
-  for (const { cutout, centre } of located)
-    labeller.thinLine('centreLine', spanOnScreen(view, line(centre, stationOn(side, cutout, centre).foot)));
-  if (side.sweep && (located.length > 0 || !isRound(cut)))
-    labeller.thinLine('measured', spanOnScreen(view, line(side.from, side.to)));
-}
+/** Each side that a notch interrupts, from corner to corner. */
+const notchedSides = (cut: CutPiece): Datum[] =>
+  [...new Set(cut.piece.notches.flatMap(({ kind, sideId }) => (kind === 'corner' ? [] : sideId)))].map(
+    (sideId) => datumOf(cut, { sideId, fromEnd: false }),
+  );
 
 function sideLabels(cut: CutPiece, side: CutSide): LabelText[] {
   const { solved } = side;
   const round = isRound(cut);
   const length = bracketed(solved, joined('', round && 'Ø', writeMm(chordOf(side))));
   const arc = side.sweep !== 0 && !round;
-  const main = { ...styleOf(solved), text: joined(' ', solved.letter, arc && 'chord', length) };
+  const main = { ...styleOf(solved), text: named(solved.letter, joined(' ', arc && 'chord', length)) };
   const curve = arc && `${curveText(side, side.solved)} · rise ${writeMm(riseOf(side))}`;
   const attached = cut.parts.filter((part) => part.side === solved && part.copy === 1);
   const [work, numbers] = [sideWorkText(solved), numbersOf(attached)];
@@ -109,16 +72,41 @@ function sideLabels(cut: CutPiece, side: CutSide): LabelText[] {
   return [[{ ...main, text: whole }], stacked(joined(' · ', curve, work, numbers)), stacked(curve)];
 }
 
-function writeSide(context: Context, side: CutSide, lettersOnly: boolean): boolean {
-  const { labeller, cut } = context;
-  const span = sideOnScreen(context, side);
-  const first = 16 + ROW * stationRows(cut, side);
-  const options = {
-    rows: [...rowsFrom(first, 2), first - 8],
+function lengthOptions(side: CutSide, rowsTaken: number): DimensionOptions {
+  const first = 16 + ROW * rowsTaken;
+  return {
+    rows: [first, first + ROW, first - 8],
     leaders: LEADERS,
     clearance: bandOf(side.solved),
     witnessed: true,
   };
+}
+
+function writeOverall(context: Context, datum: Datum, rowsTaken: number): void {
+  const whole = wholeOf(datum.solved);
+  const label = [{ ...styleOf(whole), text: `${bracketed(whole, writeMm(chordOf(datum)))} overall` }];
+  const options = {
+    ...lengthOptions(datum, rowsTaken + 1),
+    clearance: bandOf(whole) + bumpOutOf(context, whole),
+  };
+  dimension(context.labeller, sideOnScreen(context, datum), [label], options);
+}
+
+function writeSide(context: Context, side: CutSide, rowsTaken: number, lettersOnly: boolean): boolean {
+  const { labeller, cut } = context;
+  const span = sideOnScreen(context, side);
+  // Dimension lines would cross each other in a notch, so its figures lie on the part.
+  const inNotch = side.solved.notch && side.solved.notch.kind !== 'bump-out';
+  const beside = inOrder(
+    alongside(span, { gaps: [-4], overhang: 14 }),
+    aroundPoint(pointAt(span, 0.5), times(outwardAt(span, 0.5), -1), {
+      gaps: [4],
+      leaderFrom: Infinity,
+      fan: 1,
+    }),
+  );
+  if (!lettersOnly && inNotch && writeAny(labeller, sideLabels(cut, side), beside)) return true;
+  const options = lengthOptions(side, rowsTaken);
   if (!lettersOnly && dimension(labeller, span, sideLabels(cut, side), options)) return true;
   writeLetter(labeller, span, side.solved.letter, LEADERS);
   return false;
@@ -126,19 +114,44 @@ function writeSide(context: Context, side: CutSide, lettersOnly: boolean): boole
 
 function writeCutoutSizes(context: Context, placed: PlacedCutout): void {
   const { labeller, view, cut } = context;
-  const side = cut.sides[sideIndexOf(cut, placed.cutout)];
+  const side = datumOf(cut, placed.cutout);
+  const { foot } = stationOn(side, placed.cutout, placed.centre);
+  labeller.thinLine('centreLine', spanOnScreen(view, line(placed.centre, foot)));
   const setback = setbackFrom(side, placed);
   const name = { ...TEXT.strong, text: placed.name };
   const size = { ...TEXT.note, text: cutoutSizeText(placed.cutout) };
   if (placed.cutout.kind === 'hole') {
     const from = side.sweep ? [] : [{ ...size, text: `${writeMm(setback.mm)} from ${side.solved.letter}` }];
-    const named = { ...size, text: `${name.text} ${size.text}` };
-    const oneLine = { ...size, text: joined(' · ', named.text, from[0]?.text) };
-    writeCutout(context, placed, [[oneLine], [named, ...from], [name]], { leaders: LEADERS });
+    const sized = { ...size, text: `${name.text} ${size.text}` };
+    const oneLine = { ...size, text: joined(' · ', sized.text, from[0]?.text) };
+    writeCutout(context, placed, [[oneLine], [sized, ...from], [sized], [name]], { leaders: LEADERS });
     return;
   }
   writeCutout(context, placed, [[name, size], [name]], { leaders: LEADERS });
   writeRun(labeller, spanOnScreen(view, setback.run), [{ ...size, text: writeMm(setback.mm) }], 'dimension');
+}
+
+/** What is left of `bounds` inside the further rows of dimensions on each hand. */
+function withinRows(
+  cut: CutPiece,
+  { minX, minY, maxX, maxY }: Box,
+  rowsBeside: (side: CutSide) => number,
+): Box {
+  const extent = extentOf(cut);
+  const nearby = Math.max(widthOf(extent), heightOf(extent)) / 8;
+  // A side that faces into an L or a U has its rows there.
+  const outer = cut.sides.filter(
+    (side) => !holds(extent, advance(pointAt(side, 0.5), side.solved.outward, nearby)),
+  );
+  const room = (x: number, y: number): number =>
+    ROW *
+    Math.max(0, ...outer.map((side) => (dot(side.solved.outward, { x, y }) > 0.3 ? rowsBeside(side) : 0)));
+  return {
+    minX: minX + room(-1, 0),
+    maxX: maxX - room(1, 0),
+    minY: minY + room(0, 1),
+    maxY: maxY - room(0, -1),
+  };
 }
 
 function draw(
@@ -147,27 +160,25 @@ function draw(
   margin: number,
   lettersOnly: boolean,
 ): ShopFigure & { missed: number } {
-  const extent = extentOf(cut);
-  const nearby = Math.max(widthOf(extent), heightOf(extent)) / 8;
-  // A side that faces into an L or a U has its rows of dimensions there, and needs no margin for them.
-  const outer = cut.sides.filter(
-    (side) => !holds(extent, advance(pointAt(side, 0.5), side.solved.outward, nearby)),
-  );
-  const view = fitInto(
-    bounds,
-    extent,
-    margin + ROW * Math.max(0, ...outer.map((side) => stationRows(cut, side))),
-  );
+  const [stations, overalls] = [stationsOf(cut), notchedSides(cut)];
+  const rowsBeside = (side: CutSide): number =>
+    stationRows(stations, side) + Number(overalls.some(({ edges }) => edges.includes(side)));
+  const view = fitInto(withinRows(cut, bounds, rowsBeside), extentOf(cut), margin);
   const labeller = createLabeller(bounds);
   const context = { labeller, view, cut };
   drawPiece(labeller.pen, view, cut);
   keepLabelsOff(context);
 
   const longestFirst = [...cut.sides].sort((a, b) => Math.round(chordOf(b) - chordOf(a)));
-  for (const side of cut.sides) writeStations(context, side);
-  const missed = longestFirst.filter((side) => !writeSide(context, side, lettersOnly)).length;
+  for (const each of stations) writeStations(context, each);
+  for (const { from, to, sweep } of isRound(cut) ? [] : cut.sides)
+    if (sweep) labeller.thinLine('measured', spanOnScreen(view, line(from, to)));
+  const missed = longestFirst.filter(
+    (side) => !writeSide(context, side, stationRows(stations, side), lettersOnly),
+  ).length;
+  for (const datum of overalls) writeOverall(context, datum, stationRows(stations, datum.edges[0]));
   const allCorners = !lettersOnly && writeCorners(context, TEXT.strong, LEADERS);
-  for (const placed of cut.cutouts) writeCutoutSizes(context, placed);
+  for (const placed of largestFirst(cut.cutouts)) writeCutoutSizes(context, placed);
   for (const seam of cut.seams) {
     const versions = [`Seam ${writeMm(chordOf(seam))}`, 'Seam'].map((text) => [{ ...TEXT.note, text }]);
     writeAny(labeller, versions, alongside(spanOnScreen(view, seam), { gaps: [4, -4] }));
