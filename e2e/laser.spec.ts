@@ -80,6 +80,7 @@ test.describe('with a paired meter', () => {
     page,
   }) => {
     await tap(page, 'Laser connected', 'Drop the link');
+    await expect(page.getByText('The meter has disconnected')).toBeVisible();
     await expect(button(page, 'Laser disconnected')).toBeVisible();
     await key(page, 1800);
     await tap(page, 'Next', 'Laser disconnected', 'Restore the link');

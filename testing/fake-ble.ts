@@ -142,7 +142,7 @@ export function createFakeBle(platform: string, emit: (event: string, payload: u
         throw failure(WRITE_FAILED);
       link.enabled ||= value === ENABLING && link.meter.reply !== undefined;
       clearTimeout(link.autoOff);
-      link.autoOff = setTimeout(() => end(link.meter.id), AUTO_OFF_MS);
+      link.autoOff = setTimeout(() => end(link.meter.id), AUTO_OFF_MS).unref();
       if (link.enabled) notify(link, link.meter.reply);
       return {};
     },

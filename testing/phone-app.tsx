@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, PermissionsAndroid, Platform, type AppStateStatus } from 'react-native';
 
 import { openStore, Root } from '@/app/root';
 import type { AppStore } from '@/lib/data/store';
@@ -21,6 +21,11 @@ const SAVED_WITHIN_MS = 300;
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 configure({ asyncUtilTimeout: 20_000 });
+PermissionsAndroid.check = async () => bluetooth.world.permitted;
+jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async (asked) => {
+  bluetooth.world.permitted = true;
+  return Object.fromEntries(asked.map((permission) => [permission, 'granted'])) as never;
+});
 jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
@@ -68,6 +73,8 @@ export async function tap(...names: Name[]): Promise<void> {
 }
 
 export const choose = (name: Name): Promise<void> => press('radio', name);
+/** A tab is a button on iOS. */
+export const openTab = (name: Name): Promise<void> => press(Platform.OS === 'ios' ? 'button' : 'tab', name);
 export const openStep = (name: Name): Promise<void> => press('tab', name);
 
 export async function type(name: Name, text: string): Promise<void> {

@@ -49,7 +49,12 @@ export function Picker<T extends string>({ label, choices, value, onChoose }: Pr
         listMode="MODAL"
         modalTitle={label}
         modalProps={{ 'aria-label': label }}
-        props={{ role: 'button', 'aria-label': `${label}: ${chosen?.label ?? 'choose'}` }}
+        // On a phone the library's touchable passes on only the older name for a role.
+        props={{
+          role: 'button',
+          accessibilityRole: 'button',
+          'aria-label': `${label}: ${chosen?.label ?? 'choose'}`,
+        }}
         renderListItem={(item) => <>{renderChoice(item)}</>}
         ArrowDownIconComponent={() => <Icon name="chevron-down" />}
         ArrowUpIconComponent={() => <Icon name="chevron-up" />}

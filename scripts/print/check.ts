@@ -31,11 +31,10 @@ async function printJobsOf(file: string, page: Page): Promise<PrintJob[]> {
   must(job.dispatch(saveQuote(job.projectId)));
   const pack = job.dispatch(createPacker(() => {}));
   const items = ['rendering', 'photo-list', 'quote'] as const;
-  must(
-    await pack(
-      must(await job.dispatch(readSource({ projectId: job.projectId, recipient: 'production', items }))),
-    ),
-  );
+  for (const recipient of ['production', 'client'] as const) {
+    const source = must(await job.dispatch(readSource({ projectId: job.projectId, recipient, items })));
+    must(await pack(source));
+  }
   return job.sending.printed;
 }
 
