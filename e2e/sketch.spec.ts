@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { canvas } from './support/drawing';
+import { canvas, touchAt } from './support/drawing';
 import { pairSimulatedMeter, sendReading } from './support/laser';
 import { chooseFiles, PHOTO_COLOUR, startProject } from './support/library';
 import { storedDocuments, storedFiles } from './support/stored';
@@ -190,4 +190,59 @@ test('Draw to scale asks for a project, and the sketch is a tap away from the ed
   await expect(page.getByText('Weber · Kitchen top').filter({ visible: true })).toBeVisible();
   await tap(page, 'Go back');
   await expect(canvas(page)).toBeVisible();
+});
+
+test('Draw to scale reopens one piece, with the sketch in view, and leaves no empty one', async ({
+  page,
+}) => {
+  const sidesOfPieces = async () => {
+    const [, project] =
+      Object.entries(await storedDocuments(page)).find(([name]) => name.includes('project:')) ?? [];
+    return project && JSON.parse(project).value.pieces.map(({ segments }) => segments.length);
+  };
+  await startProject(page, 'Rossi');
+  await expect.poll(sidesOfPieces).toEqual([]);
+  await page.reload();
+  await takePhoto(page);
+  await drawLine(page, [0.2, 0.2], [0.8, 0.2], 850);
+  await drawLine(page, [0.2, 0.3], [0.2, 0.9], 1200);
+  await tap(page, 'Draw to scale', 'Kitchen top, Rossi');
+  await expect(button(page, 'Show the sketch')).toContainText('850 · 1200');
+  await tap(page, 'Show the sketch', 'Draw to scale');
+  await expect.poll(sidesOfPieces).toEqual([0]);
+  await tap(page, 'Go back');
+  await expect.poll(sidesOfPieces).toEqual([]);
+
+  await tap(page, 'Draw to scale');
+  await touchAt(page, 0.3, 0.3);
+  await touchAt(page, 0.7, 0.3);
+  await tap(page, 'Go back', 'Draw to scale');
+  await expect(button(page, 'Side A')).toBeAttached();
+  await expect.poll(sidesOfPieces).toEqual([1]);
+});
+
+test('two lines that cross are sent with each label on its own line, clear of the other', async ({
+  page,
+}) => {
+  await takePhoto(page);
+  await drawLine(page, [0.1, 0.5], [0.9, 0.5], 850);
+  await drawLine(page, [0.5, 0.1], [0.5, 0.9], 1200);
+  const downloading = page.waitForEvent('download');
+  await tap(page, 'Send');
+  const png = PNG.sync.read(await readFile(await (await downloading).path()));
+  expect(loopsOfDigitsAt(png, [0.38, 0.5])).toEqual([2, 0, 1]);
+  expect(loopsOfDigitsAt(png, [0.5, 0.38])).toEqual([0, 0, 1, 1]);
+});
+
+test('Undo takes back a half-typed digit, and nothing else', async ({ page }) => {
+  await takePhoto(page);
+  await drawLine(page, [0.2, 0.2], [0.8, 0.2], 850);
+  await drawLine(page, [0.2, 0.6], [0.8, 0.6], 1200);
+  await touch(page, [0.25, 0.2]);
+  await key(page, 9);
+  await tap(page, 'Undo');
+  await expect(field(page, 'Length')).toHaveValue('850');
+  await expect(lines(page, '850, 1200')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(lines(page, '850, no length')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
+import { SketchStrip } from '@/app/sketch/sketch-strip';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
 import { PadLayout } from '@/components/measure/pad-layout';
 import { WithProject } from '@/components/records/with-project';
@@ -105,8 +106,9 @@ function EditorPage({ pieceId, name, sketchId, send }: PageProps): ReactNode {
         </>
       }
     >
+      {sketchId && <SketchStrip sketchId={sketchId} />}
       <PadLayout panel={<EditorPanel send={send} />}>
-        <PieceCanvas key={pieceId} sketchId={sketchId} send={send} />
+        <PieceCanvas key={pieceId} send={send} />
       </PadLayout>
     </Page>
   );

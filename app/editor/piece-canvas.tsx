@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +20,7 @@ import { landmarksOf } from '@/lib/parts/features';
 import { LandmarkTargets } from './landmark-targets';
 import { useShownEditor, type Send } from './use-editor';
 
-type Props = { sketchId?: string; send: Send };
+type Props = { send: Send };
 
 const MARGIN = 44;
 
@@ -45,7 +44,6 @@ const Drawing = memo(function Drawing({
   tool,
   selected,
   dragged,
-  sketchId,
   send,
 }: Props & Shown): ReactNode {
   const canvas = useRef<CanvasHandle>(null);
@@ -86,7 +84,6 @@ const Drawing = memo(function Drawing({
         <CanvasButtons
           several={project.pieces.length > 1}
           faulty={cut.faults.length > 0 && cut.piece.closed}
-          sketchId={sketchId}
           send={send}
         />
       }
@@ -107,22 +104,9 @@ const Drawing = memo(function Drawing({
   );
 });
 
-function CanvasButtons({
-  several,
-  faulty,
-  sketchId,
-  send,
-}: Props & { several: boolean; faulty: boolean }): ReactNode {
-  const navigation = useNavigation();
+function CanvasButtons({ several, faulty, send }: Props & { several: boolean; faulty: boolean }): ReactNode {
   return (
     <>
-      {sketchId && (
-        <IconButton
-          icon="image"
-          label="Show the sketch"
-          onPress={() => navigation.navigate('SketchPad', { sketchId }, { pop: false })}
-        />
-      )}
       {several && (
         <IconButton icon="skip-forward" label="Next piece" onPress={() => send({ type: 'next-piece' })} />
       )}
