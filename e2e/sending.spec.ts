@@ -40,8 +40,8 @@ test('acceptance 8: the DXF has the piece in millimetres, on its own layer', asy
   await startProject(page, 'Rossi');
   await drawRectangle(page, 3000, 600);
   await openStep(page, 'Review');
-  const { name, bytes } = await downloaded(page, 'Export DXF');
-  expect(name).toBe('Rossi_Kitchen-top_Drawing-mm.dxf');
+  const { name, bytes } = await downloaded(page, 'Export DXF', 'Export anyway');
+  expect(name).toBe('Rossi_Kitchen-top_Drawing-rev-1-mm.dxf');
   const lines = entitiesOf(bytes);
   expect(lines.map(({ type, layer }) => `${type} ${layer}`)).toEqual(
     Array(4).fill(expect.stringMatching(/^LINE P01_/)),
@@ -75,9 +75,9 @@ test('the kitchen goes to production in five touches, with every file whole', as
     entries.map(([name]) => name.replace('Rossi_Reference-kitchen_', '').replace(/\d{4}/, 'YEAR')),
   ).toEqual([
     'Message.txt',
-    'Drawing-mm.dxf',
-    'Rendering.png',
-    'Shop-drawings.pdf',
+    'Drawing-rev-1-mm.dxf',
+    'Rendering-rev-1.png',
+    'Shop-drawings-rev-1.pdf',
     'Photos.pdf',
     'Quote-YEAR-001.pdf',
   ]);
@@ -108,9 +108,9 @@ test('the kitchen goes to production in five touches, with every file whole', as
 
   await page.reload();
   await tap(page, 'Reference kitchen, Rossi, sent', /^Sent to production, .*saw@example.com/);
-  expect((await downloaded(page, 'Open Rossi_Reference-kitchen_Drawing-mm.dxf')).bytes.equals(dxf)).toBe(
-    true,
-  );
+  expect(
+    (await downloaded(page, 'Open Rossi_Reference-kitchen_Drawing-rev-1-mm.dxf')).bytes.equals(dxf),
+  ).toBe(true);
 });
 
 test('a missing or bad address, or a “Not sent” marks nothing', async ({ page }) => {
@@ -156,4 +156,31 @@ test('the pages that are laid out for printing never come between a finger and t
   const reached = await page.evaluate<boolean[]>('reached');
   expect(reached.length).toBeGreaterThanOrEqual(3);
   expect(reached).not.toContain(false);
+});
+
+test('doubts are asked before a DXF leaves by any route, and once accepted are not asked again', async ({
+  page,
+}) => {
+  const downloads: unknown[] = [];
+  page.on('download', (download) => downloads.push(download));
+  await openJob(page, await startJobStore(readJob('core-rectangle')));
+  await openStep(page, 'Review');
+  const question = page.getByRole('dialog', { name: /^Before you/ });
+  const routes = [
+    ['Export DXF'],
+    ['Preview CAD drawing', /^Export .*\.dxf$/],
+    ['Export / Send', 'Share instead'],
+  ];
+  for (const route of routes) {
+    await tap(page, ...route);
+    await expect(question).toContainText('No material');
+    await tap(question, 'Cancel');
+  }
+  expect(downloads).toEqual([]);
+
+  await tap(page, 'Share instead');
+  await expect(question).toContainText(/not saved.*no company name.*No material/s);
+  await downloaded(page, 'Save and send');
+  await tap(page, 'Not sent', 'Go back');
+  expect((await downloaded(page, 'Export DXF')).name).toMatch(/rev-1-mm\.dxf$/);
 });

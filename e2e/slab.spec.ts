@@ -37,9 +37,9 @@ async function seen(page: Page) {
   };
 }
 
-async function exported(page: Page, label: string) {
+async function exported(page: Page, ...labels: string[]) {
   const download = page.waitForEvent('download');
-  await tap(page, label);
+  await tap(page, ...labels);
   return readFileSync(await (await download).path());
 }
 
@@ -93,7 +93,7 @@ test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where 
   await page.screenshot({ path: info.outputPath('layout.png') });
   await expectAccessible(page);
 
-  const { SLAB, ...parts } = readDxf((await exported(page, 'Export DXF')).toString());
+  const { SLAB, ...parts } = readDxf((await exported(page, 'Export DXF', 'Export anyway')).toString());
   expect(boxOf(SLAB)).toEqual({ minX: 0, minY: 0, maxX: 3200, maxY: 1600 });
   const cut = boxOf(Object.values(parts)[0]);
   expect(cut.maxX - cut.minX).toBeCloseTo(3000);
@@ -122,8 +122,8 @@ test('acceptance 9: a piece lies on a calibrated slab to scale, and stays where 
 test('a piece is positioned by numbers, and keeps its place when the slab is calibrated again', async ({
   page,
 }) => {
-  const laidOut = async () => {
-    const { SLAB, ...parts } = readDxf((await exported(page, 'Export DXF')).toString());
+  const laidOut = async (...answers: string[]) => {
+    const { SLAB, ...parts } = readDxf((await exported(page, 'Export DXF', ...answers)).toString());
     return [SLAB, ...Object.values(parts)].map((spans) => Object.values(boxOf(spans)).map(Math.round));
   };
   await placeOnSlab(page);
@@ -131,7 +131,7 @@ test('a piece is positioned by numbers, and keeps its place when the slab is cal
   await enter(page, 180, 50);
   await key(page, 120);
   await tap(page, 'Done');
-  expect(await laidOut()).toEqual([
+  expect(await laidOut('Export anyway')).toEqual([
     [0, 0, 3200, 1600],
     [50, 120, 3050, 720],
   ]);

@@ -128,12 +128,12 @@ const drawingOf = ({ pieces, thicknessMm, material }: Project) =>
 /** A status comes back only with the drawing that it was reached with. */
 const reached = new Set<string>();
 
-function checkStatus(before: Project, after: Project) {
+function checkStatus(step: string, before: Project, after: Project) {
   const closed = after.pieces.length > 0 && cutList(after).every(({ outline }) => outline.closed);
   expect(after.status === 'draft').toBe(!closed);
   if (isDeepStrictEqual(drawingOf(before), drawingOf(after))) {
     if (before.status === 'accepted' && after.quote.revision > before.quote.revision)
-      expect(after.status).toBe('quoted');
+      expect(after.status).toBe(step === 'accept' ? 'accepted' : 'quoted');
     else expect(RANK.indexOf(after.status)).toBeGreaterThanOrEqual(RANK.indexOf(before.status));
   } else if (!reached.has(JSON.stringify([after.id, after.status, drawingOf(after)]))) {
     expect(after.status).toBe(closed ? 'measured' : 'draft');
@@ -179,7 +179,7 @@ test('random use never breaks the status, quote or cascade rules', async () => {
         const after = projects()[before.id];
         expect(after === undefined).toBe(name === 'deleteProject' || name === 'deleteClient');
         if (!after) continue;
-        checkStatus(before, after);
+        checkStatus(name, before, after);
         if (name !== 'override') expect(overridesOf(after)).toEqual(overridesOf(before));
         seen.add(after.status);
       }

@@ -4,7 +4,7 @@ import { must } from '@/testing/jobs';
 import { CLIENT_ADDRESS, SendingPhone } from '@/testing/sending-phone';
 
 import { namePiece, notePiece } from '../project/pieces';
-import { undoDrawing } from '../project/undo';
+import { stepHistory } from '../project/undo';
 import { saveManualLine, saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { flushSaves } from '../storage/library';
@@ -21,7 +21,7 @@ async function mail(phone: SendingPhone, dice: number, result: SendingPhone['mai
 
 const STEPS: Record<string, (phone: SendingPhone, dice: number) => unknown> = {
   edit: (phone, dice) => phone.setLength(3000 + (dice % 3)),
-  undo: ({ dispatch, projectId }) => dispatch(undoDrawing(projectId)),
+  undo: ({ dispatch, projectId }) => dispatch(stepHistory(projectId, 'undo')),
   note: ({ dispatch, project }, dice) =>
     dispatch(notePiece(project.id, project.pieces[0].id, `Secret ${dice % 2}`)),
   name: ({ dispatch, project }, dice) =>
@@ -30,7 +30,12 @@ const STEPS: Record<string, (phone: SendingPhone, dice: number) => unknown> = {
   line: ({ dispatch, projectId }, dice) =>
     must(
       dispatch(
-        saveManualLine(projectId, { description: 'Fitting', quantity: '1', unit: 'piece', price: `${dice}` }),
+        saveManualLine(projectId, {
+          description: 'Fitting',
+          quantity: '1',
+          unit: 'piece',
+          unitPrice: `${dice}`,
+        }),
       ),
     ),
   save: ({ dispatch, projectId }) => must(dispatch(saveQuote(projectId))),

@@ -121,7 +121,9 @@ describe('a document that will not load', () => {
     const rows = must(await phone.dispatch(listRows('projects')));
     expect(rows.map(({ title }) => title)).toEqual(['Steps', 'Sill', 'Kitchen']);
     expect(items.get(`project:${kitchen}`)).toBe(text);
-    expect([...phone.devices.files.items.keys()].filter((path) => path.includes(kitchen))).toHaveLength(1);
+    expect(
+      [...phone.devices.files.items.keys()].filter((path) => path.startsWith(`projects/${kitchen}`)),
+    ).toHaveLength(1);
   });
 
   test('a library from a newer version stays shut and unwritten', async () => {

@@ -19,8 +19,11 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.f
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: function File(uri: string) {
-    return { bytes: async () => Buffer.from(uri), delete: () => {} };
+    let content = Buffer.from(uri);
+    const write = (text: string, { encoding }) => (content = Buffer.from(text, encoding));
+    return { bytes: async () => content, write, create: () => {}, delete: () => {} };
   },
+  Paths: { cache: 'cache' },
 }));
 
 const { composeMail, shareFile, openFile, printPdf, capturePng } = sendingDevices;
