@@ -30,6 +30,7 @@ import { ShopRulesScreen } from './settings/shop-rules-screen';
 import { SketchPadScreen } from './sketch/sketch-pad-screen';
 import { SketchesScreen } from './sketch/sketches-screen';
 import { SlabLayoutScreen } from './slab/slab-layout-screen';
+import { SplashScreen } from './splash/splash-screen';
 
 const Stack = createNativeStackNavigator<Routes>();
 const TabBar = createBottomTabNavigator<HomeRoutes>();
@@ -91,7 +92,8 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="Editor" component={EditorScreen} options={CANVAS} />
         <Stack.Screen name="Stair" component={StairScreen} />
         <Stack.Screen name="Rectangles" component={RectanglesScreen} />
-        <Stack.Screen name="Quote" component={QuoteScreen} />
+        <Stack.Screen name="Splash" component={SplashScreen} options={CANVAS} />
+<Stack.Screen name="Quote" component={QuoteScreen} />
         <Stack.Screen name="PriceForm" component={PriceFormScreen} />
         <Stack.Screen name="Send" component={SendScreen} />
         <Stack.Screen name="SlabLayout" component={SlabLayoutScreen} options={CANVAS} />

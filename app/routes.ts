@@ -22,6 +22,7 @@ export type Routes = {
   Editor: { projectId: string; pieceId: string; sketchId?: string; validate?: boolean; place?: Place };
   Stair: { projectId: string };
   Rectangles: { projectId: string };
+  Splash: { projectId: string; pieceId: string; sideId: string };
   Quote: { projectId: string };
   PriceForm: { workingTypeId?: string; copyOfId?: string };
   /** `again` sends that entry's revisions as they were. */

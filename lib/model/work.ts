@@ -16,12 +16,16 @@ export const cutoutKindField = z.enum(['sink', 'undermount', 'hob', 'hole']);
 /** A distance along a side as measured, from its first corner or from its last. */
 const alongSchema = z.object({ alongMm: z.number(), fromEnd: z.boolean() });
 
+export const SOCKET_NUMBERS = ['alongMm', 'aboveMm', 'widthMm', 'heightMm'] as const;
+
 /** Placed by its centre line, and by the height of its lower edge above the top. */
 const socketSchema = alongSchema.extend({
   id: idField,
   aboveMm: z.number(),
   widthMm: z.number(),
   heightMm: z.number(),
+  /** The figures that it started with, and that nobody has entered or confirmed. */
+  guessed: z.array(z.enum(SOCKET_NUMBERS)).optional(),
 });
 
 const splashSchema = ownStoneSchema.extend({
@@ -49,5 +53,6 @@ export const sideWorkSchema = z.object({
 export type OwnStone = z.infer<typeof ownStoneSchema>;
 export type Along = z.infer<typeof alongSchema>;
 export type Socket = z.infer<typeof socketSchema>;
+export type SocketNumber = (typeof SOCKET_NUMBERS)[number];
 export type Splash = z.infer<typeof splashSchema>;
 export type SideWork = z.infer<typeof sideWorkSchema>;

@@ -1,3 +1,4 @@
+import { wholeOf } from '@/lib/drawing/along';
 import { checkDoubts } from '@/lib/drawing/checks/check-measure';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import { STARTING } from '@/lib/drawing/edits/cutouts';
@@ -6,7 +7,7 @@ import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
 import { isCircle } from '@/lib/drawing/templates';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
 
-import type { CutPiece } from './cut-piece';
+import { splashesOf, type CutPiece } from './cut-piece';
 
 const guess = (side: SolvedSide): Finding<'guess'> => ({
   kind: 'guess',
@@ -54,6 +55,17 @@ function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   };
 }
 
+const guessedSockets = (cut: CutPiece): Finding[] =>
+  splashesOf(cut).flatMap(({ side, copy, cutouts }) => {
+    if (!side || copy > 1) return [];
+    const whole = wholeOf(side);
+    const guessed = whole.segment.splash?.sockets.filter((socket) => socket.guessed?.length);
+    const { at, feature } = guess(whole);
+    return cutouts
+      .filter(({ cutout }) => guessed?.some(({ id }) => id === cutout.id))
+      .map(({ name }): Finding => ({ kind: 'guessed-socket', name, side: whole.letter, at, feature }));
+  });
+
 /** The doubts about how a piece was measured. Those of the shop rules are in `shopDoubts`. */
 export const doubtsOf = (cut: CutPiece): Finding[] => [
   ...checkDoubts(cut),
@@ -64,5 +76,6 @@ export const doubtsOf = (cut: CutPiece): Finding[] => [
     placed.guessed.length > 0 ? [{ kind: 'guessed-notch', ...notchLandmark(placed) }] : [],
   ),
   ...cut.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
+  ...guessedSockets(cut),
   ...cut.outline.sides.filter(({ fixed }) => !fixed).map(guess),
 ];

@@ -155,3 +155,28 @@ test.each([
 ])('%j is a fault', (details, message) =>
   expect(faultsOf(run({ 2: splash(600, details) }))).toEqual([message]),
 );
+
+describe('on a side with a pillar from 800 to 1200', () => {
+  const notched = (details, allowanceMm?) => ({
+    ...run({ 2: { ...splash(600, details), allowanceMm } }),
+    measure: [{ notch: 2, alongMm: 800, widthMm: 400, depthMm: 150 }],
+  });
+
+  test.each([
+    [{ toMm: 500 }, [500]],
+    [{ toMm: 800 }, [800]],
+    [{ toMm: 1000 }, [800, 130, 220]],
+    [{ fromMm: 1200 }, [1800]],
+    [{ jointsMm: [2000] }, [800, 130, 440, 130, 800, 1000]],
+  ])('%j counts along the whole side', (details, wanted) => {
+    expect([faultsOf(notched(details)), lengths(notched(details))]).toEqual([[], wanted]);
+  });
+
+  test('a stop at the pillar leaves no sliver in the fitting gap', () => {
+    expect(lengths(notched({ toMm: 800 }, -3))).toEqual([797]);
+  });
+
+  test('a socket is cut in the strip that it falls on', () => {
+    expect(socketsAt(pieceOf(notched({ sockets: [socket(950), socket(2000)] })))).toEqual([270, 1000]);
+  });
+});

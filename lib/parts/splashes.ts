@@ -15,7 +15,7 @@ import { fromLeft, isCheek, stopsOf, stripsOf, type Strip, type StripEnd } from 
 import type { Stone } from './stone';
 
 /** A strip between two of its joints or ends. */
-type Section = Strip & { key: string };
+type StripSection = Strip & { key: string };
 
 /** How far from a section's left end a place on its side lies, if it lies on the section at all. */
 function placeOn(strip: Strip, mm: number): number | undefined {
@@ -27,7 +27,7 @@ function placeOn(strip: Strip, mm: number): number | undefined {
 const jointAt = (mm: number): StripEnd => ({ stopMm: mm, cutMm: mm, polished: false });
 
 /** The two sections either side of a joint. The one nearer the side's first corner comes first and keeps the key. */
-function joined(section: Section, jointId: string, mm: number): Section[] {
+function joined(section: StripSection, jointId: string, mm: number): StripSection[] {
   const x = fromLeft(section, mm);
   const halves = [
     { ...section, right: jointAt(lengthOf(section.edge) - x) },
@@ -65,7 +65,7 @@ function cornerRemark(name: string, { stopMm, cutMm }: StripEnd): string[] {
   ];
 }
 
-function partOf({ key, edge, side, stone, heightMm, left, right }: Section): PartShape {
+function partOf({ key, edge, side, stone, heightMm, left, right }: StripSection): PartShape {
   const length = lengthOf(edge);
   const polished = [false, right.polished, true, left.polished];
   const edges = rectangleOf(length - left.cutMm - right.cutMm, heightMm).map((span, index): CutEdge => ({
@@ -104,8 +104,8 @@ function splashOnSide(whole: SolvedSide, strips: Strip[]): { parts: PartShape[];
   if (offSide(start) || offSide(end)) faults.push({ kind: 'stop-off-side', ...place });
   else if (nothingLeft) faults.push({ kind: 'stops-cross', ...place });
 
-  const sections = strips.map((strip): Section => ({ ...strip, key: `splash:${strip.side.segment.id}` }));
-  const sectionAt = (mm: number): Section | undefined =>
+  const sections = strips.map((strip): StripSection => ({ ...strip, key: `splash:${strip.side.segment.id}` }));
+  const sectionAt = (mm: number): StripSection | undefined =>
     sections.find((each) => placeOn(each, mm) !== undefined);
   for (const joint of joints) {
     const mm = fromFirstCorner(whole, joint);

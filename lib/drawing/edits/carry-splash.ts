@@ -1,48 +1,64 @@
 import { TOLERANCE } from '@/constants/limits';
-import { lengthOf, pointAt, type Span } from '@/lib/geometry/span';
+import { distance, toRadians } from '@/lib/geometry/point';
+import { directionAt, lengthOf, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
-import type { Along, Splash } from '@/lib/model/work';
+import type { Along, SideWork, Splash } from '@/lib/model/work';
 import { counted } from '@/lib/units/count';
 
 import { alongWall, fromFirstCorner } from '../along';
 import type { SolvedSide } from '../shapes';
 import { neat } from '../station';
+import { PLAIN_SPLASH } from './splash';
 
-/**
- * The splash of a side that takes the place of others, or of a part of one. Stops, joints and sockets stay where
- * they are on the wall, and only those on the new side come with it. A side wholly beyond a stop has no splash.
- */
-export function carrySplash(sources: SolvedSide[], onto: Span): { splash?: Splash; edge?: 'plain' } {
-  if (!sources.some(({ segment }) => segment.splash)) return {};
-  const length = lengthOf(onto);
-  const carried = <T extends Along>(source: SolvedSide, entry: T): T => {
-    const mm = alongWall(onto, pointAt(source, fromFirstCorner(source, entry) / lengthOf(source)));
-    return { ...entry, alongMm: neat(entry.fromEnd ? length - mm : mm) };
+/** What a side's splash has between the ends of another side that lies along it. Nothing if it is stopped short of that. */
+function splashAlong(source: SolvedSide, splash: Splash, onto: Span): Splash | undefined {
+  const [fromMm, toMm] = [onto.from, onto.to].map((end) => neat(alongWall(source, end)));
+  const at = (entry: Along): number => neat(fromFirstCorner(source, entry));
+  const recounted = <T extends Along>(entry: T): T => {
+    const alongMm = ((entry.fromEnd ? toMm - at(entry) : at(entry) - fromMm) * lengthOf(onto)) / (toMm - fromMm);
+    return { ...entry, alongMm: neat(alongMm) };
   };
-  const afterStart = (entry: Along): boolean => fromFirstCorner(onto, entry) > TOLERANCE.touchMm;
-  const beforeEnd = (entry: Along): boolean => fromFirstCorner(onto, entry) < length - TOLERANCE.touchMm;
-  const all = <T extends Along>(entries: (splash: Splash) => T[]): T[] =>
-    sources.flatMap((source) =>
-      (source.segment.splash ? entries(source.segment.splash) : []).map((entry) => carried(source, entry)),
-    );
-
-  const [first, last] = [sources[0], sources[sources.length - 1]];
-  const start = first.segment.splash?.start && carried(first, first.segment.splash.start);
-  const end = last.segment.splash?.end && carried(last, last.segment.splash.end);
-  if ((start && !beforeEnd(start)) || (end && !afterStart(end)))
-    return first.segment.edge === 'backsplash' ? { splash: undefined, edge: 'plain' } : { splash: undefined };
+  const { start, end, joints, sockets } = splash;
+  if ((start && at(start) >= toMm) || (end && at(end) <= fromMm)) return undefined;
   return {
-    splash: {
-      ...first.segment.splash,
-      start: start && fromFirstCorner(onto, start) > -TOLERANCE.touchMm ? start : undefined,
-      end: end && fromFirstCorner(onto, end) < length + TOLERANCE.touchMm ? end : undefined,
-      joints: all(({ joints }) => joints).filter((joint) => afterStart(joint) && beforeEnd(joint)),
-      // One that is centred on a new corner goes to the side before it, where it shows as a fault.
-      sockets: all(({ sockets }) => sockets).filter(
-        (socket) => afterStart(socket) && fromFirstCorner(onto, socket) <= length + TOLERANCE.touchMm,
-      ),
-    },
+    ...splash,
+    start: start && at(start) >= fromMm ? recounted(start) : undefined,
+    end: end && at(end) <= toMm ? recounted(end) : undefined,
+    joints: joints.filter((joint) => at(joint) > fromMm && at(joint) < toMm).map(recounted),
+    // One that is centred on a new corner goes to the side before it, where it shows as a fault.
+    sockets: sockets.filter((socket) => at(socket) > fromMm && at(socket) <= toMm).map(recounted),
   };
+}
+
+/** For a side that takes the place of a part of another. Stops, joints and sockets stay where they are on the wall. */
+export function splashOnPart(whole: SolvedSide, part: SolvedSide): Partial<SideWork> {
+  if (!whole.segment.splash) return {};
+  const splash = splashAlong(whole, whole.segment.splash, part);
+  return splash || part.segment.edge !== 'backsplash' ? { splash } : { splash, edge: 'plain', backsplashHeightMm: undefined };
+}
+
+/** For a side that takes the place of two. Unless they were in line it is another wall, and starts afresh. */
+export function splashOnJoined(first: SolvedSide, second: SolvedSide, joined: Span): Partial<SideWork> {
+  const splashed = [first, second].filter(({ segment }) => segment.edge === 'backsplash');
+  const bent = distance(directionAt(first, 1), directionAt(second, 0)) > toRadians(TOLERANCE.angleMissDeg);
+  if (bent || !splashed.some(({ segment }) => segment.splash)) {
+    const { splash } = first.segment;
+    return { splash: splash && { ...splash, ...PLAIN_SPLASH, start: undefined, end: undefined } };
+  }
+  const carried = splashed.flatMap((source) => {
+    const [splash, stop] = [source.segment.splash ?? PLAIN_SPLASH, source === first ? 'end' : 'start'] as const;
+    // Beside a side with no splash, the corner that goes becomes a stop.
+    const corner = splashed.length === 1 ? { alongMm: 0, fromEnd: source === first } : undefined;
+    return splashAlong(source, { ...splash, [stop]: splash[stop] ?? corner }, joined) ?? [];
+  });
+  const splash = {
+    ...carried[0],
+    end: carried.at(-1)?.end,
+    joints: carried.flatMap(({ joints }) => joints),
+    sockets: carried.flatMap(({ sockets }) => sockets),
+  };
+  const { edge, backsplashHeightMm, profile, dropMm } = splashed[0].segment;
+  return { edge, backsplashHeightMm, profile, dropMm, splash };
 }
 
 const COUNTS: Record<string, (splash: Splash) => number> = {

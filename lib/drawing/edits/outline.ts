@@ -27,7 +27,7 @@ import type { SolvedSide } from '../shapes';
 import { squareBeforeClosing } from '../snap';
 import { solveOutline } from '../solve/solve-outline';
 import { neat } from '../station';
-import { carrySplash } from './carry-splash';
+import { splashOnJoined, splashOnPart } from './carry-splash';
 import { ANGLE_REDRAWN, ARC_UNSHAPED, onOutline, STRAIGHT, UNMEASURED, type PieceEdit } from './change';
 import { outwardBulge, STARTING_SWEEP_DEG } from './curve';
 import { keepPlaces } from './keep-places';
@@ -143,11 +143,11 @@ export const splitSide = (sideId: string, near: Point): PieceEdit =>
     });
     const [first, second] = [respan(side, side.from, at), respan(side, at, side.to)];
     const halves = [
-      { ...half(first), ...carrySplash([side], first) },
+      { ...half(first), ...splashOnPart(side, first) },
       {
         ...half(second),
         ...edgeWork({}, split.segment),
-        ...carrySplash([side], second),
+        ...splashOnPart(side, second),
         ...ANGLE_REDRAWN,
         id: newId(),
         cornerTreatment: undefined,
@@ -218,7 +218,7 @@ const joinSides = (cornerId: string): PieceEdit =>
       ...(span.sweep ? { ...ARC_UNSHAPED, sweepDeg: neat(Math.abs(toDegrees(span.sweep))) } : STRAIGHT),
       ...UNMEASURED,
       ...(!straightOn && ANGLE_REDRAWN),
-      ...carrySplash([first, second], span),
+      ...splashOnJoined(first, second, span),
     };
     const after = straightOn ? -1 : neighbour(shown, piece.closed, order, 1);
     const segments = shown.flatMap((each, index) => {

@@ -7,7 +7,7 @@ import { isSquare } from '../drawn';
 import { notchedOutline } from '../notches/notched-outline';
 import type { PlacedNotch } from '../shapes';
 import { neat } from '../station';
-import { carrySplash } from './carry-splash';
+import { splashOnPart } from './carry-splash';
 import type { PieceEdit } from './change';
 import { keepPlaces } from './keep-places';
 import { onNotch, withoutStretches } from './notches';
@@ -54,7 +54,7 @@ export const notchToSides = (notchId: string): PieceEdit =>
         const { cornerAngle, cornerConfirmedDeg, cornerDrawnDeg } = side;
         return {
           ...segment,
-          ...carrySplash([whole], edge),
+          ...splashOnPart(whole, edge),
           measuredMm: segment.measuredMm ?? (follows ? neat(chordOf(edge)) : undefined),
           ...(segment.id === side.id
             ? { cornerAngle, cornerConfirmedDeg, cornerDrawnDeg }

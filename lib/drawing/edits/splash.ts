@@ -1,16 +1,15 @@
 import { LIMITS } from '@/constants/limits';
 import type { NewId } from '@/lib/model/fields';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
-import type { Along, OwnStone, Socket, Splash } from '@/lib/model/work';
+import type { Along, OwnStone, Socket, SocketNumber, Splash } from '@/lib/model/work';
 import { ANY_DISTANCE, ANY_LENGTH, checkLength, type LengthRange } from '@/lib/units/length';
 
 import { onSide, patchSide, type PieceEdit } from './change';
 import { withStone } from './piece-work';
 
 export type SocketEntry = Omit<Socket, 'id'>;
-type SplashNumber = Exclude<keyof SocketEntry, 'fromEnd'>;
 
-export const SPLASH_RANGES: Record<SplashNumber, LengthRange> = {
+export const SPLASH_RANGES: Record<SocketNumber, LengthRange> = {
   alongMm: ANY_DISTANCE,
   aboveMm: { ...ANY_DISTANCE, noun: 'a height' },
   widthMm: { ...ANY_LENGTH, noun: 'a width' },
@@ -27,7 +26,7 @@ const onSplash = (
 ): PieceEdit =>
   onSide(sideId, (piece, side, newId) => {
     for (const [name, range] of Object.entries(SPLASH_RANGES)) {
-      const inRange = checkLength(entered[name as SplashNumber] ?? range.minMm, range);
+      const inRange = checkLength(entered[name as SocketNumber] ?? range.minMm, range);
       if (!inRange.ok) return inRange;
     }
     const splash = side.segment.splash ?? PLAIN_SPLASH;
@@ -65,10 +64,17 @@ export const addSocket = (sideId: string, socket: SocketEntry): PieceEdit =>
       : tooMany('sockets'),
   );
 
+const onSocket = (sideId: string, socketId: string, patch: Partial<SocketEntry>, entered: string[]): PieceEdit =>
+  onSplash(sideId, patch, ({ sockets }) => {
+    const changed = (socket: Socket): Socket => ({ ...socket, ...patch, guessed: socket.guessed?.filter((name) => !entered.includes(name)) });
+    return accept({ sockets: sockets.map((each) => (each.id === socketId ? changed(each) : each)) });
+  });
+
 export const setSocket = (sideId: string, socketId: string, patch: Partial<SocketEntry>): PieceEdit =>
-  onSplash(sideId, patch, ({ sockets }) =>
-    accept({ sockets: sockets.map((each) => (each.id === socketId ? { ...each, ...patch } : each)) }),
-  );
+  onSocket(sideId, socketId, patch, Object.keys(patch));
+
+/** Counts a socket from the other corner. A guess stays one. */
+export const recountSocket = (sideId: string, socketId: string, place: Along): PieceEdit => onSocket(sideId, socketId, place, []);
 
 /** Removes a joint or a socket. */
 export const removeFromSplash = (sideId: string, entryId: string): PieceEdit =>
