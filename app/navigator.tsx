@@ -93,7 +93,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="Stair" component={StairScreen} />
         <Stack.Screen name="Rectangles" component={RectanglesScreen} />
         <Stack.Screen name="Splash" component={SplashScreen} options={CANVAS} />
-<Stack.Screen name="Quote" component={QuoteScreen} />
+        <Stack.Screen name="Quote" component={QuoteScreen} />
         <Stack.Screen name="PriceForm" component={PriceFormScreen} />
         <Stack.Screen name="Send" component={SendScreen} />
         <Stack.Screen name="SlabLayout" component={SlabLayoutScreen} options={CANVAS} />

@@ -23,7 +23,13 @@ export const ToolRow = memo(function ToolRow({ inHand, send }: Props): ReactNode
   return (
     <ToolStrip role="radiogroup">
       {TOOLS.map(({ label, icon, tool }) => (
-        <ToolButton key={label} label={label} icon={icon} on={tool.name === shown} onPress={() => send({ type: 'tool', tool })} />
+        <ToolButton
+          key={label}
+          label={label}
+          icon={icon}
+          on={tool.name === shown}
+          onPress={() => send({ type: 'tool', tool })}
+        />
       ))}
     </ToolStrip>
   );

@@ -19,10 +19,14 @@ type Props = { wall: Wall; selected: readonly Along[]; onSelect: (entryId?: stri
 const MARGIN = 38;
 
 export function SplashCanvas({ wall, selected, onSelect }: Props): ReactNode {
-  const landmarks = wall.entries.map(({ kind, id, name, box }): Landmark => ({ feature: { kind: kind === 'joint' ? 'seam' : 'cutout', id }, name, at: middleOf(box) }));
+  const landmarks = wall.entries.map(({ kind, id, name, box }): Landmark => ({
+    feature: { kind: kind === 'joint' ? 'seam' : 'cutout', id },
+    name,
+    at: middleOf(box),
+  }));
   const activate: Send = (event) => {
- if (event.type === 'activate') onSelect(wall.entries.find(({ name }) => name === event.name)?.id);
-};
+    if (event.type === 'activate') onSelect(wall.entries.find(({ name }) => name === event.name)?.id);
+  };
   return (
     <View style={styles.canvas}>
       {wall.faults.length > 0 && <Banner fault text={wordFinding(wall.faults[0])} />}

@@ -6,7 +6,15 @@ import { IconButton } from '@/components/ui/button';
 import { Chip, Choices } from '@/components/ui/choices';
 import { ToolButton, ToolStrip } from '@/components/ui/tool-strip';
 import { framed, space } from '@/constants/theme';
-import { addToWall, selectOnWall, splashPanel, STOPS, type SplashPanel, type SplashSource, type SplashState } from '@/lib/editor/splash-panel';
+import {
+  addToWall,
+  selectOnWall,
+  splashPanel,
+  STOPS,
+  type SplashPanel,
+  type SplashSource,
+  type SplashState,
+} from '@/lib/editor/splash-panel';
 import type { PadEvent, Step } from '@/lib/editor/typing';
 import { stoneOf } from '@/lib/parts/stone';
 import type { Wall, WallEntry } from '@/lib/parts/wall';
@@ -21,17 +29,41 @@ type Props = {
   onDelete: (entry: WallEntry) => void;
 };
 
-const CORNERS = [{ value: false, label: 'From left' }, { value: true, label: 'From right' }];
+const CORNERS = [
+  { value: false, label: 'From left' },
+  { value: true, label: 'From right' },
+];
 
-export function SplashControls({ wall, panel: { pad, entry, counted }, state, send, run, onStone, onDelete }: Props): ReactNode {
+export function SplashControls({
+  wall,
+  panel: { pad, entry, counted },
+  state,
+  send,
+  run,
+  onStone,
+  onDelete,
+}: Props): ReactNode {
   const { material = 'not given' } = stoneOf(wall.splash, wall.cut.stone);
   return (
     <>
       <ToolStrip role="toolbar">
         <ToolButton label="Size" icon="maximize-2" on={!counted} onPress={() => run(() => selectOnWall())} />
-        <ToolButton label="Stops" icon="minimize-2" on={state.selected === STOPS} onPress={() => run(() => selectOnWall(STOPS))} />
-        <ToolButton label="Add joint" icon="scissors" onPress={() => run((source) => addToWall(source, 'joint'))} />
-        <ToolButton label="Add socket" icon="plus-square" onPress={() => run((source) => addToWall(source, 'socket'))} />
+        <ToolButton
+          label="Stops"
+          icon="minimize-2"
+          on={state.selected === STOPS}
+          onPress={() => run(() => selectOnWall(STOPS))}
+        />
+        <ToolButton
+          label="Add joint"
+          icon="scissors"
+          onPress={() => run((source) => addToWall(source, 'joint'))}
+        />
+        <ToolButton
+          label="Add socket"
+          icon="plus-square"
+          onPress={() => run((source) => addToWall(source, 'socket'))}
+        />
       </ToolStrip>
       <View style={styles.panel}>
         <NumberPad pad={pad} typing={state.typing} send={send}>
@@ -48,7 +80,14 @@ export function SplashControls({ wall, panel: { pad, entry, counted }, state, se
             ) : (
               <Chip label={`Material: ${material}`} onPress={onStone} />
             )}
-            {entry && <IconButton icon="trash-2" label={`Delete ${entry.name.toLowerCase()}`} onPress={() => onDelete(entry)} style={framed} />}
+            {entry && (
+              <IconButton
+                icon="trash-2"
+                label={`Delete ${entry.name.toLowerCase()}`}
+                onPress={() => onDelete(entry)}
+                style={framed}
+              />
+            )}
           </View>
         </NumberPad>
       </View>

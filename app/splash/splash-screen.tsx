@@ -30,7 +30,11 @@ import { SplashControls } from './splash-controls';
 type Params = RouteProps<'Splash'>['route']['params'];
 
 export function SplashScreen({ route: { params } }: RouteProps<'Splash'>): ReactNode {
-  return <WithProject projectId={params.projectId}>{(project) => <SplashPage project={project} {...params} />}</WithProject>;
+  return (
+    <WithProject projectId={params.projectId}>
+      {(project) => <SplashPage project={project} {...params} />}
+    </WithProject>
+  );
 }
 
 function wallIn(project: Project | undefined, { pieceId, sideId }: Params): Wall | undefined {
@@ -47,17 +51,25 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
   const [choosingStone, setChoosingStone] = useState(false);
 
   const save: SplashSource['save'] = (edit) =>
-    andThen(dispatch(editPiece(projectId, pieceId, edit)), () => accept(wallIn(store.getState().projects[projectId], params)));
+    andThen(dispatch(editPiece(projectId, pieceId, edit)), () =>
+      accept(wallIn(store.getState().projects[projectId], params)),
+    );
   const sourceOf = (stored: Project | undefined): SplashSource | undefined => {
     const wall = wallIn(stored, params);
     return wall && { wall, save, close: navigation.goBack };
   };
-  const { state, send, run, update } = useKeypad<SplashState>(`${projectId}:splash:${sideId}`, { typing: {} }, (now, app) => {
-    const source = sourceOf(app.projects[projectId]);
-    return source && splashPanel(source, now).pad;
-  });
+  const { state, send, run, update } = useKeypad<SplashState>(
+    `${projectId}:splash:${sideId}`,
+    { typing: {} },
+    (now, app) => {
+      const source = sourceOf(app.projects[projectId]);
+      return source && splashPanel(source, now).pad;
+    },
+  );
   // The number that is entered first changes the wall, so a step is made only then.
-  const runOnWall = (stepFor: (source: SplashSource, state: SplashState) => Step<SplashState> | undefined): void =>
+  const runOnWall = (
+    stepFor: (source: SplashSource, state: SplashState) => Step<SplashState> | undefined,
+  ): void =>
     void run((now) => {
       const source = sourceOf(store.getState().projects[projectId]);
       return (source && stepFor(source, now)?.(now)) ?? accept(now);
@@ -91,18 +103,30 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
           </>
         }
       >
-<PadLayout panel={
-          <SplashControls
-            {...{ wall, panel, state, send }}
-            run={runOnWall}
-            onStone={() => run(saving(() => setChoosingStone(true)))}
-            onDelete={(entry) => run(saving(() => void remove(entry)))}
+        <PadLayout
+          panel={
+            <SplashControls
+              {...{ wall, panel, state, send }}
+              run={runOnWall}
+              onStone={() => run(saving(() => setChoosingStone(true)))}
+              onDelete={(entry) => run(saving(() => void remove(entry)))}
+            />
+          }
+        >
+          <SplashCanvas
+            wall={wall}
+            selected={panel.counted?.places ?? []}
+            onSelect={(id) => run(selectOnWall(id))}
           />
-}><SplashCanvas wall={wall} selected={panel.counted?.places ?? []} onSelect={(id) => run(selectOnWall(id))} /></PadLayout>
+        </PadLayout>
       </Page>
       {choosingStone && (
         <Sheet title={`Stone of splash ${letter}`} onClose={() => setChoosingStone(false)}>
-          <StoneFields own={wall.splash} inherited={wall.cut.stone} save={(change) => save(setSplashStone(segment.id, change))} />
+          <StoneFields
+            own={wall.splash}
+            inherited={wall.cut.stone}
+            save={(change) => save(setSplashStone(segment.id, change))}
+          />
         </Sheet>
       )}
     </>

@@ -8,8 +8,18 @@ import { Tap } from './tap';
 import { Words } from './words';
 
 /** The row of tools under a canvas. */
-export function ToolStrip({ role, children }: { role: 'radiogroup' | 'toolbar'; children: ReactNode }): ReactNode {
-  return <View role={role} aria-label="Tools" style={styles.row}>{children}</View>;
+export function ToolStrip({
+  role,
+  children,
+}: {
+  role: 'radiogroup' | 'toolbar';
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View role={role} aria-label="Tools" style={styles.row}>
+      {children}
+    </View>
+  );
 }
 
 type Props = { label: string; icon: IconName; on?: boolean; onPress: () => void };
@@ -18,9 +28,17 @@ type Props = { label: string; icon: IconName; on?: boolean; onPress: () => void 
 export function ToolButton({ label, icon, on, onPress }: Props): ReactNode {
   const tone = on ? 'onInk' : 'text';
   return (
-    <Tap role={on === undefined ? 'button' : 'radio'} label={label} aria-checked={on} onPress={onPress} style={[styles.tool, on && styles.on]}>
+    <Tap
+      role={on === undefined ? 'button' : 'radio'}
+      label={label}
+      aria-checked={on}
+      onPress={onPress}
+      style={[styles.tool, on && styles.on]}
+    >
       <Icon name={icon} size={17} tone={tone} />
-      <Words as="detail" tone={tone} maxFontSizeMultiplier={1} style={styles.label}>{label}</Words>
+      <Words as="detail" tone={tone} maxFontSizeMultiplier={1} style={styles.label}>
+        {label}
+      </Words>
     </Tap>
   );
 }

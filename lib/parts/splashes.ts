@@ -104,7 +104,10 @@ function splashOnSide(whole: SolvedSide, strips: Strip[]): { parts: PartShape[];
   if (offSide(start) || offSide(end)) faults.push({ kind: 'stop-off-side', ...place });
   else if (nothingLeft) faults.push({ kind: 'stops-cross', ...place });
 
-  const sections = strips.map((strip): StripSection => ({ ...strip, key: `splash:${strip.side.segment.id}` }));
+  const sections = strips.map((strip): StripSection => ({
+    ...strip,
+    key: `splash:${strip.side.segment.id}`,
+  }));
   const sectionAt = (mm: number): StripSection | undefined =>
     sections.find((each) => placeOn(each, mm) !== undefined);
   for (const joint of joints) {

@@ -33,12 +33,19 @@ export type Wall = {
 };
 
 /** How far a place is from the wall's left corner, or from its right. */
-export const distanceOn = (wall: Pick<Wall, 'lengthMm' | 'startsRight'>, place: Along, fromRight = false): number =>
-  isFromRight(wall, place) === fromRight ? place.alongMm : wall.lengthMm - place.alongMm;
+export const distanceOn = (
+  wall: Pick<Wall, 'lengthMm' | 'startsRight'>,
+  place: Along,
+  fromRight = false,
+): number => (isFromRight(wall, place) === fromRight ? place.alongMm : wall.lengthMm - place.alongMm);
 
-export const isFromRight = ({ startsRight }: Pick<Wall, 'startsRight'>, { fromEnd }: Along): boolean => fromEnd !== startsRight;
+export const isFromRight = ({ startsRight }: Pick<Wall, 'startsRight'>, { fromEnd }: Along): boolean =>
+  fromEnd !== startsRight;
 
-export const placeOnWall = ({ startsRight }: Wall, alongMm: number, fromRight: boolean): Along => ({ alongMm, fromEnd: fromRight !== startsRight });
+export const placeOnWall = ({ startsRight }: Wall, alongMm: number, fromRight: boolean): Along => ({
+  alongMm,
+  fromEnd: fromRight !== startsRight,
+});
 
 /** Nothing unless that side, or edge of a notch, has a splash. */
 export function wallOf(cut: CutPiece, sideId: string): Wall | undefined {
@@ -48,9 +55,17 @@ export function wallOf(cut: CutPiece, sideId: string): Wall | undefined {
   const side = wholeOf(splashed);
   const { id, splash = PLAIN_SPLASH } = side.segment;
   const { sides, winding } = cut.outline;
-  const [lengthMm, heightMm, startsRight] = [lengthOf(side), splashed.segment.backsplashHeightMm ?? 0, winding === 1];
+  const [lengthMm, heightMm, startsRight] = [
+    lengthOf(side),
+    splashed.segment.backsplashHeightMm ?? 0,
+    winding === 1,
+  ];
   const xOf = (mm: number): number => (startsRight ? lengthMm - mm : mm);
-  const lastCorner = around(sides, sides.findIndex(({ segment }) => segment.id === id), 1).cornerName;
+  const lastCorner = around(
+    sides,
+    sides.findIndex(({ segment }) => segment.id === id),
+    1,
+  ).cornerName;
 
   const sections = splashesOf(cut).flatMap((part) => {
     if (!part.side || !part.run || part.copy > 1 || wholeOf(part.side) !== side) return [];
@@ -58,7 +73,10 @@ export function wallOf(cut: CutPiece, sideId: string): Wall | undefined {
     return { part, box: { ...part.box, minX, maxX } };
   });
   const joints = splash.joints.map((place, index): WallEntry => {
-    const [x, name] = [xOf(fromFirstCorner(side, place)), splash.joints.length > 1 ? `Joint ${index + 1}` : 'Joint'];
+    const [x, name] = [
+      xOf(fromFirstCorner(side, place)),
+      splash.joints.length > 1 ? `Joint ${index + 1}` : 'Joint',
+    ];
     return { kind: 'joint', id: place.id, name, place, box: { minX: x, maxX: x, minY: 0, maxY: heightMm } };
   });
   const sockets = splash.sockets.map((place): WallEntry => {
@@ -67,10 +85,18 @@ export function wallOf(cut: CutPiece, sideId: string): Wall | undefined {
     return { kind: 'socket', id: place.id, name: socketName(splash.sockets, place), place, box };
   });
   return {
-    cut, side, splashed, splash, lengthMm, heightMm, startsRight,
+    cut,
+    side,
+    splashed,
+    splash,
+    lengthMm,
+    heightMm,
+    startsRight,
     cornerNames: startsRight ? [lastCorner, side.cornerName] : [side.cornerName, lastCorner],
     sections,
     entries: [...joints, ...sockets],
-    faults: cut.faults.filter(({ feature }) => cut.edges.length === 0 || (feature?.kind === 'side' && feature.id === id)),
+    faults: cut.faults.filter(
+      ({ feature }) => cut.edges.length === 0 || (feature?.kind === 'side' && feature.id === id),
+    ),
   };
 }

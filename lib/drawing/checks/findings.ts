@@ -88,7 +88,8 @@ const DOUBTS = {
     `The curve of side ${f.name} (R${writeMm(f.radiusMm)}) has not been measured.`,
   'guessed-corner': (f: Named & { degrees: number }) =>
     `Corner ${f.name} (${degrees(f.degrees)}) is still a guess. Measure its angle, or a diagonal.`,
-  'guessed-socket': (f: Named & OnSide) => `${f.name} in the back splash on side ${f.side} has a figure that has not been measured.`,
+  'guessed-socket': (f: Named & OnSide) =>
+    `${f.name} in the back splash on side ${f.side} has a figure that has not been measured.`,
   'guessed-notch': (f: Named) => `${f.name} has a size that has not been measured.`,
   'unchecked-gap': (f: Length) =>
     `The corners gave to close a gap of ${mm(f.mm)}, and no spare measurement rules out a mistyped length.`,

@@ -15,7 +15,8 @@ function splashAlong(source: SolvedSide, splash: Splash, onto: Span): Splash | u
   const [fromMm, toMm] = [onto.from, onto.to].map((end) => neat(alongWall(source, end)));
   const at = (entry: Along): number => neat(fromFirstCorner(source, entry));
   const recounted = <T extends Along>(entry: T): T => {
-    const alongMm = ((entry.fromEnd ? toMm - at(entry) : at(entry) - fromMm) * lengthOf(onto)) / (toMm - fromMm);
+    const alongMm =
+      ((entry.fromEnd ? toMm - at(entry) : at(entry) - fromMm) * lengthOf(onto)) / (toMm - fromMm);
     return { ...entry, alongMm: neat(alongMm) };
   };
   const { start, end, joints, sockets } = splash;
@@ -34,7 +35,9 @@ function splashAlong(source: SolvedSide, splash: Splash, onto: Span): Splash | u
 export function splashOnPart(whole: SolvedSide, part: SolvedSide): Partial<SideWork> {
   if (!whole.segment.splash) return {};
   const splash = splashAlong(whole, whole.segment.splash, part);
-  return splash || part.segment.edge !== 'backsplash' ? { splash } : { splash, edge: 'plain', backsplashHeightMm: undefined };
+  return splash || part.segment.edge !== 'backsplash'
+    ? { splash }
+    : { splash, edge: 'plain', backsplashHeightMm: undefined };
 }
 
 /** For a side that takes the place of two. Unless they were in line it is another wall, and starts afresh. */
@@ -46,7 +49,10 @@ export function splashOnJoined(first: SolvedSide, second: SolvedSide, joined: Sp
     return { splash: splash && { ...splash, ...PLAIN_SPLASH, start: undefined, end: undefined } };
   }
   const carried = splashed.flatMap((source) => {
-    const [splash, stop] = [source.segment.splash ?? PLAIN_SPLASH, source === first ? 'end' : 'start'] as const;
+    const [splash, stop] = [
+      source.segment.splash ?? PLAIN_SPLASH,
+      source === first ? 'end' : 'start',
+    ] as const;
     // Beside a side with no splash, the corner that goes becomes a stop.
     const corner = splashed.length === 1 ? { alongMm: 0, fromEnd: source === first } : undefined;
     return splashAlong(source, { ...splash, [stop]: splash[stop] ?? corner }, joined) ?? [];

@@ -64,9 +64,18 @@ export const addSocket = (sideId: string, socket: SocketEntry): PieceEdit =>
       : tooMany('sockets'),
   );
 
-const onSocket = (sideId: string, socketId: string, patch: Partial<SocketEntry>, entered: string[]): PieceEdit =>
+const onSocket = (
+  sideId: string,
+  socketId: string,
+  patch: Partial<SocketEntry>,
+  entered: string[],
+): PieceEdit =>
   onSplash(sideId, patch, ({ sockets }) => {
-    const changed = (socket: Socket): Socket => ({ ...socket, ...patch, guessed: socket.guessed?.filter((name) => !entered.includes(name)) });
+    const changed = (socket: Socket): Socket => ({
+      ...socket,
+      ...patch,
+      guessed: socket.guessed?.filter((name) => !entered.includes(name)),
+    });
     return accept({ sockets: sockets.map((each) => (each.id === socketId ? changed(each) : each)) });
   });
 
@@ -74,7 +83,8 @@ export const setSocket = (sideId: string, socketId: string, patch: Partial<Socke
   onSocket(sideId, socketId, patch, Object.keys(patch));
 
 /** Counts a socket from the other corner. A guess stays one. */
-export const recountSocket = (sideId: string, socketId: string, place: Along): PieceEdit => onSocket(sideId, socketId, place, []);
+export const recountSocket = (sideId: string, socketId: string, place: Along): PieceEdit =>
+  onSocket(sideId, socketId, place, []);
 
 /** Removes a joint or a socket. */
 export const removeFromSplash = (sideId: string, entryId: string): PieceEdit =>

@@ -21,7 +21,12 @@ const ROWS = [7, 27, 47];
 const LEADERS = [14];
 
 const outlineOf = ({ minX, minY, maxX, maxY }: Box): Span[] =>
-  polygon([{ x: minX, y: minY }, { x: maxX, y: minY }, { x: maxX, y: maxY }, { x: minX, y: maxY }]);
+  polygon([
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+  ]);
 
 /** With whatever was entered off the splash, so that it can still be tapped. */
 export function wallBounds({ lengthMm, heightMm, sections, entries }: Wall): Box {
@@ -50,8 +55,15 @@ export function splashFigure(wall: Wall, view: Viewport, selected: readonly Alon
     const edges = shown(box).map((span, index) => ({ ...span, finish: part.edges[index].finish }));
     pen.add('face', loopPath(edges));
     drawEdges(pen, edges);
-    const [number, size] = [{ ...TEXT.part, text: part.number }, { ...TEXT.note, text: overallText(part) }];
-    writeAny(labeller, [[number, size], [{ ...number, size: 10 }]], alongside(edges[2], { gaps: [5], overhang: 8 }));
+    const [number, size] = [
+      { ...TEXT.part, text: part.number },
+      { ...TEXT.note, text: overallText(part) },
+    ];
+    writeAny(
+      labeller,
+      [[number, size], [{ ...number, size: 10 }]],
+      alongside(edges[2], { gaps: [5], overhang: 8 }),
+    );
   }
   for (const { kind, box, place } of wall.entries) {
     const loop = kind === 'joint' ? [shown(box)[1]] : shown(box);
@@ -64,18 +76,30 @@ export function splashFigure(wall: Wall, view: Viewport, selected: readonly Alon
     for (const span of loop) pen.stroke('glow', span);
     if (kind === 'socket') {
       const x = (box.minX + box.maxX) / 2;
-      writeRun(labeller, spanOnScreen(view, line({ x, y: 0 }, { x, y: box.minY })), [{ ...TEXT.note, text: writeMm(box.minY) }], 'dimension');
+      writeRun(
+        labeller,
+        spanOnScreen(view, line({ x, y: 0 }, { x, y: box.minY })),
+        [{ ...TEXT.note, text: writeMm(box.minY) }],
+        'dimension',
+      );
     }
   }
 
   selected.forEach((place, row) => writeDistance(labeller, view, wall, place, row));
   if (selected.length === 0) {
     const text = `${wall.side.letter} ${bracketed(wall.side, writeMm(wall.lengthMm))}`;
-    dimension(labeller, whole[0], [[{ ...styleOf(wall.side), text }]], { rows: ROWS, leaders: LEADERS, witnessed: true });
+    dimension(labeller, whole[0], [[{ ...styleOf(wall.side), text }]], {
+      rows: ROWS,
+      leaders: LEADERS,
+      witnessed: true,
+    });
   }
   wall.cornerNames.forEach((text, right) => {
     const at = toScreen(view, { x: right * wall.lengthMm, y: wall.heightMm / 2 });
-    labeller.write([{ ...TEXT.quiet, text }], aroundPoint(at, { x: right ? 1 : -1, y: 0 }, { gaps: [6], leaderFrom: Infinity, fan: 1 }));
+    labeller.write(
+      [{ ...TEXT.quiet, text }],
+      aroundPoint(at, { x: right ? 1 : -1, y: 0 }, { gaps: [6], leaderFrom: Infinity, fan: 1 }),
+    );
   });
   return labeller.result().marks;
 }
@@ -85,5 +109,8 @@ export function entryAt({ entries }: Wall, view: Viewport, touch: Point): WallEn
   const { x, y } = fromScreen(view, touch);
   const away = ({ box }: WallEntry): number =>
     Math.hypot(Math.max(0, box.minX - x, x - box.maxX), Math.max(0, box.minY - y, y - box.maxY)) * view.scale;
-  return best(entries.filter((entry) => away(entry) <= REACH), (entry) => -away(entry));
+  return best(
+    entries.filter((entry) => away(entry) <= REACH),
+    (entry) => -away(entry),
+  );
 }
