@@ -12,6 +12,7 @@ import {
   confirmCorner,
   confirmFreeing,
   confirmSide,
+  measureRunDepth,
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
@@ -41,15 +42,21 @@ export function confirmationOf({ faults }: CutPiece, finding: Finding): PieceEdi
   return finding.feature && CONFIRMATIONS[finding.kind]?.(finding.feature.id);
 }
 
-function reentry({ piece }: CutPiece, { feature, name, value, suggested, closes }: Suspect): Action {
+function reentry({ piece }: CutPiece, { feature, name, value, depth, suggested, closes }: Suspect): Action {
   const angle = feature.kind === 'corner';
-  const clear = angle ? clearAngle : feature.kind === 'side' ? clearSide : removeDiagonal;
+  const clear = angle
+    ? clearAngle
+    : feature.kind === 'side'
+      ? depth
+        ? measureRunDepth
+        : clearSide
+      : removeDiagonal;
   const hint =
     suggested &&
     (closes
       ? `${writeMm(suggested)} would close it`
       : `the rest suggest ${angle ? suggested : Math.round(suggested)}`);
-  const open = select(feature, angle ? 'Angle' : undefined);
+  const open = select(feature, angle ? 'Angle' : depth ? 'Depth' : undefined);
   const derive = {
     word: 'Derive',
     label: `Let ${name} be derived`,

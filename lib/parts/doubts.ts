@@ -1,7 +1,6 @@
 import { wholeOf } from '@/lib/drawing/along';
 import { checkDoubts } from '@/lib/drawing/checks/check-measure';
 import type { Finding } from '@/lib/drawing/checks/findings';
-import { STARTING } from '@/lib/drawing/edits/cutouts';
 import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
 import { isCircle } from '@/lib/drawing/templates';
@@ -41,10 +40,9 @@ function guessedCorner({ outline: { sides, looseCorner } }: CutPiece): Finding[]
 }
 
 function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
-  const { kind, widthMm, depthMm } = cutout;
+  const { kind, widthMm, depthMm, typed } = cutout;
   const sizeMm = kind === 'hole' ? [widthMm] : [widthMm, depthMm];
-  const untyped =
-    widthMm !== STARTING[kind].widthMm ? 'depth' : depthMm !== STARTING[kind].depthMm ? 'width' : 'size';
+  const untyped = typed?.includes('widthMm') ? 'depth' : typed?.includes('depthMm') ? 'width' : 'size';
   return {
     kind: 'starting-size',
     name,

@@ -1,7 +1,8 @@
-import { TOLERANCE } from '@/constants/limits';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
+import { crossings } from '@/lib/geometry/contact';
 import { around } from '@/lib/geometry/loop';
-import { cross, distance, dot, midpoint, minus, toDegrees } from '@/lib/geometry/point';
-import { chordOf, pointAt, radiusOf, riseOf } from '@/lib/geometry/span';
+import { advance, cross, distance, dot, midpoint, minus, toDegrees } from '@/lib/geometry/point';
+import { chordOf, line, pointAt, radiusOf, riseOf } from '@/lib/geometry/span';
 import type { CornerAngle, Piece } from '@/lib/model/piece';
 
 import type { SolvedOutline, SolvedSide } from '../shapes';
@@ -39,6 +40,29 @@ function auditSide(piece: Piece, side: SolvedSide, index: number): Finding[] {
   if (radiusMm)
     return chord > 2 * radiusMm ? length : [...length, ...held('radius', radiusMm, radiusOf(side))];
   return riseMm ? [...length, ...held('rise', riseMm, riseOf(side))] : length;
+}
+
+/** The lengths beside a run may be measured as well, so its depth may miss by as much as a diagonal. */
+function auditDepth(piece: Piece, sides: SolvedSide[], index: number): Finding[] {
+  const { id, runDepthMm: entered } = piece.segments[index];
+  if (!entered) return [];
+  const { from, to, outward, letter } = sides[index];
+  const at = midpoint(from, to);
+  const tape = line(advance(at, outward, -TOLERANCE.auditMm), advance(at, outward, -LIMITS.maxLengthMm));
+  const met = sides.flatMap((other) => crossings(tape, line(other.from, other.to)));
+  const found = Math.min(LIMITS.maxLengthMm, ...met.map((point) => distance(at, point)));
+  if (!misses(entered, found, TOLERANCE.diagonalMissMm)) return [];
+  return [
+    {
+      kind: 'missed-size',
+      name: `side ${letter}`,
+      figure: 'depth',
+      entered,
+      found,
+      at,
+      feature: { kind: 'side', id },
+    },
+  ];
 }
 
 function enteredDegrees(angle: CornerAngle): number {
@@ -86,7 +110,11 @@ export function auditOutline(piece: Piece, outline: Outline): Finding[] {
       faults.push({ kind: 'missed-diagonal', ...pull, feature: { kind: 'diagonal', id: diagonal.id } });
   }
   sides.forEach((side, index) =>
-    faults.push(...auditCorner(piece, outline, index), ...auditSide(piece, side, index)),
+    faults.push(
+      ...auditCorner(piece, outline, index),
+      ...auditSide(piece, side, index),
+      ...(closed ? auditDepth(piece, sides, index) : []),
+    ),
   );
   const check = closed && piece.checkMeasure && tapePull(piece.checkMeasure, sides);
   if (check && misses(check.entered, check.found, TOLERANCE.freedGapMm))

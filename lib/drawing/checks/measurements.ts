@@ -4,7 +4,9 @@ import type { Piece, Segment } from '@/lib/model/piece';
 import { degreesOf } from '../drawn';
 import { lengthByStretches } from '../notches/layout';
 import type { Feature, SolvedOutline } from '../shapes';
+import { depthBehind } from '../solve/run-depths';
 import { solveOutline } from '../solve/solve-outline';
+import { traverseOf } from '../solve/traverse';
 import { diagonalName } from '../station';
 import { tapePull } from './audit';
 
@@ -15,6 +17,8 @@ export type Measurement = {
   name: string;
   /** Degrees for a corner, otherwise millimetres. */
   value: number;
+  /** Of a side: the depth of its run, and not its length. */
+  depth?: boolean;
   pieceWith: (value: number | undefined) => Piece;
   valueOn: (outline: SolvedOutline) => number;
 };
@@ -67,5 +71,21 @@ export function measurementsOf(piece: Piece): Measurement[] {
         ]
       : [],
   );
-  return [...diagonals, ...lengths, ...angles];
+  const depths = sides.flatMap(({ letter, segment: { id, runDepthMm } }, index): Measurement[] => {
+    if (!runDepthMm) return [];
+    const pieceWith = (mm: number | undefined): Piece => patched(index, { runDepthMm: mm });
+    const valueOn = (outline: SolvedOutline): number =>
+      depthBehind(traverseOf(outline.sides), index, outline.winding);
+    return [
+      {
+        feature: { kind: 'side', id },
+        name: `the depth at ${letter}`,
+        value: runDepthMm,
+        depth: true,
+        pieceWith,
+        valueOn,
+      },
+    ];
+  });
+  return [...diagonals, ...depths, ...lengths, ...angles];
 }

@@ -8,7 +8,7 @@ import { isMisreading } from './findings';
 import { measurementsOf, type Measurement } from './measurements';
 
 /** `suggested` is what the other measurements make it. It `closes` a gap if nothing would be at fault with that value. */
-export type Suspect = Pick<Measurement, 'feature' | 'name' | 'value'> & {
+export type Suspect = Pick<Measurement, 'feature' | 'name' | 'value' | 'depth'> & {
   suggested?: number;
   closes: boolean;
 };
@@ -59,7 +59,7 @@ export function suspectsOf(entered: Piece): Suspect[] {
   return (explaining.length > 0 ? explaining : trials)
     .sort((a, b) => a.leftMm - b.leftMm)
     .slice(0, MOST_SUSPECTS)
-    .map(({ feature, name, value, suggested, pieceWith }) => {
+    .map(({ feature, name, value, depth, suggested, pieceWith }) => {
       const possible = checkLength(suggested).ok;
       const closes =
         possible && faults[0].kind === 'gap' && !solveOutline(pieceWith(suggested)).faults.some(isMisreading);
@@ -67,6 +67,7 @@ export function suspectsOf(entered: Piece): Suspect[] {
         feature,
         name,
         value,
+        depth,
         closes,
         suggested: closes || (possible && explaining.length > 0) ? suggested : undefined,
       };

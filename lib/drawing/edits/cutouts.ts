@@ -14,7 +14,7 @@ export type CutoutNumbers = Partial<
   Pick<Cutout, 'alongMm' | 'setbackMm' | 'widthMm' | 'depthMm' | 'radiusMm'>
 >;
 
-export const STARTING: Record<Cutout['kind'], Required<Omit<CutoutNumbers, 'alongMm'>>> = {
+const STARTING: Record<Cutout['kind'], Required<Omit<CutoutNumbers, 'alongMm'>>> = {
   sink: { widthMm: 500, depthMm: 400, radiusMm: 10, setbackMm: 90 },
   undermount: { widthMm: 500, depthMm: 400, radiusMm: 10, setbackMm: 90 },
   hob: { widthMm: 560, depthMm: 490, radiusMm: 5, setbackMm: 60 },

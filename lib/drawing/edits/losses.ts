@@ -20,6 +20,7 @@ function lostFromSide({ segment: was, letter, cornerName, whole }: SolvedSide, n
       was.measuredMm &&
       now?.measuredMm !== was.measuredMm &&
       `the length of ${side}, ${writeMm(was.measuredMm)} mm`,
+    was.runDepthMm && !now?.runDepthMm && `the depth at ${side}, ${writeMm(was.runDepthMm)} mm`,
     was.radiusMm && !now?.radiusMm && `the radius of ${side}, ${writeMm(was.radiusMm)} mm`,
     was.riseMm && !now?.riseMm && `the rise of ${side}, ${writeMm(was.riseMm)} mm`,
     was.allowanceMm && !now?.allowanceMm && `the allowance on ${side}`,

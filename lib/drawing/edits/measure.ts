@@ -29,6 +29,13 @@ export const confirmSide = (sideId: string): PieceEdit =>
 export const clearSide = (sideId: string): PieceEdit =>
   onOutline(sideId, (piece, side) => patchSide(piece, side, UNMEASURED));
 
+/** Without a figure, the depth is derived again. */
+export const measureRunDepth = (sideId: string, mm?: number): PieceEdit =>
+  onOutline(sideId, (piece, side) => {
+    const checked = mm === undefined ? undefined : checkLength(mm);
+    return checked?.ok === false ? checked : patchSide(piece, side, { runDepthMm: mm });
+  });
+
 export const measureAngle = (cornerId: string, typed: number): PieceEdit =>
   onOutline(cornerId, (piece, side) => {
     if (side.cornerDeg === undefined) return NO_CORNER;

@@ -1,4 +1,4 @@
-import { LIMITS } from '@/constants/limits';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { distance, toRadians } from '@/lib/geometry/point';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { edgeCount, type CornerAngle, type Piece, type Segment, type Station } from '@/lib/model/piece';
@@ -17,7 +17,9 @@ import {
 } from '../drawn';
 import { notchedOutline } from '../notches/notched-outline';
 import { isSketched } from '../solve/loose-corner';
+import { depthBehind, isRunFront } from '../solve/run-depths';
 import { solveOutline } from '../solve/solve-outline';
+import { traverseOf } from '../solve/traverse';
 import { stationAt, stationPoint } from '../station';
 
 /**
@@ -90,6 +92,19 @@ function withoutDangling(
   };
 }
 
+/** A run's depth is kept for as long as the drawing has that run, at that depth. */
+function withTrueDepths(piece: Piece): Piece {
+  const spans = drawnSpans(piece);
+  const segments = piece.segments.map((segment, side) => {
+    if (!segment.runDepthMm) return segment;
+    const [walk, winding] = [traverseOf(spans), windingOf(spans)];
+    const missMm = Math.abs(depthBehind(walk, side, winding) - segment.runDepthMm);
+    const holds = piece.closed && isRunFront(walk, side, winding) && missMm <= TOLERANCE.diagonalMissMm;
+    return holds ? segment : { ...segment, runDepthMm: undefined };
+  });
+  return { ...piece, segments };
+}
+
 /** Gives a piece a new outline. */
 export function redraw(piece: Piece, segments: Segment[], changes: Changes = {}): Outcome<Piece> {
   for (const segment of segments) {
@@ -97,7 +112,7 @@ export function redraw(piece: Piece, segments: Segment[], changes: Changes = {})
     if (!length.ok) return length;
   }
   const drawn = withSegments({ ...piece, regular: undefined, confirmedGap: undefined }, segments);
-  const redrawn = withoutDangling(piece, drawn, changes);
+  const redrawn = withoutDangling(piece, withTrueDepths(drawn), changes);
   if (edgeCount(redrawn) > LIMITS.sidesPerPiece)
     return refuse(`A piece can have up to ${LIMITS.sidesPerPiece} sides.`);
   if (windingOf(drawnSpans(redrawn)) === solveOutline(piece).winding) return accept(redrawn);

@@ -51,6 +51,7 @@ export const copyPiece =
         ...each,
         ...UNMEASURED,
         ...ANGLE_UNMEASURED,
+        runDepthMm: undefined,
         id: fresh(each.id),
       }));
       const copy: Piece = {

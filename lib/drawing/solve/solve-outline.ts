@@ -12,9 +12,10 @@ import { facingSides, type Facing } from './facing';
 import { freeCorners } from './free-corners';
 import { looseCorner } from './loose-corner';
 import { outlineFaults } from './outline-faults';
+import { drawnToDepths, withDepthsAsLengths } from './run-depths';
 import { shareAngles } from './share-angles';
 import { fixedByClosing, shareLengths } from './share-lengths';
-import { diagonalReading, pointsOf, traverseOf, type Readings } from './traverse';
+import { diagonalReading, pointsOf, traverseOf, type Readings, type Traverse } from './traverse';
 import { judgeFreeing } from './typos';
 
 const NOTHING_DRAWN: SolvedOutline = {
@@ -67,10 +68,20 @@ function solve(piece: Piece): SolvedOutline {
   const winding = windingOf(drawn);
   const readings = readingsOf(piece, winding);
   const facing = piece.closed ? facingOf(drawn, winding) : [];
-  const walk = traverseOf(drawn);
-  const held = shareLengths(shareAngles(walk, readings, facing), readings, facing);
-  const freed = freesCorners(readings) ? freeCorners(held, readings) : undefined;
-  const fixed = fixedByClosing(held, readings).map(
+  const hold = (start: Traverse): Traverse =>
+    shareLengths(shareAngles(start, readings, facing), readings, facing);
+  const free = (start: Traverse): ReturnType<typeof freeCorners> =>
+    freesCorners(readings) ? freeCorners(start, readings) : undefined;
+  const depths = piece.segments.map(({ runDepthMm }) => runDepthMm);
+  const walk = drawnToDepths(
+    traverseOf(drawn),
+    depths,
+    winding,
+    (tried) => free(hold(tried))?.traverse ?? hold(tried),
+  );
+  const held = hold(walk);
+  const freed = free(held);
+  const fixed = fixedByClosing(held, withDepthsAsLengths(readings, depths, held)).map(
     (byClosing, side) => byClosing || freed?.fixed[side] === true,
   );
 

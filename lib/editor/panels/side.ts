@@ -1,13 +1,17 @@
 import { radiusRange, RISE_RANGE, setRadius, setRise } from '@/lib/drawing/edits/curve';
 import { ALLOWANCE_RANGE, setAllowance } from '@/lib/drawing/edits/finishes';
-import { clearSide, confirmSide, measureSide } from '@/lib/drawing/edits/measure';
+import { clearSide, confirmSide, measureRunDepth, measureSide } from '@/lib/drawing/edits/measure';
 import type { SolvedSide } from '@/lib/drawing/shapes';
+import { depthBehind, isRunFront } from '@/lib/drawing/solve/run-depths';
+import { traverseOf } from '@/lib/drawing/solve/traverse';
+import { isInsideCorner } from '@/lib/drawing/station';
 import { isCircle, measureEverySide, POLYGON_SIDES, setPolygonSides } from '@/lib/drawing/templates';
 import { around } from '@/lib/geometry/loop';
 import { chordOf, radiusOf, riseOf } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
 import { readCount } from '@/lib/units/count';
+import { writeMm } from '@/lib/units/length';
 
 import type { Editor, EditorField, EditorStep, Panel } from '../state';
 import { edit, propose, remember, select } from '../steps';
@@ -63,10 +67,12 @@ function allowanceField(id: string, allowanceMm: number): EditorField {
   };
 }
 
-function shapeFields(piece: Piece, side: SolvedSide): EditorField[] {
+function shapeFields(cut: Editor['cut'], side: SolvedSide): EditorField[] {
+  const { piece } = cut;
   const { id, allowanceMm, measuredMm } = side.segment;
   if (isCircle(piece) || side.whole) return [];
-  if (side.sweep) return arcFields(side);
+  const depth = depthFields(cut, side);
+  if (side.sweep) return [...arcFields(side), ...depth];
   if (piece.regular) {
     const enter = entering(
       (text) => readCount(text, POLYGON_SIDES.least, POLYGON_SIDES.most),
@@ -78,8 +84,21 @@ function shapeFields(piece: Piece, side: SolvedSide): EditorField[] {
   const curve = lengthField('Radius', undefined, bend, radiusRange(side));
   return [
     ...angleFields(side),
-    ...(allowanceMm ? [] : [{ ...curve, caption: 'Curve', placeholder: 'None' }]),
+    ...depth,
+    ...(allowanceMm || depth.length > 0 ? [] : [{ ...curve, caption: 'Curve', placeholder: 'None' }]),
   ];
+}
+
+function depthFields({ piece, outline: { sides, winding } }: Editor['cut'], side: SolvedSide): EditorField[] {
+  const { id, order, runDepthMm } = side.segment;
+  const walk = piece.closed && !side.whole && isInsideCorner(side) && traverseOf(sides);
+  if (!walk || !isRunFront(walk, order, winding)) return [];
+  const shownMm = runDepthMm ?? Number(writeMm(depthBehind(walk, order, winding)));
+  const save = (mm?: number): EditorStep => edit(measureRunDepth(id, mm));
+  const spare = runDepthMm ? { label: 'Clear', run: save() } : { label: 'Confirm', run: save(shownMm) };
+  return Number.isFinite(shownMm)
+    ? [{ ...lengthField('Depth', shownMm, save), derived: !runDepthMm, spare }]
+    : [];
 }
 
 /** A side's length first, then only the fields that apply to it. */
@@ -89,7 +108,7 @@ export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark):
   const work = sideWork(editor, side);
   const fields = [
     side.whole ? edgeField(editor, side) : sizeField(piece, side),
-    ...shapeFields(piece, side),
+    ...shapeFields(editor.cut, side),
     ...(allowanceMm ? [allowanceField(id, allowanceMm)] : []),
     ...finishFields(side),
   ];
