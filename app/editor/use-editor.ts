@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
 import { useTypedState } from '@/components/measure/use-keypad';
@@ -5,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks
 import { useQuestions } from '@/components/sheets/questions';
 import { sendToEditor } from '@/lib/data/project/editing';
 import { editorOf, type EditorEvent } from '@/lib/editor/reducer';
-import type { Editor, EditorState } from '@/lib/editor/state';
+import type { Editor, EditorRequests, EditorState } from '@/lib/editor/state';
 import { placeOf } from '@/lib/editor/steps';
 import type { Project } from '@/lib/model/project';
 
@@ -25,15 +26,22 @@ export function useEditor(
   resumes: boolean,
 ): [Editor | undefined, Send] {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { ask } = useQuestions();
   const lastUsed = useAppSelector((app) => app.settings.lastUsed);
   const [state, send] = useTypedState<EditorState, EditorEvent>({
     initial,
     resumes,
     reduce: (before, event, sendLater) => {
-      const after = dispatch(sendToEditor(project.id, before, event));
+      const after: EditorState & Partial<EditorRequests> = dispatch(sendToEditor(project.id, before, event));
       if (after.question && after.question !== before.question)
         void ask(after.question).then((step) => sendLater({ type: 'answer', step }));
+      if (after.splashSideId && after !== before)
+        navigation.navigate('Splash', {
+          projectId: project.id,
+          pieceId: after.pieceId,
+          sideId: after.splashSideId,
+        });
       return after;
     },
     leave: { type: 'leave' },

@@ -73,7 +73,14 @@ export const startOn = ({ id, closed }: Pick<Piece, 'id' | 'closed'>): EditorSta
 export function editorOf(state: EditorState, inputs: EditorInputs): Editor | undefined {
   const piece = inputs.project.pieces.find(({ id }) => id === state.pieceId);
   return (
-    piece && { ...state, ...inputs, cut: cutPiece(piece, inputs.project), edits: [], history: undefined }
+    piece && {
+      ...state,
+      ...inputs,
+      cut: cutPiece(piece, inputs.project),
+      edits: [],
+      history: undefined,
+      splashSideId: undefined,
+    }
   );
 }
 

@@ -51,8 +51,13 @@ export type EditorState = Place & {
 /** What the editor reads from the store, afresh for each event. */
 export type EditorInputs = { project: Project; lastUsed: Settings['lastUsed']; newId: NewId };
 
-/** What an event asks of the store. Each edit is one step of undo. */
-export type EditorRequests = { edits: { piece: Piece; place?: Place }[]; history?: 'undo' | 'redo' };
+/** What an event asks of the app. Each edit is one step of undo. */
+export type EditorRequests = {
+  edits: { piece: Piece; place?: Place }[];
+  history?: 'undo' | 'redo';
+  /** The side whose splash is to be shown in detail. */
+  splashSideId?: string;
+};
 
 /** What a step works on. `cut` is the piece with this event's edits in it. */
 export type Editor = EditorState & EditorInputs & EditorRequests & { cut: CutPiece };

@@ -38,6 +38,11 @@ export const hold =
   (editor) =>
     accept({ ...editor, tool: { ...tool, earlier: placeOf(editor) } });
 
+export const openSplash =
+  (splashSideId: string): EditorStep =>
+  (editor) =>
+    accept({ ...editor, splashSideId });
+
 export const remember =
   (sizes: Partial<Editor['lastUsed']>): EditorStep =>
   (editor) =>

@@ -3,7 +3,7 @@ import { DROP_RANGE, setDrop, setProfile, setSideExtras } from '@/lib/drawing/ed
 import type { SolvedSide } from '@/lib/drawing/shapes';
 
 import type { Chips, Editor, EditorField, EditorStep, Work } from '../state';
-import { remember, set } from '../steps';
+import { openSplash, remember, set } from '../steps';
 import { chain, lengthField } from '../typing';
 import { choices, editEach, editSide } from './controls';
 
@@ -30,7 +30,7 @@ export function finishChips({ lastUsed }: Editor, { segment: { id, edge, profile
   const { label, options } = choices('Edge', EDGES, edge, (chosen) =>
     editSide(id, (sideId) => setEdge(sideId, chosen, lastUsed.splashMm)),
   );
-  const run = edge === 'polished' ? set({ sheet: 'work' }) : undefined;
+  const run = edge === 'polished' ? set({ sheet: 'work' }) : edge === 'backsplash' && openSplash(id);
   return {
     label,
     options: options.map((chip) => (chip.on && run ? { ...chip, word: profile, opens: true, run } : chip)),

@@ -14,7 +14,7 @@ import { readCount } from '@/lib/units/count';
 import { writeMm } from '@/lib/units/length';
 
 import type { Editor, EditorField, EditorStep, Panel } from '../state';
-import { edit, propose, remember, select } from '../steps';
+import { edit, openSplash, propose, remember, select } from '../steps';
 import { chain, entering, lengthField } from '../typing';
 import { angleFields, editEach, editSide, more, workAction } from './controls';
 import { edgeField } from './notch';
@@ -104,7 +104,13 @@ function depthFields({ piece, outline: { sides, winding } }: Editor['cut'], side
 /** A side's length first, then only the fields that apply to it. */
 export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark): Panel {
   const { piece } = editor.cut;
-  const { id, allowanceMm } = side.segment;
+  const { id, edge, allowanceMm } = side.segment;
+  const splash = {
+    title: 'Splash in detail',
+    detail: 'Stone, stops, joints and sockets',
+    icon: 'layout',
+    run: openSplash(id),
+  };
   const work = sideWork(editor, side);
   const fields = [
     side.whole ? edgeField(editor, side) : sizeField(piece, side),
@@ -120,6 +126,10 @@ export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark):
     pad: { fields, next: step(1), previous: step(-1) },
     chips: finishChips(editor, side),
     work,
-    ...more('side', landmark, [workAction(work), ...sideActions(editor, side, landmark)]),
+    ...more('side', landmark, [
+      ...(edge === 'backsplash' ? [splash] : []),
+      workAction(work),
+      ...sideActions(editor, side, landmark),
+    ]),
   };
 }

@@ -1,12 +1,12 @@
 import { moveCutout } from '@/lib/drawing/edits/cutouts';
 import { moveCorner } from '@/lib/drawing/edits/outline';
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
 import { snapDraggedCorner } from '@/lib/drawing/snap';
 import { sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
 import { sameFeature } from '@/lib/figure/editor/pick';
 import { around } from '@/lib/geometry/loop';
-import { plus, type Point } from '@/lib/geometry/point';
+import { dot, minus, plus, type Point } from '@/lib/geometry/point';
 import { accept } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 
@@ -16,8 +16,8 @@ import { diagonalPanel } from '../panels/diagonal';
 import { notchPanel } from '../panels/notch';
 import { seamPanel } from '../panels/seam';
 import { sidePanel } from '../panels/side';
-import type { Editor, EditorStep, ToolRules } from '../state';
-import { propose, select, selectedIn, set } from '../steps';
+import type { Editor, EditorStep, ToolRules, Touch } from '../state';
+import { openSplash, propose, select, selectedIn, set } from '../steps';
 import { chain } from '../typing';
 
 /** A notch is smaller than a finger, so a tap means all of it. Once it is selected, a tap picks one of its edges or corners. */
@@ -26,6 +26,12 @@ function notchFirst({ notches }: Piece, tapped: Feature, selected: Feature | und
     notches.find((notch) => [notch, ...notch.edges.slice(0, 3)].some(({ id }) => id === feature?.id))?.id;
   const id = notchOf(tapped);
   return id && id !== notchOf(selected) ? { kind: 'notch', id } : tapped;
+}
+
+/** The band lies just outside its side, short of the dimension line. */
+function isOnSplash(side: SolvedSide, { at, reachMm }: Touch): boolean {
+  const outsideMm = dot(minus(at, side.from), side.outward);
+  return side.segment.edge === 'backsplash' && outsideMm > reachMm / 10 && outsideMm < reachMm / 2;
 }
 
 export const selectTool: ToolRules<'select'> = {
@@ -48,8 +54,11 @@ export const selectTool: ToolRules<'select'> = {
     );
   },
   // Only a second tap moves on to a neighbour. A first one on what Next has selected means just that.
-  tap: ({ tapped, selected, cut }, { pick }) => {
-    const feature = pick({ selected: tapped ? selected : undefined });
+  tap: ({ tapped, selected, cut }, touch) => {
+    const feature = touch.pick({ selected: tapped ? selected : undefined });
+    const again = feature?.kind === 'side' && sameFeature(feature, selected);
+    if (again && isOnSplash(sideById(cut.notched.references, feature.id), touch))
+      return openSplash(feature.id);
     return feature && chain(select(notchFirst(cut.piece, feature, selected)), set({ tapped: true }));
   },
 };
