@@ -1,17 +1,41 @@
 import { array, boolean, constantFrom, integer, nat, record, type Arbitrary } from 'fast-check';
 
 import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
+import { measureCheck, takeCheckAsDiagonal } from '@/lib/drawing/edits/check-measure';
 import { setOval } from '@/lib/drawing/edits/cutout-work';
 import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
 import { setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
 import { addJoint, addSocket, setSplashStone, setStop } from '@/lib/drawing/edits/splash';
 import type { Along } from '@/lib/model/work';
-import { curveSide, setMajor, setRadius, setRise } from '@/lib/drawing/edits/curve';
-import { addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
+import { curveSide, setMajor, setRadius, setRise, straightenSide } from '@/lib/drawing/edits/curve';
+import {
+  addCutout,
+  addTapHole,
+  countCutoutFrom,
+  moveCutout,
+  removeCutout,
+  setCutout,
+} from '@/lib/drawing/edits/cutouts';
 import { setAllowance, setEdge, setTreatment } from '@/lib/drawing/edits/finishes';
-import { measureAngle, measureAngleByLegs, measureDiagonal, measureSide } from '@/lib/drawing/edits/measure';
+import {
+  clearAngle,
+  clearSide,
+  confirmFreeing,
+  confirmSide,
+  measureAngle,
+  measureAngleByLegs,
+  measureDiagonal,
+  measureSide,
+  removeDiagonal,
+} from '@/lib/drawing/edits/measure';
 import { joinEnds } from '@/lib/drawing/edits/near-miss';
-import { addCornerNotch, addNotch, countNotchFrom, measureStretch } from '@/lib/drawing/edits/notches';
+import {
+  addCornerNotch,
+  addNotch,
+  countNotchFrom,
+  measureStretch,
+  sizeNotch,
+} from '@/lib/drawing/edits/notches';
 import {
   closeOutline,
   deleteCorner,
@@ -22,14 +46,14 @@ import {
   splitSide,
 } from '@/lib/drawing/edits/outline';
 import { notchToSides, removeNotch } from '@/lib/drawing/edits/remove-notch';
-import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
+import { addCornerSeam, addSeam, countSeamFrom, moveSeam, removeSeam } from '@/lib/drawing/edits/seams';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
 import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 import { pieceFromTemplate, type Template } from '@/lib/drawing/templates';
-import { distance } from '@/lib/geometry/point';
+import { advance, distance } from '@/lib/geometry/point';
 import { chordOf, pointAt } from '@/lib/geometry/span';
 import { refuse } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
@@ -44,10 +68,14 @@ const onWall = (dice: Dice): Along => ({ alongMm: along(dice), fromEnd: dice.fla
 const splashed = (id: string, edit: PieceEdit): PieceEdit =>
   composeEdits(setEdge(id, 'backsplash', 560), edit);
 
-const onAnyNotch =
-  (n: number, edit: (notchId: string) => PieceEdit): PieceEdit =>
+const onAny =
+  (
+    list: 'notches' | 'cutouts' | 'seams' | 'diagonals',
+    n: number,
+    edit: (id: string) => PieceEdit,
+  ): PieceEdit =>
   (piece, newId) =>
-    edit(piece.notches[n % piece.notches.length]?.id)(piece, newId);
+    edit(piece[list][n % piece[list].length]?.id)(piece, newId);
 
 const onAnyNotchEdge =
   (n: number, edit: (edge: SolvedSide) => PieceEdit): PieceEdit =>
@@ -66,6 +94,15 @@ const EDITS = {
   diagonal: ({ id, side, other, n }) =>
     measureDiagonal(id, other.segment.id, distance(side.from, other.from) + (n - 500) / 50),
   wildDiagonal: ({ id, other, n }) => measureDiagonal(id, other.segment.id, n * 8),
+  confirmSide: ({ id }) => confirmSide(id),
+  clearSide: ({ id }) => clearSide(id),
+  clearAngle: ({ id }) => clearAngle(id),
+  clearDiagonal: ({ n }) => onAny('diagonals', n, removeDiagonal),
+  confirmFreeing: () => confirmFreeing,
+  check: ({ id, side, other, n }) =>
+    measureCheck(id, other.segment.id, distance(side.from, other.from) + (n - 500) / 20),
+  takeCheck: () => takeCheckAsDiagonal,
+  straighten: ({ id }) => straightenSide(id),
   curve: ({ id }) => curveSide(id),
   radius: ({ id, side, n }) => setRadius(id, chordOf(side) * (0.5 + n / 200)),
   rise: ({ id, n }) => setRise(id, n / 4),
@@ -90,6 +127,17 @@ const EDITS = {
     setTreatment(id, { kind: flag ? 'radius' : 'chamfer', sizeMm: [10, 30, 100, 300][n % 4] }),
   cutout: (dice) => addCutout(dice.flag ? 'sink' : 'hole', dice.id, { alongMm: along(dice) }),
   tap: () => (piece, newId) => addTapHole(piece.cutouts[0]?.id)(piece, newId),
+  sizeCutout: ({ n, flag }) =>
+    onAny('cutouts', n, (id) =>
+      setCutout(id, flag ? { widthMm: 30 + (n % 400) } : { setbackMm: 40 + (n % 100) }),
+    ),
+  dragCutout: ({ side, n }) =>
+    onAny('cutouts', n, (id) => moveCutout(id, advance(pointAt(side, n / 1000), side.outward, -300))),
+  cutoutFromEnd: ({ n, flag }) => onAny('cutouts', n, (id) => countCutoutFrom(id, flag)),
+  removeCutout: ({ n }) => onAny('cutouts', n, removeCutout),
+  moveSeam: ({ n }) => onAny('seams', n, (id) => moveSeam(id, n)),
+  seamFromEnd: ({ n, flag }) => onAny('seams', n, (id) => countSeamFrom(id, flag)),
+  removeSeam: ({ n }) => onAny('seams', n, removeSeam),
   seam: (dice) => addSeam({ sideId: dice.id, alongMm: along(dice), fromEnd: dice.flag }),
   cornerSeam: ({ id }) => addCornerSeam(id),
   mirror: () => mirrorPiece,
@@ -104,9 +152,9 @@ const EDITS = {
       ...(dice.n % 5 === 0 && { farDepthMm: 85 }),
     }),
   cornerNotch: ({ id, n }) => addCornerNotch(id, { beforeMm: 50, afterMm: 1 + n / 4 }),
-  notchFromEnd: ({ n, flag }) => onAnyNotch(n, (id) => countNotchFrom(id, flag)),
-  notchToSides: ({ n }) => onAnyNotch(n, notchToSides),
-  removeNotch: ({ n }) => onAnyNotch(n, removeNotch),
+  notchFromEnd: ({ n, flag }) => onAny('notches', n, (id) => countNotchFrom(id, flag)),
+  notchToSides: ({ n }) => onAny('notches', n, notchToSides),
+  removeNotch: ({ n }) => onAny('notches', n, removeNotch),
   stretch: ({ n }) =>
     onAnyNotchEdge(n, (edge) =>
       edge.stretch
