@@ -149,6 +149,7 @@ test('an acceptance outlasts an undone change, a retyped material and a renamed 
   job.dispatch(markAccepted(job.projectId));
   job.price('area', 'Stone', '150', { id: job.type('Area').id });
   await openJob(page, job);
+  await openStep(page, 'Pieces');
   await tap(page, /, Closed/);
   await touch(page, 'Side A');
   await key(page, 2800);
@@ -192,8 +193,8 @@ test('yen show no cents, and a Hebrew material leaves its line in order', async 
   });
   job.dispatch(settingsChanged({ currency: 'JPY' }));
   await openJob(page, job);
-  await tap(page, 'Quote, ¥59,400');
-  await expect(totals(page)).toHaveText('Subtotal54,000Tax 10%5,400Total¥59,400');
+  await tap(page, 'Quote, JP¥59,400');
+  await expect(totals(page)).toHaveText('Subtotal54,000Tax 10%5,400TotalJP¥59,400');
   const lefts = await button(page, /20 mm, 1.80 m²/)
     .getByText(material)
     .evaluate(({ firstChild: text }) =>

@@ -72,7 +72,7 @@ test('a quantity is traced, overridden and reset, and a discount added and delet
   await page.getByRole('checkbox', { name: 'Take off as a discount' }).tap();
   await tap(page, 'Save line');
   await expect(totals(page)).toContainText('€488.00');
-  await tap(page, /^Discount/, 'Delete line', 'Delete');
+  await tap(page, /^Discount,/, 'Delete line', 'Delete');
   await expect(totals(page)).toContainText('€505.08');
 });
 
