@@ -4,6 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { SettingBox } from '@/components/records/setting-box';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Page } from '@/components/ui/page';
@@ -33,10 +34,17 @@ const FEW = 4;
 export function PricesScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { confirm } = useQuestions();
   const prices = useAppSelector((state) => state.prices);
   const currency = useAppSelector((state) => state.settings.currency);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<AppliesTo[]>([]);
+
+  const setCurrency = async (chosen: string): Promise<void> => {
+    const warning = 'The prices in the list are not converted. Saved quotes keep their own currency.';
+    if (prices.length === 0 || chosen === currency || (await confirm(`Change from ${currency} to ${chosen}?`, warning, `Use ${chosen}`)))
+      dispatch(settingsChanged({ currency: chosen }));
+  };
 
   const found = findPrices(prices, query);
   const groups = ALL_KINDS.flatMap((kind) => {
@@ -60,7 +68,7 @@ export function PricesScreen(): ReactNode {
         label="Currency"
         choices={CURRENCY_CHOICES}
         value={currency}
-        onChoose={(chosen) => dispatch(settingsChanged({ currency: chosen }))}
+        onChoose={(chosen) => void setCurrency(chosen)}
       />
       <View style={styles.pair}>
         <View style={styles.half}>

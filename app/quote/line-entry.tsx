@@ -19,15 +19,15 @@ type Props = { line: PricedLine; currency: string; onPress: () => void; onReset:
 
 export function LineEntry({ line, currency, onPress, onReset }: Props): ReactNode {
   const { description, unitPrice, drawn, overridden, lacks, outrun } = line;
-  const quantity = lacks === 'count' ? writeDrawn(line) : writeLineQuantity(line, line.quantity);
+  const quantity = lacks === 'count' ? writeDrawn(line) : writeLineQuantity(line, line.quantity) + (line.waste && !overridden ? ` (${noteOf(line)})` : '');
   const detail = [
     unitPrice && !lacks ? `${quantity} × ${writeAmount(unitPrice, currency)}` : quantity,
     overridden && drawn && `drawn ${writeDrawn(line)}`,
-    !line.slabMm && noteOf(line),
+    line.inSlabs && noteOf(line),
   ]
     .filter(Boolean)
     .join(' · ');
-  const prompt = lacks ? PROMPTS[lacks] : outrun && 'the drawing has changed, tap to check';
+  const prompt = lacks ? PROMPTS[lacks] : outrun && 'out of date, tap to check';
   const total = lacks ? undefined : writeAmount(line.total, currency);
   return (
     <Entry

@@ -8,8 +8,8 @@ import { writeDay } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 import type { Figures, Quote } from '@/lib/model/quote';
-import { updatePrices } from '@/lib/quote/edits';
-import { hasExpired, headingOf, sameHeading } from '@/lib/quote/issue';
+import { undoPriceUpdate, updatePrices } from '@/lib/quote/edits';
+import { hasExpired, headingOf, sameHeading, savedHeading } from '@/lib/quote/issue';
 import { priceAfresh, type PricedQuote } from '@/lib/quote/price-quote';
 import { writeMoney } from '@/lib/units/money-display';
 
@@ -41,15 +41,14 @@ export function Notices({ project, client, quote, priced, now }: Props): ReactNo
   const keepsHeading =
     priced.standing === 'saved' &&
     !quote.acceptedAt &&
-    quote.heading !== undefined &&
-    !sameHeading(quote.heading, headingOf(project, client, tariff.settings));
+    !sameHeading(savedHeading(project, client, tariff.settings), headingOf(project, client, tariff.settings));
   const update = async ({ total, currency }: Figures): Promise<void> => {
     const change = `The total goes from ${writeMoney(priced.total, priced.currency)} to ${writeMoney(total, currency)}.`;
     if (await confirm('Use today’s prices?', change, 'Update prices')) edit(updatePrices);
   };
   return (
     <>
-      {notice ? <Banner text={notice} /> : null}
+      {notice ? <Banner text={notice} action={quote.repricing && { label: 'Undo update', onPress: () => edit(undoPriceUpdate) }} /> : null}
       {fresh && (
         <Banner
           text="Prices, tax or currency have changed. This quote keeps its own."

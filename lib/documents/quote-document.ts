@@ -6,7 +6,7 @@ import type { Heading, PricedLine, Quote } from '@/lib/model/quote';
 import { cutList, partsOf } from '@/lib/parts/cut-list';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { byStone } from '@/lib/parts/part';
-import { headingOf } from '@/lib/quote/issue';
+import { headingOf, savedHeading } from '@/lib/quote/issue';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 import { describeStone, noteOf, sumRows, writeLineQuantity, type SumRow } from '@/lib/quote/wording';
 import { writeAmount, writeMoney } from '@/lib/units/money-display';
@@ -25,7 +25,9 @@ type Block = { body: Html; mm: number; header?: Block };
 
 /** Of 267. Heights are estimated, and each print engine sets type a little differently. */
 const PAGE_MM = 258;
-const DRAWING = { width: 680, height: 225, mm: 64 };
+/** A quote of a few lines fits one page with a small drawing. A longer one has room for a large one on its second. */
+const DRAWINGS = { small: { width: 680, height: 225, mm: 64 }, large: { width: 680, height: 380, mm: 105 } };
+const FEW_LINES = 6;
 /** A longer name would be cut short in the drawing, so it stands only in the list under it. */
 const LETTERS_IN_DRAWING = 14;
 const LOGO_MM = { width: 45, height: 22 };
@@ -163,15 +165,16 @@ function alternatives(priced: PricedQuote, material = 'As quoted'): Block[] {
     : [];
 }
 
-function contents(pieces: CutPiece[], { pieceNames }: Heading): Block[] {
+function contents(pieces: CutPiece[], { pieceNames }: Heading, size: keyof typeof DRAWINGS): Block[] {
+  const frame = DRAWINGS[size];
   const nameOf = ({ piece }: CutPiece): string => pieceNames[piece.id] ?? piece.name;
   const drawn = pieces.map((cut) => {
     const name = nameOf(cut).length > LETTERS_IN_DRAWING || pieces.length > 4 ? '' : nameOf(cut);
     return { ...cut, piece: { ...cut.piece, name } };
   });
   const drawing = {
-    mm: DRAWING.mm,
-    body: html`<div class="drawing">${toSvg(overviewFigure(drawn, DRAWING), DRAWING)}</div>`,
+    mm: frame.mm,
+    body: html`<div class="drawing">${toSvg(overviewFigure(drawn, frame), frame)}</div>`,
   };
   const rows = pieces.map((cut) => {
     const { numbers, name, words } = included(cut, nameOf(cut));
@@ -223,7 +226,7 @@ function paginate(blocks: Block[], headingMm: number): Html[][] {
 
 /** A saved quote has the names, logo and terms that it was saved with. */
 export const printedHeading = ({ project, client, settings }: Parties, { standing }: PricedQuote): Heading =>
-  (standing === 'saved' && project.quote?.heading) || headingOf(project, client, settings);
+  (standing === 'saved' ? savedHeading : headingOf)(project, client, settings);
 
 /**
  * Throws if a piece is at fault. A quote that is not saved as it stands prints as a draft, and neither that nor a
@@ -257,7 +260,7 @@ export function quoteDocument(
       // The totals never stand alone.
       together(...lines.slice(-1), totals(priced)),
       ...alternatives(priced, project.material),
-      ...contents(cutList(project), heading),
+      ...contents(cutList(project), heading, priced.lines.length > FEW_LINES ? 'large' : 'small'),
       ...terms(heading),
       signing(
         `${number ? `quote ${number}` : 'this quote'} for ${writeMoney(priced.total, priced.currency)}`,

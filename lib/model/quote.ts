@@ -127,7 +127,7 @@ export const quoteSchema = figuresSchema.extend({
   revision: z.int(),
   savedAt: timeField,
   validUntil: timeField,
-  /** Absent if it was saved before headings were kept. It then prints today's. */
+  /** Absent if it was saved before headings were kept. `savedHeading` then stands in for it. */
   heading: headingSchema.optional(),
   /** The working types that it used, and which of them fitted each row of the take-off best. */
   prices: z.array(workingTypeSchema),

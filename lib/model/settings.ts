@@ -28,6 +28,8 @@ export const letterheadSchema = z.object({
 });
 
 export const settingsSchema = letterheadSchema.extend({
+  /** What is printed on saved quotes that have no heading of their own. */
+  formerLetterhead: letterheadSchema.optional(),
   productionEmail: z.string(),
   /** An ISO 4217 code. */
   currency: z.string(),

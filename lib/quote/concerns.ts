@@ -4,7 +4,7 @@ import type { Heading, Quote } from '@/lib/model/quote';
 import type { Settings } from '@/lib/model/settings';
 import { writeMoney } from '@/lib/units/money-display';
 
-import { headingOf, needsSaving, sameHeading } from './issue';
+import { headingOf, needsSaving, sameHeading, savedHeading } from './issue';
 import type { PricedQuote } from './price-quote';
 import { describeLack, describeOutrun } from './wording';
 
@@ -26,8 +26,8 @@ export function lineConcerns({ lines, unpriced }: PricedQuote): QuoteConcern[] {
 }
 
 /** A saved quote keeps its names. Those corrected before anyone has had it, and a company's first name, belong on it. */
-function lacksNames({ heading, fixedAt, acceptedAt }: Quote, today: Heading): boolean {
-  if (!heading || acceptedAt) return false;
+function lacksNames({ fixedAt, acceptedAt }: Quote, heading: Heading, today: Heading): boolean {
+  if (acceptedAt) return false;
   if (!heading.company.companyName && today.company.companyName) return true;
   return !fixedAt && !sameHeading(heading, { ...today, company: heading.company });
 }
@@ -41,18 +41,18 @@ export function quoteConcerns(
   now: Date,
 ): QuoteConcern[] {
   const { quote } = project;
-  const concerns = lineConcerns(priced);
+  const [concerns, heading] = [lineConcerns(priced), savedHeading(project, client, settings)];
   const unsaved = needsSaving(project, priced, now)
     ? `The quote ${priced.standing === 'saved' ? 'has run out' : 'is not saved'}.`
     : quote &&
-      lacksNames(quote, headingOf(project, client, settings)) &&
+      lacksNames(quote, heading, headingOf(project, client, settings)) &&
       'The quote is not saved with today’s names.';
   if (unsaved)
     concerns.unshift({
       kind: 'unsaved',
       text: `${unsaved} Its total is ${writeMoney(priced.total, priced.currency)}.`,
     });
-  const { companyName } = (!unsaved && quote?.heading?.company) || settings;
+  const { companyName } = unsaved ? settings : heading.company;
   if (!companyName) concerns.push({ kind: 'no-company', text: 'The quote has no company name on it.' });
   return concerns;
 }

@@ -165,3 +165,6 @@ export const removeLine =
 /** Brings a saved quote up to today's prices, minimum, tax rate and currency. It is then to be saved again. */
 export const updatePrices: QuoteEdit = ({ quote, ...project }) =>
   accept({ ...project, quote: quote && { ...quote, repricing: true } });
+
+export const undoPriceUpdate: QuoteEdit = ({ quote, ...project }) =>
+  accept({ ...project, quote: quote && { ...quote, repricing: undefined } });

@@ -32,6 +32,12 @@ export function headingOf(project: Project, client: Client, settings: Settings):
   };
 }
 
+export const savedHeading = (project: Project, client: Client, settings: Settings): Heading =>
+  project.quote?.heading ?? {
+    ...headingOf(project, client, settings),
+    ...(settings.formerLetterhead && { company: settings.formerLetterhead }),
+  };
+
 export const sameHeading = (a: Heading, b: Heading): boolean => fingerprint(a) === fingerprint(b);
 
 /** What a client agrees to, besides the sizes. The order of the lines and the case of their letters are not. */
@@ -79,11 +85,12 @@ export function issueQuote(
   if (Number(snapshot.linesTotal) < 0) return refuse('The total is below zero. Make the discount smaller.');
 
   const agreed = old && !old.stale && bargainOf(old) === bargainOf(snapshot) ? old : undefined;
+  const kept = savedHeading(project, client, tariff.settings);
   // An accepted quote goes as it was accepted, whatever has changed in Settings or in names.
-  const heading = (agreed?.acceptedAt && agreed.heading) || headingOf(project, client, tariff.settings);
+  const heading = agreed?.acceptedAt ? kept : headingOf(project, client, tariff.settings);
   const [drawing, showing] = [drawingContent(project), showingOf(snapshot, heading)];
   const content = { ...snapshot, heading, drawing, stale: false, repricing: undefined };
-  if (agreed && !hasExpired(agreed, now) && showingOf(agreed, agreed.heading ?? heading) === showing)
+  if (agreed && !hasExpired(agreed, now) && showingOf(agreed, kept) === showing)
     return accept({ ...project, quote: { ...agreed, ...content } });
 
   const validUntil = addDays(now, tariff.settings.quoteValidDays);

@@ -81,7 +81,8 @@ const moneyIn = ({ currency, taxRate, total, lines, alternatives }: Figures): st
 /** The quote at today's prices, minimum, tax rate and currency, if any figure would then be another. */
 export function priceAfresh(project: Project, tariff: Tariff): Figures | undefined {
   if (!project.quote) return undefined;
-  const [own, fresh] = [project, { ...project, quote: undefined }].map(
+  const updated: Project = { ...project, quote: { ...project.quote, repricing: true } };
+  const [own, fresh] = [project, updated].map(
     (each) => workOut(project, ratesOf(each, tariff)).figures,
   );
   return moneyIn(own) === moneyIn(fresh) ? undefined : fresh;

@@ -6,7 +6,7 @@ import { nameKey, stoneKey } from '@/lib/parts/stone';
 import { quantityOf, takeOff, type TakeOffRow } from '@/lib/parts/take-off';
 
 import { typeIn, type Rates } from './rates';
-import { bestFits, type Work } from './working-types';
+import { bestFits, typesFitting, type Work } from './working-types';
 
 /** A row of the take-off, the working types that fit it best, and the one that it takes. */
 export type PricedRow = TakeOffRow & { id: string; fits: WorkingType[]; type?: WorkingType; chosen: boolean };
@@ -18,12 +18,21 @@ export const rowId = ({ kind, profile, name, stone }: Work): string =>
 /** The kind of a row and its profile or name, without its stone. */
 export const workOf = (id: string): string => id.split('\n')[0];
 
+function fitsOf(row: TakeOffRow, id: string, rates: Rates): WorkingType[] {
+  const saved = rates.rowTypes[id]?.flatMap((typeId) => typeIn(rates, typeId) ?? []);
+  if (saved && !rates.isToday) return saved;
+  const best = bestFits(row, rates.prices);
+  if (best.length === 1 || saved?.length !== 1) return best;
+  // An update does not cost a row its price because that has been renamed, or has gained an equal.
+  const asRenamed = row.name && typesFitting({ ...row, name: saved[0].name }, saved).length > 0;
+  return asRenamed || best.includes(saved[0]) ? saved : best;
+}
+
 export function pricedRows(project: Project, rates: Rates): PricedRow[] {
   const choices = project.quoteLines.filter(({ role }) => role === 'choice');
   return takeOff(partsOf(project)).flatMap((row) => {
     const id = rowId(row);
-    const saved = rates.rowTypes[id]?.flatMap((typeId) => typeIn(rates, typeId) ?? []);
-    const fits = saved ?? bestFits(row, rates.prices);
+    const fits = fitsOf(row, id, rates);
     const choice = choices.find(({ rows }) => rows.includes(id));
     const wanted = choice && typeIn(rates, choice.workingTypeId);
     const chosen = wanted !== undefined && wanted.unit === choice?.unit;

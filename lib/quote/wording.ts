@@ -91,7 +91,7 @@ export function describeOutrun(line: PricedLine): string {
     return `${description}: the price “${outrun?.description}” was chosen for work that has changed.`;
   const typed = writeQuantity(outrun.quantity, outrun.unit);
   const unused = outrun.unit === line.unit ? '' : ', which is in another unit and no longer counts';
-  return `${description}: you typed ${typed}${unused}. The drawing has changed, and gives ${writeDrawn(line)}.`;
+  return `${description}: you typed ${typed}${unused}. The drawing now gives ${writeDrawn(line)}.`;
 }
 
 export const describeFlaws = ({ flaws }: Alternative): string =>

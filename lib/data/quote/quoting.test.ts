@@ -1,11 +1,11 @@
 import { measureSide } from '@/lib/drawing/edits/measure';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import { deleteSide } from '@/lib/drawing/edits/outline';
-import { chooseType, overrideQuantity, removeLine, resetQuantity, updatePrices } from '@/lib/quote/edits';
+import { chooseType, overrideQuantity, removeLine, resetQuantity, undoPriceUpdate, updatePrices } from '@/lib/quote/edits';
 import { needsSaving } from '@/lib/quote/issue';
 import { priceAfresh, quoteName } from '@/lib/quote/price-quote';
 import { setDiscount } from '@/lib/quote/terms';
-import { must } from '@/testing/jobs';
+import { must, rectangle } from '@/testing/jobs';
 import { startQuote } from '@/testing/quote-store';
 
 import { editPiece } from '../project/pieces';
@@ -272,7 +272,7 @@ test('before sending, the user hears of what is unsaved, unpriced, outrun or nam
   expect(concerns()).toEqual([
     { kind: 'unsaved', text: 'The quote is not saved. Its total is €478.24.' },
     { kind: 'unpriced', text: '45° cut has no price.' },
-    { kind: 'outrun', text: 'Area: you typed 2.00 m². The drawing has changed, and gives 1.20 m².' },
+    { kind: 'outrun', text: 'Area: you typed 2.00 m². The drawing now gives 1.20 m².' },
     { kind: 'no-company', text: 'The quote has no company name on it.' },
   ]);
   save();
@@ -285,4 +285,24 @@ test('before sending, the user hears of what is unsaved, unpriced, outrun or nam
   expect(concerns()).toMatchObject([{ kind: 'unsaved', text: expect.stringContaining('today’s names') }]);
   save();
   expect(concerns()).toEqual([]);
+});
+
+test('a price that a quote found by its name can be renamed too', async () => {
+  const pieces = [{ name: 'Sill', outline: rectangle(1000, 200), sides: { 0: { extras: ['Drip groove'] } } }];
+  const { save, price, project, getState } = await startQuote({ material: 'Carrara', pieces });
+  const [groove, stone] = [price('manual', 'Drip groove', '8', { unit: 'm' }), price('area', 'Carrara', '200')];
+  expect(save().subtotal).toBe('96.00');
+  price('manual', 'Throating', '8', { id: groove.id, unit: 'm' });
+  price('area', 'White marble', '200', { id: stone.id });
+  expect(priceAfresh(project(), getState())).toBeUndefined();
+});
+
+test('an update that is not saved yet can be undone', async () => {
+  const { dispatch, projectId, edit, priced, project } = await startQuote();
+  must(dispatch(markAccepted(projectId)));
+  dispatch(settingsChanged({ minimumCharge: '1000.00' }));
+  edit(updatePrices);
+  expect(priced().total).toBe('1220.00');
+  edit(undoPriceUpdate);
+  expect([project().status, priced().standing, priced().total]).toEqual(['accepted', 'saved', '505.08']);
 });

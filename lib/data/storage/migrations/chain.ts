@@ -1,6 +1,6 @@
 import { migrateDeliveries } from './format-2/deliveries';
 import { migratePieces } from './format-2/pieces';
-import { migrateQuote } from './format-2/quote';
+import { migrateLetterhead, migrateQuote } from './format-2/quote';
 import { migrateSeams } from './format-2/seams';
 import { migrateSlabs } from './format-2/slabs';
 
@@ -14,6 +14,7 @@ const STEPS: Step[] = [
   {
     project: (project: Fields) =>
       migrateDeliveries(migrateQuote(migrateSlabs(migrateSeams(migratePieces(project))))),
+    settings: migrateLetterhead,
     head: ({ loose, surveyed, ...rest }: Fields) => ({
       ...rest,
       pendingFiles: loose,

@@ -115,3 +115,9 @@ export function migrateQuote(stored: Record<string, unknown>): Record<string, un
   const quoteLines = project.quoteLines.flatMap((line) => entriesFrom(line, project));
   return { ...stored, quoteLines, quote: project.quote && savedQuote(project.quote, project, quoteLines) };
 }
+
+/** Format 1 printed every quote with these settings, so its saved quotes go on doing so. */
+export function migrateLetterhead(settings: Record<string, unknown>): Record<string, unknown> {
+  const { companyName, companyAddress, companyPhone, taxNumber, terms } = settings;
+  return { ...settings, formerLetterhead: { companyName, companyAddress, companyPhone, taxNumber, terms } };
+}
