@@ -24,7 +24,7 @@ export type Routes = {
   Rectangles: { projectId: string };
   Splash: { projectId: string; pieceId: string; sideId: string };
   Quote: { projectId: string };
-  PriceForm: { workingTypeId?: string; copyOfId?: string };
+  PriceForm: { workingTypeId?: string; copyOfId?: string; material?: string };
   /** `again` sends that entry's revisions as they were. */
   Send: { projectId: string; recipient: Recipient; again?: HistoryEntry };
   SlabLayout: { projectId: string; slabPhotoId: string };

@@ -33,23 +33,31 @@ const SOLD_BY = [
 type TypedField = Exclude<keyof PriceEntry, 'appliesTo' | 'unit' | 'bySlab'>;
 
 /** Starts on the first kind of work that has no price, so that a new list is filled by typing prices alone. */
-const nextType = (prices: readonly WorkingType[]): WorkingType => ({
+const nextType = (prices: readonly WorkingType[], material?: string): WorkingType => ({
+  material,
   id: '',
   name: '',
-  appliesTo: ALL_KINDS.find((kind) => typesOfKind(prices, kind).length === 0) ?? 'manual',
+  appliesTo:
+    ALL_KINDS.find((kind) => (material ? kind === 'area' : typesOfKind(prices, kind).length === 0)) ??
+    'manual',
   unit: 'piece',
   price: '',
 });
 
 export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>): ReactNode {
-  const { workingTypeId, copyOfId } = route.params;
+  const { workingTypeId, copyOfId, material } = route.params;
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
   const prices = useAppSelector((state) => state.prices);
   const { currency, shopRules } = useAppSelector((state) => state.settings);
-  const [source] = useState(prices.find(({ id }) => id === (workingTypeId ?? copyOfId)) ?? nextType(prices));
+  const [source] = useState(
+    prices.find(({ id }) => id === (workingTypeId ?? copyOfId)) ?? nextType(prices, material),
+  );
   const old = workingTypeId ? source : undefined;
-  const draft = useDraft(`price:${workingTypeId ?? `new${copyOfId ?? ''}`}`, priceEntryOf(source, shopRules));
+  const draft = useDraft(
+    `price:${workingTypeId ?? `new${copyOfId ?? material ?? ''}`}`,
+    priceEntryOf(source, shopRules),
+  );
   const entry = draft.fields;
   const [faults, setFaults] = useState<Partial<Record<keyof PriceEntry, string>>>({});
   const [namesStone, setNamesStone] = useState(Boolean(copyOfId ?? (entry.material || entry.thickness)));
@@ -118,9 +126,9 @@ export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>):
             {figure('thickness', 'Thickness, mm', 'Any')}
           </View>
           <Suggestions
-            names={offeredMaterials(prices)}
+            names={isArea && !entry.material ? [] : offeredMaterials(prices)}
             typed={entry.material}
-            onChoose={(material) => change({ material })}
+            onChoose={(name) => change({ material: name })}
           />
         </>
       ) : (

@@ -42,7 +42,11 @@ export function PricesScreen(): ReactNode {
 
   const setCurrency = async (chosen: string): Promise<void> => {
     const warning = 'The prices in the list are not converted. Saved quotes keep their own currency.';
-    if (prices.length === 0 || chosen === currency || (await confirm(`Change from ${currency} to ${chosen}?`, warning, `Use ${chosen}`)))
+    if (
+      prices.length === 0 ||
+      chosen === currency ||
+      (await confirm(`Change from ${currency} to ${chosen}?`, warning, `Use ${chosen}`))
+    )
       dispatch(settingsChanged({ currency: chosen }));
   };
 

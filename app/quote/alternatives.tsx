@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,21 +40,26 @@ function Figure({ material, total, own }: { material: string; total: string; own
 
 /** The job's total in its own material and in the others, side by side. */
 export function Alternatives({ project, priced }: { project: Project; priced: PricedQuote }): ReactNode {
+  const navigation = useNavigation();
   const { ask } = useQuestions();
   const edit = useQuoteEdit(project.id);
   const { alternatives, currency } = priced;
   if (alternatives.length === 0) return null;
 
-  const decide = async ({ material }: Alternative): Promise<void> => {
-    const change = await ask({
+  const decide = async ({ material, flaws }: Alternative): Promise<void> => {
+    const unpriced = flaws.some(({ appliesTo, lacks }) => appliesTo === 'area' && lacks === 'price');
+    const act = await ask<() => unknown>({
       title: material,
       message: 'Using it makes it the project’s material. A piece with a material of its own keeps that.',
       answers: [
-        { label: 'Use this material', value: chooseAlternative, look: 'filled' },
-        { label: 'Remove from the quote', value: removeAlternative, look: 'danger' },
+        ...(unpriced
+          ? [{ label: 'Add its price', value: () => navigation.navigate('PriceForm', { material }) }]
+          : []),
+        { label: 'Use this material', value: () => edit(chooseAlternative(material)), look: 'filled' },
+        { label: 'Remove from the quote', value: () => edit(removeAlternative(material)), look: 'danger' },
       ],
     });
-    if (change) edit(change(material));
+    act?.();
   };
   return (
     <View role="group" aria-label="Other materials" style={styles.group}>

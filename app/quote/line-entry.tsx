@@ -19,7 +19,10 @@ type Props = { line: PricedLine; currency: string; onPress: () => void; onReset:
 
 export function LineEntry({ line, currency, onPress, onReset }: Props): ReactNode {
   const { description, unitPrice, drawn, overridden, lacks, outrun } = line;
-  const quantity = lacks === 'count' ? writeDrawn(line) : writeLineQuantity(line, line.quantity) + (line.waste && !overridden ? ` (${noteOf(line)})` : '');
+  const quantity =
+    lacks === 'count'
+      ? writeDrawn(line)
+      : writeLineQuantity(line, line.quantity) + (line.waste && !overridden ? ` (${noteOf(line)})` : '');
   const detail = [
     unitPrice && !lacks ? `${quantity} × ${writeAmount(unitPrice, currency)}` : quantity,
     overridden && drawn && `drawn ${writeDrawn(line)}`,

@@ -48,7 +48,12 @@ export function Notices({ project, client, quote, priced, now }: Props): ReactNo
   };
   return (
     <>
-      {notice ? <Banner text={notice} action={quote.repricing && { label: 'Undo update', onPress: () => edit(undoPriceUpdate) }} /> : null}
+      {notice ? (
+        <Banner
+          text={notice}
+          action={quote.repricing && { label: 'Undo update', onPress: () => edit(undoPriceUpdate) }}
+        />
+      ) : null}
       {fresh && (
         <Banner
           text="Prices, tax or currency have changed. This quote keeps its own."

@@ -1,6 +1,6 @@
 import { Big } from 'big.js';
 
-import type { AppliesTo, PricedLine, QuoteLine, WorkingType } from '@/lib/model/quote';
+import type { PricedLine, QuoteLine, WorkingType } from '@/lib/model/quote';
 import type { Part } from '@/lib/parts/part';
 import { sameStone, type Stone } from '@/lib/parts/stone';
 import { quantityOf } from '@/lib/parts/take-off';

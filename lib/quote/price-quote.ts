@@ -82,9 +82,7 @@ const moneyIn = ({ currency, taxRate, total, lines, alternatives }: Figures): st
 export function priceAfresh(project: Project, tariff: Tariff): Figures | undefined {
   if (!project.quote) return undefined;
   const updated: Project = { ...project, quote: { ...project.quote, repricing: true } };
-  const [own, fresh] = [project, updated].map(
-    (each) => workOut(project, ratesOf(each, tariff)).figures,
-  );
+  const [own, fresh] = [project, updated].map((each) => workOut(project, ratesOf(each, tariff)).figures);
   return moneyIn(own) === moneyIn(fresh) ? undefined : fresh;
 }
 

@@ -1,15 +1,21 @@
 import { measureSide } from '@/lib/drawing/edits/measure';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import { deleteSide } from '@/lib/drawing/edits/outline';
-import { chooseType, overrideQuantity, removeLine, resetQuantity, undoPriceUpdate, updatePrices } from '@/lib/quote/edits';
+import {
+  chooseType,
+  overrideQuantity,
+  removeLine,
+  resetQuantity,
+  undoPriceUpdate,
+  updatePrices,
+} from '@/lib/quote/edits';
 import { needsSaving } from '@/lib/quote/issue';
 import { priceAfresh, quoteName } from '@/lib/quote/price-quote';
 import { setDiscount } from '@/lib/quote/terms';
 import { must, rectangle } from '@/testing/jobs';
 import { startQuote } from '@/testing/quote-store';
 
-import { editPiece } from '../project/pieces';
-import { undoDrawing } from '../project/undo';
+import { stepHistory } from '../project/undo';
 import { settingsChanged } from '../settings';
 import { deleteWorkingType, saveWorkingType } from './price-list';
 import {
@@ -190,7 +196,7 @@ test('a change is judged by content: undone or retyped, it leaves the status and
   amend({ status: 'sent' });
   draw(measureSide(side(0), 2000));
   expect(state()).toEqual(['measured', 'new']);
-  must(dispatch(undoDrawing(projectId)));
+  must(dispatch(stepHistory(projectId, 'undo')));
   expect(state()).toEqual(['sent', 'new']);
 
   must(dispatch(markAccepted(projectId)));
@@ -199,7 +205,7 @@ test('a change is judged by content: undone or retyped, it leaves the status and
   draw(measureSide(side(0), 2000));
   draw(deleteSide(side(1)));
   expect(state()).toEqual(['draft', 'stale']);
-  must(dispatch(undoDrawing(projectId)));
+  must(dispatch(stepHistory(projectId, 'undo')));
   expect(state()).toEqual(['measured', 'stale']);
   draw(measureSide(side(0), 3000));
   expect(state()).toEqual(['accepted', 'saved']);
@@ -290,7 +296,10 @@ test('before sending, the user hears of what is unsaved, unpriced, outrun or nam
 test('a price that a quote found by its name can be renamed too', async () => {
   const pieces = [{ name: 'Sill', outline: rectangle(1000, 200), sides: { 0: { extras: ['Drip groove'] } } }];
   const { save, price, project, getState } = await startQuote({ material: 'Carrara', pieces });
-  const [groove, stone] = [price('manual', 'Drip groove', '8', { unit: 'm' }), price('area', 'Carrara', '200')];
+  const [groove, stone] = [
+    price('manual', 'Drip groove', '8', { unit: 'm' }),
+    price('area', 'Carrara', '200'),
+  ];
   expect(save().subtotal).toBe('96.00');
   price('manual', 'Throating', '8', { id: groove.id, unit: 'm' });
   price('area', 'White marble', '200', { id: stone.id });

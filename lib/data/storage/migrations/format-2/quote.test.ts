@@ -13,7 +13,8 @@ import { settingsChanged } from '../../../settings';
 
 test.each(libraries)('the saved quotes of $name behave as saved quotes do', async ({ documents, files }) => {
   const phone = new Phone();
-  for (const [key, document] of Object.entries(documents)) phone.devices.storage.items.set(key, JSON.stringify(document));
+  for (const [key, document] of Object.entries(documents))
+    phone.devices.storage.items.set(key, JSON.stringify(document));
   for (const path of files) phone.devices.files.items.set(path, Uint8Array.of(1));
   const { projects } = await wholeContents(await phone.start());
   const { terms } = phone.store.getState().settings;
@@ -27,7 +28,8 @@ test.each(libraries)('the saved quotes of $name behave as saved quotes do', asyn
     const parties = { project, client: state.clients[project.clientId], settings: state.settings };
     expect(printedHeading(parties, priceQuote(project, state)).company.terms).toBe(terms);
 
-    const thicken = (mm: number) => must(phone.dispatch(changeProject(id, (old) => accept({ ...old, thicknessMm: mm }))));
+    const thicken = (mm: number) =>
+      must(phone.dispatch(changeProject(id, (old) => accept({ ...old, thicknessMm: mm }))));
     expect(thicken(77).status).toBe('measured');
     const back = thicken(thicknessMm);
     expect([back.status, priceQuote(back, state).standing]).toEqual([status, 'saved']);
