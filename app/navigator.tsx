@@ -8,6 +8,8 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { holdTouches } from '@/components/ui/touch-hold';
 import { serif, tint } from '@/constants/theme';
 
+import { BackupScreen } from './backup/backup-screen';
+import { RestoreScreen } from './backup/restore-screen';
 import { EditorScreen } from './editor/editor-screen';
 import { LaserScreen } from './laser/laser-screen';
 import { ClientFormScreen } from './library/client-form-screen';
@@ -100,6 +102,8 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="SketchPad" component={SketchPadScreen} options={CANVAS} />
         <Stack.Screen name="ShopRules" component={ShopRulesScreen} />
         <Stack.Screen name="Laser" component={LaserScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

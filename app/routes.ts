@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PickedFile } from '@/lib/data/storage/devices';
 import type { Place } from '@/lib/editor/state';
 import type { HistoryEntry, Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
@@ -30,6 +31,9 @@ export type Routes = {
   SlabLayout: { projectId: string; slabPhotoId: string };
   SketchPad: { sketchId: string };
   Laser: undefined;
+  /** Of one project, or else of the library. */
+  Backup: { projectId?: string };
+  Restore: PickedFile;
   ShopRules: undefined;
 };
 

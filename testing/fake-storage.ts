@@ -92,6 +92,10 @@ export class FakeFiles implements FileStore {
     return bytes;
   }
 
+  async size(path: string): Promise<number | undefined> {
+    return this.items.get(path)?.length;
+  }
+
   async remove(path: string): Promise<void> {
     this.disk.land(false);
     for (const key of this.items.keys())
@@ -140,16 +144,30 @@ export type FakeStorageDevices = StorageDevices & {
   storage: FakeStorage;
   files: FakeFiles;
   photos: FakePhotos;
+  /** Files outside the app, by address. The document picker gives the last one. */
+  outside: Map<string, Uint8Array>;
 };
 
 export function fakeStorageDevices(): FakeStorageDevices {
   const disk = new FakeDisk();
   const files = new FakeFiles(disk);
+  const outside = new Map<string, Uint8Array>();
   return {
     disk,
     storage: new FakeStorage(disk),
     files,
     photos: new FakePhotos(files),
     claimStorage: async () => {},
+    outside,
+    pickFile: async () => [...outside.keys()].map((uri) => ({ uri, name: uri })).at(-1),
+    async openPickedFile(uri) {
+      const bytes = outside.get(uri);
+      if (!bytes) throw new Error(`${uri} does not exist.`);
+      return {
+        size: bytes.length,
+        read: async (offset, length) => bytes.slice(offset, offset + length),
+        close() {},
+      };
+    },
   };
 }

@@ -3,6 +3,7 @@ import { addPiece } from '@/lib/data/project/pieces';
 import { addPhotos } from '@/lib/data/project/photos';
 import { setTitle } from '@/lib/data/project/project-info';
 import { createProject } from '@/lib/data/project/projects';
+import type { SendingDevices } from '@/lib/data/sending/devices';
 import { fileSketch, startSketch, type Filing } from '@/lib/data/sketch/sketching';
 import type { AppStore } from '@/lib/data/store';
 
@@ -14,9 +15,10 @@ import { startTestStore } from './test-store';
 /** One phone, on which the app can be started again and again. */
 export class Phone {
   readonly devices = fakeStorageDevices();
-  private readonly newId = countingIds();
   private minutes = 0;
   store!: AppStore;
+
+  constructor(private readonly newId = countingIds()) {}
 
   get dispatch(): AppStore['dispatch'] {
     return this.store.dispatch;
@@ -24,13 +26,18 @@ export class Phone {
 
   /** Whatever the last run still had under way never lands. */
   async start(writesLeft = Infinity): Promise<this> {
-    const { disk, storage } = this.devices;
+    const { disk, storage, files } = this.devices;
     disk.writesLeft = 0;
     await new Promise(setImmediate);
     disk.writesLeft = writesLeft;
     storage.restart();
     const now = (): Date => new Date(Date.UTC(2027, 0, 6, 9, this.minutes++));
-    this.store = await startTestStore({ ...this.devices, newId: this.newId, now });
+    const writeInParts: SendingDevices['writeInParts'] = async (path, fill) => {
+      const parts: Uint8Array[] = [];
+      await fill((part) => parts.push(part));
+      await files.write(path, Buffer.concat(parts));
+    };
+    this.store = await startTestStore({ writeInParts, ...this.devices, newId: this.newId, now });
     return this;
   }
 

@@ -61,7 +61,9 @@ export async function wholeContents(phone: Phone): Promise<Contents> {
       ...slabPhotos.map(({ photoUri }) => photoUri),
     ]),
   ];
-  expect([...files.items.keys()].filter((path) => !path.startsWith('cache/')).sort()).toEqual(named.sort());
+  expect([...files.items.keys()].filter((path) => !/^(cache|logos)\//.test(path)).sort()).toEqual(
+    named.sort(),
+  );
 
   const ids = [...clients, ...projects].map(({ id }) => id);
   const owners = [

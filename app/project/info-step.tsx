@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Picker } from '@/components/ui/picker';
@@ -93,6 +93,11 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
           onPress={() => navigation.navigate('MoveProject', { projectId: project.id })}
         />
       </EntryGroup>
+      <Button
+        label="Share as a file"
+        icon="share"
+        onPress={() => navigation.navigate('Backup', { projectId: project.id })}
+      />
     </WizardPage>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupEntries, QuotePrefixBox } from '@/app/backup/backup-entries';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Page home title="Settings">
       <EntryGroup>
+        <BackupEntries />
         <Entry
           title="Laser device"
           detail={meter}
@@ -74,6 +76,7 @@ export function SettingsScreen(): ReactNode {
           <SettingBox field="quoteValidDays" label="Valid for (days)" inputMode="numeric" selectTextOnFocus />
         </View>
       </View>
+      <QuotePrefixBox />
       <SettingBox multiline field="terms" label="Terms" />
     </Page>
   );

@@ -1,9 +1,10 @@
 import { createSlice, type Dispatch, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Outcome } from '@/lib/model/outcome';
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { FRESH_SETTINGS, type Settings, type ShopRules } from '@/lib/model/settings';
 import { readCount } from '@/lib/units/count';
 import { ANY_DISTANCE, readLength } from '@/lib/units/length';
+import { unaccented } from '@/lib/units/letters';
 import { readPrice, readTaxRate, unlessNone } from '@/lib/units/money';
 import { readEmail, readText } from '@/lib/units/text';
 
@@ -14,10 +15,19 @@ export const settingsSlice = createSlice({
   initialState: FRESH_SETTINGS,
   reducers: {
     settingsChanged: (state, { payload }: PayloadAction<Partial<Settings>>) => ({ ...state, ...payload }),
+    settingsReplaced: (_, { payload }: PayloadAction<Settings>) => payload,
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, settingsReplaced } = settingsSlice.actions;
+
+/** It stands in file names too. The hyphen after it is added in any case. */
+function readPrefix(typed: string): Outcome<string | undefined> {
+  const prefix = unaccented(typed).trim().replace(/\s*-$/, '').toUpperCase();
+  return /^[A-Z\d]{0,6}$/.test(prefix)
+    ? accept(prefix || undefined)
+    : refuse('Use up to 6 letters from A to Z, or digits.');
+}
 
 /** The rule of each setting that is typed on the Settings tab. */
 const READERS = {
@@ -27,6 +37,7 @@ const READERS = {
   taxNumber: readText,
   terms: readText,
   productionEmail: readEmail,
+  quotePrefix: readPrefix,
   defaultTaxRate: readTaxRate,
   minimumCharge: (typed: string) => unlessNone(typed, readPrice(typed)),
   quoteValidDays: (typed: string) => readCount(typed.replace(/\s*days?\s*$/i, ''), 1, MOST_VALID_DAYS),

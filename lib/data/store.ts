@@ -31,12 +31,13 @@ const reducer = combineSlices(
   laserSlice,
 );
 
-type Extra = Devices & { repository: Repository };
+/** What a thunk is handed. */
+export type Services = Devices & { repository: Repository };
 
 export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<AppState, Extra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;
 export type AppStore = Omit<Store<AppState>, 'dispatch'> & { dispatch: AppDispatch };
-export type Thunk<Result = void> = ThunkAction<Result, AppState, Extra, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<Result, AppState, Services, UnknownAction>;
 
 /** Nothing is read or saved until `openLibrary` is dispatched. */
 export function createAppStore(devices: Devices): AppStore {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { decimalField } from './fields';
+import { decimalField, timeField } from './fields';
 import { pieceSchema } from './piece';
 
 /** What the shop can cut and carry. 0 turns a rule off. */
@@ -37,6 +37,9 @@ export const settingsSchema = letterheadSchema.extend({
   defaultTaxRate: decimalField,
   minimumCharge: decimalField.optional(),
   quoteValidDays: z.int(),
+  /** Tells this phone's quote numbers from another's. */
+  quotePrefix: z.string().optional(),
+  backedUpAt: timeField.optional(),
   shopRules: shopRulesSchema.prefault({}),
   laserDeviceId: z.string().optional(),
   laserDeviceName: z.string().optional(),

@@ -46,7 +46,7 @@ const ifTyped = <T>(
   read: (text: string) => Outcome<T>,
 ): Outcome<T | undefined> => (typed && oneLine(typed) ? read(oneLine(typed)) : accept(undefined));
 
-const identityOf = ({ appliesTo, name, material, thicknessMm, profile }: WorkingType): string =>
+export const identityOf = ({ appliesTo, name, material, thicknessMm, profile }: WorkingType): string =>
   [appliesTo, thicknessMm, ...[name, material, profile].map((each) => nameKey(each))].join('\n');
 
 /** The drawing's quantities have their own units, so only a manual price takes the unit entered. */

@@ -38,10 +38,13 @@ test('clients are listed by name, whatever their case and accents', () =>
   expect(names('')).toEqual(['émile Søren', 'İpek', 'Łukasz Großmann', 'Zoë O’Neil', '台面 Co']));
 
 test('a project is found by its own words together with its client’s', () => {
-  const projects = clients.map(({ id }) => ({
-    ...ROW_OF.projects({ ...blankProject(`p${id}`, id, '2027-01-06T09:00:00Z'), material: 'Nero Marquiña' }),
-    quoteNumber: `2027-01${id[1]}`,
-  }));
+  const projects = clients.map(({ id }) =>
+    ROW_OF.projects({
+      ...blankProject(`p${id}`, id, '2027-01-06T09:00:00Z'),
+      material: 'Nero Marquiña',
+      quote: { number: `2027-01${id[1]}`, lines: [] },
+    }),
+  );
   const found = (query: string) => findProjects(projects, clients, query).map(({ clientName }) => clientName);
   expect(found('marquina ipek')).toEqual(['İpek']);
   expect(found('2027-013')).toEqual(['İpek']);

@@ -66,6 +66,11 @@ export async function openShareSheet(devices: Devices, file: PackedFile): Promis
   });
 }
 
+export const sharePackedFile =
+  (file: PackedFile): Thunk<Promise<Outcome<void>>> =>
+  (_, __, devices) =>
+    attempt(`${file.name} could not be shared.`, () => openShareSheet(devices, file));
+
 export const openPackedFile =
   (file: PackedFile): Thunk<Promise<Outcome<void>>> =>
   (_, __, devices) =>

@@ -16,6 +16,8 @@ export type FileStore = {
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Rejects when the file is missing. */
   read(path: string): Promise<Uint8Array>;
+  /** In bytes. Undefined when the file is missing. */
+  size(path: string): Promise<number | undefined>;
   /** Removes a file or a whole folder; a missing one is no error. */
   remove(path: string): Promise<void>;
   /** An address that an image view or another app can open. */
@@ -41,10 +43,22 @@ export type PhotoDevice = {
   recover(): Promise<PickedPhoto[]>;
 };
 
+export type PickedFile = { uri: string; name: string };
+
+/** A file that may be too large to hold in memory. */
+export type ByteSource = {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): void;
+};
+
 export type StorageDevices = {
   storage: KeyStore;
   files: FileStore;
   photos: PhotoDevice;
+  /** The document picker. Undefined when cancelled. */
+  pickFile(): Promise<PickedFile | undefined>;
+  openPickedFile(uri: string): Promise<ByteSource>;
   /** Resolves once no other copy of the app is using the storage, and calls `onWait` if one is. */
   claimStorage(onWait: () => void): Promise<void>;
 };

@@ -6,7 +6,7 @@ import { FORMAT, migrate } from './migrations/chain';
 /** iOS replaces only values longer than 1,024 characters in one step. */
 const LEAST_LENGTH = 1025;
 /** Some Android phones write a larger value and then cannot read it. */
-const MOST_BYTES = 2 ** 20;
+export const MOST_DOCUMENT_BYTES = 2 ** 20;
 
 const envelopeSchema = z.object({ format: z.int().min(1), value: z.unknown() });
 const encoder = new TextEncoder();
@@ -25,7 +25,9 @@ const FAULT_WORDS: Record<ReadFault, string> = {
 
 export const explainFault = (subject: string, fault: ReadFault): string => `${subject} ${FAULT_WORDS[fault]}`;
 
-function parse<T>(key: string, text: string, schema: z.ZodType<T>): Reading<T> {
+export const documentText = (value: unknown): string => JSON.stringify({ format: FORMAT, value });
+
+export function parseDocument<T>(key: string, text: string, schema: z.ZodType<T>): Reading<T> {
   try {
     const { format, value } = envelopeSchema.parse(JSON.parse(text));
     return format > FORMAT
@@ -46,7 +48,7 @@ export class Documents {
   async read<T>(key: string, schema: z.ZodType<T>): Promise<Reading<T>> {
     try {
       const text = await this.storage.getItem(key);
-      if (text !== null) return parse(key, text, schema);
+      if (text !== null) return parseDocument(key, text, schema);
     } catch {
       this.failed.add(key);
     }
@@ -54,9 +56,9 @@ export class Documents {
   }
 
   async write(key: string, value: unknown): Promise<void> {
-    const text = JSON.stringify({ format: FORMAT, value }).padEnd(LEAST_LENGTH);
+    const text = documentText(value).padEnd(LEAST_LENGTH);
     // A character is three bytes at most, so a short text needs no count.
-    if (text.length * 3 > MOST_BYTES && byteLength(text) > MOST_BYTES)
+    if (text.length * 3 > MOST_DOCUMENT_BYTES && byteLength(text) > MOST_DOCUMENT_BYTES)
       throw new Error(`${key} is too large.`);
     await this.storage.setItem(key, text);
   }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { recordsDeleted } from './slice';
+import { recordsDropped } from './slice';
 
 /** What has been typed into forms and is not yet in a record: each form's changed fields, by its key. */
 export const draftsSchema = z.record(z.string(), z.looseObject({}));
@@ -19,7 +19,7 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(recordsDeleted, (state, { payload }) => {
+    builder.addCase(recordsDropped, (state, { payload }) => {
       for (const key of Object.keys(state)) if (payload.some(({ id }) => key.includes(id))) delete state[key];
     }),
 });

@@ -3,7 +3,7 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 
 import type { Thunk } from '../store';
 import { CACHE, type PhotoSource, type PickedPhoto } from './devices';
-import { historyKey, keyOf, ownerOf } from './records';
+import { historyKey, ownerOf } from './records';
 
 const LONG_SIDE_PX = 2048;
 
@@ -50,9 +50,9 @@ export const importPhoto =
 
 /** Goes before a file is written for a record, or dropped from one: a stop in between then leaves no stray file. */
 export const markPending =
-  (path: string): Thunk<Promise<boolean>> =>
+  (...paths: string[]): Thunk<Promise<boolean>> =>
   (_, __, { repository }) => {
-    repository.amendManifest({ pendingFiles: [...repository.manifest.pendingFiles, path] });
+    repository.amendManifest({ pendingFiles: [...repository.manifest.pendingFiles, ...paths] });
     return repository.save();
   };
 
@@ -67,19 +67,19 @@ export const dropFile =
     return changed;
   };
 
-/** Removes those of an earlier run's pending files that neither their record nor its history names. When in doubt, a file stays. */
+/** Removes the pending files that neither their record nor its history names. When in doubt, a file stays. */
 export const removeStrayFiles =
   (paths: string[]): Thunk<Promise<void>> =>
-  async (_, getState, { repository, files }) => {
+  async (_, __, { repository, files }) => {
     if (paths.length === 0) return;
     for (const path of paths) {
       const owner = ownerOf(path);
       if (!owner) continue;
-      const opened = await repository.open(owner.collection, owner.id);
+      const record = await repository.read(owner.collection, owner.id);
       const history = await repository.documents.read(historyKey(owner.id), historySchema);
-      const stray = opened.ok
-        ? (history.ok || history.fault === 'missing') && !JSON.stringify([opened, history]).includes(path)
-        : getState().library.recordFaults[keyOf(owner)] === 'missing';
+      const stray = record.ok
+        ? (history.ok || history.fault === 'missing') && !JSON.stringify([record, history]).includes(path)
+        : record.fault === 'missing';
       if (stray) await Promise.allSettled([files.remove(path)]);
     }
     repository.amendManifest({

@@ -53,14 +53,14 @@ export const prepareSearch =
     await repository.completeRows();
   };
 
-/** The next number of this year, such as 2027-014. It is stored before any quote that bears it. */
+/** The next number of this year, such as 2027-014 or AB-2027-014. It is stored before any quote that bears it. */
 export const takeQuoteNumber =
   (): Thunk<string> =>
-  (_, __, { repository, now }) => {
+  (_, getState, { repository, now }) => {
     const year = now().getFullYear();
     const serial = (repository.manifest.quoteCounter[year] ?? 0) + 1;
     repository.amendManifest({ quoteCounter: { ...repository.manifest.quoteCounter, [year]: serial } });
-    return `${year}-${String(serial).padStart(3, '0')}`;
+    return [getState().settings.quotePrefix, year, String(serial).padStart(3, '0')].filter(Boolean).join('-');
   };
 
 const DEPENDANTS: Record<Collection, Collection[]> = {

@@ -6,6 +6,7 @@ import { cutPiece } from '@/lib/parts/cut-piece';
 import { writeCount } from '@/lib/units/length';
 
 import { byteLength } from './documents';
+import type { Collection, Records } from './records';
 
 const total = <T>(items: T[], count: (item: T) => number): number =>
   items.reduce((sum, item) => sum + count(item), 0);
@@ -96,4 +97,26 @@ export function checkLimits(before: Project, after: Project): Outcome<Project> {
   if (!readsBack(before, after)) return refuse(UNSTORABLE);
   const bytes = storedBytes({ ...after, pieces: [] }) + total(after.pieces, bytesOf);
   return bytes > LIMITS.bytesPerDocument ? refuse(overLimit(1, 'MB of drawings and text')) : accept(after);
+}
+
+const PIECE_COUNTS: { noun: string; most: number; count: (piece: Piece) => number }[] = [
+  { noun: 'sides in a piece', most: LIMITS.sidesPerPiece, count: ({ segments }) => segments.length },
+  {
+    noun: 'diagonals in a piece',
+    most: LIMITS.diagonalsPerPiece,
+    count: ({ diagonals }) => diagonals.length,
+  },
+  { noun: 'seams in a piece', most: LIMITS.seamsPerPiece, count: ({ seams }) => seams.length },
+  { noun: 'copies of a piece', most: LIMITS.quantity, count: ({ quantity = 1 }) => quantity },
+];
+
+/** For a record that was not made by edits on this device, each of which is checked. Gives "100 pieces". */
+export function limitPassedBy(record: Records[Collection]): string | undefined {
+  if (Object.values(record).some((field) => typeof field === 'string' && field.length > LIMITS.textLength))
+    return `${writeCount(LIMITS.textLength)} characters in a text`;
+  const passed =
+    'pieces' in record &&
+    (PIECE_COUNTS.find(({ most, count }) => record.pieces.some((piece) => count(piece) > most)) ??
+      COUNTS.find(({ most, count }) => count(record) > most));
+  return passed ? `${writeCount(passed.most)} ${passed.noun}` : undefined;
 }

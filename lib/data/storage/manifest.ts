@@ -60,14 +60,14 @@ export function summarise({ clients, projects }: RowLists): Summary {
   };
 }
 
-/** Raises the counter past every number in use, for a manifest that was lost. */
-export function recountQuotes(
+/** The counter raised past these quote numbers, whatever their prefix. */
+export function raisedCounter(
   counter: Manifest['quoteCounter'],
-  { projects }: RowLists,
+  quoteNumbers: (string | undefined)[],
 ): Manifest['quoteCounter'] {
   const raised = { ...counter };
-  for (const { quoteNumber } of projects) {
-    const [, year, serial] = /^(\d{4})-(\d+)/.exec(quoteNumber ?? '') ?? [];
+  for (const quoteNumber of quoteNumbers) {
+    const [, year, serial] = /(\d{4})-(\d{1,9})$/.exec(quoteNumber ?? '') ?? [];
     if (year) raised[year] = Math.max(raised[year] ?? 0, Number(serial));
   }
   return raised;

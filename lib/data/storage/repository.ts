@@ -4,7 +4,7 @@ import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import { CACHE, type StorageDevices } from './devices';
 import { Documents, explainFault, type Reading } from './documents';
-import { FRESH_MANIFEST, MANIFEST_KEY, recountQuotes, summarise, type Manifest } from './manifest';
+import { FRESH_MANIFEST, MANIFEST_KEY, raisedCounter, summarise, type Manifest } from './manifest';
 import { RowPages } from './pages';
 import {
   folderOf,
@@ -21,7 +21,7 @@ import {
   libraryChanged,
   recordFailed,
   recordOpened,
-  recordsDeleted,
+  recordsDropped,
   type Single,
   type StoredState,
 } from './slice';
@@ -146,11 +146,36 @@ export class Repository {
         );
       }
       for (const key of keys) this.unsaved.delete(key);
-      this.store().dispatch(recordsDeleted(chosen.value));
+      this.store().dispatch(recordsDropped(chosen.value));
       return accept(undefined);
     });
     if (outcome.ok) await this.refresh();
     return outcome;
+  }
+
+  /** Records that the library lacks count as trash while `write` stores them. One write of the manifest admits them. */
+  add(refs: RecordRef[], write: (ref: RecordRef) => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      const keys = new Set(refs.map(keyOf));
+      const trash = this.manifest.trash.filter((ref) => !keys.has(keyOf(ref)));
+      this.amendManifest({ trash: [...trash, ...refs] });
+      await this.writeManifest();
+      for (const ref of refs) await write(ref);
+      this.amendManifest({ trash, dirty: [...this.manifest.dirty, ...refs] });
+      for (const key of keys) this.deleted.delete(key);
+      this.store().dispatch(recordsDropped(refs));
+    });
+  }
+
+  /** `write` stores another version of a record, which is then read afresh. */
+  replace(ref: RecordRef, write: () => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      this.amendManifest({ dirty: [...this.manifest.dirty, ref] });
+      await this.writeManifest();
+      await write();
+      this.unsaved.delete(keyOf(ref));
+      this.store().dispatch(recordsDropped([ref]));
+    });
   }
 
   /** Runs `work` between other writes. It must not wait for a save. */
@@ -237,8 +262,10 @@ export class Repository {
     const rows = this.pages.rows();
     const summary = summarise(rows);
     const allPagesRead = Object.keys(this.pages.faults).length === 0;
+    // A manifest that was lost takes its counter from the quotes that there are.
+    const numbers = rows.projects.map(({ quoteNumber }) => quoteNumber);
     if (!allPagesRead || !this.manifest.allPagesRead)
-      this.amendManifest({ allPagesRead, quoteCounter: recountQuotes(this.manifest.quoteCounter, rows) });
+      this.amendManifest({ allPagesRead, quoteCounter: raisedCounter(this.manifest.quoteCounter, numbers) });
     if (JSON.stringify(summary) !== JSON.stringify(this.manifest.summary)) this.amendManifest({ summary });
     this.store().dispatch(
       libraryChanged({ rows, summary: this.manifest.summary, rowFaults: this.pages.faults }),
@@ -266,10 +293,11 @@ export class Repository {
 
   private async writeRows(): Promise<void> {
     const shown = await this.refreshRows();
-    await this.writeChanges();
-    await this.pages.write((key) => this.noteWritten(key));
+    // The trash goes first, since that may make room for the rest.
     const trash: RecordRef[] = [];
     for (const ref of this.manifest.trash) if (!(await this.erase(ref))) trash.push(ref);
+    await this.writeChanges();
+    await this.pages.write((key) => this.noteWritten(key));
     const dirty = this.manifest.dirty.filter(
       (ref) => !shown.has(ref) || shown.get(ref) !== this.inMemory(ref),
     );

@@ -37,7 +37,8 @@ type OneRecord = { collection: Collection; record: Records[Collection] };
 export const recordOpened = createAction<OneRecord>('records/opened');
 /** Dispatching this is all that it takes to save a record. */
 export const recordChanged = createAction<OneRecord>('records/changed');
-export const recordsDeleted = createAction<RecordRef[]>('records/deleted');
+/** They have been deleted, or replaced in storage. */
+export const recordsDropped = createAction<RecordRef[]>('records/deleted');
 
 export const librarySlice = createSlice({
   name: 'library',
@@ -55,9 +56,13 @@ export const librarySlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(recordOpened, (state, { payload: { collection, record } }) => {
-      delete state.recordFaults[keyOf({ collection, id: record.id })];
-    }),
+    builder
+      .addCase(recordOpened, (state, { payload: { collection, record } }) => {
+        delete state.recordFaults[keyOf({ collection, id: record.id })];
+      })
+      .addCase(recordsDropped, (state, { payload }) => {
+        for (const ref of payload) delete state.recordFaults[keyOf(ref)];
+      }),
 });
 
 export const { libraryChanged, recordFailed, projectCounted } = librarySlice.actions;
@@ -75,7 +80,7 @@ export const recordsReducer = <C extends Collection>(collection: C): Reducer<Ope
       .addCase(recordChanged, (state, { payload }) => {
         if (payload.collection === collection) Object.assign(state, { [payload.record.id]: payload.record });
       })
-      .addCase(recordsDeleted, (state, { payload }) => {
+      .addCase(recordsDropped, (state, { payload }) => {
         for (const ref of payload) if (ref.collection === collection) delete state[ref.id];
       }),
   );

@@ -35,6 +35,7 @@ export const readBase64: SendingDevices['readBase64'] = async (path) => fileAt(p
 export const files: FileStore = {
   write: async (path, bytes) => emptyFileAt(path).write(bytes),
   read: async (path) => fileAt(path).bytes(),
+  size: async (path) => (fileAt(path).exists ? fileAt(path).size : undefined),
   async remove(path) {
     const { exists, isDirectory } = Paths.info(Paths.join(rootOf(path), path));
     if (exists) (isDirectory ? new Directory(rootOf(path), path) : fileAt(path)).delete();

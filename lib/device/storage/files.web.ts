@@ -48,6 +48,7 @@ export const readBase64: SendingDevices['readBase64'] = async (path) => {
 export const files: FileStore = {
   write: (path, bytes) => store(path, [bytes as BlobPart]),
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
+  size: async (path) => (await get<StoredFile>(path, database))?.blob.size,
   async remove(path) {
     await database('readwrite', (items) => {
       items.delete(path);

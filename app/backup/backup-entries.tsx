@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns';
+import type { ReactNode } from 'react';
+
+import { SettingBox } from '@/components/records/setting-box';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
+import { Entry } from '@/components/ui/entry';
+import { Icon } from '@/components/ui/icon';
+import { pickBackup } from '@/lib/data/backup/inspect';
+import type { PickedFile } from '@/lib/data/storage/devices';
+
+export function usePickingBackup(onPicked: (file: PickedFile) => void): () => void {
+  const dispatch = useAppDispatch();
+  const { report } = useQuestions();
+  return () =>
+    void dispatch(pickBackup()).then((picked) =>
+      picked.ok ? picked.value && onPicked(picked.value) : report(picked),
+    );
+}
+
+export function BackupEntries(): ReactNode {
+  const navigation = useNavigation();
+  const backedUpAt = useAppSelector((state) => state.settings.backedUpAt);
+  const pick = usePickingBackup((file) => navigation.navigate('Restore', file));
+  const trail = <Icon name="chevron-right" tone="textFaint" size={17} />;
+  return (
+    <>
+      <Entry
+        title="Back up library"
+        detail={
+          backedUpAt
+            ? `Last backup: ${format(backedUpAt, 'd MMM yyyy, HH:mm')}`
+            : 'No backup made on this phone yet'
+        }
+        lead={<Icon name="upload" />}
+        trail={trail}
+        onPress={() => navigation.navigate('Backup', {})}
+      />
+      <Entry
+        title="Restore from a file"
+        detail="A backup, or a shared project"
+        lead={<Icon name="download" />}
+        trail={trail}
+        onPress={pick}
+      />
+    </>
+  );
+}
+
+export function QuotePrefixBox(): ReactNode {
+  return (
+    <SettingBox
+      field="quotePrefix"
+      label="Quote prefix"
+      placeholder="One for each phone, such as AB"
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
+  );
+}
