@@ -100,7 +100,8 @@ export function unannounced(kind: EditKind, before: CutPiece, after: CutPiece): 
     placedIn(before.piece, id)?.tiedToId ?? (uniform && !placedIn(before.piece, id) ? 'sides' : id);
   const silent = changed.filter((figure) => !announced.includes(recordOf(figure)));
   const own = new Set(silent.map(recordOf).map(leaderOf));
-  const mayChangeOne = !ASKED.includes(kind) || ['radius', 'rise', 'deleteSide'].includes(kind);
+  const mayChangeOne =
+    !ASKED.includes(kind) || ['radius', 'rise', 'deleteSide', 'notchToSides'].includes(kind);
   const found =
     own.size > Number(mayChangeOne) ? silent.map(([key, mm]) => `${key}: ${mm} became ${now.get(key)}`) : [];
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,6 +22,7 @@ import type { Send } from './use-editor';
 
 /** What Validate says: each fault and doubt with its numbers, a tap from where it is and from mending it. */
 export function FindingsSheet({ editor: { cut, project }, send }: { editor: Editor; send: Send }): ReactNode {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
   const settings = useAppSelector((state) => state.settings);
@@ -35,34 +37,36 @@ export function FindingsSheet({ editor: { cut, project }, send }: { editor: Edit
   const mend = (remedy: DoubtRemedy): void => {
     if ('edit' in remedy) report(dispatch(mendDoubts(projectId, [{ pieceId, edit: remedy.edit }])));
     else if ('place' in remedy) choose(set(remedy.place()));
-    else choose(set({ selected: { kind: 'side', id: remedy.splashSideId } }));
+    else {
+      choose();
+      navigation.navigate('Splash', { projectId, pieceId, sideId: remedy.splashSideId });
+    }
   };
-  const entry = (finding: Finding, others: FindingAction[], confirmable = true): ReactNode => {
-    const confirmation = confirmable && confirmationOf(cut, finding);
-    const actions = confirmation
-      ? [{ label: 'Confirm', run: () => choose(edit(confirmation), true) }]
-      : others;
-    return (
-      <FindingEntry
-        finding={finding}
-        actions={actions}
-        onPress={() => choose(set(placeOfFinding(cut, finding)))}
-      />
-    );
+  const mending = (finding: Finding): FindingAction[] => {
+    const [confirmation, remedy] = [
+      confirmationOf(cut, finding),
+      remedyOfDoubt(cut, finding, settings.shopRules),
+    ];
+    if (confirmation) return [{ label: 'Confirm', run: () => choose(edit(confirmation), true) }];
+    return remedy ? [{ label: remedy.label, run: () => mend(remedy) }] : [];
   };
   const actionsOf = ({ key, finding, accepted }: Doubt): FindingAction[] => {
     if (accepted) return [{ label: 'Ask again', run: () => dispatch(reopenDoubt(projectId, key)) }];
-    const remedy = remedyOfDoubt(cut, finding, settings.shopRules);
-    return [
-      ...(remedy ? [{ label: remedy.label, run: () => mend(remedy) }] : []),
-      { label: 'Accept', run: () => report(dispatch(acceptDoubts(projectId, [key]))) },
-    ];
+    const accepting = { label: 'Accept', run: () => report(dispatch(acceptDoubts(projectId, [key]))) };
+    return confirmationOf(cut, finding) ? mending(finding) : [...mending(finding), accepting];
   };
+  const entry = (finding: Finding, actions: FindingAction[]): ReactNode => (
+    <FindingEntry
+      finding={finding}
+      actions={actions}
+      onPress={() => choose(set(placeOfFinding(cut, finding)))}
+    />
+  );
   const group = (caption: string, listed: Doubt[]): ReactNode =>
     listed.length > 0 && (
       <EntryGroup caption={caption}>
         {listed.map((doubt, at) => (
-          <View key={`${at} ${doubt.key}`}>{entry(doubt.finding, actionsOf(doubt), !doubt.accepted)}</View>
+          <View key={`${at} ${doubt.key}`}>{entry(doubt.finding, actionsOf(doubt))}</View>
         ))}
       </EntryGroup>
     );
@@ -73,7 +77,7 @@ export function FindingsSheet({ editor: { cut, project }, send }: { editor: Edit
         <EntryGroup caption="To mend before quoting or sending">
           {cut.faults.map((fault, at) => (
             <View key={at}>
-              {entry(fault, [])}
+              {entry(fault, mending(fault))}
               <ActionList actions={remediesFor(cut, fault)} onChoose={choose} />
             </View>
           ))}

@@ -10,7 +10,7 @@ import { acceptDoubts, mendDoubts, openDoubts, type Doubt } from '@/lib/data/pro
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import { placeOfFinding, remedyOfDoubt } from '@/lib/editor/doubt-remedies';
 import type { Project } from '@/lib/model/project';
-import { counted } from '@/lib/units/count';
+import { isolated } from '@/lib/units/text';
 
 /** `onLeave` is called before a row leads to another screen. */
 type Props = { project: Project; onLeave?: () => void };
@@ -66,7 +66,7 @@ function DoubtRow({ project, doubts, onLeave }: Props & { doubts: Doubt[] }): Re
     if ('edit' in remedy) return void report(dispatch(mendDoubts(projectId, edits)));
     onLeave?.();
     if ('place' in remedy) navigation.navigate('Editor', { projectId, pieceId, place: remedy.place() });
-    else show();
+    else navigation.navigate('Splash', { projectId, pieceId, sideId: remedy.splashSideId });
   };
 
   const several = doubts.length > 1;
@@ -88,15 +88,12 @@ function DoubtRow({ project, doubts, onLeave }: Props & { doubts: Doubt[] }): Re
     },
     ...(several ? [{ label: 'Show all', run: () => setUnfolded(true) }] : []),
   ];
-  const pieceCount = new Set(doubts.map((doubt) => doubt.cut)).size;
-  const others = several
-    ? ` · ${doubts.length} like it${pieceCount > 1 ? ` in ${counted(pieceCount, 'piece')}` : ''}`
-    : '';
+  const others = several ? `, and ${doubts.length - 1} more like it` : '';
   return (
     <FindingEntry
       finding={finding}
       label={`${cut.piece.name}: ${wordFinding(finding)}`}
-      detail={cut.piece.name + others}
+      detail={isolated(cut.piece.name) + others}
       actions={actions}
       onPress={show}
     />

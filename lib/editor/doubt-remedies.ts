@@ -1,5 +1,5 @@
 import { offeredCheck } from '@/lib/drawing/checks/check-measure';
-import { wordFinding, type Finding } from '@/lib/drawing/checks/findings';
+import { isInSplash, wordFinding, type Finding } from '@/lib/drawing/checks/findings';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { takeCheckAsDiagonal } from '@/lib/drawing/edits/check-measure';
 import { setCutout } from '@/lib/drawing/edits/cutouts';
@@ -62,11 +62,10 @@ function rounding(cut: CutPiece, { feature }: Finding, rules: ShopRules): DoubtR
 }
 
 export function remedyOfDoubt(cut: CutPiece, doubt: Finding, rules: ShopRules): DoubtRemedy | undefined {
-  if ('role' in doubt && doubt.role === 'splash' && doubt.feature)
-    return {
-      label: doubt.kind === 'narrow' ? 'Open the splash' : 'Add a joint',
-      splashSideId: doubt.feature.id,
-    };
+  if (isInSplash(doubt) && doubt.feature) {
+    const label = doubt.kind === 'over-slab' || doubt.kind === 'heavy' ? 'Add a joint' : 'Open the splash';
+    return { label, splashSideId: doubt.feature.id };
+  }
   switch (doubt.kind) {
     case 'sharp-corner':
       return rounding(cut, doubt, rules);

@@ -15,10 +15,12 @@ import {
   measureRunDepth,
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
+import { onNotch } from '@/lib/drawing/edits/notches';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { lengthByStretches } from '@/lib/drawing/notches/layout';
 import { cornersByEye } from '@/lib/drawing/solve/loose-corner';
 import { diagonalName } from '@/lib/drawing/station';
+import { accept } from '@/lib/model/outcome';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
@@ -29,11 +31,22 @@ import { edit, select, set, take } from './steps';
 import { closeDrawing } from './tools/draw';
 import { chain } from './typing';
 
+const confirmNotch = (notchId: string): PieceEdit =>
+  onNotch(notchId, (piece, { notch, alongMm, guessed }) => {
+    const confirmed = {
+      ...notch,
+      ...('alongMm' in notch && { alongMm }),
+      guessed: notch.guessed.filter((size) => !guessed.includes(size)),
+    };
+    return accept({ ...piece, notches: piece.notches.map((each) => (each === notch ? confirmed : each)) });
+  });
+
 const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>> = {
   'starting-size': confirmCutoutSize,
   guess: confirmSide,
   'guessed-curve': confirmCurve,
   'guessed-corner': confirmCorner,
+  'guessed-notch': confirmNotch,
 };
 
 /** The edit that says "it is so". Freed corners are confirmed together, at the first of them. */

@@ -57,21 +57,33 @@ function haveStoneBetween(edges: CutEdge[], i: number, j: number, middle: Point)
 export function narrowInOutline(edges: CutEdge[], leastMm: number): Finding[] {
   if (!leastMm) return [];
   const boxes = edges.map(boxOfSpan);
-  const places: { mm: number; at: Point; feature: CutEdge['origin'] }[] = [];
+  const places: { mm: number; at: Point; between: number[] }[] = [];
   edges.forEach((edge, i) => {
     const before = around(edges, i, -1);
     // A little way along, so that a cusp between a line and an arc has a hand too.
     const [into, onward] = [directionAt(before, 0.999), directionAt(edge, 0.001)];
     if (dot(into, onward) < FACING_COSINE && cross(into, onward) > 0)
-      places.push({ mm: 0, at: edge.from, feature: edge.origin });
+      places.push({ mm: 0, at: edge.from, between: [i] });
     for (let j = i + 2; j < edges.length; j++) {
       if (edges[j] === before || !boxesMeet(boxes[i], boxes[j], leastMm)) continue;
       const found = narrowest([edge], [edges[j]], leastMm - TOLERANCE.touchMm);
-      if (found && haveStoneBetween(edges, i, j, found.at)) places.push({ ...found, feature: edge.origin });
+      if (found && haveStoneBetween(edges, i, j, found.at)) places.push({ ...found, between: [i, j] });
     }
   });
-  return places
-    .sort((a, b) => a.mm - b.mm)
-    .filter(({ at }, index) => places.findIndex((other) => distance(other.at, at) < leastMm) === index)
-    .map((place) => ({ kind: 'narrow', ...place }));
+  const neighbours = (i: number, j: number): boolean =>
+    [-1, 0, 1].some((step) => around(edges, i, step) === edges[j]);
+  const distinct: typeof places = [];
+  for (const place of places.sort((a, b) => a.mm - b.mm)) {
+    const known = distinct.some(
+      ({ at, between }) =>
+        distance(at, place.at) < leastMm || place.between.every((i) => between.some((j) => neighbours(i, j))),
+    );
+    if (!known) distinct.push(place);
+  }
+  return distinct.map(({ mm, at, between }) => ({
+    kind: 'narrow',
+    mm,
+    at,
+    feature: edges[between[0]].origin,
+  }));
 }

@@ -10,7 +10,15 @@ import { acceptDoubts, mendDoubts, openDoubts } from './doubts';
 import { editPiece, namePiece } from './pieces';
 import { stepHistory } from './undo';
 
-const run = (name, mm, more = {}) => ({ name, outline: rectangle(mm, 620), measure: [{ side: 0, mm }, { side: 1, mm: 620 }], ...more });
+const run = (name, mm, more = {}) => ({
+  name,
+  outline: rectangle(mm, 620),
+  measure: [
+    { side: 0, mm },
+    { side: 1, mm: 620 },
+  ],
+  ...more,
+});
 
 async function start(pieces, more = {}) {
   const store = await startJobStore({ ...readJob('core-rectangle'), material: 'Carrara', pieces, ...more });
@@ -20,14 +28,24 @@ async function start(pieces, more = {}) {
 }
 
 test('doubts come in a row for each kind, however many pieces share it', async () => {
-  const { listed, amend } = await start([run('Left', 3300), run('Right', 3400, { material: 'Nero' }), run('Short', 900)]);
+  const { listed, amend } = await start([
+    run('Left', 3300),
+    run('Right', 3400, { material: 'Nero' }),
+    run('Short', 900),
+  ]);
   amend({ material: undefined });
-  expect(listed()).toEqual([['over-slab', 'Left', 'Right'], ['no-material', 'Left', 'Short']]);
+  expect(listed()).toEqual([
+    ['over-slab', 'Left', 'Right'],
+    ['no-material', 'Left', 'Short'],
+  ]);
 });
 
 test('an accepted doubt is not asked again until its figures change, and accepting is no drawing change', async () => {
   const { dispatch, projectId, project, listed } = await start([run('Left', 3300), run('Right', 3400)]);
-  const { quote, pieces: [left] } = must(dispatch(saveQuote(projectId)));
+  const {
+    quote,
+    pieces: [left],
+  } = must(dispatch(saveQuote(projectId)));
   must(dispatch(acceptDoubts(projectId)));
   expect([listed(), project().status, project().quote]).toEqual([[], 'quoted', quote]);
   must(dispatch(namePiece(projectId, left.id, 'Sink run')));
@@ -44,8 +62,12 @@ test('an accepted doubt is not asked again until its figures change, and accepti
 });
 
 test('the slab is that of the stone’s price, or else the one in Settings', async () => {
-  const priceList = [{ appliesTo: 'area', unit: 'piece', price: 900, material: 'Nero', slabMm: [3500, 1900] }];
-  const { dispatch, listed } = await start([run('Left', 3300), run('Right', 3400, { material: 'Nero' })], { priceList });
+  const priceList = [
+    { appliesTo: 'area', unit: 'piece', price: '900', material: 'Nero', slabMm: [3500, 1900] },
+  ];
+  const { dispatch, listed } = await start([run('Left', 3300), run('Right', 3400, { material: 'Nero' })], {
+    priceList,
+  });
   expect(listed()).toEqual([['over-slab', 'Left']]);
   expect(dispatch(typeShopRule('slabLengthMm', '3,300')).reason).toContain('ambiguous');
   must(dispatch(typeShopRule('slabLengthMm', '130"')));
@@ -54,7 +76,15 @@ test('the slab is that of the stone’s price, or else the one in Settings', asy
 
 test('one tap rounds a sink to R5 and a free inside corner to R10, but none that stone must fit round', async () => {
   const ell = (name, side = {}) => ({ name, outline: L_OUTLINE, sides: { 2: side } });
-  const sink = { kind: 'sink', side: 0, alongMm: 700, setbackMm: 90, widthMm: 500, depthMm: 400, radiusMm: 0 };
+  const sink = {
+    kind: 'sink',
+    side: 0,
+    alongMm: 700,
+    setbackMm: 90,
+    widthMm: 500,
+    depthMm: 400,
+    radiusMm: 0,
+  };
   const { dispatch, getState, projectId, project, rows, listed } = await start([
     ell('Free'),
     run('Sunk', 2000, { cutouts: [sink] }),
@@ -63,15 +93,23 @@ test('one tap rounds a sink to R5 and a free inside corner to R10, but none that
     ell('Wall', { allowanceMm: -3 }),
     run('Pillar', 2000, { measure: [{ notch: 2, alongMm: 500, widthMm: 200, depthMm: 100 }] }),
   ]);
-  const sharp = () => listed().find(([kind]) => kind === 'sharp-corner').slice(1);
+  const sharp = () =>
+    listed()
+      .find(([kind]) => kind === 'sharp-corner')
+      .slice(1);
   const before = sharp();
-  const remedies = rows().flat().flatMap(({ cut, finding }) => {
-    const edit = remedyOfDoubt(cut, finding, getState().settings.shopRules)?.edit;
-    return edit ? { pieceId: cut.piece.id, edit } : [];
-  });
+  const remedies = rows()
+    .flat()
+    .flatMap(({ cut, finding }) => {
+      const edit = remedyOfDoubt(cut, finding, getState().settings.shopRules)?.edit;
+      return edit ? { pieceId: cut.piece.id, edit } : [];
+    });
   must(dispatch(mendDoubts(projectId, remedies)));
   const [free, sunk] = project().pieces;
-  expect([free.segments[3].cornerTreatment, sunk.cutouts[0].radiusMm]).toEqual([{ kind: 'radius', sizeMm: 10 }, 5]);
+  expect([free.segments[3].cornerTreatment, sunk.cutouts[0].radiusMm]).toEqual([
+    { kind: 'radius', sizeMm: 10 },
+    5,
+  ]);
   expect(sharp()).toEqual(['Splash', 'Drop', 'Wall', 'Pillar', 'Pillar']);
   must(dispatch(stepHistory(projectId, 'undo')));
   expect(sharp()).toEqual(before);

@@ -22,15 +22,21 @@ const drawn = pieceOf({
   cutouts: [{ kind: 'sink', side: 0, alongMm: 700, setbackMm: 90, widthMm: 500, depthMm: 400, radiusMm: 10 }],
   seams: [{ side: 0, alongMm: 1500 }],
 });
-const result = cutPiece(edited(drawn, addCornerNotch(drawn.segments[3].id, { beforeMm: 80, afterMm: 50 })), { thicknessMm: 20 });
+const result = cutPiece(edited(drawn, addCornerNotch(drawn.segments[3].id, { beforeMm: 80, afterMm: 50 })), {
+  thicknessMm: 20,
+});
 
 /** The result stays as it is and one entry is changed, as if the solver had got that entry wrong. */
 function audited(list, index, patch) {
-  const piece = { ...result.piece, [list]: result.piece[list].with(index, { ...result.piece[list][index], ...patch }) };
+  const piece = {
+    ...result.piece,
+    [list]: result.piece[list].with(index, { ...result.piece[list][index], ...patch }),
+  };
   return [...auditOutline(piece, result.outline), ...auditPlaces({ ...result, piece })].map(wordFinding);
 }
 
-test('a result that holds every entry passes', () => expect([result.faults, audited('seams', 0, {})]).toEqual([[], []]));
+test('a result that holds every entry passes', () =>
+  expect([result.faults, audited('seams', 0, {})]).toEqual([[], []]));
 
 test.each([
   ['segments', 0, 'measuredMm', 'length of side A'],
@@ -49,16 +55,18 @@ test.each([
 ])('%s[%d].%s is held to 1 mm', (list, index, field, words) => {
   const mm = result.piece[list][index][field];
   expect(audited(list, index, { [field]: mm + 1 })).toEqual([]);
-  expect(audited(list, index, { [field]: mm + 1.5 })).toEqual([`The ${words} was entered as ${mm + 1.5} mm, but the drawing makes it ${mm} mm.`]);
+  expect(audited(list, index, { [field]: mm + 1.5 })).toEqual([
+    `The ${words} was entered as ${mm + 1.5} mm, but the drawing makes it ${mm} mm.`,
+  ]);
 });
 
 test('a diagonal is held to 3 mm, and an angle to 0.3°', () => {
   expect(audited('diagonals', 0, { measuredMm: 3062 })).toEqual([]);
   expect(audited('diagonals', 0, { measuredMm: 3063 })).toEqual([expect.stringContaining('3063 mm')]);
   expect(audited('segments', 1, { cornerAngle: { degrees: 90.3 } })).toEqual([]);
-  expect(audited('segments', 1, { cornerAngle: { legsMm: [300, 400], acrossMm: 502, reflex: false } })).toEqual([
-    'Corner A/B was measured as 90.48°, but the other measurements make it 90°.',
-  ]);
+  expect(
+    audited('segments', 1, { cornerAngle: { legsMm: [300, 400], acrossMm: 502, reflex: false } }),
+  ).toEqual(['Corner A/B was measured as 90.48°, but the other measurements make it 90°.']);
 });
 
 test('what the result lacks is missed', () => {
@@ -69,10 +77,17 @@ test('what the result lacks is missed', () => {
 });
 
 test('a snapped seam is held to its corner', () => {
-  const cut = cutOf({ outline: L_OUTLINE, sides: { 3: { allowanceMm: 30 } }, corners: { 3: { radiusMm: 10 } }, seams: [{ side: 0, alongMm: 604 }] });
+  const cut = cutOf({
+    outline: L_OUTLINE,
+    sides: { 3: { allowanceMm: 30 } },
+    corners: { 3: { radiusMm: 10 } },
+    seams: [{ side: 0, alongMm: 604 }],
+  });
   expect([cut.faults, cut.seams[0].from.x]).toEqual([[], expect.closeTo(640)]);
   const astray = cut.seams.map((seam) => moveSpan(seam, (point) => plus(point, { x: 2, y: 0 })));
-  expect(auditPlaces({ ...cut, seams: astray })).toMatchObject([{ entered: 604, found: expect.closeTo(642) }]);
+  expect(auditPlaces({ ...cut, seams: astray })).toMatchObject([
+    { entered: 604, found: expect.closeTo(642) },
+  ]);
   const seams = [{ ...cut.piece.seams[0], alongMm: 606 }];
   expect(auditPlaces({ ...cut, piece: { ...cut.piece, seams } })).toHaveLength(1);
 });

@@ -15,6 +15,8 @@ type Miss = { entered: number; found: number };
 
 const mm = (length: number): string => `${writeMm(length)} mm`;
 const degrees = (angle: number): string => `${writeDegrees(angle)}°`;
+/** "the sink", but "sink 2". */
+const the = (name: string): string => (/\d$/.test(name) ? '' : 'the ') + name.toLowerCase();
 const size = (lengths: number[]): string => `${lengths.map(writeMm).join(' × ')} mm`;
 const part = ({ role, side }: OfPart): string =>
   `${role === 'splash' ? 'back splash' : 'apron'} on side ${side}`;
@@ -45,7 +47,7 @@ const FAULTS = {
     `A stretch of side ${f.name} was measured as ${mm(f.entered)}, but the side and its notches make it ${mm(f.found)}.`,
   'notch-off-side': (f: Named & Length & { side: string; sideMm: number }) =>
     `${f.name} does not fit: it reaches ${mm(f.mm)} along side ${f.side}, which is ${mm(f.sideMm)} long.`,
-  'notches-touch': (f: Named & { other: string }) => `${f.name} touches the ${f.other.toLowerCase()}.`,
+  'notches-touch': (f: Named & { other: string }) => `${f.name} touches ${the(f.other)}.`,
   'notch-too-deep': (f: Named) => `${f.name} does not fit: it reaches another edge of the stone.`,
   'side-too-long': (f: Named & Length) =>
     `Side ${f.name} works out at ${mm(f.mm)}, over the ${writeCount(LIMITS.maxLengthMm)} mm limit.`,
@@ -74,11 +76,11 @@ const FAULTS = {
   'socket-on-edge': (f: Named & OnSide) => `${f.name} reaches the edge of the back splash on side ${f.side}.`,
   'socket-on-joint': (f: Named & OnSide) => `${f.name} touches a joint of the back splash on side ${f.side}.`,
   'sockets-touch': (f: Named & OnSide & { other: string }) =>
-    `${f.name} touches ${f.other.toLowerCase()} in the back splash on side ${f.side}.`,
+    `${f.name} touches ${the(f.other)} in the back splash on side ${f.side}.`,
   'cutout-on-edge': (f: Named) => `${f.name} reaches the edge of the stone.`,
   'cutout-outside': (f: Named) => `${f.name} lies outside the stone.`,
   'cutout-on-seam': (f: Named) => `${f.name} touches a seam.`,
-  'cutouts-touch': (f: Named & { other: string }) => `${f.name} touches the ${f.other.toLowerCase()}.`,
+  'cutouts-touch': (f: Named & { other: string }) => `${f.name} touches ${the(f.other)}.`,
 };
 
 /** A doubt deserves a second look, and blocks nothing. */
@@ -102,14 +104,14 @@ const DOUBTS = {
   'no-material': () => 'No material is given.',
   narrow: (f: Partial<Named> & Length & OfPart) => {
     const where = f.side ? ` in the ${part(f)}` : '';
-    if (f.name) return `Only ${mm(f.mm)} of stone is left beside the ${f.name.toLowerCase()}${where}.`;
+    if (f.name) return `Only ${mm(f.mm)} of stone is left beside ${the(f.name)}${where}.`;
     return f.mm
       ? `The stone is only ${mm(f.mm)} wide${where || ' in one place'}.`
       : `The stone runs out to a thin point${where}.`;
   },
   'sharp-corner': (f: Named & { cutout: boolean; radiusMm: number }) =>
-    `${f.cutout ? `Each corner of the ${f.name.toLowerCase()}` : `Inside corner ${f.name}`} ${f.radiusMm ? `has a radius of only ${mm(f.radiusMm)}` : 'is sharp'}, and could start a crack.`,
-  'seam-near-cutout': (f: Named & Length) => `A seam runs ${mm(f.mm)} from the ${f.name.toLowerCase()}.`,
+    `${f.cutout ? `Each corner of ${the(f.name)}` : `Inside corner ${f.name}`} ${f.radiusMm ? `has a radius of only ${mm(f.radiusMm)}` : 'is sharp'}, and could start a crack.`,
+  'seam-near-cutout': (f: Named & Length) => `A seam runs ${mm(f.mm)} from ${the(f.name)}.`,
   'over-slab': (f: OfPart & { sizeMm: number[]; slabMm: number[] }) =>
     `${aPart(f)} is ${size(f.sizeMm)}, and does not fit a slab of ${size(f.slabMm)}.`,
   heavy: (f: OfPart & { kg: number }) => `${aPart(f)} weighs ${Math.ceil(f.kg)} kg.`,
@@ -132,6 +134,10 @@ export const isFault = ({ kind }: Finding): boolean => kind in FAULTS;
 /** The measurements disagree, so one of them may be mistyped. */
 export const isMisreading = ({ kind }: Finding): boolean =>
   kind === 'gap' || kind.startsWith('freed-') || kind.startsWith('missed-');
+
+/** It is mended on the back splash of the side that is its feature. */
+export const isInSplash = (finding: Finding): boolean =>
+  'role' in finding ? finding.role === 'splash' : /stop|joint|socket/.test(finding.kind);
 
 /** A sentence with the figures, without the piece's name. */
 export function wordFinding<K extends keyof Figures>(finding: Finding<K>): string {

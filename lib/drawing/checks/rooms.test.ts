@@ -10,7 +10,17 @@ import { measureCheck } from '../edits/check-measure';
 import { isChecked, offeredCheck } from './check-measure';
 import { suspectsOf } from './suspects';
 
-const U_OUTLINE = [[0, 0], [3000, 0], [3000, 1800], [2400, 1800], [2400, 600], [600, 600], [600, 1800], [0, 1800], [0, 0]];
+const U_OUTLINE = [
+  [0, 0],
+  [3000, 0],
+  [3000, 1800],
+  [2400, 1800],
+  [2400, 600],
+  [600, 600],
+  [600, 1800],
+  [0, 1800],
+  [0, 0],
+];
 
 const anyRoom = record({
   outline: constantFrom(rectangle(2000, 600), L_OUTLINE, U_OUTLINE),
@@ -23,8 +33,16 @@ const anySlip = record({ at: nat(7), mm: integer({ min: 90, max: 270 }), sign: c
 
 /** The true corners: a template made larger, with each side leaning a little. */
 function cornersOf({ outline, widerMm, deeperMm, leans }) {
-  const square = outline.map(([x, y]) => ({ x: x + (x > 1000 ? widerMm : 0), y: y + (y > 1000 ? deeperMm : 0) }));
-  const walls = square.slice(1).map((to, side) => ({ at: square[side], way: unitAt(bearing(square[side], to) + toRadians(leans[side])) }));
+  const square = outline.map(([x, y]) => ({
+    x: x + (x > 1000 ? widerMm : 0),
+    y: y + (y > 1000 ? deeperMm : 0),
+  }));
+  const walls = square
+    .slice(1)
+    .map((to, side) => ({
+      at: square[side],
+      way: unitAt(bearing(square[side], to) + toRadians(leans[side])),
+    }));
   return walls.map(({ at, way }, side) => {
     const before = walls.at(side - 1);
     return advance(at, way, cross(minus(before.at, at), before.way) / cross(way, before.way));
@@ -35,10 +53,19 @@ function measured(room, slip?) {
   const corners = cornersOf(room);
   const tape = (a, b) => Math.round(distance(corners[a], corners[b % corners.length]));
   const wrong = slip && slip.at % corners.length;
-  const lengths = corners.map((_, side) => ({ side, mm: tape(side, side + 1) + (side === wrong ? slip.sign * slip.mm : 0) }));
+  const lengths = corners.map((_, side) => ({
+    side,
+    mm: tape(side, side + 1) + (side === wrong ? slip.sign * slip.mm : 0),
+  }));
   const degrees = toDegrees(bearing(corners[0], corners.at(-1)) - bearing(corners[0], corners[1]));
-  const last = room.squaredBy === 'angle' ? { corner: 0, degrees: Math.round(degrees * 10) / 10 } : { diagonal: [1, corners.length - 1], mm: tape(1, corners.length - 1) };
-  return { wrong, cut: cutPiece(pieceOf({ outline: room.outline, measure: [...lengths, last] }), { thicknessMm: 20 }) };
+  const last =
+    room.squaredBy === 'angle'
+      ? { corner: 0, degrees: Math.round(degrees * 10) / 10 }
+      : { diagonal: [1, corners.length - 1], mm: tape(1, corners.length - 1) };
+  return {
+    wrong,
+    cut: cutPiece(pieceOf({ outline: room.outline, measure: [...lengths, last] }), { thicknessMm: 20 }),
+  };
 }
 
 test('an honest room has no fault', () => {
@@ -60,9 +87,17 @@ test('where derived sides take up such a slip, the offered check measure shows i
     property(anyRoom, anySlip, (room, slip) => {
       const corners = cornersOf({ ...room, leans: Array(8).fill(0) });
       const tape = (a, b) => Math.round(distance(corners[a], corners[b % corners.length]));
-      const sides = [...corners.keys()].filter((side) => side !== corners.length / 2 && side !== corners.length / 2 - 1);
+      const sides = [...corners.keys()].filter(
+        (side) => side !== corners.length / 2 && side !== corners.length / 2 - 1,
+      );
       const wrong = sides[slip.at % sides.length];
-      const piece = pieceOf({ outline: room.outline, measure: sides.map((side) => ({ side, mm: tape(side, side + 1) + (side === wrong ? slip.sign * slip.mm : 0) })) });
+      const piece = pieceOf({
+        outline: room.outline,
+        measure: sides.map((side) => ({
+          side,
+          mm: tape(side, side + 1) + (side === wrong ? slip.sign * slip.mm : 0),
+        })),
+      });
       expect(doubtsOf(cutPiece(piece, { thicknessMm: 20 }))).toEqual([]);
       const { cornerIds, exposed } = offeredCheck(piece);
       const pull = tape(...cornerIds.map((id) => piece.segments.findIndex((each) => each.id === id)));
