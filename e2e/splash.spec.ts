@@ -55,7 +55,12 @@ test('a stop, a joint and sockets reach the DXF as they were seen from the room'
   await expect(picture(page)).toContainText(/S01\s*1200 × 600\s*S02\s*1500 × 600/);
   await tap(page, 'Go back');
   await expect(field(page, 'Length')).toHaveValue('3000');
-  expect(await exportedSplashes(page)).toEqual([[0, 0, 1200, 600], [762.5, 250, 837.5, 325], [0, 0, 1500, 600], [1162.5, 250, 1237.5, 325]]);
+  expect(await exportedSplashes(page)).toEqual([
+    [0, 0, 1200, 600],
+    [762.5, 250, 837.5, 325],
+    [0, 0, 1500, 600],
+    [1162.5, 250, 1237.5, 325],
+  ]);
 });
 
 test('a mirrored piece has its socket at the other end, on screen and in the DXF', async ({ page }) => {
@@ -69,7 +74,10 @@ test('a mirrored piece has its socket at the other end, on screen and in the DXF
   await choose(page, 'From left');
   await expect(field(page, 'Centre')).toHaveValue('2100');
   await tap(page, 'Go back');
-  expect(await exportedSplashes(page)).toEqual([[0, 0, 3000, 600], [2030, 200, 2170, 275]]);
+  expect(await exportedSplashes(page)).toEqual([
+    [0, 0, 3000, 600],
+    [2030, 200, 2170, 275],
+  ]);
 });
 
 test('a socket across a joint is named and kept, and deleting the joint asks first', async ({ page }) => {
@@ -77,7 +85,9 @@ test('a socket across a joint is named and kept, and deleting the joint asks fir
   await tap(page, 'Add joint');
   await key(page, 1500);
   await addSocket(page, 1450, 480, 140, 75);
-  const fault = page.getByRole('alert').filter({ hasText: 'Socket touches a joint of the back splash on side A.' });
+  const fault = page
+    .getByRole('alert')
+    .filter({ hasText: 'Socket touches a joint of the back splash on side A.' });
   await expect(fault).toBeVisible();
   await retype(page, 'Width', 0);
   await tap(page, 'Next');
@@ -99,7 +109,9 @@ test('the laser places a socket, and figures that were never entered are a doubt
   await sendReading(page, 845);
   await expect(field(page, 'Centre')).toHaveValue('845');
   await tap(page, 'Go back', 'Validate');
-  await expect(page.getByText('Socket in the back splash on side A has a figure that has not been measured.')).toBeVisible();
+  await expect(
+    page.getByText('Socket in the back splash on side A has a figure that has not been measured.'),
+  ).toBeVisible();
 });
 
 test('a splash takes a stone of its own, and its piece’s thickness again', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useStore } from 'react-redux';
 
 import type { RouteProps } from '@/app/routes';
@@ -12,14 +12,15 @@ import { WithProject } from '@/components/records/with-project';
 import { useQuestions } from '@/components/sheets/questions';
 import { Sheet } from '@/components/sheets/sheet';
 import { Page } from '@/components/ui/page';
-import { editPiece } from '@/lib/data/project/pieces';
+import { amendPiece, editPiece } from '@/lib/data/project/pieces';
 import { stepHistory } from '@/lib/data/project/undo';
 import type { AppState } from '@/lib/data/store';
 import { removeFromSplash, setSplashStone } from '@/lib/drawing/edits/splash';
 import { selectOnWall, splashPanel, type SplashSource, type SplashState } from '@/lib/editor/splash-panel';
 import { saving, type Step } from '@/lib/editor/typing';
-import { accept, andThen } from '@/lib/model/outcome';
+import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
+import type { OwnStone } from '@/lib/model/work';
 import { listedPiece } from '@/lib/parts/cut-list';
 import { wallOf, type Wall, type WallEntry } from '@/lib/parts/wall';
 
@@ -120,15 +121,32 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
           />
         </PadLayout>
       </Page>
-      {choosingStone && (
-        <Sheet title={`Stone of splash ${letter}`} onClose={() => setChoosingStone(false)}>
-          <StoneFields
-            own={wall.splash}
-            inherited={wall.cut.stone}
-            save={(change) => save(setSplashStone(segment.id, change))}
-          />
-        </Sheet>
-      )}
+      {choosingStone && <StoneSheet wall={wall} onClose={() => setChoosingStone(false)} />}
     </>
+  );
+}
+
+function StoneSheet({
+  wall: { cut, side, splash },
+  onClose,
+}: {
+  wall: Wall;
+  onClose: () => void;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const changed = useRef(false);
+  // The fields save at each keystroke, and only the first is a step of undo.
+  const save = (change: OwnStone): Outcome<unknown> => {
+    const [{ projectId, id }, edit] = [cut.piece, setSplashStone(side.segment.id, change)];
+    const outcome = changed.current
+      ? dispatch(amendPiece(projectId, id, edit))
+      : dispatch(editPiece(projectId, id, edit));
+    if (outcome.ok) changed.current = true;
+    return outcome;
+  };
+  return (
+    <Sheet title={`Stone of splash ${side.letter}`} onClose={onClose}>
+      <StoneFields own={splash} inherited={cut.stone} save={save} />
+    </Sheet>
   );
 }

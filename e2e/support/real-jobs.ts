@@ -4,9 +4,9 @@ import { flushSaves } from '@/lib/data/storage/library';
 import { startJobStore } from '@/testing/job-store';
 import { readJob } from '@/testing/jobs';
 
-import { enter, retype } from './drawing';
+import { enter, retype, touch, treatCorner } from './drawing';
 import { plantDocuments } from './stored';
-import { key, tap } from './touch';
+import { choose, field, key, tap } from './touch';
 
 /** An empty library, with a reference job's prices and tax rate. */
 export async function openWithPrices(page: Page, jobName: string) {
@@ -19,8 +19,78 @@ export async function openWithPrices(page: Page, jobName: string) {
   await page.goto('/');
 }
 
+async function drawWorktopWithSplashes(page: Page) {
+  await tap(page, 'L-shape');
+  await key(page, 3000);
+  await addSplash(page, 560, 20);
+  await tap(page, 'Add socket');
+  await enter(page, 900, 200, 140);
+  await key(page, 75);
+  await tap(page, 'Add socket');
+  await key(page, 2600);
+  await tap(page, 'Go back', 'Next');
+  for (const mm of [620, null, null]) {
+    await choose(page, 'Polished');
+    await enter(page, mm);
+  }
+  await enter(page, 620);
+  await key(page, 2000);
+  await addSplash(page, 100, 20);
+  await tap(page, 'Done');
+  await treatCorner(page, 'C/D', 'Radius', 10);
+
+  await choose(page, 'Cut-out');
+  await page.getByRole('checkbox', { name: 'Undermount' }).tap();
+  await touch(page, 'Side C');
+  await enter(page, 1000, 90, 490, 400);
+  await tap(page, 'Tap hole');
+  await enter(page, null, 555);
+  await key(page, 35);
+  await choose(page, 'Cut-out');
+  await choose(page, 'Hob');
+  await touch(page, 'Side D');
+  await enter(page, 750, 60, 560, 490);
+  await key(page, 10);
+  await choose(page, 'Seam');
+  await touch(page, 'Side D');
+  await key(page, 160);
+  await tap(page, 'Go back');
+}
+
+/** Gives the selected side a splash, and leaves its screen open. */
+async function addSplash(page: Page, height: number, thickness: number) {
+  await choose(page, 'Splash');
+  await choose(page, 'Splash');
+  await enter(page, height);
+  await key(page, thickness);
+}
+
+async function drawIslandWithLeg(page: Page) {
+  await tap(page, 'Rectangle', /name, note and copies$/);
+  await field(page, 'Name').tap();
+  await field(page, 'Name').fill('Island');
+  await tap(page, 'Nero Assoluto');
+  await choose(page, '20 mm');
+  await tap(page, 'Close');
+  for (const [side, [drop, length]] of [[60, 2200], [900, 1000], [60], [60]].entries()) {
+    if (side > 0) await tap(page, 'Next');
+    if (length) await key(page, length);
+    await choose(page, '45° mitre');
+    await retype(page, 'Drop', drop);
+  }
+  await tap(page, 'Go back');
+}
+
 /** How a templater enters each reference job by touch, and the most touches that it should take. */
 export const REAL_JOBS = {
+  'stone-kitchen': {
+    mostTouches: 80,
+    describe: (page: Page) => tap(page, 'Carrara 30 mm'),
+    async draw(page: Page) {
+      await drawWorktopWithSplashes(page);
+      await drawIslandWithLeg(page);
+    },
+  },
   'stone-stair': {
     mostTouches: 40,
     describe: (page: Page) => tap(page, /^Type:/, 'Staircase', 'Carrara 20 mm'),
