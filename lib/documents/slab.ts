@@ -34,14 +34,15 @@ export function laidOutSlabs(project: Project): CalibratedSlab[] {
   return project.slabPhotos.filter(isCalibrated).filter(({ id }) => used.has(id));
 }
 
-/** A line for each slab with a part that cannot be cut there and, once any slab is in use, one for the parts on none. */
+/** A line for each slab with a part that cannot be cut there and, once anything has been laid, one for the parts on none. */
 export function layoutTroubles(project: Project): string {
   const [parts, slabs] = [partsOf(project), laidOutSlabs(project)];
   const clashes = slabs.map((slab) => {
     const troubles = troublesOf(layoutOf(parts, slab));
     return troubles && `${slabName(slab)}: ${troubles}`;
   });
-  const unplaced = slabs.length > 0 ? parts.filter((part) => !placementOf(part)) : [];
+  const started = project.pieces.some(({ placements }) => Object.keys(placements).length > 0);
+  const unplaced = started ? parts.filter((part) => !placementOf(part)) : [];
   const named = unplaced
     .slice(0, MOST_NAMED)
     .map(({ number, name }) => `${number} ${name}`)

@@ -7,9 +7,12 @@ const hyphenated = (name: string): string => name.replace(/[A-Z]/g, (capital) =>
 
 // prettier-ignore
 function element(mark: Mark): Html {
-  const attributes = Object.entries(attributesOf(mark)).map(
-    ([name, value]) => value !== undefined && html` ${hyphenated(name)}="${value}"`,
-  );
+  // Only the text is a user's. Attributes are the app's own numbers and names, and escaping each was slow.
+  const attributes: Html = {
+    markup: Object.entries(attributesOf(mark))
+      .map(([name, value]) => (value === undefined ? '' : ` ${hyphenated(name)}="${value}"`))
+      .join(''),
+  };
   return mark.kind === 'path' ? html`<path${attributes}/>` : html`<text${attributes}>${mark.text}</text>`;
 }
 

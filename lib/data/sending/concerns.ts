@@ -1,5 +1,5 @@
 import { writeBytes } from '@/lib/documents/file-names';
-import { layoutTroubles } from '@/lib/documents/slab';
+import { laidOutSlabs, layoutTroubles } from '@/lib/documents/slab';
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import { quoteConcerns, type QuoteConcern } from '@/lib/quote/concerns';
 import { quoteName } from '@/lib/quote/price-quote';
@@ -40,7 +40,9 @@ export const concernsOf =
   (_, getState, { now }) => {
     const { items, drawing, quote, again, settings } = source;
     const cutting = items.some((item) => item.endsWith('dxf')) && drawing?.project;
-    const laidOut = items.some((item) => item.startsWith('slab')) && drawing?.project;
+    // A layout that has lost all its parts is no longer among the items, and would go missing unsaid.
+    const emptied = cutting && laidOutSlabs(cutting).length === 0;
+    const laidOut = (emptied || items.some((item) => item.startsWith('slab'))) && drawing?.project;
     const doubts = cutting ? openDoubts(cutting, settings, getState().prices) : [];
     return [
       ...outdated(source),

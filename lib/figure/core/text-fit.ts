@@ -36,6 +36,7 @@ export function textWidth(text: string, { size, bold, face }: TextStyle): number
 
 /** As much of the text as fits, and at least one letter. */
 function leading(text: string, style: TextStyle, width: number): string {
+  if (width === Infinity || textWidth(text, style) <= width) return text;
   let [kept, used] = ['', 0];
   for (const letter of text) {
     used += textWidth(letter, style);

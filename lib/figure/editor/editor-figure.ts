@@ -8,12 +8,11 @@ import { writeMm } from '@/lib/units/length';
 import { boxOfFrame } from '../core/screen-spans';
 import { drawPiece, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import type { Frame, Viewport } from '../core/viewport';
-import { writeOnLine } from './diagonal-labels';
 import { largestFirst, writeParts, writeSplashNumbers } from '../labels/dimensions';
 import { createLabeller, type Labelled } from '../labels/labeller';
 import { TEXT, isMeasured, isRound } from '../labels/wording';
-import { optionsFor } from './label-options';
-import { labelFeature, writeStretches } from './editor-labels';
+import { LEADERS, optionsFor } from './label-options';
+import { labelFeature, writeOnLine, writeStretches } from './editor-labels';
 import { dotGrid, drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
 import { sameFeature } from './pick';
 
@@ -55,7 +54,9 @@ function writeGap(context: Context, { findings }: Emphasis): void {
   if (!gap || sides.length < 2) return;
   const faulty = findings.some(({ kind }) => kind === 'gap' || kind === 'open');
   const style = faulty ? { ...TEXT.measured, tone: 'fault' as const } : TEXT.quiet;
-  writeOnLine(context, sideOnScreen(context, gap), [{ ...style, text: `Gap ${writeMm(chordOf(gap))} mm` }]);
+  writeOnLine(context, sideOnScreen(context, gap), [{ ...style, text: `Gap ${writeMm(chordOf(gap))} mm` }], {
+    leaders: LEADERS,
+  });
 }
 
 /** The editor's canvas, and where its labels lie so that they can be tapped. */

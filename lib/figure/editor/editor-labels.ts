@@ -1,17 +1,30 @@
 import { sameStretch } from '@/lib/drawing/notches/layout';
-import type { PlacedCutout, PlacedNotch, SolvedSide } from '@/lib/drawing/shapes';
+import type { PlacedCutout, PlacedNotch, SolvedDiagonal, SolvedSide } from '@/lib/drawing/shapes';
 import { baseOf, zeroOf, type Reference } from '@/lib/drawing/station';
 import { around } from '@/lib/geometry/loop';
 import { midpoint, times, type Point } from '@/lib/geometry/point';
-import { chordOf, lengthOf, line, pointAt } from '@/lib/geometry/span';
+import { chordOf, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
 import { stationOn, setbackFrom } from '../labels/cutout-position';
-import { labelDiagonal } from './diagonal-labels';
-import { dimension, writeAngle, writeCornerCut, writeCutout, writeRun } from '../labels/dimensions';
+import {
+  dimension,
+  writeAngle,
+  writeCornerCut,
+  writeCutout,
+  writeRun,
+  type LeaderOptions,
+} from '../labels/dimensions';
 import type { LabelText } from '../labels/labeller';
-import { alongside, aroundPoint, exactly, HORIZONTAL, inOrder } from '../labels/label-candidates';
+import {
+  alongside,
+  aroundPoint,
+  exactly,
+  HORIZONTAL,
+  inOrder,
+  visibleStretch,
+} from '../labels/label-candidates';
 import { clearanceOf, labelSelected, LEADERS, ROWS, type FeatureOptions } from './label-options';
 import { outwardAt, spanOnScreen } from '../core/screen-spans';
 import { toScreen } from '../core/viewport';
@@ -138,6 +151,30 @@ function labelCutout(context: Context, options: FeatureOptions, placed: PlacedCu
   const setback = setbackFrom(writeStation(context, cutout, centre), placed);
   const figure = [{ ...TEXT.part, size: 12, text: writeMm(setback.mm) }];
   writeRun(context.labeller, spanOnScreen(context.view, setback.run), figure, 'chosen');
+}
+
+/** On the line itself, as for a diagonal or a gap; failing that beside it, or over other lines. */
+export function writeOnLine(
+  { labeller }: Context,
+  span: Span,
+  label: LabelText,
+  options: LeaderOptions,
+): boolean {
+  const seen = visibleStretch(labeller.bounds, span);
+  if (!seen) return false;
+  const gaps = options.leaders.length > 0 ? [6, ...options.leaders, 44] : [6];
+  const beside = aroundPoint(pointAt(seen, 0.5), outwardAt(seen, 0.5), { gaps, leaderFrom: 20, free: true });
+  const candidates = inOrder(alongside(span, { gaps: [0] }), beside);
+  return Boolean(
+    labeller.write(label, candidates, options) ??
+    labeller.write(label, candidates, { ...options, overlap: 'any' }),
+  );
+}
+
+function labelDiagonal(context: Context, options: FeatureOptions, span: SolvedDiagonal): void {
+  const label = [{ ...TEXT.strong, text: writeMm(span.diagonal.measuredMm) }];
+  if (!writeOnLine(context, spanOnScreen(context.view, span), label, options))
+    labelSelected(context, label, options);
 }
 
 /** Its sizes in one label, since its edges are mostly too short for their own; when selected, its distance too. */

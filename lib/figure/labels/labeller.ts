@@ -70,7 +70,7 @@ function textMarks(label: LabelText, { at, along }: Candidate, tone?: TextStyle[
 }
 
 /** What is left of a line outside the labels. */
-function broken(span: Span, rects: readonly RotatedRect[]): Span[] {
+function outsideLabels(span: Span, rects: readonly RotatedRect[]): Span[] {
   const box = boxOfPoints([span.from, span.to]);
   const passages = rects
     .filter((rect) => boxesMeet(box, rect.box))
@@ -137,7 +137,7 @@ export function createLabeller(bounds: Box, covered: readonly Box[] = [], weight
 
   const result = (): Labelled => {
     for (const [style, span] of thinLines.splice(0))
-      for (const kept of broken(span, rects)) pen.stroke(style, kept);
+      for (const kept of outsideLabels(span, rects)) pen.stroke(style, kept);
     return { marks: [...pen.marks(), ...texts], labels };
   };
   return { bounds, pen, addOutline, avoid, write, thinLine, rule, result };

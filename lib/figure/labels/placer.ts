@@ -3,7 +3,7 @@ import { cross } from '@/lib/geometry/point';
 import { radiusOf, type Span } from '@/lib/geometry/span';
 
 import { rectAt, rectOfLine, rectsOverlap, type RotatedRect } from './rotated-rect';
-import { divided, holds, stretchesIn } from '../core/screen-spans';
+import { divided, stretchesIn } from '../core/screen-spans';
 import { HORIZONTAL, type Candidate, type Candidates } from './label-candidates';
 import type { Frame } from '../core/viewport';
 
@@ -27,8 +27,8 @@ export type Placer = {
 const STRAY = 0.75;
 const RULE_SPACING = 18;
 
-/** The innermost loop of a redraw, so most rects are passed over by their boxes without a call. */
-function meetsAny(rect: RotatedRect, others: readonly RotatedRect[]): boolean {
+/** The innermost loop of a redraw, so most rectangles are passed over by their boxes without a call. */
+function meetsAny(rect: RotatedRect, others: readonly RotatedRect[], parallelOnly = false): boolean {
   const { minX, minY, maxX, maxY } = rect.box;
   for (let index = 0; index < others.length; index++) {
     const { box } = others[index];
@@ -37,15 +37,13 @@ function meetsAny(rect: RotatedRect, others: readonly RotatedRect[]): boolean {
       box.maxX >= minX &&
       box.minY <= maxY &&
       box.maxY >= minY &&
+      (!parallelOnly || Math.abs(cross(rect.along, others[index].along)) < 0.5) &&
       rectsOverlap(rect, others[index])
     )
       return true;
   }
   return false;
 }
-
-const parallelTo = ({ along }: RotatedRect, others: readonly RotatedRect[]): RotatedRect[] =>
-  others.filter((other) => Math.abs(cross(along, other.along)) < 0.5);
 
 /** Short of its ends, so that dimension lines may follow on from each other. */
 function laneOf(rule: Span): RotatedRect {
@@ -68,19 +66,21 @@ export function createPlacer(bounds: Box, covered: readonly Box[]): Placer {
     );
 
   const isFree = (rect: RotatedRect): boolean =>
-    holds(bounds, { x: rect.box.minX, y: rect.box.minY }) &&
-    holds(bounds, { x: rect.box.maxX, y: rect.box.maxY }) &&
+    rect.box.minX >= bounds.minX &&
+    rect.box.maxX <= bounds.maxX &&
+    rect.box.minY >= bounds.minY &&
+    rect.box.maxY <= bounds.maxY &&
     !meetsAny(rect, labels);
 
   function isClear(rect: RotatedRect, { sightLine, leader, rule }: Candidate, crossing: boolean): boolean {
     if (meetsAny(rect, outlines) || meetsAny(rect, lines)) return false;
-    if (meetsAny(rect, crossing ? parallelTo(rect, rules) : rules)) return false;
+    if (meetsAny(rect, rules, crossing)) return false;
     if (sightLine && meetsAny(rectOfLine(sightLine), outlines)) return false;
     if (leader && meetsAny(rectOfLine(leader), labels)) return false;
     if (!rule) return true;
     const lane = laneOf(rule.line);
-    if (meetsAny(lane, parallelTo(lane, rules))) return false;
-    return !meetsAny(rectOfLine(rule.line), crossing ? parallelTo(lane, labels) : labels);
+    if (meetsAny(lane, rules, true)) return false;
+    return !meetsAny(rectOfLine(rule.line), labels, crossing);
   }
 
   return {

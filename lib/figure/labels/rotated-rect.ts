@@ -31,9 +31,14 @@ export function reachOf(size: Frame, along: Point, direction: Point): number {
 /** By the separating axis test. */
 export function rectsOverlap(a: RotatedRect, b: RotatedRect): boolean {
   const apart = minus(b.at, a.at);
-  const overlaps = (axis: Point): boolean =>
-    Math.abs(dot(apart, axis)) < reachOf(a, a.along, axis) + reachOf(b, b.along, axis);
-  return overlaps(leftOf(a.along)) && overlaps(leftOf(b.along)) && overlaps(a.along) && overlaps(b.along);
+  const cos = Math.abs(dot(a.along, b.along));
+  const sin = Math.abs(cross(a.along, b.along));
+  return (
+    2 * Math.abs(cross(a.along, apart)) < a.height + b.width * sin + b.height * cos &&
+    2 * Math.abs(cross(b.along, apart)) < b.height + a.width * sin + a.height * cos &&
+    2 * Math.abs(dot(a.along, apart)) < a.width + b.width * cos + b.height * sin &&
+    2 * Math.abs(dot(b.along, apart)) < b.width + a.width * cos + a.height * sin
+  );
 }
 
 /** Between which fractions of a straight span it runs through a rectangle, with `margin` points more on every side. */
