@@ -39,7 +39,7 @@ export async function restore(
   return inspected.ok ? phone.dispatch(restoreBackup(inspected.value, differing, task)) : inspected;
 }
 
-/** Every stored record and file, without the lists and the cache that are made from them. */
+/** Every stored record and file, without the lists, the cache, and old logos that nothing prints. */
 export function storedLibrary({ devices, store }: Phone): {
   documents: Record<string, unknown>;
   files: Record<string, string>;
@@ -48,7 +48,10 @@ export function storedLibrary({ devices, store }: Phone): {
   const documents = [...devices.storage.items].filter(([key]) =>
     /^(client|project|sketch|history|revision):/.test(key),
   );
-  const files = [...devices.files.items].filter(([path]) => !path.startsWith('cache/'));
+  const text = JSON.stringify([settings, documents]);
+  const files = [...devices.files.items].filter(([path]) =>
+    path.startsWith('logos/') ? text.includes(path) : !path.startsWith('cache/'),
+  );
   return {
     documents: {
       prices,

@@ -150,8 +150,8 @@ test.each([
     expect(other.store.getState().settings).toMatchObject({
       currency,
       laserDeviceId: 'second',
-      quotePrefix: undefined,
     });
+    expect(other.dispatch(takeQuoteNumber())).toBe('2027-001');
   },
 );
 

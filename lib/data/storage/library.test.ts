@@ -11,7 +11,7 @@ import { saveClient } from '../library/clients';
 import { setTitle } from '../project/project-info';
 import { createProject } from '../project/projects';
 import { saveSketch } from '../sketch/sketches';
-import { deleteRecord, flushSaves, refreshLibrary, takeQuoteNumber } from './library';
+import { deleteRecord, flushSaves, openRecord, refreshLibrary, takeQuoteNumber } from './library';
 
 const times = <T>(count: number, item: T): T[] => Array.from({ length: count }, () => item);
 
@@ -105,7 +105,7 @@ describe('limits', () => {
     const full = must(fillTo(most));
     expect(fillTo(most + 1)).toEqual({ ok: false, reason: expect.stringContaining(`up to ${words}`) });
     expect(await phone.dispatch(flushSaves())).toBe(true);
-    expect((await phone.start()).store.getState().projects[kitchen]).toEqual(full);
+    expect(must(await (await phone.start()).dispatch(openRecord('projects', kitchen)))).toEqual(full);
   });
 
   test('a value that could not be read back is refused at the edit', async () => {
