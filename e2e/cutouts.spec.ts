@@ -14,7 +14,9 @@ test.beforeEach(async ({ page }) => {
   await choose(page, 'Cut-out');
 });
 
-test('counting a tap hole from the other end leaves its sink alone, and its typed setback stays', async ({ page }) => {
+test('counting a tap hole from the other end leaves its sink alone, and its typed setback stays', async ({
+  page,
+}) => {
   await touch(page, 'Side C');
   await key(page, 900);
   await touch(page, 'Hole');
@@ -29,7 +31,9 @@ test('counting a tap hole from the other end leaves its sink alone, and its type
   await expect(field(page, 'Setback')).toHaveValue('580');
 });
 
-test('a cut-out that has moved since its distance was typed stays there when the other end is chosen', async ({ page }) => {
+test('a cut-out that has moved since its distance was typed stays there when the other end is chosen', async ({
+  page,
+}) => {
   await touch(page, 'Side C');
   await enter(page, 800);
   await tap(page, 'Undo');
@@ -77,6 +81,7 @@ test('an oval undermount is chosen before the tap, and its size is offered again
   await tap(page, 'Done');
 
   await choose(page, 'Cut-out');
+  await choose(page, 'Sink');
   for (const name of ['Undermount', 'Oval']) await tick(page, name);
   await expect(page.getByRole('checkbox', { name: /×/ })).toHaveText(['430 × 350']);
   await tick(page, '430 × 350');
@@ -88,7 +93,13 @@ test('an oval undermount is chosen before the tap, and its size is offered again
   await tap(page, 'Close');
   await expect(button(page, 'Undermount sink 2')).toBeVisible();
 
-  await tap(page, 'More for this cut-out', 'Make it an inset sink', 'More for this cut-out', 'Make it a rectangle');
+  await tap(
+    page,
+    'More for this cut-out',
+    'Make it an inset sink',
+    'More for this cut-out',
+    'Make it a rectangle',
+  );
   await expect(field(page, 'Radius')).toHaveValue('10');
   await expect(picture(page)).toContainText('Sink');
 });

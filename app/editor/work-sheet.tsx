@@ -14,17 +14,14 @@ export function WorkSheet({ title, work: { profile, extras, setExtras }, send }:
   const save = (step: EditorStep): void => send({ type: 'choose', step, keepOpen: true });
   return (
     <Sheet title={title} onClose={() => send({ type: 'choose' })}>
-      {profile && (
-        <>
-          <ProfileChoices name={profile.name} onChange={(name) => save(profile.choose(name))} />
-          <Button
-            look="quiet"
-            icon="copy"
-            label="Same on every polished side"
-            disabled={!profile.copyToOthers}
-            onPress={() => send({ type: 'choose', step: profile.copyToOthers })}
-          />
-        </>
+      {profile && <ProfileChoices name={profile.name} onChange={(name) => save(profile.choose(name))} />}
+      {profile?.copyToOthers && (
+        <Button
+          look="quiet"
+          icon="copy"
+          label="Same on every polished side"
+          onPress={() => send({ type: 'choose', step: profile.copyToOthers })}
+        />
       )}
       <ExtraWorkChoices names={extras} onChange={(names) => save(setExtras(names))} />
     </Sheet>

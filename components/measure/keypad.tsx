@@ -73,7 +73,7 @@ const Key = memo(function Key({ name, word, short, rollover }: KeyProps): ReactN
           as="control"
           tone={next ? 'onInk' : face.length > 1 ? 'ink' : 'text'}
           maxFontSizeMultiplier={1}
-          style={face.length === 1 ? styles.digit : !next && styles.word}
+          style={face.length === 1 ? styles.digit : (!next || face.length > 5) && styles.word}
         >
           {face}
         </Words>
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   blank: { height: size.touch },
   tallKey: { minHeight: 48 },
   next: { flexGrow: 1, backgroundColor: tint.ink, borderColor: tint.ink },
-  word: { fontSize: 14 },
+  word: { fontSize: 14, lineHeight: 17, textAlign: 'center' },
   // Newsreader's numerals sit high on their line.
   digit: { fontSize: 25, lineHeight: 32, paddingTop: 5 },
 });

@@ -40,13 +40,11 @@ type ChipProps = {
   onPress: () => void;
   role?: 'radio' | 'checkbox' | 'button';
   on?: boolean;
-  /** Shown in place of the label. */
-  word?: string;
   /** Leads on to details. */
   opens?: boolean;
 };
 
-export function Chip({ label, onPress, role, on, word, opens }: ChipProps): ReactNode {
+export function Chip({ label, onPress, role, on, opens }: ChipProps): ReactNode {
   const press = useStable(onPress);
   return (
     <Tap
@@ -63,7 +61,7 @@ export function Chip({ label, onPress, role, on, word, opens }: ChipProps): Reac
         numberOfLines={opens ? 1 : 2}
         style={styles.label}
       >
-        {word ?? label}
+        {label}
       </Words>
       {opens && <Icon name="chevron-right" size={14} tone={on ? 'onInk' : 'text'} />}
     </Tap>
@@ -85,6 +83,6 @@ const styles = StyleSheet.create({
     ...framed,
   },
   on: { backgroundColor: tint.ink, borderColor: tint.ink },
-  opens: { flexDirection: 'row', alignItems: 'center', maxWidth: '36%', paddingLeft: 5 },
+  opens: { flexDirection: 'row', alignItems: 'center', paddingLeft: 5 },
   label: { flexShrink: 1, fontSize: 16, lineHeight: 19, textAlign: 'center' },
 });

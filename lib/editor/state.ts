@@ -67,8 +67,6 @@ export type EditorField = NumberField<Editor>;
 export type Control = { label: string; run: EditorStep };
 type Chip = Control & {
   on?: boolean;
-  /** Shown in place of the label. */
-  word?: string;
   /** Leads on to details. */
   opens?: boolean;
 };
@@ -79,7 +77,12 @@ export type Chips = { label?: string; options: Chip[] };
 export type Work = {
   extras?: string[];
   setExtras: (names: string[]) => EditorStep;
-  profile?: { name?: string; choose: (name?: string) => EditorStep; copyToOthers?: EditorStep };
+  profile?: {
+    name?: string;
+    choose: (name?: string) => EditorStep;
+    /** Only where other sides are polished too. */
+    copyToOthers?: EditorStep;
+  };
 };
 
 /** A row of a sheet. */

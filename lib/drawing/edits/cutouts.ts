@@ -136,7 +136,7 @@ export const countCutoutFrom = (cutoutId: string, fromEnd: boolean): PieceEdit =
     accept(
       fromEnd === cutout.fromEnd
         ? cutout
-        : standAt(cutout, sides, { sideId: cutout.sideId, fromEnd }, centre),
+        : standAt(cutout, sides, { ...cutout, datumId: undefined, fromEnd }, centre),
     ),
   );
 

@@ -33,23 +33,22 @@ export function finishChips({ lastUsed }: Editor, { segment: { id, edge, profile
   const run = edge === 'polished' ? set({ sheet: 'work' }) : edge === 'backsplash' && openSplash(id);
   return {
     label,
-    options: options.map((chip) => (chip.on && run ? { ...chip, word: profile, opens: true, run } : chip)),
+    options: options.map((chip) => (chip.on && run ? { ...chip, opens: true, run } : chip)),
   };
 }
 
 export function sideWork({ cut }: Editor, { segment: { id, edge, profile, extras } }: SolvedSide): Work {
   const work: Work = { extras, setExtras: (names) => editSide(id, (sideId) => setSideExtras(sideId, names)) };
   if (edge !== 'polished') return work;
-  const unlike = cut.notched.references
+  const others = cut.notched.references
     .map(({ segment }) => segment)
-    .filter((other) => other.edge === 'polished' && other.profile !== profile);
+    .filter((other) => other.edge === 'polished' && other.id !== id);
   return {
     ...work,
     profile: {
       name: profile,
       choose: (name) => editSide(id, (sideId) => setProfile(sideId, name)),
-      copyToOthers:
-        profile && unlike.length > 0 ? editEach(unlike, (sideId) => setProfile(sideId, profile)) : undefined,
+      copyToOthers: others.length > 0 ? editEach(others, (sideId) => setProfile(sideId, profile)) : undefined,
     },
   };
 }

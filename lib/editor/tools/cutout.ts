@@ -29,7 +29,7 @@ export const cutoutTool: ToolRules<'cutout'> = {
       return { label, on, run: take({ ...tool, size: on ? undefined : label }) };
     });
     return {
-      hint: 'Tap the front edge, where it goes.',
+      hint: `Tap the front edge, where it goes.${sizes.length ? ' You can pick a size used before.' : ''}`,
       chipsAbove: [{ options: sizes }, { options: kind === 'hob' || kind === 'hole' ? [] : sink }],
       chips: choices('Kind of cut-out', KINDS, kind, (chosen) => take({ ...unsized, kind: chosen })),
     };

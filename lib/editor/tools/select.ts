@@ -17,7 +17,7 @@ import { notchPanel } from '../panels/notch';
 import { seamPanel } from '../panels/seam';
 import { sidePanel } from '../panels/side';
 import type { Editor, EditorStep, ToolRules, Touch } from '../state';
-import { openSplash, propose, select, selectedIn, set } from '../steps';
+import { edit, openSplash, propose, select, selectedIn, set } from '../steps';
 import { chain } from '../typing';
 
 /** A notch is smaller than a finger, so a tap means all of it. Once it is selected, a tap picks one of its edges or corners. */
@@ -91,17 +91,14 @@ export function dragSelected(
   const held = selectedIn(editor);
   if (phase === 'cancel' || !held || !canDrag({ ...editor, selected: held.feature }, feature))
     return undefined;
+  if (feature.kind === 'cutout') {
+    const moved = moveCutout(feature.id, plus(held.at, by));
+    return phase === 'move' ? set({ dragged: moved }) : chain(select(feature), edit(moved));
+  }
   const { sides } = editor.cut.outline;
-  const side = sideById(sides, feature.id);
-  // A notched corner is held where its side leaves the notch.
-  const to = plus(feature.kind === 'corner' ? side.from : held.at, by);
-  const dragged =
-    feature.kind === 'cutout'
-      ? moveCutout(feature.id, to)
-      : moveCorner(
-          feature.id,
-          snapDraggedCorner(to, [around(sides, side.segment.order, -1).from, side.to], reachMm / 3),
-        );
+  const { from, to, segment } = sideById(sides, feature.id);
+  const neighbours = [around(sides, segment.order, -1).from, to];
+  const dragged = moveCorner(feature.id, snapDraggedCorner(plus(from, by), neighbours, reachMm / 3));
   const showWhileAsking: EditorStep = (now) => accept(now.question ? { ...now, dragged } : now);
   return phase === 'move'
     ? set({ dragged })

@@ -65,6 +65,7 @@ function sideLabels(
     ' · ',
     !round && curveText(side, side),
     side.segment.riseMm !== undefined && `rise ${writeMm(side.segment.riseMm)}`,
+    side.segment.runDepthMm !== undefined && `${writeMm(side.segment.runDepthMm)} deep`,
     differs && `cut ${sign}${writeMm(cutMm)}`,
     sideWorkText(side),
   );
