@@ -130,7 +130,7 @@ test('a mistyped diagonal is named by Validate, and Undo leads back to it', asyn
   await touch(page, 'Corner B/C');
   await key(page, 2290);
   await tap(page, 'Done', 'Validate');
-  await expect(button(page, 'Re-enter diagonal D/A to B/C')).toContainText('the sides suggest 2088');
+  await expect(button(page, 'Re-enter diagonal D/A to B/C')).toContainText('the rest suggest 2088');
   await tap(page, 'Close', 'Undo');
   await expect(field(page, 'Diagonal')).toBeFocused();
   await key(page, 2092);

@@ -18,6 +18,7 @@ import { partsOf } from '@/lib/parts/cut-list';
 import { areaOf } from '@/lib/parts/take-off';
 import { writeAmount, writeCurrencySign, writeMeasure } from '@/lib/units/money-display';
 
+import { Doubts } from './doubts';
 import { HistoryList } from './history-list';
 import { HistorySheet } from './history-sheet';
 import { Overview } from './overview';
@@ -72,6 +73,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
           />
         </View>
         <FaultyPieces project={project} />
+        <Doubts project={project} />
         <HistoryList {...{ project, client, priced }} onOpen={setOpened} />
         <EntryGroup caption="Package">
           {offered.map(({ item, detail, blocked }) =>

@@ -21,17 +21,18 @@ export type DoubtRemedy = { label: string } & (
 
 const USUAL_INSIDE_RADIUS_MM = 10;
 
-/** What was found is selected, and the spot is marked. */
-export const placeOfFinding = (cut: CutPiece, { feature, at }: Finding): Place => ({
-  tool: { name: 'select', marked: at },
-  selected: feature ?? (at && best(landmarksOf(cut), (landmark) => -distance(landmark.at, at))?.feature),
-  typing: {},
-});
-
 export const placeOfCheck = (cornerIds: string[] = []): Place => ({
   tool: { name: 'dimension', check: true, cornerIds },
   typing: {},
 });
+
+/** What was found is selected, and the spot is marked. */
+export function placeOfFinding(cut: CutPiece, { kind, feature, at }: Finding): Place {
+  if (kind === 'missed-check' || kind === 'check-off') return placeOfCheck(cut.piece.checkMeasure?.cornerIds);
+  const selected =
+    feature ?? (at && best(landmarksOf(cut), (landmark) => -distance(landmark.at, at))?.feature);
+  return { tool: { name: 'select', marked: at }, selected, typing: {} };
+}
 
 /** A radius adds stone in an inside corner, so it is not offered where a pillar, a wall or an apron stands there. */
 function canRound({ sides }: CutPiece, cornerId: string): boolean {

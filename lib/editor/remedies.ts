@@ -55,7 +55,10 @@ export function confirmationOf({ faults }: CutPiece, finding: Finding): PieceEdi
   return finding.feature && CONFIRMATIONS[finding.kind]?.(finding.feature.id);
 }
 
-function reentry({ piece }: CutPiece, { feature, name, value, depth, suggested, closes }: Suspect): Action {
+function reentry(
+  { piece, faults }: CutPiece,
+  { feature, name, value, depth, suggested, closes }: Suspect,
+): Action {
   const angle = feature.kind === 'corner';
   const clear = angle
     ? clearAngle
@@ -75,6 +78,9 @@ function reentry({ piece }: CutPiece, { feature, name, value, depth, suggested, 
     label: `Let ${name} be derived`,
     run: chain(edit(clear(feature.id)), open),
   };
+  // A check measure shapes nothing, so nothing can be derived from it; and stretches would still give a side its length.
+  const derivable =
+    faults[0].kind !== 'missed-check' && !(feature.kind === 'side' && lengthByStretches(piece, feature.id));
   return {
     title: `Re-enter ${name}`,
     detail: [`Entered as ${angle ? `${writeDegrees(value)}°` : `${writeMm(value)} mm`}`, hint]
@@ -82,7 +88,7 @@ function reentry({ piece }: CutPiece, { feature, name, value, depth, suggested, 
       .join('; '),
     icon: 'edit-2',
     run: open,
-    instead: feature.kind === 'side' && lengthByStretches(piece, feature.id) ? undefined : derive,
+    instead: derivable ? derive : undefined,
   };
 }
 

@@ -53,11 +53,14 @@ function haveStoneBetween(edges: CutEdge[], i: number, j: number, middle: Point)
   return face || (isNearest(edges, i, a, across) && isNearest(edges, j, b, back) && encloses(edges, middle));
 }
 
+/** `between` are the places of its edges in the loop. */
+type NarrowPlace = { mm: number; at: Point; between: number[] };
+
 /** Each finger, neck and thin point of a part's outline, once. */
 export function narrowInOutline(edges: CutEdge[], leastMm: number): Finding[] {
   if (!leastMm) return [];
   const boxes = edges.map(boxOfSpan);
-  const places: { mm: number; at: Point; between: number[] }[] = [];
+  const places: NarrowPlace[] = [];
   edges.forEach((edge, i) => {
     const before = around(edges, i, -1);
     // A little way along, so that a cusp between a line and an arc has a hand too.
@@ -72,18 +75,15 @@ export function narrowInOutline(edges: CutEdge[], leastMm: number): Finding[] {
   });
   const neighbours = (i: number, j: number): boolean =>
     [-1, 0, 1].some((step) => around(edges, i, step) === edges[j]);
-  const distinct: typeof places = [];
-  for (const place of places.sort((a, b) => a.mm - b.mm)) {
-    const known = distinct.some(
-      ({ at, between }) =>
-        distance(at, place.at) < leastMm || place.between.every((i) => between.some((j) => neighbours(i, j))),
-    );
-    if (!known) distinct.push(place);
-  }
-  return distinct.map(({ mm, at, between }) => ({
-    kind: 'narrow',
-    mm,
-    at,
-    feature: edges[between[0]].origin,
-  }));
+  const isSame = (a: NarrowPlace, b: NarrowPlace): boolean =>
+    distance(a.at, b.at) < leastMm || a.between.every((i) => b.between.some((j) => neighbours(i, j)));
+  return places
+    .sort((a, b) => Math.round(10 * (a.mm - b.mm)))
+    .filter((place) => places.find((other) => isSame(place, other)) === place)
+    .map(({ mm, at, between }) => ({
+      kind: 'narrow',
+      mm,
+      at,
+      feature: edges[between[0]].origin,
+    }));
 }
