@@ -8,10 +8,10 @@ import { tint } from '@/constants/theme';
 import { boxOf } from '@/lib/geometry/box';
 import { readDxf } from '@/testing/read-dxf';
 
-import { drawRectangle, enter } from './support/drawing';
+import { drawRectangle, enter, touch } from './support/drawing';
 import { chooseFiles, heading, openStep, PHOTO_COLOUR, startProject, testPhoto } from './support/library';
 import { storedDocuments } from './support/stored';
-import { centre, key, settled, slide, tap } from './support/touch';
+import { button, centre, choose, field, key, settled, slide, tap } from './support/touch';
 
 const photoOf = (page: Page) =>
   page.getByRole('group', { name: /^Slab/ }).getByRole('img', { name: 'Slab photo' });
@@ -144,4 +144,90 @@ test('a piece is positioned by numbers, and keeps its place when the slab is cal
     [0, 0, 3100, 1550],
     [50, 120, 3050, 720],
   ]);
+});
+
+test('a part that is dragged, turned or taken off by mistake comes back with Undo', async ({ page }) => {
+  await placeOnSlab(page);
+  const laid = await seen(page);
+  const { x, y } = await centre(outlineOf(page));
+  await slide(page, [
+    [
+      { x: x + 80, y },
+      { x: x + 80, y: y + 40 },
+    ],
+  ]);
+  await expect.poll(() => seen(page)).not.toEqual(laid);
+  await tap(page, 'Turn 90°', 'Take off', 'Take off');
+  await expect(outlineOf(page)).toHaveCount(0);
+  await tap(page, 'Undo', 'Undo', 'Undo');
+  await expect.poll(() => seen(page)).toEqual(laid);
+  await tap(page, 'Undo');
+  await expect(button(page, 'Undo')).toBeDisabled();
+});
+
+test('an upright slab is offered its sizes the other way round, and keeps its number', async ({ page }) => {
+  await placeOnSlab(page);
+  await tap(page, 'Go back');
+  await chooseFiles(page, 'Take photo', testPhoto(1200, 900));
+  await expect(heading(page, 'Calibrate')).toBeVisible();
+  await tapPixel(page, 400, 50);
+  await tapPixel(page, 800, 850);
+  await enter(page, 3200);
+  await key(page, 1600);
+  await tap(page, 'Done');
+  await expect(page.getByText('Are the width and height the wrong way round?')).toBeVisible();
+  await tap(page, 'Swap them');
+  await expect(page.getByText(/scales across and down/)).toHaveCount(0);
+  await tap(page, 'Go back', 'Delete Slab 1', 'Delete');
+  await expect(button(page, 'Slab 2')).toContainText('1600 × 3200');
+  await expect(button(page, 'Slab 1')).toHaveCount(0);
+});
+
+test('a laid piece stays put when it is turned, and says why it leaves when it is mirrored', async ({
+  page,
+}) => {
+  const changePiece = async (action: string) => {
+    await tap(page, 'Go back');
+    await openStep(page, 'Pieces');
+    await tap(page, /^Worktop, Closed/, /name, note and copies$/, action);
+  };
+  await placeOnSlab(page);
+  const laid = await seen(page);
+  await changePiece('Turn by 90°');
+  await tap(page, 'Go back');
+  await openStep(page, 'Slab');
+  await tap(page, 'Slab 1');
+  await expect.poll(() => seen(page)).toEqual(laid);
+  await changePiece('Mirror');
+  await expect(
+    page.getByText('Worktop is mirrored, and a part cannot lie face down. Lay P01 again'),
+  ).toBeVisible();
+});
+
+test('a seam takes a laid piece off the slab: the editor says so, and so does sending', async ({ page }) => {
+  await placeOnSlab(page);
+  await tap(page, 'Go back');
+  await openStep(page, 'Pieces');
+  await tap(page, /^Worktop, Closed/);
+  await choose(page, 'Seam');
+  await touch(page, 'Side A');
+  await expect(page.getByText('Lay P01, P02 again on the Slab step.')).toBeVisible();
+  await tap(page, 'OK', 'Go back');
+  await openStep(page, 'Review');
+  await tap(page, 'Export DXF');
+  await expect(page.getByText('Not on a slab: P01 Worktop, P02 Worktop.')).toBeVisible();
+});
+
+test('a part in another stone than its slab is marked, until the slab is said to be that stone', async ({
+  page,
+}) => {
+  await placeOnSlab(page);
+  await tap(page, 'Go back');
+  await openStep(page, 'Info');
+  await field(page, /^Thickness/).fill('30');
+  await openStep(page, 'Slab');
+  await tap(page, 'Slab 1');
+  await expect(page.getByText('P01 is 30 mm, not 20 mm.').last()).toBeVisible();
+  await tap(page, 'Same slab');
+  await expect(page.getByText('P01 is 30 mm').filter({ visible: true })).toHaveCount(0);
 });

@@ -3,7 +3,7 @@ import type { Point } from '@/lib/geometry/point';
 import type { Span } from '@/lib/geometry/span';
 
 import type { PathMark, PathStyle } from './marks';
-import { grown, holds, pathOf, ringPath, stretchesIn } from './screen-spans';
+import { continuation, grown, holds, pointData, ringPath, stretchesIn } from './screen-spans';
 
 /** Every kind of line and fill in a drawing, from the bottom up. */
 const LINE_STYLES = {
@@ -56,14 +56,24 @@ const BLEED = 16;
 export function createPen(bounds: Box, weight = 1): Pen {
   const clip = grown(bounds, BLEED);
   const paths: Partial<Record<LineStyle, string>> = {};
+  const ends: Partial<Record<LineStyle, Point>> = {};
   const add: Pen['add'] = (style, d) => {
     paths[style] = (paths[style] ?? '') + d;
+    ends[style] = undefined;
+  };
+  // A line that starts where the last one ended carries on from there, which halves an outline's path.
+  const stroke: Pen['stroke'] = (style, span) => {
+    for (const seen of stretchesIn(clip, span)) {
+      const follows = ends[style]?.x === seen.from.x && ends[style].y === seen.from.y;
+      add(style, follows ? continuation(seen) : `M${pointData(seen.from)}${continuation(seen)}`);
+      ends[style] = seen.to;
+    }
   };
   return {
     clip,
     weight,
     add,
-    stroke: (style, span) => stretchesIn(clip, span).forEach((seen) => add(style, pathOf(seen))),
+    stroke,
     ring: (style, at, radius) => add(style, holds(clip, at) ? ringPath(at, radius) : ''),
     marks: () =>
       (Object.entries(LINE_STYLES) as [LineStyle, PathStyle][]).flatMap(([name, style]) => {

@@ -108,16 +108,12 @@ export function pointData({ x, y }: Point): string {
 }
 
 /** Arcs go in quarters at most: near a half circle, rounding the ends would move the centre visibly. */
-function continuation(span: Span): string {
+export function continuation(span: Span): string {
   if (!span.sweep) return `L${pointData(span.to)}`;
   const radius = rounded(radiusOf(span));
   return divided(span, 1.6)
     .map(({ to }) => `A${radius} ${radius} 0 0 ${span.sweep > 0 ? 1 : 0} ${pointData(to)}`)
     .join('');
-}
-
-export function pathOf(span: Span): string {
-  return `M${pointData(span.from)}${continuation(span)}`;
 }
 
 export function loopPath(loop: readonly Span[]): string {

@@ -10,7 +10,7 @@ import { drawPiece, keepLabelsOff, sideOnScreen, type Context } from '../core/dr
 import type { Frame, Viewport } from '../core/viewport';
 import { largestFirst, writeParts, writeSplashNumbers } from '../labels/dimensions';
 import { createLabeller, type Labelled } from '../labels/labeller';
-import { TEXT, isMeasured, isRound } from '../labels/wording';
+import { TEXT, isMeasured, isRound, sideWorkText } from '../labels/wording';
 import { LEADERS, optionsFor } from './label-options';
 import { labelFeature, writeOnLine, writeStretches } from './editor-labels';
 import { dotGrid, drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
@@ -23,10 +23,11 @@ const buttonsOver = ({ width, height }: Frame): Box[] => [
 ];
 
 /** A regular polygon, of which one side and one corner say all. */
-const isUniform = ({ piece, faults }: CutPiece): boolean =>
+const isUniform = ({ piece, outline, faults }: CutPiece): boolean =>
   piece.regular === true &&
   faults.length === 0 &&
   piece.diagonals.length === 0 &&
+  new Set(outline.sides.map(sideWorkText)).size === 1 &&
   piece.segments.every(({ allowanceMm, cornerAngle, curved }) => !allowanceMm && !cornerAngle && !curved);
 
 /** In the order in which they get room: measured sides before derived ones, and long before short. */

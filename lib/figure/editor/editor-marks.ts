@@ -1,7 +1,7 @@
 import { isFault, type Finding } from '@/lib/drawing/checks/findings';
 import type { Feature } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
-import { advance, type Point } from '@/lib/geometry/point';
+import { advance, distance, type Point } from '@/lib/geometry/point';
 import { chordOf, directionAt, line, type Span } from '@/lib/geometry/span';
 
 import { rounded, type PathMark } from '../core/marks';
@@ -64,10 +64,11 @@ export function spansOf({ view, cut }: Context, { kind, id }: Feature): Span[] {
 
 /** The outline as measured, where an allowance has moved the finished one off it, and the measured diagonals. */
 export function drawMeasurements({ labeller, view, cut }: Context): void {
-  const [{ diagonals }, sides] = [cut.outline, cut.notched.edges];
-  if (cut.edges.length > 0 && sides.some(({ segment }) => segment.allowanceMm))
-    for (const side of sides) labeller.pen.stroke('measured', spanOnScreen(view, side));
-  for (const span of diagonals) labeller.thinLine('centreLine', spanOnScreen(view, span));
+  if (cut.edges.length > 0)
+    for (const { from, to, solved } of cut.sides)
+      if (distance(from, solved.from) + distance(to, solved.to) > 0.01)
+        labeller.pen.stroke('measured', spanOnScreen(view, solved));
+  for (const span of cut.outline.diagonals) labeller.thinLine('centreLine', spanOnScreen(view, span));
 }
 
 export function drawHandles(context: Context, selected: Feature | undefined): void {
