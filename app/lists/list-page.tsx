@@ -17,7 +17,7 @@ import { space, tint } from '@/constants/theme';
 import { addRectangles } from '@/lib/data/project/pieces';
 import type { ListedRectangle, ListedRow } from '@/lib/drawing/lists';
 import { checkRow, listPad, type ListState, type RowList } from '@/lib/editor/list';
-import type { Pad } from '@/lib/editor/typing';
+import { saving, type Pad } from '@/lib/editor/typing';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import { counted } from '@/lib/units/count';
 
@@ -32,7 +32,7 @@ type Props<Key extends string> = {
   rows: ListedRow<Key>[];
   describe: (row: ListedRow<Key>, at: number) => { title: string; detail: ReactNode };
   /** What all rows share. It is entered first, on the keypad, or opened elsewhere. */
-  shared: { title: string; detail: string; pad?: () => Pad<ListState>; open?: () => void };
+  shared: { title: string; detail: string; pad?: () => Pad<ListState>; open?: () => void }[];
   rectangles: () => Outcome<ListedRectangle[]>;
   onAdded: () => void;
 };
@@ -52,11 +52,12 @@ export function ListPage<Key extends string>({
   const dispatch = useAppDispatch();
   const { confirm } = useQuestions();
   const scroller = useRef<ScrollView>(null);
+  const sharedPad = shared.find(({ pad }) => pad)?.pad;
   const { noun } = latest();
   const { pad, state, send, run } = useKeypad<ListState>(
     `${title}:${projectId}`,
-    { at: shared.pad && rows.length === 0 ? SHARED : rows.length, typing: {} },
-    ({ at }) => (at === SHARED ? shared.pad?.() : listPad(latest(), at)),
+    { at: sharedPad && rows.length === 0 ? SHARED : rows.length, typing: {} },
+    ({ at }) => (at === SHARED ? sharedPad?.() : listPad(latest(), at)),
   );
   const goTo = (at: number): unknown => run(() => accept({ at, typing: {} }));
 
@@ -114,14 +115,15 @@ export function ListPage<Key extends string>({
             state.at >= rows.length - 1 && scroller.current?.scrollToEnd({ animated: false })
           }
         >
-          <View style={[styles.row, state.at === SHARED && styles.current]}>
-            <Entry
-              title={shared.title}
-              detail={shared.detail}
-              trail={<Icon name="edit-2" size={16} />}
-              onPress={() => (shared.open ? (run(accept).typing.fault ?? shared.open()) : goTo(SHARED))}
-            />
-          </View>
+          {shared.map(({ open, pad: own, ...words }) => (
+            <View key={words.title} style={[styles.row, own && state.at === SHARED && styles.current]}>
+              <Entry
+                {...words}
+                trail={<Icon name="edit-2" size={16} />}
+                onPress={() => (open ? run(saving(open)) : goTo(SHARED))}
+              />
+            </View>
+          ))}
           {rows.map((row, at) => (
             <View key={at} style={[styles.row, state.at === at && styles.current]}>
               <Entry

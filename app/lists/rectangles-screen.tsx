@@ -4,19 +4,19 @@ import type { RouteProps } from '@/app/routes';
 import { StoneFields } from '@/components/records/stone-fields';
 import { useDraft } from '@/components/records/use-draft';
 import { WithProject } from '@/components/records/with-project';
-import { ExtraWorkChoices, ProfileChoices, Ticks } from '@/components/records/work-choices';
 import { Sheet } from '@/components/sheets/sheet';
 import { SavingBox } from '@/components/ui/saving-box';
 import { LIMITS } from '@/constants/limits';
 import { USUAL_NAMES } from '@/lib/drawing/piece-names';
-import { RECTANGLE_SIDES, type RectangleRow, type RectangleWork } from '@/lib/drawing/lists';
-import { joined, sizeText } from '@/lib/figure/labels/wording';
+import { FRONT_POLISHED, type RectangleRow, type RectangleWork } from '@/lib/drawing/lists';
+import { sizeText } from '@/lib/figure/labels/wording';
 import { accept, andThen } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { stoneOf, writeStone } from '@/lib/parts/stone';
 import { readCount } from '@/lib/units/count';
 import { oneLine, readName } from '@/lib/units/text';
 
+import { describeFinishes, FinishFields } from './finish-fields';
 import { ListPage } from './list-page';
 
 export function RectanglesScreen({ route: { name, params } }: RouteProps<'Rectangles'>): ReactNode {
@@ -30,12 +30,11 @@ export function RectanglesScreen({ route: { name, params } }: RouteProps<'Rectan
 function RectangleList({ project, draftKey }: { project: Project; draftKey: string }): ReactNode {
   const draft = useDraft<RectangleWork & { rows: RectangleRow[] }>(draftKey, {
     name: USUAL_NAMES[project.kind],
-    polished: ['Front'],
+    ...FRONT_POLISHED,
     rows: [],
   });
   const [open, setOpen] = useState(false);
-  const { rows, name, polished, profile, extras = [] } = draft.fields;
-  const edges = polished.length > 0 ? `${polished.join(', ')} polished` : 'No polished edge';
+  const { rows, name } = draft.fields;
   return (
     <>
       <ListPage
@@ -57,11 +56,13 @@ function RectangleList({ project, draftKey }: { project: Project; draftKey: stri
           title: sizeText(lengthMm, widthMm),
           detail: `Quantity ${quantity}`,
         })}
-        shared={{
-          title: `${name}: name, stone and edges`,
-          detail: joined(' · ', writeStone(stoneOf(draft.fields, project)), edges, profile, ...extras),
-          open: () => setOpen(true),
-        }}
+        shared={[
+          {
+            title: `${name}: name, stone and edges`,
+            detail: `${writeStone(stoneOf(draft.fields, project))} · ${describeFinishes(draft.fields)}`,
+            open: () => setOpen(true),
+          },
+        ]}
         rectangles={() => accept(draft.latest().rows.map((row) => ({ ...draft.latest(), ...row })))}
         onAdded={draft.clear}
       />
@@ -75,18 +76,7 @@ function RectangleList({ project, draftKey }: { project: Project; draftKey: stri
               andThen(readName(oneLine(typed)), (read) => accept(draft.change({ name: read })))
             }
           />
-          <Ticks
-            label="Polished edges"
-            offered={RECTANGLE_SIDES}
-            ticked={polished}
-            onChange={(sides) => draft.change({ polished: sides })}
-          />
-          <ExtraWorkChoices
-            label="Extra work along the front"
-            names={extras}
-            onChange={(names) => draft.change({ extras: names })}
-          />
-          <ProfileChoices name={profile} onChange={(chosen) => draft.change({ profile: chosen })} />
+          <FinishFields finishes={draft.fields} onChange={draft.change} />
           <StoneFields
             own={draft.fields}
             inherited={project}

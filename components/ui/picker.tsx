@@ -47,6 +47,8 @@ export function Picker<T extends string>({ label, choices, value, onChoose }: Pr
         setValue={() => {}}
         placeholder="Choose"
         listMode="MODAL"
+        // Otherwise it measures the window before it opens, which a modal has no need of.
+        dropDownDirection="BOTTOM"
         modalTitle={label}
         modalProps={{ 'aria-label': label }}
         // On a phone the library's touchable passes on only the older name for a role.

@@ -53,3 +53,16 @@ test.each([
   ['7', '8'],
   ['Top 600x300', 'Top 600x300 2'],
 ])('the name after %s is %s', (name, next) => expect(freeName(name, [name])).toBe(next));
+
+test('the treads’ edge work does not reach the risers', () => {
+  const treads = { polished: ['Front', 'Left'], profile: 'Bullnose', extras: ['Anti-slip'] };
+  const work = must(stairRectangles({ ...stair, treads, rows: stair.rows.slice(1) })).map((rectangle) =>
+    must(pieceFromRectangle('p', rectangle, countingIds())).segments.map(({ profile, extras }) =>
+      [profile, extras].join(),
+    ),
+  );
+  expect(work).toEqual([
+    [',', ',', 'Bullnose,Anti-slip', 'Bullnose,'],
+    [',', ',', ',', ','],
+  ]);
+});

@@ -18,12 +18,14 @@ type RectangleSide = (typeof RECTANGLE_SIDES)[number];
 /** Figures by name, and which of them a meter gave. */
 export type ListedRow<Key extends string> = Record<Key, number> & { laser?: string[] };
 
-type Finishes = {
+export type Finishes = {
   polished: RectangleSide[];
   profile?: string;
   /** Along the front. */
   extras?: string[];
 };
+
+export const FRONT_POLISHED: Finishes = { polished: ['Front'] };
 
 export type RectangleRow = ListedRow<'lengthMm' | 'widthMm' | 'quantity'>;
 export type RectangleWork = OwnStone & Finishes & { name: string };
@@ -31,11 +33,11 @@ export type ListedRectangle = RectangleRow & RectangleWork;
 
 export type StairRow = ListedRow<'widthMm' | 'goingMm' | 'riseMm'>;
 export type StairSizes = Record<'nosingMm' | 'jointMm' | 'treadThicknessMm' | 'riserThicknessMm', number>;
-export type Stair = StairSizes & { rows: StairRow[] };
+export type Stair = StairSizes & { treads?: Finishes; rows: StairRow[] };
 
 /** The next riser stands on the back of a tread, so every tread but the last is deeper by its thickness. */
 export function treadOf(
-  { rows, nosingMm, treadThicknessMm, riserThicknessMm }: Stair,
+  { rows, treads = FRONT_POLISHED, nosingMm, treadThicknessMm, riserThicknessMm }: Stair,
   step: number,
 ): ListedRectangle {
   const { widthMm, goingMm, laser } = rows[step];
@@ -45,7 +47,7 @@ export function treadOf(
     widthMm: goingMm + nosingMm + (step < rows.length - 1 ? riserThicknessMm : 0),
     quantity: 1,
     thicknessMm: treadThicknessMm,
-    polished: ['Front'],
+    ...treads,
     laser: laser?.includes('widthMm') ? ['lengthMm'] : [],
   };
 }
@@ -54,7 +56,7 @@ export function riserOf(stair: Stair, step: number): Outcome<ListedRectangle> {
   const { rows, jointMm, treadThicknessMm, riserThicknessMm: thicknessMm } = stair;
   const widthMm = rows[step].riseMm - treadThicknessMm - jointMm;
   if (widthMm >= 1)
-    return accept({ ...treadOf(stair, step), name: 'Riser', widthMm, thicknessMm, polished: [] });
+    return accept({ ...treadOf(stair, step), name: 'Riser', widthMm, thicknessMm, polished: [], extras: [] });
   return refuse(
     `Step ${step + 1}: a rise of ${writeMm(rows[step].riseMm)} mm leaves no riser under a ${writeMm(treadThicknessMm)} mm tread and a ${writeMm(jointMm)} mm joint.`,
   );

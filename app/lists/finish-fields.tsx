@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { ExtraWorkChoices, ProfileChoices, Ticks } from '@/components/records/work-choices';
+import { RECTANGLE_SIDES, type Finishes } from '@/lib/drawing/lists';
+import { joined } from '@/lib/figure/labels/wording';
+
+export const describeFinishes = ({ polished, profile, extras = [] }: Finishes): string =>
+  joined(
+    ' · ',
+    ...(polished.length > 0 ? [`${polished.join(', ')} polished`, profile] : ['No polished edge']),
+    ...extras,
+  );
+
+type Props = { finishes: Finishes; onChange: (change: Partial<Finishes>) => void };
+
+export function FinishFields({ finishes, onChange }: Props): ReactNode {
+  return (
+    <>
+      <Ticks
+        label="Polished edges"
+        offered={RECTANGLE_SIDES}
+        ticked={finishes.polished}
+        onChange={(polished) => onChange({ polished })}
+      />
+      <ExtraWorkChoices
+        label="Extra work along the front"
+        names={finishes.extras}
+        onChange={(extras) => onChange({ extras })}
+      />
+      <ProfileChoices name={finishes.profile} onChange={(profile) => onChange({ profile })} />
+    </>
+  );
+}
