@@ -44,7 +44,7 @@ test('a job goes from an empty phone, by meter and camera, to production’s mai
   await startApp();
   await openTab('Prices');
   await type('Tax rate, %', '22');
-  await addPrice(/^Material/, '150');
+  await addPrice(/^Area/, '150');
   await addPrice(/^Straight cut/, '20');
   bluetooth.world.inRange = [GLM_50_C];
   await openTab('Settings');
