@@ -34,7 +34,35 @@ const CORNERS = [
   { value: true, label: 'From right' },
 ];
 
-export function SplashControls({
+export function SplashTools({
+  panel: { counted },
+  state,
+  run,
+}: Pick<Props, 'panel' | 'state' | 'run'>): ReactNode {
+  return (
+    <ToolStrip role="toolbar">
+      <ToolButton label="Size" icon="maximize-2" on={!counted} onPress={() => run(() => selectOnWall())} />
+      <ToolButton
+        label="Stops"
+        icon="minimize-2"
+        on={state.selected === STOPS}
+        onPress={() => run(() => selectOnWall(STOPS))}
+      />
+      <ToolButton
+        label="Add joint"
+        icon="scissors"
+        onPress={() => run((source) => addToWall(source, 'joint'))}
+      />
+      <ToolButton
+        label="Add socket"
+        icon="plus-square"
+        onPress={() => run((source) => addToWall(source, 'socket'))}
+      />
+    </ToolStrip>
+  );
+}
+
+export function SplashPad({
   wall,
   panel: { pad, entry, counted },
   state,
@@ -45,53 +73,32 @@ export function SplashControls({
 }: Props): ReactNode {
   const { material = 'not given' } = stoneOf(wall.splash, wall.cut.stone);
   return (
-    <>
-      <ToolStrip role="toolbar">
-        <ToolButton label="Size" icon="maximize-2" on={!counted} onPress={() => run(() => selectOnWall())} />
-        <ToolButton
-          label="Stops"
-          icon="minimize-2"
-          on={state.selected === STOPS}
-          onPress={() => run(() => selectOnWall(STOPS))}
-        />
-        <ToolButton
-          label="Add joint"
-          icon="scissors"
-          onPress={() => run((source) => addToWall(source, 'joint'))}
-        />
-        <ToolButton
-          label="Add socket"
-          icon="plus-square"
-          onPress={() => run((source) => addToWall(source, 'socket'))}
-        />
-      </ToolStrip>
-      <View style={styles.panel}>
-        <NumberPad pad={pad} typing={state.typing} send={send}>
-          <View style={styles.row}>
-            {counted ? (
-              <View style={styles.corners}>
-                <Choices
-                  label="Counted from"
-                  choices={CORNERS}
-                  value={counted.fromRight}
-                  onChoose={(right) => run((source, now) => splashPanel(source, now).counted?.choose(right))}
-                />
-              </View>
-            ) : (
-              <Chip label={`Material: ${material}`} onPress={onStone} />
-            )}
-            {entry && (
-              <IconButton
-                icon="trash-2"
-                label={`Delete ${entry.name.toLowerCase()}`}
-                onPress={() => onDelete(entry)}
-                style={framed}
+    <View style={styles.panel}>
+      <NumberPad pad={pad} typing={state.typing} send={send}>
+        <View style={styles.row}>
+          {counted ? (
+            <View style={styles.corners}>
+              <Choices
+                label="Counted from"
+                choices={CORNERS}
+                value={counted.fromRight}
+                onChoose={(right) => run((source, now) => splashPanel(source, now).counted?.choose(right))}
               />
-            )}
-          </View>
-        </NumberPad>
-      </View>
-    </>
+            </View>
+          ) : (
+            <Chip label={`Material: ${material}`} onPress={onStone} />
+          )}
+          {entry && (
+            <IconButton
+              icon="trash-2"
+              label={`Delete ${entry.name.toLowerCase()}`}
+              onPress={() => onDelete(entry)}
+              style={framed}
+            />
+          )}
+        </View>
+      </NumberPad>
+    </View>
   );
 }
 

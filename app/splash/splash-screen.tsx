@@ -26,7 +26,7 @@ import { wallOf, type Wall, type WallEntry } from '@/lib/parts/wall';
 
 import { UndoButtons } from '../editor/undo-buttons';
 import { SplashCanvas } from './splash-canvas';
-import { SplashControls } from './splash-controls';
+import { SplashPad, SplashTools } from './splash-controls';
 
 type Params = RouteProps<'Splash'>['route']['params'];
 
@@ -106,7 +106,7 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
       >
         <PadLayout
           panel={
-            <SplashControls
+            <SplashPad
               {...{ wall, panel, state, send }}
               run={runOnWall}
               onStone={() => run(saving(() => setChoosingStone(true)))}
@@ -119,6 +119,7 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
             selected={panel.counted?.places ?? []}
             onSelect={(id) => run(selectOnWall(id))}
           />
+          <SplashTools panel={panel} state={state} run={runOnWall} />
         </PadLayout>
       </Page>
       {choosingStone && <StoneSheet wall={wall} onClose={() => setChoosingStone(false)} />}

@@ -1,6 +1,5 @@
 import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
-import { THICKNESS_RANGE } from '@/lib/drawing/edits/piece-work';
 import {
   addJoint,
   addSocket,
@@ -16,11 +15,20 @@ import { neat } from '@/lib/drawing/station';
 import { best } from '@/lib/geometry/loop';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import { SOCKET_NUMBERS, type Along, type Socket, type SocketNumber } from '@/lib/model/work';
-import { stoneOf } from '@/lib/parts/stone';
+import { readThickness, stoneOf } from '@/lib/parts/stone';
 import { distanceOn, isFromRight, placeOnWall, type Wall, type WallEntry } from '@/lib/parts/wall';
 import { writeMm } from '@/lib/units/length';
 
-import { chain, lengthField, saving, type NumberField, type Pad, type Step, type Typed } from './typing';
+import {
+  chain,
+  entering,
+  lengthField,
+  saving,
+  type NumberField,
+  type Pad,
+  type Step,
+  type Typed,
+} from './typing';
 
 export type SplashState = Typed & {
   /** `STOPS`, or the id of a joint or a socket. Otherwise the keypad has the splash's own sizes. */
@@ -50,7 +58,7 @@ export type SplashPanel = {
 export const STOPS = 'stops';
 
 const STARTING_SOCKET = { widthMm: 140, heightMm: 75 };
-const SOCKET_LABELS = { aboveMm: 'Above top', widthMm: 'Width', heightMm: 'Height' };
+const SOCKET_LABELS = { aboveMm: 'Bottom', widthMm: 'Width', heightMm: 'Height' };
 
 export const selectOnWall =
   (selected?: string): SplashStep =>
@@ -102,12 +110,8 @@ function sizesPanel({ wall, save, close }: SplashSource): SplashPanel {
     saving(() => save(setEdge(wall.splashed.segment.id, 'backsplash', mm)));
   const inherited = wall.splash.thicknessMm === undefined;
   const thickness = {
-    ...lengthField(
-      'Thickness',
-      stoneOf(wall.splash, wall.cut.stone).thicknessMm,
-      setThickness,
-      THICKNESS_RANGE,
-    ),
+    ...lengthField('Thickness', stoneOf(wall.splash, wall.cut.stone).thicknessMm, setThickness),
+    enter: entering(readThickness, setThickness),
     derived: inherited,
     spare: inherited ? undefined : { label: 'Clear', run: setThickness() },
   };

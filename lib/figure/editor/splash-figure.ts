@@ -39,8 +39,15 @@ function writeDistance(labeller: Labeller, view: Viewport, wall: Wall, place: Al
   const x = distanceOn(wall, place);
   const [left, right] = isFromRight(wall, place) ? [x, wall.lengthMm] : [0, x];
   const run = spanOnScreen(view, line({ x: left, y: 0 }, { x: right, y: 0 }));
-  const label = [{ ...TEXT.strong, text: writeMm(place.alongMm) }];
-  dimension(labeller, run, [label], { rows: ROWS.slice(row), leaders: LEADERS, witnessed: true, tag: 'tag' });
+  const mm = writeMm(place.alongMm);
+  const isSocket = wall.splash.sockets.some((socket) => socket === place);
+  const versions = (isSocket ? [`${mm} to centre`, mm] : [mm]).map((text) => [{ ...TEXT.strong, text }]);
+  dimension(labeller, run, versions, {
+    rows: ROWS.slice(row),
+    leaders: LEADERS,
+    witnessed: true,
+    tag: 'tag',
+  });
 }
 
 /** A splash as seen from the room, with its sections' sizes as cut. `selected` are the places to dimension. */

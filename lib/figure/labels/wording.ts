@@ -50,8 +50,9 @@ export const radiusText = (span: Span): string | undefined =>
   span.sweep ? `R${writeMm(radiusOf(span))}` : undefined;
 
 /** A side's radius, in brackets unless it or the rise was typed. */
-export function curveText(span: Span, { segment: { radiusMm, riseMm } }: SolvedSide): string | undefined {
-  const text = radiusMm && span.sweep ? `R${writeMm(radiusMm)}` : radiusText(span);
+export function curveText(span: Span, { segment }: SolvedSide): string | undefined {
+  const { radiusMm, riseMm, allowanceMm } = segment;
+  const text = radiusMm && span.sweep && !allowanceMm ? `R${writeMm(radiusMm)}` : radiusText(span);
   return !text || radiusMm || riseMm ? text : `(${text})`;
 }
 
