@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
+import { wrapText } from '@/lib/figure/core/text-fit';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
 import { sum } from '@/lib/geometry/loop';
 import type { Heading, PricedLine, Quote } from '@/lib/model/quote';
@@ -28,16 +29,14 @@ const PAGE_MM = 258;
 /** A quote of a few lines fits one page with a small drawing. A longer one has room for a large one on its second. */
 const DRAWINGS = { small: { width: 680, height: 225, mm: 64 }, large: { width: 680, height: 380, mm: 105 } };
 const FEW_LINES = 6;
-/** A longer name would be cut short in the drawing, so it stands only in the list under it. */
+/** A longer name would be cut short in the drawing, so it stands only in the list under it, as stones and extra work do. */
 const LETTERS_IN_DRAWING = 14;
 const LOGO_MM = { width: 45, height: 22 };
 
-/** The height of a text that wraps. A letter from beyond the Greek and Cyrillic blocks counts as a wide one. */
+/** The height of a text that wraps. */
 function textMm(text: string, points: number, widthMm: number): number {
-  const em = (points * 25.4) / 72;
-  const rows = (line: string): number =>
-    Math.ceil((line.replace(/[\u1100-\uffff]/g, '..').length * em * 0.52) / widthMm) || 1;
-  return text ? sum(text.split('\n'), rows) * em * 1.3 : 0;
+  const size = (points * 25.4) / 72;
+  return wrapText(text, { size, tone: 'text' }, widthMm).length * size * 1.3;
 }
 
 const together = (...blocks: Block[]): Block => ({
@@ -170,7 +169,7 @@ function contents(pieces: CutPiece[], { pieceNames }: Heading, size: keyof typeo
   const nameOf = ({ piece }: CutPiece): string => pieceNames[piece.id] ?? piece.name;
   const drawn = pieces.map((cut) => {
     const name = nameOf(cut).length > LETTERS_IN_DRAWING || pieces.length > 4 ? '' : nameOf(cut);
-    return { ...cut, piece: { ...cut.piece, name } };
+    return { ...cut, stone: pieces[0].stone, piece: { ...cut.piece, name, extras: undefined } };
   });
   const drawing = {
     mm: frame.mm,
@@ -179,7 +178,7 @@ function contents(pieces: CutPiece[], { pieceNames }: Heading, size: keyof typeo
   const rows = pieces.map((cut) => {
     const { numbers, name, words } = included(cut, nameOf(cut));
     return {
-      mm: 2.4 + Math.max(textMm(name, 11, 42), textMm(words, 9, 113)),
+      mm: 2.4 + Math.max(textMm(name, 11, 50), textMm(words, 9, 105)),
       body: html`<div class="piece">
         <p class="soft">${numbers}</p>
         <p class="serif">${name}</p>
@@ -193,7 +192,7 @@ function contents(pieces: CutPiece[], { pieceNames }: Heading, size: keyof typeo
 function terms({ company }: Heading): Block[] {
   if (!company.terms) return [];
   const [first, ...rest] = company.terms.split('\n').map((line) => ({
-    mm: textMm(line || ' ', 9, 180),
+    mm: textMm(line || '.', 9, 180),
     body: html`<p class="soft term" dir="auto">${line}</p>`,
   }));
   return [together(caption('Terms'), first), ...rest];
@@ -254,7 +253,11 @@ export function quoteDocument(
       columns('parties', [
         ['Client', client.name, stacked(client.company, client.phone, client.email)],
         ['Project', heading.title, heading.siteAddress],
-        ['Stone', stone, stacked(...otherStones)],
+        [
+          'Stone',
+          stone,
+          otherStones.length > 3 ? `and ${otherStones.length} others` : stacked(...otherStones),
+        ],
       ]),
       ...lines.slice(0, -1),
       // The totals never stand alone.

@@ -36,14 +36,18 @@ function describe(
 
 export const describeType = (type: WorkingType): string => describe(type, [type.profile], [type]);
 
-/** A line names its stones when it sells a named material, or when another line has the same work. */
+/**
+ * A line names its stones when it sells a named material, or when another line has the same work. Of more than two it
+ * says only what its price does.
+ */
 export function describeWork(rows: Work[], type: WorkingType | undefined, hasTwin: boolean): string {
   const [{ kind, name = KINDS[kind].name, stone }] = rows;
+  const stones = rows.length > 2 && type ? [type] : rows.map((row) => row.stone);
   const namesStones = hasTwin || (kind === 'area' && (type ?? stone).material);
   return describe(
     type ?? { name, appliesTo: kind },
     rows.map(({ profile }) => profile),
-    namesStones ? rows.map((row) => row.stone) : [],
+    namesStones ? stones : [],
   );
 }
 
