@@ -28,6 +28,8 @@ test('acceptance 11: deleting a client removes its projects, photos and files', 
   await openStep(page, 'Photos');
   await addPhoto(page);
   await tap(page, 'Go back');
+  // A photo and its small copy.
+  await expect.poll(() => storedFiles(page)).toHaveLength(2);
   const webersFiles = await storedFiles(page);
 
   await tap(page, 'Clients, 1', 'Add client');
@@ -41,7 +43,7 @@ test('acceptance 11: deleting a client removes its projects, photos and files', 
     await tap(page, 'Go back');
     await expect(button(page, `${title}, draft`)).toBeVisible();
   }
-  expect(await storedFiles(page)).toHaveLength(3);
+  await expect.poll(() => storedFiles(page)).toHaveLength(6);
 
   await tap(page, 'Delete client', 'Cancel');
   await expect(button(page, 'Rossi stairs, draft')).toBeVisible();
@@ -165,7 +167,7 @@ test('photos are shrunk, captioned, reordered and deleted, and a bad file is ref
   await tap(page, 'Move photo 2 up');
   await expect(field(page, 'Caption 1')).toHaveValue('Sink base');
   await tap(page, 'Delete photo 1', 'Delete');
-  await expect.poll(() => storedFiles(page)).toHaveLength(1);
+  await expect.poll(() => storedFiles(page)).toHaveLength(2);
 
   await page.reload();
   await tap(page, 'Kitchen top, Rossi, draft');

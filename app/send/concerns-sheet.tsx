@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
+import { SettingBox } from '@/components/records/setting-box';
 import { Sheet } from '@/components/sheets/sheet';
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
@@ -32,7 +33,6 @@ export function ConcernsSheet({
     unsaved: toQuote,
     unpriced: toQuote,
     outrun: toQuote,
-    'no-company': () => navigation.popTo('Home', { screen: 'Settings' }),
     layout:
       order.slab || order.again ? undefined : () => navigation.popTo('Project', { projectId, step: 'slab' }),
   };
@@ -43,7 +43,21 @@ export function ConcernsSheet({
   const verb = order.route === 'export' ? 'Export' : 'Send';
 
   return (
-    <Sheet title={`Before you ${verb.toLowerCase()}`} onClose={cancel}>
+    <Sheet
+      title={`Before you ${verb.toLowerCase()}`}
+      onClose={cancel}
+      bar={
+        <>
+          <Button label="Cancel" onPress={cancel} />
+          <Button
+            grow
+            label={has('unsaved') ? 'Save and send' : `${verb} anyway`}
+            look="filled"
+            onPress={() => answer(true)}
+          />
+        </>
+      }
+    >
       {listed.length > 0 && (
         <EntryGroup>
           {listed.map(({ kind, text }) => {
@@ -72,13 +86,10 @@ export function ConcernsSheet({
           })}
         </EntryGroup>
       )}
+      {has('no-company') && (
+        <SettingBox field="companyName" label="Company name" autoCapitalize="words" autoCorrect={false} />
+      )}
       {has('doubt') && !order.again && <Doubts project={project} onLeave={cancel} />}
-      <Button
-        label={has('unsaved') ? 'Save and send' : `${verb} anyway`}
-        look="filled"
-        onPress={() => answer(true)}
-      />
-      <Button label="Cancel" onPress={cancel} />
     </Sheet>
   );
 }

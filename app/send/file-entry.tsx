@@ -12,11 +12,12 @@ import type { PackedFile } from '@/lib/model/history';
 export function FileEntry({ file, onExport }: { file: PackedFile; onExport?: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
+  const [stem, extension] = file.name.split('.');
   return (
     <Entry
-      title={file.name.split('_').slice(2).join(' ') || file.name}
+      title={(stem.split('_').slice(2).join(' ') || stem).replace(/[-_]/g, ' ')}
       label={`${onExport ? 'Export' : 'Open'} ${file.name}`}
-      detail={`${writeBytes(file.bytes)} · ${file.name}`}
+      detail={`${extension.toUpperCase()} · ${writeBytes(file.bytes)}`}
       trail={<Icon name={onExport ? 'share' : 'external-link'} tone="textFaint" />}
       onPress={onExport ?? (() => void dispatch(openPackedFile(file)).then(report))}
     />

@@ -4,7 +4,6 @@ import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { FaultText, Words } from '@/components/ui/words';
 import { contentOfDrawing } from '@/lib/data/sending/drawing-content';
-import { ITEM_TITLES } from '@/lib/data/sending/items';
 import { writeMoment } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';
 import { holds, PAPER_OF, type HistoryEntry, type Item, type Paper } from '@/lib/model/history';
@@ -13,7 +12,7 @@ import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 
 import { useHistory } from './use-package';
 
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
 
 const ICONS: Record<HistoryEntry['event'], IconName> = {
   sent: 'send',
@@ -30,7 +29,7 @@ export function titleOf({ event, recipient }: HistoryEntry): string {
     sent: `Sent to ${whom}`,
     unconfirmed: `Perhaps sent to ${whom}`,
     cancelled: `Not sent to ${whom}`,
-    exported: 'DXF exported',
+    exported: recipient === 'client' ? 'Picture exported' : 'DXF exported',
     accepted: 'Quote accepted',
     'taken-back': 'Acceptance taken back',
   }[event];
@@ -40,10 +39,14 @@ export const contentsOf = ({ items, drawing, quote }: HistoryEntry): string =>
   [
     holds(items, 'drawing') && (drawing ? `Drawing revision ${drawing.revision}` : 'Unnumbered drawing'),
     holds(items, 'quote') && (quote ? `Quote ${quoteName(quote)}` : 'Quote'),
-    ...items.map((item) => !PAPER_OF[item] && ITEM_TITLES[item]),
+    items.some((item) => item.startsWith('photo')) && 'Photos',
+    items.includes('sketches') && 'Sketches',
   ]
     .filter(Boolean)
     .join(' · ');
+
+export const whenAndWhere = ({ at, address }: HistoryEntry): string =>
+  [writeMoment(at), address].filter(Boolean).join(' · ');
 
 type Props = { project: Project; client: Client; priced: PricedQuote; onOpen: (entry: HistoryEntry) => void };
 
@@ -85,7 +88,7 @@ export function HistoryList({ project, client, priced, onOpen }: Props): ReactNo
   return (
     <EntryGroup caption="History">
       {shown.map(({ entry, since, changed }) => {
-        const when = [writeMoment(entry.at), entry.address].filter(Boolean).join(' · ');
+        const when = whenAndWhere(entry);
         const quiet = entry.event === 'sent' || entry.event === 'accepted' ? 'ink' : 'textFaint';
         return (
           <Entry

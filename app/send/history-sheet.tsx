@@ -8,12 +8,11 @@ import { EntryGroup } from '@/components/ui/entry';
 import { FaultText, Words } from '@/components/ui/words';
 import type { Packer } from '@/lib/data/sending/packer';
 import { settleEntry } from '@/lib/data/sending/revisions';
-import { writeMoment } from '@/lib/documents/dates';
 import type { HistoryEntry } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 
 import { FileEntry } from './file-entry';
-import { contentsOf, titleOf } from './history-list';
+import { contentsOf, titleOf, whenAndWhere } from './history-list';
 import { usePacked } from './use-package';
 
 type Props = { project: Project; entry: HistoryEntry; packer: Packer; onClose: () => void };
@@ -30,9 +29,7 @@ export function HistorySheet({ project, entry, packer, onClose }: Props): ReactN
 
   return (
     <Sheet title={titleOf(entry)} onClose={onClose}>
-      <Words tone="textSoft">
-        {[contentsOf(entry), writeMoment(entry.at), entry.address].filter(Boolean).join('\n')}
-      </Words>
+      <Words as="detail">{`${contentsOf(entry)}\n${whenAndWhere(entry)}`}</Words>
       {accepted?.ok === false && <FaultText>{accepted.reason}</FaultText>}
       {files.length > 0 && (
         <EntryGroup>

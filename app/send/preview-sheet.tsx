@@ -35,7 +35,7 @@ export function PreviewSheet({ project, sender, item, recipient, again, onClose 
     .packed[item];
   const exportIt = (): void => {
     onClose();
-    sender.exportDxf({ items: [item], again });
+    sender.exportFiles({ items: [item], again });
   };
   return (
     <Sheet title={ITEM_TITLES[item]} onClose={onClose}>

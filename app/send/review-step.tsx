@@ -91,7 +91,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
             ),
           )}
         </EntryGroup>
-        <Button label="Export DXF" icon="share" onPress={() => sender.exportDxf({ items: ['dxf'] })} />
+        <Button label="Export DXF" icon="share" onPress={() => sender.exportFiles({ items: ['dxf'] })} />
       </WizardPage>
       {previewed && (
         <PreviewSheet

@@ -14,15 +14,15 @@ import { SavingBox, type Committer } from '@/components/ui/saving-box';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { EMAIL_INPUT } from '@/components/ui/text-box';
 import { WithProject } from '@/components/records/with-project';
-import { FaultText } from '@/components/ui/words';
+import { FaultText, Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { saveQuote } from '@/lib/data/quote/quoting';
 import { HEAVY_BYTES, offeredAgain, USUAL_ITEMS } from '@/lib/data/sending/items';
 import { bytesOf } from '@/lib/data/sending/packer';
 import { addressOf } from '@/lib/data/sending/revisions';
 import { NO_ADDRESS, rememberAddress, type Order } from '@/lib/data/sending/send-package';
-import type { Edition } from '@/lib/documents/edition';
 import { writeBytes } from '@/lib/documents/file-names';
+import { joined } from '@/lib/figure/labels/wording';
 import type { Client } from '@/lib/model/client';
 import { holds, type HistoryEntry, type Item, type Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
@@ -44,10 +44,6 @@ const PHOTO_FORMS: Choice<Item>[] = [
   { value: 'photo-images', label: 'Photos as images' },
 ];
 
-const describeEdition = ({ revision, replaces, audience }: Edition): string =>
-  `Drawing revision ${revision}${replaces ? `, which replaces revision ${replaces.revision}` : ''}.` +
-  (audience === 'client' ? ' The client’s copy has no notes for production.' : '');
-
 type Props = { project: Project; client: Client; first: Recipient; again?: HistoryEntry; onSent: () => void };
 
 function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
@@ -62,7 +58,7 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
   const addressBox = useRef<Committer>(null);
   const [now] = useState(() => new Date());
   const [recipient, setRecipient] = useState(first);
-  const [ticks, setTicks] = useState(USUAL_ITEMS);
+  const [ticks, setTicks] = useState(again ? { ...USUAL_ITEMS, [first]: again.items } : USUAL_ITEMS);
   const [photoForm, setPhotoForm] = useState<Item>('photo-list');
   const [previewed, setPreviewed] = useState<Item>();
   const [sending, setSending] = useState(false);
@@ -72,6 +68,7 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
   const isTicked = (item: Item): boolean => ticks[recipient].includes(item);
   const items = offered.filter(({ item }) => isTicked(item)).map(({ item }) => formOf(item));
   const { packed, edition } = usePacked(packer, project, { items, recipient, again });
+  const drawn = holds(items, 'drawing') ? edition : undefined;
   const files = items.flatMap((item) => (packed[item]?.ok ? packed[item].value : []));
   const bytes = bytesOf(files);
   const quoteUnsaved =
@@ -143,8 +140,17 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
               text={`Some mail servers refuse over ${writeBytes(HEAVY_BYTES)}. Leave something out, or share instead.`}
             />
           )}
-          {edition && holds(items, 'drawing') && <Banner text={describeEdition(edition)} />}
-          <EntryGroup caption={progress ?? (bytes > 0 ? `Package · ${writeBytes(bytes)}` : 'Package')}>
+          {drawn?.replaces && (
+            <Banner
+              text={`Drawing revision ${drawn.revision} replaces their revision ${drawn.replaces.revision}.`}
+            />
+          )}
+          <EntryGroup
+            caption={
+              progress ??
+              joined(' · ', 'Package', drawn && `revision ${drawn.revision}`, bytes > 0 && writeBytes(bytes))
+            }
+          >
             {offered.map((offer) => (
               <ItemEntry
                 key={offer.item}
@@ -164,6 +170,9 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
               onChoose={setPhotoForm}
             />
           )}
+          {recipient === 'client' && (
+            <Words as="detail">The client’s copy leaves out your notes for production.</Words>
+          )}
           {!again && recipient === 'production' && <Doubts project={project} />}
         </View>
       </Page>
@@ -171,7 +180,6 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
         <PreviewSheet
           {...{ project, sender, recipient, again }}
           item={previewed}
-
           onClose={() => setPreviewed(undefined)}
         />
       )}

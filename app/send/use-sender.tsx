@@ -14,8 +14,8 @@ export type Sender = {
   /** What is being made now. */
   progress?: string;
   send: (order: Omit<Order, 'projectId'>) => Promise<Outcome<boolean>>;
-  /** Shares DXFs alone, and shows why not if they are refused. */
-  exportDxf: (order: Pick<Order, 'items' | 'slab' | 'again'>) => void;
+  /** Shares one item's files, for production unless the order says, and shows why not if they are refused. */
+  exportFiles: (order: Pick<Order, 'items'> & Partial<Order>) => void;
   /** The one question, while it is open. Place it after the page. */
   question: ReactNode;
 };
@@ -53,7 +53,7 @@ export function useSender(project: Project): Sender {
     packer,
     progress: step && `Making ${step}…`,
     send,
-    exportDxf: (order) => void send({ ...order, recipient: 'production', route: 'export' }).then(report),
+    exportFiles: (order) => void send({ recipient: 'production', ...order, route: 'export' }).then(report),
     question: open && <ConcernsSheet project={project} {...open} />,
   };
 }

@@ -14,18 +14,12 @@ import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { calibrateSlab, setSlabStone } from '@/lib/data/project/slabs';
-import { shareScene } from '@/lib/data/sending/outbox';
-import { projectFolder } from '@/lib/data/storage/records';
-import { drawingName } from '@/lib/documents/file-names';
-import { slabScene } from '@/lib/documents/slab';
 import { entering, lengthField, saving, type NumberField, type Step, type Typed } from '@/lib/editor/typing';
 import { sizeText } from '@/lib/figure/labels/wording';
-import type { Client } from '@/lib/model/client';
-import { refuse } from '@/lib/model/outcome';
 import type { Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
-import { blockage, partsOf } from '@/lib/parts/cut-list';
+import { partsOf } from '@/lib/parts/cut-list';
 import { byStone, type Part } from '@/lib/parts/part';
 import { sameStone, writeStone } from '@/lib/parts/stone';
 import { scaleDoubt, swappedSize } from '@/lib/slab/calibration';
@@ -77,9 +71,9 @@ function PositionSheet({ part, onPlace, onClose }: PositionProps): ReactNode {
   );
 }
 
-type Props = { project: Project; client: Client; slab: CalibratedSlab; onCalibrate: () => void };
+type Props = { project: Project; slab: CalibratedSlab; onCalibrate: () => void };
 
-export function LayoutPage({ project, client, slab, onCalibrate }: Props): ReactNode {
+export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
   const [selected, setSelected] = useState<string>();
@@ -113,17 +107,6 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
     if (await confirm(`Take ${part.number} off the slab?`, 'The piece itself stays.', 'Take off'))
       place(part);
   };
-  const sharePicture = async (): Promise<void> => {
-    const blocked = blockage(project);
-    if (blocked) return void report(refuse(blocked));
-    if (troubles && !(await confirm('This layout cannot be cut', troubles, 'Export anyway'))) return;
-    const scene = slabScene(project, slab, { audience: 'client', date: new Date() });
-    report(
-      await dispatch(
-        shareScene(scene, drawingName({ client, project }, 'png', name), projectFolder(project.id)),
-      ),
-    );
-  };
 
   const hint =
     parts.length === 0
@@ -152,14 +135,14 @@ export function LayoutPage({ project, client, slab, onCalibrate }: Props): React
               grow
               label="Export PNG"
               disabled={layout.length === 0}
-              onPress={() => void sharePicture()}
+              onPress={() => sender.exportFiles({ items: ['slab-png'], recipient: 'client', slab })}
             />
             <Button
               grow
               label="Export DXF"
               look="filled"
               disabled={layout.length === 0}
-              onPress={() => sender.exportDxf({ items: ['slab-dxf'], slab })}
+              onPress={() => sender.exportFiles({ items: ['slab-dxf'], slab })}
             />
           </>
         }

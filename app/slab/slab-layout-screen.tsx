@@ -13,7 +13,7 @@ export function SlabLayoutScreen({ route: { params } }: RouteProps<'SlabLayout'>
   const [recalibrating, setRecalibrating] = useState(false);
   return (
     <WithProject projectId={params.projectId}>
-      {(project, client) => {
+      {(project) => {
         const slab = project.slabPhotos.find(({ id }) => id === params.slabPhotoId);
         if (!slab)
           return (
@@ -22,12 +22,7 @@ export function SlabLayoutScreen({ route: { params } }: RouteProps<'SlabLayout'>
             </Page>
           );
         return isCalibrated(slab) && !recalibrating ? (
-          <LayoutPage
-            project={project}
-            client={client}
-            slab={slab}
-            onCalibrate={() => setRecalibrating(true)}
-          />
+          <LayoutPage project={project} slab={slab} onCalibrate={() => setRecalibrating(true)} />
         ) : (
           <CalibrationPage project={project} slab={slab} onDone={() => setRecalibrating(false)} />
         );

@@ -9,13 +9,14 @@ import { IconButton } from '../ui/button';
 import { EnclosingSheet, useStackedSheet } from './sheet-stack';
 import { Words } from '../ui/words';
 
-type Props = { title: string; onClose: () => void; children: ReactNode };
+/** `bar` holds buttons that stay in view while the rest scrolls. */
+type Props = { title: string; onClose: () => void; bar?: ReactNode; children: ReactNode };
 
 /**
  * Covers its parent from the bottom, so place it after the `Page`. It is no `Modal`, because iOS will not open
  * a picker or the share sheet while one is closing.
  */
-export function Sheet({ title, onClose, children }: Props): ReactNode {
+export function Sheet({ title, onClose, bar, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const id = useId();
   const onTop = useStackedSheet(id);
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <EnclosingSheet value={id}>{children}</EnclosingSheet>
         </ScrollView>
+        {bar && <View style={styles.bar}>{bar}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -67,5 +69,13 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
   },
   title: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+    borderTopWidth: size.hairline,
+    borderColor: tint.rule,
+  },
   content: { padding: space.md, paddingTop: space.sm, gap: space.sm + space.xs },
 });

@@ -18,7 +18,7 @@ const MIME_TYPES: Record<string, string> = {
 
 type Words = (string | undefined)[];
 type Named = { client: { name: string }; project: Pick<Project, 'id' | 'title'> };
-type Revised = Named & { edition?: Edition };
+type Revised = Named & { edition: Edition };
 
 const asciiWords = (text: string): string =>
   transliterate(text.normalize('NFKC').replace(/<[^<>]*>/g, ''))
@@ -47,7 +47,7 @@ export function packageName({ client, project }: Named, extension: string, ...wh
 
 /** `…_Drawing-rev-2-mm.dxf`. An R12 file cannot state its unit, so its name does. */
 export function drawingName(drawing: Revised, extension: string, what: string, ...ending: Words): string {
-  const revision = drawing.edition?.revision;
+  const { revision } = drawing.edition;
   const name = packageName(
     drawing,
     extension,
@@ -55,12 +55,6 @@ export function drawingName(drawing: Revised, extension: string, what: string, .
     ...ending,
   );
   return name.replace(/\.dxf$/, '-mm.dxf');
-}
-
-/** The same for a whole name, such as "Sketch 6 Jan.png". */
-export function safeFileName(name: string): string {
-  const dot = name.lastIndexOf('.');
-  return fileName(name.slice(0, dot).split('_'), name.slice(dot + 1));
 }
 
 export const mimeTypeOf = (name: string): string => MIME_TYPES[name.slice(name.lastIndexOf('.') + 1)];

@@ -3,6 +3,7 @@ import type { Parties } from '@/lib/documents/letterhead';
 import { laidOutSlabs } from '@/lib/documents/slab';
 import { isChecked } from '@/lib/drawing/checks/check-measure';
 import { fingerprint } from '@/lib/model/fingerprint';
+import type { Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import type { PartRecord } from '@/lib/model/revision';
 import { partContent } from '@/lib/parts/content';
@@ -16,7 +17,8 @@ const partRecords = (project: Project): PartRecord[] =>
   partsOf(project).map((part) => ({
     key: `${part.piece.id}/${part.key}`,
     label: oneLine(`${part.number} ${part.name}`),
-    content: fingerprint([partContent(part), part.name, part.role === 'top' && (part.piece.note ?? '')]),
+    content: fingerprint([partContent(part), part.name]),
+    note: part.role === 'top' && part.piece.note ? fingerprint(part.piece.note) : undefined,
   }));
 
 /** All that production cuts from, which is what a revision of the drawing numbers. */
@@ -37,14 +39,21 @@ export function contentOfDrawing({ project, client }: Pick<Parties, 'project' | 
 
 type Changes = Omit<NonNullable<Edition['replaces']>, 'revision'>;
 
-/** Parts are matched by key, since their numbers move up when one goes. */
-export function partChanges(earlier: readonly PartRecord[], later: readonly PartRecord[]): Changes {
+/** Parts are matched by key, since their numbers move up when one goes. A new note changes nothing for the client. */
+export function partChanges(
+  earlier: readonly PartRecord[],
+  later: readonly PartRecord[],
+  reader: Recipient,
+): Changes {
   const [before, after] = [earlier, later].map(
-    (parts) => new Map(parts.map((part) => [part.key, part.content])),
+    (parts) =>
+      new Map(
+        parts.map(({ key, content, note }) => [key, reader === 'client' ? content : [content, note].join()]),
+      ),
   );
   const labels = (parts: PartRecord[]): string[] => parts.map(({ label }) => label);
   return {
-    changed: labels(later.filter(({ key, content }) => before.has(key) && before.get(key) !== content)),
+    changed: labels(later.filter(({ key }) => before.has(key) && before.get(key) !== after.get(key))),
     added: labels(later.filter(({ key }) => !before.has(key))),
     removed: labels(earlier.filter(({ key }) => !after.has(key))),
   };

@@ -32,7 +32,7 @@ export const HEAVY_BYTES = 14_000_000;
 
 /** What this project has to send. */
 export function offeredItems(project: Project, priced: PricedQuote, sketchCount: number): OfferedItem[] {
-  const { pieces, photos, quote } = project;
+  const { photos, quote } = project;
   const parts = partsOf(project);
   const stones = byStone(parts).length;
   const slabs = laidOutSlabs(project).length;
@@ -42,7 +42,7 @@ export function offeredItems(project: Project, priced: PricedQuote, sketchCount:
       'dxf',
       `DXF R12 · mm · ${stones > 1 ? `a file for each of ${stones} stones` : counted(partLayers(parts).length, 'layer')}`,
     ],
-    ['rendering', `Overview and drawings of ${counted(pieces.length, 'piece')}`],
+    ['rendering', 'With cut list and drawings'],
     ['photo-list', photos.length > 0 && counted(photos.length, 'photo')],
     ['quote', `${number} · ${writeMoney(priced.total, priced.currency)}`],
     ['slab-dxf', slabs > 0 && counted(slabs, 'slab')],

@@ -1,4 +1,4 @@
-import { mimeTypeOf, safeFileName } from '@/lib/documents/file-names';
+import { mimeTypeOf } from '@/lib/documents/file-names';
 import type { Scene } from '@/lib/figure/core/marks';
 import type { PackedFile } from '@/lib/model/history';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
@@ -78,19 +78,26 @@ export const openPackedFile =
       devices.openFile(await forOtherApps(devices, file)),
     );
 
-/** Android throws if a share sheet is opened over another, as a double tap would. */
-const sharing = new WeakSet<Devices>();
+const busy = new WeakSet<object>();
 
-/** One PNG to the share sheet, or as a download in the browser. The name includes its extension. */
+/** A second call for the same owner while one is under way, as from a double tap, does nothing. */
+export async function attemptOnce<T>(
+  owner: object,
+  failure: string,
+  work: () => Promise<T>,
+): Promise<Outcome<T | false>> {
+  if (busy.has(owner)) return accept(false);
+  busy.add(owner);
+  const outcome = await attempt(failure, work);
+  busy.delete(owner);
+  return outcome;
+}
+
+/** One PNG to the share sheet, or as a download in the browser. Android throws if one sheet opens over another. */
 export const shareScene =
   (scene: Scene, name: string, recordFolder: string): Thunk<Promise<Outcome<unknown>>> =>
-  async (_, __, devices) => {
-    if (sharing.has(devices)) return accept(undefined);
-    sharing.add(devices);
-    const shared = await attempt('The file could not be shared.', async () => {
+  (_, __, devices) =>
+    attemptOnce(devices.shareFile, 'The file could not be shared.', async () => {
       const png = await scenePng(devices, scene);
-      await openShareSheet(devices, await putInOutbox(devices, recordFolder, safeFileName(name), png));
+      await openShareSheet(devices, await putInOutbox(devices, recordFolder, name, png));
     });
-    sharing.delete(devices);
-    return shared;
-  };

@@ -59,7 +59,7 @@ export const createPacker =
 
     /** The system may empty the cache at any time, and Android would mail an attachment that is gone. */
     async function arePresent(files: readonly PackedFile[]): Promise<boolean> {
-      for (const { uri } of files) if (!(await devices.files.read(uri).catch(() => undefined))) return false;
+      for (const { uri, bytes } of files) if ((await devices.files.size(uri)) !== bytes) return false;
       return files.length > 0;
     }
 

@@ -9,7 +9,9 @@ import { addPiece, deletePiece, editPiece, notePiece } from '../project/pieces';
 import { stepHistory } from '../project/undo';
 import { saveQuote } from '../quote/quoting';
 import { deleteRecord, flushSaves } from '../storage/library';
+import { migrateDeliveries } from '../storage/migrations/format-2/deliveries';
 import { recordAcceptance } from './revisions';
+import { sendPackage } from './send-package';
 import { readSource } from './source';
 
 async function start() {
@@ -178,3 +180,55 @@ test.each(['projects', 'clients'] as const)(
     expect([...stored.storage.items.keys()].filter((key) => /history|revision/.test(key))).toEqual([]);
   },
 );
+
+test('a new note marks its part as changed for production, and not for the client', async () => {
+  const { send, toClient, dispatch, projectId, island, mail, sending } = await start();
+  await send();
+  await toClient();
+  must(dispatch(notePiece(projectId, island.id, 'Hide the crack')));
+  await send();
+  await toClient();
+  expect(mail().body).toContain('Changed: P02 Island');
+  expect(Buffer.concat(sending.parts).toString()).toContain('replaces revision 1.\r\nNo part has changed.');
+});
+
+test('a drawing that is mended from the question has its new total asked about, and goes as mended', async () => {
+  const { dispatch, projectId, packer, lengthen, mail, project } = await start();
+  lengthen(1900);
+  const goAhead = jest.fn(async () => true).mockImplementationOnce(async () => Boolean(lengthen(2000)));
+  const order = { projectId, recipient: 'production', items: ['dxf', 'quote'], route: 'mail' } as const;
+  must(await dispatch(sendPackage(packer, order, { goAhead, wasSent: goAhead })));
+  expect(goAhead).toHaveBeenCalledTimes(2);
+  expect([mail().body, project().quote.stale]).toEqual([
+    expect.stringContaining('Island: 2000 × 900'),
+    false,
+  ]);
+});
+
+test('a double tap on Mark accepted accepts once', async () => {
+  const { dispatch, projectId, history } = await start();
+  (await Promise.all([1, 2].map(() => dispatch(recordAcceptance(projectId, 'accepted'))))).forEach(must);
+  expect(await history()).toMatchObject([{ event: 'accepted', quote: { revision: 1 } }]);
+});
+
+test('a delivery of the first release has no number, and revision 1 says that it replaces it', async () => {
+  const { amend, send, history, mail } = await start();
+  const files = [
+    { name: 'Rossi_Top_Drawing-mm.dxf', uri: 'projects/a/sent/b/Rossi_Top_Drawing-mm.dxf', bytes: 9 },
+  ];
+  const delivery = {
+    sentAt: '2026-12-01T12:00:00.000Z',
+    recipient: 'production',
+    address: '',
+    drawingRevision: 7,
+    files,
+  };
+  amend(migrateDeliveries({ drawingRevision: 8, deliveries: [delivery] }));
+  await send({ items: ['dxf'] });
+  expect(mail().body).toMatch(/^Drawing revision 1 .*\nIt replaces the drawings sent on 1 Dec 2026\./);
+  const [, old] = await history();
+  expect([old, old.drawing]).toMatchObject([
+    { event: 'sent', items: ['dxf'], outdated: true, files },
+    undefined,
+  ]);
+});

@@ -13,7 +13,7 @@ import { projectFolder } from '../storage/records';
 import type { Thunk } from '../store';
 import { contentOfDrawing } from './drawing-content';
 import { revisionKey, storeHistory, withEntry } from './history';
-import { attempt, required } from './outbox';
+import { attempt, attemptOnce, required } from './outbox';
 import { latestWith, partiesOf, readSource, type Source } from './source';
 
 const PAPERS = ['drawing', 'quote'] as const;
@@ -143,8 +143,8 @@ export const settleEntry =
 /** Accepts the saved quote, or takes that back. The revision is kept even if it was never sent. */
 export const recordAcceptance =
   (projectId: string, event: 'accepted' | 'taken-back'): Thunk<Promise<Outcome<unknown>>> =>
-  (dispatch, _, { now }) =>
-    attempt('', async () => {
+  (dispatch, _, { now, repository }) =>
+    attemptOnce(repository, '', async () => {
       const read = readSource({ projectId, recipient: 'client', items: ['quote'] });
       const draft = required(await dispatch(read));
       if (event === 'accepted' && draft.quote && needsSaving(draft.project, draft.quote.priced, now()))

@@ -2,12 +2,12 @@ import { strToU8 } from 'fflate';
 
 import { drawingName, packageName } from '@/lib/documents/file-names';
 import { mailText, type MailText } from '@/lib/documents/mail-text';
+import { laidOutSlabs } from '@/lib/documents/slab';
 import type { Client } from '@/lib/model/client';
 import type { HistoryEntry, PackedFile, Recipient } from '@/lib/model/history';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 import type { SlabPhoto } from '@/lib/model/slab';
 import { quoteName } from '@/lib/quote/price-quote';
-import { slabName } from '@/lib/slab/layout';
 import { readEmail } from '@/lib/units/text';
 
 import type { Devices } from '../devices';
@@ -19,12 +19,12 @@ import { projectFolder } from '../storage/records';
 import { writeZip } from '../storage/zip-writer';
 import type { Thunk } from '../store';
 import { concernsOf, type Concern } from './concerns';
-import { attempt, openShareSheet, outboxPath, required } from './outbox';
+import { attempt, attemptOnce, openShareSheet, outboxPath, required } from './outbox';
 import { bytesOf, type Packer } from './packer';
 import { addressOf, fixRevisions, alignQuoteRevision, settleEntry } from './revisions';
 import { readSource, replacedEntry, type Selection, type Source } from './source';
 
-/** An export is shared like a package, but marks nothing as sent. `slab` narrows it to one slab's DXF. */
+/** An export is shared like a package, but marks nothing as sent. `slab` narrows it to one slab's file. */
 export type Order = Selection & { route: 'mail' | 'share' | 'export'; slab?: SlabPhoto };
 
 /** What only the user can decide on the way. No is always safe. */
@@ -126,35 +126,24 @@ const clearConcerns =
     return true;
   };
 
-const send =
-  (pack: Packer, order: Order, ask: SendQuestions): Thunk<Promise<boolean>> =>
-  async (dispatch, _, devices) => {
-    const { projectId, route, slab } = order;
-    if (order.items.length === 0) throw new Error('Tick at least one thing to send.');
-    if (!(await dispatch(clearConcerns(pack, order, ask)))) return false;
-
-    const source = required(await dispatch(readSource(order)));
-    const packed = required(await pack(source));
-    const only = slab && source.drawing && drawingName(source.drawing, 'dxf', slabName(slab));
-    const files = packed.filter(({ name }) => !only || name === only);
-
-    const entry = required(
-      await dispatch(fixRevisions(source, route === 'export' ? 'exported' : 'unconfirmed', packed)),
-    );
-    const result = await attempt('', () => handOver(devices, source, files, route, ask));
-    await dispatch(settleEntry(projectId, { ...entry, event: result.ok ? result.value : 'cancelled' }));
-    return required(result) === 'sent';
-  };
-
-const underWay = new WeakSet<Packer>();
-
-/** Resolves to whether the package was sent. A second call while one is under way, as from a double tap, does nothing. */
+/** Resolves to whether the package was sent. */
 export const sendPackage =
-  (packer: Packer, order: Order, ask: SendQuestions): Thunk<Promise<Outcome<boolean>>> =>
-  async (dispatch) => {
-    if (underWay.has(packer)) return accept(false);
-    underWay.add(packer);
-    const sent = await attempt('', () => dispatch(send(packer, order, ask)));
-    underWay.delete(packer);
-    return sent;
-  };
+  (pack: Packer, order: Order, ask: SendQuestions): Thunk<Promise<Outcome<boolean>>> =>
+  (dispatch, _, devices) =>
+    attemptOnce(pack, '', async () => {
+      const { projectId, route, slab } = order;
+      if (order.items.length === 0) throw new Error('Tick at least one thing to send.');
+      if (!(await dispatch(clearConcerns(pack, order, ask)))) return false;
+
+      const source = required(await dispatch(readSource(order)));
+      const packed = required(await pack(source));
+      const files = slab
+        ? [packed[laidOutSlabs(source.project).findIndex(({ id }) => id === slab.id)]]
+        : packed;
+      const entry = required(
+        await dispatch(fixRevisions(source, route === 'export' ? 'exported' : 'unconfirmed', packed)),
+      );
+      const result = await attempt('', () => handOver(devices, source, files, route, ask));
+      await dispatch(settleEntry(projectId, { ...entry, event: result.ok ? result.value : 'cancelled' }));
+      return required(result) === 'sent';
+    });

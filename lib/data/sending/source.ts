@@ -86,7 +86,7 @@ async function drawingSource(dispatch: AppDispatch, source: Source, now: Date): 
       const earlier = await read(replaced);
       // With nothing to compare with, every part is called changed.
       const parts = earlier.ok ? earlier.value.parts : drawn.parts.map((part) => ({ ...part, content: '' }));
-      edition.replaces = { revision: replaced, ...partChanges(parts, drawn.parts) };
+      edition.replaces = { revision: replaced, ...partChanges(parts, drawn.parts, recipient) };
     }
   }
   return { project, client, settings, ...drawn, edition };
