@@ -3,19 +3,22 @@ import { degreesOf } from '@/lib/drawing/drawn';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { zeroOf } from '@/lib/drawing/station';
 import { boxOf, heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
+import { distanceTo } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import {
+  advance,
   bearing,
   cross,
   distance,
   dot,
+  midpoint,
   minus,
   plus,
   toDegrees,
   towards,
   type Point,
 } from '@/lib/geometry/point';
-import { centreOf, chordOf, moveSpan, pointAt, radiusOf, riseOf, type Span } from '@/lib/geometry/span';
+import { centreOf, chordOf, line, moveSpan, pointAt, radiusOf, riseOf, type Span } from '@/lib/geometry/span';
 import type { Station } from '@/lib/model/piece';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import type { Part } from '@/lib/parts/part';
@@ -51,11 +54,20 @@ function measureOutline(
 ): Measure[] {
   const measures: Measure[] = [];
   const cornerAt = (id: string): Point => (sides.find(({ segment }) => segment.id === id) as SolvedSide).from;
-  piece.segments.forEach(({ measuredMm, radiusMm, riseMm, cornerAngle }, index) => {
+  piece.segments.forEach(({ measuredMm, radiusMm, riseMm, runDepthMm, cornerAngle }, index) => {
     const side = sides[index];
     if (measuredMm) measures.push([`side ${side.letter}`, measuredMm, chordOf(side)]);
     if (radiusMm) measures.push([`radius ${side.letter}`, radiusMm, radiusOf(side)]);
     if (riseMm) measures.push([`rise ${side.letter}`, riseMm, riseOf(side)]);
+    if (runDepthMm) {
+      const back = advance(midpoint(side.from, side.to), side.outward, -runDepthMm);
+      measures.push([
+        `depth ${side.letter}`,
+        0,
+        Math.min(...sides.map(({ from, to }) => distanceTo(line(from, to), back))),
+        3,
+      ]);
+    }
     if (!cornerAngle) return;
     const inside =
       winding * (bearing(side.from, around(sides, index, -1).from) - bearing(side.from, side.to));

@@ -1,5 +1,6 @@
 import { TOLERANCE } from '@/constants/limits';
 import type { Finding } from '@/lib/drawing/checks/findings';
+import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import { narrowest } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
 import { cross, distance, dot, toRadians } from '@/lib/geometry/point';
@@ -20,6 +21,13 @@ export type Shop = {
 };
 
 const under = (mm: number, leastMm: number): boolean => mm < leastMm - TOLERANCE.touchMm;
+
+type Size = { lengthMm: number; widthMm: number };
+
+const sizeOf = (box: Box): Size => ({
+  lengthMm: Math.max(widthOf(box), heightOf(box)),
+  widthMm: Math.min(widthOf(box), heightOf(box)),
+});
 
 /** A corner that a seam runs through is an inside corner of neither part. */
 function sharpInsideCorners({ sides }: CutPiece, { role, edges }: Part, leastMm: number): Finding[] {
@@ -44,17 +52,22 @@ function sharpInsideCorners({ sides }: CutPiece, { role, edges }: Part, leastMm:
 }
 
 function partDoubts(cut: CutPiece, part: Part, { rules, slabSizeOf }: Shop): Finding[] {
-  const { lengthMm, widthMm } = smallestRectangle(part.edges);
+  const usual = [rules.slabLengthMm, rules.slabWidthMm];
+  const slabMm = [...(slabSizeOf(part.stone) ?? usual)].sort((a, b) => b - a);
+  const overSlab = (size: Size): boolean =>
+    !usual.includes(0) && (under(slabMm[0], size.lengthMm) || under(slabMm[1], size.widthMm));
+  // The smallest rectangle is slow to find, and the upright one clears most parts.
+  const upright = sizeOf(part.box);
+  const leastWidthMm = part.areaMm2 / Math.hypot(upright.lengthMm, upright.widthMm);
+  const { lengthMm, widthMm } =
+    overSlab(upright) || leastWidthMm < rules.narrowMm ? smallestRectangle(part.edges) : upright;
   const { role, side, run } = part;
   const subject = { role, side: side?.letter };
   const found = narrowInOutline(part.edges, rules.narrowMm);
   if (found.length === 0 && under(widthMm, rules.narrowMm))
     found.push({ kind: 'narrow', mm: widthMm, at: part.edges[0].from, feature: part.edges[0].origin });
   found.push(...narrowBesideCutouts(part, rules), ...sharpInsideCorners(cut, part, rules.insideRadiusMm));
-
-  const usual = [rules.slabLengthMm, rules.slabWidthMm];
-  const slabMm = [...(slabSizeOf(part.stone) ?? usual)].sort((a, b) => b - a);
-  if (!usual.includes(0) && (under(slabMm[0], lengthMm) || under(slabMm[1], widthMm)))
+  if (overSlab({ lengthMm, widthMm }))
     found.push({ kind: 'over-slab', ...subject, sizeMm: [lengthMm, widthMm], slabMm });
   if (rules.heavyKg && weightKg(part) > rules.heavyKg)
     found.push({ kind: 'heavy', ...subject, kg: weightKg(part) });
@@ -87,7 +100,7 @@ function sinkAndHobDoubts({ cutouts, seams }: CutPiece, rules: ShopRules): Findi
 }
 
 function smallPiece({ edges, outline }: CutPiece, { rules, kitchen }: Shop): Finding[] {
-  if (!kitchen) return [];
+  if (!kitchen || sizeOf(boxOf(edges)).lengthMm > Math.SQRT2 * rules.smallMm) return [];
   const { lengthMm, widthMm } = smallestRectangle(edges);
   if (!under(lengthMm, rules.smallMm)) return [];
   const { segment } = outline.sides.find((side) => side.segment.measuredMm) ?? outline.sides[0];

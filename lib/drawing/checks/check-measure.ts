@@ -11,7 +11,7 @@ import type { SolvedOutline } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
 import { misses, tapePull } from './audit';
 import type { Finding } from './findings';
-import { measurementsOf } from './measurements';
+import { measurementsOf, SLIP_MM, slipped, triesFor } from './measurements';
 
 type Solved = { piece: Piece; outline: SolvedOutline; faults: Finding[] };
 
@@ -33,12 +33,10 @@ export function isChecked(solved: Solved): boolean {
 /** `exposed` names the measurements in which it would show a slip that nothing else does. */
 export type CheckOffer = { cornerIds: [string, string]; exposed: string[] };
 
-const [SLIP_MM, SLIP_DEG] = [50, 2];
-
 /** Where the corners would be after a slip in each measurement that no other would contradict. */
 function unseenSlips(piece: Piece): { name: string; corners: Point[] }[] {
   // The sides of a regular polygon are one entry.
-  const slipped = piece.regular
+  const trials = piece.regular
     ? [
         {
           name: 'the sides',
@@ -51,11 +49,10 @@ function unseenSlips(piece: Piece): { name: string; corners: Point[] }[] {
           },
         },
       ]
-    : measurementsOf(piece).map(({ name, feature, value, pieceWith }) => ({
-        name,
-        piece: pieceWith(value + (feature.kind === 'corner' ? SLIP_DEG : SLIP_MM)),
-      }));
-  return slipped.flatMap(({ name, piece: tried }) => {
+    : measurementsOf(piece)
+        .map((each) => ({ name: each.name, piece: slipped(each) }))
+        .slice(0, triesFor(piece));
+  return trials.flatMap(({ name, piece: tried }) => {
     const { sides, faults } = solveOutline(tried);
     const seen = [...faults, ...notchedOutline(tried).faults].some(
       ({ kind }) => kind === 'gap' || kind.startsWith('missed-'),

@@ -89,3 +89,19 @@ export function measurementsOf(piece: Piece): Measurement[] {
   });
   return [...diagonals, ...depths, ...lengths, ...angles];
 }
+
+export const SLIP_MM = 50;
+const SLIP_DEG = 2;
+
+/** The piece with a slip in that measurement. */
+export const slipped = ({ feature, value, pieceWith }: Measurement): Piece =>
+  pieceWith(value + (feature.kind === 'corner' ? SLIP_DEG : SLIP_MM));
+
+/**
+ * How often a piece can be solved anew while the user waits. A solution takes time in proportion to the sides and the
+ * square of the conditions, so only a piece near the limits has more measurements than tries.
+ */
+export function triesFor({ segments, diagonals }: Piece): number {
+  const conditions = 3 + diagonals.length + segments.filter(({ cornerAngle }) => cornerAngle).length;
+  return Math.max(3, Math.floor(300_000 / (segments.length * conditions ** 2)));
+}

@@ -37,12 +37,10 @@ function cornersOf({ outline, widerMm, deeperMm, leans }) {
     x: x + (x > 1000 ? widerMm : 0),
     y: y + (y > 1000 ? deeperMm : 0),
   }));
-  const walls = square
-    .slice(1)
-    .map((to, side) => ({
-      at: square[side],
-      way: unitAt(bearing(square[side], to) + toRadians(leans[side])),
-    }));
+  const walls = square.slice(1).map((to, side) => ({
+    at: square[side],
+    way: unitAt(bearing(square[side], to) + toRadians(leans[side])),
+  }));
   return walls.map(({ at, way }, side) => {
     const before = walls.at(side - 1);
     return advance(at, way, cross(minus(before.at, at), before.way) / cross(way, before.way));
@@ -106,4 +104,24 @@ test('where derived sides take up such a slip, the offered check measure shows i
       if (exposed.includes(`side ${'ABCDEFGH'[wrong]}`)) expect(isChecked(after)).toBe(false);
     }),
   );
+});
+
+test('a slip is still named on a piece with more measurements than can be tried', () => {
+  const corners = Array.from({ length: 40 }, (_, at) =>
+    advance({ x: 0, y: 0 }, unitAt((at * Math.PI) / 20), 2000),
+  );
+  const outline = [...corners, corners[0]].map(({ x, y }) => [x, y]);
+  const tape = (a, b) => distance(corners[a], corners[b % 40]);
+  const measure = [
+    ...corners.map((_, side) => ({ side, mm: tape(side, side + 1) })),
+    ...corners.slice(3).map((_, corner) => ({ corner, degrees: 171 })),
+    ...[0, 4, 8, 12, 16].map((from) => ({
+      diagonal: [from, from + 20],
+      mm: tape(from, from + 20) + (from === 12 ? 180 : 0),
+    })),
+  ];
+  expect(suspectsOf(pieceOf({ outline, measure }))[0]).toMatchObject({
+    value: expect.closeTo(4180),
+    suggested: 4000,
+  });
 });

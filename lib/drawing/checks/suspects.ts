@@ -1,11 +1,13 @@
 import { TOLERANCE } from '@/constants/limits';
+import { minus, ORIGIN } from '@/lib/geometry/point';
 import type { Piece } from '@/lib/model/piece';
 import { checkLength, writeMm } from '@/lib/units/length';
 
 import { cornersByEye } from '../solve/loose-corner';
 import { solveOutline } from '../solve/solve-outline';
+import { tapePull } from './audit';
 import { isMisreading } from './findings';
-import { measurementsOf, type Measurement } from './measurements';
+import { measurementsOf, slipped, triesFor, type Measurement } from './measurements';
 
 /** `suggested` is what the other measurements make it. It `closes` a gap if nothing would be at fault with that value. */
 export type Suspect = Pick<Measurement, 'feature' | 'name' | 'value' | 'depth'> & {
@@ -31,6 +33,30 @@ function disagreementMm(piece: Piece, byEye: number[]): number {
   return (freeing?.gapMm ?? 0) + Math.max(0, ...missed) + Math.max(0, ...turned);
 }
 
+/** The gap, and what each diagonal is missed by, while the diagonals shape nothing. That is quick to solve. */
+function missesOf(piece: Piece): number[] {
+  const { sides, gap } = solveOutline({ ...piece, diagonals: [] });
+  const { x, y } = gap ? minus(gap.to, gap.from) : ORIGIN;
+  return [x, y, ...piece.diagonals.map((diagonal) => tapePull(diagonal, sides).found - diagonal.measuredMm)];
+}
+
+/** Where there are too many measurements to try, those in which a slip would look most like what is missed. */
+function candidatesIn(piece: Piece): Measurement[] {
+  const measurements = measurementsOf(piece);
+  if (measurements.length <= triesFor(piece)) return measurements;
+  const misses = missesOf(piece);
+  const likeness = (measurement: Measurement): number => {
+    const changes = missesOf(slipped(measurement)).map((mm, at) => mm - misses[at]);
+    return (
+      Math.abs(changes.reduce((total, mm, at) => total + mm * misses[at], 0)) / Math.hypot(...changes, 1)
+    );
+  };
+  return measurements
+    .map((measurement) => ({ ...measurement, likeness: likeness(measurement) }))
+    .sort((a, b) => b.likeness - a.likeness)
+    .slice(0, triesFor(piece));
+}
+
 /**
  * The measurements to take again when they disagree, likeliest first. Each is left out in turn, and is suspect if the
  * rest then agree much better and make something else of it.
@@ -45,7 +71,7 @@ export function suspectsOf(entered: Piece): Suspect[] {
   const byEye = cornersByEye(piece);
   const wholeMm = disagreementMm(piece, byEye);
 
-  const trials = measurementsOf(piece).flatMap((measurement) => {
+  const trials = candidatesIn(piece).flatMap((measurement) => {
     const { feature, value, pieceWith, valueOn } = measurement;
     const without = pieceWith(undefined);
     const suggested = Number(writeMm(valueOn(solveOutline(without))));
