@@ -214,3 +214,11 @@ test('after any edits, every part is on the cut list and on a drawing, and no te
     { numRuns: 60 },
   );
 });
+
+test('a thin strip keeps all its figures on a shared sheet', () => {
+  const strips = Array.from({ length: 12 }, (_, index) =>
+    pieceOf({ outline: index % 2 ? rectangle(3000, 15) : rectangle(40, 2400) }),
+  );
+  const page = pagesOf(projectWith(...strips))[1];
+  for (const text of ['A (3000)', 'B (15)', 'A (40)', 'B (2400)']) expect(page).toContain(text);
+});

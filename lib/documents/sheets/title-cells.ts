@@ -19,12 +19,14 @@ export function jobCells(
   sheet: string,
 ): TitleCell[] {
   const stones = byStone(parts);
+  const stone = stones.length === 1 ? stones[0].stone : undefined;
   return [
     { caption: 'Client', text: client.name, share: 1 },
     { caption: 'Project', text: project.title, share: 1.15 },
     {
-      caption: 'Stone',
-      text: stones.length === 1 ? writeStone(stones[0].stone) : `${stones.length}, as marked`,
+      // A long material's name is cut short, and the thickness must not go with it.
+      caption: stone ? `Stone · ${writeStone({ thicknessMm: stone.thicknessMm })}` : 'Stones',
+      text: stone ? (stone.material ?? 'Not given') : `${stones.length}, as marked`,
       share: 1.1,
     },
     { caption: writeDay(edition.date), text: revisionText(edition), share: 0.9 },

@@ -1,7 +1,7 @@
 import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { middleOf } from '@/lib/geometry/box';
 import { around } from '@/lib/geometry/loop';
-import { advance, ORIGIN, plus, times, towards, type Point } from '@/lib/geometry/point';
+import { advance, ORIGIN, plus, times, towards } from '@/lib/geometry/point';
 import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import { splashesOf, topsOf } from '@/lib/parts/cut-piece';
 

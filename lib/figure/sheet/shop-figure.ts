@@ -143,9 +143,11 @@ function withinRows(
   const outer = cut.sides.filter(
     (side) => !holds(extent, advance(pointAt(side, 0.5), side.solved.outward, nearby)),
   );
+  // The end of a thin strip has its figure across it, which takes a further row.
+  const rows = (side: CutSide): number =>
+    rowsBeside(side) || Number(chordOf(side) < nearby / 2 && cut.sides.length <= 4);
   const room = (x: number, y: number): number =>
-    ROW *
-    Math.max(0, ...outer.map((side) => (dot(side.solved.outward, { x, y }) > 0.3 ? rowsBeside(side) : 0)));
+    ROW * Math.max(0, ...outer.map((side) => (dot(side.solved.outward, { x, y }) > 0.3 ? rows(side) : 0)));
   return {
     minX: minX + room(-1, 0),
     maxX: maxX - room(1, 0),
