@@ -21,8 +21,9 @@ import {
 
 const ios = Platform.OS === 'ios';
 
-async function addPrice(kind: RegExp, price: string) {
-  await tap('Add a price', /^Applies to:/, kind);
+/** The form offers area first, then straight cut. */
+async function addPrice(price: string) {
+  await tap('Add a price');
   await type(/^Price per/, price);
   await tap('Save price');
 }
@@ -44,8 +45,8 @@ test('a job goes from an empty phone, by meter and camera, to production’s mai
   await startApp();
   await openTab('Prices');
   await type('Tax rate, %', '22');
-  await addPrice(/^Area/, '150');
-  await addPrice(/^Straight cut/, '20');
+  await addPrice('150');
+  await addPrice('20');
   bluetooth.world.inRange = [GLM_50_C];
   await openTab('Settings');
   await tap(/^Laser/, /^Connect Bosch/);
