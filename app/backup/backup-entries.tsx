@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { SettingBox } from '@/components/records/setting-box';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
@@ -13,10 +13,16 @@ import type { PickedFile } from '@/lib/data/storage/devices';
 export function usePickingBackup(onPicked: (file: PickedFile) => void): () => void {
   const dispatch = useAppDispatch();
   const { report } = useQuestions();
-  return () =>
-    void dispatch(pickBackup()).then((picked) =>
-      picked.ok ? picked.value && onPicked(picked.value) : report(picked),
-    );
+  // Both platforms refuse a second picker, which a double tap would ask for.
+  const picking = useRef(false);
+  return () => {
+    if (picking.current) return;
+    picking.current = true;
+    void dispatch(pickBackup()).then((picked) => {
+      picking.current = false;
+      if (report(picked) && picked.ok && picked.value) onPicked(picked.value);
+    });
+  };
 }
 
 export function BackupEntries(): ReactNode {
@@ -53,7 +59,7 @@ export function QuotePrefixBox(): ReactNode {
     <SettingBox
       field="quotePrefix"
       label="Quote prefix"
-      placeholder="One for each phone, such as AB"
+      placeholder="One for each phone: your initials"
       autoCapitalize="characters"
       autoCorrect={false}
     />

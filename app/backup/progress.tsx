@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLeaving } from '@/components/records/use-leaving';
+import { holdTouches } from '@/components/ui/touch-hold';
 import { Words } from '@/components/ui/words';
 import { space, tint } from '@/constants/theme';
 import type { Task } from '@/lib/data/backup/task';
@@ -26,6 +27,8 @@ export function useTasks(): Tasks {
     run(label, work) {
       const onProgress = (share: number): void => setProgress({ label, percent: Math.floor(share * 100) });
       running.current = new AbortController();
+      // Cancel takes the place of the button that was just tapped.
+      holdTouches();
       onProgress(0);
       return work({ signal: running.current.signal, onProgress }).finally(() => setProgress(undefined));
     },

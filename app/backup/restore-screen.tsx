@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { format } from 'date-fns';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
@@ -52,6 +53,9 @@ export function RestoreScreen({ navigation, route }: RouteProps<'Restore'>): Rea
     void inspecting.then(setInspected);
     return () => void inspecting.then((found) => found.ok && found.value.close());
   }, []);
+
+  // Going back in mid-restore cancels it, and stays to say how far it got.
+  usePreventRemove(Boolean(progress && inspected), cancel);
 
   const page = { title: 'Restore from a file' };
   if (progress || !inspected)

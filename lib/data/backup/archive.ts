@@ -9,7 +9,7 @@ import { keyOf, type RecordRef } from '../storage/records';
 import { listZip, readZipEntry, ZipFault, type ZipEntry } from '../storage/zip-reader';
 import { readBundle, type Bundle } from './bundle';
 import { BACKUP_LIMITS, documentEntry, fileEntry, INDEX_NAME, indexSchema, type Index } from './format';
-import { Stop, type Advance } from './task';
+import { RefusalError, type Advance } from './task';
 
 const LONGEST_QUOTED = 120;
 
@@ -17,8 +17,8 @@ const LONGEST_QUOTED = 120;
 export const quoted = (name: string): string =>
   `“${name.length > LONGEST_QUOTED ? '…' : ''}${name.slice(-LONGEST_QUOTED)}”`;
 
-export const outsideLibrary = (path: string): Stop =>
-  new Stop(`It names a path outside the library: ${quoted(path)}.`);
+export const outsideLibrary = (path: string): RefusalError =>
+  new RefusalError(`It names a path outside the library: ${quoted(path)}.`);
 
 export function explainZipFault({ kind, entryName }: ZipFault): string {
   return {
@@ -51,23 +51,26 @@ export class Archive {
     if (escaping) throw outsideLibrary(escaping.name);
     const indexes = listed.filter(({ name }) => `/${name}`.endsWith(`/${INDEX_NAME}`));
     if (indexes.length === 0) throw new ZipFault('foreign');
-    if (indexes.length > 1) throw new Stop('It holds several backups. Zip and restore each one by itself.');
+    if (indexes.length > 1)
+      throw new RefusalError('It holds several backups. Zip and restore each one by itself.');
 
     const folder = indexes[0].name.slice(0, -INDEX_NAME.length);
     const byName = new Map(listed.map((entry) => [entry.name, entry]));
     const archive = new Archive(source, new Map());
     const admit = (name: string): void => {
       const entry = byName.get(folder + name);
-      if (!entry) throw new Stop(`It lacks ${quoted(name)}. Try another copy of it.`);
+      if (!entry) throw new RefusalError(`It lacks ${quoted(name)}. Try another copy of it.`);
       if (entry.bytes > mostBytesOf(name))
-        throw new Stop(`${quoted(name)} unpacks to more than the limit of ${writeBytes(mostBytesOf(name))}.`);
+        throw new RefusalError(
+          `${quoted(name)} unpacks to more than the limit of ${writeBytes(mostBytesOf(name))}.`,
+        );
       archive.entries.set(name, entry);
     };
     admit(INDEX_NAME);
     const index = await archive.parse(INDEX_NAME, 'backup', indexSchema);
     index.entries.forEach(admit);
     if (archive.bytes > BACKUP_LIMITS.unpackedBytes)
-      throw new Stop(`It unpacks to more than the limit of ${BACKUP_LIMITS.unpackedBytes / 1e9} GB.`);
+      throw new RefusalError(`It unpacks to more than the limit of ${BACKUP_LIMITS.unpackedBytes / 1e9} GB.`);
     return { archive, index };
   }
 
@@ -105,7 +108,7 @@ export class Archive {
     const reading = parseDocument(key, strFromU8(await this.content(name)), schema);
     if (reading.ok) return reading.value;
     if (reading.fault === 'newer')
-      throw new Stop('It was made by a newer version of the app. Update the app to restore it.');
+      throw new RefusalError('It was made by a newer version of the app. Update the app to restore it.');
     throw new ZipFault('damaged', name);
   }
 }

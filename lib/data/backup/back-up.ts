@@ -27,7 +27,7 @@ import {
   type Counts,
   type Index,
 } from './format';
-import { countTowards, outcomeOf, Stop, type Task } from './task';
+import { countTowards, outcomeOf, RefusalError, type Task } from './task';
 
 /** An entry's headers and its line in the index, at most. */
 const ENTRY_OVERHEAD_BYTES = 1000;
@@ -162,11 +162,11 @@ export const planBackup =
   (_, getState, services) => {
     const { repository, now } = services;
     const plan = async (): Promise<BackupPlan> => {
-      if (!(await repository.refresh())) throw new Stop(NO_ROOM);
+      if (!(await repository.refresh())) throw new RefusalError(NO_ROOM);
       const state = getState();
       const { rows, singleFaults } = state.library;
       const fault = COLLECTIONS.map((collection) => listFault(state, collection)).find(Boolean);
-      if (fault || !rows) throw new Stop(fault);
+      if (fault || !rows) throw new RefusalError(fault);
 
       const leftOut: string[] = [];
       const listed = groupsOf(rows, projectId);
@@ -179,7 +179,7 @@ export const planBackup =
       }
 
       const project = projectId === undefined ? undefined : await repository.read('projects', projectId);
-      if (project && !project.ok) throw new Stop(explainFault('This project', project.fault));
+      if (project && !project.ok) throw new RefusalError(explainFault('This project', project.fault));
       const singles = project
         ? { prices: pricesFor(project.value, state) }
         : { prices: state.prices, settings: state.settings };
@@ -231,7 +231,7 @@ export const writeBackup =
     };
     const write = async (): Promise<PackedFile> => {
       if (bytesOf(entries) > BACKUP_LIMITS.unpackedBytes)
-        throw new Stop('One project is too large for a backup.');
+        throw new RefusalError('One project is too large for a backup.');
       // An earlier backup would take up as much room again.
       if (volume === 1) await files.remove(plan.folder);
       const advance = countTowards(bytesOf(entries), task);
@@ -239,7 +239,7 @@ export const writeBackup =
         await add(INDEX_NAME, strToU8(documentText(index)));
         for (const entry of entries) {
           const content = await contentOf(entry).catch(() => undefined);
-          if (!content) throw new Stop(explainFault('Part of the library', 'unread'));
+          if (!content) throw new RefusalError(explainFault('Part of the library', 'unread'));
           await add(entry.name, content);
           await advance(bytesOf([entry]));
         }

@@ -20,7 +20,7 @@ import { Archive, explainZipFault, outsideLibrary, quoted } from './archive';
 import { documentsOf, fileMentions, nameOf, pathsIn, readBundle, type Bundle } from './bundle';
 import { countsOf, type Counts, type Index } from './format';
 import { counterpartsOf, mergeTariff, type Difference, type FileTariff } from './merge-tariff';
-import { countTowards, outcomeOf, Stop, type Task } from './task';
+import { countTowards, outcomeOf, RefusalError, type Task } from './task';
 
 type Standing = 'new' | 'same' | 'differing';
 
@@ -70,7 +70,7 @@ async function compare(
   const fault = own.ok ? own.value.attachedFault : own.fault;
   if (fault === 'missing' || repository.isDeleted(ref)) return ['new'];
   if (fault === 'unread' || fault === 'newer')
-    throw new Stop(explainFault(`This phone’s copy of ${quoted(name)}`, fault));
+    throw new RefusalError(explainFault(`This phone’s copy of ${quoted(name)}`, fault));
   if (!own.ok || fault) return ['differing', 'Damaged on this phone'];
   return contentOf(own.value) === contentOf(bundle)
     ? ['same']
@@ -96,13 +96,13 @@ export const inspectBackup =
       const state = getState();
       const { rows } = state.library;
       const fault = COLLECTIONS.map((collection) => listFault(state, collection)).find(Boolean);
-      if (fault || !rows) throw new Stop(fault);
+      if (fault || !rows) throw new RefusalError(fault);
       const projectIds = [
         ...rows.projects,
         ...index.records.filter((ref) => ref.collection === 'projects'),
       ].map(({ id }) => id);
       if (new Set(projectIds).size > LIMITS.projects)
-        throw new Stop(
+        throw new RefusalError(
           `It would take the library past its limit of ${writeCount(LIMITS.projects)} projects.`,
         );
 
@@ -144,7 +144,7 @@ export const inspectBackup =
         const name = nameOf(record, 'title' in record ? names.get(record.clientId) : undefined);
         names.set(ref.id, name);
         const passed = limitPassedBy(record);
-        if (passed) throw new Stop(`${quoted(name)} is past the limit of ${passed}.`);
+        if (passed) throw new RefusalError(`${quoted(name)} is past the limit of ${passed}.`);
         await checkFiles(archive, documentsOf(bundle), folderOf(ref));
 
         const [standing, detail] = await compare(services, ref, bundle, name);

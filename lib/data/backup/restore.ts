@@ -3,7 +3,6 @@ import { refuse, type Outcome } from '@/lib/model/outcome';
 import { historyChanged } from '../project/history';
 import { pricesChanged } from '../quote/prices';
 import { settingsReplaced } from '../settings';
-import { explainFault } from '../storage/documents';
 import { markPending, removeStrayFiles } from '../storage/files';
 import { raisedCounter } from '../storage/manifest';
 import { keyOf, type RecordRef } from '../storage/records';
@@ -13,7 +12,7 @@ import type { Archive } from './archive';
 import { bundleOf, documentsOf, pathsIn, readBundle, type Bundle } from './bundle';
 import type { Inspection } from './inspect';
 import { mergeTariff } from './merge-tariff';
-import { countTowards, outcomeOf, Stop, type Task } from './task';
+import { countTowards, outcomeOf, RefusalError, type Task } from './task';
 
 /** The manifest lists the records that are being written, and has to stay small. */
 const RECORDS_AT_ONCE = 500;
@@ -69,7 +68,7 @@ const replaceRecord =
       own = { ok: true, value: await bundleOf(documents, offered.record) };
     }
     if (!own.ok || own.value.attachedFault === 'unread')
-      throw new Stop('Part of the library could not be read.');
+      throw new RefusalError('Part of the library could not be read.');
     const bundle = withOwnHistory(offered, own.value);
     const [had, gets] = [own.value, bundle].map((each) => pathsIn(documentsOf(each)));
     const changing = [...had, ...gets].filter((path) => had.includes(path) !== gets.includes(path));
@@ -112,6 +111,8 @@ export const restoreBackup =
       dispatch(historyChanged({ undo: [], redo: [] }));
       for (const batch of inBatches(records.new)) {
         await repository.add(batch, async (ref) => writeBundle(services, archive, ref, await incoming(ref)));
+        // Should the restore be tried again, these are no longer new.
+        records.new = records.new.slice(batch.length);
         begun = true;
         requireSaved(await repository.refresh());
       }

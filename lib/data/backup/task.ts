@@ -7,7 +7,7 @@ export type Task = { signal: { aborted: boolean }; onProgress: (share: number) =
 export type Advance = (amount: number) => Promise<void>;
 
 /** Ends long work from any depth, with a sentence for the user. */
-export class Stop extends Error {}
+export class RefusalError extends Error {}
 
 /** Counts work towards `total`. Every so often it reports, gives the screen its turn, and stops if it was cancelled. */
 export function countTowards(total: number, { signal, onProgress }: Task): Advance {
@@ -19,10 +19,10 @@ export function countTowards(total: number, { signal, onProgress }: Task): Advan
       await new Promise((resume) => setTimeout(resume));
       heldSince = Date.now();
     }
-    if (signal.aborted) throw new Stop('Cancelled.');
+    if (signal.aborted) throw new RefusalError('Cancelled.');
   };
 }
 
 /** `explain` words whatever else is thrown. */
 export const outcomeOf = <T>(work: Promise<T>, explain: (error: unknown) => string): Promise<Outcome<T>> =>
-  work.then(accept, (error) => refuse(error instanceof Stop ? error.message : explain(error)));
+  work.then(accept, (error) => refuse(error instanceof RefusalError ? error.message : explain(error)));

@@ -10,11 +10,12 @@ import type { Thunk } from '../store';
 export const saveSketch =
   (sketch: Sketch): Thunk<Outcome<Sketch>> =>
   (dispatch, _, { repository }) => {
-    const { id, projectId = '', clientId = '' } = sketch;
+    const { id, projectId, clientId = '' } = sketch;
     if (repository.isDeleted({ collection: 'sketches', id })) return refuse('This sketch has been deleted.');
     if (
-      repository.isDeleted({ collection: 'projects', id: projectId }) ||
-      repository.isDeleted({ collection: 'clients', id: clientId })
+      repository.isDeleted(
+        projectId ? { collection: 'projects', id: projectId } : { collection: 'clients', id: clientId },
+      )
     )
       return refuse('That project or client has been deleted.');
     if (storedBytes(sketch) > LIMITS.bytesPerDocument)
