@@ -40,7 +40,7 @@ for (const front of ['straight', 'bowed']) {
 
     await touch(page, 'Corner C/D');
     await tap(page, 'More for this corner', 'Delete');
-    await expect(page.getByRole('alertdialog')).not.toContainText('clears');
+    await expect(page.getByRole('dialog')).not.toContainText('clears');
     await tap(page, 'Delete');
     expect(await places(page)).toEqual(before);
     await touch(page, 'Seam 1');
@@ -50,7 +50,8 @@ for (const front of ['straight', 'bowed']) {
 
 async function sketch(page: Page, ...corners: [number, number][]) {
   await tap(page, 'Freeform');
-  for (const [across, down] of [...corners, corners[0]]) await touchAt(page, across, down);
+  for (const [across, down] of corners) await touchAt(page, across, down);
+  await touch(page, 'First point');
 }
 
 test('135 at an inside corner of 225° means 225', async ({ page }) => {
@@ -60,7 +61,7 @@ test('135 at an inside corner of 225° means 225', async ({ page }) => {
     [0.85, 0.15],
     [0.85, 0.4],
     [0.6, 0.4],
-    [0.4, 0.6],
+    [0.4, 0.525],
     [0.4, 0.85],
     [0.15, 0.85],
   );
