@@ -40,6 +40,8 @@ const segmentSchema = z.object({
   cornerConfirmedDeg: z.number().optional(),
   /** Its square or typed angle, once a redrawing or a copy has taken in what the measurements did to it. */
   cornerDrawnDeg: z.number().optional(),
+  /** Drawn by a tap, which may have snapped a corner square by chance. */
+  tapped: z.boolean().optional(),
   cornerTreatment: treatmentSchema.optional(),
 });
 

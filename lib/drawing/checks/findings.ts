@@ -95,6 +95,8 @@ const DOUBTS = {
   'guessed-notch': (f: Named) => `${f.name} has a size that has not been measured.`,
   'unchecked-gap': (f: Length) =>
     `The corners gave to close a gap of ${mm(f.mm)}, and no spare measurement rules out a mistyped length.`,
+  'unchecked-corner': (f: Named & { found: number }) =>
+    `Corner ${f.name} was sketched square, but the measurements make it ${degrees(f.found)}.`,
   'unchecked-diagonal': (f: Named & Length) =>
     `Diagonal ${f.name} is ${mm(f.mm)} off what the sides suggest, and no spare measurement bears it out.`,
   'starting-size': (f: Named & { untyped: 'size' | 'width' | 'depth'; sizeMm: number[] }) =>

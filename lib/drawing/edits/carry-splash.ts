@@ -4,6 +4,7 @@ import { directionAt, lengthOf, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 import type { Along, SideWork, Splash } from '@/lib/model/work';
 import { counted } from '@/lib/units/count';
+import { writeMm } from '@/lib/units/length';
 
 import { alongWall, fromFirstCorner } from '../along';
 import type { SolvedSide } from '../shapes';
@@ -67,17 +68,29 @@ export function splashOnJoined(first: SolvedSide, second: SolvedSide, joined: Sp
   return { edge, backsplashHeightMm, profile, dropMm, splash };
 }
 
-const COUNTS: Record<string, (splash: Splash) => number> = {
-  stop: ({ start, end }) => [start, end].filter(Boolean).length,
-  joint: ({ joints }) => joints.length,
-  socket: ({ sockets }) => sockets.length,
+const ENTRIES: Record<string, (splash: Splash) => (Along | undefined)[]> = {
+  stop: ({ start, end }) => [start, end],
+  joint: ({ joints }) => joints,
+  socket: ({ sockets }) => sockets,
 };
 
-/** The stops, joints and sockets that an edit would clear. */
+/** The stops, joints and sockets that an edit would clear, or count from another corner. */
 export const splashLosses = (before: Piece, after: Piece): string[] =>
-  Object.entries(COUNTS).flatMap(([noun, count]) => {
+  Object.entries(ENTRIES).flatMap(([noun, entriesOf]) => {
     const [had, has] = [before, after].map(({ segments }) =>
-      segments.reduce((total, { splash }) => total + (splash ? count(splash) : 0), 0),
+      segments
+        .flatMap(({ splash }) => (splash ? entriesOf(splash) : []))
+        .flatMap((entry) => entry?.alongMm ?? []),
     );
-    return had > has ? `${counted(had - has, noun)} of a back splash` : [];
+    const only = (these: number[], those: number[]): number[] =>
+      these.filter((mm) => !those.some((other) => Math.abs(mm - other) <= TOLERANCE.touchMm));
+    const [old, fresh] = [only(had, has), only(has, had)].map((figures) =>
+      figures.map((mm) => writeMm(mm)).join(' and '),
+    );
+    return [
+      ...(had.length > has.length ? [`${counted(had.length - has.length, noun)} of a back splash`] : []),
+      ...(old && fresh
+        ? [`the distance of a ${noun}, ${old} mm, which becomes ${fresh} mm on its new side`]
+        : []),
+    ];
   });

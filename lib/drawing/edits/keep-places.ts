@@ -13,6 +13,7 @@ import { nearlyParallel } from '../solve/traverse';
 import {
   alongSide,
   baseOf,
+  isInsideCorner,
   neat,
   sideById,
   stationAt,
@@ -25,40 +26,61 @@ import { fromOtherEnd } from './notches';
 
 const near = (a: Point, b: Point): boolean => distance(a, b) <= TOLERANCE.closingMm;
 
-/**
- * Of the sides that face the way `old` did, the nearest to a point on its line. With `inLine`, those on that line come
- * first, so that a setback holds. Otherwise those abreast of the point do, since a seam has to start on its side.
- */
-const sideAt = (
-  sides: SolvedSide[],
-  old: SolvedSide,
-  point: Point,
-  inLine: boolean,
-): SolvedSide | undefined =>
-  best(
-    sides.filter(({ outward }) => dot(outward, old.outward) > 0 && nearlyParallel(outward, old.outward)),
-    (side) => {
-      const offMm = Math.abs(dot(minus(point, side.from), side.outward));
-      const beyondMm = Math.max(0, -alongSide(side, point), alongSide(side, point) - chordOf(side));
-      return (
-        -Math.hypot(offMm, beyondMm) -
-        ((inLine ? offMm > TOLERANCE.closingMm : beyondMm > TOLERANCE.touchMm) ? 1e6 : 0)
-      );
-    },
+const sameEnds = (a: SolvedSide, b?: SolvedSide): boolean =>
+  b !== undefined && near(a.from, b.from) && near(a.to, b.to);
+
+const facingAs = (sides: SolvedSide[], old: SolvedSide): SolvedSide[] =>
+  sides.filter(
+    ({ whole, outward }) => !whole && dot(outward, old.outward) > 0 && nearlyParallel(outward, old.outward),
   );
+
+const offLineMm = (side: SolvedSide, point: Point): number =>
+  Math.abs(dot(minus(point, side.from), side.outward));
+
+const pastEndsMm = (side: SolvedSide, point: Point): number =>
+  Math.max(0, -alongSide(side, point), alongSide(side, point) - chordOf(side));
+
+/** Picks the side to measure from, given the point that a distance reached on the old one. */
+type SideChoice = (sides: SolvedSide[], foot: Point, old: SolvedSide) => SolvedSide | undefined;
+
+const sideInLine: SideChoice = (sides, foot) =>
+  best(
+    sides.filter((side) => offLineMm(side, foot) <= TOLERANCE.closingMm),
+    (side) => -pastEndsMm(side, foot),
+  );
+
+/** Any parallel side can place a cut-out, but only one on the old line keeps its setback. */
+const sideForCutout: SideChoice = (sides, foot, old) =>
+  sideInLine(sides, foot, old) ?? best(sides, (side) => -offLineMm(side, foot) - pastEndsMm(side, foot));
+
+/** A seam has to start on a side that took the place of its own: one with the corner that it snaps to, or else abreast of it. */
+const sideForSeam =
+  (before: SolvedSide[], after: SolvedSide[]): SideChoice =>
+  (sides, foot, old) => {
+    const replacing = sides.filter(
+      (side) => !sameEnds(side, sideById(before, side.segment.id)) || sameEnds(side, old.whole),
+    );
+    const snaps = (side: SolvedSide): boolean =>
+      after.some(
+        (corner) =>
+          isInsideCorner(corner) &&
+          (corner === side || near(corner.from, side.to)) &&
+          Math.abs(alongSide(old, corner.from) - alongSide(old, foot)) <= TOLERANCE.seamSnapMm,
+      );
+    return replacing.find(snaps) ?? best(replacing, (side) => -pastEndsMm(side, foot));
+  };
 
 /** `edges` are those of the old outline, and `sides` those of the new one. */
 function keptNotch(placed: PlacedNotch, edges: SolvedSide[], sides: SolvedSide[]): Notch[] {
   const { notch, side: old } = placed;
   const own = sideById(sides, notch.sideId);
   if (notch.kind === 'corner') return own ? [notch] : [];
-  if (own && near(own.from, old.from) && near(own.to, old.to)) return [notch];
+  if (sameEnds(old, own)) return [notch];
   const mouth = placed.edges[0].from;
-  const side = sideAt(
-    sides.filter(({ sweep }) => !sweep),
-    old,
+  const side = sideInLine(
+    facingAs(sides, old).filter(({ sweep }) => !sweep),
     mouth,
-    true,
+    old,
   );
   if (!side) return [];
 
@@ -87,21 +109,14 @@ function newReference(
   station: Station,
   before: SolvedSide[],
   after: SolvedSide[],
-  inLine: boolean,
+  choose: SideChoice,
 ): Reference | undefined {
   const { fromEnd } = station;
   const [old, foot] = [baseOf(before, station), stationPoint(before, station)];
   const sides = after.filter(({ stretch }) => !stretch);
   const first = sides.find(({ segment, from }) => segment.id === station.sideId && near(from, old.from));
   const last = first && [first, ...(old.sweep ? sides : [])].find(({ to }) => near(to, old.to));
-  const side = last
-    ? first
-    : sideAt(
-        sides.filter(({ notch }) => !notch),
-        old,
-        foot,
-        inLine,
-      );
+  const side = last ? first : choose(facingAs(sides, old), foot, old);
   if (!side) return undefined;
 
   const plain = {
@@ -144,7 +159,7 @@ export function keepPlaces(piece: Piece, redrawn: Piece, withoutId?: string): Pi
   const cutouts = piece.cutouts.flatMap((cutout): Cutout[] => {
     const leader = piece.cutouts.find(({ id }) => id === cutout.tiedToId) ?? cutout;
     const asLeader = stationAt(before, cutout, stationPoint(before, leader));
-    const reference = newReference(asLeader, before, after, true);
+    const reference = newReference(asLeader, before, after, sideForCutout);
     if (!reference) return [];
     return [
       unchanged(cutout, reference) ??
@@ -152,7 +167,7 @@ export function keepPlaces(piece: Piece, redrawn: Piece, withoutId?: string): Pi
     ];
   });
   const seams = piece.seams.flatMap((seam): Seam[] => {
-    const reference = newReference(seam, before, after, false);
+    const reference = newReference(seam, before, after, sideForSeam(before, after));
     if (!reference) return [];
     return [
       unchanged(seam, reference) ?? { ...seam, ...stationAt(after, reference, stationPoint(before, seam)) },

@@ -1,4 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
+import { distance } from '@/lib/geometry/point';
 import type { Piece, Segment, Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
@@ -11,9 +12,18 @@ import type { SolvedSide } from '../shapes';
 import { endNames, sideById } from '../station';
 import { splashLosses } from './carry-splash';
 
-function lostFromSide({ segment: was, letter, cornerName, whole }: SolvedSide, now?: Segment): string[] {
+function lostFromSide(
+  { segment: was, letter, cornerName, whole, to }: SolvedSide,
+  after: SolvedSide[],
+): string[] {
+  const now = sideById(after, was.id)?.segment;
   // What goes with a notch is not listed edge by edge, and its edges' lengths are its sizes.
   if (whole && !now) return [];
+  // A side that was joined to the one before it keeps whatever work that one has too.
+  const work = now ?? after.find((each) => distance(each.to, to) <= TOLERANCE.touchMm)?.segment;
+  const sameFinish = (['edge', 'profile', 'backsplashHeightMm'] as const).every(
+    (field) => work?.[field] === was[field],
+  );
   const [side, corner] = [`side ${letter}`, `corner ${cornerName}`];
   return [
     !whole &&
@@ -23,8 +33,12 @@ function lostFromSide({ segment: was, letter, cornerName, whole }: SolvedSide, n
     was.runDepthMm && !now?.runDepthMm && `the depth at ${side}, ${writeMm(was.runDepthMm)} mm`,
     was.radiusMm && !now?.radiusMm && `the radius of ${side}, ${writeMm(was.radiusMm)} mm`,
     was.riseMm && !now?.riseMm && `the rise of ${side}, ${writeMm(was.riseMm)} mm`,
-    was.allowanceMm && !now?.allowanceMm && `the allowance on ${side}`,
-    was.dropMm && !now?.dropMm && `the drop of ${side}`,
+    was.edge !== 'plain' &&
+      !sameFinish &&
+      `the ${was.edge === 'backsplash' ? 'back splash' : 'finish'} of ${side}`,
+    was.extras?.some((name) => !work?.extras?.includes(name)) && `the extra work on ${side}`,
+    was.allowanceMm && work?.allowanceMm !== was.allowanceMm && `the allowance on ${side}`,
+    was.dropMm && work?.dropMm !== was.dropMm && `the drop of ${side}`,
     was.cornerAngle &&
       !now?.cornerAngle &&
       `the angle at ${corner}, ${writeDegrees(degreesOf(was.cornerAngle))}°`,
@@ -60,9 +74,7 @@ export function lossesBetween(before: Piece, after: Piece): string[] {
   const [sides, placed] = [notchedOutline(after).references, placedOn(after)];
   const notches = before.notches.filter(({ edges }) => !after.segments.some(({ id }) => id === edges[0].id));
   return [
-    ...notchedOutline(before).references.flatMap((was) =>
-      lostFromSide(was, sideById(sides, was.segment.id)?.segment),
-    ),
+    ...notchedOutline(before).references.flatMap((was) => lostFromSide(was, sides)),
     ...before.stretches
       .filter((was) => !after.stretches.some((now) => sameStretch(was, now)))
       .map(({ measuredMm }) => `the stretch of ${writeMm(measuredMm)} mm`),

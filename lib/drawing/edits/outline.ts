@@ -55,7 +55,7 @@ const looseEnd = (shown: Segment[], start: Point): Point =>
 
 /** Continues an open outline to a point. `start` counts only for its first side. */
 export const drawTo = (to: Point, { start = ORIGIN, curved = false } = {}): PieceEdit =>
-  extend((shown, fresh) => [...shown, fresh(looseEnd(shown, start), to)], curved);
+  extend((shown, fresh) => [...shown, { ...fresh(looseEnd(shown, start), to), tapped: true }], curved);
 
 /** Continues an open outline with a measured side. 0° runs to the right and 90° up. */
 export const drawMeasured =

@@ -6,7 +6,7 @@ import { U_CORNERS } from '@/testing/shapes';
 
 import { wordFinding } from '../checks/findings';
 import { clearAngle, confirmFreeing, measureAngle, measureDiagonal, measureSide } from '../edits/measure';
-import { splitSide } from '../edits/outline';
+import { drawTo, splitSide } from '../edits/outline';
 import { copyPiece, mirrorPiece, turnPiece } from '../edits/whole-piece';
 import { solveOutline } from './solve-outline';
 
@@ -137,6 +137,25 @@ describe('corners drawn by eye', () => {
         expect(distance(corners[1 - from], corners[3 - from])).toBeCloseTo(between(1 - from, 3 - from), 1);
       }),
     );
+  });
+
+  test('include one that a tap snapped square by chance, which is then a doubt', () => {
+    const tapped = (...corners) =>
+      edited(pieceOf({ outline: [] }), ...[...corners, [0, 0]].map(([x, y]) => drawTo({ x, y })));
+    const measured = (piece, lengths, mm) =>
+      edited(
+        piece,
+        ...lengths.map((each, side) => measureSide(idOf(piece, side), each)),
+        measureDiagonal(idOf(piece, 0), idOf(piece, 2), mm),
+      );
+    const kite = measured(
+      tapped([500, -500], [1700, 0], [600, 600]),
+      kiteSides.map(({ mm }) => mm),
+      1900,
+    );
+    expect([faults(kite), doubts(kite)]).toEqual([[], ['unchecked-corner']]);
+    const splayed = measured(tapped([3000, 0], [2400, 600], [0, 600]), [3000, 849, 2400, 700], 2474);
+    expect(faults(splayed)).toContain('freed-gap');
   });
 
   test('are no excuse for a gap while the measurements leave the shape free', () => {

@@ -1,6 +1,7 @@
 import { Matrix } from 'ml-matrix';
 
 import { TOLERANCE } from '@/constants/limits';
+import { around } from '@/lib/geometry/loop';
 import { cross, distance, dot, minus, ORIGIN, towards, unitAt } from '@/lib/geometry/point';
 import type { Piece } from '@/lib/model/piece';
 
@@ -98,21 +99,29 @@ export function judgeFreeing(piece: Piece, outline: Outline, stages: Stages, rea
   const freeing = { gap, gapMm, heldDegrees };
 
   const sketched = drawn.turns.map((turn, at) => isSketched(piece, at, turn));
-  const shapeFixed = outline.looseCorner === undefined && sides.every(({ fixed }) => fixed);
-  if (shapeFixed && !sketched.includes(false)) return { freeing, faults: [], doubts: [] };
-
   const gapUnmoved = distance(gap, piece.confirmedGap ?? ORIGIN) < TOLERANCE.uncheckedMm - 1e-6;
+  const moved = sides.flatMap(({ segment, cornerDeg: found, cornerName: name, from: at }, index) => {
+    if (found === undefined || segment.cornerAngle || sketched[index]) return [];
+    const off = (degrees = Infinity): number => Math.abs(found - degrees);
+    const confirmed = gapUnmoved && off(segment.cornerConfirmedDeg) <= TOLERANCE.angleMissDeg;
+    if (confirmed || off(heldDegrees[index]) <= TOLERANCE.freedCornerDeg) return [];
+    return {
+      name,
+      held: heldDegrees[index],
+      found,
+      at,
+      feature: { kind: 'corner', id: segment.id } as const,
+    };
+  });
+
+  // A tap snaps to square from 14° away, so a lone square corner in a sketch is as likely chance as meant.
+  const tapped = piece.segments.some((side) => side.tapped);
+  const byEye = sketched.every((is, at) => is || (tapped && around(sketched, at, 1)));
+  if (byEye && outline.looseCorner === undefined && sides.every(({ fixed }) => fixed))
+    return { freeing, faults: [], doubts: moved.map((corner) => ({ kind: 'unchecked-corner', ...corner })) };
+
   const wide = gapMm > TOLERANCE.freedGapMm + 1e-6 && !gapUnmoved;
-  const corners = sides.flatMap(
-    ({ segment, cornerDeg: found, cornerName: name, from: at }, index): Finding[] => {
-      if (found === undefined || segment.cornerAngle || sketched[index]) return [];
-      if (Math.abs(found - heldDegrees[index]) <= TOLERANCE.freedCornerDeg) return [];
-      if (gapUnmoved && Math.abs(found - (segment.cornerConfirmedDeg ?? Infinity)) <= TOLERANCE.angleMissDeg)
-        return [];
-      const feature = { kind: 'corner', id: segment.id } as const;
-      return [{ kind: 'freed-corner', name, held: heldDegrees[index], found, gapMm, at, feature }];
-    },
-  );
+  const corners = moved.map((corner): Finding => ({ kind: 'freed-corner', ...corner, gapMm }));
   const faults: Finding[] = wide
     ? [{ kind: 'freed-gap', mm: gapMm, at: sides[0].from }, ...corners]
     : corners;
