@@ -6,6 +6,8 @@ import { setOval } from '@/lib/drawing/edits/cutout-work';
 import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
 import { setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
 import { addJoint, addSocket, setSplashStone, setStop } from '@/lib/drawing/edits/splash';
+import { isRunFront } from '@/lib/drawing/solve/run-depths';
+import { traverseOf } from '@/lib/drawing/solve/traverse';
 import type { Along } from '@/lib/model/work';
 import { curveSide, setMajor, setRadius, setRise, straightenSide } from '@/lib/drawing/edits/curve';
 import {
@@ -25,6 +27,7 @@ import {
   measureAngle,
   measureAngleByLegs,
   measureDiagonal,
+  measureRunDepth,
   measureSide,
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
@@ -94,6 +97,15 @@ const EDITS = {
   diagonal: ({ id, side, other, n }) =>
     measureDiagonal(id, other.segment.id, distance(side.from, other.from) + (n - 500) / 50),
   wildDiagonal: ({ id, other, n }) => measureDiagonal(id, other.segment.id, n * 8),
+  runDepth:
+    ({ n }) =>
+    (piece, newId) => {
+      const { sides, winding, closed } = solveOutline(piece);
+      const front = sides.find((_, at) => closed && isRunFront(traverseOf(sides), at, winding));
+      return front
+        ? measureRunDepth(front.segment.id, 550 + n / 10)(piece, newId)
+        : refuse('There is no back run.');
+    },
   confirmSide: ({ id }) => confirmSide(id),
   clearSide: ({ id }) => clearSide(id),
   clearAngle: ({ id }) => clearAngle(id),
@@ -152,6 +164,13 @@ const EDITS = {
       ...(dice.n % 5 === 0 && { farDepthMm: 85 }),
     }),
   cornerNotch: ({ id, n }) => addCornerNotch(id, { beforeMm: 50, afterMm: 1 + n / 4 }),
+  sizeNotch:
+    ({ n, flag }) =>
+    (piece, newId) => {
+      const notch = piece.notches[n % piece.notches.length];
+      const size = notch?.kind === 'corner' ? 'afterMm' : flag ? 'widthMm' : 'alongMm';
+      return sizeNotch(notch?.id, { [size]: 20 + n / 4 })(piece, newId);
+    },
   notchFromEnd: ({ n, flag }) => onAny('notches', n, (id) => countNotchFrom(id, flag)),
   notchToSides: ({ n }) => onAny('notches', n, notchToSides),
   removeNotch: ({ n }) => onAny('notches', n, removeNotch),

@@ -34,6 +34,7 @@ const RESHAPING: EditKind[] = [
   'legs',
   'diagonal',
   'wildDiagonal',
+  'runDepth',
   'confirmSide',
   'clearSide',
   'clearAngle',

@@ -80,8 +80,10 @@ test('after any edits, the DXF of a piece with no fault holds every entry, and n
           measured += Number(sound);
           expect([
             ...(sound ? missesInDxf(after) : []),
-            // The audit would make a fault of a wrong size, and so hide its cause from this test.
-            ...after.faults.filter(({ kind }) => kind === 'missed-size').map(wordFinding),
+            // The audit would make a fault of a wrong size, and so hide its cause from this test. Only a depth can be missed honestly.
+            ...after.faults
+              .filter(({ kind, figure }) => kind === 'missed-size' && figure !== 'run depth')
+              .map(wordFinding),
             ...(step.kind === 'copy' ? [] : unannounced(step.kind, before, after)),
             ...(['copy', 'mirror', 'turn'].includes(step.kind) ? reshaped(before, after) : []),
           ]).toEqual([]);

@@ -56,7 +56,7 @@ function auditDepth(piece: Piece, sides: SolvedSide[], index: number): Finding[]
     {
       kind: 'missed-size',
       name: `side ${letter}`,
-      figure: 'depth',
+      figure: 'run depth',
       entered,
       found,
       at,

@@ -42,6 +42,13 @@ test('taken as a diagonal, it shapes the piece and checks nothing', () => {
   expect(isChecked(cut(edited(piece, measureDiagonal(idOf(piece, 0), idOf(piece, 2), 2512))))).toBe(false);
 });
 
+test('it never stands in for a measurement, nor overwrites one', () => {
+  const piece = top(2400, 700);
+  expect(measureCheck(idOf(piece, 0), idOf(piece, 1), 2400)(piece).reason).toContain('already');
+  const both = edited(checked(piece, 2512), measureDiagonal(idOf(piece, 0), idOf(piece, 2), 2500));
+  expect(takeCheckAsDiagonal(both).reason).toContain('already');
+});
+
 test('when it is far off, the likeliest slip is named first', () => {
   expect(suspectsOf(checked(top(2040, 700), 2500))[0]).toMatchObject({
     name: 'side A',

@@ -4,6 +4,7 @@ import { distance, midpoint, type Point } from '@/lib/geometry/point';
 import { line, pointAt } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
+import { isSparePull } from '../edits/check-measure';
 import { diagonalBetween } from '../edits/measure';
 import { isNotchedCorner } from '../edits/notches';
 import { notchedOutline } from '../notches/notched-outline';
@@ -23,10 +24,9 @@ export function checkDoubts({ piece, outline, faults }: Solved): Finding[] {
     : [];
 }
 
-/** A pull that is also a diagonal has shaped the outline, so its agreeing says nothing. */
 export function isChecked(solved: Solved): boolean {
   const { piece, faults } = solved;
-  if (!piece.checkMeasure || diagonalBetween(piece, ...piece.checkMeasure.cornerIds)) return false;
+  if (!piece.checkMeasure || !isSparePull(piece, ...piece.checkMeasure.cornerIds)) return false;
   return faults.length === 0 && checkDoubts(solved).length === 0;
 }
 

@@ -52,7 +52,7 @@ test('a length that contradicts the depth is a fault, and both are suspects', ()
   expect(solveOutline(edited(measured, measureSide(D, 1452))).faults).toEqual([]);
   const wrong = edited(measured, measureSide(D, 1540));
   expect(solveOutline(wrong).faults.map(wordFinding)).toEqual([
-    'The depth of side E was entered as 650 mm, but the drawing makes it 560 mm.',
+    'The run depth of side E was entered as 650 mm, but the drawing makes it 560 mm.',
   ]);
   expect(suspectsOf(wrong).map(({ name }) => name)).toEqual(
     expect.arrayContaining(['the depth at E', 'side D']),
