@@ -50,7 +50,7 @@ test('backspacing through a name leaves the name, not its first letter', async (
   await field(page, 'Name').fill('Island');
   await field(page, 'Name').blur();
   await field(page, 'Name').press('End');
-  for (const _ of 'Island') await page.keyboard.press('Backspace');
+  for (let left = 'Island'.length; left > 0; left--) await page.keyboard.press('Backspace');
   await field(page, 'Note for production').fill('Fragile');
   await expect(page.getByRole('alert')).toHaveText('Enter a name.');
   await restart(page, 'Fragile');

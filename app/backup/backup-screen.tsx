@@ -39,12 +39,12 @@ export function BackupScreen({ navigation, route }: RouteProps<'Backup'>): React
     setMade({ plan, volume, file: file.value });
     await share(file.value);
   };
-  const writeNext = async (): Promise<void> => {
-    if (made) return write(made.plan, made.volume + 1);
-    const plan = await run('Gathering the records', (task) => dispatch(planBackup(task, projectId)));
-    return plan.ok ? write(plan.value, 1) : setFault(plan.reason);
-  };
-  const begin = useEffectEvent(writeNext);
+  const start = (): Promise<void> =>
+    run('Gathering the records', (task) => dispatch(planBackup(task, projectId))).then((plan) =>
+      plan.ok ? write(plan.value, 1) : setFault(plan.reason),
+    );
+  const writeNext = (): Promise<void> => (made ? write(made.plan, made.volume + 1) : start());
+  const begin = useEffectEvent(start);
   useEffect(() => void begin(), []);
 
   const page = { title: projectId ? 'Share as a file' : 'Back up library' };
