@@ -7,6 +7,7 @@ import { enter, picture, retype, touch } from './support/drawing';
 import { pairSimulatedMeter, sendReading } from './support/laser';
 import { heading, openStep, startProject } from './support/library';
 import { downloaded } from './support/package';
+import { storedDocuments } from './support/stored';
 import { button, choose, field, key, settled, tap } from './support/touch';
 
 /** A 3000 × 620 top with a splash 600 high on its back wall, open on the splash screen. */
@@ -125,4 +126,24 @@ test('a splash takes a stone of its own, and its piece’s thickness again', asy
   await tap(page, 'Clear');
   await expect(field(page, 'Thickness')).toHaveValue('20');
   await expect(button(page, 'Material: Nero Assoluto')).toBeVisible();
+});
+
+test('on its side, a small phone shows the wall, the tools and the whole keypad', async ({ page }) => {
+  await openSplash(page);
+  await page.setViewportSize({ width: 640, height: 360 });
+  for (const name of ['Add socket', 'Next']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  expect((await picture(page).boundingBox())!.width).toBeGreaterThan(240);
+});
+
+test('a figure that was being typed when the app was shut down comes back unfinished', async ({ page }) => {
+  await openSplash(page);
+  await addSocket(page, 900, 20);
+  await expect.poll(async () => Object.values(await storedDocuments(page)).join()).toContain('"text":"20"');
+  await page.reload();
+  await tap(page, /^Kitchen top, Rossi/, /^Worktop, Closed/);
+  await choose(page, 'Splash');
+  await expect(field(page, 'Bottom')).toHaveValue('20');
+  await expect(picture(page)).toContainText('263');
+  await enter(page, 0);
+  await expect(picture(page)).toContainText('200');
 });

@@ -14,11 +14,17 @@ import type { Wall } from '@/lib/parts/wall';
 import { LandmarkTargets } from '../editor/landmark-targets';
 import type { Send } from '../editor/use-editor';
 
-type Props = { wall: Wall; selected: readonly Along[]; onSelect: (entryId?: string) => void };
+type Props = {
+  wall: Wall;
+  selected: readonly Along[];
+  onSelect: (entryId?: string) => void;
+  /** Lies under the drawing. */
+  children: ReactNode;
+};
 
 const MARGIN = 38;
 
-export function SplashCanvas({ wall, selected, onSelect }: Props): ReactNode {
+export function SplashCanvas({ wall, selected, onSelect, children }: Props): ReactNode {
   const landmarks = wall.entries.map(({ kind, id, name, box }): Landmark => ({
     feature: { kind: kind === 'joint' ? 'seam' : 'cutout', id },
     name,
@@ -43,6 +49,7 @@ export function SplashCanvas({ wall, selected, onSelect }: Props): ReactNode {
           </>
         )}
       </ZoomCanvas>
+      {children}
     </View>
   );
 }

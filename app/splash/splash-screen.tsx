@@ -118,8 +118,9 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
             wall={wall}
             selected={panel.counted?.places ?? []}
             onSelect={(id) => run(selectOnWall(id))}
-          />
-          <SplashTools panel={panel} state={state} run={runOnWall} />
+          >
+            <SplashTools panel={panel} state={state} run={runOnWall} />
+          </SplashCanvas>
         </PadLayout>
       </Page>
       {choosingStone && <StoneSheet wall={wall} onClose={() => setChoosingStone(false)} />}
