@@ -83,7 +83,9 @@ export function priceAfresh(project: Project, tariff: Tariff): Figures | undefin
   if (!project.quote) return undefined;
   const updated: Project = { ...project, quote: { ...project.quote, repricing: true } };
   const [own, fresh] = [project, updated].map((each) => workOut(project, ratesOf(each, tariff)).figures);
-  return moneyIn(own) === moneyIn(fresh) ? undefined : fresh;
+  // An alternative that was saved with no price takes one as soon as it is worked out again.
+  const { alternatives } = standingOf(project) === 'saved' ? project.quote : own;
+  return moneyIn({ ...own, alternatives }) === moneyIn(fresh) ? undefined : fresh;
 }
 
 /** "2027-014", or "2027-014 rev. 2". */

@@ -315,3 +315,17 @@ test('an update that is not saved yet can be undone', async () => {
   edit(undoPriceUpdate);
   expect([project().status, priced().standing, priced().total]).toEqual(['accepted', 'saved', '505.08']);
 });
+
+test('an alternative that was saved unpriced can be updated once it has a price', async () => {
+  const priceList = [{ appliesTo: 'area', price: '150', material: 'Carrara' }];
+  const { save, price, project, getState } = await startQuote({
+    material: 'Carrara',
+    priceList,
+    alternatives: ['Onyx'],
+  });
+  save();
+  price('area', '', '200', { material: 'Onyx' });
+  expect(priceAfresh(project(), getState()).alternatives).toEqual([
+    { material: 'Onyx', total: '614.88', flaws: [] },
+  ]);
+});
