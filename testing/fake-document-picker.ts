@@ -2,14 +2,13 @@ import type { DocumentPickerOptions, DocumentPickerResult } from 'expo-document-
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-/** What the user picks next; nothing, to cancel. */
-export const documentPicker: { offered?: Uint8Array } = {};
-
 /** iOS gives a copy in the app's temporary folder, and Android its provider's address. */
 const PICKED_URI =
   Platform.OS === 'ios' ? 'file:///tmp/app-Inbox/Backup%202.zip' : 'content://downloads/document/msf%3A42';
 
-export const fakeDocumentPicker = {
+export const documentPicker = {
+  /** What the user picks next; nothing, to cancel. */
+  offered: undefined as Uint8Array | undefined,
   async getDocumentAsync({
     copyToCacheDirectory = true,
   }: DocumentPickerOptions): Promise<DocumentPickerResult> {

@@ -51,7 +51,7 @@ jest.mock('@react-native-async-storage/async-storage', () => {
 });
 jest.mock('expo-image-picker', () => mockImagePicker);
 jest.mock('expo-image-manipulator', () => mockImageManipulator);
-jest.mock('expo-document-picker', () => jest.requireActual('./fake-document-picker').fakeDocumentPicker);
+jest.mock('expo-document-picker', () => jest.requireActual('./fake-document-picker').documentPicker);
 jest.mock('expo-mail-composer', () => mockMailComposer);
 jest.mock('expo-sharing', () => mockSharing);
 jest.mock('expo-print', () => mockPrint);

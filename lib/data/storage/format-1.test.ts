@@ -19,6 +19,19 @@ const documents = Object.entries(library.documents);
 const stored = (prefix: string) =>
   documents.filter(([key]) => key.startsWith(prefix)).map(([, { value }]) => value);
 
+/** Deliveries are now history, and a saved quote holds its own lines. */
+const inFormat2 = ({ deliveries, drawingRevision, quoteLines, quote, ...project }) => ({
+  ...project,
+  pendingHistory: deliveries.map(({ sentAt, drawingRevision, ...delivery }) => ({ ...delivery, at: sentAt })),
+  ...(quote && {
+    quote: {
+      ...quote,
+      offer: expect.any(String),
+      lines: quoteLines.map(({ id, projectId, material, ...line }) => line),
+    },
+  }),
+});
+
 test('a library stored in format 1 opens whole', async () => {
   const phone = new Phone();
   for (const [key, document] of documents) phone.devices.storage.items.set(key, JSON.stringify(document));
@@ -29,7 +42,8 @@ test('a library stored in format 1 opens whole', async () => {
   expect([state.prices, state.settings]).toMatchObject([...stored('prices'), ...stored('settings')]);
   for (const collection of COLLECTIONS) {
     expect(contents[collection]).toHaveLength(2);
-    expect(contents[collection]).toMatchObject(stored(`${RECORD_KINDS[collection].noun}:`));
+    const records = stored(`${RECORD_KINDS[collection].noun}:`);
+    expect(contents[collection]).toMatchObject(collection === 'projects' ? records.map(inFormat2) : records);
   }
   const [kitchen] = contents.projects;
   expect(faultyPieces(kitchen)).toEqual([]);
