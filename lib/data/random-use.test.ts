@@ -8,6 +8,7 @@ import { setEdge } from '@/lib/drawing/edits/finishes';
 import { measureSide } from '@/lib/drawing/edits/measure';
 import { deleteSide } from '@/lib/drawing/edits/outline';
 import type { Project } from '@/lib/model/project';
+import { drawingContent } from '@/lib/parts/content';
 import { cutList } from '@/lib/parts/cut-list';
 import { overrideQuantity } from '@/lib/quote/edits';
 import { priceQuote } from '@/lib/quote/price-quote';
@@ -125,7 +126,7 @@ async function restart(phone: Phone) {
 const drawingOf = ({ pieces, thicknessMm, material }: Project) =>
   JSON.parse(JSON.stringify([pieces.map(({ segments }) => segments), thicknessMm, material]));
 
-/** A status comes back only with the drawing that it was reached with. */
+/** A status comes back only with the drawing that it was reached with, even if that is drawn anew. */
 const reached = new Set<string>();
 
 function checkStatus(step: string, before: Project, after: Project) {
@@ -135,11 +136,11 @@ function checkStatus(step: string, before: Project, after: Project) {
     if (before.status === 'accepted' && after.quote.revision > before.quote.revision)
       expect(after.status).toBe(step === 'accept' ? 'accepted' : 'quoted');
     else expect(RANK.indexOf(after.status)).toBeGreaterThanOrEqual(RANK.indexOf(before.status));
-  } else if (!reached.has(JSON.stringify([after.id, after.status, drawingOf(after)]))) {
+  } else if (!reached.has(JSON.stringify([after.id, after.status, drawingContent(after)]))) {
     expect(after.status).toBe(closed ? 'measured' : 'draft');
     expect(after.quote?.stale).not.toBe(false);
   }
-  reached.add(JSON.stringify([after.id, after.status, drawingOf(after)]));
+  reached.add(JSON.stringify([after.id, after.status, drawingContent(after)]));
   if (after.status === 'quoted' || after.status === 'accepted') expect(after.quote?.stale).toBe(false);
 }
 

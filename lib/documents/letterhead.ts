@@ -15,9 +15,6 @@ export function clipped(text: string, most: number): string {
   return letters.length > most ? `${letters.slice(0, most - 1).join('')}…` : letters.join('');
 }
 
-export const stoneOf = ({ material, thicknessMm }: Project): string =>
-  [oneLine(material ?? ''), `${thicknessMm} mm`].filter(Boolean).join(' · ');
-
 export const RUNNING_HEAD_CSS = `
 .document .leaf + .leaf { break-before: page; page-break-before: always; }
 .document .whole { break-inside: avoid; page-break-inside: avoid; }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { must } from '@/testing/jobs';
 import { CLIENT_ADDRESS, SendingPhone } from '@/testing/sending-phone';

@@ -7,8 +7,9 @@ import { needsSaving } from '@/lib/quote/issue';
 
 import { changeProject } from '../project/change-project';
 import { markAccepted, saveQuote, takeBackAcceptance } from '../quote/quoting';
-import { flushSaves } from '../storage/library';
+import { CACHE } from '../storage/devices';
 import { markPending } from '../storage/files';
+import { flushSaves } from '../storage/library';
 import { projectFolder } from '../storage/records';
 import type { Thunk } from '../store';
 import { contentOfDrawing } from './drawing-content';
@@ -18,14 +19,28 @@ import { latestWith, partiesOf, readSource, type Source } from './source';
 
 const PAPERS = ['drawing', 'quote'] as const;
 
-/** Copies the files out of the cache, and stores the job as it stands under each revision that is new. */
+/** Copies a revision's files out of the cache, unless an earlier entry has. */
+const keepFiles =
+  (projectId: string, packed: readonly PackedFile[]): Thunk<Promise<PackedFile[]>> =>
+  async (dispatch, _, { files, newId }) => {
+    const folder = `${projectFolder(projectId)}/sent/${newId()}`;
+    const numbered = packed.filter(({ copyKey }) => copyKey);
+    const cached = numbered.filter(({ uri }) => uri.startsWith(CACHE));
+    if (cached.length > 0) await dispatch(markPending(folder));
+    for (const { name, uri } of cached) await files.write(`${folder}/${name}`, await files.read(uri));
+    return numbered.map((file) =>
+      cached.includes(file) ? { ...file, uri: `${folder}/${file.name}` } : file,
+    );
+  };
+
+/** Writes all that an entry will name: its files, and the job as it stands under each revision that is new. */
 const prepareEntry =
   (
     source: Source,
     event: HistoryEntry['event'],
     packed: readonly PackedFile[],
   ): Thunk<Promise<HistoryEntry>> =>
-  async (dispatch, _, { files, repository, newId, now }) => {
+  async (dispatch, _, { repository, newId, now }) => {
     const { projectId, recipient, drawing, history } = source;
     const quote = source.quote?.project.quote;
     const entry: HistoryEntry = {
@@ -35,23 +50,13 @@ const prepareEntry =
       recipient,
       address: event === 'unconfirmed' ? addressOf(source, recipient) : '',
       items: [...source.items],
-      files: [],
+      files: await dispatch(keepFiles(projectId, packed)),
     };
     if (drawing?.edition.revision)
       entry.drawing = { revision: drawing.edition.revision, content: drawing.content };
     if (quote) {
       const { number, revision, offer, total, currency } = quote;
       entry.quote = { number, revision, content: offer, total, currency };
-    }
-
-    const folder = `${projectFolder(projectId)}/sent/${entry.id}`;
-    const kept = packed.filter(({ copyKey }) => copyKey);
-    const isCached = ({ uri }: PackedFile): boolean => !uri.startsWith(projectFolder(projectId));
-    if (kept.some(isCached)) await dispatch(markPending(folder));
-    for (const file of kept) {
-      const uri = isCached(file) ? `${folder}/${file.name}` : file.uri;
-      if (uri !== file.uri) await files.write(uri, await files.read(file.uri));
-      entry.files.push({ ...file, uri });
     }
 
     for (const paper of PAPERS) {

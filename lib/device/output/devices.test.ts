@@ -57,7 +57,7 @@ describe('mail', () => {
     expect([project().status, asked]).toEqual(['sent', ios ? [] : ['wasSent']]);
     expect(composeAsync).toHaveBeenCalledWith({
       recipients: ['saw@example.com'],
-      subject: 'Rossi – Reference kitchen',
+      subject: 'Drawing revision 1, Quote 2027-001: Rossi – Reference kitchen',
       body: expect.stringContaining('CUT LIST'),
       attachments: Array(5).fill(
         expect.stringMatching(/^file:\/\/.*\/cache\/projects\/[\w-]+\/[\w-]+\/[\w.-]+$/),
@@ -91,7 +91,10 @@ describe('mail', () => {
     await send();
     expect(composeAsync).not.toHaveBeenCalled();
     expect(jest.mocked(shareAsync).mock.calls).toEqual([
-      [expect.stringMatching(/_Package\.zip$/), expect.objectContaining({ mimeType: 'application/zip' })],
+      [
+        expect.stringMatching(/_Package-rev-1_Quote-2027-001\.zip$/),
+        expect.objectContaining({ mimeType: 'application/zip' }),
+      ],
     ]);
     expect([project().status, asked]).toEqual(['sent', ['wasSent']]);
   });
