@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   text: { fontSize: lettering.body.fontSize, color: tint.text },
   close: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   head: { paddingLeft: space.md, borderBottomColor: tint.hairline },
-  modal: { backgroundColor: tint.page },
+  // The library only lets this grow, so a list longer than the screen would not scroll.
+  modal: { flexShrink: 1, backgroundColor: tint.page },
   list: { width: '100%', maxWidth: size.readable, alignSelf: 'center', paddingHorizontal: space.md },
 });
