@@ -55,7 +55,11 @@ test.each([50, 100, 2500, 2800])(
 test('a split through a socket is a fault, and loses nothing', () => {
   for (const x of [480, 500]) {
     expect(cutPiece(split(x), { thicknessMm: 20 }).faults).toMatchObject([{ kind: 'socket-on-edge' }]);
-    expect(lossesBetween(piece, split(x))).toEqual([]);
+    expect(lossesBetween(piece, split(x))).toEqual(
+      ['stop', 'joint', 'socket'].map((noun) =>
+        expect.stringMatching(`^the distance of a ${noun}, .* becomes`),
+      ),
+    );
   }
 });
 

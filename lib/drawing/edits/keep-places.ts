@@ -58,7 +58,7 @@ const sideForSeam =
   (before: SolvedSide[], after: SolvedSide[]): SideChoice =>
   (sides, foot, old) => {
     const replacing = sides.filter(
-      (side) => !sameEnds(side, sideById(before, side.segment.id)) || sameEnds(side, old.whole),
+      (side) => !before.some((was) => !was.whole && sameEnds(side, was)) || sameEnds(side, old.whole),
     );
     const snaps = (side: SolvedSide): boolean =>
       after.some(

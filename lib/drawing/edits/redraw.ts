@@ -27,9 +27,11 @@ import { stationAt, stationPoint } from '../station';
  * Refused while the measurements disagree, since the new drawing would hide that.
  */
 export function sidesAsShown(piece: Piece): Outcome<Segment[]> {
-  const { sides, faults, closed, looseCorner } = solveOutline(piece);
+  const { sides, faults, closed, looseCorner, winding } = solveOutline(piece);
   const unsettled = [...faults, ...notchedOutline(piece).faults].find(isMisreading);
   if (unsettled) return refuse(`Mend this first. ${wordFinding(unsettled)}`);
+  if (closed && windingOf(sides) !== winding)
+    return refuse('Mend this first. The measurements turn the outline inside out.');
   // A corner that the measurements have fixed is no guess, and one that they have only moved was still not sketched.
   const [known, drawn] = [closed && looseCorner === undefined, drawnDegrees(piece)];
   return accept(

@@ -211,7 +211,7 @@ test('a notch that does not fit is stored, and is a fault until it does', () => 
   ]);
   expect(faults(edited(beyond, measureSide(A, 3600)))).toEqual([]);
   expect(faults(edited(pillared, addNotch('notch', A, { ...PILLAR, alongMm: 800 })))).toEqual([
-    'Notch 2 touches the notch 1.',
+    'Notch 2 touches notch 1.',
   ]);
   expect(faults(edited(pillared, sizeNotch(pillarId, { depthMm: 600 })))).toEqual([
     'Notch does not fit: it reaches another edge of the stone.',

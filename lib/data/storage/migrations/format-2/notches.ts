@@ -18,7 +18,7 @@ import {
   type OldSide,
   type Overall,
 } from './old-lengths';
-import { asOrdinarySides } from './old-sides';
+import { asItWasSolved, asOrdinarySides } from './old-sides';
 import { parallel, wallsOf, type Wall } from './old-walls';
 
 /** What an old side came to, and the angle at which it started. */
@@ -152,10 +152,10 @@ export function withNotchRecords(old: OldPiece): Piece {
     return { ...old, notches: [], stretches: [] };
   const lengths = oldLengths(old, overalls);
   const ordinary = asOrdinarySides(old, lengths);
-  const degrees = drawnDegrees(ordinary);
+  const [degrees, oldShape] = [drawnDegrees(ordinary), asItWasSolved(old, ordinary)];
   const resultOf: Result = ({ id, order }) => {
     const { mm, measured } = lengths.get(id) ?? {
-      mm: chordOf(solveOutline(ordinary).sides[order]),
+      mm: chordOf(solveOutline(oldShape).sides[order]),
       measured: false,
     };
     return { mm: neat(mm), measured, degrees: degrees[order] };
@@ -196,7 +196,7 @@ export function withNotchRecords(old: OldPiece): Piece {
   const piece = drawnAlong(records, walls, ordinary.segments);
 
   // Where the measurements leave a choice, it can fall otherwise without the notches. Then the old shape is drawn in.
-  const shown = sidesAsShown(ordinary);
+  const shown = sidesAsShown(oldShape);
   const { edges } = notchedOutline(piece);
   const moved = (side: Segment): boolean =>
     !edges.some(({ from }) => distance(from, startOf(side)) <= TOLERANCE.touchMm);

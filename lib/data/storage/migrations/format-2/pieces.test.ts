@@ -39,13 +39,13 @@ const corpus = readFileSync('testing/fixtures/pieces-format-1.jsonl', 'utf8')
     return { recorded, piece, cut: cutPiece(piece, { thicknessMm: THICKNESS_MM }) };
   });
 /**
- * No side of these was a guess, yet the rules and not the measurements chose which corners gave, and the choice
- * hung on a corner notch or a split. In 250 a seam cut off a 3 mm sliver.
+ * In 12, 87, 278 and 370 nothing was listed as a guess, yet the measurements left corners free, and the old solver's
+ * ties between a notch and its walls chose among them. In 176 and 250 a seam within 5 mm of a notch now snaps to it.
  */
-const LEFT_TO_THE_RULES = [12, 87, 176, 250, 278, 313, 370].map((number) => `Piece ${number}`);
+const DIFFERENT = [12, 87, 176, 250, 278, 370].map((number) => `Piece ${number}`);
 const exact = corpus.filter(
   ({ recorded: { fixed, honoured, faults }, piece }) =>
-    fixed && honoured && faults.length === 0 && !LEFT_TO_THE_RULES.includes(piece.name),
+    fixed && honoured && faults.length === 0 && !DIFFERENT.includes(piece.name),
 );
 
 type Case = (typeof corpus)[number];
@@ -91,4 +91,63 @@ test('a piece that was open stays at fault', () => {
   const open = corpus.filter(({ recorded }) => recorded.faults.some((kind) => /open|gap/.test(kind)));
   expect(open.length).toBeGreaterThan(5);
   expect(failing(open, ({ cut }) => cut.faults.length > 0)).toEqual([]);
+});
+
+/** Every typed length and angle in a record. */
+const figuresIn = (value: unknown, field = ''): number[] => {
+  if (typeof value === 'number') return /Mm$|^degrees$|^\d$/.test(field) ? [value] : [];
+  return value && typeof value === 'object'
+    ? Object.entries(value).flatMap(([key, each]) => figuresIn(each, key))
+    : [];
+};
+
+test('every entry is kept; an overall length over sides that stay apart is kept in their lengths', () => {
+  const keepsEntries = ({ recorded: { piece: old }, piece }: Case) => {
+    const kept = figuresIn(piece);
+    const apart = piece.segments.length > 4 && old.diagonals.filter(({ overall }) => !overall);
+    const entries = figuresIn([old.segments, apart || old.diagonals, old.cutouts]);
+    return entries.every((figure) => kept.includes(figure)) && piece.seams.length === old.seams.length;
+  };
+  expect(failing(corpus, keepsEntries)).toEqual([]);
+});
+
+test('a notch becomes a notch, unless it has an angle, a diagonal or a curve of its own, or makes a step in its wall', () => {
+  const SIDES = { rectangle: 4, 'l-shape': 6, 'u-shape': 8, polygon: 6 };
+  const single = corpus.filter(({ recorded: { made, piece } }) => {
+    const added = piece.segments.length - SIDES[made.split(',')[0]];
+    return (
+      /notch|bump/.test(made) &&
+      !/split|drag|delete|notch (angle|diagonal).*copy/.test(made) &&
+      added === (/corner notch/.test(made) ? 2 : 4)
+    );
+  });
+  const converted = ({ recorded: { piece: old }, piece }: Case) => {
+    const sides = old.segments.filter(({ followsId }) => followsId);
+    const corners =
+      sides.length === 2 ? [...sides, old.segments.find(({ id }) => id === sides[0].followsId)] : sides;
+    const measured = ({ id, cornerAngle }) =>
+      cornerAngle || old.diagonals.some(({ overall, cornerIds }) => !overall && cornerIds.includes(id));
+    const curved = old.segments.some(
+      (side) => side.curved && sides.some(({ id, followsId }) => [id, followsId].includes(side.id)),
+    );
+    const stepped =
+      sides[2]?.measuredMm && sides[0].measuredMm && sides[2].measuredMm !== sides[0].measuredMm;
+    return piece.notches.length === (corners.some(measured) || curved || stepped ? 0 : 1);
+  };
+  expect(single.length).toBeGreaterThan(50);
+  expect(failing(single, converted)).toEqual([]);
+});
+
+test('a confirmed corner stays confirmed, and no other gap is taken as confirmed', () => {
+  const confirmed = ({ recorded }: Case) => recorded.made.includes('confirm corner');
+  expect(exact.filter(confirmed).length).toBeGreaterThan(5);
+  expect(failing(exact.filter(confirmed), ({ cut }) => cut.faults.length === 0)).toEqual([]);
+
+  const wide = corpus.filter((each) => !confirmed(each) && (each.cut.outline.freeing?.gapMm ?? 0) > 60);
+  expect(wide.length).toBeGreaterThan(2);
+  expect(failing(wide, ({ cut }) => cut.faults.some(({ kind }) => kind === 'freed-gap'))).toEqual([]);
+});
+
+test('a piece that could be cut has no new fault but such a gap', () => {
+  expect(failing(exact, ({ cut }) => cut.faults.every(({ kind }) => kind === 'freed-gap'))).toEqual([]);
 });
