@@ -134,7 +134,7 @@ function checkStatus(step: string, before: Project, after: Project) {
   expect(after.status === 'draft').toBe(!closed);
   if (isDeepStrictEqual(drawingOf(before), drawingOf(after))) {
     if (before.status === 'accepted' && after.quote.revision > before.quote.revision)
-      expect(after.status).toBe(step === 'accept' ? 'accepted' : 'quoted');
+      expect(after.status).toBe({ accept: 'accepted', send: 'sent' }[step] ?? 'quoted');
     else expect(RANK.indexOf(after.status)).toBeGreaterThanOrEqual(RANK.indexOf(before.status));
   } else if (!reached.has(JSON.stringify([after.id, after.status, drawingContent(after)]))) {
     expect(after.status).toBe(closed ? 'measured' : 'draft');
