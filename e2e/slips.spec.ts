@@ -112,6 +112,7 @@ test('a length that was being typed when the app was left comes back unfinished'
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
+  await expect(page.getByRole('alert')).toContainText('unfinished');
   await expect.poll(stored).toContain('"text":"200"');
   await page.reload();
   await tap(page, /^Kitchen top, Rossi/, 'Worktop, Closed · 1.20 m²', 'Go back', 'Worktop, Closed · 1.20 m²');

@@ -1,6 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, TextInput, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { serif, size, tint } from '@/constants/theme';
 import { SELECT_WHOLE } from '@/lib/device/input/touch-props';
@@ -36,7 +35,7 @@ export function NumberInput({ field, leading, active, focused, typed, flashing, 
   const asked = useRef(false);
   useEffect(() => {
     if (focused === input.current?.isFocused()) return;
-    asked.current ||= focused;
+    if (focused) asked.current = true;
     if (focused) input.current?.focus();
     else input.current?.blur();
   }, [focused, field]);
@@ -77,7 +76,7 @@ export function NumberInput({ field, leading, active, focused, typed, flashing, 
         {caption ?? label}
       </Words>
       <View style={[styles.line, active && styles.activeLine]}>
-        {flashing && <Animated.View exiting={FadeOut} testID="reading-flash" style={styles.flash} />}
+        {flashing && <View testID="reading-flash" style={styles.flash} />}
         <TextInput
           {...SELECT_WHOLE}
           ref={input}

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { AppState as AppStatus } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { draftChanged } from '@/lib/data/storage/drafts';
@@ -59,6 +60,15 @@ export function useTypedState<State extends Typed, Event>({
     return latest.current;
   }
   const send = useStable(receive);
+  useEffect(() => {
+    const subscription = AppStatus.addEventListener('change', (status) => {
+      const { typing } = latest.current;
+      if (status !== 'background' || !typing.text) return;
+      latest.current = { ...latest.current, typing: { ...typing, unfinished: true } };
+      setState(latest.current);
+    });
+    return () => subscription.remove();
+  }, []);
   useLeaving(() => {
     const fault = latest.current.typing.unfinished ? undefined : send(leave).typing.fault;
     if (fault) report(refuse(fault));

@@ -10,7 +10,7 @@ export type Typing = {
   fault?: string;
   /** The field has just taken a meter's reading. */
   read?: boolean;
-  /** The text has come back after a restart. Only Next enters it; any other control drops it. */
+  /** The app was left while this text was typed. Only Next or the spare key enters it; other controls drop it. */
   unfinished?: boolean;
 };
 
@@ -115,8 +115,8 @@ export function afterTyping<State extends Typed>(
   step: Step<State>,
 ): State {
   const { label, text, unfinished } = state.typing;
-  const pad = padOf(state);
-  const enter = pad && text && !unfinished ? activeField(pad, state.typing).enter(text, 'manual') : accept;
+  const pad = text && !unfinished && padOf(state);
+  const enter = pad ? activeField(pad, state.typing).enter(text, 'manual') : accept;
   const entered = attempt<State>({ ...state, typing: { label } }, enter);
   return entered.typing.fault ? entered : attempt(entered, step);
 }
@@ -130,7 +130,7 @@ export function reduceTyping<State extends Typed>(padOf: PadOf<State>, state: St
   const typed = (now: string): State => ({ ...state, typing: { label, text: now } });
   // The number that is entered first can change the pad, so it is asked for again.
   const move = (by: 1 | -1): State =>
-    afterTyping(padOf, by > 0 ? typed(text) : state, (entered) => {
+    afterTyping(() => pad, by > 0 ? typed(text) : state, (entered) => {
       const { fields, walk, next, previous = accept } = padOf(entered) ?? pad;
       const neighbour = walk && fields[fields.findIndex((field) => field.label === label) + by];
       return neighbour
@@ -141,7 +141,7 @@ export function reduceTyping<State extends Typed>(padOf: PadOf<State>, state: St
   if (event.type === 'text')
     return typed(text.slice(0, Math.max(0, text.length - event.erased)) + event.added);
   if (event.type === 'focus')
-    return event.label === label ? state : afterTyping(padOf, state, focusOn(event.label));
+    return event.label === label ? state : afterTyping(() => pad, state, focusOn(event.label));
   if (event.type === 'reading')
     return unit === 'mm'
       ? attempt({ ...state, typing: { label, read: true } }, enter(`${event.mm.toFixed(4)} mm`, 'laser'))
@@ -155,7 +155,7 @@ export function reduceTyping<State extends Typed>(padOf: PadOf<State>, state: St
       return typed(text.slice(0, -1));
     case 'spare':
       if (signed) return typed(`-${state.typing.text ?? value}`.replace('--', ''));
-      return spare ? afterTyping(padOf, state, spare.run) : state;
+      return spare ? afterTyping(() => pad, typed(text), spare.run) : state;
     default:
       return typed(text + event.key);
   }

@@ -16,8 +16,7 @@ import type { CutPiece } from './cut-piece';
 
 export type Landmark = { feature: Feature; name: string; at: Point };
 
-/** Everything on a piece that can be selected, with its name and its place. */
-export function landmarksOf({
+function listLandmarks({
   piece,
   outline: { diagonals },
   notched,
@@ -51,6 +50,15 @@ export function landmarksOf({
       return { feature: { kind: 'seam', id: seam.id }, name: `Seam ${index + 1}`, at };
     }),
   ];
+}
+
+const landmarks = new WeakMap<CutPiece, Landmark[]>();
+
+/** Everything on a piece that can be selected, with its name and its place. The editor asks at every key. */
+export function landmarksOf(cut: CutPiece): Landmark[] {
+  const listed = landmarks.get(cut) ?? listLandmarks(cut);
+  landmarks.set(cut, listed);
+  return listed;
 }
 
 const REMOVALS: Record<Feature['kind'], (id: string) => PieceEdit> = {
