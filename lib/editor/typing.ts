@@ -130,13 +130,17 @@ export function reduceTyping<State extends Typed>(padOf: PadOf<State>, state: St
   const typed = (now: string): State => ({ ...state, typing: { label, text: now } });
   // The number that is entered first can change the pad, so it is asked for again.
   const move = (by: 1 | -1): State =>
-    afterTyping(() => pad, by > 0 ? typed(text) : state, (entered) => {
-      const { fields, walk, next, previous = accept } = padOf(entered) ?? pad;
-      const neighbour = walk && fields[fields.findIndex((field) => field.label === label) + by];
-      return neighbour
-        ? focusOn(neighbour.label)(entered)
-        : chain(focusOn(), by > 0 ? next : previous)(entered);
-    });
+    afterTyping(
+      () => pad,
+      by > 0 ? typed(text) : state,
+      (entered) => {
+        const { fields, walk, next, previous = accept } = padOf(entered) ?? pad;
+        const neighbour = walk && fields[fields.findIndex((field) => field.label === label) + by];
+        return neighbour
+          ? focusOn(neighbour.label)(entered)
+          : chain(focusOn(), by > 0 ? next : previous)(entered);
+      },
+    );
 
   if (event.type === 'text')
     return typed(text.slice(0, Math.max(0, text.length - event.erased)) + event.added);

@@ -16,13 +16,7 @@ import type { CutPiece } from './cut-piece';
 
 export type Landmark = { feature: Feature; name: string; at: Point };
 
-function listLandmarks({
-  piece,
-  outline: { diagonals },
-  notched,
-  cutouts,
-  seams,
-}: CutPiece): Landmark[] {
+function listLandmarks({ piece, outline: { diagonals }, notched, cutouts, seams }: CutPiece): Landmark[] {
   const sides = notched.references;
   return [
     ...notched.edges.flatMap((side, index): Landmark[] => {

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+
+import { editorOf, panelOf, startOn } from '@/lib/editor/reducer';
+import { selectedIn } from '@/lib/editor/steps';
+import { landmarksOf } from '@/lib/parts/features';
+import { startJobStore } from '@/testing/job-store';
+import { must, readJob } from '@/testing/jobs';
+
+import { sendToEditor } from './editing';
+import { addPiece } from './pieces';
+import { selectHistory } from './undo';
+
+const TOOLS = [
+  ...['select', 'select', 'line', 'arc', 'seam', 'delete'].map((name) => ({ name })),
+  { name: 'dimension', cornerIds: [] },
+  { name: 'cutout', kind: 'sink-and-tap' },
+];
+
+const nth = (list, n) => list[n % list.length];
+
+/** What a user could do on the editor as it stands, with `n` choosing among the like. */
+const MOVES = {
+  type: (_, n) => ({ type: 'text', erased: 9, added: String(n) }),
+  key: (_, n) => ({ type: 'key', key: nth(['next', 'next', 'previous', 'spare', 'erase'], n) }),
+  reading: (_, n) => ({ type: 'reading', mm: n }),
+  focus: (editor, n) => ({ type: 'focus', label: nth(panelOf(editor).pad?.fields ?? [], n)?.label }),
+  tool: (_, n) => ({ type: 'tool', tool: nth(TOOLS, n) }),
+  touch: ({ cut }, n) => ({ type: 'activate', name: nth(landmarksOf(cut), n)?.name }),
+  chip: (editor, n) => {
+    const { chips, chipsAbove = [] } = panelOf(editor);
+    return {
+      type: 'press',
+      label: nth(
+        [chips, ...chipsAbove].flatMap((row) => row?.options ?? []),
+        n,
+      )?.label,
+    };
+  },
+  button: (editor) => ({ type: 'press', label: panelOf(editor).button?.label }),
+  drag: (editor, n) => ({
+    type: 'drag',
+    phase: 'drop',
+    feature: selectedIn(editor)?.feature,
+    by: { x: n / 5, y: 40 },
+    reachMm: 30,
+  }),
+  history: (_, n) => ({ type: nth(['undo', 'undo', 'redo'], n) }),
+};
+
+function eventFor(editor, move, n) {
+  if (editor.question) return { type: 'answer', step: editor.question.answers[n % 4 === 0 ? 1 : 0].value };
+  if (editor.sheet)
+    return {
+      type: 'choose',
+      step: editor.sheet === 'more' ? nth(panelOf(editor).actions, n).run : undefined,
+    };
+  return MOVES[move](editor, n);
+}
+
+test('whatever is done in the editor, it has a panel to show, and Undo leads back to the start', async () => {
+  const anyMove = fc.tuple(fc.constantFrom(...Object.keys(MOVES)), fc.noBias(fc.nat(1500)));
+  const anyTemplate = fc.constantFrom('rectangle', 'l-shape', 'u-shape', 'circle', 'polygon', 'freeform');
+  await fc.assert(
+    fc.asyncProperty(
+      anyTemplate,
+      fc.array(anyMove, { maxLength: 120, size: 'max' }),
+      async (template, moves) => {
+        const { dispatch, getState, project, projectId } = await startJobStore(readJob('core-rectangle'));
+        const piece = must(dispatch(addPiece(projectId, template)));
+        const steps = () => selectHistory(getState(), projectId).undo.length;
+        const stepsBefore = steps();
+        let state = startOn(piece);
+        const shown = () => editorOf(state, { project: project(), lastUsed: getState().settings.lastUsed });
+        const send = (event) => {
+          state = dispatch(sendToEditor(projectId, state, event));
+          const { pad, hint } = panelOf(shown());
+          expect(pad ? pad.fields.map(({ value }) => value).join() + pad.fields[0].label : hint).not.toMatch(
+            /NaN|Infinity/,
+          );
+        };
+        for (const [move, n] of moves) {
+          const event = eventFor(shown(), move, n);
+          if (event.type !== 'undo' || steps() > stepsBefore) send(event);
+        }
+        send({ type: 'answer' });
+        send({ type: 'choose' });
+        for (let left = 500; left > 0 && steps() > stepsBefore; left--) send({ type: 'undo' });
+        expect(shown().cut.piece).toEqual(piece);
+      },
+    ),
+  );
+}, 300_000);
