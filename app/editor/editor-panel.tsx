@@ -47,10 +47,10 @@ export function EditorPanel({ send }: { send: Send }): ReactNode {
               (above, index) => above.options.length > 0 && <ChipRow key={index} {...above} send={send} />,
             )}
             {row}
+            <KeyCatcher />
           </>
         )}
       </View>
-      <KeyCatcher hasKeypad={pad !== undefined} />
     </>
   );
 }

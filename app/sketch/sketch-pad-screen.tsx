@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RouteProps } from '@/app/routes';
 import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
+import { KeyCatcher } from '@/components/measure/key-catcher';
 import { NumberPad } from '@/components/measure/number-pad';
 import { useKeypad } from '@/components/measure/use-keypad';
 import { useAppDispatch } from '@/components/records/store-hooks';
@@ -187,6 +188,7 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
               <NumberPad pad={keypad.pad} typing={typing} send={keypad.send} />
             ) : (
               <>
+                <KeyCatcher />
                 <Words as="detail" style={styles.hint}>
                   {sketch.strokes.length
                     ? 'Drag to draw a line. Tap one to change its length.'

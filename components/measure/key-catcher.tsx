@@ -6,14 +6,14 @@ import { useUncovered } from '../sheets/sheet-stack';
 
 /**
  * With no field in focus, Android gives Enter to the first button, so a meter in keyboard mode would press Go back.
- * This holds the focus while no number field does, and drops the keys.
+ * Where a keypad is away or covered, this holds the focus and drops the keys.
  */
-export function KeyCatcher({ hasKeypad }: { hasKeypad: boolean }): ReactNode {
+export function KeyCatcher(): ReactNode {
   const input = useRef<TextInput>(null);
   const uncovered = useUncovered();
-  const needed = useIsFocused() && !(hasKeypad && uncovered) && Platform.OS === 'android';
+  const needed = useIsFocused() && Platform.OS === 'android';
   useEffect(() => {
-    if (needed) input.current?.focus();
+    if (needed && !TextInput.State.currentlyFocusedInput()) input.current?.focus();
   }, [needed, uncovered]);
   return (
     needed && (

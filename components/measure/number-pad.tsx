@@ -11,6 +11,7 @@ import { useAppDispatch } from '../records/store-hooks';
 import { useUncovered } from '../sheets/sheet-stack';
 import { holdTouches } from '../ui/touch-hold';
 import { FaultText } from '../ui/words';
+import { KeyCatcher } from './key-catcher';
 import { Keypad, SIGN_LABEL } from './keypad';
 import { NumberInput } from './number-input';
 
@@ -71,6 +72,7 @@ export function NumberPad<State>({ pad, typing, send, children }: Props<State>):
       </View>
       <FaultText>{typing.unfinished ? UNFINISHED : typing.fault}</FaultText>
       {children}
+      {!inFront && <KeyCatcher />}
       <Keypad
         nextLabel={walk && active !== fields.at(-1) ? 'Next' : nextLabel}
         spareLabel={active.signed ? SIGN_LABEL : active.spare?.label}
