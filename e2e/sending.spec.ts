@@ -101,7 +101,7 @@ test('the kitchen goes to production in five touches, with every file whole', as
   expect(plates.map(({ width, height }) => `${width} × ${height}`)).toEqual(['1400 × 1050', '900 × 1200']);
   for (const { share } of plates) expect(share).toBeGreaterThan(0.7);
 
-  expect(quote.pages).toEqual([PORTRAIT]);
+  expect(quote.pages).toEqual([PORTRAIT, PORTRAIT]);
   for (const text of ['Rossi', 'Area\n4.334 m²\n150.00\n650.10', '1,653.60', 'SIGNATURE'])
     expect(quote.text).toContain(text);
   expect(quote.filledShapes).toBeGreaterThanOrEqual(2);
