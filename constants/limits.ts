@@ -43,6 +43,8 @@ export const TOLERANCE = {
   auditMm: 1,
   /** A seam this near to an inside corner moves onto it. */
   seamSnapMm: 5,
+  /** A chord shown as twice its radius may be this much more. */
+  chordSlackMm: 0.1,
   /** Points this near are one point to the saw. */
   touchMm: 0.01,
 } as const;

@@ -4,7 +4,7 @@ import { distanceTo } from '@/lib/geometry/contact';
 import { around } from '@/lib/geometry/loop';
 import { cross, distance, dot, minus, toRadians, towards, type Point } from '@/lib/geometry/point';
 import { chordOf, line, moveSpan, type Span } from '@/lib/geometry/span';
-import type { CornerNotch, Cutout, Piece, Seam, SideNotch, Station } from '@/lib/model/piece';
+import type { CornerNotch, Cutout, Piece, Seam, SideNotch, Station, Stretch } from '@/lib/model/piece';
 
 import type {
   CutEdge,
@@ -78,6 +78,18 @@ function sideNotchSizes(result: Result, notch: SideNotch): Size[] {
   ];
 }
 
+/** It may run past notches that were made after it was typed. */
+function stretchSizes(
+  { piece, outline, notched }: Result,
+  { sideId, fromId, toId, measuredMm }: Stretch,
+): Size[] {
+  const side = spanOf(outline.sides, sideId);
+  const [after, before] = [fromId, toId].map((id) => piece.notches.find((notch) => notch.id === id));
+  const from = after ? spanOf(notched.edges, after.edges[3]?.id ?? sideId).from : side.from;
+  const to = before ? spanOf(notched.edges, before.edges[0].id).from : side.to;
+  return [['length', measuredMm, distance(from, to), TOLERANCE.stretchMissMm]];
+}
+
 function cornerNotchSizes({ outline, notched }: Result, notch: CornerNotch): Size[] {
   const corner = spanOf(outline.sides, notch.sideId).from;
   const [first, second] = notch.edges.map(({ id }) => spanOf(notched.edges, id));
@@ -147,12 +159,9 @@ export function auditPlaces(result: Result): Finding[] {
         notch.kind === 'corner' ? cornerNotchSizes(result, notch) : sideNotchSizes(result, notch),
       ),
     ),
-    ...piece.stretches.flatMap(({ sideId, fromId, measuredMm }) => {
-      const id = piece.notches.find((notch) => notch.id === fromId)?.edges[3]?.id ?? sideId;
-      return held('a stretch', { kind: 'side', id }, [
-        ['length', measuredMm, chordOf(spanOf(notched.edges, id)), TOLERANCE.stretchMissMm],
-      ]);
-    }),
+    ...piece.stretches.flatMap((stretch) =>
+      held('a stretch', { kind: 'side', id: stretch.sideId }, stretchSizes(result, stretch)),
+    ),
     ...piece.cutouts.flatMap((cutout) => {
       const placed = cutouts.find((each) => each.cutout.id === cutout.id);
       return held('a cut-out', { kind: 'cutout', id: cutout.id }, cutoutSizes(result, cutout, placed?.loop));

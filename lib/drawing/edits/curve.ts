@@ -1,4 +1,4 @@
-import { LIMITS } from '@/constants/limits';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { around } from '@/lib/geometry/loop';
 import { toDegrees } from '@/lib/geometry/point';
 import { chordOf, radiusOf, sweepForRise } from '@/lib/geometry/span';
@@ -7,7 +7,6 @@ import type { Piece, Segment } from '@/lib/model/piece';
 import { checkLength, type LengthRange } from '@/lib/units/length';
 
 import type { SolvedSide } from '../shapes';
-import { CHORD_SLACK_MM } from '../solve/outline-faults';
 import { solveOutline } from '../solve/solve-outline';
 import { ARC_UNSHAPED, onOutline, patchSide, STRAIGHT, type PieceEdit } from './change';
 
@@ -21,7 +20,7 @@ export const RISE_RANGE: LengthRange = {
 
 export const radiusRange = (side: SolvedSide): LengthRange => ({
   noun: 'a radius of at least half the chord,',
-  minMm: Math.ceil((chordOf(side) - CHORD_SLACK_MM) * 5 + 1e-6) / 10,
+  minMm: Math.ceil((chordOf(side) - TOLERANCE.chordSlackMm) * 5 + 1e-6) / 10,
   maxMm: LIMITS.maxRadiusMm,
 });
 

@@ -141,6 +141,11 @@ describe('stretches', () => {
     ]);
   });
 
+  test('still hold when further notches go into them', () => {
+    const more = edited(walked, addNotch('notch', A, { ...PILLAR, alongMm: 1000 }), addCornerNotch(B));
+    expect([faults(more), chordOf(solveOutline(more).sides[0])]).toEqual([[], 3500]);
+  });
+
   test('leave the side and the other notch as they were when a notch is removed', () => {
     expect(lengths(edited(walked, removeNotch(two.notches[0].id))).slice(0, 5)).toEqual([
       1820, 150, 900, 150, 780,

@@ -1,9 +1,10 @@
-import { TOLERANCE } from '@/constants/limits';
+import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { bearing, distance, leftOf, times, toRadians, towards, type Point } from '@/lib/geometry/point';
-import { line, type Span } from '@/lib/geometry/span';
+import { chordOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
 import { auditOutline } from '../checks/audit';
+import type { Finding } from '../checks/findings';
 import { cornerName, degreesOf, drawnSpans, insideDegrees, letterOf, sweepOf, windingOf } from '../drawn';
 import { lengthByStretches } from '../notches/layout';
 import type { SolvedOutline, SolvedSide } from '../shapes';
@@ -11,7 +12,6 @@ import { sideById } from '../station';
 import { facingSides, type Facing } from './facing';
 import { freeCorners } from './free-corners';
 import { looseCorner } from './loose-corner';
-import { outlineFaults } from './outline-faults';
 import { drawnToDepths, withDepthsAsLengths } from './run-depths';
 import { shareAngles } from './share-angles';
 import { fixedByClosing, shareLengths } from './share-lengths';
@@ -62,6 +62,22 @@ function facingOf(drawn: Span[], winding: 1 | -1): Facing[][] {
   return lastFacing.facing;
 }
 
+function sideFaults(side: SolvedSide): Finding[] {
+  const { id, curved, radiusMm } = side.segment;
+  const chord = chordOf(side);
+  const found = {
+    name: side.letter,
+    mm: chord,
+    at: pointAt(side, 0.5),
+    feature: { kind: 'side', id },
+  } as const;
+  if (chord > LIMITS.maxLengthMm + TOLERANCE.closingMm) return [{ kind: 'side-too-long', ...found }];
+  if (chord < TOLERANCE.touchMm) return [{ kind: 'side-no-length', ...found }];
+  if (curved && radiusMm && chord > 2 * radiusMm + TOLERANCE.chordSlackMm)
+    return [{ kind: 'arc-misfit', ...found, radiusMm }];
+  return [];
+}
+
 function solve(piece: Piece): SolvedOutline {
   if (piece.segments.length === 0) return NOTHING_DRAWN;
   const drawn = drawnSpans(piece);
@@ -108,13 +124,14 @@ function solve(piece: Piece): SolvedOutline {
       fixed: fixed[index],
     };
   });
+  const gap = closed ? undefined : line(points[last], points[0]);
   const stages = { drawn: walk, held, solved };
   const outline = {
     sides,
     winding,
     closed,
     looseCorner: closed ? looseCorner(piece, stages, readings) : undefined,
-    gap: closed ? undefined : line(points[last], points[0]),
+    gap,
     diagonals: piece.diagonals.map((diagonal) => {
       const [a, b] = diagonal.cornerIds.map((id) => sideById(sides, id).from);
       return { ...line(a, b), diagonal };
@@ -124,7 +141,14 @@ function solve(piece: Piece): SolvedOutline {
   return {
     ...outline,
     ...verdict,
-    faults: [...outlineFaults(outline, piece.closed), ...auditOutline(piece, outline), ...verdict.faults],
+    faults: [
+      ...(gap
+        ? [{ kind: piece.closed ? 'gap' : 'open', mm: chordOf(gap), at: pointAt(gap, 0.5) } as const]
+        : []),
+      ...sides.flatMap(sideFaults),
+      ...auditOutline(piece, outline),
+      ...verdict.faults,
+    ],
   };
 }
 
