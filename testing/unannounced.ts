@@ -89,7 +89,15 @@ const placedIn = (
 export function unannounced(kind: EditKind, before: CutPiece, after: CutPiece): string[] {
   const losses = ASKED.includes(kind) ? lossesBetween(before.piece, after.piece) : [];
   const [was, now] = [figuresOf(before.piece), figuresOf(after.piece)];
-  const changed = [...was].filter(([key, mm]) => !(Math.abs((now.get(key) ?? NaN) - mm) <= 0.01));
+  // The work along a side passes to the sides that take its place.
+  const fieldOf = (key: string): string => key.slice(key.indexOf(' '));
+  const passedOn = (key: string, mm: number): boolean =>
+    !now.has(key) &&
+    /splash|allowance|drop/.test(key) &&
+    [...now].some(([other, value]) => fieldOf(other) === fieldOf(key) && Math.abs(value - mm) <= 0.01);
+  const changed = [...was].filter(
+    ([key, mm]) => !(Math.abs((now.get(key) ?? NaN) - mm) <= 0.01 || passedOn(key, mm)),
+  );
   const said = ([key, mm]: [string, number]): boolean =>
     losses.some((loss) => !now.has(key) || loss.includes(writeMm(mm)));
   const recordOf = ([key]: [string, number]): string => key.split(' ')[0];

@@ -91,3 +91,11 @@ test('a snapped seam is held to its corner', () => {
   const seams = [{ ...cut.piece.seams[0], alongMm: 606 }];
   expect(auditPlaces({ ...cut, piece: { ...cut.piece, seams } })).toHaveLength(1);
 });
+
+test('a stretch is held to 3 mm, also across a notch that was cut into it since', () => {
+  const missed = (measuredMm) => {
+    const stretches = [{ sideId: drawn.segments[2].id, toId: result.piece.notches[1].id, measuredMm }];
+    return auditPlaces({ ...result, piece: { ...result.piece, stretches } }).length;
+  };
+  expect([2923, 2924].map(missed)).toEqual([0, 1]);
+});
