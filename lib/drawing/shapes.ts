@@ -12,9 +12,7 @@ import type {
 } from '@/lib/model/piece';
 
 import type { Finding } from './checks/findings';
-
-/** Something on a piece that can be selected or be at fault. A corner has the id of the side that starts there. */
-export type Feature = { kind: 'side' | 'corner' | 'diagonal' | 'notch' | 'cutout' | 'seam'; id: string };
+import type { Feature } from './feature';
 
 /** A side as measured, corner to corner, in the direction in which it was drawn. */
 export type SolvedSide = Span & {

@@ -1,4 +1,4 @@
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import { sideById } from '@/lib/drawing/station';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import { editorFigure } from '@/lib/figure/editor/editor-figure';

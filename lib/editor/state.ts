@@ -1,5 +1,5 @@
 import type { PieceEdit } from '@/lib/drawing/edits/change';
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import type { Point } from '@/lib/geometry/point';
 import type { NewId, Source } from '@/lib/model/fields';
 import type { Piece } from '@/lib/model/piece';

@@ -1,6 +1,6 @@
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { lossesBetween } from '@/lib/drawing/edits/losses';
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import { sameFeature } from '@/lib/figure/editor/pick';
 import { accept, andThen } from '@/lib/model/outcome';
 import { cutPiece } from '@/lib/parts/cut-piece';

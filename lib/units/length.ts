@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import type { Big } from 'big.js';
 
 import { LIMITS } from '@/constants/limits';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';

@@ -6,15 +6,8 @@ import { cross, distance, dot, minus, toRadians, towards, type Point } from '@/l
 import { chordOf, line, moveSpan, type Span } from '@/lib/geometry/span';
 import type { CornerNotch, Cutout, Piece, Seam, SideNotch, Station, Stretch } from '@/lib/model/piece';
 
-import type {
-  CutEdge,
-  Feature,
-  NotchedOutline,
-  PlacedCutout,
-  PlacedSeam,
-  SolvedOutline,
-  SolvedSide,
-} from '../shapes';
+import type { Feature } from '../feature';
+import type { CutEdge, NotchedOutline, PlacedCutout, PlacedSeam, SolvedOutline, SolvedSide } from '../shapes';
 import { misses } from './audit';
 import type { Finding } from './findings';
 

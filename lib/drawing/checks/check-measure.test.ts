@@ -64,7 +64,8 @@ describe('the offer', () => {
   });
 
   test('on an L runs from front to front, which shows both walls and both depths', () => {
-    const piece = pieceOf({ outline: L_OUTLINE, measure: lengths(3000, 620, 0, 0, 620, 2000) });
+    const sides = { 1: { allowanceMm: -3 }, 4: { allowanceMm: -3 } };
+    const piece = pieceOf({ outline: L_OUTLINE, measure: lengths(3000, 620, 0, 0, 620, 2000), sides });
     expect([offered(piece), offeredCheck(piece).exposed]).toEqual([
       [2, 4],
       ['side A', 'side B', 'side E', 'side F'],

@@ -1,14 +1,15 @@
 import { LIMITS, TOLERANCE } from '@/constants/limits';
-import { crossings, encloses } from '@/lib/geometry/contact';
-import { distance, midpoint, type Point } from '@/lib/geometry/point';
-import { line, pointAt } from '@/lib/geometry/span';
-import type { Piece } from '@/lib/model/piece';
+import { crossings, distanceTo, encloses } from '@/lib/geometry/contact';
+import { best } from '@/lib/geometry/loop';
+import { distance, type Point } from '@/lib/geometry/point';
+import { line, pointAt, type Span } from '@/lib/geometry/span';
+import type { Piece, Segment } from '@/lib/model/piece';
 
 import { isSparePull } from '../edits/check-measure';
 import { diagonalBetween } from '../edits/measure';
 import { isNotchedCorner } from '../edits/notches';
 import { notchedOutline } from '../notches/notched-outline';
-import type { SolvedOutline } from '../shapes';
+import type { SolvedOutline, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
 import { misses, tapePull } from './audit';
 import type { Finding } from './findings';
@@ -35,23 +36,16 @@ export type CheckOffer = { cornerIds: [string, string]; exposed: string[] };
 
 /** Where the corners would be after a slip in each measurement that no other would contradict. */
 function unseenSlips(piece: Piece): { name: string; corners: Point[] }[] {
+  const longer = (side: Segment): Segment => ({
+    ...side,
+    measuredMm: side.measuredMm && side.measuredMm + SLIP_MM,
+  });
   // The sides of a regular polygon are one entry.
   const trials = piece.regular
-    ? [
-        {
-          name: 'the sides',
-          piece: {
-            ...piece,
-            segments: piece.segments.map((each) => ({
-              ...each,
-              measuredMm: each.measuredMm && each.measuredMm + SLIP_MM,
-            })),
-          },
-        },
-      ]
+    ? [{ name: 'the sides', piece: { ...piece, segments: piece.segments.map(longer) } }]
     : measurementsOf(piece)
-        .map((each) => ({ name: each.name, piece: slipped(each) }))
-        .slice(0, triesFor(piece));
+        .slice(0, triesFor(piece))
+        .map((each) => ({ name: each.name, piece: slipped(each) }));
   return trials.flatMap(({ name, piece: tried }) => {
     const { sides, faults } = solveOutline(tried);
     const seen = [...faults, ...notchedOutline(tried).faults].some(
@@ -61,9 +55,19 @@ function unseenSlips(piece: Piece): { name: string; corners: Point[] }[] {
   });
 }
 
+const isWall = ({ notch, segment: { edge, allowanceMm = 0 } }: SolvedSide): boolean =>
+  edge === 'backsplash' || allowanceMm < 0 || (notch !== undefined && notch.kind !== 'bump-out');
+
+/** A tape can leave the stone over a front, but not through a wall or a pillar. */
+function isClear(pull: Span, edges: SolvedSide[]): boolean {
+  const [inner, middle] = [line(pointAt(pull, 0.001), pointAt(pull, 0.999)), pointAt(pull, 0.5)];
+  const passed = encloses(edges, middle) ? undefined : best(edges, (edge) => -distanceTo(edge, middle));
+  return !edges.some((edge) => isWall(edge) && (edge === passed || crossings(inner, edge).length > 0));
+}
+
 /**
  * The one tape pull, corner to corner, that would expose the most measurements. Among equals, the one that shows the
- * least of them best, and then the longest. None runs through a pillar, or leaves the stone where it meets a wall.
+ * least of them best, and then the longest.
  */
 export function offeredCheck(entered: Piece): CheckOffer | undefined {
   const piece = { ...entered, checkMeasure: undefined };
@@ -97,23 +101,8 @@ export function offeredCheck(entered: Piece): CheckOffer | undefined {
       };
     }),
   );
-  const walls = edges.filter(
-    ({ notch, segment: { edge, allowanceMm = 0 } }) =>
-      edge === 'backsplash' || allowanceMm < 0 || (notch && notch.kind !== 'bump-out'),
-  );
   const pull = pulls
     .sort((a, b) => b.exposed.length - a.exposed.length || b.leastMm - a.leastMm || b.mm - a.mm)
-    .find(({ span, side }) => {
-      const inner = line(pointAt(span, 0.001), pointAt(span, 0.999));
-      if (side) return !walls.some(({ notch }) => notch?.sideId === side.segment.id);
-      if (walls.some((wall) => crossings(inner, wall).length > 0)) return false;
-      const betweenWalls = [span.from, span.to].every((end) =>
-        walls.some(({ from, to }) => from === end || to === end),
-      );
-      return (
-        !betweenWalls ||
-        [inner.from, midpoint(span.from, span.to), inner.to].some((point) => encloses(edges, point))
-      );
-    });
+    .find(({ span, side }) => (side ? !edges.some(({ whole }) => whole === side) : isClear(span, edges)));
   return pull && { cornerIds: pull.cornerIds, exposed: pull.exposed };
 }

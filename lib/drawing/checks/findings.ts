@@ -3,7 +3,7 @@ import type { Point } from '@/lib/geometry/point';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeCount, writeMm } from '@/lib/units/length';
 
-import type { Feature } from '../shapes';
+import type { Feature } from '../feature';
 
 /** `name` is what the drawing calls it: a side's letter, a corner's two letters, "Sink 2". */
 type Named = { name: string };

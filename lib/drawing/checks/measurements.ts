@@ -2,8 +2,9 @@ import { chordOf } from '@/lib/geometry/span';
 import type { Piece, Segment } from '@/lib/model/piece';
 
 import { degreesOf } from '../drawn';
+import type { Feature } from '../feature';
 import { lengthByStretches } from '../notches/layout';
-import type { Feature, SolvedOutline } from '../shapes';
+import type { SolvedOutline } from '../shapes';
 import { depthBehind } from '../solve/run-depths';
 import { solveOutline } from '../solve/solve-outline';
 import { traverseOf } from '../solve/traverse';

@@ -6,7 +6,8 @@ import type { CornerNotch, Notch, NotchEdge, NotchSize, Piece } from '@/lib/mode
 
 import type { Finding } from '../checks/findings';
 import { insideDegrees, plainSegment } from '../drawn';
-import type { Feature, NotchedOutline, PlacedNotch, SolvedOutline, SolvedSide } from '../shapes';
+import type { Feature } from '../feature';
+import type { NotchedOutline, PlacedNotch, SolvedOutline, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
 import { neat } from '../station';
 import { edgeWork } from './edge-work';

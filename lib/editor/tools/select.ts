@@ -1,6 +1,7 @@
 import { moveCutout } from '@/lib/drawing/edits/cutouts';
 import { moveCorner } from '@/lib/drawing/edits/outline';
-import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
+import type { SolvedSide } from '@/lib/drawing/shapes';
 import { snapDraggedCorner } from '@/lib/drawing/snap';
 import { sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { curveSide, setRadius } from '@/lib/drawing/edits/curve';
 import { confirmSide, measureSide } from '@/lib/drawing/edits/measure';
 import { addCornerNotch, addNotch } from '@/lib/drawing/edits/notches';
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
 import { pieceFromTemplate } from '@/lib/drawing/templates';
 import { boxesMeet, boxOf } from '@/lib/geometry/box';

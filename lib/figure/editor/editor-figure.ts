@@ -1,5 +1,5 @@
 import { isFault } from '@/lib/drawing/checks/findings';
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import type { Box } from '@/lib/geometry/box';
 import { chordOf } from '@/lib/geometry/span';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';

@@ -1,5 +1,5 @@
 import { isFault, type Finding } from '@/lib/drawing/checks/findings';
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import { around } from '@/lib/geometry/loop';
 import { advance, distance, type Point } from '@/lib/geometry/point';
 import { chordOf, directionAt, line, type Span } from '@/lib/geometry/span';

@@ -1,4 +1,5 @@
-import type { Feature, SolvedSide } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
+import type { SolvedSide } from '@/lib/drawing/shapes';
 import { middleOf } from '@/lib/geometry/box';
 import { nearestOn } from '@/lib/geometry/contact';
 import { pointAt } from '@/lib/geometry/span';

@@ -1,4 +1,5 @@
-import type { Feature, PlacedCutout } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
+import type { PlacedCutout } from '@/lib/drawing/shapes';
 import type { Box } from '@/lib/geometry/box';
 import { distanceTo, encloses } from '@/lib/geometry/contact';
 import { around } from '@/lib/geometry/loop';

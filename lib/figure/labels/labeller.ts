@@ -1,4 +1,4 @@
-import type { Feature } from '@/lib/drawing/shapes';
+import type { Feature } from '@/lib/drawing/feature';
 import { boxesMeet, boxOfPoints, type Box } from '@/lib/geometry/box';
 import { polygon, sum } from '@/lib/geometry/loop';
 import { advance, leftOf, rotate, times, toDegrees, towards, type Point } from '@/lib/geometry/point';
