@@ -96,11 +96,10 @@ test('a square corner frees the rest, and a corner that moves far must be confir
   await enter(page, 2340, 600, 2430, 600);
   await tap(page, 'Validate', 'Say which corner is square');
   await touch(page, 'Corner D/A');
-  await expect(pieceState(page)).toContainText('Closed · 2 faults');
+  await expect(pieceState(page)).toContainText('Closed · 1 fault');
   await tap(page, 'Validate');
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('Check for a mistyped length');
-  await button(sheet, 'Confirm').first().tap();
   await button(sheet, 'Confirm').tap();
   await expect(sheet).toContainText('The outline is closed and can be cut.');
 });

@@ -75,7 +75,7 @@ test('135 at an inside corner of 225° means 225', async ({ page }) => {
 });
 
 test('a finger-drawn kite takes its shape from four sides and a diagonal', async ({ page }) => {
-  await sketch(page, [0.1, 0.5], [0.25, 0.18], [0.9, 0.42], [0.62, 0.62]);
+  await sketch(page, [0.1, 0.5], [0.25, 0.18], [0.9, 0.42], [0.3, 0.85]);
   await touch(page, 'Side A');
   await enter(page, 1300, 2000, 2000, 1300);
   await choose(page, 'Dimension');

@@ -7,7 +7,7 @@ import { doubtsOf } from '@/lib/parts/doubts';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
-import { clearAngle, clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
+import { clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
 import { addCornerNotch, addNotch } from './edits/notches';
 import { closeOutline, drawMeasured, drawTo } from './edits/outline';

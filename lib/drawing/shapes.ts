@@ -46,8 +46,8 @@ export type SolvedOutline = {
   /** The place of a corner whose angle is still a guess. */
   looseCorner?: number;
   diagonals: SolvedDiagonal[];
-  /** If corners were freed: the gap (as a piece's `confirmedGap`) and their angles before that. */
-  freeing?: { gap: Point; gapMm: number; heldDegrees: number[] };
+  /** If corners were freed: the gap (as a piece's `confirmedGap`) and their angles before that, and those that moved far. */
+  freeing?: { gap: Point; gapMm: number; heldDegrees: number[]; movedIds: string[] };
   faults: Finding[];
   doubts: Finding[];
 };

@@ -8,6 +8,7 @@ import {
   dot,
   leftOf,
   minus,
+  toDegrees,
   toRadians,
   towards,
   unitAt,
@@ -17,9 +18,10 @@ import {
 import type { Span } from '@/lib/geometry/span';
 import type { Segment } from '@/lib/model/piece';
 
-import { endOf, startOf } from './drawn';
+import { endOf, isSquare, startOf } from './drawn';
 
 const [SQUARE_WITHIN, DIAGONAL_WITHIN] = [toRadians(14), toRadians(7)];
+const MOST_SLIDE = 0.15;
 const QUARTER = Math.PI / 2;
 
 export const onGrid = ({ x, y }: Point): Point => ({ x: Math.round(x) + 0, y: Math.round(y) + 0 });
@@ -73,9 +75,15 @@ export function squareBeforeClosing(segments: Segment[]): Point {
       : [];
   const swing = (point: Point): number =>
     Math.abs(wrapAngle(bearing(point, first.from) - bearing(end, first.from)));
+  // Along a slanted side, the corner could slide so far that the sketch became another shape.
+  const slanted = !isSquare(toDegrees(bearing(from, end) - bearing(first.from, first.to)));
+  const mostMm = slanted ? distance(from, end) * MOST_SLIDE : Infinity;
   return (
     ends.find(
-      (point) => distance(point, first.from) >= LIMITS.minLengthMm && swing(point) <= SQUARE_WITHIN,
+      (point) =>
+        distance(point, first.from) >= LIMITS.minLengthMm &&
+        distance(point, end) <= mostMm &&
+        swing(point) <= SQUARE_WITHIN,
     ) ?? end
   );
 }

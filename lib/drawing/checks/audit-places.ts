@@ -135,7 +135,7 @@ function seamSizes(result: Result, seam: Seam): Size[] {
 
 /** The notches, stretches, cut-outs and seams that a result with no other fault misses. */
 export function auditPlaces(result: Result): Finding[] {
-  const { piece, notched, cutouts } = result;
+  const { piece, cutouts } = result;
   const held = (name: string, feature: Feature, sizes: Size[]): Finding[] => {
     const size = sizes.find(([, entered, found, tolerance]) =>
       misses(entered, found, tolerance ?? TOLERANCE.auditMm),

@@ -25,7 +25,7 @@ import {
   setCutout,
 } from './cutouts';
 import { lossesBetween } from './losses';
-import { measureSide, remeasureDiagonal } from './measure';
+import { measureSide } from './measure';
 import { closeOutline, deleteSide, drawMeasured, drawTo, moveCorner, splitSide } from './outline';
 import { copyPiece, mirrorPiece, turnPiece } from './whole-piece';
 

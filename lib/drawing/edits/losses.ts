@@ -1,6 +1,6 @@
 import { TOLERANCE } from '@/constants/limits';
 import { distance } from '@/lib/geometry/point';
-import type { Piece, Segment, Station } from '@/lib/model/piece';
+import type { Piece, Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 

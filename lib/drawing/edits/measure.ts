@@ -6,7 +6,6 @@ import type { Diagonal, Piece } from '@/lib/model/piece';
 import { checkCornerAngle } from '@/lib/units/angle';
 import { checkLength, writeMm } from '@/lib/units/length';
 
-import type { Finding } from '../checks/findings';
 import { drawnBetween, drawnDegrees } from '../drawn';
 import { solveOutline } from '../solve/solve-outline';
 import { isInsideCorner } from '../station';
@@ -92,23 +91,16 @@ export const clearAngle = (cornerId: string): PieceEdit =>
 
 /** Accepts what freed corners have taken up, until the gap moves by 10 mm or, for a corner, it moves by 0.3°. */
 export const confirmFreeing: PieceEdit = (piece) => {
-  const { sides, faults, freeing } = solveOutline(piece);
+  const { sides, freeing } = solveOutline(piece);
   const segments = sides.map(({ segment, cornerDeg }) =>
-    isFreed(faults, segment.id) ? { ...segment, cornerConfirmedDeg: cornerDeg } : segment,
+    freeing?.movedIds.includes(segment.id) ? { ...segment, cornerConfirmedDeg: cornerDeg } : segment,
   );
   return accept({ ...piece, segments, confirmedGap: freeing?.gap });
 };
 
-/** Accepts one corner that was moved far or is a guess, for as long as it stays at this angle. */
+/** Accepts a corner that is a guess, for as long as it stays at this angle. */
 export const confirmCorner = (cornerId: string): PieceEdit =>
-  onOutline(cornerId, (piece, side) => {
-    const { faults, freeing } = solveOutline(piece);
-    const confirmedGap = isFreed(faults, cornerId) ? freeing?.gap : piece.confirmedGap;
-    return patchSide({ ...piece, confirmedGap }, side, { cornerConfirmedDeg: side.cornerDeg });
-  });
-
-const isFreed = (faults: Finding[], cornerId: string): boolean =>
-  faults.some(({ kind, feature }) => kind === 'freed-corner' && feature?.id === cornerId);
+  onOutline(cornerId, (piece, side) => patchSide(piece, side, { cornerConfirmedDeg: side.cornerDeg }));
 
 export const diagonalBetween = (piece: Piece, a: string, b: string): Diagonal | undefined =>
   piece.diagonals.find(({ cornerIds }) => cornerIds.includes(a) && cornerIds.includes(b));

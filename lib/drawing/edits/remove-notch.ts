@@ -1,6 +1,6 @@
 import { chordOf } from '@/lib/geometry/span';
 import { accept, andThen, refuse } from '@/lib/model/outcome';
-import type { Piece, Segment } from '@/lib/model/piece';
+import type { Segment } from '@/lib/model/piece';
 
 import { wordFinding } from '../checks/findings';
 import { isSquare } from '../drawn';

@@ -8,7 +8,7 @@ import { anyRecipe, cook } from '@/testing/random-pieces';
 import { U_CORNERS as U } from '@/testing/shapes';
 
 import { curveSide, setRadius, setRise } from '../edits/curve';
-import { clearSide, confirmCorner, confirmSide, measureAngle, measureSide } from '../edits/measure';
+import { clearSide, confirmFreeing, confirmSide, measureAngle, measureSide } from '../edits/measure';
 import { solveOutline } from './solve-outline';
 
 const L = [
@@ -119,13 +119,11 @@ describe('closing', () => {
 
   test('holds a far-freed corner as a fault until it is confirmed, and again if it moves on', () => {
     const [piece] = piecesOfJob('site-typo-behind-a-diagonal');
-    const confirmed = edited(
-      piece,
-      ...solveOutline(piece).faults.flatMap(({ feature }) => (feature ? confirmCorner(feature.id) : [])),
-    );
-    expect(kinds(piece)).toEqual(['freed-gap', 'freed-corner', 'freed-corner']);
+    const confirmed = edited(piece, confirmFreeing);
+    expect(kinds(piece)).toEqual(['freed-gap']);
     expect(kinds(confirmed)).toEqual([]);
-    expect(kinds(edited(confirmed, measureSide(idOf(piece, 2), 2470)))).toContain('freed-corner');
+    expect(kinds(edited(confirmed, measureSide(idOf(piece, 2), 2470)))).toEqual(['freed-gap']);
+    expect(kinds(edited(confirmed, measureSide(idOf(piece, 2), 2390)))).toContain('freed-corner');
   });
 
   test('shares a millimetre between two diagonals, and names one that is far off', () => {

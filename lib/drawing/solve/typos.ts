@@ -96,7 +96,6 @@ export function judgeFreeing(piece: Piece, outline: Outline, stages: Stages, rea
   const gap = { x: dot(unitAt(held.heading), short), y: winding * cross(unitAt(held.heading), short) };
   const gapMm = distance(gap, ORIGIN);
   const heldDegrees = held.turns.map((turn) => insideDegrees(turn, winding));
-  const freeing = { gap, gapMm, heldDegrees };
 
   const sketched = drawn.turns.map((turn, at) => isSketched(piece, at, turn));
   const gapUnmoved = distance(gap, piece.confirmedGap ?? ORIGIN) < TOLERANCE.uncheckedMm - 1e-6;
@@ -113,6 +112,7 @@ export function judgeFreeing(piece: Piece, outline: Outline, stages: Stages, rea
       feature: { kind: 'corner', id: segment.id } as const,
     };
   });
+  const freeing = { gap, gapMm, heldDegrees, movedIds: moved.map(({ feature }) => feature.id) };
 
   // A tap snaps to square from 14° away, so a lone square corner in a sketch is as likely chance as meant.
   const tapped = piece.segments.some((side) => side.tapped);
@@ -122,9 +122,8 @@ export function judgeFreeing(piece: Piece, outline: Outline, stages: Stages, rea
 
   const wide = gapMm > TOLERANCE.freedGapMm + 1e-6 && !gapUnmoved;
   const corners = moved.map((corner): Finding => ({ kind: 'freed-corner', ...corner, gapMm }));
-  const faults: Finding[] = wide
-    ? [{ kind: 'freed-gap', mm: gapMm, at: sides[0].from }, ...corners]
-    : corners;
+  // One slip is one fault, so a wide gap stands for the corners that it moved.
+  const faults: Finding[] = wide ? [{ kind: 'freed-gap', mm: gapMm, at: sides[0].from }] : corners;
   const accepted = piece.confirmedGap && gapUnmoved;
   const doubts =
     faults.length > 0 ? [] : uncheckedSlack(piece, outline, stages, readings, accepted ? 0 : gapMm);

@@ -6,6 +6,7 @@ import { pieceSchema } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
 
 import { migrate } from '../chain';
+import type { OldPiece } from './old-lengths';
 
 /** The start of an edge and its sweep. */
 type RecordedEdge = [x: number, y: number, sweep: number, finish?: string];
@@ -14,7 +15,7 @@ type Recorded = {
   fixed: boolean;
   honoured: boolean;
   faults: string[];
-  piece: any;
+  piece: OldPiece;
   parts: { key: string; edges: RecordedEdge[]; cutouts: { id: string; loop: RecordedEdge[] }[] }[];
   splashes: { key: string; sideMm: number; lengthMm: number; heightMm: number }[];
 };
