@@ -4,7 +4,7 @@ import { drawRectangle, enter, retype } from './support/drawing';
 import { pairSimulatedMeter, sendReading } from './support/laser';
 import { heading, startProject } from './support/library';
 import { storedDocuments } from './support/stored';
-import { button, centre, field, key, settled, tap } from './support/touch';
+import { button, doubleTap, field, key, tap } from './support/touch';
 
 const pieces = (page: Page) => button(page, /, Closed · /);
 
@@ -72,23 +72,8 @@ test('a meter’s reading starts the next row with the other figures kept', asyn
 });
 
 test('a double tap on a button that changes the screen is one action', async ({ page }) => {
-  const session = await page.context().newCDPSession(page);
   const twice = async (name: string, title: string) => {
-    await settled(page);
-    const touchPoints = [await centre(button(page, name))];
-    // Sent without waiting for the page, as fingers do.
-    const sent = [];
-    for (const type of ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const) {
-      sent.push(
-        session.send('Input.dispatchTouchEvent', {
-          type,
-          touchPoints: type === 'touchEnd' ? [] : touchPoints,
-        }),
-      );
-      await new Promise((resolve) => setTimeout(resolve, 45));
-    }
-    await Promise.all(sent);
-    await settled(page);
+    await doubleTap(button(page, name));
     await expect(heading(page, title).or(button(page, title))).toBeVisible();
   };
   await twice('New project', 'New project');

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { enter, picture, pieceState, placeOf, readLengths, retype, touch } from './support/drawing';
-import { startProject } from './support/library';
+import { openStep, startProject } from './support/library';
 import { storedDocuments } from './support/stored';
-import { button, centre, choose, field, key, settled, slide, tap } from './support/touch';
+import { button, centre, choose, doubleTap, field, key, settled, slide, tap } from './support/touch';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -163,4 +163,38 @@ test('a first tap on a short side that Next has selected keeps it, and a second 
   await expect(page.getByText('Side F · typed')).toBeVisible();
   await touch(page, 'Side F');
   await expect(page.getByText(/^Corner .* · Angle$/)).toBeVisible();
+});
+
+test('a double tap confirms a side once, and adds one joint', async ({ page }) => {
+  await doubleTap(button(page, 'Confirm'));
+  await expect(page.getByText('Side C · typed')).toBeVisible();
+  await doubleTap(button(page, 'Clear'));
+  await expect(page.getByText('Side C · derived')).toBeVisible();
+
+  await choose(page, 'Splash');
+  await choose(page, 'Splash');
+  await doubleTap(button(page, 'Add joint'));
+  await expect(picture(page)).toContainText('S02');
+  await expect(picture(page)).not.toContainText('S03');
+});
+
+test('a double tap on Accept leaves the doubt that moves up into its place', async ({ page }) => {
+  await choose(page, 'Cut-out');
+  await choose(page, 'Hole');
+  await touch(page, 'Side C');
+  await retype(page, 'Setback', 30);
+  await tap(page, 'Go back');
+  await openStep(page, 'Review');
+  await expect(button(page, 'Accept')).toHaveCount(3);
+  await doubleTap(button(page, 'Accept').first());
+  await expect(button(page, 'Accept')).toHaveCount(2);
+});
+
+test('on its side, a small phone shows every tool and key, and the whole job on Review', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect(page.getByRole('radiogroup', { name: 'Tools' })).toBeInViewport({ ratio: 1 });
+  for (const name of ['Redo', 'Next']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await tap(page, 'Go back');
+  await openStep(page, 'Review');
+  await expect(page.getByRole('img', { name: 'Rendering of the job' })).toBeInViewport({ ratio: 0.99 });
 });

@@ -31,7 +31,7 @@ export function EditorPanel({ send }: { send: Send }): ReactNode {
   );
   return (
     <>
-      <ToolRow inHand={editor.tool.name} send={send} />
+      <ToolRow send={send} />
       <View style={styles.panel}>
         {pad ? (
           <NumberPad pad={pad} typing={editor.typing} send={send}>

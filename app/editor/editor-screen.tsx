@@ -18,6 +18,7 @@ import { EditorPanel } from './editor-panel';
 import { FindingsSheet } from './findings-sheet';
 import { PieceCanvas } from './piece-canvas';
 import { PieceSheet } from './piece-sheet';
+import { ToolRow } from './tool-row';
 import { UndoButtons } from './undo-buttons';
 import { EditorContext, useEditor, useShownEditor, type Send } from './use-editor';
 import { WorkSheet } from './work-sheet';
@@ -101,6 +102,7 @@ function EditorPage({ pieceId, name, sketchId, send }: PageProps): ReactNode {
       body="full"
       actions={
         <>
+          <ToolRow inHeader send={send} />
           <LaserIndicator onPress={() => navigation.navigate('Laser')} />
           <EditorUndo send={send} />
         </>

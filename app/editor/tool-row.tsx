@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { ToolButton, ToolStrip } from '@/components/ui/tool-strip';
 import type { Tool } from '@/lib/editor/state';
 
-import type { Send } from './use-editor';
+import { useShownEditor, type Send } from './use-editor';
 
 const TOOLS: { label: string; icon: IconName; tool: Tool }[] = [
   { label: 'Select', icon: 'mouse-pointer', tool: { name: 'select' } },
@@ -16,12 +17,28 @@ const TOOLS: { label: string; icon: IconName; tool: Tool }[] = [
   { label: 'Delete', icon: 'trash-2', tool: { name: 'delete' } },
 ];
 
-type Props = { inHand: Tool['name']; send: Send };
+/** A phone on its side has no room for the tools above the keypad, but has in its header. */
+const SIDEWAYS = { leastWidth: 600, mostHeight: 480 };
 
-export const ToolRow = memo(function ToolRow({ inHand, send }: Props): ReactNode {
-  const shown = inHand === 'legs' || inHand === 'stretches' ? 'select' : inHand;
+type Props = { inHeader?: boolean; send: Send };
+
+/** Placed in both the header and the panel, and shown in one. */
+export function ToolRow({ inHeader = false, send }: Props): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const { name } = useShownEditor().tool;
+  if (inHeader !== (width >= SIDEWAYS.leastWidth && height <= SIDEWAYS.mostHeight)) return null;
   return (
-    <ToolStrip role="radiogroup">
+    <Tools
+      shown={name === 'legs' || name === 'stretches' ? 'select' : name}
+      inHeader={inHeader}
+      send={send}
+    />
+  );
+}
+
+const Tools = memo(function Tools({ shown, inHeader, send }: Props & { shown: Tool['name'] }): ReactNode {
+  return (
+    <ToolStrip role="radiogroup" inHeader={inHeader}>
       {TOOLS.map(({ label, icon, tool }) => (
         <ToolButton
           key={label}

@@ -116,7 +116,7 @@ function QuotePage({ project, client, onSend }: Props): ReactNode {
         {quote?.acceptedAt && !unsaved && project.status === 'accepted' ? (
           <Button label="Take back acceptance" onPress={() => void takeBack()} />
         ) : (
-          <Button label="Mark accepted" onPress={() => void accept()} />
+          <Button once label="Mark accepted" onPress={() => void accept()} />
         )}
       </Page>
       {openLine && openLine.role !== 'manual' && (

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MarksView } from '@/components/canvas/marks-view';
 import { size, tint } from '@/constants/theme';
@@ -7,13 +7,20 @@ import { cutList, type Drawing } from '@/lib/parts/cut-list';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
 
 const HEIGHT_PER_WIDTH = 0.64;
+/** Of the window's height, so that it is seen whole on a phone held sideways. */
+const MOST_HEIGHT = 0.52;
 
 /** The whole job, dimensioned, as wide as its parent. */
 export function Overview({ drawing }: { drawing: Drawing }): ReactNode {
   const [width, setWidth] = useState(0);
-  const frame = { width, height: width * HEIGHT_PER_WIDTH };
+  const window = useWindowDimensions();
+  const height = Math.min(window.width * HEIGHT_PER_WIDTH, window.height * MOST_HEIGHT);
+  const frame = { width, height };
   return (
-    <View style={styles.paper} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={[styles.paper, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <MarksView
           marks={overviewFigure(cutList(drawing), frame)}
@@ -27,7 +34,6 @@ export function Overview({ drawing }: { drawing: Drawing }): ReactNode {
 
 const styles = StyleSheet.create({
   paper: {
-    aspectRatio: 1 / HEIGHT_PER_WIDTH,
     overflow: 'hidden',
     backgroundColor: tint.surface,
     borderBottomWidth: size.hairline,

@@ -63,6 +63,7 @@ const Key = memo(function Key({ name, word, short, rollover }: KeyProps): ReactN
     <Tap
       label={label}
       ref={(key) => rollover.attach(name, key)}
+      once={name === 'spare'}
       onPress={() => rollover.press(name)}
       style={[styles.key, !short && styles.tallKey, next && styles.next]}
     >

@@ -29,8 +29,8 @@ export function PadLayout({ panel, children }: { panel: ReactNode; children: Rea
 const styles = StyleSheet.create({
   body: { flex: 1 },
   bodyBeside: { flexDirection: 'row' },
-  // Scrolls only on a phone held sideways.
+  // Scrolls only on a phone held sideways, when a message takes room.
   panel: { flexGrow: 0, flexShrink: 0, backgroundColor: tint.surface },
   panelBelow: { borderTopWidth: size.hairline, borderColor: tint.hairline },
-  panelBeside: { width: 380, borderLeftWidth: size.hairline, borderColor: tint.rule },
+  panelBeside: { width: 360, borderLeftWidth: size.hairline, borderColor: tint.rule },
 });

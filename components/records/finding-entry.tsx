@@ -48,7 +48,7 @@ export function FindingEntry({ finding, label, detail, actions, onPress }: Props
       </Tap>
       <View style={styles.actions}>
         {actions.map((action) => (
-          <Button key={action.label} look="quiet" label={action.label} onPress={action.run} />
+          <Button key={action.label} once look="quiet" label={action.label} onPress={action.run} />
         ))}
       </View>
     </View>

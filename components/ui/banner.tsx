@@ -17,7 +17,7 @@ export function Banner({ text, fault, action }: Props): ReactNode {
         {text}
       </Words>
       {action && (
-        <Tap {...action} style={styles.action}>
+        <Tap {...action} once style={styles.action}>
           <Words as="control" tone={tone} style={styles.link}>
             {action.label}
           </Words>

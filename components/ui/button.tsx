@@ -18,6 +18,7 @@ type ButtonProps = Props & {
   look?: ButtonLook;
   icon?: IconName;
   grow?: boolean;
+  once?: boolean;
   /** Shown in place of a label that its row makes plain. */
   word?: string;
 };
@@ -30,6 +31,7 @@ export function Button({
   look = 'outline',
   icon,
   grow,
+  once,
   style,
 }: ButtonProps): ReactNode {
   const press = useStable(onPress);
@@ -37,6 +39,7 @@ export function Button({
     <Tap
       label={label}
       onPress={press}
+      once={once}
       disabled={disabled}
       style={[styles.button, styles[look], grow && styles.grow, style]}
     >

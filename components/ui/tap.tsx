@@ -13,15 +13,27 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { size } from '@/constants/theme';
 import { tick } from '@/lib/device/input/haptics';
 
+import { holdTouches } from './touch-hold';
+
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   label: string;
   onPress: () => void;
+  /** A double tap counts as one: for a control that adds something, or whose place another takes. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
 
 /** The base of every control: a role, a label, room for a thumb, and a sign that it was pressed. */
-export function Tap({ label, onPress, style, disabled, role = 'button', ...pressable }: Props): ReactNode {
+export function Tap({
+  label,
+  onPress,
+  once,
+  style,
+  disabled,
+  role = 'button',
+  ...pressable
+}: Props): ReactNode {
   const still = useReducedMotion();
   const screen = use(NavigationContext);
   return (
@@ -34,6 +46,7 @@ export function Tap({ label, onPress, style, disabled, role = 'button', ...press
         // A screen that has been left stays under the finger while the next one slides in.
         if (screen && !screen.isFocused()) return;
         tick();
+        if (once) holdTouches();
         onPress();
       }}
       style={({ pressed }) => [

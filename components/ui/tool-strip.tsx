@@ -7,16 +7,12 @@ import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
 import { Words } from './words';
 
-/** The row of tools under a canvas. */
-export function ToolStrip({
-  role,
-  children,
-}: {
-  role: 'radiogroup' | 'toolbar';
-  children: ReactNode;
-}): ReactNode {
+type StripProps = { role: 'radiogroup' | 'toolbar'; inHeader?: boolean; children: ReactNode };
+
+/** The row of tools for a canvas. */
+export function ToolStrip({ role, inHeader, children }: StripProps): ReactNode {
   return (
-    <View role={role} aria-label="Tools" style={styles.row}>
+    <View role={role} aria-label="Tools" style={[styles.row, !inHeader && styles.strip]}>
       {children}
     </View>
   );
@@ -32,6 +28,7 @@ export function ToolButton({ label, icon, on, onPress }: Props): ReactNode {
       role={on === undefined ? 'button' : 'radio'}
       label={label}
       aria-checked={on}
+      once={on === undefined}
       onPress={onPress}
       style={[styles.tool, on && styles.on]}
     >
@@ -44,8 +41,8 @@ export function ToolButton({ label, icon, on, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row' },
+  strip: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     backgroundColor: tint.page,

@@ -50,3 +50,22 @@ export async function centre(locator: Locator): Promise<Point> {
   const box = (await locator.boundingBox())!;
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
+
+export async function doubleTap(control: Locator) {
+  const page = control.page();
+  const session = await page.context().newCDPSession(page);
+  await settled(page);
+  await control.scrollIntoViewIfNeeded();
+  const touchPoints = [await centre(control)];
+  // Sent without waiting for the page, as fingers do.
+  const sent = [];
+  for (const type of ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const) {
+    sent.push(
+      session.send('Input.dispatchTouchEvent', { type, touchPoints: type === 'touchEnd' ? [] : touchPoints }),
+    );
+    await new Promise((resolve) => setTimeout(resolve, 45));
+  }
+  await Promise.all(sent);
+  await session.detach();
+  await settled(page);
+}
