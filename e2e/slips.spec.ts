@@ -89,7 +89,8 @@ test('correcting the legs of an angle works it out again', async ({ page }) => {
 test('a notch that was sized is kept without Done, and one that was undone is not', async ({ page }) => {
   await tap(page, 'More for this side', 'Notch');
   await enter(page, 500);
-  await tap(page, 'Undo', 'Undo', 'More for this side', 'Notch');
+  await tap(page, 'Undo', 'Undo', 'More for this side');
+  await tap(page.getByRole('dialog'), 'Notch');
   await enter(page, 500, 200);
   await key(page, 150);
   await tap(page, 'Go back');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { editorOf, panelOf, startOn } from '@/lib/editor/reducer';
 import { selectedIn } from '@/lib/editor/steps';

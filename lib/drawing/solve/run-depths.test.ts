@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { chordOf, pointAt } from '@/lib/geometry/span';
 import { countingIds } from '@/testing/ids';

@@ -34,11 +34,7 @@ export const addAndSelect =
   };
 
 /** Which end of a side a distance is counted from, named as it lies on screen. */
-export function endChoices(
-  side: SolvedSide,
-  fromEnd: boolean,
-  choose: (fromEnd: boolean) => EditorStep,
-): Chips {
+function endChoices(side: SolvedSide, fromEnd: boolean, choose: (fromEnd: boolean) => EditorStep): Chips {
   const names = endNames(side);
   const ends = names[0] === 'left' || names[0] === 'top' ? [false, true] : [true, false];
   const values = Object.fromEntries(ends.map((end) => [`From ${names[Number(end)]}`, end]));

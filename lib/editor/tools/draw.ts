@@ -11,7 +11,7 @@ import { writeMm } from '@/lib/units/length';
 import { choices } from '../panels/controls';
 import { referenceAt } from '../panels/station';
 import type { Editor, EditorStep, Panel, ToolNamed, ToolRules, Touch } from '../state';
-import { edit, hold, propose, select, set, take } from '../steps';
+import { edit, hold, propose, select, take } from '../steps';
 import { chain, entering, lengthField } from '../typing';
 
 type DrawTool = ToolNamed<'line' | 'arc'>;
