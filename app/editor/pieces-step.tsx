@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { UnaddedLists } from '@/app/lists/unadded-lists';
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { RunningTotal } from '@/app/quote/running-total';
 import { Thumbnail } from '@/components/canvas/thumbnail';
 import { useAppDispatch } from '@/components/records/store-hooks';
-import { useDraft } from '@/components/records/use-draft';
 import { useQuestions } from '@/components/sheets/questions';
-import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { Words } from '@/components/ui/words';
-import { space } from '@/constants/theme';
+import { size, space, tint } from '@/constants/theme';
 import { addPiece } from '@/lib/data/project/pieces';
 import type { Template } from '@/lib/drawing/templates';
 import { joined } from '@/lib/figure/labels/wording';
@@ -63,21 +62,6 @@ function PieceEntry({ piece, onMore, ...stone }: RowProps): ReactNode {
   );
 }
 
-function UnaddedList({
-  projectId,
-  route,
-  text,
-}: {
-  projectId: string;
-  route: ListRoute;
-  text: string;
-}): ReactNode {
-  const navigation = useNavigation();
-  const { rows } = useDraft(`${route}:${projectId}`, { rows: [] }).fields;
-  const action = { label: 'Continue', onPress: () => navigation.navigate(route, { projectId }) };
-  return rows.length > 0 && <Banner fault text={text} action={action} />;
-}
-
 export function PiecesStep({ project }: StepProps): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -99,16 +83,7 @@ export function PiecesStep({ project }: StepProps): ReactNode {
         body="list"
         actions={<UndoButtons projectId={project.id} />}
       >
-        <UnaddedList
-          projectId={project.id}
-          route="Stair"
-          text="The stair has not been added to the project yet."
-        />
-        <UnaddedList
-          projectId={project.id}
-          route="Rectangles"
-          text="The list of rectangles has not been added to the project yet."
-        />
+        <UnaddedLists project={project} />
         <FlatList
           data={project.pieces}
           keyExtractor={({ id }) => id}
@@ -127,11 +102,11 @@ export function PiecesStep({ project }: StepProps): ReactNode {
             </View>
           }
         />
-        {project.pieces.length > 0 && <RunningTotal project={project} />}
+        {project.pieces.length > 0 && <View style={styles.total}><RunningTotal project={project} /></View>}
       </WizardPage>
       {opened && <PieceSheet piece={opened} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ adding: { gap: space.sm, paddingVertical: space.md } });
+const styles = StyleSheet.create({ adding: { gap: space.sm, paddingVertical: space.md }, total: { borderTopWidth: size.hairline, borderColor: tint.rule } });

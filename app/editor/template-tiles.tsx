@@ -49,7 +49,7 @@ export function TemplateTiles({
               strokeLinejoin="round"
             />
           </Svg>
-          <Words as="control" maxFontSizeMultiplier={1.2}>
+          <Words as="control" maxFontSizeMultiplier={1.2} style={styles.label}>
             {label}
           </Words>
         </Tap>
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     ...framed,
   },
+  label: { textAlign: 'center' },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ExtraWorkChoices, ProfileChoices, Ticks } from '@/components/records/work-choices';
-import { RECTANGLE_SIDES, type Finishes } from '@/lib/drawing/lists';
 import { joined } from '@/lib/figure/labels/wording';
+import { RECTANGLE_SIDES, type Finishes } from '@/lib/model/list';
 
 export const describeFinishes = ({ polished, profile, extras = [] }: Finishes): string =>
   joined(

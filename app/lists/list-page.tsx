@@ -14,11 +14,11 @@ import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { space, tint } from '@/constants/theme';
-import { addRectangles } from '@/lib/data/project/pieces';
-import type { ListedRectangle, ListedRow } from '@/lib/drawing/lists';
-import { checkRow, listPad, type ListState, type RowList } from '@/lib/editor/list';
+import { addList } from '@/lib/data/project/lists';
+import { askForMissing, listPad, type ListedRow, type ListState, type RowList } from '@/lib/editor/list';
 import { saving, type Pad } from '@/lib/editor/typing';
-import { accept, andThen, type Outcome } from '@/lib/model/outcome';
+import type { ListKind } from '@/lib/model/list';
+import { accept } from '@/lib/model/outcome';
 import { counted } from '@/lib/units/count';
 
 /** The place of what all rows share, before the first of them. */
@@ -27,26 +27,30 @@ const SHARED = -1;
 type Props<Key extends string> = {
   title: string;
   projectId: string;
+  kind: ListKind;
   /** Asked afresh for each event, since several may come between two renders. */
   latest: () => RowList<Key>;
   rows: ListedRow<Key>[];
   describe: (row: ListedRow<Key>, at: number) => { title: string; detail: ReactNode };
   /** What all rows share. It is entered first, on the keypad, or opened elsewhere. */
   shared: { title: string; detail: string; pad?: () => Pad<ListState>; open?: () => void }[];
-  rectangles: () => Outcome<ListedRectangle[]>;
-  onAdded: () => void;
+  /** Follows the last row. */
+  footer?: ReactNode;
+  /** What to ask about before the rows are added. */
+  doubt?: () => string | undefined;
 };
 
 /** Rows of figures over the keypad, which become pieces when they are added. */
 export function ListPage<Key extends string>({
   title,
   projectId,
+  kind,
   latest,
   rows,
   describe,
   shared,
-  rectangles,
-  onAdded,
+  footer,
+  doubt,
 }: Props<Key>): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -55,28 +59,23 @@ export function ListPage<Key extends string>({
   const sharedPad = shared.find(({ pad }) => pad)?.pad;
   const { noun } = latest();
   const { pad, state, send, run } = useKeypad<ListState>(
-    `${title}:${projectId}`,
+    `${kind}:${projectId}`,
     { at: sharedPad && rows.length === 0 ? SHARED : rows.length, typing: {} },
-    ({ at }) => (at === SHARED ? sharedPad?.() : listPad(latest(), at)),
+    (now) => (now.at === SHARED ? sharedPad?.() : listPad(latest(), now)),
   );
   const goTo = (at: number): unknown => run(() => accept({ at, typing: {} }));
 
-  const add = (): unknown =>
-    run((now) => {
+  const add = async (): Promise<void> => {
+    const checked = run((now) => {
       const list = latest();
-      const checks = (list.rows.length > 0 ? list.rows : [list.blank]).map((row, at) =>
-        checkRow(list, row, at),
-      );
-      const listed = andThen(checks.find(({ ok }) => !ok) ?? checks[0], rectangles);
-      return andThen(
-        andThen(listed, (all) => dispatch(addRectangles(projectId, all))),
-        () => {
-          navigation.goBack();
-          onAdded();
-          return accept(now);
-        },
-      );
+      const places = list.rows.length > 0 ? [...list.rows.keys()] : [0];
+      return accept(places.map((at) => askForMissing(list, at)).find(Boolean) ?? now);
     });
+    if (checked.typing.fault) return;
+    const doubted = doubt?.();
+    if (doubted && !(await confirm('Is this as measured?', doubted, 'Add anyway'))) return;
+    if (!run(saving(() => dispatch(addList(projectId, kind)))).typing.fault) navigation.goBack();
+  };
   const remove = async (at: number): Promise<void> => {
     if (!(await confirm(`Delete ${noun} ${at + 1}?`))) return;
     run(() => {
@@ -102,7 +101,7 @@ export function ListPage<Key extends string>({
                 icon="check"
                 label="Add to the project"
                 word={rows.length > 0 ? `Add ${counted(rows.length, noun)} to the project` : undefined}
-                onPress={add}
+                onPress={() => void add()}
               />
             </View>
           )
@@ -148,6 +147,7 @@ export function ListPage<Key extends string>({
           <View style={[styles.row, state.at === rows.length && styles.current]}>
             <Button look="quiet" icon="plus" label={`New ${noun}`} onPress={() => goTo(rows.length)} />
           </View>
+          {rows.length > 0 && <View style={styles.row}>{footer}</View>}
         </ScrollView>
       </PadLayout>
     </Page>
@@ -158,5 +158,5 @@ const styles = StyleSheet.create({
   panel: { gap: 6, padding: space.sm },
   row: { paddingHorizontal: space.md },
   current: { backgroundColor: tint.wash },
-  number: { minWidth: space.md + space.xs },
+  number: { minWidth: space.md },
 });

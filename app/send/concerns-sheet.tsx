@@ -33,6 +33,8 @@ export function ConcernsSheet({
     unsaved: toQuote,
     unpriced: toQuote,
     outrun: toQuote,
+    stair: order.again ? undefined : () => navigation.navigate('Stair', { projectId }),
+    rectangles: order.again ? undefined : () => navigation.navigate('Rectangles', { projectId }),
     layout:
       order.slab || order.again ? undefined : () => navigation.popTo('Project', { projectId, step: 'slab' }),
   };

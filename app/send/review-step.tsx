@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnaddedLists } from '@/app/lists/unadded-lists';
 import { WizardPage, type StepProps } from '@/app/project/wizard-page';
 import { FaultyPieces } from '@/app/quote/faulty-pieces';
 import { RunningTotal } from '@/app/quote/running-total';
@@ -72,6 +73,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
             value={writeAmount(priced.total, priced.currency)}
           />
         </View>
+        <UnaddedLists project={project} />
         <FaultyPieces project={project} />
         <Doubts project={project} />
         <HistoryList {...{ project, client, priced }} onOpen={setOpened} />

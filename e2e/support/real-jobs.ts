@@ -119,7 +119,7 @@ export const REAL_JOBS = {
       await key(page, 3);
       for (const [length, width, quantity] of [
         [940, 0, 2],
-        [1835, 250, 1],
+        [1835, 250],
         [620, 180],
         [1510, 220],
       ]) {

@@ -3,7 +3,7 @@ import { cutPiece } from '@/lib/parts/cut-piece';
 import { countingIds } from '@/testing/ids';
 import { must } from '@/testing/jobs';
 
-import { pieceFromRectangle, stairRectangles } from './lists';
+import { oddStep, pieceFromRectangle, stairRectangles } from './lists';
 import { freeName } from './piece-names';
 
 const stair = {
@@ -65,4 +65,17 @@ test('the treads’ edge work does not reach the risers', () => {
     [',', ',', 'Bullnose,Anti-slip', 'Bullnose,'],
     [',', ',', ',', ','],
   ]);
+});
+
+test('the last tread under a winder is as deep as the others', () => {
+  expect(piecesOf({ riserOnLastTread: true })[1][1]).toBe('904 × 305');
+});
+
+test.each([
+  [{}, undefined],
+  [{ widthMm: 260 }, 'Step 2 has a width of 260 mm, and the one below it 900 mm.'],
+  [{ goingMm: 175 }, 'Step 2 has a going of 175 mm, and the one below it 270 mm.'],
+  [{ riseMm: 904 }, 'Step 2 has a rise of 904 mm, and the one below it 182 mm.'],
+])('a step with %j beside its neighbour: %s', (slip, words) => {
+  expect(oddStep({ ...stair, rows: [stair.rows[0], { ...stair.rows[1], ...slip }] })).toBe(words);
 });

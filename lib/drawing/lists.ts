@@ -1,7 +1,8 @@
 import type { NewId } from '@/lib/model/fields';
+import { RECTANGLE_SIDES, type Finishes, type ListKind, type Lists, type Stair } from '@/lib/model/list';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
-import type { OwnStone } from '@/lib/model/work';
+import type { Project } from '@/lib/model/project';
 import { writeMm } from '@/lib/units/length';
 
 import { composeEdits } from './edits/change';
@@ -9,42 +10,59 @@ import { setEdge } from './edits/finishes';
 import { measureSide } from './edits/measure';
 import { setPieceStone, setQuantity } from './edits/piece-work';
 import { setProfile, setSideExtras } from './edits/side-work';
+import { USUAL_NAMES } from './piece-names';
 import { pieceFromOutline } from './templates';
-
-/** A rectangle's sides A to D. */
-export const RECTANGLE_SIDES = ['Back', 'Right', 'Front', 'Left'] as const;
-type RectangleSide = (typeof RECTANGLE_SIDES)[number];
-
-/** Figures by name, and which of them a meter gave. */
-export type ListedRow<Key extends string> = Record<Key, number> & { laser?: string[] };
-
-export type Finishes = {
-  polished: RectangleSide[];
-  profile?: string;
-  /** Along the front. */
-  extras?: string[];
-};
 
 export const FRONT_POLISHED: Finishes = { polished: ['Front'] };
 
-export type RectangleRow = ListedRow<'lengthMm' | 'widthMm' | 'quantity'>;
-export type RectangleWork = OwnStone & Finishes & { name: string };
-export type ListedRectangle = RectangleRow & RectangleWork;
+export type ListedRectangle = Omit<Lists['rectangles'], 'rows'> & Lists['rectangles']['rows'][number];
 
-export type StairRow = ListedRow<'widthMm' | 'goingMm' | 'riseMm'>;
-export type StairSizes = Record<'nosingMm' | 'jointMm' | 'treadThicknessMm' | 'riserThicknessMm', number>;
-export type Stair = StairSizes & { treads?: Finishes; rows: StairRow[] };
+/** Both lists of a project, begun or not. */
+export const listsOf = ({ lists, kind, thicknessMm }: Project): Lists => ({
+  stair: { treadThicknessMm: thicknessMm, riserThicknessMm: 20, nosingMm: 30, jointMm: 2, rows: [] },
+  rectangles: { name: USUAL_NAMES[kind], ...FRONT_POLISHED, rows: [] },
+  ...lists,
+});
 
-/** The next riser stands on the back of a tread, so every tread but the last is deeper by its thickness. */
+/** Rows that were measured, and that no drawing or quote holds yet. */
+export const unaddedLists = ({ lists }: Project): { kind: ListKind; text: string }[] =>
+  (
+    [
+      { kind: 'stair', text: 'The stair has not been added to the project yet.' },
+      { kind: 'rectangles', text: 'The list of rectangles has not been added to the project yet.' },
+    ] as const
+  ).filter(({ kind }) => lists?.[kind]?.rows.length);
+
+const STEP_FIGURES = [
+  ['widthMm', 'width'],
+  ['goingMm', 'going'],
+  ['riseMm', 'rise'],
+] as const;
+
+/** Neighbouring steps seldom differ by this factor. A lost digit, or a figure in the wrong field, does. */
+const ODD_RATIO = 1.25;
+
+/** The first step that is unlike the one below it, in words. */
+export function oddStep({ rows }: Stair): string | undefined {
+  for (let step = 1; step < rows.length; step++)
+    for (const [key, name] of STEP_FIGURES) {
+      const [below, mm] = [rows[step - 1][key], rows[step][key]];
+      if (Math.max(mm / below, below / mm) > ODD_RATIO)
+        return `Step ${step + 1} has a ${name} of ${writeMm(mm)} mm, and the one below it ${writeMm(below)} mm.`;
+    }
+  return undefined;
+}
+
+/** The next riser stands on the back of a tread, which is deeper by its thickness. */
 export function treadOf(
-  { rows, treads = FRONT_POLISHED, nosingMm, treadThicknessMm, riserThicknessMm }: Stair,
+  { rows, treads = FRONT_POLISHED, nosingMm, treadThicknessMm, riserThicknessMm, riserOnLastTread }: Stair,
   step: number,
 ): ListedRectangle {
   const { widthMm, goingMm, laser } = rows[step];
   return {
     name: 'Tread',
     lengthMm: widthMm,
-    widthMm: goingMm + nosingMm + (step < rows.length - 1 ? riserThicknessMm : 0),
+    widthMm: goingMm + nosingMm + (step < rows.length - 1 || riserOnLastTread ? riserThicknessMm : 0),
     quantity: 1,
     thicknessMm: treadThicknessMm,
     ...treads,
@@ -88,7 +106,7 @@ export function pieceFromRectangle(
     { x: 0, y },
   ];
   const piece = pieceFromOutline(projectId, name, corners, newId);
-  const idOf = (side: RectangleSide): string => piece.segments[RECTANGLE_SIDES.indexOf(side)].id;
+  const idOf = (side: (typeof RECTANGLE_SIDES)[number]): string => piece.segments[RECTANGLE_SIDES.indexOf(side)].id;
   const made = composeEdits(
     measureSide(idOf('Back'), x, laser.includes('lengthMm') ? 'laser' : 'manual'),
     measureSide(idOf('Right'), y, laser.includes('widthMm') ? 'laser' : 'manual'),

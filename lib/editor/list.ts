@@ -1,65 +1,90 @@
-import type { ListedRow } from '@/lib/drawing/lists';
-import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+import type { Source } from '@/lib/model/fields';
+import { accept, type Outcome } from '@/lib/model/outcome';
 import { readLength, writeMm } from '@/lib/units/length';
 
-import { entering, type Pad, type Typed } from './typing';
+import { chain, entering, saving, type NumberField, type Pad, type Step, type Typed } from './typing';
 
-/** A length, unless it has its own reader. */
-export type Column<Key> = { key: Key; label: string; read?: (text: string) => Outcome<number> };
+/** Figures by name, and which of them a meter gave. */
+export type ListedRow<Key extends string> = Record<Key, number> & { laser?: string[] };
+
+/** A length, unless it has its own reader. A new row starts with the last one's figure if it is `kept`. */
+type Column<Key> = { key: Key; label: string; kept?: boolean; read?: (text: string) => Outcome<number> };
 
 export type RowList<Key extends string> = {
   /** What a row is called: "step". */
   noun: string;
   columns: Column<Key>[];
-  /** Where the first row starts. A figure of 0 has yet to be entered. */
+  /** Where a row starts. A figure of 0 has yet to be entered. */
   blank: ListedRow<Key>;
   rows: ListedRow<Key>[];
-  save: (rows: ListedRow<Key>[]) => void;
+  save: (rows: ListedRow<Key>[]) => Outcome<unknown>;
 };
 
 /** `at` is one past the last row while a new one is begun. */
 export type ListState = Typed & { at: number };
 
-export function checkRow<Key extends string>(
-  { noun, columns }: RowList<Key>,
-  row: ListedRow<Key>,
-  at: number,
-): Outcome<unknown> {
-  const empty = columns.find(({ key }) => !row[key]);
-  return empty ? refuse(`Enter the ${empty.label.toLowerCase()} of ${noun} ${at + 1}.`) : accept(row);
+/** The keypad has no key for a unit, so such a text came from a meter in keyboard mode. */
+const HAS_UNIT = /[^\p{N}\s.,]/u;
+
+function rowAt<Key extends string>({ columns, blank, rows }: RowList<Key>, at: number): ListedRow<Key> {
+  const last = rows.at(-1) ?? blank;
+  return rows[at] ?? columns.reduce((row, { key, kept }) => (kept ? { ...row, [key]: last[key] } : row), blank);
 }
 
-/** A new row starts from the one before, so that one key, or one reading, enters it. */
-export function listPad<Key extends string>(list: RowList<Key>, at: number): Pad<ListState> {
-  const { noun, columns, blank, rows, save } = list;
-  const row = rows[at] ?? { ...(rows.at(-1) ?? blank), laser: [] };
-  const put = (changed: ListedRow<Key>): void => save([...rows.slice(0, at), changed, ...rows.slice(at + 1)]);
-  const nextRow: ListState = { at: at + 1, typing: {} };
+/** The state that asks for the first figure that a row lacks, if it lacks one. */
+export function askForMissing<Key extends string>(list: RowList<Key>, at: number): ListState | undefined {
+  const label = list.columns.find(({ key }) => !rowAt(list, at)[key])?.label;
+  if (!label) return undefined;
+  return { at, typing: { label, fault: `Enter the ${label.toLowerCase()} of ${list.noun} ${at + 1}.` } };
+}
+
+/** A row is never made without its first figure, so Next once too often adds nothing. */
+export function listPad<Key extends string>(list: RowList<Key>, { at, typing }: ListState): Pad<ListState> {
+  const { noun, columns, rows, save } = list;
+  const [row, missing, [first]] = [rowAt(list, at), askForMissing(list, at), columns];
   const walk = at === 0;
-  return {
-    walk,
-    even: true,
-    nextLabel: `Next ${noun}`,
-    fields: columns.map(({ key, label, read }, place) => ({
+  const canStartRow = at === rows.length - 1 && !missing;
+
+  const put = (index: number, key: Key, value: number, source: Source): Step<ListState> => {
+    const old = rowAt(list, index);
+    const others = old.laser?.filter((other) => other !== key) ?? [];
+    const changed = { ...old, [key]: value, laser: source === 'laser' ? [...others, key] : others };
+    return saving(() => save([...rows.slice(0, index), changed, ...rows.slice(index + 1)]));
+  };
+  const toNextRow: Step<ListState> = () => accept({ at: at + 1, typing: {} });
+  // The row stays selected, so that its other figures can follow.
+  const startRow = entering<ListState>(readLength, (mm, source) =>
+    chain(put(at + 1, first.key, mm, source), () => accept({ at: at + 1, typing: { read: true } })),
+  );
+
+  const fieldOf = ({ key, label, read }: Column<Key>, place: number): NumberField<ListState> => {
+    const following = walk && columns.slice(place + 1).find((column) => !row[column.key]);
+    const enter = entering<ListState>(read ?? readLength, (value, source) =>
+      chain(put(at, key, value, source), (state) =>
+        accept(source === 'laser' && following ? { at, typing: { label: following.label } } : state),
+      ),
+    );
+    return {
       label,
       value: row[key] ? writeMm(row[key]) : '',
       unit: read ? '' : 'mm',
       derived: at >= rows.length,
-      enter: entering<ListState>(read ?? readLength, (value, source) => (state) => {
-        const others = row.laser?.filter((other) => other !== key) ?? [];
-        put({ ...row, [key]: value, laser: source === 'laser' ? [...others, key] : others });
-        // A reading that corrects an earlier row stays on it.
-        if (source !== 'laser' || at < rows.length - 1) return accept(state);
-        const following = walk && columns.slice(place + 1).find((column) => !column.read);
-        return accept(following ? { at, typing: { label: following.label } } : nextRow);
-      }),
-    })),
-    next: () => {
-      const checked = checkRow(list, row, at);
-      if (!checked.ok) return checked;
-      put(row);
-      return accept(nextRow);
-    },
+      spare:
+        at > 0 && !row[key]
+          ? { label: 'Same', run: chain(put(at, key, rowAt(list, at - 1)[key], 'manual'), toNextRow) }
+          : undefined,
+      enter: (text, source) => (read && canStartRow && HAS_UNIT.test(text) ? startRow : enter)(text, source),
+    };
+  };
+  const onCount = columns.some(({ label, read }) => read && label === typing.label);
+
+  return {
+    walk,
+    even: true,
+    nextLabel: `Next ${noun}`,
+    fields: columns.map(fieldOf),
+    takeReading: canStartRow && (typing.read || onCount) ? startRow : undefined,
+    next: missing ? () => accept(missing) : toNextRow,
     previous: () => accept({ at: Math.max(0, at - 1), typing: {} }),
   };
 }

@@ -43,6 +43,8 @@ export type Pad<State> = {
   walk?: boolean;
   /** No field is more important than the others, so none is set large. */
   even?: boolean;
+  /** Takes a meter's reading in place of the field in focus, whose typed number is entered first. */
+  takeReading?: NumberField<State>['enter'];
   nextLabel?: string;
   next: Step<State>;
   previous?: Step<State>;
@@ -146,10 +148,15 @@ export function reduceTyping<State extends Typed>(padOf: PadOf<State>, state: St
     return typed(text.slice(0, Math.max(0, text.length - event.erased)) + event.added);
   if (event.type === 'focus')
     return event.label === label ? state : afterTyping(() => pad, state, focusOn(event.label));
-  if (event.type === 'reading')
-    return unit === 'mm'
-      ? attempt({ ...state, typing: { label, read: true } }, enter(`${event.mm.toFixed(4)} mm`, 'laser'))
-      : state;
+  if (event.type === 'reading') {
+    const reading = `${event.mm.toFixed(4)} mm`;
+    const { takeReading } = pad;
+    if (takeReading)
+      return afterTyping(padOf, state, (entered) =>
+        (padOf(entered)?.takeReading ?? takeReading)(reading, 'laser')(entered),
+      );
+    return unit === 'mm' ? attempt({ ...state, typing: { label, read: true } }, enter(reading, 'laser')) : state;
+  }
   switch (event.key) {
     case 'next':
       return move(1);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idField, timeField } from './fields';
 import { historyEntrySchema } from './history';
+import { listsSchema } from './list';
 import { photoSchema } from './photo';
 import { pieceSchema } from './piece';
 import { quoteLineSchema, quoteSchema, quoteTermsSchema } from './quote';
@@ -22,6 +23,7 @@ export const projectSchema = z.object({
   /** A fingerprint of the drawing with which the project was `sent`, so that undoing a change restores that. */
   sentDrawing: z.string().optional(),
   pieces: z.array(pieceSchema),
+  lists: listsSchema.partial().optional(),
   /** The key of each doubt that the user has accepted. A key holds the doubt's figures. */
   acceptedDoubts: z.array(z.string()).optional(),
   photos: z.array(photoSchema),

@@ -2,9 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Place } from '@/lib/editor/state';
 import type { Piece } from '@/lib/model/piece';
+import type { Project } from '@/lib/model/project';
 
 /** A project's pieces on the other side of an edit, and where in the editor that edit was made. */
-type HistoryStep = { pieces: Piece[]; place?: Place };
+export type HistoryStep = {
+  pieces: Piece[];
+  place?: Place;
+  /** The step also changes the lists, unless they have been edited since. */
+  lists?: Record<'from' | 'to', Project['lists']>;
+};
 
 /** One project's steps back and forward. Kept in memory only. */
 export type History = { projectId?: string; undo: HistoryStep[]; redo: HistoryStep[] };

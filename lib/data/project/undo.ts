@@ -7,7 +7,7 @@ import type { Project } from '@/lib/model/project';
 
 import { changeProject } from './change-project';
 import type { AppState, Thunk } from '../store';
-import { historyChanged, type History } from './history';
+import { historyChanged, type History, type HistoryStep } from './history';
 
 const STEPS_KEPT = 200;
 const NONE: History = { undo: [], redo: [] };
@@ -38,6 +38,14 @@ export const changePieces =
     return outcome;
   };
 
+export const undoListsWithLastStep =
+  (projectId: string, lists: HistoryStep['lists']): Thunk<void> =>
+  (dispatch, getState) => {
+    const history = selectHistory(getState(), projectId);
+    const undo = history.undo.map((step) => (step === history.undo.at(-1) ? { ...step, lists } : step));
+    dispatch(historyChanged({ ...history, undo }));
+  };
+
 /** The earlier drawings under today's descriptions. A piece stays the same object if it can, so it is not solved again. */
 const restore = (earlier: Piece[], now: Piece[]): Piece[] =>
   earlier.map((piece) => {
@@ -56,13 +64,13 @@ export const stepHistory =
     const [step, now] = [history[way].at(-1), getState().projects[projectId]?.pieces];
     if (!step || !now) return accept(undefined);
     const outcome = dispatch(
-      changeProject(projectId, (project) => accept({ ...project, pieces: restore(step.pieces, now) })),
+      changeProject(projectId, (project) => accept({ ...project, pieces: restore(step.pieces, now), ...(step.lists && equal(project.lists, step.lists.from) && { lists: step.lists.to }) })),
     );
     return andThen(outcome, ({ pieces }) => {
       const back = way === 'undo' ? 'redo' : 'undo';
       const steps = {
         [way]: history[way].slice(0, -1),
-        [back]: [...history[back], { ...step, pieces: now }],
+        [back]: [...history[back], { ...step, pieces: now, lists: step.lists && { from: step.lists.to, to: step.lists.from } }],
       };
       dispatch(historyChanged({ ...history, ...steps }));
       const piece = pieces.find((each) => !now.some((was) => equal(was, each)));

@@ -1,6 +1,8 @@
 import { writeBytes } from '@/lib/documents/file-names';
 import { laidOutSlabs, layoutTroubles } from '@/lib/documents/slab';
 import { wordFinding } from '@/lib/drawing/checks/findings';
+import { unaddedLists } from '@/lib/drawing/lists';
+import type { ListKind } from '@/lib/model/list';
 import { quoteConcerns, type QuoteConcern } from '@/lib/quote/concerns';
 import { quoteName } from '@/lib/quote/price-quote';
 
@@ -12,7 +14,7 @@ import { latestWith, type Source } from './source';
 
 /** A row of the one question that comes before files leave. */
 export type Concern = {
-  kind: QuoteConcern['kind'] | 'outdated' | 'doubt' | 'layout' | 'heavy';
+  kind: QuoteConcern['kind'] | ListKind | 'outdated' | 'doubt' | 'layout' | 'heavy';
   text: string;
 };
 
@@ -46,6 +48,7 @@ export const concernsOf =
     const doubts = cutting ? openDoubts(cutting, settings, getState().prices) : [];
     return [
       ...outdated(source),
+      ...(drawing || quote ? unaddedLists(source.project) : []),
       ...(quote && !again ? quoteConcerns(quote, quote.priced, now()) : []),
       ...concerns(
         'doubt',

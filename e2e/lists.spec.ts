@@ -1,0 +1,41 @@
+import { expect, test } from '@playwright/test';
+
+import { drawRectangle, enter } from './support/drawing';
+import { openStep, startProject } from './support/library';
+import { button, choose, tap } from './support/touch';
+
+test.use({ viewport: { width: 360, height: 640 } });
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('two flights share their sizes, and a slip in either is caught', async ({ page }) => {
+  await startProject(page, 'Rossi', () => choose(page, '40 mm'));
+  await tap(page, 'Stair');
+  await enter(page, 260);
+  await expect(page.getByRole('alert').last()).toContainText('the tread’s thickness');
+  await enter(page, null, null, 35, 3, 950, 260, 182);
+  await page.getByRole('checkbox', { name: 'A riser stands on the last tread' }).tap();
+  await tap(page, 'Add to the project', 'Stair', 'New step');
+  await enter(page, 940, 260, 181, 94);
+  await tap(page, 'Add to the project');
+  await expect(page.getByText('Step 2 has a width of 94 mm')).toBeVisible();
+  await tap(page, 'Cancel', 'Delete step 2', 'Delete', 'Same', 'Add to the project');
+  await expect(button(page, /, Closed · /)).toHaveText([
+    /Tread 1950 × 315/,
+    /Riser 1950 × 139/,
+    /Tread 2940 × 315/,
+    /Tread 3940 × 295/,
+    /Riser 2940 × 138/,
+    /Riser 3940 × 138/,
+  ]);
+});
+
+test('the question before an export leads back to a list that was never added', async ({ page }) => {
+  await startProject(page, 'Rossi');
+  await drawRectangle(page, 900, 600);
+  await tap(page, 'List of rectangles');
+  await enter(page, 1210, 400);
+  await tap(page, 'Go back');
+  await openStep(page, 'Review');
+  await tap(page, 'Export DXF', /^The list of rectangles has not been added/, 'Add to the project');
+  await expect(page.getByRole('group', { name: 'Pieces: 2' })).toBeVisible();
+});
