@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { drawRectangle, enter } from './support/drawing';
 import { openStep, startProject } from './support/library';
-import { button, choose, tap } from './support/touch';
+import { button, choose, key, tap } from './support/touch';
 
 test.use({ viewport: { width: 360, height: 640 } });
 test.beforeEach(({ page }) => page.goto('/'));
@@ -12,10 +12,15 @@ test('two flights share their sizes, and a slip in either is caught', async ({ p
   await tap(page, 'Stair');
   await enter(page, 260);
   await expect(page.getByRole('alert').last()).toContainText('the tread’s thickness');
-  await enter(page, null, null, 35, 3, 950, 260, 182);
+  await enter(page, null, null, 35, 3, 950, 260);
+  await key(page, 182);
+  await tap(page, 'Next step');
   await page.getByRole('checkbox', { name: 'A riser stands on the last tread' }).tap();
   await tap(page, 'Add to the project', 'Stair', 'New step');
-  await enter(page, 940, 260, 181, 94);
+  await enter(page, 940, 260);
+  await key(page, 181);
+  await tap(page, 'Next step');
+  await key(page, 94);
   await tap(page, 'Add to the project');
   await expect(page.getByText('Step 2 has a width of 94 mm')).toBeVisible();
   await tap(page, 'Cancel', 'Delete step 2', 'Delete', 'Same', 'Add to the project');

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSender } from '@/app/send/use-sender';
 import { NumberPad } from '@/components/measure/number-pad';
@@ -23,7 +23,7 @@ import { partsOf } from '@/lib/parts/cut-list';
 import { byStone, type Part } from '@/lib/parts/part';
 import { sameStone, writeStone } from '@/lib/parts/stone';
 import { scaleDoubt, swappedSize } from '@/lib/slab/calibration';
-import { layoutOf, placementOf, slabName, slabStone, troublesOf, type LaidPart } from '@/lib/slab/layout';
+import { firstPlacement, layoutOf, placementOf, slabName, slabStone, troublesOf, type LaidPart } from '@/lib/slab/layout';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 import { ANY_DISTANCE } from '@/lib/units/length';
 
@@ -80,6 +80,8 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
   const [positioning, setPositioning] = useState(false);
   const sender = useSender(project);
   const placing = usePlacing();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
   const parts = partsOf(project);
   const layout = layoutOf(parts, slab);
   const chosen = layout.find(({ number }) => number === selected);
@@ -94,12 +96,7 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
       const question = `Move ${part.number} to ${name}?`;
       if (lyingOn && !(await confirm(question, `It leaves its place on ${slabName(lyingOn)}.`, 'Move')))
         return;
-      place(part, {
-        slabPhotoId: slab.id,
-        slabX: slab.widthMm / 2,
-        slabY: slab.heightMm / 2,
-        rotationDeg: 0,
-      });
+      place(part, firstPlacement(part, slab, layout));
     }
     setSelected(part.number);
   };
@@ -108,6 +105,23 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
       place(part);
   };
 
+  const exportButtons = (
+          <>
+            <Button
+              grow
+              label="Export PNG"
+              disabled={layout.length === 0}
+              onPress={() => sender.exportFiles({ items: ['slab-png'], recipient: 'client', slab })}
+            />
+            <Button
+              grow
+              label="Export DXF"
+              look="filled"
+              disabled={layout.length === 0}
+              onPress={() => sender.exportFiles({ items: ['slab-dxf'], slab })}
+            />
+          </>
+);
   const hint =
     parts.length === 0
       ? 'Draw a closed piece first, on the Pieces step.'
@@ -129,23 +143,7 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
             />
           </>
         }
-        bar={
-          <>
-            <Button
-              grow
-              label="Export PNG"
-              disabled={layout.length === 0}
-              onPress={() => sender.exportFiles({ items: ['slab-png'], recipient: 'client', slab })}
-            />
-            <Button
-              grow
-              label="Export DXF"
-              look="filled"
-              disabled={layout.length === 0}
-              onPress={() => sender.exportFiles({ items: ['slab-dxf'], slab })}
-            />
-          </>
-        }
+        bar={!sideways && exportButtons}
       >
         {doubt && (
           <Banner
@@ -161,15 +159,18 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
             action={{ label: 'Same slab', onPress: () => report(dispatch(setSlabStone(slab, newStone))) }}
           />
         )}
-        <LayoutCanvas slab={slab} parts={parts} selected={selected} onSelect={setSelected} onPlace={place} />
-        <View style={styles.panel}>
-          <View style={styles.content}>
+        <View style={[styles.body, sideways && styles.row]}>
+<LayoutCanvas slab={slab} parts={parts} selected={selected} onSelect={setSelected} onPlace={place} />
+        <View style={sideways ? styles.panelBeside : styles.panelBelow}>
+          <View style={[styles.content, sideways && styles.body]}>
             {/* One line high whatever it says, so that the slab does not move under the finger. */}
             <Words as="detail" tone={troubles ? 'fault' : undefined} role="status" numberOfLines={1}>
               {troubles || (chosen ? `Drag ${chosen.number} to move it, or its handle to turn it.` : hint)}
             </Words>
             <FlatList
-              horizontal
+              key={String(sideways)}
+              horizontal={!sideways}
+              style={sideways && styles.body}
               data={parts}
               keyExtractor={({ number }) => number}
               contentContainerStyle={styles.parts}
@@ -185,7 +186,7 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
                   }
                   look={item.number === chosen?.number ? 'filled' : 'outline'}
                   onPress={() => void pick(item)}
-                  style={styles.part}
+                  style={[styles.part, !sideways && styles.partInRow]}
                 />
               )}
             />
@@ -203,8 +204,9 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
                 </ChipRow>
               )}
             </View>
+{sideways && <View style={[styles.row, styles.parts]}>{exportButtons}</View>}
           </View>
-        </View>
+        </View></View>
       </Page>
       {positioning && chosen && (
         <PositionSheet part={chosen} onPlace={placing.place} onClose={() => setPositioning(false)} />
@@ -215,7 +217,10 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderTopWidth: size.hairline, borderColor: tint.hairline },
+  body: { flex: 1 },
+  row: { flexDirection: 'row' },
+  panelBeside: { width: 300, borderLeftWidth: size.hairline, borderColor: tint.rule },
+  panelBelow: { borderTopWidth: size.hairline, borderColor: tint.hairline },
   content: {
     width: '100%',
     maxWidth: size.readable,
@@ -225,6 +230,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   parts: { gap: space.sm },
-  part: { maxWidth: 220, height: 52, overflow: 'hidden' },
+  part: { height: 52, overflow: 'hidden' },
+  partInRow: { maxWidth: 220 },
   tools: { minHeight: size.touch },
 });

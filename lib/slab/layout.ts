@@ -1,5 +1,5 @@
 import { TOLERANCE } from '@/constants/limits';
-import { boxesMeet, middleOf } from '@/lib/geometry/box';
+import { boxesMeet, heightOf, middleOf, widthOf } from '@/lib/geometry/box';
 import { distanceTo, encloses, narrowest } from '@/lib/geometry/contact';
 import { best } from '@/lib/geometry/loop';
 import { minus, plus, rotate, toRadians, type Point } from '@/lib/geometry/point';
@@ -81,17 +81,36 @@ export function layoutOf(
     return placement?.slabPhotoId === slab.id ? [lay(part, placement)] : [];
   });
   const stone = slabStone(slab, laid);
+  const overlapping = laid.filter((part) => laid.some((each) => each !== part && overlap(part, each)));
+  const overlaps = `Overlapping: ${overlapping.map(({ number }) => number).join(', ')}.`;
   return laid.map((part) => {
     if (stone && !sameStone(part.stone, stone))
       return { ...part, trouble: `${part.number} is ${writeStone(part.stone)}, not ${writeStone(stone)}.` };
     if (leaves(part, slab)) return { ...part, trouble: `${part.number} leaves the slab.` };
-    const other = laid.find((each) => each !== part && overlap(part, each));
-    return other ? { ...part, trouble: `${part.number} overlaps ${other.number}.` } : part;
+    return overlapping.includes(part) ? { ...part, trouble: overlaps } : part;
   });
 }
 
 export const troublesOf = (layout: readonly LaidPart[]): string =>
-  layout.flatMap(({ trouble }) => trouble ?? []).join(' ');
+  [...new Set(layout.flatMap(({ trouble }) => trouble ?? []))].join(' ');
+
+const CLEARANCE_MM = 20;
+
+/** Where a part is first laid: in the middle, or if that is taken, in the lowest place that is free. */
+export function firstPlacement(part: Part, slab: CalibratedSlab, layout: readonly LaidPart[]): Placement {
+  const at = (slabX: number, slabY: number): Placement => ({ slabPhotoId: slab.id, slabX, slabY, rotationDeg: 0 });
+  const past = (edge: 'maxX' | 'maxY', sizeMm: number): number[] =>
+    [...new Set([0, ...layout.map(({ box }) => box[edge])])]
+      .sort((a, b) => a - b)
+      .map((mm) => Math.round(mm + CLEARANCE_MM + sizeMm / 2));
+  const isFree = (placement: Placement): boolean => {
+    const laid = lay(part, placement);
+    return !leaves(laid, slab) && !layout.some(({ box }) => boxesMeet(box, laid.box, CLEARANCE_MM / 2));
+  };
+  const [middle, across] = [at(slab.widthMm / 2, slab.heightMm / 2), past('maxX', widthOf(part.box))];
+  const others = past('maxY', heightOf(part.box)).flatMap((y) => across.map((x) => at(x, y)));
+  return [middle, ...others].find(isFree) ?? middle;
+}
 
 /** The part under a point or within `reachMm` of it. Of several, the preferred one, else the one whose edge is nearest. */
 export function partAt(

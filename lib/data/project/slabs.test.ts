@@ -6,7 +6,7 @@ import { boxOf } from '@/lib/geometry/box';
 import type { CalibratedSlab } from '@/lib/model/slab';
 import { cutList, partsOf } from '@/lib/parts/cut-list';
 import { photoExtent, scaleDoubt, swappedSize, type CalibrationInput } from '@/lib/slab/calibration';
-import { displacedParts, layoutOf, slabName, partAt, troublesOf } from '@/lib/slab/layout';
+import { displacedParts, firstPlacement, layoutOf, slabName, partAt, troublesOf } from '@/lib/slab/layout';
 import { fakeStorageDevices } from '@/testing/fake-storage';
 import { must, readJob, rectangle } from '@/testing/jobs';
 import { readDxf } from '@/testing/read-dxf';
@@ -80,7 +80,7 @@ test('a part that leaves the slab or lies on another is marked, but not one in t
   expect(partAt(layout(), { x: 2000, y: 1020 }, 10)?.number).toBe('S02');
   expect(partAt(layout(), { x: 2000, y: 1500 }, 10)).toBeUndefined();
   place('S02', 1500, 300);
-  expect(troublesOf(layout())).toBe('P01 overlaps S02. S02 overlaps P01.');
+  expect(troublesOf(layout())).toBe('Overlapping: P01, S02.');
   place('S02', 2000, 1700, 90);
   expect(troublesOf(layout())).toBe('S02 leaves the slab.');
   expect(textsOf(slabScene(project(), slab, { audience: 'production', date: new Date() }).marks)).toEqual(
@@ -192,4 +192,13 @@ test('a seam or a mirror displaces laid parts, which sending then names; fewer c
   ).toEqual(['P01', 'P02']);
   expect(layoutTroubles(project())).toMatch(/^Not on a slab: P01 .*, P02 .*, S02 .* splash F\.$/);
   expect(displacedBy(mirrorPiece)).toEqual(['S01']);
+});
+
+test('parts laid one after another do not pile up while there is room', async () => {
+  const { dispatch, project, slab, layout, edit } = await projectWithSlab();
+  must(replayPieces(dispatch, project().id, [{ name: 'Sill', outline: rectangle(905, 240) }]));
+  edit(setQuantity(12), 1);
+  for (const sill of partsOf(project()).filter(({ piece }) => piece.name === 'Sill'))
+    must(dispatch(placePart(sill, firstPlacement(sill, slab, layout()))));
+  expect([layout().length, troublesOf(layout())]).toEqual([12, '']);
 });
