@@ -235,7 +235,10 @@ test('a part in another stone than its slab is marked, until the slab is said to
 test('a small phone on its side still shows the slab large, with every control', async ({ page }) => {
   await placeOnSlab(page);
   await page.setViewportSize({ width: 640, height: 360 });
-  await expect.poll(async () => (await page.getByRole('group', { name: 'Slab layout' }).boundingBox())!.height).toBeLessThan(360);
+  await expect
+    .poll(async () => (await page.getByRole('group', { name: 'Slab layout' }).boundingBox())!.height)
+    .toBeLessThan(360);
   expect((await photoOf(page).boundingBox())!.width).toBeGreaterThan(300);
-  for (const name of [/^P01 /, 'Take off', 'Export DXF']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  for (const name of [/^P01 /, 'Take off', 'Export DXF'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
 });

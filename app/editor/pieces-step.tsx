@@ -102,11 +102,18 @@ export function PiecesStep({ project }: StepProps): ReactNode {
             </View>
           }
         />
-        {project.pieces.length > 0 && <View style={styles.total}><RunningTotal project={project} /></View>}
+        {project.pieces.length > 0 && (
+          <View style={styles.total}>
+            <RunningTotal project={project} />
+          </View>
+        )}
       </WizardPage>
       {opened && <PieceSheet piece={opened} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ adding: { gap: space.sm, paddingVertical: space.md }, total: { borderTopWidth: size.hairline, borderColor: tint.rule } });
+const styles = StyleSheet.create({
+  adding: { gap: space.sm, paddingVertical: space.md },
+  total: { borderTopWidth: size.hairline, borderColor: tint.rule },
+});

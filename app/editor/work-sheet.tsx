@@ -10,7 +10,11 @@ import type { Send } from './use-editor';
 type Props = { title: string; work: Work; send: Send };
 
 /** The profile and the extra work of the selected side or cut-out. Every tap saves. */
-export function WorkSheet({ title, work: { profile, extras, setExtras }, send }: Props): ReactNode {
+export function WorkSheet({
+  title,
+  work: { alongSide, profile, extras, setExtras },
+  send,
+}: Props): ReactNode {
   const save = (step: EditorStep): void => send({ type: 'choose', step, keepOpen: true });
   return (
     <Sheet title={title} onClose={() => send({ type: 'choose' })}>
@@ -23,7 +27,7 @@ export function WorkSheet({ title, work: { profile, extras, setExtras }, send }:
           onPress={() => send({ type: 'choose', step: profile.copyToOthers })}
         />
       )}
-      <ExtraWorkChoices names={extras} onChange={(names) => save(setExtras(names))} />
+      <ExtraWorkChoices alongSide={alongSide} names={extras} onChange={(names) => save(setExtras(names))} />
     </Sheet>
   );
 }

@@ -23,6 +23,7 @@ export function FinishFields({ finishes, onChange }: Props): ReactNode {
         onChange={(polished) => onChange({ polished })}
       />
       <ExtraWorkChoices
+        alongSide
         label="Extra work along the front"
         names={finishes.extras}
         onChange={(extras) => onChange({ extras })}

@@ -19,9 +19,7 @@ import { useList } from './use-list';
 
 export function RectanglesScreen({ route: { params } }: RouteProps<'Rectangles'>): ReactNode {
   return (
-    <WithProject projectId={params.projectId}>
-      {(project) => <RectangleList project={project} />}
-    </WithProject>
+    <WithProject projectId={params.projectId}>{(project) => <RectangleList project={project} />}</WithProject>
   );
 }
 
@@ -65,16 +63,10 @@ function RectangleList({ project }: { project: Project }): ReactNode {
             label="Name"
             value={name}
             selectTextOnFocus
-            save={(typed) =>
-              andThen(readName(oneLine(typed)), (read) => change({ name: read }))
-            }
+            save={(typed) => andThen(readName(oneLine(typed)), (read) => change({ name: read }))}
           />
           <FinishFields finishes={list} onChange={change} />
-          <StoneFields
-            own={list}
-            inherited={project}
-            save={change}
-          />
+          <StoneFields own={list} inherited={project} save={change} />
         </Sheet>
       )}
     </>

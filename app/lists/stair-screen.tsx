@@ -40,7 +40,9 @@ function partsOfStep(stair: Stair, step: number): ReactNode {
 }
 
 export function StairScreen({ route: { params } }: RouteProps<'Stair'>): ReactNode {
-  return <WithProject projectId={params.projectId}>{(project) => <StairList project={project} />}</WithProject>;
+  return (
+    <WithProject projectId={params.projectId}>{(project) => <StairList project={project} />}</WithProject>
+  );
 }
 
 function StairList({ project }: { project: Project }): ReactNode {
@@ -61,7 +63,7 @@ function StairList({ project }: { project: Project }): ReactNode {
       <ListPage
         title="Stair"
         projectId={project.id}
- kind="stair"
+        kind="stair"
         rows={stair.rows}
         latest={() => ({
           noun: 'step',

@@ -14,7 +14,8 @@ export function UnaddedLists({ project }: { project: Project }): ReactNode {
       text={text}
       action={{
         label: 'Continue',
-        onPress: () => navigation.navigate(kind === 'stair' ? 'Stair' : 'Rectangles', { projectId: project.id }),
+        onPress: () =>
+          navigation.navigate(kind === 'stair' ? 'Stair' : 'Rectangles', { projectId: project.id }),
       }}
     />
   ));

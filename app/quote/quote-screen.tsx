@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { UnaddedLists } from '@/app/lists/unadded-lists';
 import type { RouteProps } from '@/app/routes';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { WithProject } from '@/components/records/with-project';
@@ -11,6 +12,7 @@ import { Page } from '@/components/ui/page';
 import { saveQuote } from '@/lib/data/quote/quoting';
 import { recordAcceptance } from '@/lib/data/sending/revisions';
 import { writeDay } from '@/lib/documents/dates';
+import { unaddedLists } from '@/lib/drawing/lists';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 import { lineConcerns } from '@/lib/quote/concerns';
@@ -47,7 +49,7 @@ function QuotePage({ project, client, onSend }: Props): ReactNode {
   const openLine = priced.lines.find(({ id }) => open?.sheet === 'line' && id === open.lineId);
   const close = (): void => setOpen(undefined);
   const accept = async (): Promise<void> => {
-    const concerns = lineConcerns(priced).map(({ text }) => text);
+    const concerns = [...unaddedLists(project), ...lineConcerns(priced)].map(({ text }) => text);
     const title = `Accept at ${writeMoney(priced.total, priced.currency)}?`;
     if (concerns.length === 0 || (await confirm(title, concerns.join('\n'), 'Accept anyway')))
       report(await dispatch(recordAcceptance(projectId, 'accepted')));
@@ -75,6 +77,7 @@ function QuotePage({ project, client, onSend }: Props): ReactNode {
           </>
         }
       >
+        <UnaddedLists project={project} />
         <FaultyPieces project={project} />
         {project.pieces.length === 0 && <Banner text="Draw a piece, and its lines will appear here." />}
         {quote && <Notices project={project} client={client} quote={quote} priced={priced} now={now} />}

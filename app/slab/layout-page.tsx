@@ -23,7 +23,15 @@ import { partsOf } from '@/lib/parts/cut-list';
 import { byStone, type Part } from '@/lib/parts/part';
 import { sameStone, writeStone } from '@/lib/parts/stone';
 import { scaleDoubt, swappedSize } from '@/lib/slab/calibration';
-import { firstPlacement, layoutOf, placementOf, slabName, slabStone, troublesOf, type LaidPart } from '@/lib/slab/layout';
+import {
+  firstPlacement,
+  layoutOf,
+  placementOf,
+  slabName,
+  slabStone,
+  troublesOf,
+  type LaidPart,
+} from '@/lib/slab/layout';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
 import { ANY_DISTANCE } from '@/lib/units/length';
 
@@ -106,22 +114,22 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
   };
 
   const exportButtons = (
-          <>
-            <Button
-              grow
-              label="Export PNG"
-              disabled={layout.length === 0}
-              onPress={() => sender.exportFiles({ items: ['slab-png'], recipient: 'client', slab })}
-            />
-            <Button
-              grow
-              label="Export DXF"
-              look="filled"
-              disabled={layout.length === 0}
-              onPress={() => sender.exportFiles({ items: ['slab-dxf'], slab })}
-            />
-          </>
-);
+    <>
+      <Button
+        grow
+        label="Export PNG"
+        disabled={layout.length === 0}
+        onPress={() => sender.exportFiles({ items: ['slab-png'], recipient: 'client', slab })}
+      />
+      <Button
+        grow
+        label="Export DXF"
+        look="filled"
+        disabled={layout.length === 0}
+        onPress={() => sender.exportFiles({ items: ['slab-dxf'], slab })}
+      />
+    </>
+  );
   const hint =
     parts.length === 0
       ? 'Draw a closed piece first, on the Pieces step.'
@@ -160,53 +168,60 @@ export function LayoutPage({ project, slab, onCalibrate }: Props): ReactNode {
           />
         )}
         <View style={[styles.body, sideways && styles.row]}>
-<LayoutCanvas slab={slab} parts={parts} selected={selected} onSelect={setSelected} onPlace={place} />
-        <View style={sideways ? styles.panelBeside : styles.panelBelow}>
-          <View style={[styles.content, sideways && styles.body]}>
-            {/* One line high whatever it says, so that the slab does not move under the finger. */}
-            <Words as="detail" tone={troubles ? 'fault' : undefined} role="status" numberOfLines={1}>
-              {troubles || (chosen ? `Drag ${chosen.number} to move it, or its handle to turn it.` : hint)}
-            </Words>
-            <FlatList
-              key={String(sideways)}
-              horizontal={!sideways}
-              style={sideways && styles.body}
-              data={parts}
-              keyExtractor={({ number }) => number}
-              contentContainerStyle={styles.parts}
-              renderItem={({ item }) => (
-                <Button
-                  label={`${item.number} ${item.name}`}
-                  icon={
-                    placementOf(item)
-                      ? placementOf(item)?.slabPhotoId === slab.id
-                        ? 'check'
-                        : 'layers'
-                      : 'plus'
-                  }
-                  look={item.number === chosen?.number ? 'filled' : 'outline'}
-                  onPress={() => void pick(item)}
-                  style={[styles.part, !sideways && styles.partInRow]}
-                />
-              )}
-            />
-            <View style={styles.tools}>
-              {chosen && (
-                <ChipRow>
-                  <Chip
-                    label="Turn 90°"
-                    onPress={() =>
-                      place(chosen, { ...chosen.placement, rotationDeg: chosen.placement.rotationDeg + 90 })
+          <LayoutCanvas
+            slab={slab}
+            parts={parts}
+            selected={selected}
+            onSelect={setSelected}
+            onPlace={place}
+          />
+          <View style={sideways ? styles.panelBeside : styles.panelBelow}>
+            <View style={[styles.content, sideways && styles.body]}>
+              {/* One line high whatever it says, so that the slab does not move under the finger. */}
+              <Words as="detail" tone={troubles ? 'fault' : undefined} role="status" numberOfLines={1}>
+                {troubles || (chosen ? `Drag ${chosen.number} to move it, or its handle to turn it.` : hint)}
+              </Words>
+              <FlatList
+                key={String(sideways)}
+                horizontal={!sideways}
+                style={sideways && styles.body}
+                data={parts}
+                keyExtractor={({ number }) => number}
+                contentContainerStyle={styles.parts}
+                renderItem={({ item }) => (
+                  <Button
+                    label={`${item.number} ${item.name}`}
+                    icon={
+                      placementOf(item)
+                        ? placementOf(item)?.slabPhotoId === slab.id
+                          ? 'check'
+                          : 'layers'
+                        : 'plus'
                     }
+                    look={item.number === chosen?.number ? 'filled' : 'outline'}
+                    onPress={() => void pick(item)}
+                    style={[styles.part, !sideways && styles.partInRow]}
                   />
-                  <Chip label="Position" onPress={() => setPositioning(true)} />
-                  <Chip label="Take off" onPress={() => void lift(chosen)} />
-                </ChipRow>
-              )}
+                )}
+              />
+              <View style={styles.tools}>
+                {chosen && (
+                  <ChipRow>
+                    <Chip
+                      label="Turn 90°"
+                      onPress={() =>
+                        place(chosen, { ...chosen.placement, rotationDeg: chosen.placement.rotationDeg + 90 })
+                      }
+                    />
+                    <Chip label="Position" onPress={() => setPositioning(true)} />
+                    <Chip label="Take off" onPress={() => void lift(chosen)} />
+                  </ChipRow>
+                )}
+              </View>
+              {sideways && <View style={[styles.row, styles.parts]}>{exportButtons}</View>}
             </View>
-{sideways && <View style={[styles.row, styles.parts]}>{exportButtons}</View>}
           </View>
-        </View></View>
+        </View>
       </Page>
       {positioning && chosen && (
         <PositionSheet part={chosen} onPlace={placing.place} onClose={() => setPositioning(false)} />

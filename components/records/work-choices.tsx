@@ -46,11 +46,24 @@ export function Ticks<Name extends string>({
   );
 }
 
-type ExtraProps = { label?: string; names?: readonly string[]; onChange: (names: string[]) => void };
+type ExtraProps = {
+  label?: string;
+  names?: readonly string[];
+  alongSide?: boolean;
+  onChange: (names: string[]) => void;
+};
 
-export function ExtraWorkChoices({ label = 'Extra work', names = [], onChange }: ExtraProps): ReactNode {
-  const offered = offeredExtras(useAppSelector((state) => state.prices));
-  const empty = 'Add a price for other work, such as a drip groove, and it is offered here.';
+export function ExtraWorkChoices({
+  label = 'Extra work',
+  names = [],
+  alongSide = false,
+  onChange,
+}: ExtraProps): ReactNode {
+  const prices = useAppSelector((state) => state.prices);
+  const offered = offeredExtras(prices, alongSide);
+  const empty = alongSide
+    ? 'Add a price for “Other work”, such as a drip groove, and it is offered here.'
+    : '“Other work” priced per piece or per m² is offered here. Work per metre goes on a side.';
   return <Ticks label={label} offered={offered} ticked={names} onChange={onChange} empty={empty} />;
 }
 

@@ -106,7 +106,8 @@ export function pieceFromRectangle(
     { x: 0, y },
   ];
   const piece = pieceFromOutline(projectId, name, corners, newId);
-  const idOf = (side: (typeof RECTANGLE_SIDES)[number]): string => piece.segments[RECTANGLE_SIDES.indexOf(side)].id;
+  const idOf = (side: (typeof RECTANGLE_SIDES)[number]): string =>
+    piece.segments[RECTANGLE_SIDES.indexOf(side)].id;
   const made = composeEdits(
     measureSide(idOf('Back'), x, laser.includes('lengthMm') ? 'laser' : 'manual'),
     measureSide(idOf('Right'), y, laser.includes('widthMm') ? 'laser' : 'manual'),

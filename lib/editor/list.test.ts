@@ -23,8 +23,14 @@ function play(...events) {
     save: (rows) => accept((list.rows = rows)),
   };
   const padOf = (state) => listPad({ ...list }, state);
-  const { typing } = events.reduce((state, event) => reduceTyping(padOf, state, event), { at: 0, typing: {} });
-  return [...list.rows.map(({ length, width, quantity }) => `${quantity} of ${length} × ${width}`), typing.fault].filter(Boolean);
+  const { typing } = events.reduce((state, event) => reduceTyping(padOf, state, event), {
+    at: 0,
+    typing: {},
+  });
+  return [
+    ...list.rows.map(({ length, width, quantity }) => `${quantity} of ${length} × ${width}`),
+    typing.fault,
+  ].filter(Boolean);
 }
 
 test('Next once too often adds no row', () => {
@@ -36,7 +42,10 @@ test('Same repeats the last row in one key', () => {
 });
 
 test('a quantity is not carried into the next row', () => {
-  expect(play(...FIRST_ROW, typed('3'), NEXT, typed('905'), NEXT)).toEqual(['3 of 1210 × 240', '1 of 905 × 240']);
+  expect(play(...FIRST_ROW, typed('3'), NEXT, typed('905'), NEXT)).toEqual([
+    '3 of 1210 × 240',
+    '1 of 905 × 240',
+  ]);
 });
 
 test('a width or a quantity given after a reading belongs to that reading’s row', () => {
@@ -54,10 +63,7 @@ test('a reading on an earlier row corrects it', () => {
 });
 
 test('a meter in keyboard mode fills the list untouched, though its Enter comes twice', () => {
-  expect(play(...['1.210m', '0.240m', '0.905m', '0.612m'].flatMap((text) => [typed(text), NEXT]), NEXT)).toEqual([
-    '1 of 1210 × 240',
-    '1 of 905 × 240',
-    '1 of 612 × 240',
-    'Enter the length of row 4.',
-  ]);
+  expect(
+    play(...['1.210m', '0.240m', '0.905m', '0.612m'].flatMap((text) => [typed(text), NEXT]), NEXT),
+  ).toEqual(['1 of 1210 × 240', '1 of 905 × 240', '1 of 612 × 240', 'Enter the length of row 4.']);
 });

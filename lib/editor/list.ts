@@ -28,7 +28,9 @@ const HAS_UNIT = /[^\p{N}\s.,]/u;
 
 function rowAt<Key extends string>({ columns, blank, rows }: RowList<Key>, at: number): ListedRow<Key> {
   const last = rows.at(-1) ?? blank;
-  return rows[at] ?? columns.reduce((row, { key, kept }) => (kept ? { ...row, [key]: last[key] } : row), blank);
+  return (
+    rows[at] ?? columns.reduce((row, { key, kept }) => (kept ? { ...row, [key]: last[key] } : row), blank)
+  );
 }
 
 /** The state that asks for the first figure that a row lacks, if it lacks one. */

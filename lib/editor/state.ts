@@ -75,6 +75,7 @@ export type Chips = { label?: string; options: Chip[] };
 
 /** What is done to a side or cut-out besides cutting it. */
 export type Work = {
+  alongSide?: boolean;
   extras?: string[];
   setExtras: (names: string[]) => EditorStep;
   profile?: {

@@ -155,7 +155,9 @@ export function reduceTyping<State extends Typed>(padOf: PadOf<State>, state: St
       return afterTyping(padOf, state, (entered) =>
         (padOf(entered)?.takeReading ?? takeReading)(reading, 'laser')(entered),
       );
-    return unit === 'mm' ? attempt({ ...state, typing: { label, read: true } }, enter(reading, 'laser')) : state;
+    return unit === 'mm'
+      ? attempt({ ...state, typing: { label, read: true } }, enter(reading, 'laser'))
+      : state;
   }
   switch (event.key) {
     case 'next':

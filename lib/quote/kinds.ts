@@ -30,7 +30,7 @@ export const KINDS: Record<AppliesTo, { name: string; unit: Unit; counts: string
   hole: { name: 'Holes', unit: 'piece', counts: 'Each round hole.' },
   socket: { name: 'Socket cut-outs', unit: 'piece', counts: 'Each socket in a back splash.' },
   manual: {
-    name: 'Manual line',
+    name: 'Other work',
     unit: 'piece',
     counts:
       'Added to a quote by hand, such as fitting, or to a side, cut-out or piece as extra work, such as a drip groove.',

@@ -34,9 +34,13 @@ export const offeredMaterials = (prices: readonly WorkingType[]): string[] =>
 export const offeredProfiles = (prices: readonly WorkingType[]): string[] =>
   distinctNames([...USUAL_PROFILES, ...prices.map(({ profile }) => profile)]);
 
-/** The names of the work that a side, a cut-out or a piece can carry. */
-export const offeredExtras = (prices: readonly WorkingType[]): string[] =>
-  distinctNames(typesOfKind(prices, 'manual').map(({ name }) => name));
+/** The names of the work that a side, a cut-out or a piece can carry. Only a side has metres to count. */
+export const offeredExtras = (prices: readonly WorkingType[], alongSide: boolean): string[] =>
+  distinctNames(
+    typesOfKind(prices, 'manual')
+      .filter(({ unit }) => alongSide || unit !== 'm')
+      .map(({ name }) => name),
+  );
 
 /** The prices that have every word of the query, those for any stone first and the rest by stone. */
 export function findPrices(prices: readonly WorkingType[], query: string): WorkingType[] {

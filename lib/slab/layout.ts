@@ -98,7 +98,12 @@ const CLEARANCE_MM = 20;
 
 /** Where a part is first laid: in the middle, or if that is taken, in the lowest place that is free. */
 export function firstPlacement(part: Part, slab: CalibratedSlab, layout: readonly LaidPart[]): Placement {
-  const at = (slabX: number, slabY: number): Placement => ({ slabPhotoId: slab.id, slabX, slabY, rotationDeg: 0 });
+  const at = (slabX: number, slabY: number): Placement => ({
+    slabPhotoId: slab.id,
+    slabX,
+    slabY,
+    rotationDeg: 0,
+  });
   const past = (edge: 'maxX' | 'maxY', sizeMm: number): number[] =>
     [...new Set([0, ...layout.map(({ box }) => box[edge])])]
       .sort((a, b) => a - b)

@@ -14,7 +14,9 @@ const ROWS = [{ widthMm: 950, goingMm: 260, riseMm: 182 }];
 
 async function withStair() {
   const phone = await new SendingPhone().enterJob();
-  must(phone.dispatch(changeList(phone.projectId, 'stair', { ...SHARED, riserOnLastTread: true, rows: ROWS })));
+  must(
+    phone.dispatch(changeList(phone.projectId, 'stair', { ...SHARED, riserOnLastTread: true, rows: ROWS })),
+  );
   return phone;
 }
 
@@ -27,14 +29,19 @@ test.each([
   const goAhead = jest.fn(async () => false);
   const packer = dispatch(createPacker(() => {}));
   await dispatch(sendPackage(packer, { projectId, recipient, items: [item], route }, { goAhead }));
-  expect(goAhead.mock.calls[0][0]).toContainEqual({ kind: 'stair', text: 'The stair has not been added to the project yet.' });
+  expect(goAhead.mock.calls[0][0]).toContainEqual({
+    kind: 'stair',
+    text: 'The stair has not been added to the project yet.',
+  });
   expect(left).toEqual([]);
 });
 
 test('a list that has not been added goes with its project to another phone', async () => {
   const [phone, other] = [await withStair(), await otherPhone()];
   must(await restore(other, (await backUp(phone, phone.projectId))[0]));
-  expect(listsOf(must(await other.dispatch(openRecord('projects', phone.projectId)))).stair.rows).toEqual(ROWS);
+  expect(listsOf(must(await other.dispatch(openRecord('projects', phone.projectId)))).stair.rows).toEqual(
+    ROWS,
+  );
 });
 
 test('a second flight starts with the nosing, joint and edges of the first', async () => {

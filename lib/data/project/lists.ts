@@ -25,12 +25,15 @@ export const addList =
     if (!project) return refuse('This project is no longer open.');
     const { stair, rectangles } = listsOf(project);
     const listed =
-      kind === 'stair' ? stairRectangles(stair) : accept(rectangles.rows.map((row) => ({ ...rectangles, ...row })));
+      kind === 'stair'
+        ? stairRectangles(stair)
+        : accept(rectangles.rows.map((row) => ({ ...rectangles, ...row })));
     const added = andThen(listed, (all) => dispatch(addRectangles(projectId, all)));
     if (!added.ok) return added;
     const emptied = dispatch(
       changeList(projectId, kind, { rows: [], ...(kind === 'stair' && { riserOnLastTread: false }) }),
     );
-    if (emptied.ok) dispatch(undoListsWithLastStep(projectId, { from: emptied.value.lists, to: project.lists }));
+    if (emptied.ok)
+      dispatch(undoListsWithLastStep(projectId, { from: emptied.value.lists, to: project.lists }));
     return emptied;
   };

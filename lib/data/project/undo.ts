@@ -64,13 +64,22 @@ export const stepHistory =
     const [step, now] = [history[way].at(-1), getState().projects[projectId]?.pieces];
     if (!step || !now) return accept(undefined);
     const outcome = dispatch(
-      changeProject(projectId, (project) => accept({ ...project, pieces: restore(step.pieces, now), ...(step.lists && equal(project.lists, step.lists.from) && { lists: step.lists.to }) })),
+      changeProject(projectId, (project) =>
+        accept({
+          ...project,
+          pieces: restore(step.pieces, now),
+          ...(step.lists && equal(project.lists, step.lists.from) && { lists: step.lists.to }),
+        }),
+      ),
     );
     return andThen(outcome, ({ pieces }) => {
       const back = way === 'undo' ? 'redo' : 'undo';
       const steps = {
         [way]: history[way].slice(0, -1),
-        [back]: [...history[back], { ...step, pieces: now, lists: step.lists && { from: step.lists.to, to: step.lists.from } }],
+        [back]: [
+          ...history[back],
+          { ...step, pieces: now, lists: step.lists && { from: step.lists.to, to: step.lists.from } },
+        ],
       };
       dispatch(historyChanged({ ...history, ...steps }));
       const piece = pieces.find((each) => !now.some((was) => equal(was, each)));

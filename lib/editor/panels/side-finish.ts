@@ -38,7 +38,11 @@ export function finishChips({ lastUsed }: Editor, { segment: { id, edge, profile
 }
 
 export function sideWork({ cut }: Editor, { segment: { id, edge, profile, extras } }: SolvedSide): Work {
-  const work: Work = { extras, setExtras: (names) => editSide(id, (sideId) => setSideExtras(sideId, names)) };
+  const work: Work = {
+    alongSide: true,
+    extras,
+    setExtras: (names) => editSide(id, (sideId) => setSideExtras(sideId, names)),
+  };
   if (edge !== 'polished') return work;
   const others = cut.notched.references
     .map(({ segment }) => segment)
