@@ -25,7 +25,10 @@ export function useTasks(): Tasks {
     progress,
     cancel,
     run(label, work) {
-      const onProgress = (share: number): void => setProgress({ label, percent: Math.floor(share * 100) });
+      const onProgress = (share: number): void => {
+        const percent = Math.floor(share * 100);
+        setProgress((shown) => (shown?.percent === percent ? shown : { label, percent }));
+      };
       running.current = new AbortController();
       // Cancel takes the place of the button that was just tapped.
       holdTouches();

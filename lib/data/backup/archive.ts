@@ -6,7 +6,7 @@ import { writeBytes } from '@/lib/documents/file-names';
 import type { ByteSource } from '../storage/devices';
 import { MOST_DOCUMENT_BYTES, parseDocument, type Reading } from '../storage/documents';
 import { keyOf, type RecordRef } from '../storage/records';
-import { listZip, readZipEntry, ZipFault, type ZipEntry } from '../storage/zip-reader';
+import { buffered, listZip, readZipEntry, ZipFault, type ZipEntry } from '../storage/zip-reader';
 import { readBundle, type Bundle } from './bundle';
 import { BACKUP_LIMITS, documentEntry, fileEntry, INDEX_NAME, indexSchema, type Index } from './format';
 import { RefusalError, type Advance } from './task';
@@ -56,7 +56,7 @@ export class Archive {
 
     const folder = indexes[0].name.slice(0, -INDEX_NAME.length);
     const byName = new Map(listed.map((entry) => [entry.name, entry]));
-    const archive = new Archive(source, new Map());
+    const archive = new Archive(buffered(source), new Map());
     const admit = (name: string): void => {
       const entry = byName.get(folder + name);
       if (!entry) throw new RefusalError(`It lacks ${quoted(name)}. Try another copy of it.`);

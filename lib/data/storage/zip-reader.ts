@@ -13,6 +13,7 @@ const IN_ZIP64 = 0xffffffff;
 const MOST_DIRECTORY_BYTES = 50_000_000;
 /** A slice can inflate to a thousand times its size before its entry's length is checked. */
 const SLICE_BYTES = 2 ** 15;
+const WINDOW_BYTES = 2 ** 20;
 
 export class ZipFault extends Error {
   constructor(
@@ -31,6 +32,20 @@ export type ZipEntry = {
   crc: number;
   method: number;
 };
+
+/** Entries are mostly small and read in order, so one read of the file serves many of them. */
+export function buffered(source: ByteSource): ByteSource {
+  let held: { start: number; bytes: Uint8Array } = { start: 0, bytes: new Uint8Array() };
+  return {
+    ...source,
+    async read(offset, length) {
+      if (length > WINDOW_BYTES) return source.read(offset, length);
+      if (offset < held.start || offset + length > held.start + held.bytes.length)
+        held = { start: offset, bytes: await source.read(offset, WINDOW_BYTES) };
+      return held.bytes.subarray(offset - held.start, offset - held.start + length);
+    },
+  };
+}
 
 /** Little-endian numbers from a stretch of the file. */
 type Fields = {

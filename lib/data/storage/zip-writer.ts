@@ -5,6 +5,8 @@ import type { Devices } from '../devices';
 const DEFLATE = 8;
 /** The most that an uncompressed block of a deflate stream holds. */
 const BLOCK_BYTES = 0xffff;
+/** Each write opens the file, and even the smallest entry comes in four parts. */
+const WRITE_BYTES = 2 ** 18;
 const LONGEST_HOLD_MS = 25;
 
 /**
@@ -31,10 +33,19 @@ export async function writeZip(
 ): Promise<number> {
   let [bytes, heldSince] = [0, Date.now()];
   await writeInParts(path, async (write) => {
+    const buffer = new Uint8Array(WRITE_BYTES);
+    let filled = 0;
+    const flush = (): void => {
+      if (filled > 0) write(buffer.slice(0, filled));
+      filled = 0;
+    };
     const zip = new Zip((error, part) => {
       if (error) throw error;
       bytes += part.length;
-      write(part);
+      if (filled + part.length > WRITE_BYTES) flush();
+      if (part.length > WRITE_BYTES) return write(part);
+      buffer.set(part, filled);
+      filled += part.length;
     });
     await fill(async (name, content) => {
       const entry = new UncompressedEntry(name);
@@ -48,6 +59,7 @@ export async function writeZip(
       }
     });
     zip.end();
+    flush();
   });
   return bytes;
 }
