@@ -128,7 +128,12 @@ export function unannounced(kind: EditKind, before: CutPiece, after: CutPiece): 
     const follows = !recounted && (RESHAPING.includes(kind) || own.has(leaderOf(id)) || fromOwnNotch);
     // A notch that lies off its side has no distance from the other end, so it keeps its figure.
     const offSide = kind === 'notchFromEnd' && before.faults.some(({ feature }) => feature?.id === id);
-    if (movedMm > 1 && !follows && !offSide && !announced.includes(id))
+    // A seam can be counted along another edge and be cut as before.
+    const [cut, recut] = [before, after].map(({ seams }) => seams.find(({ seam }) => seam.id === id));
+    const sameSeam = cut && recut && distance(cut.from, recut.from) + distance(cut.to, recut.to) <= 0.01;
+    // In an open outline the stone can change sides, and what is placed in it goes along.
+    const flipped = !after.piece.closed && before.outline.winding !== after.outline.winding;
+    if (movedMm > 1 && !follows && !offSide && !sameSeam && !flipped && !announced.includes(id))
       found.push(`${id} moved ${writeMm(movedMm)} mm`);
   }
   return found;

@@ -30,7 +30,7 @@ class Ruler {
   }
 }
 
-export const notchesIn = ({ notches }: Piece, sideId: string): SideNotch[] =>
+const notchesIn = ({ notches }: Piece, sideId: string): SideNotch[] =>
   notches.filter((notch): notch is SideNotch => notch.sideId === sideId && notch.kind !== 'corner');
 
 const tieNotch = (ruler: Ruler, { id, fromEnd, alongMm, widthMm }: SideNotch): number =>

@@ -19,7 +19,7 @@ export type OldPiece = Omit<Piece, 'segments' | 'diagonals' | 'notches' | 'stret
 export type Overall = Pick<Diagonal, 'measuredMm' | 'source'> & { sides: OldSide[] };
 
 export const directionOf = (side: Segment): Point => towards(startOf(side), endOf(side));
-export const drawnMm = (side: Segment): number => distance(startOf(side), endOf(side));
+const drawnMm = (side: Segment): number => distance(startOf(side), endOf(side));
 
 /** The innermost first. */
 export const overallsOf = ({ segments, diagonals }: OldPiece): Overall[] =>
