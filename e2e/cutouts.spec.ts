@@ -82,7 +82,7 @@ test('an oval undermount is chosen before the tap, and its size is offered again
 
   await choose(page, 'Cut-out');
   await choose(page, 'Sink');
-  for (const name of ['Undermount', 'Oval']) await tick(page, name);
+  for (const name of ['Undermount', 'Oval']) await expect(page.getByRole('checkbox', { name })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: /×/ })).toHaveText(['430 × 350']);
   await tick(page, '430 × 350');
   await touch(page, 'Side C');

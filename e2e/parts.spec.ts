@@ -34,10 +34,14 @@ test('allowances give the finished size beside the measured one, starting from t
   for (const size of ['2000', '1992', '600', '625']) await expect(canvas(page)).toContainText(size);
 });
 
-test('splash height and radius start from the value last used', async ({ page }) => {
+test('an upstand’s height and a radius start from the value last used', async ({ page }) => {
   await tap(page, 'Rectangle');
   await choose(page, 'Splash');
   await retype(page, 'Height', 60);
+  await tap(page, 'Next');
+  await choose(page, 'Splash');
+  await expect(field(page, 'Height')).toHaveValue('60');
+  await retype(page, 'Height', 620);
   await tap(page, 'Next');
   await choose(page, 'Splash');
   await expect(field(page, 'Height')).toHaveValue('60');

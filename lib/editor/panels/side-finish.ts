@@ -9,6 +9,9 @@ import { choices, editEach, editSide } from './controls';
 
 const EDGES = { Plain: 'plain', Polished: 'polished', '45° mitre': 'mitre45', Splash: 'backsplash' } as const;
 
+/** An upstand is the same from job to job. Anything higher was measured for its own wall, and is not offered again. */
+const HIGHEST_UPSTAND_MM = 200;
+
 /** The one figure that a side's finish asks for, if it asks for one. */
 export function finishFields({
   segment: { id, edge, backsplashHeightMm, dropMm },
@@ -16,7 +19,7 @@ export function finishFields({
   const saveHeight = (splashMm: number): EditorStep =>
     chain(
       editSide(id, (sideId) => setEdge(sideId, edge, splashMm)),
-      remember({ splashMm }),
+      remember(splashMm <= HIGHEST_UPSTAND_MM ? { splashMm } : {}),
     );
   if (edge === 'backsplash') return [lengthField('Height', backsplashHeightMm, saveHeight, SPLASH_RANGE)];
   if (edge !== 'mitre45') return [];

@@ -1,5 +1,5 @@
 import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
-import { setOval } from '@/lib/drawing/edits/cutout-work';
+import { isSink, setOval } from '@/lib/drawing/edits/cutout-work';
 import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
 import { isCircle } from '@/lib/drawing/templates';
 import type { Cutout } from '@/lib/model/piece';
@@ -8,23 +8,28 @@ import { referenceSide } from '@/lib/parts/features';
 import { choices } from '../panels/controls';
 import { sizesUsedFor } from '../panels/cutout';
 import { addAndSelect, referenceAt, roundedAlong } from '../panels/station';
-import type { Chips, ToolNamed, ToolRules } from '../state';
+import type { Chips, Editor, ToolNamed, ToolRules } from '../state';
 import { take } from '../steps';
 
 const KINDS = { 'Sink + tap': 'sink-and-tap', Sink: 'sink', Hob: 'hob', Hole: 'hole' } as const;
 
-const shapeOf = ({ kind, undermount, oval }: ToolNamed<'cutout'>): Pick<Cutout, 'kind' | 'oval'> =>
-  kind === 'hob' || kind === 'hole' ? { kind } : { kind: undermount ? 'undermount' : 'sink', oval };
+/** A further sink starts like the piece's last one, since basins come in pairs. */
+function shapeOf({ cut }: Editor, tool: ToolNamed<'cutout'>): Pick<Cutout, 'kind' | 'oval'> {
+  const last = cut.piece.cutouts.findLast(isSink);
+  const { kind, undermount = last?.kind === 'undermount', oval = last?.oval } = tool;
+  return kind === 'hob' || kind === 'hole' ? { kind } : { kind: undermount ? 'undermount' : 'sink', oval };
+}
 
 export const cutoutTool: ToolRules<'cutout'> = {
   panel: (editor, tool) => {
-    const { kind, undermount = false, oval = false } = tool;
+    const [{ kind }, shape] = [tool, shapeOf(editor, tool)];
+    const [undermount, oval] = [shape.kind === 'undermount', shape.oval ?? false];
     const unsized = { ...tool, size: undefined };
     const sink: Chips['options'] = [
       { label: 'Undermount', on: undermount, run: take({ ...unsized, undermount: !undermount }) },
       { label: 'Oval', on: oval, run: take({ ...unsized, oval: !oval }) },
     ];
-    const sizes = sizesUsedFor(editor, shapeOf(tool)).map(({ label }) => {
+    const sizes = sizesUsedFor(editor, shape).map(({ label }) => {
       const on = label === tool.size;
       return { label, on, run: take({ ...tool, size: on ? undefined : label }) };
     });
@@ -39,7 +44,7 @@ export const cutoutTool: ToolRules<'cutout'> = {
     const touched = pick({ kinds: ['side'] });
     const side = touched ? referenceAt(editor.cut, touched.id) : referenceSide(outline.sides, at);
     if (!side) return undefined;
-    const shape = shapeOf(tool);
+    const shape = shapeOf(editor, tool);
     const size = sizesUsedFor(editor, shape).find(({ label }) => label === tool.size)?.numbers;
     const add = isCircle(piece)
       ? addCentredCutout(shape.kind, side.segment.id, size)
