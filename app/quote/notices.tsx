@@ -8,6 +8,7 @@ import { writeDay } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 import type { Figures, Quote } from '@/lib/model/quote';
+import { lapseOf } from '@/lib/quote/concerns';
 import { undoPriceUpdate, updatePrices } from '@/lib/quote/edits';
 import { hasExpired, headingOf, sameHeading, savedHeading } from '@/lib/quote/issue';
 import { priceAfresh, type PricedQuote } from '@/lib/quote/price-quote';
@@ -16,9 +17,7 @@ import { writeMoney } from '@/lib/units/money-display';
 import { useQuoteEdit, useTariff } from './use-quote';
 
 function noticeOf(quote: Quote, { standing }: PricedQuote, now: Date): string | undefined {
-  const lapse = quote.acceptedAt
-    ? ` It was accepted at ${writeMoney(quote.total, quote.currency)}, and once saved it has to be accepted again.`
-    : '';
+  const lapse = lapseOf(quote);
   if (standing === 'stale') return `This quote is stale: the drawing has changed since it was saved.${lapse}`;
   if (standing === 'changed') return `This quote has changed since it was saved.${lapse}`;
   if (hasExpired(quote, now))

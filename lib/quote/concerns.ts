@@ -29,8 +29,16 @@ export function lineConcerns({ lines, unpriced }: PricedQuote): QuoteConcern[] {
 function lacksNames({ fixedAt, acceptedAt }: Quote, heading: Heading, today: Heading): boolean {
   if (acceptedAt) return false;
   if (!heading.company.companyName && today.company.companyName) return true;
-  return !fixedAt && !sameHeading(heading, { ...today, company: heading.company });
+  // A first e-mail address is entered to send the quote, and corrects nothing on it.
+  const client = { ...today.client, email: heading.client.email && today.client.email };
+  return !fixedAt && !sameHeading(heading, { ...today, client, company: heading.company });
 }
+
+/** Follows the news that a quote has changed. */
+export const lapseOf = (quote?: Quote): string =>
+  quote?.acceptedAt
+    ? ` It was accepted at ${writeMoney(quote.total, quote.currency)}, and once saved it has to be accepted again.`
+    : '';
 
 type Subject = { project: Project; client: Client; settings: Settings };
 
@@ -46,11 +54,11 @@ export function quoteConcerns(
     ? `The quote ${priced.standing === 'saved' ? 'has run out' : 'is not saved'}.`
     : quote &&
       lacksNames(quote, heading, headingOf(project, client, settings)) &&
-      'The quote is not saved with today’s names.';
+      'A name or an address has changed since the quote was saved.';
   if (unsaved)
     concerns.unshift({
       kind: 'unsaved',
-      text: `${unsaved} Its total is ${writeMoney(priced.total, priced.currency)}.`,
+      text: `${unsaved} Its total is ${writeMoney(priced.total, priced.currency)}.${lapseOf(quote)}`,
     });
   const { companyName } = unsaved ? settings : heading.company;
   if (!companyName) concerns.push({ kind: 'no-company', text: 'The quote has no company name on it.' });

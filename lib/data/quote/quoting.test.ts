@@ -16,6 +16,7 @@ import { must, rectangle } from '@/testing/jobs';
 import { startQuote } from '@/testing/quote-store';
 
 import { stepHistory } from '../project/undo';
+import { rememberAddress } from '../sending/send-package';
 import { settingsChanged } from '../settings';
 import { deleteWorkingType, saveWorkingType } from './price-list';
 import {
@@ -288,9 +289,33 @@ test('before sending, the user hears of what is unsaved, unpriced, outrun or nam
   draw(setEdge(side(1), 'plain', 100));
   save();
   dispatch(settingsChanged({ companyName: 'Marmi' }));
-  expect(concerns()).toMatchObject([{ kind: 'unsaved', text: expect.stringContaining('today’s names') }]);
+  expect(concerns()).toMatchObject([
+    { kind: 'unsaved', text: expect.stringContaining('A name or an address') },
+  ]);
   save();
   expect(concerns()).toEqual([]);
+});
+
+test('before a changed quote is sent, the user hears what the client had accepted', async () => {
+  const { dispatch, projectId, concerns, draw, side } = await startQuote();
+  must(dispatch(markAccepted(projectId)));
+  draw(measureSide(side(0), 2000));
+  expect(concerns()[0].text).toBe(
+    'The quote is not saved. Its total is €346.48. It was accepted at €505.08, and once saved it has to be accepted again.',
+  );
+});
+
+test('a client’s first e-mail address raises no question, but a corrected one does', async () => {
+  const { dispatch, getState, project, concerns, save } = await startQuote();
+  const address = (email: string) =>
+    must(dispatch(rememberAddress(getState().clients[project().clientId], 'client', email)));
+  dispatch(settingsChanged({ companyName: 'Marmi' }));
+  save();
+  address('rosi@example.com');
+  expect(concerns()).toEqual([]);
+  save();
+  address('rossi@example.com');
+  expect(concerns()).toMatchObject([{ kind: 'unsaved' }]);
 });
 
 test('a price that a quote found by its name can be renamed too', async () => {
