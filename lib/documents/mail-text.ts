@@ -1,4 +1,4 @@
-import { cutoutText, overallText } from '@/lib/figure/labels/wording';
+import { cutoutText, listedSizeText } from '@/lib/figure/labels/wording';
 import type { HistoryEntry, Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import type { Quote } from '@/lib/model/quote';
@@ -77,7 +77,7 @@ function quoteLines(enclosures: Enclosures): Line[] {
 }
 
 const partLines = (part: Part, withLayer: boolean): Line[] => [
-  `${part.number} ${oneLine(part.name)}: ${overallText(part)}${part.role === 'splash' ? '' : `, ${areaOf([part])} m²`}`,
+  `${part.number} ${oneLine(part.name)}: ${listedSizeText(part)}${part.role === 'splash' ? '' : `, ${areaOf([part])} m²`}`,
   ...[
     labelled('Edges', edgeWorkOf(part).join('; ') || 'plain'),
     labelled('Cut-outs', part.cutouts.map(cutoutText).join(', ')),
@@ -124,7 +124,8 @@ export function mailText(parties: Parties, enclosures: Enclosures): MailText {
   const forShop = recipient === 'production';
   const withDxf = fileNames.some((name) => name.endsWith('.dxf'));
   const paragraphs: (Line[] | false)[] = [
-    !forShop && [`Dear ${oneLine(client.name)},`, 'please find the papers for your project attached.'],
+    !forShop && [`Dear ${oneLine(client.name)},`],
+    !forShop && ['Please find the papers for your project attached.'],
     drawingLines(enclosures),
     quoteLines(enclosures),
     [

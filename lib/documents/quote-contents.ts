@@ -1,6 +1,6 @@
 import { heightOf, widthOf } from '@/lib/geometry/box';
 import type { CutPiece } from '@/lib/parts/cut-piece';
-import type { Part, PartCutout } from '@/lib/parts/part';
+import { byStone, type Part, type PartCutout } from '@/lib/parts/part';
 import { sameStone } from '@/lib/parts/stone';
 import { describeStone } from '@/lib/quote/wording';
 import { writeMm } from '@/lib/units/length';
@@ -40,12 +40,12 @@ export function included({ piece, stone, parts: all }: CutPiece, name: string): 
   const parts = all.filter(({ copy }) => copy === 1);
   const tops = parts.filter(({ role }) => role === 'top');
   const numbers = all.filter(({ role }) => role !== 'splash').map(({ number }) => number);
-  const uprights = parts
-    .filter(({ role }) => role !== 'top')
-    .map((part) => {
-      const own = sameStone(part.stone, stone) ? '' : ` in ${describeStone(part.stone)}`;
-      return `${part.role === 'splash' ? 'back splash' : 'drop'} ${partSize(part)}${own}`;
-    });
+  const sizes = (listed: Part[]): string => tallied(listed.map(partSize)).join(', ');
+  const aprons = parts.filter(({ role }) => role === 'apron');
+  const splashes = byStone(parts.filter(({ role }) => role === 'splash')).map(
+    (group) =>
+      `back splash${sameStone(group.stone, stone) ? '' : ` in ${describeStone(group.stone)}:`} ${sizes(group.parts)}`,
+  );
   const cutouts = parts
     .flatMap((part) => part.cutouts)
     .map(
@@ -53,14 +53,23 @@ export function included({ piece, stone, parts: all }: CutPiece, name: string): 
         `${oval ? 'oval ' : ''}${CUTOUTS[kind]} ${kind === 'hole' ? `Ø${writeMm(widthMm)}` : sizeOf(widthMm, depthMm)}`,
     );
   const extras = parts.flatMap((part) => part.extras).map((extra) => isolated(extra.name));
-  return {
-    numbers: numbers.length > 1 ? `${numbers[0]}–${numbers.at(-1)}` : numbers[0],
-    name: `${isolated(name)}${(piece.quantity ?? 1) > 1 ? ` × ${piece.quantity}` : ''}`,
-    words: [
+  const lines = [
+    [
       describeStone(stone),
       `${tops.map(partSize).join(' and ')} mm overall${tops.length > 1 ? ', joined' : ''}`,
       ...finishesOf(parts),
-      ...tallied([...uprights, ...cutouts, ...extras]),
-    ].join(' · '),
+      ...tallied(extras),
+    ],
+    [...(aprons.length > 0 ? [`drop ${sizes(aprons)}`] : []), ...splashes],
+    tallied(cutouts),
+  ];
+  return {
+    numbers: numbers.length > 1 ? `${numbers[0]}–${numbers.at(-1)}` : numbers[0],
+    name: `${isolated(name)}${(piece.quantity ?? 1) > 1 ? ` × ${piece.quantity}` : ''}`,
+    words: lines
+      .filter((items) => items.length > 0)
+      .map((items) => items.join(' · '))
+      .join('\n')
+      .replace(/\n./g, (start) => start.toUpperCase()),
   };
 }

@@ -25,9 +25,21 @@ test('a kitchen has its total on the first page, and what is included and the si
   expect(first).toMatch(/Total €4,302.64 Deposit 40% 1,721.06 Balance 2,581.58/);
   expect(first).toMatch(/Carrara €4,302.64 Nero Assoluto €4,455.88/);
   expect(second).toMatch(
-    /What is included.*undermount sink cut-out.*Fitting is not included.*I accept quote 2027-001 for €4,302.64/,
+    /What is included.*Undermount sink cut-out.*Fitting is not included.*I accept quote 2027-001 for €4,302.64/,
   );
   expect(more).toEqual([]);
+});
+
+test('what is included has a line for the top, one for its splashes and one for its cut-outs', async () => {
+  const splash = (splashMm: number) => ({ edge: 'backsplash', splashMm, splash: { thicknessMm: 12 } });
+  const cutouts = [{ kind: 'hole', side: 0, alongMm: 500, setbackMm: 300, widthMm: 35 }];
+  const pieces = [
+    { name: 'Top', outline: rectangle(3000, 600), sides: { 2: splash(600), 3: splash(100) }, cutouts },
+  ];
+  const { paper } = await startQuote({ material: 'Nero', pieces });
+  expect(paper()).toContain(
+    'Nero 20 mm · 3000 × 600 mm overall\nBack splash in Nero 12 mm: 3000 × 600, 588 × 100\nHole Ø35',
+  );
 });
 
 test('no name is cut short', async () => {

@@ -178,7 +178,7 @@ function contents(pieces: CutPiece[], { pieceNames }: Heading, size: keyof typeo
   const rows = pieces.map((cut) => {
     const { numbers, name, words } = included(cut, nameOf(cut));
     return {
-      mm: 2.4 + Math.max(textMm(name, 11, 50), textMm(words, 9, 105)),
+      mm: 2.4 + Math.max(textMm(name, 11, 34), textMm(words, 9, 121)),
       body: html`<div class="piece">
         <p class="soft">${numbers}</p>
         <p class="serif">${name}</p>

@@ -33,7 +33,7 @@ export const QUOTE_CSS = `${RUNNING_HEAD_CSS}
 .document .drawing { padding-bottom: 3mm; border-bottom: 1px solid ${tint.hairline}; }
 .document .piece { display: flex; align-items: baseline; gap: 3mm; padding: 0.8mm 0; border-bottom: 1px solid ${tint.hairline}; }
 .document .piece > :first-child { flex: 0 0 19mm; }
-.document .piece .serif { flex: 0 0 50mm; min-width: 0; }
+.document .piece .serif { flex: 0 0 34mm; min-width: 0; }
 .document .piece > :last-child { flex: 1; min-width: 0; }
 .document .term { min-height: 1.3em; }
 .document .accepting { padding-top: 6mm; }

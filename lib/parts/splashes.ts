@@ -60,8 +60,8 @@ function cornerRemark(name: string, { stopMm, cutMm }: StripEnd): string[] {
   if (mm === '0') return [];
   return [
     cutMm > stopMm
-      ? `${name} end ${mm} short, to butt at the corner`
-      : `${name} end ${mm} long, to run past the corner`,
+      ? `${name} end already ${mm} short, to butt at the corner`
+      : `${name} end already ${mm} long, to run past the corner`,
   ];
 }
 

@@ -54,7 +54,7 @@ test('production gets the usual files and a cut list, and the project keeps what
   ]);
   for (const text of [
     'Thickness: 20 mm',
-    'P01 Worktop: 3000 × 2000, 2.715 m²',
+    'P01 Worktop: 3000 × 2000 overall, 2.715 m²',
     'Cut-outs: Sink 500 × 400 R10, Hole Ø35, Hob 560 × 490 R5',
     'S02 Worktop splash F: 1980 × 100',
     '45° mitre B (0.90 m)',
@@ -110,7 +110,7 @@ test('the client gets nothing meant for production, even from files already made
   const [toShop, toClient] = sending.mailed.map(({ body, attachments }) =>
     [body, ...attachments.map((uri) => strFromU8(read(uri)))].join('\n'),
   );
-  for (const remark of ['cracked offcut', 'to butt', 'P01_WORKTOP', 'CUT LIST']) {
+  for (const remark of ['cracked offcut', 'already 20 short, to butt', 'P01_WORKTOP', 'CUT LIST']) {
     expect(toShop).toContain(remark);
     expect(toClient).not.toContain(remark);
   }

@@ -1,6 +1,6 @@
 import type { Mark, TextStyle } from '@/lib/figure/core/marks';
 import { textLine, wrapText } from '@/lib/figure/core/text-fit';
-import { cutoutText, isRectangle, joined, overallText, TEXT, totalsText } from '@/lib/figure/labels/wording';
+import { cutoutText, joined, listedSizeText, TEXT, totalsText } from '@/lib/figure/labels/wording';
 import { BLOCK_HEIGHT } from '@/lib/figure/sheet/sheet-frame';
 import { CAPTION } from '@/lib/figure/sheet/tables';
 import { sum } from '@/lib/geometry/loop';
@@ -71,7 +71,7 @@ function changeBlocks({ revision, replaces }: Edition): Block[] {
 }
 
 function partRow(part: Part, sheet: number, { audience, replaces }: Edition): Block {
-  const { number, name, copy, piece, edges, cutouts, remarks } = part;
+  const { number, name, copy, piece, cutouts, remarks } = part;
   const forShop = audience === 'production';
   const among = (listed: string[] = []): boolean => listed.some((each) => each.startsWith(`${number} `));
   const texts = [
@@ -83,7 +83,7 @@ function partRow(part: Part, sheet: number, { audience, replaces }: Edition): Bl
       among(replaces?.changed) && 'CHANGED',
       among(replaces?.added) && 'NEW',
     ),
-    joined(' ', overallText(part), !isRectangle(edges) && 'overall'),
+    listedSizeText(part),
     [...edgeWorkOf(part), ...(forShop ? remarks : [])].join('\n'),
     cutouts.map(cutoutText).join('\n'),
     kilos([part]),

@@ -31,7 +31,8 @@ const datumText = ({ sweep, solved }: CutSide): string =>
 function placeText(cut: CutPiece, station: Station, point: Point): string {
   const datum = datumOf(cut, station);
   const [{ mm }, corner] = [stationOn(datum, station, point), datum.corners[Number(station.fromEnd)]];
-  return `${writeMm(Math.abs(mm))} ${mm < -0.05 ? 'beyond' : 'from'} corner ${corner}`;
+  if (Math.abs(mm) < 0.05) return `at corner ${corner}`;
+  return `${writeMm(Math.abs(mm))} ${mm < 0 ? 'beyond' : 'from'} corner ${corner}`;
 }
 
 const threeToALine = (texts: string[]): string[] =>
@@ -96,7 +97,7 @@ const seamRows = (cut: CutPiece): string[][] =>
     const lines = [
       `${writeMm(chordOf(placed))} long, between ${between}`,
       `Square to ${datumText(side)}`,
-      placeText(cut, seam, placed.from),
+      `Starts ${placeText(cut, seam, placed.from)}`,
     ];
     return ['Seam', lines.join('\n')];
   });

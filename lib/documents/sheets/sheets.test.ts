@@ -132,6 +132,7 @@ test('a leg says how far it is mitred, and an inside corner is left to the shop'
   const page = pagesOf(projectWith(cornerWithAprons()))[2];
   expect(page).toContain('P02 Top leg B | Nero 20 mm · seen from outside');
   expect(page).toContain('45° mitre right end for 60, top');
+  expect(page).toContain('Mitre · 60');
   expect(page.match(/fit the \w+ end in the shop/g)).toEqual([
     'fit the right end in the shop',
     'fit the left end in the shop',

@@ -15,7 +15,7 @@ import { doubtsOf } from '@/lib/parts/doubts';
 import { landmarksOf } from '@/lib/parts/features';
 import { anySoundPiece } from '@/testing/any-piece';
 import { countingIds } from '@/testing/ids';
-import { edited, JOB_NAMES, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
+import { edited, JOB_NAMES, pieceOf, piecesOfJob, readJob, rectangle } from '@/testing/jobs';
 import { layoutFaultsOf, textsOf } from '@/testing/read-marks';
 import { anyRecipe, cook } from '@/testing/random-pieces';
 import { battlement } from '@/testing/shapes';
@@ -227,4 +227,19 @@ test('a notched side shows its whole length, a selected notch its distance, and 
     expect.arrayContaining(['C 3000', '300 × 100/130', '500', 'A (3000) · Ogee']),
   );
   expect(textsOf(drawn(cut, { kind: 'side', id: notch.edges[2].id }).marks).join()).toMatch(/^(C3: )?130,/);
+});
+
+test('a seam at a corner shows the distance that was typed, however far an overhang has moved that corner', () => {
+  const [top] = readJob('parts-seam-at-the-corner').pieces;
+  const cut = listed(pieceOf({ ...top, sides: { 2: { allowanceMm: 30 }, 3: { allowanceMm: 30 } } }));
+  const texts = textsOf(drawn(cut, { kind: 'seam', id: cut.piece.seams[0].id }).marks);
+  expect(texts).toContain('2400');
+  expect(texts).not.toContain('2370');
+});
+
+test('each of two small undermount basins has its name in it', () => {
+  const basin = { kind: 'undermount', side: 0, setbackMm: 90, widthMm: 430, depthMm: 330, oval: true };
+  const cutouts = [410, 1230].map((alongMm) => ({ ...basin, alongMm }));
+  const { marks } = drawn(listed(pieceOf({ outline: rectangle(1640, 560), cutouts })));
+  expect(textsOf(marks)).toEqual(expect.arrayContaining(['Sink 1', 'Sink 2']));
 });

@@ -33,6 +33,7 @@ import {
   angleText,
   bracketed,
   curveText,
+  cutoutLabels,
   cutoutSizeText,
   enteredMm,
   TEXT,
@@ -141,11 +142,10 @@ function writeStation(context: Context, station: Reference, point: Point): Solve
 
 function labelCutout(context: Context, options: FeatureOptions, placed: PlacedCutout): void {
   const { cutout, name, centre } = placed;
-  const [title, size] = [name, cutoutSizeText(cutout)].map((text) => ({ ...TEXT.quiet, text }));
   const hole = cutout.kind === 'hole';
-  const short = [hole ? size : title];
+  const short = [{ ...TEXT.quiet, text: hole ? cutoutSizeText(cutout) : name }];
   const leaders = options.selected || options.faulty || !hole ? options.leaders : [];
-  const versions = hole || options.selected ? [short] : [[title, size], short];
+  const versions = options.selected || options.faulty ? [short] : cutoutLabels(placed);
   if (!writeCutout(context, placed, versions, { ...options, leaders }))
     labelSelected(context, short, options);
   if (!options.selected) return;
@@ -236,6 +236,6 @@ export function labelFeature(context: Context, options: FeatureOptions): void {
   const seam = kind === 'seam' && options.selected && seams.find((each) => each.seam.id === id);
   if (seam) {
     labelSelected(context, [{ ...TEXT.strong, text: 'Seam' }], options);
-    writeStation(context, seam.seam, seam.from);
+    writeStation(context, seam.seam, seam.corner ?? seam.from);
   }
 }

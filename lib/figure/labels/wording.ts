@@ -1,4 +1,5 @@
 import { isSquare } from '@/lib/drawing/drawn';
+import { CUTOUT_NAMES } from '@/lib/drawing/place-cutouts';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { around, signedArea } from '@/lib/geometry/loop';
@@ -13,6 +14,7 @@ import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
 import type { TextStyle } from '../core/marks';
+import type { LabelText } from './labeller';
 
 export const TEXT = {
   measured: { size: 13, tone: 'text', bold: true },
@@ -75,11 +77,24 @@ export function cutoutSizeText({ kind, widthMm, depthMm, radiusMm, oval }: PartC
 
 export const cutoutText = ({ name, cutout }: PartCutout): string => named(name, cutoutSizeText(cutout));
 
+/** For a small drawing, from the fullest label to the shortest. An undermount is still known by its heavy line. */
+export function cutoutLabels({ name, cutout }: PartCutout): LabelText[] {
+  const size = cutoutSizeText(cutout);
+  const short =
+    cutout.kind === 'undermount' ? [[name.replace(CUTOUT_NAMES.undermount, CUTOUT_NAMES.sink)]] : [];
+  const versions = cutout.kind === 'hole' ? [[size]] : [[name, size], [name], ...short];
+  return versions.map((lines) => lines.map((text) => ({ ...TEXT.quiet, text })));
+}
+
 /** It fills its box, so its overall size says all. */
 export function isRectangle(loop: readonly Span[]): boolean {
   const box = boxOf(loop);
   return widthOf(box) * heightOf(box) - signedArea(loop) < 0.1;
 }
+
+/** For a list, where nothing else shows that a part is not a rectangle. */
+export const listedSizeText = (part: Part): string =>
+  joined(' ', overallText(part), !isRectangle(part.edges) && 'overall');
 
 /** "P01", "P01, P03", "P01–P05". */
 export function numbersOf(parts: readonly Part[]): string {

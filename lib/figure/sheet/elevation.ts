@@ -107,8 +107,8 @@ export function drawElevation(
     });
   if (!sizes) return;
 
-  const writeLength = (span: Span, number?: string | false, style = TEXT.measured): boolean => {
-    const label = [{ ...style, text: joined(' · ', number, writeMm(chordOf(span))) }];
+  const writeLength = (span: Span, name?: string | false, style = TEXT.measured): boolean => {
+    const label = [{ ...style, text: joined(' · ', name, writeMm(chordOf(span))) }];
     return dimension(labeller, spanOnScreen(view, span), [label], {
       rows: [9, 9 + ROW],
       leaders: LEADERS,
@@ -118,11 +118,11 @@ export function drawElevation(
   for (const part of sections) {
     const { minX, maxX, maxY } = part.box;
     writeLength(line({ x: maxX, y: maxY }, { x: minX, y: maxY }), sections.length > 1 && part.number);
+    if (part === sections[0]) writeLength(line({ x: minX, y: maxY }, { x: minX, y: 0 }));
     // An end that is mitred only part of the way down.
     for (const edge of part.edges)
       if (edge.finish === 'mitre45' && edge.from.x === edge.to.x && chordOf(edge) < heightOf(part.box))
-        writeLength(edge, false, TEXT.strong);
-    if (part === sections[0]) writeLength(line({ x: minX, y: maxY }, { x: minX, y: 0 }));
+        writeLength(edge, 'Mitre', TEXT.strong);
     for (const socket of [...part.cutouts].sort((a, b) => a.centre.x - b.centre.x))
       writeSocket(labeller, view, part, socket);
   }

@@ -24,7 +24,7 @@ import { exactly, HORIZONTAL } from '../labels/label-candidates';
 import {
   bracketed,
   curveText,
-  cutoutSizeText,
+  cutoutLabels,
   TEXT,
   isRound,
   joined,
@@ -103,14 +103,8 @@ function writeSizes(context: Context): void {
     ]);
     dimension(labeller, sideOnScreen(context, side), versions, options);
   }
-  for (const placed of largestFirst(cut.cutouts)) {
-    const [name, size] = [placed.name, cutoutSizeText(placed.cutout)].map((text) => ({
-      ...TEXT.quiet,
-      text,
-    }));
-    const versions = placed.cutout.kind === 'hole' ? [[size]] : [[name, size], [name]];
-    writeCutout(context, placed, versions, { leaders });
-  }
+  for (const placed of largestFirst(cut.cutouts))
+    writeCutout(context, placed, cutoutLabels(placed), { leaders });
   writeCorners(context, TEXT.note, leaders);
   if (topsOf(cut).length > 1) writeParts(context);
   writeSplashNumbers(context);
