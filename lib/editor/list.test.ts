@@ -67,3 +67,7 @@ test('a meter in keyboard mode fills the list untouched, though its Enter comes 
     play(...['1.210m', '0.240m', '0.905m', '0.612m'].flatMap((text) => [typed(text), NEXT]), NEXT),
   ).toEqual(['1 of 1210 × 240', '1 of 905 × 240', '1 of 612 × 240', 'Enter the length of row 4.']);
 });
+
+test('Next does not skip a figure that the first row lacks', () => {
+  expect(play(typed('1210'), NEXT, NEXT, typed('90'), NEXT)).toEqual(['1 of 1210 × 90']);
+});

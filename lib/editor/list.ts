@@ -44,7 +44,7 @@ export function askForMissing<Key extends string>(list: RowList<Key>, at: number
 export function listPad<Key extends string>(list: RowList<Key>, { at, typing }: ListState): Pad<ListState> {
   const { noun, columns, rows, save } = list;
   const [row, missing, [first]] = [rowAt(list, at), askForMissing(list, at), columns];
-  const walk = at === 0;
+  const active = columns.find(({ label }) => label === typing.label) ?? first;
   const canStartRow = at === rows.length - 1 && !missing;
 
   const put = (index: number, key: Key, value: number, source: Source): Step<ListState> => {
@@ -60,7 +60,7 @@ export function listPad<Key extends string>(list: RowList<Key>, { at, typing }: 
   );
 
   const fieldOf = ({ key, label, read }: Column<Key>, place: number): NumberField<ListState> => {
-    const following = walk && columns.slice(place + 1).find((column) => !row[column.key]);
+    const following = at === 0 && columns.slice(place + 1).find((column) => !row[column.key]);
     const enter = entering<ListState>(read ?? readLength, (value, source) =>
       chain(put(at, key, value, source), (state) =>
         accept(source === 'laser' && following ? { at, typing: { label: following.label } } : state),
@@ -78,14 +78,14 @@ export function listPad<Key extends string>(list: RowList<Key>, { at, typing }: 
       enter: (text, source) => (read && canStartRow && HAS_UNIT.test(text) ? startRow : enter)(text, source),
     };
   };
-  const onCount = columns.some(({ label, read }) => read && label === typing.label);
 
   return {
-    walk,
+    // Next walks through the first row, but not past a figure that it lacks.
+    walk: at === 0 && row[active.key] > 0,
     even: true,
-    nextLabel: `Next ${noun}`,
+    nextLabel: at === 0 && active !== columns.at(-1) ? 'Next' : `Next ${noun}`,
     fields: columns.map(fieldOf),
-    takeReading: canStartRow && (typing.read || onCount) ? startRow : undefined,
+    takeReading: canStartRow && (typing.read || active.read) ? startRow : undefined,
     next: missing ? () => accept(missing) : toNextRow,
     previous: () => accept({ at: Math.max(0, at - 1), typing: {} }),
   };
