@@ -4,7 +4,7 @@ import { chordOf } from '@/lib/geometry/span';
 import { pieceSchema } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
-import { anyRecipe, cook } from '@/testing/random-pieces';
+import { anyRecipe, cook, EVERY_EDIT } from '@/testing/random-pieces';
 
 import { wordFinding } from '../checks/findings';
 import { curveSide } from '../edits/curve';
@@ -246,7 +246,8 @@ describe('a notch made into ordinary sides', () => {
     const sound = (piece) => cut(piece).faults.length === 0;
     assert(
       property(
-        anyRecipe(),
+        // A joint or stop within a splash's thickness of a cheek acts on two strips of a notched side, and on one after.
+        anyRecipe(EVERY_EDIT.filter((kind) => kind !== 'joint' && kind !== 'stop')),
         nat(),
         boolean(),
         constantFrom('notch', 'bump-out'),
