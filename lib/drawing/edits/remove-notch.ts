@@ -62,8 +62,12 @@ export const notchToSides = (notchId: string): PieceEdit =>
         };
       });
       const others = piece.notches.filter(({ id }) => id !== notchId);
-      return andThen(redraw({ ...piece, notches: others, cutouts: [], seams: [] }, segments), (redrawn) =>
-        accept(keepPlaces(piece, redrawn, notchId)),
+      // The id of a notched corner now names the point where its side leaves the notch.
+      const stillTrue = (cornerIds: string[]): boolean =>
+        placed.notch.kind !== 'corner' || !cornerIds.includes(placed.notch.sideId);
+      return andThen(
+        redraw({ ...piece, notches: others, cutouts: [], seams: [] }, segments, { stillTrue }),
+        (redrawn) => accept(keepPlaces(piece, redrawn, notchId)),
       );
     });
   });

@@ -234,11 +234,18 @@ describe('a notch made into ordinary sides', () => {
     expect(solveOutline(edited(sides, measureAngle(idOf(sides, 1), 92))).sides[1].cornerDeg).toBeCloseTo(92);
   });
 
+  test('says that it clears a diagonal to the corner that it took away', () => {
+    const notched = edited(top, measureDiagonal(A, C, 3065), addCornerNotch(A));
+    const sides = edited(notched, notchToSides(notched.notches[0].id));
+    expect(lossesBetween(notched, sides)).toContain('the diagonal of 3065 mm');
+    expect(points(edgesOf(sides))).toEqual(points(edgesOf(notched)));
+  });
+
   test('is cut the same, and so is a copy, whatever else is on the piece', () => {
     const shapeOf = (piece) =>
       cut(piece)
         .parts.map(({ edges, cutouts, areaMm2 }) => [
-          Math.round(areaMm2 / 2000),
+          Math.round(Math.round(areaMm2) / 2000),
           edges.map(({ finish }) => finish).sort(),
           cutouts.length,
         ])
