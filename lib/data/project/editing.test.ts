@@ -4,7 +4,7 @@ import { editorOf, panelOf, startOn } from '@/lib/editor/reducer';
 import { selectedIn } from '@/lib/editor/steps';
 import { landmarksOf } from '@/lib/parts/features';
 import { startJobStore } from '@/testing/job-store';
-import { must, readJob } from '@/testing/jobs';
+import { must, readJob, rectangle } from '@/testing/jobs';
 
 import { sendToEditor } from './editing';
 import { addPiece } from './pieces';
@@ -90,3 +90,19 @@ test('whatever is done in the editor, it has a panel to show, and Undo leads bac
     ),
   );
 }, 300_000);
+
+test.each([
+  [{ edge: 'mitre45', dropMm: 900 }, 'This clears the finish of side A; the drop of side A.'],
+  [{ edge: 'polished', profile: 'Ogee' }, 'This clears the finish of side A.'],
+  [{ edge: 'backsplash', splashMm: 620 }, 'This clears the back splash of side A.'],
+  [{ edge: 'backsplash', splashMm: 100 }, undefined],
+  [{ edge: 'polished' }, undefined],
+])('another finish on %j asks first only if tapping back would not restore it', async (side, message) => {
+  const pieces = [{ name: 'Top', outline: rectangle(2000, 900), sides: { 0: side } }];
+  const { dispatch, project, projectId } = await startJobStore({ ...readJob('core-rectangle'), pieces });
+  const state = dispatch(
+    sendToEditor(projectId, startOn(project().pieces[0]), { type: 'press', label: 'Plain' }),
+  );
+  expect(state.question?.message).toBe(message);
+  expect(project().pieces[0].segments[0].edge).toBe(message ? side.edge : 'plain');
+});

@@ -42,13 +42,14 @@ export const workAction = ({ profile, extras = [] }: Work): Action => ({
 export const editEach = (
   segments: Pick<Segment, 'id'>[],
   change: (sideId: string) => PieceEdit,
-): EditorStep => edit(composeEdits(...segments.map(({ id }) => change(id))));
+  make = edit,
+): EditorStep => make(composeEdits(...segments.map(({ id }) => change(id))));
 
 /** An edit of one side, or of both halves of a circle. */
 export const editSide =
-  (id: string, change: (sideId: string) => PieceEdit): EditorStep =>
+  (id: string, change: (sideId: string) => PieceEdit, make = edit): EditorStep =>
   (editor) =>
-    editEach(isCircle(editor.cut.piece) ? editor.cut.piece.segments : [{ id }], change)(editor);
+    editEach(isCircle(editor.cut.piece) ? editor.cut.piece.segments : [{ id }], change, make)(editor);
 
 /** The angle at a side's first corner, if it has one. */
 export function angleFields({ cornerDeg, segment: { id, cornerAngle } }: SolvedSide): EditorField[] {

@@ -3,7 +3,7 @@ import { DROP_RANGE, setDrop, setProfile, setSideExtras } from '@/lib/drawing/ed
 import type { SolvedSide } from '@/lib/drawing/shapes';
 
 import type { Chips, Editor, EditorField, EditorStep, Work } from '../state';
-import { openSplash, remember, set } from '../steps';
+import { edit, openSplash, propose, remember, set } from '../steps';
 import { chain, lengthField } from '../typing';
 import { choices, editEach, editSide } from './controls';
 
@@ -28,10 +28,15 @@ export function finishFields({
   return [{ ...lengthField('Drop', dropMm, saveDrop, DROP_RANGE), placeholder: 'None', spare }];
 }
 
-/** A chosen finish that has details opens them at a second tap. */
-export function finishChips({ lastUsed }: Editor, { segment: { id, edge, profile } }: SolvedSide): Chips {
+/** A chosen finish that has details opens them at a second tap. Another finish asks before it clears them. */
+export function finishChips(
+  { lastUsed }: Editor,
+  { segment: { id, edge, profile, dropMm, backsplashHeightMm = lastUsed.splashMm } }: SolvedSide,
+): Chips {
+  const detailed = profile || dropMm || backsplashHeightMm !== lastUsed.splashMm;
+  const make: typeof edit = detailed ? (change) => propose(change, 'Change the edge') : edit;
   const { label, options } = choices('Edge', EDGES, edge, (chosen) =>
-    editSide(id, (sideId) => setEdge(sideId, chosen, lastUsed.splashMm)),
+    editSide(id, (sideId) => setEdge(sideId, chosen, lastUsed.splashMm), make),
   );
   const run = edge === 'polished' ? set({ sheet: 'work' }) : edge === 'backsplash' && openSplash(id);
   return {
