@@ -207,3 +207,13 @@ test('yen show no cents, and a Hebrew material leaves its line in order', async 
     );
   expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
 });
+
+test('the last currency of the list can be reached', async ({ page }) => {
+  await page.goto('/');
+  await openTab(page, 'Prices');
+  await tap(page, /^Currency/);
+  const last = page.getByRole('dialog').getByRole('button').last();
+  const name = await last.innerText();
+  await last.tap();
+  await expect(button(page, `Currency: ${name}`)).toBeVisible();
+});

@@ -241,4 +241,7 @@ test('a small phone on its side still shows the slab large, with every control',
   expect((await photoOf(page).boundingBox())!.width).toBeGreaterThan(300);
   for (const name of [/^P01 /, 'Take off', 'Export DXF'])
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await tap(page, 'Calibrate again');
+  await expect(field(page, 'Slab width')).toBeVisible();
+  expect((await photoOf(page).boundingBox())!.width).toBeGreaterThan(200);
 });

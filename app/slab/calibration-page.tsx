@@ -6,6 +6,7 @@ import type { Drag } from '@/components/canvas/canvas-gestures';
 import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { NumberPad } from '@/components/measure/number-pad';
+import { PadLayout } from '@/components/measure/pad-layout';
 import { useKeypad } from '@/components/measure/use-keypad';
 import { Page } from '@/components/ui/page';
 import { useAppDispatch } from '@/components/records/store-hooks';
@@ -95,41 +96,41 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
       onBack={isCalibrated(slab) ? onDone : undefined}
     >
       <Banner fault={fault !== undefined} text={fault ?? PROMPTS[corners.length]} />
-      <ZoomCanvas
-        label="Slab calibration"
-        bounds={photoBounds(slab)}
-        margin={space.md}
-        onTap={(at, view) => put(corners.length < 2 ? corners.length : nearest(view, at), pixelAt(view, at))}
-        grab={grab}
+      <PadLayout
+        panel={
+          corners.length > 1 &&
+          pad && (
+            <View style={styles.panel}>
+              <NumberPad pad={pad} typing={state.typing} send={send} />
+            </View>
+          )
+        }
       >
-        {(view) => (
-          <MarkedPhoto
-            photo={slab}
-            label="Slab photo"
-            extent={photoBounds(slab)}
-            view={view}
-            marks={cornersFigure(
-              corners.map((corner) => pixelOnScreen(view, corner)),
-              view,
-            )}
-          />
-        )}
-      </ZoomCanvas>
-      {corners.length > 1 && pad && (
-        <View style={styles.panel}>
-          <NumberPad pad={pad} typing={state.typing} send={send} />
-        </View>
-      )}
+        <ZoomCanvas
+          label="Slab calibration"
+          bounds={photoBounds(slab)}
+          margin={space.md}
+          onTap={(at, view) =>
+            put(corners.length < 2 ? corners.length : nearest(view, at), pixelAt(view, at))
+          }
+          grab={grab}
+        >
+          {(view) => (
+            <MarkedPhoto
+              photo={slab}
+              label="Slab photo"
+              extent={photoBounds(slab)}
+              view={view}
+              marks={cornersFigure(
+                corners.map((corner) => pixelOnScreen(view, corner)),
+                view,
+              )}
+            />
+          )}
+        </ZoomCanvas>
+      </PadLayout>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: {
-    width: '100%',
-    maxWidth: size.readable,
-    alignSelf: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-});
+const styles = StyleSheet.create({ panel: { padding: space.sm } });

@@ -14,13 +14,15 @@ export function PadLayout({ panel, children }: { panel: ReactNode; children: Rea
       <LaserBanner />
       <View style={[styles.body, beside && styles.bodyBeside]}>
         {children}
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="always"
-          style={[styles.panel, beside ? styles.panelBeside : styles.panelBelow]}
-        >
-          {panel}
-        </ScrollView>
+        {panel && (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="always"
+            style={[styles.panel, beside ? styles.panelBeside : styles.panelBelow]}
+          >
+            {panel}
+          </ScrollView>
+        )}
       </View>
     </>
   );

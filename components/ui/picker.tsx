@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -70,7 +70,12 @@ export function Picker<T extends string>({ label, choices, value, onChoose }: Pr
         modalTitleStyle={lettering.title}
         searchContainerStyle={styles.head}
         modalContentContainerStyle={[styles.modal, insets]}
-        flatListProps={{ contentContainerStyle: styles.list }}
+        flatListProps={{
+          contentContainerStyle: styles.list,
+          // In the browser, a picker inside another list would leave scrolling and windowing to that one.
+          renderScrollComponent: (props) => <ScrollView {...props} />,
+          initialNumToRender: choices.length,
+        }}
       />
     </View>
   );
