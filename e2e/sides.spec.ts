@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { enter, picture, pieceState, placeOf, readLengths, retype, touch } from './support/drawing';
-import { startProject } from './support/library';
+import { openStep, startProject } from './support/library';
 import { openWithPrices } from './support/real-jobs';
 import { storedDocuments } from './support/stored';
 import { button, choose, field, key, slide, tap } from './support/touch';
@@ -113,4 +113,14 @@ test('the keypad can type the remedy for an ambiguous length, and a meter can ty
   await page.keyboard.type('2\' 1 1/2"\n');
   await expect(pieceState(page)).toContainText('Closed · 1.519 m²');
   expect(await readLengths(page)).toEqual([2345, 647.7, 2345, 647.7]);
+});
+
+test('exporting a DXF with copies that were never measured asks first', async ({ page }) => {
+  await tap(page, 'Rectangle');
+  await enter(page, 2000, 600);
+  await pieceState(page).tap();
+  await tap(page, 'Duplicate', 'Go back');
+  await openStep(page, 'Review');
+  await tap(page, 'Export DXF');
+  await expect(page.getByRole('dialog')).toContainText(/has not been measured.*Worktop 2/);
 });
