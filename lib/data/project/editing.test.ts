@@ -106,3 +106,18 @@ test.each([
   expect(state.question?.message).toBe(message);
   expect(project().pieces[0].segments[0].edge).toBe(message ? side.edge : 'plain');
 });
+
+test('a typo that is undone is not offered again as a size used before', async () => {
+  const { dispatch, getState, project, projectId } = await startJobStore(readJob('parts-kitchen'));
+  let state = startOn(project().pieces[0]);
+  const send = (...events) =>
+    events.forEach((event) => (state = dispatch(sendToEditor(projectId, state, event))));
+  const widths = () => getState().settings.lastUsed.cutouts.map(({ widthMm }) => widthMm);
+  send({ type: 'activate', name: 'Hob' });
+  for (const mm of [570, 750])
+    send({ type: 'focus', label: 'Width' }, MOVES.type(state, mm), { type: 'key', key: 'next' });
+  send({ type: 'undo' });
+  expect(widths()).toEqual([570]);
+  send({ type: 'redo' });
+  expect(widths()).toEqual([750]);
+});

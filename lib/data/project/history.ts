@@ -2,12 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Place } from '@/lib/editor/state';
 import type { Piece } from '@/lib/model/piece';
+import type { Settings } from '@/lib/model/settings';
 import type { Project } from '@/lib/model/project';
 
 /** A project's pieces on the other side of an edit, and where in the editor that edit was made. */
 export type HistoryStep = {
   pieces: Piece[];
   place?: Place;
+  /** Undone with the edit, so that a typo is not offered again as a size used before. */
+  lastUsed: Settings['lastUsed'];
   /** The step also changes the lists, unless they have been edited since. */
   lists?: Record<'from' | 'to', Project['lists']>;
 };

@@ -6,6 +6,7 @@ import { descriptionOf, drawingOf, type Piece } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 
 import { changeProject } from './change-project';
+import { settingsChanged } from '../settings';
 import type { AppState, Thunk } from '../store';
 import { historyChanged, type History, type HistoryStep } from './history';
 
@@ -30,9 +31,8 @@ export const changePieces =
       ),
     );
     if (outcome.ok) {
-      const undo = [...selectHistory(getState(), projectId).undo, { pieces: before, place }].slice(
-        -STEPS_KEPT,
-      );
+      const step = { pieces: before, place, lastUsed: getState().settings.lastUsed };
+      const undo = [...selectHistory(getState(), projectId).undo, step].slice(-STEPS_KEPT);
       dispatch(historyChanged({ projectId, undo, redo: [] }));
     }
     return outcome;
@@ -73,12 +73,19 @@ export const stepHistory =
       ),
     );
     return andThen(outcome, ({ pieces }) => {
+      const { lastUsed } = getState().settings;
+      if (step.lastUsed !== lastUsed) dispatch(settingsChanged({ lastUsed: step.lastUsed }));
       const back = way === 'undo' ? 'redo' : 'undo';
       const steps = {
         [way]: history[way].slice(0, -1),
         [back]: [
           ...history[back],
-          { ...step, pieces: now, lists: step.lists && { from: step.lists.to, to: step.lists.from } },
+          {
+            ...step,
+            pieces: now,
+            lastUsed,
+            lists: step.lists && { from: step.lists.to, to: step.lists.from },
+          },
         ],
       };
       dispatch(historyChanged({ ...history, ...steps }));
