@@ -65,7 +65,8 @@ const sideForSeam =
         (corner) =>
           isInsideCorner(corner) &&
           (corner === side || near(corner.from, side.to)) &&
-          Math.abs(alongSide(old, corner.from) - alongSide(old, foot)) <= TOLERANCE.seamSnapMm,
+          Math.abs(alongSide(old, corner.from) - alongSide(old, foot)) <=
+            TOLERANCE.seamSnapMm + TOLERANCE.touchMm,
       );
     return replacing.find(snaps) ?? best(replacing, (side) => -pastEndsMm(side, foot));
   };
