@@ -12,7 +12,7 @@ const TOOLS: { label: string; icon: IconName; tool: Tool }[] = [
   { label: 'Line', icon: 'minus', tool: { name: 'line' } },
   { label: 'Arc', icon: 'rotate-cw', tool: { name: 'arc' } },
   { label: 'Dimension', icon: 'maximize-2', tool: { name: 'dimension', cornerIds: [] } },
-  { label: 'Cut-out', icon: 'square', tool: { name: 'cutout', kind: 'sink-and-tap' } },
+  { label: 'Cut-out', icon: 'square', tool: { name: 'cutout' } },
   { label: 'Seam', icon: 'scissors', tool: { name: 'seam' } },
   { label: 'Delete', icon: 'trash-2', tool: { name: 'delete' } },
 ];

@@ -68,7 +68,6 @@ export async function drawWorktop(page: Page) {
   await touch(page, 'Side C');
   await key(page, 1000);
   await choose(page, 'Cut-out');
-  await choose(page, 'Hob');
   await touch(page, 'Side D');
   await key(page, 750);
   await tap(page, 'Go back');

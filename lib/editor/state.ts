@@ -16,7 +16,7 @@ export type Tool = (
   | { name: 'dimension'; cornerIds: string[]; check?: boolean }
   | {
       name: 'cutout';
-      kind: 'sink-and-tap' | 'sink' | 'hob' | 'hole';
+      kind?: 'sink-and-tap' | 'sink' | 'hob' | 'hole';
       undermount?: boolean;
       oval?: boolean;
       /** The label of a size used before. */

@@ -20,8 +20,17 @@ function shapeOf({ cut }: Editor, tool: ToolNamed<'cutout'>): Pick<Cutout, 'kind
   return kind === 'hob' || kind === 'hole' ? { kind } : { kind: undermount ? 'undermount' : 'sink', oval };
 }
 
+/** Until one is chosen: a sink, or the hob for a kitchen top that has its sink already. */
+function withKind({ project, cut }: Editor, tool: ToolNamed<'cutout'>): ToolNamed<'cutout'> {
+  const { cutouts } = cut.piece;
+  const lacksHob =
+    project.kind === 'kitchen' && cutouts.some(isSink) && !cutouts.some(({ kind }) => kind === 'hob');
+  return { ...tool, kind: tool.kind ?? (lacksHob ? 'hob' : 'sink-and-tap') };
+}
+
 export const cutoutTool: ToolRules<'cutout'> = {
-  panel: (editor, tool) => {
+  panel: (editor, inHand) => {
+    const tool = withKind(editor, inHand);
     const [{ kind }, shape] = [tool, shapeOf(editor, tool)];
     const [undermount, oval] = [shape.kind === 'undermount', shape.oval ?? false];
     const unsized = { ...tool, size: undefined };
@@ -39,7 +48,8 @@ export const cutoutTool: ToolRules<'cutout'> = {
       chips: choices('Kind of cut-out', KINDS, kind, (chosen) => take({ ...unsized, kind: chosen })),
     };
   },
-  tap: (editor, { at, pick }, tool) => {
+  tap: (editor, { at, pick }, inHand) => {
+    const tool = withKind(editor, inHand);
     const { piece, outline } = editor.cut;
     const touched = pick({ kinds: ['side'] });
     const side = touched ? referenceAt(editor.cut, touched.id) : referenceSide(outline.sides, at);
