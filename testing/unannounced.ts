@@ -134,11 +134,7 @@ export function unannounced(kind: EditKind, before: CutPiece, after: CutPiece): 
     const sameSeam = cut && recut && distance(cut.from, recut.from) + distance(cut.to, recut.to) <= 0.01;
     // In an open outline the stone can change sides, and what is placed in it goes along.
     const flipped = !after.piece.closed && before.outline.winding !== after.outline.winding;
-    // A seam through a notch can be counted along the notch's back, and is still the same cut.
-    const [cutWas, cutNow] = [before, after].map(({ seams }) => seams.find(({ seam }) => seam.id === id));
-    const sameCut =
-      cutWas && cutNow && distance(cutWas.from, cutNow.from) + distance(cutWas.to, cutNow.to) <= 1;
-    if (movedMm > 1 && !sameCut && !follows && !offSide && !sameSeam && !flipped && !announced.includes(id))
+    if (movedMm > 1 && !follows && !offSide && !sameSeam && !flipped && !announced.includes(id))
       found.push(`${id} moved ${writeMm(movedMm)} mm`);
   }
   return found;
