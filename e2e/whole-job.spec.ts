@@ -34,7 +34,7 @@ test('the L with a seam at its corner, drawn by touch, comes to its total', asyn
   );
 });
 
-test('a whole job takes 50 touches or fewer, and asks for nothing but the app’s own files', async ({
+test('a whole job takes 33 touches or fewer, and asks for nothing but the app’s own files', async ({
   page,
   context,
   baseURL,
@@ -48,7 +48,7 @@ test('a whole job takes 50 touches or fewer, and asks for nothing but the app’
   await enterKitchenPrices(page);
   const touches = await sendWorktop(page);
   expect(touches).toBeGreaterThan(20);
-  expect(touches).toBeLessThanOrEqual(50);
+  expect(touches).toBeLessThanOrEqual(33);
   expect(requests.length).toBeGreaterThan(2);
   const own = [`GET ${baseURL}/`, `GET blob:${baseURL}/`, 'GET data:'];
   expect(requests.filter((request) => !own.some((start) => request.startsWith(start)))).toEqual([]);

@@ -35,7 +35,6 @@ export const pause = (ms: number): Promise<void> =>
   act(() => new Promise<void>((resolve) => setTimeout(resolve, ms)));
 
 export const button = (name: Name): Element => screen.getByRole('button', { name });
-export const field = (name: Name): Element => screen.getByLabelText(name);
 
 async function launch(): Promise<AppStore> {
   AppState.currentState = 'active';

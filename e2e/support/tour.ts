@@ -24,7 +24,7 @@ async function emptyScreens(page: Page, look: Look) {
   await tap(page, /^Applies to/);
   await look('picker');
   await tap(page, 'Area', 'Go back');
-  await enterPrices(page, '22', '150', '20', '45', '60', '22,50', '180', '85');
+  await enterPrices(page, '22', '150', '20', '45', '60', '22,50', '180', '9', '85');
   await openTab(page, 'Prices');
   await look('prices');
   await openTab(page, 'Settings');

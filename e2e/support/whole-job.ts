@@ -7,7 +7,7 @@ import { field, tap } from './touch';
 
 /** The reference kitchen's prices, in the order in which the form offers them. */
 export const enterKitchenPrices = (page: Page) =>
-  enterPrices(page, '22', '150', '20', '45', '60', '22,50', '180', '85', '12');
+  enterPrices(page, '22', '150', '20', '45', '60', '22,50', '180', '0', '85', '160', '12');
 
 // Every finger that comes down counts, unless it lands on a digit of the keypad.
 const COUNT_TOUCHES = `window.touches = 0;

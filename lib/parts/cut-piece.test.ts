@@ -216,7 +216,7 @@ describe('cut-outs', () => {
   test('that touch the edge or each other, or lie outside, are faults', () => {
     expect(faultsOf(top(sink(1000, 200)))).toEqual(['Sink reaches the edge of the stone.']);
     expect(faultsOf(top(sink(4000)))).toEqual(['Sink lies outside the stone.']);
-    expect(faultsOf(top(sink(1000), sink(1500)))).toEqual(['Sink 2 touches the sink 1.']);
+    expect(faultsOf(top(sink(1000), sink(1500)))).toEqual(['Sink 2 touches sink 1.']);
     expect(
       faultsOf(top(sink(1000), { kind: 'hole', side: 0, alongMm: 1000, setbackMm: 300, diameterMm: 35 })),
     ).toEqual(['Hole touches the sink.']);
