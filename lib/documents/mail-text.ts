@@ -53,6 +53,7 @@ function drawingLines({ edition, earlierDrawing }: Enclosures): Line[] {
     labelled('Changed', replaces.changed.join(', ')),
     labelled('New', replaces.added.join(', ')),
     labelled(`Removed (numbered as in revision ${replaces.revision})`, replaces.removed.join(', ')),
+    labelled('Renumbered', replaces.renumbered.join(', ')),
   ];
   return [
     heading,

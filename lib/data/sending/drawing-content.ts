@@ -52,7 +52,13 @@ export function partChanges(
       ),
   );
   const labels = (parts: PartRecord[]): string[] => parts.map(({ label }) => label);
+  const numberOf = ({ label }: PartRecord): string => label.split(' ')[0];
+  const numbers = new Map(earlier.map((part) => [part.key, numberOf(part)]));
   return {
+    renumbered: later.flatMap((part) => {
+      const was = numbers.get(part.key);
+      return was && was !== numberOf(part) ? `${numberOf(part)} was ${was}` : [];
+    }),
     changed: labels(later.filter(({ key }) => before.has(key) && before.get(key) !== after.get(key))),
     added: labels(later.filter(({ key }) => !before.has(key))),
     removed: labels(earlier.filter(({ key }) => !after.has(key))),

@@ -48,6 +48,7 @@ test('a corrected drawing takes the next number everywhere, and says which parts
   const [, rendering, drawings] = mail().attachments.map(textOf);
   expect(rendering).toMatch(/Revision 2/i);
   expect(drawings).toMatch(/Replaces revision 1/i);
+  for (const text of [mail().body, drawings]) expect(text).toContain('Renumbered: P01 was P02');
 });
 
 test('an edit that is undone keeps the number, but going back after a later revision left does not', async () => {

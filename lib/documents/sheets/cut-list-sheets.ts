@@ -57,7 +57,12 @@ const stoneBand = (title: string, totals: string): Block => ({
 
 function changeBlocks({ revision, replaces }: Edition): Block[] {
   if (!replaces) return [];
-  const lists = { Changed: replaces.changed, New: replaces.added, Removed: replaces.removed };
+  const lists = {
+    Changed: replaces.changed,
+    New: replaces.added,
+    Removed: replaces.removed,
+    Renumbered: replaces.renumbered,
+  };
   const changes = Object.entries(lists).flatMap(([title, parts]) =>
     parts.length > 0 ? `${title}: ${parts.join(', ')}` : [],
   );

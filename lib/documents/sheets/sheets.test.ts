@@ -73,7 +73,9 @@ test('a stair of 14 steps prints on five pages or fewer, even when every part ha
   const stair = (await startJobStore(readJob('stone-stair'))).project();
   const changed = partsOf(stair).map(({ number, name }) => `${number} ${name}`);
   expect(sheetsOf(stair)).toHaveLength(4);
-  const pages = pagesOf(stair, { replaces: { revision: 1, changed, added: [], removed: [] } });
+  const pages = pagesOf(stair, {
+    replaces: { revision: 1, changed, added: [], renumbered: [], removed: [] },
+  });
   expect(pages).toHaveLength(5);
   expect(pages[1]).toContain('P28 | Riser 14 · CHANGED | 922 × 143 | – | – | 7 kg | 5');
   expect(pages[4]).toContain('P28 Riser 14');
@@ -88,7 +90,13 @@ test('copies have a row each and one drawing', () => {
 
 test('every page and the rendering say Face up and the revision; the cut list says what it replaces', () => {
   const kitchen = projectOfJob('parts-kitchen');
-  const replaces = { revision: 1, changed: ['P02 Island'], added: [], removed: ['P03 Shelf'] };
+  const replaces = {
+    revision: 1,
+    changed: ['P02 Island'],
+    added: [],
+    renumbered: [],
+    removed: ['P03 Shelf'],
+  };
   const pages = pagesOf(kitchen, { replaces });
   for (const page of [...pages, textsOf(renderingScene(kitchen, ROSSI, FOR_SHOP).marks).join(' | ')])
     expect(page).toMatch(/6 JAN 2027 \| Revision 2 \| .* \| Face up/);
