@@ -1,6 +1,6 @@
 import { TOLERANCE } from '@/constants/limits';
 import { best } from '@/lib/geometry/loop';
-import { distance, dot, minus, type Point } from '@/lib/geometry/point';
+import { distance, dot, minus, toRadians, type Point } from '@/lib/geometry/point';
 import { chordOf } from '@/lib/geometry/span';
 import type { Cutout, Notch, Piece, Seam, Station } from '@/lib/model/piece';
 
@@ -23,6 +23,8 @@ import {
 } from '../station';
 import { standAt } from './cutouts';
 import { fromOtherEnd } from './notches';
+
+const MOST_SEAM_TURN_DEG = 2;
 
 const near = (a: Point, b: Point): boolean => distance(a, b) <= TOLERANCE.closingMm;
 
@@ -68,7 +70,9 @@ const sideForSeam =
           Math.abs(alongSide(old, corner.from) - alongSide(old, foot)) <=
             TOLERANCE.seamSnapMm + TOLERANCE.touchMm,
       );
-    return replacing.find(snaps) ?? best(replacing, (side) => -pastEndsMm(side, foot));
+    const side = replacing.find(snaps) ?? best(replacing, (each) => -pastEndsMm(each, foot));
+    // From a side that slants away, such as the back of a tapered notch, it would run elsewhere.
+    return side && distance(side.outward, old.outward) <= toRadians(MOST_SEAM_TURN_DEG) ? side : undefined;
   };
 
 /** `edges` are those of the old outline, and `sides` those of the new one. */

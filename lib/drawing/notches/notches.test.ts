@@ -241,6 +241,15 @@ describe('a notch made into ordinary sides', () => {
     expect(points(edgesOf(sides))).toEqual(points(edgesOf(notched)));
   });
 
+  test('says that it clears a seam that its slanted back would turn', () => {
+    const seamed = edited(
+      pillared,
+      sizeNotch(pillarId, { farDepthMm: 130 }),
+      addSeam({ sideId: A, alongMm: 650, fromEnd: false }),
+    );
+    expect(lossesBetween(seamed, edited(seamed, notchToSides(pillarId)))).toContain('a seam');
+  });
+
   test('is cut the same, and so is a copy, whatever else is on the piece', () => {
     const shapeOf = (piece) =>
       cut(piece)
@@ -264,7 +273,12 @@ describe('a notch made into ordinary sides', () => {
           const id = idOf(plain, place % plain.segments.length);
           const add = corner
             ? addCornerNotch(id, { afterMm: mm })
-            : addNotch(kind, id, { alongMm: mm, widthMm: 90, depthMm: 50, farDepthMm: 70 });
+            : addNotch(kind, id, {
+                alongMm: mm,
+                widthMm: 90,
+                depthMm: 50,
+                farDepthMm: plain.seams.length ? 50 : 70,
+              });
           if (!add(plain, () => 'tried').ok) return;
           const piece = edited(plain, add);
           if (!sound(piece)) return;
