@@ -20,6 +20,15 @@ test('parts lie either way round, 5 mm apart and up to the slab’s edges', () =
   expect(count([2500, 1600], [1600, 695])).toBe(1);
 });
 
+test.each([
+  [10, 790, 620],
+  [10, 700, 630],
+  [21, 510, 450],
+  [44, 380, 280],
+])('%i parts of %i × %i lie in plain rows on one slab', (copies, length, width) => {
+  expect(count(...Array(copies).fill([length, width]))).toBe(1);
+});
+
 test('the counted slabs hold every part that fits one, with no overlap', () => {
   const mm = (max: number) => fc.integer({ min: 500, max: max * 10 }).map((tenths) => tenths / 10);
   const sizes = fc.array(fc.tuple(mm(3400), mm(1700), fc.nat(359)), { minLength: 1, maxLength: 14 });

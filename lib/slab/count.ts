@@ -37,10 +37,24 @@ const ORDERS: ((a: Size, b: Size) => number)[] = [
   (a, b) => b.short - a.short || b.long - a.long,
 ];
 
-function pack(parts: Sized[], slab: Size, logic: PACKING_LOGIC): Blank[][] {
-  const options = { smart: false, pot: false, allowRotation: true, logic };
+type Attempt = { order: (typeof ORDERS)[number]; logic: PACKING_LOGIC; way?: 'along' | 'across' };
+
+/** Left to turn each part as suits it, the packer misses plain rows, so it is also given them all one way round. */
+const ATTEMPTS: Attempt[] = [
+  ...ORDERS.flatMap((order) =>
+    [PACKING_LOGIC.MAX_AREA, PACKING_LOGIC.MAX_EDGE].map((logic) => ({ order, logic })),
+  ),
+  { order: ORDERS[0], logic: PACKING_LOGIC.MAX_EDGE, way: 'along' },
+  { order: ORDERS[0], logic: PACKING_LOGIC.MAX_EDGE, way: 'across' },
+];
+
+function pack(parts: Sized[], slab: Size, { order, logic, way }: Attempt): Blank[][] {
+  const options = { smart: false, pot: false, allowRotation: !way, logic };
   const packer = new MaxRectsPacker(slab.long, slab.short, steps(GAP_MM), options);
-  for (const { long, short, part } of parts) packer.add(long, short, part);
+  for (const { long, short, part } of parts.sort(order)) {
+    if (way === 'across' && long <= slab.short) packer.add(short, long, part);
+    else packer.add(long, short, part);
+  }
   return packer.bins.map(({ rects }) =>
     rects.map(({ data, x, y, width, height }) => ({
       part: data as Part,
@@ -61,10 +75,9 @@ export function countSlabs(parts: readonly Part[], slabMm: SlabSize): SlabCount 
   const fewest = Math.ceil(sum(fitting, ({ long, short }) => long * short) / (slab.long * slab.short));
 
   let slabs: Blank[][] | undefined;
-  for (const order of ORDERS)
-    for (const logic of [PACKING_LOGIC.MAX_AREA, PACKING_LOGIC.MAX_EDGE]) {
+  for (const attempt of ATTEMPTS) {
       if (slabs?.length === fewest) break;
-      const packed = pack(fitting.sort(order), slab, logic);
+      const packed = pack(fitting, slab, attempt);
       if (!slabs || packed.length < slabs.length) slabs = packed;
     }
   return { slabs: slabs ?? [], tooLarge: all.filter((each) => !fits(each)).map(({ part }) => part) };
