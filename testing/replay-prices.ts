@@ -3,6 +3,7 @@ import { editQuote } from '@/lib/data/quote/quoting';
 import { typeSetting } from '@/lib/data/settings';
 import type { AppDispatch } from '@/lib/data/store';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
+import { nameKey } from '@/lib/parts/stone';
 import type { PriceEntry } from '@/lib/quote/forms';
 import { ALL_KINDS, KINDS } from '@/lib/quote/kinds';
 import { addAlternative, setDeposit, setDiscount } from '@/lib/quote/terms';
@@ -15,8 +16,15 @@ function priceEntriesOf({ prices, priceList = [] }: Job): PriceEntry[] {
     const price = prices[appliesTo];
     return price === undefined ? [] : { appliesTo, price };
   });
-  return [...general, ...priceList].map(({ thicknessMm, wastePercent, slabMm, ...type }) => ({
-    name: KINDS[type.appliesTo].name,
+  const all = [...general, ...priceList];
+  const subjects = all.map(({ appliesTo, thicknessMm, name, material, profile }) =>
+    [appliesTo, thicknessMm, nameKey(name), nameKey(material), nameKey(profile)].join('\n'),
+  );
+  // The form wants equal prices told apart by name, and a job need not give one.
+  const numberOf = (index: number): string =>
+    subjects.indexOf(subjects[index]) < index ? ` ${index + 1}` : '';
+  return all.map(({ thicknessMm, wastePercent, slabMm, ...type }, index) => ({
+    name: KINDS[type.appliesTo].name + numberOf(index),
     unit: KINDS[type.appliesTo].unit,
     ...type,
     thickness: thicknessMm?.toString(),

@@ -76,9 +76,9 @@ export function countSlabs(parts: readonly Part[], slabMm: SlabSize): SlabCount 
 
   let slabs: Blank[][] | undefined;
   for (const attempt of ATTEMPTS) {
-      if (slabs?.length === fewest) break;
-      const packed = pack(fitting, slab, attempt);
-      if (!slabs || packed.length < slabs.length) slabs = packed;
-    }
+    if (slabs?.length === fewest) break;
+    const packed = pack(fitting, slab, attempt);
+    if (!slabs || packed.length < slabs.length) slabs = packed;
+  }
   return { slabs: slabs ?? [], tooLarge: all.filter((each) => !fits(each)).map(({ part }) => part) };
 }
