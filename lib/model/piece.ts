@@ -169,6 +169,8 @@ export const pieceSchema = descriptionSchema.extend({
   confirmedGap: pointField.optional(),
   notches: z.array(z.discriminatedUnion('kind', [sideNotchSchema, cornerNotchSchema])),
   stretches: z.array(stretchSchema),
+  /** Set by a migration that cannot be sure of having kept the shape. It is a doubt. */
+  mayHaveChanged: z.boolean().optional(),
   /** A spare tape pull that the outline is held against. It changes no shape. */
   checkMeasure: diagonalSchema.pick({ cornerIds: true, measuredMm: true, source: true }).optional(),
   cutouts: z.array(cutoutSchema),

@@ -66,6 +66,7 @@ const guessedSockets = (cut: CutPiece): Finding[] =>
 
 /** The doubts about how a piece was measured. Those of the shop rules are in `shopDoubts`. */
 export const doubtsOf = (cut: CutPiece): Finding[] => [
+  ...(cut.piece.mayHaveChanged ? [{ kind: 'may-have-changed' } as const] : []),
   ...checkDoubts(cut),
   ...guessedCurves(cut),
   ...guessedCorner(cut),

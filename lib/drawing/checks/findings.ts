@@ -92,6 +92,8 @@ const DOUBTS = {
     `Corner ${f.name} (${degrees(f.degrees)}) is still a guess. Measure its angle, or a diagonal.`,
   'guessed-socket': (f: Named & OnSide) =>
     `${f.name} in the back splash on side ${f.side} has a figure that has not been measured.`,
+  'may-have-changed': () =>
+    'Its notches were drawn in an earlier version, which could work them out differently. Check its sizes and seams.',
   'guessed-notch': (f: Named) => `${f.name} has a size that has not been measured.`,
   'unchecked-gap': (f: Length) =>
     `The corners gave to close a gap of ${mm(f.mm)}, and no spare measurement rules out a mistyped length.`,

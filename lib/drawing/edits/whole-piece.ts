@@ -61,6 +61,7 @@ export const copyPiece =
         diagonals: [],
         checkMeasure: undefined,
         confirmedGap: undefined,
+        mayHaveChanged: undefined,
         notches: piece.notches.map((notch) => ({
           ...notch,
           id: fresh(notch.id),

@@ -4,6 +4,7 @@ import { distance } from '@/lib/geometry/point';
 import type { Span } from '@/lib/geometry/span';
 import { pieceSchema } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
+import { doubtsOf } from '@/lib/parts/doubts';
 
 import { migrate } from '../chain';
 import type { OldPiece } from './old-lengths';
@@ -65,15 +66,39 @@ const sameLoop = (recorded: RecordedEdge[], edges: (Span & { finish?: string })[
     ),
   );
 
+const sameTops = ({ recorded, cut }: Case) =>
+  cut.parts.filter(({ role }) => role === 'top').length === recorded.parts.length &&
+  recorded.parts.every(({ key, edges, cutouts }) => {
+    const part = cut.parts.find((each) => each.key === key);
+    const loopOf = (id: string) => part?.cutouts.find(({ cutout }) => cutout.id === id)?.loop;
+    return sameLoop(edges, part?.edges) && cutouts.every(({ id, loop }) => sameLoop(loop, loopOf(id)));
+  });
+
+test('no piece that could be cut opens otherwise without a fault or a doubt', () => {
+  const warned = ({ cut }: Case) => doubtsOf(cut).some(({ kind }) => kind === 'may-have-changed');
+  const sound = corpus.filter(({ recorded }) => recorded.faults.length === 0);
+  // 155 closes a gap of 1 mm, which is within tolerance, at the other end of its notched side.
+  expect(failing(sound, (each) => sameTops(each) || warned(each) || each.cut.faults.length > 0)).toEqual([
+    expect.stringMatching(/^Piece 155:/),
+  ]);
+  expect(
+    failing(
+      corpus.filter(({ piece }) => DIFFERENT.includes(piece.name)),
+      warned,
+    ),
+  ).toEqual([]);
+  expect(
+    corpus
+      .filter(
+        ({ recorded }) =>
+          !/angle|legs|diagonal|seam/.test(recorded.made) || !/notch|bump/.test(recorded.made),
+      )
+      .some(warned),
+  ).toBe(false);
+});
+
 test('a piece whose measurements fixed its shape and were honoured has the same parts, under the same keys', () => {
   expect(exact.length).toBeGreaterThan(200);
-  const sameTops = ({ recorded, cut }: Case) =>
-    cut.parts.filter(({ role }) => role === 'top').length === recorded.parts.length &&
-    recorded.parts.every(({ key, edges, cutouts }) => {
-      const part = cut.parts.find((each) => each.key === key);
-      const loopOf = (id: string) => part?.cutouts.find(({ cutout }) => cutout.id === id)?.loop;
-      return sameLoop(edges, part?.edges) && cutouts.every(({ id, loop }) => sameLoop(loop, loopOf(id)));
-    });
   expect(failing(exact, sameTops)).toEqual([]);
 });
 

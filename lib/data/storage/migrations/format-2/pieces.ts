@@ -1,7 +1,9 @@
 import { TOLERANCE } from '@/constants/limits';
 import { drawnDegrees, isSquare } from '@/lib/drawing/drawn';
+import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
-import type { Piece } from '@/lib/model/piece';
+import { isInsideCorner, stationAt } from '@/lib/drawing/station';
+import type { Piece, Seam } from '@/lib/model/piece';
 
 import { withNotchRecords } from './notches';
 import type { OldPiece } from './old-lengths';
@@ -31,9 +33,34 @@ function withConfirmedGap(piece: Piece): Piece {
   return confirmed ? { ...piece, confirmedGap: freeing?.gap } : piece;
 }
 
+/**
+ * Format 1 stored no result to compare with, so every piece that could now come out otherwise is marked: one whose
+ * corners give while it has notches, and one with a seam that is beside a corner of a notch but not on it.
+ */
+function withCaution(old: OldPiece, piece: Piece): Piece {
+  if (!old.segments.some(({ followsId }) => followsId)) return piece;
+  const { edges, references } = notchedOutline(piece);
+  const besideNotch = (seam: Seam): boolean =>
+    edges.some((edge) => {
+      const offMm = Math.abs(stationAt(references, seam, edge.from).alongMm - seam.alongMm);
+      const reachMm =
+        TOLERANCE.seamSnapMm +
+        Math.abs(edge.segment.allowanceMm ?? 0) +
+        (edge.segment.cornerTreatment?.sizeMm ?? 0);
+      return (
+        edge.whole &&
+        isInsideCorner(edge) &&
+        offMm > TOLERANCE.touchMm &&
+        offMm <= reachMm + TOLERANCE.touchMm
+      );
+    });
+  const cornersGive = piece.diagonals.length > 0 || piece.segments.some(({ cornerAngle }) => cornerAngle);
+  return cornersGive || piece.seams.some(besideNotch) ? { ...piece, mayHaveChanged: true } : piece;
+}
+
 export const migratePieces = (project: Record<string, unknown>): Record<string, unknown> => ({
   ...project,
   pieces: (project.pieces as OldPiece[]).map((old) =>
-    withConfirmedGap(withDrawnAngles(withNotchRecords(old))),
+    withCaution(old, withConfirmedGap(withDrawnAngles(withNotchRecords(old)))),
   ),
 });
