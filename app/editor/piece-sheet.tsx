@@ -2,10 +2,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StoneFields } from '@/components/records/stone-fields';
-import { ExtraWorkChoices } from '@/components/records/work-choices';
+import { ExtraWorkChoices, toggled } from '@/components/records/work-choices';
 import { Button, IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { useQuestions } from '@/components/sheets/questions';
+import { useSinglePress } from '@/components/ui/queued-events';
 import { SavingBox } from '@/components/ui/saving-box';
 import { Sheet } from '@/components/sheets/sheet';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
@@ -52,13 +53,14 @@ export function PieceSheet({ piece, onClose }: Props): ReactNode {
   const place = project.pieces.findIndex((each) => each.id === id) + 1;
   const move = (by: 1 | -1): boolean => report(dispatch(movePiece(projectId, id, by)));
 
-  const duplicate = (): void => {
+  // Android can report a numeric pad's Enter twice.
+  const duplicate = useSinglePress(() => {
     const outcome = andThen(readCount(copies, 1, LIMITS.piecesPerProject - 1), (count) =>
       dispatch(duplicatePiece(projectId, id, count)),
     );
     if (outcome.ok) onClose();
     else setCopiesFault(outcome.reason);
-  };
+  });
   const remove = async (): Promise<void> => {
     if (await confirm(`Delete ${name}?`, 'Its drawing and measurements go with it.'))
       report(dispatch(deletePiece(projectId, id)));
@@ -84,7 +86,9 @@ export function PieceSheet({ piece, onClose }: Props): ReactNode {
       <ExtraWorkChoices
         label="Extra work on the whole piece"
         names={extras}
-        onChange={(names) => report(apply(setPieceExtras(names)))}
+        onToggle={(extra) =>
+          report(apply((now, newId) => setPieceExtras(toggled(now.extras, extra))(now, newId)))
+        }
       />
       <SavingBox
         multiline

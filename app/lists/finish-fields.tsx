@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ExtraWorkChoices, ProfileChoices, Ticks } from '@/components/records/work-choices';
+import { ExtraWorkChoices, ProfileChoices, Ticks, toggled } from '@/components/records/work-choices';
 import { joined } from '@/lib/figure/labels/wording';
 import { RECTANGLE_SIDES, type Finishes } from '@/lib/model/list';
 
@@ -11,22 +11,22 @@ export const describeFinishes = ({ polished, profile, extras = [] }: Finishes): 
     ...extras,
   );
 
-type Props = { finishes: Finishes; onChange: (change: Partial<Finishes>) => void };
+type Props = { finishes: Finishes; latest: () => Finishes; onChange: (change: Partial<Finishes>) => void };
 
-export function FinishFields({ finishes, onChange }: Props): ReactNode {
+export function FinishFields({ finishes, latest, onChange }: Props): ReactNode {
   return (
     <>
       <Ticks
         label="Polished edges"
         offered={RECTANGLE_SIDES}
         ticked={finishes.polished}
-        onChange={(polished) => onChange({ polished })}
+        onToggle={(side) => onChange({ polished: toggled(latest().polished, side) })}
       />
       <ExtraWorkChoices
         alongSide
         label="Extra work along the front"
         names={finishes.extras}
-        onChange={(extras) => onChange({ extras })}
+        onToggle={(name) => onChange({ extras: toggled(latest().extras, name) })}
       />
       <ProfileChoices name={finishes.profile} onChange={(profile) => onChange({ profile })} />
     </>

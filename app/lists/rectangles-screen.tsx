@@ -65,7 +65,7 @@ function RectangleList({ project }: { project: Project }): ReactNode {
             selectTextOnFocus
             save={(typed) => andThen(readName(oneLine(typed)), (read) => change({ name: read }))}
           />
-          <FinishFields finishes={list} onChange={change} />
+          <FinishFields finishes={list} latest={latest} onChange={change} />
           <StoneFields own={list} inherited={project} save={change} />
         </Sheet>
       )}

@@ -10,7 +10,7 @@ import { FRONT_POLISHED, oddStep, riserOf, treadOf, type ListedRectangle } from 
 import type { ListState } from '@/lib/editor/list';
 import { lengthField, saving, type Pad } from '@/lib/editor/typing';
 import { sizeText } from '@/lib/figure/labels/wording';
-import type { Stair } from '@/lib/model/list';
+import type { Finishes, Stair } from '@/lib/model/list';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { writeMm, type LengthRange } from '@/lib/units/length';
@@ -49,6 +49,7 @@ function StairList({ project }: { project: Project }): ReactNode {
   const { list: stair, latest, change } = useList(project, 'stair');
   const { treads = FRONT_POLISHED, riserOnLastTread = false } = stair;
   const [open, setOpen] = useState(false);
+  const latestTreads = (): Finishes => latest().treads ?? FRONT_POLISHED;
   const sizesPad = (): Pad<ListState> => ({
     walk: true,
     even: true,
@@ -105,7 +106,8 @@ function StairList({ project }: { project: Project }): ReactNode {
         <Sheet title="For every tread" onClose={() => setOpen(false)}>
           <FinishFields
             finishes={treads}
-            onChange={(finishes) => change({ treads: { ...treads, ...finishes } })}
+            latest={latestTreads}
+            onChange={(finishes) => change({ treads: { ...latestTreads(), ...finishes } })}
           />
         </Sheet>
       )}

@@ -6,6 +6,7 @@ import { useAppDispatch } from '@/components/records/store-hooks';
 import { useQuestions } from '@/components/sheets/questions';
 import { Button, IconButton } from '@/components/ui/button';
 import { EntryGroup } from '@/components/ui/entry';
+import { useSinglePress } from '@/components/ui/queued-events';
 import { SearchBox } from '@/components/ui/search-box';
 import { size } from '@/constants/theme';
 import { addTypeLine } from '@/lib/data/quote/quoting';
@@ -31,6 +32,9 @@ export function LinePrices({ project, line, rows, rates, onDone }: Props): React
   const edit = useQuoteEdit(project.id);
   const [query, setQuery] = useState<string>();
 
+  const add = useSinglePress(
+    (type: WorkingType) => report(dispatch(addTypeLine(project.id, line.id, type))) && onDone(),
+  );
   const types = typesOfKind(rates.prices, line.appliesTo).filter(rates.priceOf);
   const fitting = new Set(rows.flatMap((row) => typesFitting(row, types)));
   const near = types.filter((type) => fitting.has(type) || type.id === line.workingTypeId);
@@ -41,13 +45,16 @@ export function LinePrices({ project, line, rows, rates, onDone }: Props): React
   const entry = (type: WorkingType): ReactNode => {
     const chosen = type.id === line.workingTypeId;
     const addable = !chosen && fitting.has(type) && !type.slabMm && line.appliesTo !== 'manual';
-    const add = (): void => void (report(dispatch(addTypeLine(project.id, line.id, type))) && onDone());
     const choose = (): void =>
       void (((chosen && !line.outrun) || edit(chooseType(line.id, type))) && onDone());
     const aside = (
       <View style={styles.aside}>
         {addable && (
-          <IconButton icon="plus" label={`Add ${describeType(type)} as a further line`} onPress={add} />
+          <IconButton
+            icon="plus"
+            label={`Add ${describeType(type)} as a further line`}
+            onPress={() => add(type)}
+          />
         )}
       </View>
     );

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { FaultyPieces } from '@/app/quote/faulty-pieces';
 import { useQuote } from '@/app/quote/use-quote';
 import type { RouteProps } from '@/app/routes';
+import { toggled } from '@/components/records/work-choices';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Choices, type Choice } from '@/components/ui/choices';
 import { EntryGroup } from '@/components/ui/entry';
 import { Page } from '@/components/ui/page';
 import { useQuestions } from '@/components/sheets/questions';
+import { useLatest } from '@/components/ui/queued-events';
 import { SavingBox, type Committer } from '@/components/ui/saving-box';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { EMAIL_INPUT } from '@/components/ui/text-box';
@@ -57,16 +59,20 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
   const { packer, progress } = sender;
   const addressBox = useRef<Committer>(null);
   const [now] = useState(() => new Date());
-  const [recipient, setRecipient] = useState(first);
-  const [ticks, setTicks] = useState(again ? { ...USUAL_ITEMS, [first]: again.items } : USUAL_ITEMS);
-  const [photoForm, setPhotoForm] = useState<Item>('photo-list');
+  const [recipient, setRecipient, latestRecipient] = useLatest(first);
+  const [ticks, setTicks, latestTicks] = useLatest(
+    again ? { ...USUAL_ITEMS, [first]: again.items } : USUAL_ITEMS,
+  );
+  const [photoForm, setPhotoForm, latestPhotoForm] = useLatest<Item>('photo-list');
   const [previewed, setPreviewed] = useState<Item>();
   const [sending, setSending] = useState(false);
   const [unaddressed, setUnaddressed] = useState<Recipient>();
 
-  const formOf = (item: Item): Item => (item === 'photo-list' ? photoForm : item);
+  const formOf = (item: Item, form: Item): Item => (item === 'photo-list' ? form : item);
+  const itemsOf = (ticked: Item[], form: Item): Item[] =>
+    offered.flatMap(({ item }) => (ticked.includes(item) ? formOf(item, form) : []));
   const isTicked = (item: Item): boolean => ticks[recipient].includes(item);
-  const items = offered.filter(({ item }) => isTicked(item)).map(({ item }) => formOf(item));
+  const items = itemsOf(ticks[recipient], photoForm);
   const { packed, edition } = usePacked(packer, project, { items, recipient, again });
   const drawn = holds(items, 'drawing') ? edition : undefined;
   const files = items.flatMap((item) => (packed[item]?.ok ? packed[item].value : []));
@@ -77,16 +83,22 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
     needsSaving(project, priced, now);
 
   const toggle = (item: Item): void => {
-    const others = ticks[recipient].filter((other) => other !== item);
-    setTicks({ ...ticks, [recipient]: isTicked(item) ? others : [...others, item] });
+    const [all, to] = [latestTicks(), latestRecipient()];
+    setTicks({ ...all, [to]: toggled(all[to], item) });
   };
   const send = async (route: Order['route']): Promise<void> => {
     setUnaddressed(undefined);
     if (!addressBox.current?.commit()) return;
     setSending(true);
-    const sent = await sender.send({ recipient, items, again, route });
+    const to = latestRecipient();
+    const sent = await sender.send({
+      recipient: to,
+      items: itemsOf(latestTicks()[to], latestPhotoForm()),
+      again,
+      route,
+    });
     setSending(false);
-    if (!sent.ok && sent.reason === NO_ADDRESS) setUnaddressed(recipient);
+    if (!sent.ok && sent.reason === NO_ADDRESS) setUnaddressed(to);
     else if (report(sent) && sent.ok && sent.value) onSent();
   };
 
@@ -155,10 +167,10 @@ function SendPage({ project, client, first, again, onSent }: Props): ReactNode {
               <ItemEntry
                 key={offer.item}
                 offered={offer}
-                packed={isTicked(offer.item) ? packed[formOf(offer.item)] : undefined}
+                packed={isTicked(offer.item) ? packed[formOf(offer.item, photoForm)] : undefined}
                 ticked={isTicked(offer.item)}
                 onTick={() => toggle(offer.item)}
-                onPreview={() => setPreviewed(formOf(offer.item))}
+                onPreview={() => setPreviewed(formOf(offer.item, photoForm))}
               />
             ))}
           </EntryGroup>

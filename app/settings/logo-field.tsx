@@ -18,11 +18,11 @@ export function LogoField(): ReactNode {
     if (await confirm('Delete the logo?', 'Saved quotes keep it.'))
       dispatch(settingsChanged({ logo: undefined }));
   };
-  if (!logo) return <Button label="Add a logo for quotes" icon="image" look="quiet" onPress={choose} />;
+  if (!logo) return <Button once label="Add a logo for quotes" icon="image" look="quiet" onPress={choose} />;
   return (
     <View style={styles.row}>
       <StoredImage path={logo.uri} label="Company logo" fit="contain" style={styles.logo} />
-      <Button grow label="Change logo" onPress={choose} />
+      <Button once grow label="Change logo" onPress={choose} />
       <IconButton icon="trash-2" tone="fault" label="Delete logo" onPress={() => void remove()} />
     </View>
   );

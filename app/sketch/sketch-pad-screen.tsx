@@ -15,6 +15,7 @@ import { useQuestions } from '@/components/sheets/questions';
 import { Button, IconButton } from '@/components/ui/button';
 import { Choices, type Choice } from '@/components/ui/choices';
 import { Page } from '@/components/ui/page';
+import { useLatest } from '@/components/ui/queued-events';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import {
@@ -46,22 +47,22 @@ type SketchEdits = {
 /** Saves each change to the lines, and keeps the way back for as long as the screen is open. */
 function useSketchEdits({ id, strokes }: Sketch): SketchEdits {
   const dispatch = useAppDispatch();
-  const [steps, setSteps] = useState<StrokeStep[]>([]);
-  const last = steps.at(-1);
+  const [steps, setSteps, latest] = useLatest<StrokeStep[]>([]);
+  const undo = (): Outcome<unknown> => {
+    const last = latest().at(-1);
+    setSteps(latest().slice(0, -1));
+    return dispatch(
+      changeStrokes(id, (now) => accept(last?.after === now.strokes ? last.before : now.strokes)),
+    );
+  };
   return {
     change: (change) => {
       const step = dispatch(changeStrokes(id, change));
-      if (step.ok && step.value.after !== step.value.before) setSteps((earlier) => [...earlier, step.value]);
+      if (step.ok && step.value.after !== step.value.before) setSteps([...latest(), step.value]);
       return step;
     },
     // The editor can open the same sketch above this screen, and what was drawn there must not be undone from here.
-    undo:
-      last?.after === strokes
-        ? () => {
-            setSteps(steps.slice(0, -1));
-            return dispatch(changeStrokes(id, () => accept(last.before)));
-          }
-        : undefined,
+    undo: steps.at(-1)?.after === strokes ? undo : undefined,
   };
 }
 

@@ -14,6 +14,7 @@ import { useDraft } from '@/components/records/use-draft';
 import { size, space } from '@/constants/theme';
 import { calibrateSlab } from '@/lib/data/project/slabs';
 import { lengthField, saving, type Typed } from '@/lib/editor/typing';
+import { best } from '@/lib/geometry/loop';
 import { checkCorners } from '@/lib/slab/calibration';
 import { slabName } from '@/lib/slab/layout';
 import { cornersFigure } from '@/lib/figure/slab';
@@ -32,6 +33,9 @@ const PROMPTS = [
   'Drag a corner to adjust it, and enter the slab’s real size.',
 ];
 
+const nearest = (corners: Point[], view: Viewport, at: Point): number =>
+  best([...corners.keys()], (index) => -distance(pixelOnScreen(view, corners[index]), at)) ?? 0;
+
 export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const draft = useDraft(`calibration:${project.id}:${slab.id}`, {
@@ -42,19 +46,18 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
   const { corners } = draft.fields;
   const [fault, setFault] = useState<string>();
 
-  const nearest = (view: Viewport, at: Point): number =>
-    corners.length > 1 &&
-    distance(pixelOnScreen(view, corners[1]), at) < distance(pixelOnScreen(view, corners[0]), at)
-      ? 1
-      : 0;
   const put = (index: number, pixel: Point): void => {
-    const next = Object.assign([...corners], { [index]: ontoPhoto(slab, pixel) });
+    const next = Object.assign([...draft.latest().corners], { [index]: ontoPhoto(slab, pixel) });
     const checked = next.length > 1 ? checkCorners(next[0], next[1]) : undefined;
     setFault(checked?.ok === false ? checked.reason : undefined);
     if (checked?.ok !== false) draft.change({ corners: next });
   };
+  const tap = (at: Point, view: Viewport): void => {
+    const tapped = draft.latest().corners;
+    put(tapped.length < 2 ? tapped.length : nearest(tapped, view, at), pixelAt(view, at));
+  };
   const grab = (from: Point, view: Viewport): Drag | undefined => {
-    const index = nearest(view, from);
+    const index = nearest(corners, view, from);
     const start = corners.at(index);
     if (!start || distance(pixelOnScreen(view, start), from) > size.touch / 2) return undefined;
     const move = (at: Point): void =>
@@ -110,9 +113,7 @@ export function CalibrationPage({ project, slab, onDone }: Props): ReactNode {
           label="Slab calibration"
           bounds={photoBounds(slab)}
           margin={space.md}
-          onTap={(at, view) =>
-            put(corners.length < 2 ? corners.length : nearest(view, at), pixelAt(view, at))
-          }
+          onTap={tap}
           grab={grab}
         >
           {(view) => (

@@ -1,6 +1,5 @@
-import { useRef, useState } from 'react';
-
 import { useAppDispatch } from '@/components/records/store-hooks';
+import { useLatest } from '@/components/ui/queued-events';
 import { liftPart, placePart } from '@/lib/data/project/slabs';
 import { accept, type Outcome } from '@/lib/model/outcome';
 import type { Placement } from '@/lib/model/piece';
@@ -15,20 +14,18 @@ type Placing = { place: Place; canUndo: boolean; undo: () => Outcome<unknown> };
 /** Saves each move of a part, and keeps the way back for as long as the screen is open. */
 export function usePlacing(): Placing {
   const dispatch = useAppDispatch();
-  const earlier = useRef<Parameters<Place>[]>([]);
-  const [canUndo, setCanUndo] = useState(false);
+  const [earlier, setEarlier, latest] = useLatest<Parameters<Place>[]>([]);
   const save: Place = (part, placement) => dispatch(placement ? placePart(part, placement) : liftPart(part));
   return {
-    canUndo,
+    canUndo: earlier.length > 0,
     place: (part, placement) => {
       const saved = save(part, placement);
-      if (saved.ok) earlier.current.push([part, placementOf(part)]);
-      setCanUndo(earlier.current.length > 0);
+      if (saved.ok) setEarlier([...latest(), [part, placementOf(part)]]);
       return saved;
     },
     undo: () => {
-      const last = earlier.current.pop();
-      setCanUndo(earlier.current.length > 0);
+      const last = latest().at(-1);
+      setEarlier(latest().slice(0, -1));
       return last ? save(...last) : accept(undefined);
     },
   };

@@ -9,11 +9,14 @@ import { Chip } from '../ui/choices';
 import { Words } from '../ui/words';
 import { useAppSelector } from './store-hooks';
 
+export const toggled = <Name,>(names: readonly Name[] = [], name: Name): Name[] =>
+  names.includes(name) ? names.filter((other) => other !== name) : [...names, name];
+
 type TickProps<Name> = {
   label: string;
   offered: readonly Name[];
   ticked: readonly Name[];
-  onChange: (ticked: Name[]) => void;
+  onToggle: (name: Name) => void;
   /** Said when nothing is offered. */
   empty?: string;
 };
@@ -23,12 +26,10 @@ export function Ticks<Name extends string>({
   label,
   offered,
   ticked,
-  onChange,
+  onToggle,
   empty,
 }: TickProps<Name>): ReactNode {
   const names = [...new Map([...offered, ...ticked].map((name) => [nameKey(name), name])).values()];
-  const toggle = (name: Name): void =>
-    onChange(ticked.includes(name) ? ticked.filter((other) => other !== name) : [...ticked, name]);
   return (
     <View role="group" aria-label={label} style={styles.group}>
       <Words as="caption" aria-hidden>
@@ -37,7 +38,7 @@ export function Ticks<Name extends string>({
       <View style={styles.chips}>
         {names.map((name) => (
           <View key={name} style={styles.chip}>
-            <Chip role="checkbox" label={name} on={ticked.includes(name)} onPress={() => toggle(name)} />
+            <Chip role="checkbox" label={name} on={ticked.includes(name)} onPress={() => onToggle(name)} />
           </View>
         ))}
       </View>
@@ -50,21 +51,21 @@ type ExtraProps = {
   label?: string;
   names?: readonly string[];
   alongSide?: boolean;
-  onChange: (names: string[]) => void;
+  onToggle: (name: string) => void;
 };
 
 export function ExtraWorkChoices({
   label = 'Extra work',
   names = [],
   alongSide = false,
-  onChange,
+  onToggle,
 }: ExtraProps): ReactNode {
   const prices = useAppSelector((state) => state.prices);
   const offered = offeredExtras(prices, alongSide);
   const empty = alongSide
     ? 'Add a price for “Other work”, such as a drip groove, and it is offered here.'
     : '“Other work” priced per piece or per m² is offered here. Work per metre goes on a side.';
-  return <Ticks label={label} offered={offered} ticked={names} onChange={onChange} empty={empty} />;
+  return <Ticks label={label} offered={offered} ticked={names} onToggle={onToggle} empty={empty} />;
 }
 
 /** One profile, or none. */
@@ -81,7 +82,7 @@ export function ProfileChoices({
       label="Profile"
       offered={offered}
       ticked={name ? [name] : []}
-      onChange={(names) => onChange(names.at(-1))}
+      onToggle={(tapped) => onChange(tapped === name ? undefined : tapped)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { framed, size, space, tint, type Tint } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
+import { useSinglePress } from './queued-events';
 import { Tap } from './tap';
 import { useStable } from './use-stable';
 import { Words } from './words';
@@ -34,7 +35,7 @@ export function Button({
   once,
   style,
 }: ButtonProps): ReactNode {
-  const press = useStable(onPress);
+  const press = useSinglePress(onPress);
   return (
     <Tap
       label={label}

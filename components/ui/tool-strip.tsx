@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space, tint } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
+import { useSinglePress } from './queued-events';
 import { Tap } from './tap';
 import { Words } from './words';
 
@@ -22,6 +23,7 @@ type Props = { label: string; icon: IconName; on?: boolean; onPress: () => void 
 
 /** With `on` it is one of several to choose from; without, a plain button. */
 export function ToolButton({ label, icon, on, onPress }: Props): ReactNode {
+  const pressOnce = useSinglePress(onPress);
   const tone = on ? 'onInk' : 'text';
   return (
     <Tap
@@ -29,7 +31,7 @@ export function ToolButton({ label, icon, on, onPress }: Props): ReactNode {
       label={label}
       aria-checked={on}
       once={on === undefined}
-      onPress={onPress}
+      onPress={on === undefined ? pressOnce : onPress}
       style={[styles.tool, on && styles.on]}
     >
       <Icon name={icon} size={17} tone={tone} />

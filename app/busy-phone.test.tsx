@@ -1,0 +1,69 @@
+// While JavaScript is busy, a phone queues touches and then delivers them with no render between.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { saveWorkingType } from '@/lib/data/quote/price-list';
+import { output } from '@/testing/fake-output';
+import { openStep, pause, startApp, startProject, tap, type } from '@/testing/phone-app';
+
+const EXTRAS = ['Sealing', 'Fitting'];
+let store;
+
+beforeEach(async () => {
+  store = await startApp();
+  for (const name of EXTRAS)
+    act(
+      () => void store.dispatch(saveWorkingType({ name, appliesTo: 'manual', unit: 'piece', price: '10' })),
+    );
+  await startProject('Rossi');
+  await tap('Rectangle', ...'3000', 'Next', ...'600', 'Next');
+});
+
+const project = () => Object.values(store.getState().projects)[0];
+
+async function inOneBatch(...labels) {
+  const controls = [];
+  for (const label of labels) controls.push((await screen.findAllByLabelText(label)).at(-1));
+  await act(async () => controls.forEach((control) => fireEvent.press(control)));
+}
+
+test('every tick of a batch is kept: on a side, a piece and a list', async () => {
+  await tap('More for this side', 'Extra work');
+  await inOneBatch(...EXTRAS);
+  expect(project().pieces[0].segments[2].extras).toEqual(EXTRAS);
+
+  await tap('Close', 'Go back', 'More for Worktop');
+  await inOneBatch(...EXTRAS);
+  expect(project().pieces[0].extras).toEqual(EXTRAS);
+
+  await tap('Close', 'Stair', 'Edges of the treads');
+  await inOneBatch('Left', 'Right', 'Front', ...EXTRAS, 'Ogee');
+  expect(project().lists.stair.treads).toEqual({
+    polished: ['Left', 'Right'],
+    extras: EXTRAS,
+    profile: 'Ogee',
+  });
+});
+
+test('a double tap adds one copy, one quote line and one photo', async () => {
+  await tap('Go back', 'More for Worktop');
+  await inOneBatch('Duplicate', 'Duplicate');
+  await tap(/^Quote/, 'Add a line', /^Fitting/);
+  await inOneBatch('Save line', 'Save line');
+  await tap('Go back', 'Next');
+  await inOneBatch('Take photo', 'Take photo');
+  await screen.findByRole('button', { name: 'View photo 1' });
+  await pause(200);
+  const { pieces, quoteLines, photos } = project();
+  expect([pieces.length, quoteLines.length, photos.length]).toEqual([2, 1, 1]);
+});
+
+test('what is unticked just before Send stays out of the message', async () => {
+  await tap('Go back', /^Quote/, 'Save quote', 'Go back');
+  await openStep('Review');
+  await tap('Export / Send');
+  await type('Production e-mail', 'saw@example.com');
+  await inOneBatch('Quote', 'Rendering', 'Send');
+  await tap('Send anyway');
+  await waitFor(() => expect(output.mailed).toHaveLength(1));
+  expect(output.mailed[0].attachments.map((uri) => uri.slice(-3))).toEqual(['dxf']);
+});
