@@ -54,3 +54,8 @@ test('a job with a field that is not known is refused by that name', () => {
   const pieces = [{ ...job.pieces[0], sides: { 0: { edge: 'polished', bevelMm: 3 } } }];
   expect(parseJob({ ...job, pieces })).toEqual({ ok: false, reason: expect.stringContaining('bevelMm') });
 });
+
+test('a job with two equal prices and no names for them is entered, and its line asks which', async () => {
+  const job = { ...readJob('core-rectangle'), priceList: [{ appliesTo: 'area', price: '210' }] };
+  expect((await startJobStore(job)).priced().unpriced).toMatchObject([{ appliesTo: 'area', lacks: 'choice' }]);
+});
