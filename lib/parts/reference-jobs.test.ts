@@ -57,5 +57,7 @@ test('a job with a field that is not known is refused by that name', () => {
 
 test('a job with two equal prices and no names for them is entered, and its line asks which', async () => {
   const job = { ...readJob('core-rectangle'), priceList: [{ appliesTo: 'area', price: '210' }] };
-  expect((await startJobStore(job)).priced().unpriced).toMatchObject([{ appliesTo: 'area', lacks: 'choice' }]);
+  expect((await startJobStore(job)).priced().unpriced).toMatchObject([
+    { appliesTo: 'area', lacks: 'choice' },
+  ]);
 });

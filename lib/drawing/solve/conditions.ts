@@ -1,7 +1,8 @@
 import { LuDecomposition, Matrix } from 'ml-matrix';
 
 import { TOLERANCE } from '@/constants/limits';
-import { toRadians, towards, wrapAngle, type Point } from '@/lib/geometry/point';
+import { sum } from '@/lib/geometry/loop';
+import { advance, distance, minus, toRadians, towards, wrapAngle, type Point } from '@/lib/geometry/point';
 
 import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
 
@@ -21,12 +22,28 @@ const [FIRM, YIELDING] = [1e-7, 1e-2];
 const MM_PER_RADIAN = TOLERANCE.diagonalMissMm / toRadians(TOLERANCE.angleMissDeg);
 export const GIVE = 1 / Math.sqrt(CORNER_STIFFNESS);
 
-export function conditionsAt(traverse: Traverse, readings: Readings): Condition[] {
-  const [points, derived] = [pointsOf(traverse), derivedSides(readings)];
+/** The corners with the gap shared out along the outline. */
+function closedUp(points: Point[], lengths: number[], gap: Point): Point[] {
+  const whole = sum(lengths, Number);
+  let walkedMm = 0;
+  return points.map((point, at) => advance(point, gap, (walkedMm += lengths[at - 1] ?? 0) / whole));
+}
+
+/** `yielding` is the slack of diagonals and angles. `asClosed` takes the slopes with the gap shared out. */
+export type Method = { yielding?: number; asClosed?: boolean };
+
+export function conditionsAt(
+  traverse: Traverse,
+  readings: Readings,
+  { yielding = YIELDING, asClosed }: Method = {},
+): Condition[] {
+  const [walked, derived] = [pointsOf(traverse), derivedSides(readings)];
   const corners = traverse.turns.length;
+  const gap = minus(walked[0], walked[corners]);
+  const points = asClosed && readings.closed ? closedUp(walked, traverse.lengths, gap) : walked;
   const blank = (): Float64Array => new Float64Array(corners + derived.length);
 
-  const reach = (from: number, to: number, way: Point, wanted: number, slack: number): Condition => {
+  const reach = (from: number, to: number, way: Point, miss: number, slack: number): Condition => {
     const [slopes, end, { x, y }] = [blank(), points[to], way];
     for (let at = from + 1; at < to; at++)
       slopes[at] = GIVE * ((end.x - points[at].x) * y - (end.y - points[at].y) * x);
@@ -35,7 +52,6 @@ export function conditionsAt(traverse: Traverse, readings: Readings): Condition[
       slopes[corners + place] =
         (points[side + 1].x - points[side].x) * x + (points[side + 1].y - points[side].y) * y;
     });
-    const miss = wanted - ((end.x - points[from].x) * x + (end.y - points[from].y) * y);
     return { slopes, miss, slack, run: { from, to, way } };
   };
   const turning = (from: number, to: number, miss: number, slack: number): Condition => ({
@@ -45,16 +61,16 @@ export function conditionsAt(traverse: Traverse, readings: Readings): Condition[
   });
 
   const conditions = readings.diagonals.map(({ from, to, mm }) =>
-    reach(from, to, towards(points[from], points[to]), mm, YIELDING),
+    reach(from, to, towards(points[from], points[to]), mm - distance(walked[from], walked[to]), yielding),
   );
   readings.turns.forEach((turn, at) => {
-    if (turn !== undefined) conditions.push(turning(at, at + 1, turn - traverse.turns[at], YIELDING));
+    if (turn !== undefined) conditions.push(turning(at, at + 1, turn - traverse.turns[at], yielding));
   });
   if (readings.closed) {
     const whole = traverse.turns.reduce((total, turn) => total + turn, 0);
     conditions.push(
-      reach(0, corners, { x: 1, y: 0 }, 0, FIRM),
-      reach(0, corners, { x: 0, y: 1 }, 0, FIRM),
+      reach(0, corners, { x: 1, y: 0 }, gap.x, FIRM),
+      reach(0, corners, { x: 0, y: 1 }, gap.y, FIRM),
       turning(0, corners, -wrapAngle(whole), FIRM),
     );
   }

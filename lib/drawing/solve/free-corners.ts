@@ -1,27 +1,30 @@
 import { LIMITS, TOLERANCE } from '@/constants/limits';
 import { distance } from '@/lib/geometry/point';
 
-import { conditionsAt, factorise, fixedBy, GIVE, leastChange } from './conditions';
+import { conditionsAt, factorise, fixedBy, GIVE, leastChange, type Method } from './conditions';
 import { derivedSides, pointsOf, type Readings, type Traverse } from './traverse';
 
 const [MOST_STEPS, LONGEST_STEP] = [30, 0.3];
 /** What a step leaves to do is about its square: after this one, 0.0001 mm on ten metres. */
 const SETTLED = 1e-4;
 
+/** So much slack that only what the measurements say clearly moves a corner. */
+const LOOSE = 1e4;
+const AGREED_MM = 1e-3;
+
+type Freed = { traverse: Traverse; fixed: boolean[]; settled: boolean; missMm: number };
+
 /**
  * Lets corners and derived sides give, as little as they can, until the diagonals and angles hold (minimum-norm
  * Newton). Measured sides stay exact. Gives nothing when no closed outline comes of it.
  */
-export function freeCorners(
-  held: Traverse,
-  readings: Readings,
-): { traverse: Traverse; fixed: boolean[] } | undefined {
+function fit(held: Traverse, readings: Readings, method?: Method): Freed | undefined {
   const derived = derivedSides(readings);
   const corners = held.turns.length;
   const traverse = { ...held, turns: [...held.turns], lengths: [...held.lengths] };
 
   for (let step = 1; ; step++) {
-    const conditions = conditionsAt(traverse, readings);
+    const conditions = conditionsAt(traverse, readings, method);
     const factors = factorise(conditions);
     if (factors.isSingular()) return undefined;
     const change = leastChange(
@@ -44,6 +47,19 @@ export function freeCorners(
       const isFixed = fixedBy(conditions, factors);
       derived.forEach((side, place) => (fixed[side] = isFixed(corners + place)));
     }
-    return { traverse, fixed };
+    const missMm = Math.max(...conditionsAt(traverse, readings).map(({ miss }) => Math.abs(miss)));
+    return { traverse, fixed, settled: longest <= SETTLED, missMm };
   }
+}
+
+/** The outline that meets every measurement or, where they disagree, shares the misses between them. */
+export function freeCorners(held: Traverse, readings: Readings): Freed | undefined {
+  const exact = fit(held, readings);
+  if (exact?.settled && exact.missMm <= AGREED_MM) return exact;
+  // Across a gap, a spare measurement seems to say a little of its own, and corners swing far to take up its miss.
+  const shared = fit(held, readings, { asClosed: true });
+  if (shared?.settled) return shared;
+  // Honest figures can have no exact answer, as when the distances between three corners in line do not add up.
+  const near = fit(held, readings, { asClosed: true, yielding: LOOSE });
+  return near && near.missMm <= TOLERANCE.diagonalMissMm ? near : exact;
 }

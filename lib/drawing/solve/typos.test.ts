@@ -207,3 +207,51 @@ describe('an angle', () => {
     expect(angles(edited(split, clearAngle(idOf(top, 1))))).toEqual([90, 90, 90, 180, 90]);
   });
 });
+
+describe('honest measurements that disagree by a millimetre', () => {
+  const skewOf = (piece) => Math.max(...angles(piece).map((degrees) => Math.abs((degrees % 180) - 90)));
+
+  test.each([0, 1, 2, 3, 4, 5])(
+    'an angle and the diagonal across it, in an L drawn from corner %i',
+    (first) => {
+      const corners = [
+        [0, 0],
+        [3000, 0],
+        [3000, 620],
+        [620, 620],
+        [620, 2000],
+        [0, 2000],
+      ];
+      const at = (index) => (index + 6 - first) % 6;
+      for (const mm of [3562, 3563, 3564, 3565, 3566]) {
+        const top = pieceOf({
+          outline: closed([...corners.slice(first), ...corners.slice(0, first)]),
+          measure: [
+            ...[3085, 618, 2452, 1214, 620, 1845].map((length, side) => ({ side: at(side), mm: length })),
+            { corner: at(0), degrees: 88.9 },
+            { diagonal: [at(1), at(5)], mm },
+          ],
+        });
+        expect(faults(top)).toEqual([]);
+        expect(skewOf(top)).toBeLessThan(1.3);
+      }
+    },
+  );
+
+  test('a diagonal that runs in line with a side, from one arm of a U to the other', () => {
+    const top = (mm) =>
+      pieceOf({
+        outline: closed(U_CORNERS),
+        measure: [
+          ...sides(2998, 1803, 598, 1200, 1796, 1197, 598, 1796),
+          { diagonal: [0, 2], mm: 3500 },
+          { diagonal: [3, 7], mm },
+          { corner: 0, degrees: 89.9 },
+          { corner: 4, degrees: 269.7 },
+        ],
+      });
+    expect(faults(top(2398))).toEqual([]);
+    expect(skewOf(top(2398))).toBeLessThan(1.3);
+    expect(faults(top(2378))).not.toEqual([]);
+  });
+});
