@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns';
 import { useRef, type ReactNode } from 'react';
 
 import { SettingBox } from '@/components/records/setting-box';
@@ -9,6 +8,7 @@ import { Entry } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { pickBackup } from '@/lib/data/backup/inspect';
 import type { PickedFile } from '@/lib/data/storage/devices';
+import { writeMoment } from '@/lib/documents/dates';
 
 export function usePickingBackup(onPicked: (file: PickedFile) => void): () => void {
   const dispatch = useAppDispatch();
@@ -34,11 +34,7 @@ export function BackupEntries(): ReactNode {
     <>
       <Entry
         title="Back up library"
-        detail={
-          backedUpAt
-            ? `Last backup: ${format(backedUpAt, 'd MMM yyyy, HH:mm')}`
-            : 'No backup made on this phone yet'
-        }
+        detail={backedUpAt ? `Last backup: ${writeMoment(backedUpAt)}` : 'No backup made on this phone yet'}
         lead={<Icon name="upload" />}
         trail={trail}
         onPress={() => navigation.navigate('Backup', {})}

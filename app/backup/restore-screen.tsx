@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { format } from 'date-fns';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
@@ -12,6 +11,7 @@ import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { inspectBackup, type Inspection } from '@/lib/data/backup/inspect';
 import { restoreBackup } from '@/lib/data/backup/restore';
+import { writeMoment } from '@/lib/documents/dates';
 import type { Outcome } from '@/lib/model/outcome';
 import { writeCount } from '@/lib/units/length';
 
@@ -75,7 +75,7 @@ export function RestoreScreen({ navigation, route }: RouteProps<'Restore'>): Rea
 
   const { counts, differences, remarks, projectName, madeAt, volume, tariff } = inspected.value;
   const title = projectName ?? (volume[1] > 1 ? `Library, file ${volume.join(' of ')}` : 'A whole library');
-  const detail = `${name}\nMade ${format(madeAt, 'd MMM yyyy, HH:mm')}`;
+  const detail = `${name}\nMade ${writeMoment(madeAt)}`;
   if (restored?.ok)
     return (
       <Page

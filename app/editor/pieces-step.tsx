@@ -14,11 +14,11 @@ import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { addPiece } from '@/lib/data/project/pieces';
 import type { Template } from '@/lib/drawing/templates';
-import { joined } from '@/lib/figure/labels/wording';
 import type { Piece } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
 import { sameStone, stoneOf, writeStone, type Stone } from '@/lib/parts/stone';
 import { sizeOfPiece, stateOfPiece } from '@/lib/parts/summary';
+import { joined } from '@/lib/units/text';
 
 import { PieceSheet } from './piece-sheet';
 import { TemplateTiles, type ListRoute } from './template-tiles';

@@ -9,15 +9,15 @@ import { useAppSelector } from '@/components/records/store-hooks';
 import { Words } from '@/components/ui/words';
 import { keyOf } from '@/lib/data/storage/records';
 import type { ClientRow, ProjectRow } from '@/lib/data/storage/rows';
-
-const dotted = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
+import { writeStone } from '@/lib/parts/stone';
+import { joined } from '@/lib/units/text';
 
 export function ClientEntry({ row, onPress }: { row: ClientRow; onPress?: () => void }): ReactNode {
   const navigation = useNavigation();
   return (
     <Entry
       title={row.name}
-      detail={dotted(row.company, row.phone ?? row.email)}
+      detail={joined(' · ', row.company, row.phone ?? row.email)}
       trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
       onPress={onPress ?? (() => navigation.navigate('Client', { clientId: row.id }))}
     />
@@ -35,8 +35,8 @@ export function ProjectEntry({ row, ...sides }: ProjectProps): ReactNode {
     <Entry
       {...sides}
       title={row.title}
-      label={[row.title, row.clientName, status].filter(Boolean).join(', ')}
-      detail={dotted(row.clientName, `${row.material ?? ''} ${row.thicknessMm} mm`.trim(), row.siteAddress)}
+      label={joined(', ', row.title, row.clientName, status)}
+      detail={joined(' · ', row.clientName, writeStone(row), row.siteAddress)}
       trail={
         <Words as="caption" tone={fault ? 'fault' : 'ink'} maxFontSizeMultiplier={1.2}>
           {status}

@@ -5,6 +5,7 @@ import { useQuestions } from '@/components/sheets/questions';
 import { addDetails, saveClient, type ClientFields } from '@/lib/data/library/clients';
 import { findSameClient } from '@/lib/data/library/search';
 import { listRows } from '@/lib/data/storage/library';
+import { joined } from '@/lib/units/text';
 
 /** Adds a client, unless the user takes the one that the library already has. Either way, `onClient` gets its id. */
 export function useAddingClient(
@@ -20,7 +21,7 @@ export function useAddingClient(
       known &&
       (await ask({
         title: `${known.name} is already a client`,
-        message: [known.company, known.phone, known.email].filter(Boolean).join(' · '),
+        message: joined(' · ', known.company, known.phone, known.email),
         answers: [
           { label: 'Use this client', value: true, look: 'filled' },
           { label: 'Add another client', value: false },

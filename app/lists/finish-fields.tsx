@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ExtraWorkChoices, ProfileChoices, Ticks, toggled } from '@/components/records/work-choices';
-import { joined } from '@/lib/figure/labels/wording';
 import { RECTANGLE_SIDES, type Finishes } from '@/lib/model/list';
+import { joined } from '@/lib/units/text';
 
 export const describeFinishes = ({ polished, profile, extras = [] }: Finishes): string =>
   joined(

@@ -6,11 +6,11 @@ import { WithProject } from '@/components/records/with-project';
 import { Sheet } from '@/components/sheets/sheet';
 import { SavingBox } from '@/components/ui/saving-box';
 import { LIMITS } from '@/constants/limits';
-import { sizeText } from '@/lib/figure/labels/wording';
 import { andThen } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { stoneOf, writeStone } from '@/lib/parts/stone';
 import { readCount } from '@/lib/units/count';
+import { sizeText } from '@/lib/units/length';
 import { oneLine, readName } from '@/lib/units/text';
 
 import { describeFinishes, FinishFields } from './finish-fields';

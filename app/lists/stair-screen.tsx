@@ -9,11 +9,10 @@ import { FaultText } from '@/components/ui/words';
 import { FRONT_POLISHED, oddStep, riserOf, treadOf, type ListedRectangle } from '@/lib/drawing/lists';
 import type { ListState } from '@/lib/editor/list';
 import { lengthField, saving, type Pad } from '@/lib/editor/typing';
-import { sizeText } from '@/lib/figure/labels/wording';
 import type { Finishes, Stair } from '@/lib/model/list';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
-import { writeMm, type LengthRange } from '@/lib/units/length';
+import { sizeText, writeMm, type LengthRange } from '@/lib/units/length';
 
 import { describeFinishes, FinishFields } from './finish-fields';
 import { ListPage } from './list-page';

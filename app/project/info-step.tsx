@@ -16,6 +16,7 @@ import { changeProject } from '@/lib/data/project/change-project';
 import { setFolder, setKind, setSiteAddress, setStone, setTitle } from '@/lib/data/project/project-info';
 import type { Outcome } from '@/lib/model/outcome';
 import { KIND_NAMES, projectSchema, type Project } from '@/lib/model/project';
+import { joined } from '@/lib/units/text';
 
 import { WizardPage, type StepProps } from './wizard-page';
 
@@ -79,9 +80,7 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
         <Entry
           title={client.name}
           label={`Edit client ${client.name}`}
-          detail={
-            [client.phone, client.email].filter(Boolean).join(' · ') || 'Add a phone number or e-mail address'
-          }
+          detail={joined(' · ', client.phone, client.email) || 'Add a phone number or e-mail address'}
           lead={<Icon name="user" />}
           trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
           onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}

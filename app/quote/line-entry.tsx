@@ -7,6 +7,7 @@ import { Words } from '@/components/ui/words';
 import type { PricedLine } from '@/lib/model/quote';
 import { noteOf, writeDrawn, writeLineQuantity } from '@/lib/quote/wording';
 import { writeAmount } from '@/lib/units/money-display';
+import { joined } from '@/lib/units/text';
 
 const PROMPTS: Record<NonNullable<PricedLine['lacks']>, string> = {
   price: 'no price yet, tap to set',
@@ -23,19 +24,18 @@ export function LineEntry({ line, currency, onPress, onReset }: Props): ReactNod
     lacks === 'count'
       ? writeDrawn(line)
       : writeLineQuantity(line, line.quantity) + (line.waste && !overridden ? ` (${noteOf(line)})` : '');
-  const detail = [
+  const detail = joined(
+    ' · ',
     unitPrice && !lacks ? `${quantity} × ${writeAmount(unitPrice, currency)}` : quantity,
     overridden && drawn && `drawn ${writeDrawn(line)}`,
     line.inSlabs && noteOf(line),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const prompt = lacks ? PROMPTS[lacks] : outrun && 'out of date, tap to check';
   const total = lacks ? undefined : writeAmount(line.total, currency);
   return (
     <Entry
       title={description}
-      label={[description, detail, total, prompt].filter(Boolean).join(', ')}
+      label={joined(', ', description, detail, total, prompt)}
       detail={
         <>
           {prompt ? `${detail} · ` : detail}

@@ -7,7 +7,7 @@ import type { SlabSize } from '@/lib/model/quote';
 import type { Part } from '@/lib/parts/part';
 import { countSlabs } from '@/lib/slab/count';
 import { counted } from '@/lib/units/count';
-import { writeMm } from '@/lib/units/length';
+import { sizeText } from '@/lib/units/length';
 
 /** Two fit side by side on the smallest phone. */
 const SLAB_WIDTH = 158;
@@ -18,7 +18,7 @@ const ROOM_FOR_NUMBER = { width: 28, height: 15 };
 export function SlabEstimate({ parts, slabMm }: { parts: Part[]; slabMm: SlabSize }): ReactNode {
   const { slabs, tooLarge } = countSlabs(parts, slabMm);
   const scale = SLAB_WIDTH / Math.max(...slabMm);
-  const slabSize = slabMm.map((mm) => writeMm(mm)).join(' × ');
+  const slabSize = sizeText(...slabMm);
   return (
     <View style={styles.estimate}>
       <View style={styles.slabs}>

@@ -9,6 +9,7 @@ import type { Client } from '@/lib/model/client';
 import { holds, PAPER_OF, type HistoryEntry, type Item, type Paper } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
+import { joined } from '@/lib/units/text';
 
 import { useHistory } from './use-package';
 
@@ -36,17 +37,16 @@ export function titleOf({ event, recipient }: HistoryEntry): string {
 }
 
 export const contentsOf = ({ items, drawing, quote }: HistoryEntry): string =>
-  [
+  joined(
+    ' · ',
     holds(items, 'drawing') && (drawing ? `Drawing revision ${drawing.revision}` : 'Unnumbered drawing'),
     holds(items, 'quote') && (quote ? `Quote ${quoteName(quote)}` : 'Quote'),
     items.some((item) => item.startsWith('photo')) && 'Photos',
     items.includes('sketches') && 'Sketches',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
 export const whenAndWhere = ({ at, address }: HistoryEntry): string =>
-  [writeMoment(at), address].filter(Boolean).join(' · ');
+  joined(' · ', writeMoment(at), address);
 
 type Props = { project: Project; client: Client; priced: PricedQuote; onOpen: (entry: HistoryEntry) => void };
 
@@ -101,7 +101,7 @@ export function HistoryList({ project, client, priced, onOpen }: Props): ReactNo
             }
             detail={
               <>
-                {[contentsOf(entry), when].filter(Boolean).join('\n')}
+                {joined('\n', contentsOf(entry), when)}
                 <Words as="detail" tone={changed ? 'fault' : 'ink'}>
                   {since && `\n${since}`}
                 </Words>

@@ -24,12 +24,12 @@ import { bytesOf } from '@/lib/data/sending/packer';
 import { addressOf } from '@/lib/data/sending/revisions';
 import { NO_ADDRESS, rememberAddress, type Order } from '@/lib/data/sending/send-package';
 import { writeBytes } from '@/lib/documents/file-names';
-import { joined } from '@/lib/figure/labels/wording';
 import type { Client } from '@/lib/model/client';
 import { holds, type HistoryEntry, type Item, type Recipient } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import { needsSaving } from '@/lib/quote/issue';
 import { writeMoney } from '@/lib/units/money-display';
+import { joined } from '@/lib/units/text';
 
 import { Doubts } from './doubts';
 import { ItemEntry } from './item-entry';

@@ -10,6 +10,7 @@ import { useRows, useSearch } from '@/components/records/use-record';
 import { FaultText, Words } from '@/components/ui/words';
 import { findClients, findProjects } from '@/lib/data/library/search';
 import type { Filing } from '@/lib/data/sketch/sketching';
+import { joined } from '@/lib/units/text';
 
 export type FilingPurpose = 'save' | 'draw';
 
@@ -53,7 +54,7 @@ export function FilingSheet({ purpose, filing, onChoose, onClose }: Props): Reac
               key={id}
               title={title}
               label={`${title}, ${clientName}`}
-              detail={[clientName, siteAddress].filter(Boolean).join(' · ')}
+              detail={joined(' · ', clientName, siteAddress)}
               trail={tick(id)}
               onPress={() => onChoose({ projectId: id, clientId })}
             />

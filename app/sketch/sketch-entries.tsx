@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,15 +9,17 @@ import { IconButton } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { space } from '@/constants/theme';
 import type { SketchRow } from '@/lib/data/storage/rows';
+import { writeMoment } from '@/lib/documents/dates';
+import { joined } from '@/lib/units/text';
 
 export function SketchEntry({ row, filedUnder }: { row: SketchRow; filedUnder?: string }): ReactNode {
   const navigation = useNavigation();
   const askToDelete = useDeleting();
-  const taken = format(row.createdAt, 'd MMM yyyy, HH:mm');
+  const taken = writeMoment(row.createdAt);
   return (
     <Entry
       title={taken}
-      label={[`Sketch of ${taken}`, filedUnder].filter(Boolean).join(', ')}
+      label={joined(', ', `Sketch of ${taken}`, filedUnder)}
       detail={filedUnder}
       lead={<StoredImage path={row.photoUri} label="Photo" style={styles.photo} />}
       aside={

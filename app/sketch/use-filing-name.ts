@@ -1,5 +1,6 @@
 import { useRows } from '@/components/records/use-record';
 import type { Filing } from '@/lib/data/sketch/sketching';
+import { joined } from '@/lib/units/text';
 
 /** Says in words where a sketch is filed. Nothing while the lists are being read. */
 export function useFilingName(): (filing: Filing) => string | undefined {
@@ -9,6 +10,6 @@ export function useFilingName(): (filing: Filing) => string | undefined {
     if (!clientId) return 'No project or client';
     const project = projects?.find(({ id }) => id === projectId);
     const names = [clients?.find(({ id }) => id === (project?.clientId ?? clientId))?.name, project?.title];
-    return names.filter(Boolean).join(' · ') || undefined;
+    return joined(' · ', ...names) || undefined;
   };
 }

@@ -15,7 +15,6 @@ import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
 import { calibrateSlab, setSlabStone } from '@/lib/data/project/slabs';
 import { entering, lengthField, saving, type NumberField, type Step, type Typed } from '@/lib/editor/typing';
-import { sizeText } from '@/lib/figure/labels/wording';
 import type { Placement } from '@/lib/model/piece';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type CalibratedSlab } from '@/lib/model/slab';
@@ -33,7 +32,7 @@ import {
   type LaidPart,
 } from '@/lib/slab/layout';
 import { readHeading, writeDegrees } from '@/lib/units/angle';
-import { ANY_DISTANCE } from '@/lib/units/length';
+import { ANY_DISTANCE, sizeText } from '@/lib/units/length';
 
 import { LayoutCanvas } from './layout-canvas';
 import { usePlacing, type Place } from './use-placing';

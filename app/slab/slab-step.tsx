@@ -14,12 +14,12 @@ import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
 import { addSlab, deleteSlab } from '@/lib/data/project/slabs';
 import type { PhotoSource } from '@/lib/data/storage/devices';
-import { sizeText } from '@/lib/figure/labels/wording';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
 import { partsOf } from '@/lib/parts/cut-list';
 import { layoutOf, slabName, troublesOf } from '@/lib/slab/layout';
+import { sizeText } from '@/lib/units/length';
 
 function SlabDetail({ project, slab }: { project: Project; slab: SlabPhoto }): ReactNode {
   if (!isCalibrated(slab)) return 'Not calibrated yet';

@@ -1,9 +1,9 @@
-import { heightOf, widthOf } from '@/lib/geometry/box';
+import { overallText } from '@/lib/figure/labels/wording';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { byStone, type Part, type PartCutout } from '@/lib/parts/part';
 import { sameStone } from '@/lib/parts/stone';
 import { describeStone } from '@/lib/quote/wording';
-import { writeMm } from '@/lib/units/length';
+import { sizeText, writeMm } from '@/lib/units/length';
 import { isolated } from '@/lib/units/text';
 
 /** A piece as the client is told of it. */
@@ -16,9 +16,6 @@ const CUTOUTS: Record<PartCutout['cutout']['kind'], string> = {
   hole: 'hole',
   socket: 'socket cut-out',
 };
-
-const sizeOf = (width: number, height: number): string => `${writeMm(width)} × ${writeMm(height)}`;
-const partSize = ({ box }: Part): string => sizeOf(widthOf(box), heightOf(box));
 
 /** Each once, with how often it comes. */
 const tallied = (items: string[]): string[] =>
@@ -40,7 +37,7 @@ export function included({ piece, stone, parts: all }: CutPiece, name: string): 
   const parts = all.filter(({ copy }) => copy === 1);
   const tops = parts.filter(({ role }) => role === 'top');
   const numbers = all.filter(({ role }) => role !== 'splash').map(({ number }) => number);
-  const sizes = (listed: Part[]): string => tallied(listed.map(partSize)).join(', ');
+  const sizes = (listed: Part[]): string => tallied(listed.map(overallText)).join(', ');
   const aprons = parts.filter(({ role }) => role === 'apron');
   const splashes = byStone(parts.filter(({ role }) => role === 'splash')).map(
     (group) =>
@@ -50,13 +47,13 @@ export function included({ piece, stone, parts: all }: CutPiece, name: string): 
     .flatMap((part) => part.cutouts)
     .map(
       ({ cutout: { kind, widthMm, depthMm, oval } }) =>
-        `${oval ? 'oval ' : ''}${CUTOUTS[kind]} ${kind === 'hole' ? `Ø${writeMm(widthMm)}` : sizeOf(widthMm, depthMm)}`,
+        `${oval ? 'oval ' : ''}${CUTOUTS[kind]} ${kind === 'hole' ? `Ø${writeMm(widthMm)}` : sizeText(widthMm, depthMm)}`,
     );
   const extras = parts.flatMap((part) => part.extras).map((extra) => isolated(extra.name));
   const lines = [
     [
       describeStone(stone),
-      `${tops.map(partSize).join(' and ')} mm overall${tops.length > 1 ? ', joined' : ''}`,
+      `${tops.map(overallText).join(' and ')} mm overall${tops.length > 1 ? ', joined' : ''}`,
       ...finishesOf(parts),
       ...tallied(extras),
     ],

@@ -1,6 +1,6 @@
 import type { Scene } from '@/lib/figure/core/marks';
 import { grown } from '@/lib/figure/core/screen-spans';
-import { joined, totalsText } from '@/lib/figure/labels/wording';
+import { totalsText } from '@/lib/figure/labels/wording';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
 import { FOOT_HEIGHT, sheetFrame } from '@/lib/figure/sheet/sheet-frame';
 import { elevationsOf } from '@/lib/figure/sheet/elevation';
@@ -8,6 +8,7 @@ import { heightOf } from '@/lib/geometry/box';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';
 import { cutList } from '@/lib/parts/cut-list';
+import { joined } from '@/lib/units/text';
 
 import { requireSound } from './dxf';
 import type { Edition } from './edition';

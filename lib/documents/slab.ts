@@ -1,7 +1,6 @@
 import type { Mark, Scene, TextStyle } from '@/lib/figure/core/marks';
 import { textLine } from '@/lib/figure/core/text-fit';
 import { fitViewport } from '@/lib/figure/core/viewport';
-import { joined, sizeText } from '@/lib/figure/labels/wording';
 import { boxOnScreen } from '@/lib/figure/core/screen-spans';
 import { slabFigure } from '@/lib/figure/slab';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
@@ -12,6 +11,8 @@ import { partsOf } from '@/lib/parts/cut-list';
 import { writeStone } from '@/lib/parts/stone';
 import { photoExtent } from '@/lib/slab/calibration';
 import { layoutOf, placementOf, slabName, slabStone, troublesOf } from '@/lib/slab/layout';
+import { sizeText } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import { writeDay } from './dates';
 import { partLayers, requireSound } from './dxf';

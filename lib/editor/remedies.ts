@@ -24,6 +24,7 @@ import { accept } from '@/lib/model/outcome';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import { placeOfCheck } from './doubt-remedies';
 import type { Action } from './state';
@@ -83,9 +84,11 @@ function reentry(
     faults[0].kind !== 'missed-check' && !(feature.kind === 'side' && lengthByStretches(piece, feature.id));
   return {
     title: `Re-enter ${name}`,
-    detail: [`Entered as ${angle ? `${writeDegrees(value)}°` : `${writeMm(value)} mm`}`, hint]
-      .filter(Boolean)
-      .join('; '),
+    detail: joined(
+      '; ',
+      `Entered as ${angle ? `${writeDegrees(value)}°` : `${writeMm(value)} mm`}`,
+      hint || undefined,
+    ),
     icon: 'edit-2',
     run: open,
     instead: derivable ? derive : undefined,

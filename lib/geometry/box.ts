@@ -73,6 +73,11 @@ export function middleOf(box: Box): Point {
   return { x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 };
 }
 
+/** 0 for a point inside it. */
+export function distanceToBox({ minX, minY, maxX, maxY }: Box, { x, y }: Point): number {
+  return Math.hypot(Math.max(minX - x, 0, x - maxX), Math.max(minY - y, 0, y - maxY));
+}
+
 export function boxesMeet(a: Box, b: Box, margin = 0): boolean {
   return (
     a.minX <= b.maxX + margin &&

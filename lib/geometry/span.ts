@@ -1,6 +1,7 @@
 import {
   advance,
   bearing,
+  cross,
   distance,
   dot,
   leftOf,
@@ -55,6 +56,13 @@ export function directionAt(span: Span, fraction: number): Point {
   return span.sweep
     ? unitAt(bearing(span.from, span.to) + span.sweep * (fraction - 0.5))
     : towards(span.from, span.to);
+}
+
+/** The angle by which one span turns into the next, anticlockwise. */
+export function turnBetween(before: Span, after: Span): number {
+  const into = directionAt(before, 1);
+  const onward = directionAt(after, 0);
+  return Math.atan2(cross(into, onward), dot(into, onward));
 }
 
 /** How far along the foot of a point lies; below 0 or above 1 beyond the ends. */

@@ -4,11 +4,11 @@ import type { CutEdge, SolvedSide } from '@/lib/drawing/shapes';
 import { alongSide } from '@/lib/drawing/station';
 import { around, reverseLoop } from '@/lib/geometry/loop';
 import { distance, toRadians, type Point } from '@/lib/geometry/point';
-import { chordOf, line, pointAt } from '@/lib/geometry/span';
+import { chordOf, line, pointAt, turnBetween } from '@/lib/geometry/span';
 import type { EdgeKind } from '@/lib/model/piece';
 
 import { outlined, type PartShape } from './part';
-import { turnBetween, type SideRun } from './side-runs';
+import type { SideRun } from './side-runs';
 import type { Stone } from './stone';
 
 /** From this drop on, an apron is a leg and stands on the floor. */
@@ -101,8 +101,8 @@ export function apronParts(
     return sections.map(({ key, edge }): PartShape => {
       const reaches = (end: 'from' | 'to'): boolean =>
         distance(edge[end], run.edge[end]) <= TOLERANCE.touchMm;
-      const left = reaches('from') ? endBeside(before, turnBetween(before, run)) : PLAIN;
-      const right = reaches('to') ? endBeside(after, turnBetween(run, after)) : PLAIN;
+      const left = reaches('from') ? endBeside(before, turnBetween(before.edge, run.edge)) : PLAIN;
+      const right = reaches('to') ? endBeside(after, turnBetween(run.edge, after.edge)) : PLAIN;
       const suffix = sections.length > 1 ? `:${key}` : '';
       return { ...apronUnder(edge, side, left, right), key: `apron:${side.segment.id}${suffix}`, stone };
     });

@@ -3,9 +3,9 @@ import type { Finding } from '@/lib/drawing/checks/findings';
 import { boxOf, heightOf, widthOf, type Box } from '@/lib/geometry/box';
 import { narrowest } from '@/lib/geometry/contact';
 import { around, best } from '@/lib/geometry/loop';
-import { cross, distance, dot, toRadians } from '@/lib/geometry/point';
+import { distance, toRadians } from '@/lib/geometry/point';
 import { smallestRectangle } from '@/lib/geometry/smallest-rectangle';
-import { directionAt, pointAt, radiusOf } from '@/lib/geometry/span';
+import { pointAt, radiusOf, turnBetween } from '@/lib/geometry/span';
 import type { ShopRules } from '@/lib/model/settings';
 
 import type { CutPiece } from './cut-piece';
@@ -35,8 +35,7 @@ function sharpInsideCorners({ sides }: CutPiece, { role, edges }: Part, leastMm:
   if (role !== 'top') return [];
   edges.forEach((edge, index) => {
     const before = around(edges, index, -1);
-    const [into, onward] = [directionAt(before, 1), directionAt(edge, 0)];
-    const sharp = Math.atan2(cross(into, onward), dot(into, onward)) < -toRadians(TOLERANCE.parallelDeg);
+    const sharp = turnBetween(before, edge) < -toRadians(TOLERANCE.parallelDeg);
     const radiusMm = sharp ? 0 : edge.sweep < 0 ? radiusOf(edge) : Infinity;
     if (!under(radiusMm, leastMm)) return;
     const treated = [edge, before].find(({ origin }) => origin.kind === 'corner')?.origin.id;

@@ -1,6 +1,4 @@
 import type { CutEdge, SolvedSide } from '@/lib/drawing/shapes';
-import { cross, dot } from '@/lib/geometry/point';
-import { directionAt } from '@/lib/geometry/span';
 
 /** A side's own edge in the anticlockwise loop, without the radii and chamfers at its ends. */
 export type SideRun = {
@@ -16,10 +14,4 @@ export function sideRuns(edges: CutEdge[], sides: SolvedSide[]): SideRun[] {
     const order = edge.origin.kind === 'side' ? orders.get(edge.origin.id) : undefined;
     return order === undefined ? [] : { edge, side: sides[order], order };
   });
-}
-
-/** Positive at an outside corner of the stone, which is the corner of a room; negative round a pillar. */
-export function turnBetween(before: SideRun, after: SideRun): number {
-  const [into, onward] = [directionAt(before.edge, 1), directionAt(after.edge, 0)];
-  return Math.atan2(cross(into, onward), dot(into, onward));
 }

@@ -3,9 +3,9 @@ import { alongWall, fromFirstCorner, wholeOf } from '@/lib/drawing/along';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { around } from '@/lib/geometry/loop';
 import { cross, distance, minus, toRadians } from '@/lib/geometry/point';
-import { directionAt, lengthOf } from '@/lib/geometry/span';
+import { directionAt, lengthOf, turnBetween } from '@/lib/geometry/span';
 
-import { turnBetween, type SideRun } from './side-runs';
+import type { SideRun } from './side-runs';
 import { stoneOf, type Stone } from './stone';
 
 /** What a stop takes off one end, and what comes off it as cut: more at a room's corner, less than 0 at a pillar's. */
@@ -102,7 +102,7 @@ export function stripsOf(runs: SideRun[], pieceStone: Stone): Strip[] {
   );
   const corners = ring.flatMap((before, index) => {
     const after = around(ring, index, 1);
-    return before && after ? { before, after, turn: turnBetween(before, after) } : [];
+    return before && after ? { before, after, turn: turnBetween(before.edge, after.edge) } : [];
   });
   for (const { before, after, turn } of corners) if (turn > CORNER) buttInRoomCorner(before, after);
   for (const { before, after, turn } of corners) if (turn < -CORNER) lapRoundPillar(before, after);

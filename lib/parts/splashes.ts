@@ -27,7 +27,7 @@ function placeOn(strip: Strip, mm: number): number | undefined {
 const jointAt = (mm: number): StripEnd => ({ stopMm: mm, cutMm: mm, polished: false });
 
 /** The two sections either side of a joint. The one nearer the side's first corner comes first and keeps the key. */
-function joined(section: StripSection, jointId: string, mm: number): StripSection[] {
+function splitAtJoint(section: StripSection, jointId: string, mm: number): StripSection[] {
   const x = fromLeft(section, mm);
   const halves = [
     { ...section, right: jointAt(lengthOf(section.edge) - x) },
@@ -113,7 +113,7 @@ function splashOnSide(whole: SolvedSide, strips: Strip[]): { parts: PartShape[];
   for (const joint of joints) {
     const mm = fromFirstCorner(whole, joint);
     const section = sectionAt(mm);
-    if (section) sections.splice(sections.indexOf(section), 1, ...joined(section, joint.id, mm));
+    if (section) sections.splice(sections.indexOf(section), 1, ...splitAtJoint(section, joint.id, mm));
     else faults.push({ kind: 'joint-misfit', mm: joint.alongMm, ...place });
   }
 

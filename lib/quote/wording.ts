@@ -1,19 +1,19 @@
 import type { Alternative, Figures, PricedLine, WorkingType } from '@/lib/model/quote';
 import type { OwnStone } from '@/lib/model/work';
 import { nameKey } from '@/lib/parts/stone';
-import { writeMm } from '@/lib/units/length';
+import { sizeText, writeMm } from '@/lib/units/length';
 import { UNIT_NAMES, writeAmount, writePercent, writeQuantity } from '@/lib/units/money-display';
 import { isolated } from '@/lib/units/text';
 
 import { KINDS } from './kinds';
 import type { Work } from './working-types';
 
-const joined = (mark: string, words: (string | false | 0 | undefined)[]): string =>
+const joinDistinct = (mark: string, words: (string | false | 0 | undefined)[]): string =>
   [...new Set(words.filter(Boolean))].join(mark);
 
 /** "Carrara 30 mm", or as much of it as is named. */
 export const describeStone = ({ material, thicknessMm }: OwnStone): string =>
-  joined(' ', [material && isolated(material), thicknessMm && `${writeMm(thicknessMm)} mm`]);
+  joinDistinct(' ', [material && isolated(material), thicknessMm && `${writeMm(thicknessMm)} mm`]);
 
 /** "Polishing · Ogee · 30 mm". An area price that has no name of its own goes by its stone. */
 function describe(
@@ -24,13 +24,13 @@ function describe(
   const name = nameKey(type.name);
   const material = type.appliesTo === 'area' && stones.at(0)?.material;
   const isUnnamed = material && [KINDS.area.name, material].some((usual) => nameKey(usual) === name);
-  return joined(' · ', [
+  return joinDistinct(' · ', [
     !isUnnamed && isolated(type.name),
-    joined(
+    joinDistinct(
       ', ',
       profiles.map((profile) => profile && !name.includes(nameKey(profile)) && isolated(profile)),
     ),
-    joined(', ', stones.map(describeStone)),
+    joinDistinct(', ', stones.map(describeStone)),
   ]);
 }
 
@@ -51,17 +51,15 @@ export function describeWork(rows: Work[], type: WorkingType | undefined, hasTwi
   );
 }
 
-const slabSize = (slabMm: number[]): string => slabMm.map((mm) => writeMm(mm)).join(' × ');
-
 /** "per m² + 20% waste", "per slab of 3200 × 1600". */
 export function describeUnit({ unit, slabMm, wastePercent }: WorkingType): string {
-  if (slabMm) return `per slab of ${slabSize(slabMm)}`;
+  if (slabMm) return `per slab of ${sizeText(...slabMm)}`;
   return `per ${UNIT_NAMES[unit]}${wastePercent ? ` + ${writePercent(wastePercent)} waste` : ''}`;
 }
 
 /** What the client is told of how a line is counted. */
 export function noteOf({ waste, slabMm, inSlabs, overridden }: PricedLine): string | undefined {
-  if (slabMm) return `Whole slabs of ${slabSize(slabMm)} mm`;
+  if (slabMm) return `Whole slabs of ${sizeText(...slabMm)} mm`;
   if (inSlabs) return inSlabs === 'all' ? 'Its stone is in the slabs' : 'Part of its stone is in the slabs';
   return waste && !overridden
     ? `${writeQuantity(waste.area, 'm2')} + ${writePercent(waste.percent)} waste`

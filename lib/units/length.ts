@@ -25,6 +25,8 @@ const INCH_MARK = / ?(?:"|inch(?:es)?|in\.?) ?(\d+\/\d+)?$/;
 /** To a tenth of a millimetre, with a point and no grouping in every locale, as drawings are written. */
 export const writeMm = (mm: number): string => String(Math.round(mm * 10) / 10 + 0);
 
+export const sizeText = (...lengthsMm: number[]): string => lengthsMm.map(writeMm).join(' × ');
+
 export const writeCount = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 const rangeHint = ({ noun, minMm, maxMm }: LengthRange): string =>

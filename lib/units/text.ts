@@ -29,3 +29,10 @@ export const oneLine = (text: string): string => text.replace(/[\s\u0000-\u001f\
 /** A name in Arabic or Hebrew would turn round the figures beside it, and the whole line if it came first. */
 export const isolated = (name: string): string =>
   /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(name) ? `\u200e\u2068${name}\u2069\u200e` : name;
+
+/** Joins whichever of the texts there are. */
+export const joined = (separator: string, ...texts: (string | false | undefined)[]): string =>
+  texts.filter(Boolean).join(separator);
+
+/** By code unit, so the order is the same in every locale. */
+export const ascending = (a: string, b: string): number => Number(a > b) - Number(a < b);

@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
 
 import { writeBytes } from '@/lib/documents/file-names';
+import { sum } from '@/lib/geometry/loop';
 
 import type { ByteSource } from '../storage/devices';
 import { MOST_DOCUMENT_BYTES, parseDocument, type Reading } from '../storage/documents';
@@ -75,7 +76,7 @@ export class Archive {
   }
 
   get bytes(): number {
-    return [...this.entries.values()].reduce((sum, { bytes }) => sum + bytes, 0);
+    return sum([...this.entries.values()], ({ bytes }) => bytes);
   }
 
   async read<T>(key: string, schema: z.ZodType<T>): Promise<Reading<T>> {

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 
 import { fileName } from '@/lib/documents/file-names';
+import { sum } from '@/lib/geometry/loop';
 import type { PackedFile } from '@/lib/model/history';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
@@ -115,8 +116,7 @@ async function recordEntries(
   ];
 }
 
-const bytesOf = (entries: Entry[]): number =>
-  entries.reduce((sum, { bytes }) => sum + bytes + ENTRY_OVERHEAD_BYTES, 0);
+const bytesOf = (entries: Entry[]): number => sum(entries, ({ bytes }) => bytes + ENTRY_OVERHEAD_BYTES);
 
 /** Each ZIP has `common` and whole groups, so that it can be restored alone. */
 function split(common: Entry[], groups: Entry[][], mostBytes: number): Entry[][] {

@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import type { z } from 'zod';
 
+import { writeMoment } from '@/lib/documents/dates';
 import { historySchema, type HistoryEntry } from '@/lib/model/history';
 import { revisionSchema } from '@/lib/model/revision';
 import { oneLine } from '@/lib/units/text';
@@ -81,5 +81,5 @@ export const documentsOf = ({ record, attached }: Bundle): unknown[] => [record,
 export function nameOf(record: Records[Collection] | Rows[Collection], clientName?: string): string {
   if ('name' in record) return oneLine(record.name);
   if ('title' in record) return oneLine(clientName ? `${record.title} (${clientName})` : record.title);
-  return `Sketch of ${format(record.createdAt, 'd MMM yyyy, HH:mm')}`;
+  return `Sketch of ${writeMoment(record.createdAt)}`;
 }

@@ -1,4 +1,5 @@
 import { writeDay } from '@/lib/documents/dates';
+import { sum } from '@/lib/geometry/loop';
 import { fingerprint } from '@/lib/model/fingerprint';
 import { PAPER_OF, type Item, type PackedFile } from '@/lib/model/history';
 import { accept, type Outcome } from '@/lib/model/outcome';
@@ -89,5 +90,4 @@ export const createPacker =
     };
   };
 
-export const bytesOf = (files: readonly PackedFile[]): number =>
-  files.reduce((total, { bytes }) => total + bytes, 0);
+export const bytesOf = (files: readonly PackedFile[]): number => sum(files, ({ bytes }) => bytes);

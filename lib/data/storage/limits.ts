@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { sum } from '@/lib/geometry/loop';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { edgeCount, pieceSchema, type Piece, type Segment } from '@/lib/model/piece';
 import { projectSchema, type Project } from '@/lib/model/project';
@@ -7,9 +8,6 @@ import { writeCount } from '@/lib/units/length';
 
 import { byteLength } from './documents';
 import type { Collection, Records } from './records';
-
-const total = <T>(items: T[], count: (item: T) => number): number =>
-  items.reduce((sum, item) => sum + count(item), 0);
 
 /** A piece that is still open counts as the one part that it will have. */
 function copiedParts(piece: Piece, project: Project): number {
@@ -22,18 +20,18 @@ const COUNTS: { noun: string; most: number; count: (project: Project) => number 
   {
     noun: 'sides',
     most: LIMITS.sidesPerProject,
-    count: ({ pieces }) => total(pieces, edgeCount),
+    count: ({ pieces }) => sum(pieces, edgeCount),
   },
   {
     noun: 'cut-outs',
     most: LIMITS.cutoutsPerProject,
     count: ({ pieces }) =>
-      total(pieces, (p) => p.cutouts.length + total(p.segments, ({ splash }) => splash?.sockets.length ?? 0)),
+      sum(pieces, (p) => p.cutouts.length + sum(p.segments, ({ splash }) => splash?.sockets.length ?? 0)),
   },
   {
     noun: 'parts added by quantities',
     most: LIMITS.copiedPartsPerProject,
-    count: (project) => total(project.pieces, (piece) => copiedParts(piece, project)),
+    count: (project) => sum(project.pieces, (piece) => copiedParts(piece, project)),
   },
   { noun: 'photos', most: LIMITS.photosPerProject, count: ({ photos }) => photos.length },
 ];
@@ -53,7 +51,7 @@ function bytesOf(record: Piece | Segment): number {
   if (bytes === undefined) {
     const own =
       'segments' in record
-        ? storedBytes({ ...record, segments: [] }) + total(record.segments, bytesOf)
+        ? storedBytes({ ...record, segments: [] }) + sum(record.segments, bytesOf)
         : storedBytes(record);
     measured.set(record, (bytes = own + ','.length));
   }
@@ -95,7 +93,7 @@ export function checkLimits(before: Project, after: Project): Outcome<Project> {
   const passed = COUNTS.find(({ most, count }) => count(after) > most);
   if (passed) return refuse(overLimit(passed.most, passed.noun));
   if (!readsBack(before, after)) return refuse(UNSTORABLE);
-  const bytes = storedBytes({ ...after, pieces: [] }) + total(after.pieces, bytesOf);
+  const bytes = storedBytes({ ...after, pieces: [] }) + sum(after.pieces, bytesOf);
   return bytes > LIMITS.bytesPerDocument ? refuse(overLimit(1, 'MB of drawings and text')) : accept(after);
 }
 

@@ -1,11 +1,12 @@
 import type { Mark, TextStyle } from '@/lib/figure/core/marks';
 import { textLine, wrapText } from '@/lib/figure/core/text-fit';
-import { cutoutText, joined, listedSizeText, TEXT, totalsText } from '@/lib/figure/labels/wording';
+import { cutoutText, listedSizeText, TEXT, totalsText } from '@/lib/figure/labels/wording';
 import { BLOCK_HEIGHT } from '@/lib/figure/sheet/sheet-frame';
 import { CAPTION } from '@/lib/figure/sheet/tables';
 import { sum } from '@/lib/geometry/loop';
 import { byStone, weightKg, type Part } from '@/lib/parts/part';
 import { writeStone } from '@/lib/parts/stone';
+import { joined } from '@/lib/units/text';
 
 import type { Edition } from '../edition';
 import { edgeWorkOf } from './edge-work';

@@ -1,11 +1,11 @@
 import type { CutEdge } from '@/lib/drawing/shapes';
 import { EDGE_NAMES } from '@/lib/figure/core/edge-marks';
-import { joined } from '@/lib/figure/labels/wording';
 import { lengthOf } from '@/lib/geometry/span';
 import type { Part } from '@/lib/parts/part';
 import { nameKey } from '@/lib/parts/stone';
 import { quantityOf, takeOff } from '@/lib/parts/take-off';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 /** What is done to a part after the saw: "Ogee B, C (2.98 m)", "45° mitre top (2.20 m)", "Drip groove on A". */
 export function edgeWorkOf(part: Part): string[] {

@@ -2,13 +2,14 @@ import { isChecked } from '@/lib/drawing/checks/check-measure';
 import { extentOf } from '@/lib/figure/core/draw-piece';
 import type { Mark } from '@/lib/figure/core/marks';
 import { fitViewport, type Frame } from '@/lib/figure/core/viewport';
-import { joined, numbersOf, overallText } from '@/lib/figure/labels/wording';
+import { numbersOf, overallText } from '@/lib/figure/labels/wording';
 import type { TitleCell } from '@/lib/figure/sheet/sheet-frame';
 import { shopFigure } from '@/lib/figure/sheet/shop-figure';
 import { COLUMN_WIDTH, columnMarks, flowTables, type Column } from '@/lib/figure/sheet/tables';
 import { best } from '@/lib/geometry/loop';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { writeStone } from '@/lib/parts/stone';
+import { joined } from '@/lib/units/text';
 
 import { layerName, SPLASH_LAYER } from '../dxf';
 import { pieceTables } from './piece-tables';

@@ -7,7 +7,6 @@ import {
   cutoutSizeText,
   finishedAngle,
   isRound,
-  joined,
   named,
   numbersOf,
   overallText,
@@ -22,6 +21,7 @@ import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { areaOf } from '@/lib/parts/take-off';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import { layerName } from '../dxf';
 

@@ -7,7 +7,6 @@ import { createLabeller } from '@/lib/figure/labels/labeller';
 import {
   cutoutText,
   isRectangle,
-  joined,
   numbersOf,
   overallText,
   radiusText,
@@ -20,6 +19,7 @@ import type { CutPiece } from '@/lib/parts/cut-piece';
 import type { Part, PartCutout } from '@/lib/parts/part';
 import { writeStone } from '@/lib/parts/stone';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import { layerName } from '../dxf';
 import { edgeWorkOf } from './edge-work';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import type { Point } from '@/lib/geometry/point';
 import { writeDegrees } from '@/lib/units/angle';
-import { writeCount, writeMm } from '@/lib/units/length';
+import { sizeText, writeCount, writeMm } from '@/lib/units/length';
 
 import type { Feature } from '../feature';
 
@@ -17,7 +17,7 @@ const mm = (length: number): string => `${writeMm(length)} mm`;
 const degrees = (angle: number): string => `${writeDegrees(angle)}°`;
 /** "the sink", but "sink 2". */
 const the = (name: string): string => (/\d$/.test(name) ? '' : 'the ') + name.toLowerCase();
-const size = (lengths: number[]): string => `${lengths.map(writeMm).join(' × ')} mm`;
+const size = (lengths: number[]): string => `${sizeText(...lengths)} mm`;
 const part = ({ role, side }: OfPart): string =>
   `${role === 'splash' ? 'back splash' : 'apron'} on side ${side}`;
 const aPart = (f: OfPart): string => (f.side ? `The ${part(f)}` : 'A part');

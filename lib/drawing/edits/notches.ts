@@ -13,6 +13,7 @@ import {
 } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
+import { wholeOf } from '../along';
 import { countedAlong, lengthByStretches, sameStretch } from '../notches/layout';
 import { notchedOutline } from '../notches/notched-outline';
 import type { PlacedNotch } from '../shapes';
@@ -65,7 +66,7 @@ const newEdges = (count: number, newId: NewId): Notch['edges'] =>
 export const addNotch = (kind: SideNotch['kind'], sideId: string, sizes: NotchSizes = {}): PieceEdit =>
   onSide(sideId, (piece, edge, newId) => {
     if (edge.sweep || edge.notch) return refuse('Only a straight side takes a notch or a bump-out.');
-    const side = edge.whole ?? edge;
+    const side = wholeOf(edge);
     const stretches = notchedOutline(piece).edges.filter(({ stretch }) => stretch?.sideId === sideId);
     const free = best(stretches, chordOf) ?? edge;
     const thirdMm = Math.ceil(chordOf(free) / 30) * 10;

@@ -19,6 +19,7 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece, Segment } from '@/lib/model/piece';
 import { checkLength } from '@/lib/units/length';
 
+import { wholeOf } from '../along';
 import { wordFinding } from '../checks/findings';
 import { drawnBetween, endOf, plainSegment, startOf } from '../drawn';
 import { edgeWork } from '../notches/edge-work';
@@ -129,9 +130,7 @@ export const splitSide = (sideId: string, near: Point): PieceEdit =>
     if (faults.length > 0) return refuse(`Mend this first. ${wordFinding(faults[0])}`);
     const within = (span: Span): boolean =>
       (0.5 - Math.abs(fractionAt(span, at) - 0.5)) * chordOf(span) > LIMITS.minLengthMm - 1e-6;
-    const split = edges.find(
-      (edge) => (edge.whole ?? edge).segment.id === sideId && !edge.notch && within(edge),
-    );
+    const split = edges.find((edge) => wholeOf(edge).segment.id === sideId && !edge.notch && within(edge));
     if (!split)
       return refuse(
         `Split a side between its two corners${piece.notches.length ? ', and not in a notch' : ''}.`,

@@ -20,7 +20,7 @@ import { isSketched } from '../solve/loose-corner';
 import { depthBehind, isRunFront } from '../solve/run-depths';
 import { solveOutline } from '../solve/solve-outline';
 import { traverseOf } from '../solve/traverse';
-import { stationAt, stationPoint } from '../station';
+import { neat, stationAt, stationPoint } from '../station';
 
 /**
  * The sides as they are on screen, for an edit that draws the outline anew: a finger works on what it sees.
@@ -110,7 +110,7 @@ function withTrueDepths(piece: Piece): Piece {
 /** Gives a piece a new outline. */
 export function redraw(piece: Piece, segments: Segment[], changes: Changes = {}): Outcome<Piece> {
   for (const segment of segments) {
-    const length = checkLength(Math.round(distance(startOf(segment), endOf(segment)) * 1e6) / 1e6);
+    const length = checkLength(neat(distance(startOf(segment), endOf(segment))));
     if (!length.ok) return length;
   }
   const drawn = withSegments({ ...piece, regular: undefined, confirmedGap: undefined }, segments);

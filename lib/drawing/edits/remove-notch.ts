@@ -2,6 +2,7 @@ import { chordOf } from '@/lib/geometry/span';
 import { accept, andThen, refuse } from '@/lib/model/outcome';
 import type { Segment } from '@/lib/model/piece';
 
+import { wholeOf } from '../along';
 import { wordFinding } from '../checks/findings';
 import { isSquare } from '../drawn';
 import { notchedOutline } from '../notches/notched-outline';
@@ -13,7 +14,7 @@ import { keepPlaces } from './keep-places';
 import { onNotch, withoutStretches } from './notches';
 import { redraw, sidesAsShown } from './redraw';
 
-const sidesOf = ({ edges }: PlacedNotch): string[] => edges.map((edge) => (edge.whole ?? edge).segment.id);
+const sidesOf = ({ edges }: PlacedNotch): string[] => edges.map((edge) => wholeOf(edge).segment.id);
 
 export const removeNotch = (notchId: string): PieceEdit =>
   onNotch(notchId, (entered, { notch }) => {

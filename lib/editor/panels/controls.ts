@@ -7,6 +7,7 @@ import { accept } from '@/lib/model/outcome';
 import type { Segment } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
 import { readCornerAngle, writeDegrees } from '@/lib/units/angle';
+import { joined } from '@/lib/units/text';
 
 import type { Action, Chips, EditorField, EditorStep, Panel, Work } from '../state';
 import { edit, remove, set } from '../steps';
@@ -34,7 +35,7 @@ export const more = (noun: string, landmark: Landmark, actions: Action[]): Panel
 
 export const workAction = ({ profile, extras = [] }: Work): Action => ({
   title: profile ? 'Profile and extra work' : 'Extra work',
-  detail: [profile?.name, ...extras].filter(Boolean).join(', '),
+  detail: joined(', ', profile?.name, ...extras),
   icon: 'tool',
   run: set({ sheet: 'work' }),
 });

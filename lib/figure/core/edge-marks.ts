@@ -1,5 +1,5 @@
-import { advance, cross, distance, dot, minus } from '@/lib/geometry/point';
-import { directionAt, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
+import { advance, distance, minus } from '@/lib/geometry/point';
+import { directionAt, lengthOf, line, pointAt, turnBetween, type Span } from '@/lib/geometry/span';
 import type { EdgeKind } from '@/lib/model/piece';
 
 import type { Pen } from './pen';
@@ -21,8 +21,7 @@ const MITRE_INSET = 4;
 /** How far a band's outer line runs on, in band widths, to meet the next round a corner. A joint ends both. */
 function overrun(before: Span | undefined, after: Span | undefined): number | undefined {
   if (!before || !after) return undefined;
-  const [a, b] = [directionAt(before, 1), directionAt(after, 0)];
-  const turn = Math.atan2(cross(a, b), dot(a, b));
+  const turn = turnBetween(before, after);
   return Math.abs(turn) < 1e-6 ? undefined : Math.max(-2, Math.min(2, Math.tan(-turn / 2)));
 }
 

@@ -5,7 +5,8 @@ import { around } from '@/lib/geometry/loop';
 import { midpoint, times, type Point } from '@/lib/geometry/point';
 import { chordOf, lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import { writeDegrees } from '@/lib/units/angle';
-import { writeMm } from '@/lib/units/length';
+import { sizeText, writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import { stationOn, setbackFrom } from '../labels/cutout-position';
 import {
@@ -39,10 +40,8 @@ import {
   TEXT,
   isMeasured,
   isRound,
-  joined,
   named,
   sideWorkText,
-  sizeText,
   styleOf,
   treatmentText,
 } from '../labels/wording';

@@ -1,6 +1,6 @@
 import type { Feature } from '@/lib/drawing/feature';
 import type { PlacedCutout } from '@/lib/drawing/shapes';
-import type { Box } from '@/lib/geometry/box';
+import { distanceToBox, type Box } from '@/lib/geometry/box';
 import { distanceTo, encloses } from '@/lib/geometry/contact';
 import { around } from '@/lib/geometry/loop';
 import { distance, type Point } from '@/lib/geometry/point';
@@ -19,9 +19,6 @@ export type Label = { feature: Feature; box: Box };
 type Hit = { feature: Feature; off: number };
 
 export const sameFeature = (a?: Feature, b?: Feature): boolean => a?.kind === b?.kind && a?.id === b?.id;
-
-const pointsFromBox = ({ minX, minY, maxX, maxY }: Box, { x, y }: Point): number =>
-  Math.hypot(Math.max(minX - x, 0, x - maxX), Math.max(minY - y, 0, y - maxY));
 
 const hit = (kind: Feature['kind'], id: string, off: number): Hit => ({ feature: { kind, id }, off });
 
@@ -62,7 +59,7 @@ function hitsNear(
     // On a crowded drawing a diagonal's label lies over sides, and a touch on one of those means the side.
     ...labels.map(({ feature, box }) => ({
       feature,
-      off: pointsFromBox(box, touch) * 1.5 + (feature.kind === 'diagonal' ? 5 : -1),
+      off: distanceToBox(box, touch) * 1.5 + (feature.kind === 'diagonal' ? 5 : -1),
     })),
   ]
     .filter(({ off }) => off <= REACH)

@@ -1,4 +1,4 @@
-import { boxOfPoints, type Box } from '@/lib/geometry/box';
+import { boxOfPoints, distanceToBox, type Box } from '@/lib/geometry/box';
 import { best, polygon } from '@/lib/geometry/loop';
 import type { Point } from '@/lib/geometry/point';
 import { line, type Span } from '@/lib/geometry/span';
@@ -113,9 +113,7 @@ export function splashFigure(wall: Wall, view: Viewport, selected: readonly Alon
 
 /** The joint or socket under a touch. */
 export function entryAt({ entries }: Wall, view: Viewport, touch: Point): WallEntry | undefined {
-  const { x, y } = fromScreen(view, touch);
-  const away = ({ box }: WallEntry): number =>
-    Math.hypot(Math.max(0, box.minX - x, x - box.maxX), Math.max(0, box.minY - y, y - box.maxY)) * view.scale;
+  const away = ({ box }: WallEntry): number => distanceToBox(box, fromScreen(view, touch)) * view.scale;
   return best(
     entries.filter((entry) => away(entry) <= REACH),
     (entry) => -away(entry),

@@ -11,7 +11,8 @@ import type { Part, PartCutout } from '@/lib/parts/part';
 import { areaOf } from '@/lib/parts/take-off';
 import { counted } from '@/lib/units/count';
 import { writeDegrees } from '@/lib/units/angle';
-import { writeMm } from '@/lib/units/length';
+import { sizeText, writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import type { TextStyle } from '../core/marks';
 import type { LabelText } from './labeller';
@@ -30,10 +31,6 @@ const MOST_RUNS = 4;
 
 export const isMeasured = ({ segment }: SolvedSide): boolean => segment.measuredMm !== undefined;
 export const styleOf = (side: SolvedSide): TextStyle => (isMeasured(side) ? TEXT.measured : TEXT.derived);
-
-/** Joins whichever of the texts there are. */
-export const joined = (separator: string, ...texts: (string | false | undefined)[]): string =>
-  texts.filter(Boolean).join(separator);
 
 /** A colon keeps a name's own number apart from the figure: "A 300", but "A1: 300". */
 export const named = (name: string, figure: string): string =>
@@ -64,9 +61,6 @@ export const angleText = (degrees: number | undefined): string | undefined =>
 
 export const treatmentText = ({ kind, sizeMm }: Treatment): string =>
   kind === 'radius' ? `R${writeMm(sizeMm)}` : `Chamfer ${writeMm(sizeMm)}`;
-
-export const sizeText = (widthMm: number, heightMm: number): string =>
-  `${writeMm(widthMm)} × ${writeMm(heightMm)}`;
 
 export const overallText = ({ box }: Pick<Part, 'box'>): string => sizeText(widthOf(box), heightOf(box));
 

@@ -4,6 +4,7 @@ import { chordOf, fractionAt, line, type Span } from '@/lib/geometry/span';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import { movePart, type Part, type PartCutout } from '@/lib/parts/part';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import { drawEdges } from '../core/edge-marks';
 import { loopPath, spanOnScreen } from '../core/screen-spans';
@@ -11,7 +12,7 @@ import { toScreen, type Viewport } from '../core/viewport';
 import { dimension, writeAny, writeRun } from '../labels/dimensions';
 import { alongside, aroundPoint, HORIZONTAL, inOrder, VERTICAL } from '../labels/label-candidates';
 import type { Labeller } from '../labels/labeller';
-import { cutoutSizeText, joined, TEXT } from '../labels/wording';
+import { cutoutSizeText, TEXT } from '../labels/wording';
 
 /** Between two sections, as a share of their whole length. */
 const JOINT_GAP = 0.03;

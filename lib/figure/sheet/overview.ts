@@ -4,6 +4,7 @@ import type { Piece } from '@/lib/model/piece';
 import { splashesOf, topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { stoneKey, writeStone, type Stone } from '@/lib/parts/stone';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import type { Mark, TextStyle } from '../core/marks';
 import { boxOfFrame, spanOnScreen, viewInto } from '../core/screen-spans';
@@ -27,7 +28,6 @@ import {
   cutoutLabels,
   TEXT,
   isRound,
-  joined,
   numbersOf,
   sideWorkText,
   styleOf,

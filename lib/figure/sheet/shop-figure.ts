@@ -5,6 +5,7 @@ import { advance, dot, times } from '@/lib/geometry/point';
 import { chordOf, line, pointAt, riseOf } from '@/lib/geometry/span';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
+import { joined } from '@/lib/units/text';
 
 import type { Mark } from '../core/marks';
 import { fitInto, holds, outwardAt, spanOnScreen } from '../core/screen-spans';
@@ -31,7 +32,6 @@ import {
   cutoutSizeText,
   TEXT,
   isRound,
-  joined,
   named,
   numbersOf,
   overallText,

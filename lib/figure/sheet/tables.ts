@@ -1,4 +1,5 @@
 import type { Box } from '@/lib/geometry/box';
+import { sum } from '@/lib/geometry/loop';
 
 import type { Mark, TextStyle } from '../core/marks';
 import { textLine, wrapText } from '../core/text-fit';
@@ -30,8 +31,7 @@ function linesOf(row: readonly string[], starts: readonly number[]): Line[] {
   }));
 }
 
-const heightOfLines = (lines: readonly Line[]): number =>
-  lines.reduce((total, { kind }) => total + HEIGHTS[kind], 0);
+const heightOfLines = (lines: readonly Line[]): number => sum(lines, ({ kind }) => HEIGHTS[kind]);
 
 /** Runs tables down columns of a given height. A row is split only if it is long, and a table's caption is repeated. */
 export function flowTables(tables: readonly Table[]): (height: number) => Column[] {
