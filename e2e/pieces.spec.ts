@@ -2,7 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { drawRectangle, enter, retype } from './support/drawing';
 import { pairSimulatedMeter, sendReading } from './support/laser';
-import { heading, startProject } from './support/library';
+import { heading, openStep, startProject } from './support/library';
+import { downloaded } from './support/package';
 import { storedDocuments } from './support/stored';
 import { button, doubleTap, field, key, tap } from './support/touch';
 
@@ -23,12 +24,23 @@ test('copies come in order, numbered on and in brackets, and pieces can be reord
   await expect(pieces(page)).toHaveText([/W1/, /W4/, /W2/, /W3/]);
 });
 
+test('a copy of a piece with a long name keeps its number in its layer', async ({ page }) => {
+  await startProject(page, 'Rossi');
+  await drawRectangle(page, 900, 300);
+  await tap(page, 'More for Worktop');
+  await field(page, 'Name').fill('Main staircase, first flight, tread 11');
+  await tap(page, 'Duplicate');
+  await openStep(page, 'Review');
+  const { bytes } = await downloaded(page, 'Export DXF', 'Export anyway');
+  expect(bytes.toString()).toMatch(/P01_MAIN_\w+_TREAD_11\r[^]*P02_MAIN_\w+_TREAD_12\r/);
+});
+
 test('backspacing through a name leaves the old name', async ({ page }) => {
   await startProject(page, 'Rossi');
   await drawRectangle(page, 900, 300);
   await tap(page, 'More for Worktop');
   await field(page, 'Name').press('End');
-  for (const _ of 'Worktop') await page.keyboard.press('Backspace');
+  for (let left = 'Worktop'.length; left > 0; left--) await page.keyboard.press('Backspace');
   await tap(page, 'Close', 'OK');
   await expect(button(page, /^Worktop, Closed/)).toBeVisible();
 });

@@ -109,7 +109,7 @@ export function PriceFormScreen({ route, navigation }: RouteProps<'PriceForm'>):
         label="Applies to"
         choices={KIND_CHOICES}
         value={entry.appliesTo}
-        onChoose={(appliesTo) => change({ appliesTo, unit: KINDS[appliesTo].unit })}
+        onChoose={(appliesTo) => change({ appliesTo })}
       />
       {isManual && box('name', { label: 'Name', placeholder: 'Fitting, drip groove…' })}
       {isArea || namesStone || entry.material || entry.thickness ? (

@@ -30,6 +30,8 @@ async function emptyScreens(page: Page, look: Look) {
   await openTab(page, 'Settings');
   await tap(page, 'Laser device');
   await look('laser');
+  await tap(page, 'Go back', 'Shop rules');
+  await look('shop-rules');
   await tap(page, 'Go back');
   await openTab(page, 'Library');
 }
@@ -46,7 +48,14 @@ async function drawingScreens(page: Page, look: Look, names: Names) {
   await look('review-empty');
   await openStep(page, 'Pieces');
   await look('pieces-empty');
-  await tap(page, 'Freeform');
+  await tap(page, 'Stair');
+  await look('stair');
+  await tap(page, 'Go back', 'List of rectangles');
+  await enter(page, 1240, 220);
+  await look('rectangles');
+  await tap(page, /name, stone and edges$/);
+  await look('rectangles-work');
+  await tap(page, 'Close', 'Delete row 1', 'Delete', 'Go back', 'Freeform');
   await touchAt(page, 0.2, 0.3);
   await touchAt(page, 0.8, 0.3);
   await touchAt(page, 0.8, 0.5);
@@ -81,7 +90,14 @@ async function drawingScreens(page: Page, look: Look, names: Names) {
   await tap(page, 'Close');
   await touch(page, 'Side A');
   await look('editor');
-  await tap(page, 'Go back');
+  await tap(page, 'More for this side', 'Notch');
+  await look('editor-notch');
+  await tap(page, 'Undo');
+  await touch(page, 'Side F');
+  await choose(page, 'Splash');
+  await expect(button(page, 'Add socket')).toBeVisible();
+  await look('splash');
+  await tap(page, 'Go back', 'Go back');
   await look('pieces');
 }
 
@@ -92,6 +108,8 @@ async function packageScreens(page: Page, look: Look) {
   await look('quote-line');
   await tap(page, 'Close', 'Add a line');
   await look('manual-line');
+  await tap(page, 'Close', 'Discount and deposit');
+  await look('quote-terms');
   await tap(page, 'Close', 'Save quote', 'Go back', 'Next');
   await look('photos-empty');
   await addPhoto(page);
@@ -163,6 +181,16 @@ async function libraryScreens(page: Page, look: Look, names: Names) {
   await look('sketches');
 }
 
+async function backupScreens(page: Page, look: Look) {
+  await openTab(page, 'Settings');
+  const { name, bytes } = await downloaded(page, 'Back up library');
+  await look('backup');
+  await tap(page, 'Yes, it is saved');
+  await chooseFiles(page, 'Restore from a file', { name, mimeType: 'application/zip', buffer: bytes });
+  await expect(page.getByText(/1 project/).first()).toBeVisible();
+  await look('restore');
+}
+
 /** From a fresh install through every screen and sheet, stopping to `look` at each. */
 export async function tour(page: Page, names: Names, look: Look) {
   await page.goto('/');
@@ -171,4 +199,5 @@ export async function tour(page: Page, names: Names, look: Look) {
   await drawingScreens(page, look, names);
   await packageScreens(page, look);
   await libraryScreens(page, look, names);
+  await backupScreens(page, look);
 }
