@@ -5,7 +5,7 @@ import { SettingBox } from '@/components/records/setting-box';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { useQuestions } from '@/components/sheets/questions';
 import { Entry } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
 import { pickBackup } from '@/lib/data/backup/inspect';
 import type { PickedFile } from '@/lib/data/storage/devices';
 import { writeMoment } from '@/lib/documents/dates';
@@ -29,7 +29,7 @@ export function BackupEntries(): ReactNode {
   const navigation = useNavigation();
   const backedUpAt = useAppSelector((state) => state.settings.backedUpAt);
   const pick = usePickingBackup((file) => navigation.navigate('Restore', file));
-  const trail = <Icon name="chevron-right" tone="textFaint" size={17} />;
+  const trail = <Chevron />;
   return (
     <>
       <Entry

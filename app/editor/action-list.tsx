@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import type { Action } from '@/lib/editor/state';
 
 type Props<Run> = { actions: Action<Run>[]; onChoose: (run: Run) => void };
@@ -17,7 +17,7 @@ export function ActionList<Run>({ actions, onChoose }: Props<Run>): ReactNode {
           key={title}
           title={title}
           detail={detail}
-          lead={<Icon name={icon as IconName} tone={icon === 'trash-2' ? 'fault' : 'ink'} />}
+          lead={<Icon name={icon} tone={icon === 'trash-2' ? 'fault' : 'ink'} />}
           aside={
             instead && (
               <Button

@@ -26,7 +26,7 @@ export function EditorPanel({ send }: { send: Send }): ReactNode {
           {hint}
         </Words>
       ) : null}
-      {button && <Control label={button.label} icon={button.icon as IconName} send={send} />}
+      {button && <Control label={button.label} icon={button.icon} send={send} />}
     </View>
   );
   return (

@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StoneFields } from '@/components/records/stone-fields';
+import { useTypedEdits } from '@/components/records/use-typed-edits';
 import { ExtraWorkChoices, toggled } from '@/components/records/work-choices';
 import { Button, IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
@@ -14,7 +15,6 @@ import { TextBox } from '@/components/ui/text-box';
 import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/theme';
 import {
-  amendPiece,
   deletePiece,
   duplicatePiece,
   editPiece,
@@ -43,13 +43,7 @@ export function PieceSheet({ piece, onClose }: Props): ReactNode {
   const [copies, setCopies] = useState('1');
   const [copiesFault, setCopiesFault] = useState<string>();
   const apply = (edit: PieceEdit): Outcome<Piece> => dispatch(editPiece(projectId, id, edit));
-  const typedIn = useRef<string>(undefined);
-  // A field saves at each keystroke, and only its first is a step of undo.
-  const type = (field: string, edit: PieceEdit): Outcome<unknown> => {
-    const outcome = typedIn.current === field ? dispatch(amendPiece(projectId, id, edit)) : apply(edit);
-    if (outcome.ok) typedIn.current = field;
-    return outcome;
-  };
+  const type = useTypedEdits(piece);
   const place = project.pieces.findIndex((each) => each.id === id) + 1;
   const move = (by: 1 | -1): boolean => report(dispatch(movePiece(projectId, id, by)));
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Entry } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/icon';
 import { useAppSelector } from '@/components/records/store-hooks';
 import { Words } from '@/components/ui/words';
 import { keyOf } from '@/lib/data/storage/records';
@@ -18,7 +18,7 @@ export function ClientEntry({ row, onPress }: { row: ClientRow; onPress?: () => 
     <Entry
       title={row.name}
       detail={joined(' · ', row.company, row.phone ?? row.email)}
-      trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+      trail={<Chevron />}
       onPress={onPress ?? (() => navigation.navigate('Client', { clientId: row.id }))}
     />
   );

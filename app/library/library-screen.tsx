@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Chevron, Icon, type IconName } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { useRows, useSearch } from '@/components/records/use-record';
@@ -30,7 +30,7 @@ function FolderEntry({ name, icon, count, onPress }: FolderProps): ReactNode {
       trail={
         <>
           <Words as="title">{count}</Words>
-          <Icon name="chevron-right" tone="textFaint" size={17} />
+          <Chevron />
         </>
       }
       onPress={onPress}

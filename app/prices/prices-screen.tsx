@@ -8,6 +8,7 @@ import { useQuestions } from '@/components/sheets/questions';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Page } from '@/components/ui/page';
+import { Pair } from '@/components/ui/pair';
 import { Picker } from '@/components/ui/picker';
 import { SearchBox } from '@/components/ui/search-box';
 import { Words } from '@/components/ui/words';
@@ -74,20 +75,16 @@ export function PricesScreen(): ReactNode {
         value={currency}
         onChoose={(chosen) => void setCurrency(chosen)}
       />
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <SettingBox field="defaultTaxRate" label="Tax rate, %" inputMode="decimal" selectTextOnFocus />
-        </View>
-        <View style={styles.half}>
-          <SettingBox
-            field="minimumCharge"
-            label="Minimum charge"
-            placeholder="None"
-            inputMode="decimal"
-            selectTextOnFocus
-          />
-        </View>
-      </View>
+      <Pair>
+        <SettingBox field="defaultTaxRate" label="Tax rate, %" inputMode="decimal" selectTextOnFocus />
+        <SettingBox
+          field="minimumCharge"
+          label="Minimum charge"
+          placeholder="None"
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+      </Pair>
     </View>
   );
   return (
@@ -149,8 +146,6 @@ export function PricesScreen(): ReactNode {
 const styles = StyleSheet.create({
   list: { paddingBottom: space.xl },
   rates: { gap: space.sm, paddingTop: space.sm },
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
   caption: {
     paddingTop: space.md,
     paddingBottom: space.sm,

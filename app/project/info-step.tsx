@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
+import { Pair } from '@/components/ui/pair';
 import { Picker } from '@/components/ui/picker';
 import { useQuestions } from '@/components/sheets/questions';
 import { SavingBox } from '@/components/ui/saving-box';
 import { StoneFields } from '@/components/records/stone-fields';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useDeleting } from '@/components/records/use-deleting';
-import { space } from '@/constants/theme';
 import { changeProject } from '@/lib/data/project/change-project';
 import { setFolder, setKind, setSiteAddress, setStone, setTitle } from '@/lib/data/project/project-info';
 import type { Outcome } from '@/lib/model/outcome';
@@ -50,24 +49,20 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
         value={project.title}
         save={(typed) => edit(setTitle(typed))}
       />
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <Picker
-            label="Type"
-            choices={KINDS}
-            value={project.kind}
-            onChoose={(kind) => report(edit(setKind(kind)))}
-          />
-        </View>
-        <View style={styles.half}>
-          <Picker
-            label="Folder"
-            choices={FOLDERS}
-            value={project.folder}
-            onChoose={(folder) => report(edit(setFolder(folder)))}
-          />
-        </View>
-      </View>
+      <Pair>
+        <Picker
+          label="Type"
+          choices={KINDS}
+          value={project.kind}
+          onChoose={(kind) => report(edit(setKind(kind)))}
+        />
+        <Picker
+          label="Folder"
+          choices={FOLDERS}
+          value={project.folder}
+          onChoose={(folder) => report(edit(setFolder(folder)))}
+        />
+      </Pair>
       <StoneFields own={project} save={(stone) => edit(setStone(stone))} />
       <SavingBox
         multiline
@@ -82,13 +77,13 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
           label={`Edit client ${client.name}`}
           detail={joined(' · ', client.phone, client.email) || 'Add a phone number or e-mail address'}
           lead={<Icon name="user" />}
-          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          trail={<Chevron />}
           onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}
         />
         <Entry
           title="Move to another client"
           lead={<Icon name="corner-up-right" />}
-          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          trail={<Chevron />}
           onPress={() => navigation.navigate('MoveProject', { projectId: project.id })}
         />
       </EntryGroup>
@@ -100,8 +95,3 @@ export function InfoStep({ project, client }: StepProps): ReactNode {
     </WizardPage>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
-});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
 import { Words } from '@/components/ui/words';
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import { faultyPieces } from '@/lib/parts/cut-list';
@@ -26,7 +26,7 @@ export function FaultyPieces({ project }: { project: Project }): ReactNode {
               {wordFinding(fault)}
             </Words>
           }
-          trail={<Icon name="chevron-right" tone="textFaint" />}
+          trail={<Chevron />}
           onPress={() =>
             navigation.navigate('Editor', { projectId: project.id, pieceId: piece.id, validate: true })
           }

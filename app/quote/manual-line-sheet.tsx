@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { TypeEntry } from '@/app/prices/type-entry';
 import { UnitChoices } from '@/app/prices/unit-choices';
@@ -10,8 +9,8 @@ import { Sheet } from '@/components/sheets/sheet';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/choices';
 import { EntryGroup } from '@/components/ui/entry';
+import { Pair } from '@/components/ui/pair';
 import { TextBox } from '@/components/ui/text-box';
-import { space } from '@/constants/theme';
 import { saveManualLine } from '@/lib/data/quote/quoting';
 import type { Project } from '@/lib/model/project';
 import type { PricedLine } from '@/lib/model/quote';
@@ -73,28 +72,24 @@ export function ManualLineSheet({ project, line, onClose }: Props): ReactNode {
         fault={faults.description}
         onChangeText={(description) => change({ description })}
       />
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <TextBox
-            label="Quantity"
-            inputMode="decimal"
-            selectTextOnFocus
-            value={entry.quantity}
-            fault={faults.quantity}
-            onChangeText={(quantity) => change({ quantity })}
-          />
-        </View>
-        <View style={styles.half}>
-          <TextBox
-            label="Unit price"
-            placeholder={currency}
-            inputMode="decimal"
-            value={entry.unitPrice}
-            fault={faults.unitPrice}
-            onChangeText={(unitPrice) => change({ unitPrice })}
-          />
-        </View>
-      </View>
+      <Pair>
+        <TextBox
+          label="Quantity"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={entry.quantity}
+          fault={faults.quantity}
+          onChangeText={(quantity) => change({ quantity })}
+        />
+        <TextBox
+          label="Unit price"
+          placeholder={currency}
+          inputMode="decimal"
+          value={entry.unitPrice}
+          fault={faults.unitPrice}
+          onChangeText={(unitPrice) => change({ unitPrice })}
+        />
+      </Pair>
       <UnitChoices value={entry.unit} onChoose={(unit) => change({ unit })} />
       <ChipRow>
         {/* The decimal keypad of an iPhone has no minus. */}
@@ -129,5 +124,3 @@ export function ManualLineSheet({ project, line, onClose }: Props): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.sm }, half: { flex: 1 } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Entry } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/icon';
 import { Words } from '@/components/ui/words';
 import { faultyPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
@@ -37,7 +37,7 @@ export function RunningTotal({ project }: { project: Project }): ReactNode {
           <Words as="title" tone="ink">
             {total}
           </Words>
-          <Icon name="chevron-right" tone="textFaint" />
+          <Chevron />
         </>
       }
       onPress={() => navigation.navigate('Quote', { projectId: project.id })}

@@ -1,14 +1,13 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { Sheet } from '@/components/sheets/sheet';
 import { Button } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
+import { Pair } from '@/components/ui/pair';
 import { SavingBox, type Committer } from '@/components/ui/saving-box';
 import { Words } from '@/components/ui/words';
-import { space } from '@/constants/theme';
 import { editQuote } from '@/lib/data/quote/quoting';
 import type { Project } from '@/lib/model/project';
 import type { PricedQuote } from '@/lib/quote/price-quote';
@@ -30,26 +29,22 @@ export function TermsSheet({ project: { id, quoteTerms = {} }, priced, onClose }
   const hidden = quoteTerms.hideUnitPrices ?? false;
   return (
     <Sheet title="Discount and deposit" onClose={onClose}>
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <SavingBox
-            {...PER_CENT}
-            ref={discountBox}
-            label="Discount, %"
-            value={quoteTerms.discountPercent ?? ''}
-            save={(typed) => dispatch(editQuote(id, setDiscount(typed)))}
-          />
-        </View>
-        <View style={styles.half}>
-          <SavingBox
-            {...PER_CENT}
-            ref={depositBox}
-            label="Deposit, %"
-            value={quoteTerms.depositPercent ?? ''}
-            save={(typed) => dispatch(editQuote(id, setDeposit(typed)))}
-          />
-        </View>
-      </View>
+      <Pair>
+        <SavingBox
+          {...PER_CENT}
+          ref={discountBox}
+          label="Discount, %"
+          value={quoteTerms.discountPercent ?? ''}
+          save={(typed) => dispatch(editQuote(id, setDiscount(typed)))}
+        />
+        <SavingBox
+          {...PER_CENT}
+          ref={depositBox}
+          label="Deposit, %"
+          value={quoteTerms.depositPercent ?? ''}
+          save={(typed) => dispatch(editQuote(id, setDeposit(typed)))}
+        />
+      </Pair>
       <Words as="item" tone="ink" aria-live="polite">
         {`Total ${writeMoney(total, currency)}${deposit ? `, deposit ${writeMoney(deposit.amount, currency)}` : ''}`}
       </Words>
@@ -68,5 +63,3 @@ export function TermsSheet({ project: { id, quoteTerms = {} }, priced, onClose }
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.sm }, half: { flex: 1 } });

@@ -6,7 +6,7 @@ import { SettingBox } from '@/components/records/setting-box';
 import { Sheet } from '@/components/sheets/sheet';
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
 import type { Concern } from '@/lib/data/sending/concerns';
 import type { Order } from '@/lib/data/sending/send-package';
 import type { Project } from '@/lib/model/project';
@@ -75,7 +75,7 @@ export function ConcernsSheet({
                     tone={kind === 'unsaved' ? 'ink' : 'fault'}
                   />
                 }
-                trail={go && <Icon name="chevron-right" tone="textFaint" />}
+                trail={go && <Chevron />}
                 onPress={
                   go &&
                   (() => {

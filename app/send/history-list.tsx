@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Chevron, Icon, type IconName } from '@/components/ui/icon';
 import { FaultText, Words } from '@/components/ui/words';
 import { contentOfDrawing } from '@/lib/data/sending/drawing-content';
 import { writeMoment } from '@/lib/documents/dates';
@@ -107,7 +107,7 @@ export function HistoryList({ project, client, priced, onOpen }: Props): ReactNo
                 </Words>
               </>
             }
-            trail={<Icon name="chevron-right" tone="textFaint" />}
+            trail={<Chevron />}
             onPress={() => onOpen(entry)}
           />
         );

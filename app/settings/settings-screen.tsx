@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BackupEntries, QuotePrefixBox } from '@/app/backup/backup-entries';
 import { Entry, EntryGroup } from '@/components/ui/entry';
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { SettingBox } from '@/components/records/setting-box';
 import { useAppSelector } from '@/components/records/store-hooks';
+import { Pair } from '@/components/ui/pair';
 import { EMAIL_INPUT } from '@/components/ui/text-box';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
@@ -35,14 +36,14 @@ export function SettingsScreen(): ReactNode {
           title="Laser device"
           detail={meter}
           lead={<Icon name="bluetooth" />}
-          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          trail={<Chevron />}
           onPress={() => navigation.navigate('Laser')}
         />
         <Entry
           title="Shop rules"
           detail="Narrow stone, radii, slab size and weight"
           lead={<Icon name="tool" />}
-          trail={<Icon name="chevron-right" tone="textFaint" size={17} />}
+          trail={<Chevron />}
           onPress={() => navigation.navigate('ShopRules')}
         />
         <Entry
@@ -68,14 +69,10 @@ export function SettingsScreen(): ReactNode {
       <SettingBox field="taxNumber" label="Tax number" autoCapitalize="characters" autoCorrect={false} />
       <LogoField />
       <Heading>Quotes</Heading>
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <SettingBox field="defaultTaxRate" label="Default tax (%)" inputMode="decimal" selectTextOnFocus />
-        </View>
-        <View style={styles.half}>
-          <SettingBox field="quoteValidDays" label="Valid for (days)" inputMode="numeric" selectTextOnFocus />
-        </View>
-      </View>
+      <Pair>
+        <SettingBox field="defaultTaxRate" label="Default tax (%)" inputMode="decimal" selectTextOnFocus />
+        <SettingBox field="quoteValidDays" label="Valid for (days)" inputMode="numeric" selectTextOnFocus />
+      </Pair>
       <QuotePrefixBox />
       <SettingBox multiline field="terms" label="Terms" />
     </Page>
@@ -84,6 +81,4 @@ export function SettingsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.sm },
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
 });

@@ -85,6 +85,5 @@ export function SketchCanvas({ sketch, tool, selected, onSelect, onTrace }: Prop
 }
 
 const styles = StyleSheet.create({
-  photo: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

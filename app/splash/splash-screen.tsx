@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'react-redux';
 
 import type { RouteProps } from '@/app/routes';
@@ -8,19 +8,19 @@ import { PadLayout } from '@/components/measure/pad-layout';
 import { useKeypad } from '@/components/measure/use-keypad';
 import { StoneFields } from '@/components/records/stone-fields';
 import { useAppDispatch } from '@/components/records/store-hooks';
+import { useTypedEdits } from '@/components/records/use-typed-edits';
 import { WithProject } from '@/components/records/with-project';
 import { useQuestions } from '@/components/sheets/questions';
 import { Sheet } from '@/components/sheets/sheet';
 import { Page } from '@/components/ui/page';
-import { amendPiece, editPiece } from '@/lib/data/project/pieces';
+import { editPiece } from '@/lib/data/project/pieces';
 import { stepHistory } from '@/lib/data/project/undo';
 import type { AppState } from '@/lib/data/store';
 import { removeFromSplash, setSplashStone } from '@/lib/drawing/edits/splash';
 import { selectOnWall, splashPanel, type SplashSource, type SplashState } from '@/lib/editor/splash-panel';
 import { saving, type Step } from '@/lib/editor/typing';
-import { accept, andThen, type Outcome } from '@/lib/model/outcome';
+import { accept, andThen } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
-import type { OwnStone } from '@/lib/model/work';
 import { listedPiece } from '@/lib/parts/cut-list';
 import { wallOf, type Wall, type WallEntry } from '@/lib/parts/wall';
 
@@ -135,20 +135,14 @@ function StoneSheet({
   wall: Wall;
   onClose: () => void;
 }): ReactNode {
-  const dispatch = useAppDispatch();
-  const changed = useRef(false);
-  // The fields save at each keystroke, and only the first is a step of undo.
-  const save = (change: OwnStone): Outcome<unknown> => {
-    const [{ projectId, id }, edit] = [cut.piece, setSplashStone(side.segment.id, change)];
-    const outcome = changed.current
-      ? dispatch(amendPiece(projectId, id, edit))
-      : dispatch(editPiece(projectId, id, edit));
-    if (outcome.ok) changed.current = true;
-    return outcome;
-  };
+  const type = useTypedEdits(cut.piece);
   return (
     <Sheet title={`Stone of splash ${side.letter}`} onClose={onClose}>
-      <StoneFields own={splash} inherited={cut.stone} save={save} />
+      <StoneFields
+        own={splash}
+        inherited={cut.stone}
+        save={(change) => type('stone', setSplashStone(side.segment.id, change))}
+      />
     </Sheet>
   );
 }

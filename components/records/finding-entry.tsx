@@ -5,7 +5,7 @@ import { size, space, tint } from '@/constants/theme';
 import { isFault, wordFinding, type Finding } from '@/lib/drawing/checks/findings';
 
 import { Button } from '../ui/button';
-import { Icon } from '../ui/icon';
+import { Chevron, Icon } from '../ui/icon';
 import { Tap } from '../ui/tap';
 import { Words } from '../ui/words';
 
@@ -44,7 +44,7 @@ export function FindingEntry({ finding, label, detail, actions, onPress }: Props
             </Words>
           ) : null}
         </View>
-        <Icon name="chevron-right" tone="textFaint" size={17} />
+        <Chevron />
       </Tap>
       <View style={styles.actions}>
         {actions.map((action) => (

@@ -16,3 +16,8 @@ export function Icon({
 }): ReactNode {
   return <Feather name={name} size={size} color={tint[tone]} aria-hidden />;
 }
+
+/** Ends a row that leads to another screen. */
+export function Chevron(): ReactNode {
+  return <Icon name="chevron-right" tone="textFaint" size={17} />;
+}

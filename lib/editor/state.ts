@@ -7,6 +7,7 @@ import type { Project } from '@/lib/model/project';
 import type { Settings } from '@/lib/model/settings';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 
+import type { PanelIcon } from './icons';
 import type { NumberField, Pad, Step, Typing } from './typing';
 
 /** The tool in hand, with what it has been given so far. */
@@ -90,8 +91,7 @@ export type Work = {
 export type Action<Run = EditorStep> = {
   title: string;
   detail?: string;
-  /** The name of a Feather icon. */
-  icon: string;
+  icon: PanelIcon;
   run: Run;
   /** Another thing to do with the same subject, at the end of the row. */
   instead?: { word: string; label: string; run: Run };
@@ -103,7 +103,7 @@ export type Panel = {
   hint?: string;
   chips?: Chips;
   /** A square control at the end of the chips. */
-  button?: Control & { icon: string };
+  button?: Control & { icon: PanelIcon };
   /** Further rows, where there is no keypad. They lie above, so that the first keeps still as they come and go. */
   chipsAbove?: Chips[];
   work?: Work;

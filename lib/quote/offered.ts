@@ -1,6 +1,7 @@
 import type { WorkingType } from '@/lib/model/quote';
 import type { OwnStone } from '@/lib/model/work';
 import { nameKey } from '@/lib/parts/stone';
+import { ascending } from '@/lib/units/text';
 
 import { KINDS } from './kinds';
 import { describeType } from './wording';
@@ -52,10 +53,6 @@ export function findPrices(prices: readonly WorkingType[], query: string): Worki
       order: `${nameKey(type.profile)}\n${nameKey(type.material)}`,
     }))
     .filter(({ text }) => words.every((word) => text.includes(word)))
-    .sort(
-      (a, b) =>
-        Number(a.order > b.order) - Number(a.order < b.order) ||
-        (a.type.thicknessMm ?? 0) - (b.type.thicknessMm ?? 0),
-    )
+    .sort((a, b) => ascending(a.order, b.order) || (a.type.thicknessMm ?? 0) - (b.type.thicknessMm ?? 0))
     .map(({ type }) => type);
 }

@@ -2,20 +2,12 @@ import type { Store } from '@reduxjs/toolkit';
 
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
-import { CACHE, type StorageDevices } from './devices';
+import type { StorageDevices } from './devices';
 import { Documents, explainFault, type Reading } from './documents';
+import { eraseRecord } from './erase';
 import { FRESH_MANIFEST, MANIFEST_KEY, raisedCounter, summarise, type Manifest } from './manifest';
 import { RowPages } from './pages';
-import {
-  folderOf,
-  historyKey,
-  keyOf,
-  RECORD_KINDS,
-  revisionPrefix,
-  type Collection,
-  type RecordRef,
-  type Records,
-} from './records';
+import { keyOf, RECORD_KINDS, type Collection, type RecordRef, type Records } from './records';
 import type { RowLists } from './rows';
 import {
   libraryChanged,
@@ -273,29 +265,13 @@ export class Repository {
     return shown;
   }
 
-  /** Says whether nothing is left of a deleted record. What cannot be removed today loses nobody's work. */
-  private async erase(ref: RecordRef): Promise<boolean> {
-    try {
-      await this.devices.files.remove(folderOf(ref));
-      await this.devices.files.remove(CACHE + folderOf(ref));
-      if (ref.collection === 'projects') {
-        const revisions = await this.documents.endingsOf(revisionPrefix(ref.id));
-        if (!revisions) return false;
-        for (const name of revisions) await this.documents.remove(revisionPrefix(ref.id) + name);
-        await this.documents.remove(historyKey(ref.id));
-      }
-      await this.documents.remove(keyOf(ref));
-      return this.pages.isWritable(ref);
-    } catch {
-      return false;
-    }
-  }
-
   private async writeRows(): Promise<void> {
     const shown = await this.refreshRows();
     // The trash goes first, since that may make room for the rest.
     const trash: RecordRef[] = [];
-    for (const ref of this.manifest.trash) if (!(await this.erase(ref))) trash.push(ref);
+    for (const ref of this.manifest.trash)
+      if (!(await eraseRecord(this.devices.files, this.documents, ref)) || !this.pages.isWritable(ref))
+        trash.push(ref);
     await this.writeChanges();
     await this.pages.write((key) => this.noteWritten(key));
     const dirty = this.manifest.dirty.filter(

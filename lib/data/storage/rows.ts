@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { clientSchema } from '@/lib/model/client';
 import { idField } from '@/lib/model/fields';
 import { projectSchema } from '@/lib/model/project';
-import { oneLine } from '@/lib/units/text';
+import { ascending, oneLine } from '@/lib/units/text';
 import { usedTypeIds } from '@/lib/quote/price-quote';
 
 import type { Collection, Records } from './records';
@@ -101,8 +101,6 @@ export const storedRow = (row: Rows[Collection]): Rows[Collection] =>
   'searchText' in row && (row.searchText ?? '').length > STORED_SEARCH_LENGTH
     ? { ...row, searchText: undefined }
     : row;
-
-const ascending = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 /** The id settles ties, so that the order is the same after a restart. */
 export const newestFirst = <Row extends { id: string }>(rows: Row[], time: (row: Row) => string): Row[] =>

@@ -6,7 +6,7 @@ import { around } from '@/lib/geometry/loop';
 import type { Treatment } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
 
-import type { Editor, EditorField, EditorStep, Panel } from '../state';
+import type { Action, Editor, EditorField, EditorStep, Panel } from '../state';
 import { edit, remember, select, take } from '../steps';
 import { chain, focusOn, lengthField } from '../typing';
 import { angleFields, choices, more } from './controls';
@@ -38,13 +38,13 @@ export function cornerPanel({ cut, lastUsed }: Editor, side: SolvedSide, landmar
     ({ notch }) =>
       (notch.kind === 'corner' && notch.sideId === id) || notch.edges.some((edge) => edge.id === id),
   );
-  const legs = {
+  const legs: Action = {
     title: 'Angle from two legs',
     detail: 'With a tape, and the distance across',
     icon: 'triangle',
     run: take({ name: 'legs' }),
   };
-  const notch = placed
+  const notch: Action = placed
     ? reopenNotch(placed)
     : {
         title: 'Notch',

@@ -105,7 +105,7 @@ export function cutoutPanel(editor: Editor, cutout: Cutout, landmark: Landmark):
       ({ numbers }) =>
         !cutout.sized || numbers.widthMm !== cutout.widthMm || numbers.depthMm !== cutout.depthMm,
     )
-    .map(({ label, numbers }) => ({
+    .map(({ label, numbers }): Action => ({
       title: label,
       detail: 'A size used before',
       icon: 'clock',

@@ -55,7 +55,7 @@ function arcActions(side: SolvedSide): Action[] {
 export function sideActions(editor: Editor, side: SolvedSide, { at }: Landmark): Action[] {
   if (side.whole) return [...notchActions(editor, side), ...allowanceActions(editor, side)];
   const { piece } = editor.cut;
-  const free = { title: 'Measure each side on its own', icon: 'unlock', run: edit(freePolygon) };
+  const free: Action = { title: 'Measure each side on its own', icon: 'unlock', run: edit(freePolygon) };
   const split = propose(splitSide(side.segment.id, at), 'Split the side');
   return [
     ...notchActions(editor, side),

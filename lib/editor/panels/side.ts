@@ -13,7 +13,7 @@ import type { Landmark } from '@/lib/parts/features';
 import { readCount } from '@/lib/units/count';
 import { writeMm } from '@/lib/units/length';
 
-import type { Editor, EditorField, EditorStep, Panel } from '../state';
+import type { Action, Editor, EditorField, EditorStep, Panel } from '../state';
 import { edit, openSplash, propose, remember, select } from '../steps';
 import { chain, entering, lengthField } from '../typing';
 import { angleFields, editEach, editSide, more, workAction } from './controls';
@@ -105,7 +105,7 @@ function depthFields({ piece, outline: { sides, winding } }: Editor['cut'], side
 export function sidePanel(editor: Editor, side: SolvedSide, landmark: Landmark): Panel {
   const { piece } = editor.cut;
   const { id, edge, allowanceMm } = side.segment;
-  const splash = {
+  const splash: Action = {
     title: 'Splash in detail',
     detail: 'Stone, stops, joints and sockets',
     icon: 'layout',
