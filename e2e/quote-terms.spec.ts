@@ -172,7 +172,7 @@ test('an acceptance outlasts an undone change, a retyped material and a renamed 
   await expect(button(page, 'Quote, €488.00')).toBeVisible();
 });
 
-test('sending asks about an outrun override, with both figures, and about a missing company name', async ({
+test('sending asks about an out-of-date override, with both figures, and about a missing company name', async ({
   page,
 }) => {
   const job = await startQuote();

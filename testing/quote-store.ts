@@ -62,8 +62,8 @@ export async function startQuote(
       priced()
         .lines.filter(({ appliesTo }) => appliesTo === kind)
         .map(
-          ({ description, quantity, unitPrice, lacks, outrun }) =>
-            `${description}: ${quantity} × ${lacks ?? unitPrice}${outrun ? ', outrun' : ''}`,
+          ({ description, quantity, unitPrice, lacks, outOfDate }) =>
+            `${description}: ${quantity} × ${lacks ?? unitPrice}${outOfDate ? ', outOfDate' : ''}`,
         ),
     type: (name: string) => getState().prices.find((type) => type.name === name),
     edit: (edit: QuoteEdit) => must(dispatch(editQuote(projectId, edit))),

@@ -64,7 +64,7 @@ export function BackupScreen({ navigation, route }: RouteProps<'Backup'>): React
   const { plan, volume, file } = made;
   const more = volume < plan.volumes.length;
   // A share sheet does not say whether the file went anywhere, so the date is set on the user's word.
-  const finish = (): void => {
+  const leave = (): void => {
     if (!projectId) dispatch(settingsChanged({ backedUpAt: plan.index.madeAt }));
     navigation.goBack();
   };
@@ -78,7 +78,7 @@ export function BackupScreen({ navigation, route }: RouteProps<'Backup'>): React
           {more ? (
             <Button grow label="Yes, next file" look="filled" onPress={() => void writeNext()} />
           ) : (
-            <Button grow label={projectId ? 'Done' : 'Yes, it is saved'} look="filled" onPress={finish} />
+            <Button grow label={projectId ? 'Done' : 'Yes, it is saved'} look="filled" onPress={leave} />
           )}
         </>
       }

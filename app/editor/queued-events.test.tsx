@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { tint } from '@/constants/theme';
 import { findSimulator, rememberMeter } from '@/lib/data/laser/link';
-import { historyChanged } from '@/lib/data/project/history';
+import { undoStepsChanged } from '@/lib/data/project/undo-slice';
 import { deletePiece } from '@/lib/data/project/pieces';
 import { settingsChanged } from '@/lib/data/settings';
 import { FRESH_SETTINGS } from '@/lib/model/settings';
@@ -141,7 +141,7 @@ async function resultOf(fire) {
   await tap('Rectangle');
   const { id: projectId, pieces } = project();
   act(() => {
-    store.dispatch(historyChanged({ projectId, undo: [], redo: [] }));
+    store.dispatch(undoStepsChanged({ projectId, undo: [], redo: [] }));
     store.dispatch(settingsChanged({ lastUsed: FRESH_SETTINGS.lastUsed }));
   });
   press('Confirm', 'Next', 'Confirm', 'Undo');

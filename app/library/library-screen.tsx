@@ -38,7 +38,7 @@ function FolderEntry({ name, icon, count, onPress }: FolderProps): ReactNode {
   );
 }
 
-/** Everything here comes from the library's head, so it shows before any list is read. */
+/** Everything here comes from the library's manifest, so it shows before any list is read. */
 function Overview(): ReactNode {
   const navigation = useNavigation();
   const { counts, recent } = useAppSelector((state) => state.library.summary);
@@ -73,7 +73,7 @@ function Overview(): ReactNode {
   );
 }
 
-function Findings({ query }: { query: string }): ReactNode {
+function SearchResults({ query }: { query: string }): ReactNode {
   const clients = useRows('clients');
   const projects = useRows('projects');
   const rows = clients.rows &&
@@ -112,7 +112,7 @@ export function LibraryScreen(): ReactNode {
       }
     >
       <SearchBox label="Search clients and projects" query={query} onChange={setQuery} />
-      {sought ? <Findings query={sought} /> : <Overview />}
+      {sought ? <SearchResults query={sought} /> : <Overview />}
     </Page>
   );
 }

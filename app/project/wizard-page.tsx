@@ -17,13 +17,13 @@ type Props = {
   project: Project;
   step: WizardStep;
   /** Stands in for Next on the last step. */
-  finish?: ReactNode;
+  lastButton?: ReactNode;
   actions?: ReactNode;
   body?: 'scroll' | 'list';
   children: ReactNode;
 };
 
-export function WizardPage({ project, step, finish, ...page }: Props): ReactNode {
+export function WizardPage({ project, step, lastButton, ...page }: Props): ReactNode {
   const navigation = useNavigation();
   const index = STEPS.findIndex((candidate) => candidate.step === step);
   const go = (to: number): void =>
@@ -43,7 +43,7 @@ export function WizardPage({ project, step, finish, ...page }: Props): ReactNode
             maxFontSizeMultiplier={1}
             style={styles.count}
           >{`Step ${index + 1} of ${STEPS.length}`}</Words>
-          {finish ?? <Button label="Next" look="filled" onPress={() => go(index + 1)} />}
+          {lastButton ?? <Button label="Next" look="filled" onPress={() => go(index + 1)} />}
         </>
       }
     />

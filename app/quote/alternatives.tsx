@@ -25,7 +25,15 @@ import { isolated } from '@/lib/units/text';
 
 import { useQuoteEdit } from './use-quote';
 
-function Figure({ material, total, own }: { material: string; total: string; own?: boolean }): ReactNode {
+function MaterialTotal({
+  material,
+  total,
+  own,
+}: {
+  material: string;
+  total: string;
+  own?: boolean;
+}): ReactNode {
   return (
     <>
       <Words as="detail" tone={own ? 'onInk' : 'text'} numberOfLines={3}>
@@ -66,7 +74,11 @@ export function Alternatives({ project, priced }: { project: Project; priced: Pr
       <Words as="caption">The same job in other materials</Words>
       <View style={styles.tiles}>
         <View style={[styles.tile, styles.own]}>
-          <Figure own material={project.material ?? 'As quoted'} total={writeMoney(priced.total, currency)} />
+          <MaterialTotal
+            own
+            material={project.material ?? 'As quoted'}
+            total={writeMoney(priced.total, currency)}
+          />
         </View>
         {alternatives.map((each) => {
           const total = each.flaws.length > 0 ? 'No total' : writeMoney(each.total, currency);
@@ -77,7 +89,7 @@ export function Alternatives({ project, priced }: { project: Project; priced: Pr
               onPress={() => void decide(each)}
               style={styles.tile}
             >
-              <Figure material={each.material} total={total} />
+              <MaterialTotal material={each.material} total={total} />
             </Tap>
           );
         })}

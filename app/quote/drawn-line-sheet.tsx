@@ -20,7 +20,7 @@ import { KINDS } from '@/lib/quote/kinds';
 import { partsIn } from '@/lib/quote/lines';
 import { ratesOf } from '@/lib/quote/rates';
 import { pricedRows, sourcesOf } from '@/lib/quote/rows';
-import { describeOutrun, describeStone, writeDrawn } from '@/lib/quote/wording';
+import { describeOutOfDate, describeStone, writeDrawn } from '@/lib/quote/wording';
 import { bestFits } from '@/lib/quote/working-types';
 import { readQuantity } from '@/lib/units/money';
 import { typedQuantity, UNIT_NAMES, writeQuantity } from '@/lib/units/money-display';
@@ -42,7 +42,7 @@ export function DrawnLineSheet({ project, line, onClose }: Props): ReactNode {
   const draft = useDraft(`line:${project.id}:${line.rows[0]}`, { price: '', unit: line.unit });
   const [priceFault, setPriceFault] = useState<string>();
 
-  const { id, appliesTo: kind, workingTypeId, unit, slabMm, lacks, outrun, overridden } = line;
+  const { id, appliesTo: kind, workingTypeId, unit, slabMm, lacks, outOfDate, overridden } = line;
   const { currency } = tariff.settings;
   const rates = ratesOf(project, tariff);
   const allRows = pricedRows(project, rates);
@@ -73,10 +73,10 @@ export function DrawnLineSheet({ project, line, onClose }: Props): ReactNode {
 
   return (
     <Sheet title={line.description} onClose={draft.fields.price.trim() ? done : close}>
-      {outrun && (
+      {outOfDate && (
         <Banner
           fault
-          text={describeOutrun(line)}
+          text={describeOutOfDate(line)}
           action={
             overridden
               ? { label: 'Keep mine', onPress: () => setQuantity(overrideQuantity(id, line.quantity)) }
@@ -125,7 +125,7 @@ export function DrawnLineSheet({ project, line, onClose }: Props): ReactNode {
           )
         }
       />
-      {(overridden || outrun?.overridden) && (
+      {(overridden || outOfDate?.overridden) && (
         <Button
           label={
             line.drawn && !line.uncounted ? `Reset to the drawn ${writeDrawn(line)}` : 'Reset to the drawing'

@@ -19,7 +19,7 @@ const PROMPTS: Record<NonNullable<PricedLine['lacks']>, string> = {
 type Props = { line: PricedLine; currency: string; onPress: () => void; onReset: () => void };
 
 export function LineEntry({ line, currency, onPress, onReset }: Props): ReactNode {
-  const { description, unitPrice, drawn, overridden, lacks, outrun } = line;
+  const { description, unitPrice, drawn, overridden, lacks, outOfDate } = line;
   const quantity =
     lacks === 'count'
       ? writeDrawn(line)
@@ -30,7 +30,7 @@ export function LineEntry({ line, currency, onPress, onReset }: Props): ReactNod
     overridden && drawn && `drawn ${writeDrawn(line)}`,
     line.inSlabs && noteOf(line),
   );
-  const prompt = lacks ? PROMPTS[lacks] : outrun && 'out of date, tap to check';
+  const prompt = lacks ? PROMPTS[lacks] : outOfDate && 'out of date, tap to check';
   const total = lacks ? undefined : writeAmount(line.total, currency);
   return (
     <Entry

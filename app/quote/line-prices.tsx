@@ -40,13 +40,13 @@ export function LinePrices({ project, line, rows, rates, onDone }: Props): React
   const near = types.filter((type) => fitting.has(type) || type.id === line.workingTypeId);
   const others = types.filter((type) => !near.includes(type));
   const isSettled =
-    line.workingTypeId !== undefined && near.length === 1 && line.outrun?.overridden !== false;
+    line.workingTypeId !== undefined && near.length === 1 && line.outOfDate?.overridden !== false;
 
   const entry = (type: WorkingType): ReactNode => {
     const chosen = type.id === line.workingTypeId;
     const addable = !chosen && fitting.has(type) && !type.slabMm && line.appliesTo !== 'manual';
     const choose = (): void =>
-      void (((chosen && !line.outrun) || edit(chooseType(line.id, type))) && onDone());
+      void (((chosen && !line.outOfDate) || edit(chooseType(line.id, type))) && onDone());
     const aside = (
       <View style={styles.aside}>
         {addable && (

@@ -16,8 +16,8 @@ function stateOf(project: Project, { standing, lines, unpriced }: PricedQuote): 
   const faulty = faultyPieces(project).length;
   if (faulty > 0) return `Without ${counted(faulty, 'unfinished piece')}`;
   if (unpriced.length > 0) return `${counted(unpriced.length, 'line')} with no price`;
-  const outrun = lines.filter((line) => line.outrun).length;
-  if (outrun > 0) return `${counted(outrun, 'line')} to check`;
+  const outOfDate = lines.filter((line) => line.outOfDate).length;
+  if (outOfDate > 0) return `${counted(outOfDate, 'line')} to check`;
   if (!project.quote) return 'Not saved yet';
   return standing === 'saved' ? `Saved as ${quoteName(project.quote)}` : 'Changed since it was saved';
 }

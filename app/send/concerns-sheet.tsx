@@ -32,7 +32,7 @@ export function ConcernsSheet({
   const places: Partial<Record<Concern['kind'], () => void>> = {
     unsaved: toQuote,
     unpriced: toQuote,
-    outrun: toQuote,
+    outOfDate: toQuote,
     stair: order.again ? undefined : () => navigation.navigate('Stair', { projectId }),
     rectangles: order.again ? undefined : () => navigation.navigate('Rectangles', { projectId }),
     layout:

@@ -6,7 +6,7 @@ import { FaultText, Words } from '@/components/ui/words';
 import { contentOfDrawing } from '@/lib/data/sending/drawing-content';
 import { writeMoment } from '@/lib/documents/dates';
 import type { Client } from '@/lib/model/client';
-import { holds, PAPER_OF, type HistoryEntry, type Item, type Paper } from '@/lib/model/history';
+import { holds, PAPER_OF, type HistoryEntry, type Item, type PaperKind } from '@/lib/model/history';
 import type { Project } from '@/lib/model/project';
 import { quoteName, type PricedQuote } from '@/lib/quote/price-quote';
 import { joined } from '@/lib/units/text';
@@ -58,7 +58,7 @@ export function HistoryList({ project, client, priced, onOpen }: Props): ReactNo
   if (history.value.length === 0) return null;
 
   const { content } = contentOfDrawing({ project, client });
-  const isTheirLatest = (entry: HistoryEntry, what: Paper | Item): boolean =>
+  const isTheirLatest = (entry: HistoryEntry, what: PaperKind | Item): boolean =>
     (entry.event === 'sent' || entry.event === 'exported') &&
     entry ===
       history.value.find(

@@ -51,7 +51,7 @@ export function ReviewStep({ project, client }: StepProps): ReactNode {
       <WizardPage
         project={project}
         step="review"
-        finish={<Button label="Export / Send" icon="send" look="filled" onPress={toSend} />}
+        lastButton={<Button label="Export / Send" icon="send" look="filled" onPress={toSend} />}
       >
         {pieces.length === 0 ? (
           <EmptyNote text="There is nothing to review yet.">

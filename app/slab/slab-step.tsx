@@ -24,10 +24,10 @@ import { sizeText } from '@/lib/units/length';
 function SlabDetail({ project, slab }: { project: Project; slab: SlabPhoto }): ReactNode {
   if (!isCalibrated(slab)) return 'Not calibrated yet';
   const layout = layoutOf(partsOf(project), slab);
-  const stones = layout.map(({ number }) => number).join(', ') || 'nothing placed yet';
+  const numbers = layout.map(({ number }) => number).join(', ') || 'nothing placed yet';
   return (
     <>
-      {`${sizeText(slab.widthMm, slab.heightMm)} mm · ${stones} `}
+      {`${sizeText(slab.widthMm, slab.heightMm)} mm · ${numbers} `}
       <Words as="detail" tone="fault">
         {troublesOf(layout)}
       </Words>

@@ -14,7 +14,7 @@ import { useQuestions } from '@/components/sheets/questions';
 import { Sheet } from '@/components/sheets/sheet';
 import { Page } from '@/components/ui/page';
 import { editPiece } from '@/lib/data/project/pieces';
-import { stepHistory } from '@/lib/data/project/undo';
+import { undoOrRedo } from '@/lib/data/project/undo';
 import type { AppState } from '@/lib/data/store';
 import { removeFromSplash, setSplashStone } from '@/lib/drawing/edits/splash';
 import { selectOnWall, splashPanel, type SplashSource, type SplashState } from '@/lib/editor/splash-panel';
@@ -85,7 +85,7 @@ function SplashPage({ project, ...params }: Params & { project: Project }): Reac
 
   const stepBack = (way: 'undo' | 'redo'): void =>
     void update((now) => {
-      if (!now.typing.text || way === 'redo') report(dispatch(stepHistory(projectId, way)));
+      if (!now.typing.text || way === 'redo') report(dispatch(undoOrRedo(projectId, way)));
       return { ...now, typed: undefined, typing: { label: now.typing.label } };
     });
   const remove = async ({ id, name }: WallEntry): Promise<void> => {

@@ -22,7 +22,7 @@ import { addPhotos, deletePhoto } from './project/photos';
 import { addPiece, deletePiece, editPiece, notePiece } from './project/pieces';
 import { setFolder, setStone, setTitle } from './project/project-info';
 import { createProject } from './project/projects';
-import { stepHistory } from './project/undo';
+import { undoOrRedo } from './project/undo';
 import { deleteWorkingType, saveWorkingType } from './quote/price-list';
 import { editQuote, markAccepted, saveQuote } from './quote/quoting';
 import { createPacker } from './sending/packer';
@@ -54,8 +54,8 @@ const DRAWING: Record<string, Step> = {
   ),
   deleteSide: onSide(deleteSide),
   deletePiece: ({ dispatch }, { id, pieces }, dice) => dispatch(deletePiece(id, one(pieces, dice)?.id ?? '')),
-  undo: ({ dispatch }, { id }) => dispatch(stepHistory(id, 'undo')),
-  redo: ({ dispatch }, { id }) => dispatch(stepHistory(id, 'redo')),
+  undo: ({ dispatch }, { id }) => dispatch(undoOrRedo(id, 'undo')),
+  redo: ({ dispatch }, { id }) => dispatch(undoOrRedo(id, 'redo')),
   thickness: ({ dispatch }, { id }, dice) =>
     dispatch(changeProject(id, setStone({ thicknessMm: 1 + (dice % 40) }))),
   material: ({ dispatch }, { id }, dice) =>

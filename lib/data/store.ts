@@ -9,7 +9,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Devices } from './devices';
-import { historySlice } from './project/history';
+import { undoSlice } from './project/undo-slice';
 import { draftsSlice } from './storage/drafts';
 import { Repository } from './storage/repository';
 import { librarySlice, recordChanged, recordsReducer, SINGLES } from './storage/slice';
@@ -27,7 +27,7 @@ const reducer = combineSlices(
   pricesSlice,
   settingsSlice,
   draftsSlice,
-  historySlice,
+  undoSlice,
   laserSlice,
 );
 

@@ -78,7 +78,7 @@ export function editorOf(state: EditorState, inputs: EditorInputs): Editor | und
       ...inputs,
       cut: cutPiece(piece, inputs.project),
       edits: [],
-      history: undefined,
+      undoOrRedo: undefined,
       splashSideId: undefined,
     }
   );
@@ -133,7 +133,7 @@ export function reduceEditor(editor: Editor, event: EditorEvent): Editor {
       const cleared = { ...editor, typing: { label: editor.typing.label } };
       if (event.type === 'undo' && editor.typing.text) return cleared;
       if (event.type === 'undo' && editor.tool.earlier) return { ...editor, ...editor.tool.earlier };
-      return { ...cleared, history: event.type };
+      return { ...cleared, undoOrRedo: event.type };
     }
     case 'restored':
       return { ...editor, ...(event.piece.id !== editor.pieceId && startOn(event.piece)), ...event.place };

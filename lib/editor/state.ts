@@ -55,7 +55,7 @@ export type EditorInputs = { project: Project; lastUsed: Settings['lastUsed']; n
 /** What an event asks of the app. Each edit is one step of undo. */
 export type EditorRequests = {
   edits: { piece: Piece; place?: Place }[];
-  history?: 'undo' | 'redo';
+  undoOrRedo?: 'undo' | 'redo';
   /** The side whose splash is to be shown in detail. */
   splashSideId?: string;
 };

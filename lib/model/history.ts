@@ -52,9 +52,9 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export type Recipient = HistoryEntry['recipient'];
 
 /** The two things that have revisions. */
-export type Paper = 'drawing' | 'quote';
+export type PaperKind = 'drawing' | 'quote';
 
-export const PAPER_OF: Partial<Record<Item, Paper>> = {
+export const PAPER_OF: Partial<Record<Item, PaperKind>> = {
   dxf: 'drawing',
   rendering: 'drawing',
   'slab-dxf': 'drawing',
@@ -62,5 +62,5 @@ export const PAPER_OF: Partial<Record<Item, Paper>> = {
   quote: 'quote',
 };
 
-export const holds = (items: readonly Item[], paper: Paper): boolean =>
+export const holds = (items: readonly Item[], paper: PaperKind): boolean =>
   items.some((item) => PAPER_OF[item] === paper);

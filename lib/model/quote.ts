@@ -80,7 +80,7 @@ const pricedLineSchema = lineSchema.extend({
   /** Why it adds nothing: no price fits, several do, the price is in another currency, or a part fits no slab. */
   lacks: z.enum(['price', 'choice', 'currency', 'count']).optional(),
   /** An override or a choice that was made on other rows, another quantity or another unit. */
-  outrun: lineSchema.pick({ description: true, quantity: true, unit: true, overridden: true }).optional(),
+  outOfDate: lineSchema.pick({ description: true, quantity: true, unit: true, overridden: true }).optional(),
   waste: z.object({ area: decimalField, percent: decimalField }).optional(),
   slabMm: slabSizeSchema.optional(),
   /** A part fits no slab, so `drawn` is an area and no count. */
@@ -103,7 +103,7 @@ const figuresSchema = z.object({
   tax: decimalField,
   total: decimalField,
   deposit: z.object({ percent: decimalField, amount: decimalField, balance: decimalField }).optional(),
-  /** One with `flaws`, its unpriced and outrun lines, is not printed. */
+  /** One with `flaws`, its unpriced and out-of-date lines, is not printed. */
   alternatives: z.array(
     z.object({ material: z.string(), total: decimalField, flaws: z.array(pricedLineSchema) }),
   ),

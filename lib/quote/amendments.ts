@@ -19,7 +19,7 @@ export function lineOfOverride<T extends Pick<Line, 'rows'>>(override: QuoteLine
     : lines.find(({ rows }) => rows.some((row) => succeeds(row, override)));
 }
 
-export const outrunBy = ({ description, quantity, unit, overridden }: QuoteLine): Line['outrun'] => ({
+export const outOfDateFrom = ({ description, quantity, unit, overridden }: QuoteLine): Line['outOfDate'] => ({
   description,
   quantity,
   unit,
@@ -29,7 +29,7 @@ export const outrunBy = ({ description, quantity, unit, overridden }: QuoteLine)
 /** An override counts only in its own unit. Several meet on a line when their lines come to share a price. */
 export function withOverrides(line: Line, overrides: QuoteLine[]): Line {
   const applied = overrides.find(({ unit }) => unit === line.unit);
-  const outrun = overrides.find(
+  const outOfDate = overrides.find(
     ({ role, unit, drawn, rows }) =>
       unit !== line.unit || drawn !== line.drawn || (role === 'override' && rows.join() !== line.rows.join()),
   );
@@ -37,7 +37,7 @@ export function withOverrides(line: Line, overrides: QuoteLine[]): Line {
     ...line,
     ...(applied && { quantity: applied.quantity, overridden: true }),
     ...(applied && line.lacks === 'count' && { lacks: undefined }),
-    ...(outrun && { outrun: outrunBy(outrun) }),
+    ...(outOfDate && { outOfDate: outOfDateFrom(outOfDate) }),
   };
 }
 
@@ -45,7 +45,7 @@ export function withOverrides(line: Line, overrides: QuoteLine[]): Line {
  * A choice never passes to other rows. The row that has taken its place says so, unless it takes the same price by
  * itself, or one made for its material.
  */
-export function choiceOutrunOn(
+export function outOfDateChoice(
   row: PricedRow,
   choices: QuoteLine[],
   present: Set<string>,

@@ -6,19 +6,19 @@ import { writeMoney } from '@/lib/units/money-display';
 
 import { headingOf, needsSaving, sameHeading, savedHeading } from './issue';
 import type { PricedQuote } from './price-quote';
-import { describeLack, describeOutrun } from './wording';
+import { describeLack, describeOutOfDate } from './wording';
 
-export type QuoteConcern = { kind: 'unsaved' | 'unpriced' | 'outrun' | 'no-company'; text: string };
+export type QuoteConcern = { kind: 'unsaved' | 'unpriced' | 'outOfDate' | 'no-company'; text: string };
 
 /** What makes the total doubtful. It is put to the user before the quote is sent or accepted. */
 export function lineConcerns({ lines, unpriced }: PricedQuote): QuoteConcern[] {
   const concerns: QuoteConcern[] = [
     { kind: 'unpriced', text: unpriced.map(describeLack).join(' ') },
     {
-      kind: 'outrun',
+      kind: 'outOfDate',
       text: lines
-        .filter(({ outrun }) => outrun)
-        .map(describeOutrun)
+        .filter(({ outOfDate }) => outOfDate)
+        .map(describeOutOfDate)
         .join(' '),
     },
   ];

@@ -8,7 +8,7 @@ import { startQuote } from '@/testing/quote-store';
 
 import { chooseType, overrideQuantity, resetQuantity } from './edits';
 import { addAlternative } from './terms';
-import { describeFlaws, describeOutrun, noteOf } from './wording';
+import { describeFlaws, describeOutOfDate, noteOf } from './wording';
 
 const top = (fields = {}) => ({ name: 'Top', outline: rectangle(3000, 600), ...fields });
 const island = (fields = {}) => ({ name: 'Island', outline: rectangle(2000, 1000), ...fields });
@@ -96,7 +96,10 @@ describe('an override or a choice', () => {
     });
     edit(overrideQuantity('area', '5.000'));
     draw(setPieceStone({ material: 'Nero' }), 1);
-    expect(linesOf('area')).toEqual(['Carrara 20 mm: 5.000 × 150.00, outrun', 'Nero 20 mm: 2.000 × 150.00']);
+    expect(linesOf('area')).toEqual([
+      'Carrara 20 mm: 5.000 × 150.00, outOfDate',
+      'Nero 20 mm: 2.000 × 150.00',
+    ]);
     edit(overrideQuantity('straight', '20.000'));
     price('straight', '', '30', { material: 'Nero' });
     expect(priced().lines.map(({ quantity }) => quantity)).toEqual(['5.000', '2.000', '20.000', '6.000']);
@@ -106,7 +109,7 @@ describe('an override or a choice', () => {
     const { dispatch, projectId, project, edit, linesOf, priced } = await startQuote(TWO_STONES);
     edit(overrideQuantity(priced().lines[0].id, '5.000'));
     must(dispatch(deletePiece(projectId, project().pieces[0].id)));
-    expect(linesOf('area')).toEqual(['Area: 2.000 × 150.00', 'Carrara 20 mm: 5.000 × 150.00, outrun']);
+    expect(linesOf('area')).toEqual(['Area: 2.000 × 150.00', 'Carrara 20 mm: 5.000 × 150.00, outOfDate']);
     edit(resetQuantity(priced().lines[1].id));
     expect(project().quoteLines).toEqual([]);
   });
@@ -115,7 +118,7 @@ describe('an override or a choice', () => {
     const { edit, amend, linesOf } = await startQuote();
     edit(overrideQuantity('area', '2.000'));
     amend({ thicknessMm: 30 });
-    expect(linesOf('area')).toEqual(['Area: 2.000 × 150.00, outrun']);
+    expect(linesOf('area')).toEqual(['Area: 2.000 × 150.00, outOfDate']);
     amend({ thicknessMm: 20 });
     expect(linesOf('area')).toEqual(['Area: 2.000 × 150.00']);
   });
@@ -124,17 +127,17 @@ describe('an override or a choice', () => {
     const { edit, price, line, linesOf } = await startQuote({ material: 'Carrara' });
     edit(overrideQuantity('area', '2.500'));
     price('area', '', '1450', { material: 'Carrara', ...SLAB });
-    expect(linesOf('area')).toEqual(['Carrara 20 mm: 1.000 × 1450.00, outrun']);
-    expect(describeOutrun(line('area'))).toMatch(/2.50 m².*no longer counts.*1 slab/);
+    expect(linesOf('area')).toEqual(['Carrara 20 mm: 1.000 × 1450.00, outOfDate']);
+    expect(describeOutOfDate(line('area'))).toMatch(/2.50 m².*no longer counts.*1 slab/);
     edit(resetQuantity('area'));
-    expect(line('area').outrun).toBeUndefined();
+    expect(line('area').outOfDate).toBeUndefined();
   });
 
   test('a chosen price is not copied to another stone, whose line says so', async () => {
     const { edit, price, amend, linesOf } = await startQuote({ material: 'Carrara' });
     edit(chooseType('straight', price('straight', 'Waterjet', '45', { thickness: '12' })));
     amend({ material: 'Nero' });
-    expect(linesOf('straight')).toEqual(['Straight cut: 7.200 × 20.00, outrun']);
+    expect(linesOf('straight')).toEqual(['Straight cut: 7.200 × 20.00, outOfDate']);
   });
 
   test('keeps an alternative off the paper, as an unpriced line does', async () => {
@@ -157,7 +160,7 @@ describe('an override or a choice', () => {
     must(dispatch(addTypeLine(projectId, priced().lines[0].id, price('area', 'Sealing', '10'))));
     expect(linesOf('area')[2]).toBe('Sealing · Carrara 20 mm: 1.800 × 10.00');
     amend({ material: 'Nero' });
-    expect(linesOf('area')).toEqual(['Nero 20 mm: 3.800 × 200.00', 'Sealing: 0.000 × 10.00, outrun']);
+    expect(linesOf('area')).toEqual(['Nero 20 mm: 3.800 × 200.00', 'Sealing: 0.000 × 10.00, outOfDate']);
   });
 });
 
@@ -193,6 +196,6 @@ describe('stone', () => {
     draw(setEdge(side(1), 'mitre45', 100));
     expect(linesOf('area')).toEqual(['Area: 2.000 × 1000.00']);
     draw(measureSide(side(0), 6000));
-    expect(linesOf('area')).toEqual(['Area: 2.000 × 1000.00, outrun']);
+    expect(linesOf('area')).toEqual(['Area: 2.000 × 1000.00, outOfDate']);
   });
 });

@@ -6,7 +6,7 @@ import { sameStone, type Stone } from '@/lib/parts/stone';
 import { quantityOf } from '@/lib/parts/take-off';
 import { countSlabs } from '@/lib/slab/count';
 
-import { choiceOutrunOn, lineOfOverride, outrunBy, withOverrides, type Line } from './amendments';
+import { outOfDateChoice, lineOfOverride, outOfDateFrom, withOverrides, type Line } from './amendments';
 import { ALL_KINDS } from './kinds';
 import { typeIn, type Rates } from './rates';
 import { workOf, type PricedRow } from './rows';
@@ -97,7 +97,7 @@ function drawnLines(rows: PricedRow[], entries: QuoteLine[], rates: Rates): Line
     const [first] = group;
     const measured = measure(group, first.type, rows);
     const hasTwin = groups.some((other) => other !== group && workOf(other[0].id) === workOf(first.id));
-    const choice = group.map((row) => choiceOutrunOn(row, choices, present)).find(Boolean);
+    const choice = group.map((row) => outOfDateChoice(row, choices, present)).find(Boolean);
     return {
       id: first.id,
       role: 'drawn',
@@ -111,7 +111,7 @@ function drawnLines(rows: PricedRow[], entries: QuoteLine[], rates: Rates): Line
       drawn: measured.lacks ? quantityOf(group) : measured.quantity,
       ...(measured.lacks && { uncounted: true }),
       overridden: false,
-      outrun: choice && outrunBy(choice),
+      outOfDate: choice && outOfDateFrom(choice),
       inSlabs: first.kind === 'backsplash' ? inSlabs(group, rows) : undefined,
     };
   });
@@ -146,7 +146,7 @@ function furtherLine(entry: QuoteLine, rows: PricedRow[], rates: Rates): Line {
       description: describeWork(group, type, !isWholeJob),
     }),
     rows: idsOf(group),
-    outrun: group.length < Math.max(1, entry.rows.length) ? outrunBy(entry) : undefined,
+    outOfDate: group.length < Math.max(1, entry.rows.length) ? outOfDateFrom(entry) : undefined,
   };
   return withOverrides(line, entry.overridden ? [entry] : []);
 }

@@ -38,7 +38,7 @@ export function workOut(
   const [own, ...others] = [project.material, ...materials].map((material) => {
     const rows = pricedRows({ ...project, material }, rates);
     const lines = pricedLines(rows, quoteLines, rates);
-    const flaws = lines.filter(({ lacks, outrun }) => lacks ?? outrun);
+    const flaws = lines.filter(({ lacks, outOfDate }) => lacks ?? outOfDate);
     return { rows, lines, flaws, totals: totalsOf(lines, rates, quoteTerms) };
   });
   const printed = [own, ...others.filter(({ flaws }) => flaws.length === 0)];

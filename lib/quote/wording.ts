@@ -87,17 +87,17 @@ const LACKS: Record<NonNullable<PricedLine['lacks']>, string> = {
 export const describeLack = ({ description, lacks = 'price' }: PricedLine): string =>
   `${description} ${LACKS[lacks]}.`;
 
-export function describeOutrun(line: PricedLine): string {
-  const { description, outrun } = line;
-  if (!outrun?.overridden)
-    return `${description}: the price “${outrun?.description}” was chosen for work that has changed.`;
-  const typed = writeQuantity(outrun.quantity, outrun.unit);
-  const unused = outrun.unit === line.unit ? '' : ', which is in another unit and no longer counts';
+export function describeOutOfDate(line: PricedLine): string {
+  const { description, outOfDate } = line;
+  if (!outOfDate?.overridden)
+    return `${description}: the price “${outOfDate?.description}” was chosen for work that has changed.`;
+  const typed = writeQuantity(outOfDate.quantity, outOfDate.unit);
+  const unused = outOfDate.unit === line.unit ? '' : ', which is in another unit and no longer counts';
   return `${description}: you typed ${typed}${unused}. The drawing now gives ${writeDrawn(line)}.`;
 }
 
 export const describeFlaws = ({ flaws }: Alternative): string =>
-  flaws.map((line) => (line.lacks ? describeLack(line) : describeOutrun(line))).join(' ');
+  flaws.map((line) => (line.lacks ? describeLack(line) : describeOutOfDate(line))).join(' ');
 
 export type SumRow = { name: string; amount: string };
 

@@ -1,6 +1,6 @@
 import { refuse, type Outcome } from '@/lib/model/outcome';
 
-import { historyChanged } from '../project/history';
+import { undoStepsChanged } from '../project/undo-slice';
 import { pricesChanged } from '../quote/prices';
 import { settingsReplaced } from '../settings';
 import { markPending, removeStrayFiles } from '../storage/files';
@@ -108,7 +108,7 @@ export const restoreBackup =
     const restore = async (): Promise<void> => {
       const numbers = Object.entries(quoteCounter).map((last) => last.join('-'));
       repository.amendManifest({ quoteCounter: raisedCounter(repository.manifest.quoteCounter, numbers) });
-      dispatch(historyChanged({ undo: [], redo: [] }));
+      dispatch(undoStepsChanged({ undo: [], redo: [] }));
       for (const batch of inBatches(records.new)) {
         await repository.add(batch, async (ref) => writeBundle(services, archive, ref, await incoming(ref)));
         // Should the restore be tried again, these are no longer new.

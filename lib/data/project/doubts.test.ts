@@ -8,7 +8,7 @@ import { saveQuote } from '../quote/quoting';
 import { typeShopRule } from '../settings';
 import { acceptDoubts, mendDoubts, openDoubts } from './doubts';
 import { editPiece, namePiece } from './pieces';
-import { stepHistory } from './undo';
+import { undoOrRedo } from './undo';
 
 const run = (name, mm, more = {}) => ({
   name,
@@ -55,7 +55,7 @@ test('an accepted doubt is not asked again until its figures change, and accepti
   // A fault on the way, while another doubt is accepted, forgets nothing.
   must(dispatch(editPiece(projectId, left.id, measureSide(left.segments[2].id, 330))));
   must(dispatch(acceptDoubts(projectId)));
-  must(dispatch(stepHistory(projectId, 'undo')));
+  must(dispatch(undoOrRedo(projectId, 'undo')));
   expect(listed()).toEqual([]);
   must(dispatch(editPiece(projectId, left.id, measureSide(left.segments[1].id, 640))));
   expect(listed()).toEqual([['over-slab', 'Sink run']]);
@@ -111,6 +111,6 @@ test('one tap rounds a sink to R5 and a free inside corner to R10, but none that
     5,
   ]);
   expect(sharp()).toEqual(['Splash', 'Drop', 'Wall', 'Pillar', 'Pillar']);
-  must(dispatch(stepHistory(projectId, 'undo')));
+  must(dispatch(undoOrRedo(projectId, 'undo')));
   expect(sharp()).toEqual(before);
 });

@@ -8,7 +8,7 @@ import { must, readJob, rectangle } from '@/testing/jobs';
 
 import { sendToEditor } from './editing';
 import { addPiece } from './pieces';
-import { selectHistory } from './undo';
+import { selectUndoSteps } from './undo';
 
 const TOOLS = [
   ...['select', 'select', 'line', 'arc', 'seam', 'delete'].map((name) => ({ name })),
@@ -67,7 +67,7 @@ test('whatever is done in the editor, it has a panel to show, and Undo leads bac
       async (template, moves) => {
         const { dispatch, getState, project, projectId } = await startJobStore(readJob('core-rectangle'));
         const piece = must(dispatch(addPiece(projectId, template)));
-        const steps = () => selectHistory(getState(), projectId).undo.length;
+        const steps = () => selectUndoSteps(getState(), projectId).undo.length;
         const stepsBefore = steps();
         let state = startOn(piece);
         const shown = () => editorOf(state, { project: project(), lastUsed: getState().settings.lastUsed });

@@ -4,7 +4,7 @@ import { accept } from '@/lib/model/outcome';
 
 import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
-import { changePieces, stepHistory } from './undo';
+import { changePieces, undoOrRedo } from './undo';
 
 /** Reduces an event against the store as it is now, makes the edits, and gives the editor's next state. */
 export const sendToEditor =
@@ -34,7 +34,7 @@ export const sendToEditor =
         };
     }
     if (after.lastUsed !== settings.lastUsed) dispatch(settingsChanged({ lastUsed: after.lastUsed }));
-    const restored = after.history && dispatch(stepHistory(projectId, after.history));
+    const restored = after.undoOrRedo && dispatch(undoOrRedo(projectId, after.undoOrRedo));
     if (restored?.ok === false) return { ...after, typing: { fault: restored.reason } };
     return restored?.value
       ? dispatch(sendToEditor(projectId, after, { type: 'restored', ...restored.value }))

@@ -11,7 +11,7 @@ import { anyThrow, editFor } from '@/testing/random-pieces';
 import { unannounced } from '@/testing/unannounced';
 
 import { addPiece, duplicatePiece, editPiece } from './pieces';
-import { stepHistory } from './undo';
+import { undoOrRedo } from './undo';
 
 const anyStep = oneof(
   { weight: 12, arbitrary: anyThrow() },
@@ -59,7 +59,7 @@ test('after any edits, the DXF of a piece with no fault holds every entry, and n
         const earlier = [];
         const undo = () => {
           if (earlier.length === 0) return;
-          must(dispatch(stepHistory(projectId, 'undo')));
+          must(dispatch(undoOrRedo(projectId, 'undo')));
           expect(current().piece).toEqual(earlier.pop());
         };
         for (const step of steps) {

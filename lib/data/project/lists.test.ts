@@ -7,7 +7,7 @@ import { createPacker } from '../sending/packer';
 import { sendPackage } from '../sending/send-package';
 import { openRecord } from '../storage/library';
 import { addList, changeList } from './lists';
-import { stepHistory } from './undo';
+import { undoOrRedo } from './undo';
 
 const SHARED = { nosingMm: 35, jointMm: 3, treads: { polished: ['Front'], profile: 'Bullnose' } };
 const ROWS = [{ widthMm: 950, goingMm: 260, riseMm: 182 }];
@@ -59,9 +59,9 @@ test('undo turns the pieces back into rows, but never over rows entered since', 
   };
   const { projectId: id } = phone;
   expect(after(addList(id, 'stair'))).toEqual([3, []]);
-  expect(after(stepHistory(id, 'undo'))).toEqual([1, ROWS]);
-  expect(after(stepHistory(id, 'redo'))).toEqual([3, []]);
+  expect(after(undoOrRedo(id, 'undo'))).toEqual([1, ROWS]);
+  expect(after(undoOrRedo(id, 'redo'))).toEqual([3, []]);
   const rows = [{ ...ROWS[0], widthMm: 800 }];
   after(changeList(id, 'stair', { rows }));
-  expect(after(stepHistory(id, 'undo'))).toEqual([1, rows]);
+  expect(after(undoOrRedo(id, 'undo'))).toEqual([1, rows]);
 });

@@ -10,7 +10,7 @@ import { changeProject } from './change-project';
 import { saveClient } from '../library/clients';
 import { createProject } from './projects';
 import { addPiece, deletePiece, duplicatePiece, editPiece, namePiece, notePiece } from './pieces';
-import { stepHistory } from './undo';
+import { undoOrRedo } from './undo';
 
 async function begin(template = 'rectangle') {
   const { dispatch, getState } = await startTestStore();
@@ -29,9 +29,9 @@ test('undo after any edit restores the pieces, and redo the edit', async () => {
         const after = project().pieces;
         if (!outcome.ok) expect(after).toBe(before);
         if (after === before) continue;
-        must(dispatch(stepHistory(id, 'undo')));
+        must(dispatch(undoOrRedo(id, 'undo')));
         expect(project().pieces).toEqual(before);
-        must(dispatch(stepHistory(id, 'redo')));
+        must(dispatch(undoOrRedo(id, 'redo')));
         expect(project().pieces).toEqual(after);
       }
     }),
@@ -45,8 +45,8 @@ test('undo brings back a deleted piece, and leaves names and notes as they are n
   dispatch(namePiece(id, piece.id, ' Island\ntop '));
   dispatch(notePiece(id, piece.id, 'Drip groove'));
   dispatch(deletePiece(id, piece.id));
-  dispatch(stepHistory(id, 'undo'));
-  dispatch(stepHistory(id, 'undo'));
+  dispatch(undoOrRedo(id, 'undo'));
+  dispatch(undoOrRedo(id, 'undo'));
   expect(project().pieces).toEqual([{ ...piece, name: 'Island top', note: 'Drip groove' }]);
 });
 
@@ -77,6 +77,6 @@ test('only a drawing change lowers the status: to measured, or to draft while a 
   expect(statusAfter(editPiece(id, piece.id, measureSide(back, 2340)))).toBe('measured');
   expect(statusAfter(editPiece(id, piece.id, measureSide(back, 2340)))).toBe('accepted');
   expect(statusAfter(editPiece(id, piece.id, measureSide(front, 2430)))).toBe('draft');
-  expect(statusAfter(stepHistory(id, 'undo'))).toBe('measured');
+  expect(statusAfter(undoOrRedo(id, 'undo'))).toBe('measured');
   expect(statusAfter(deletePiece(id, piece.id))).toBe('draft');
 });

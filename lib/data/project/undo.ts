@@ -8,13 +8,12 @@ import type { Project } from '@/lib/model/project';
 import { changeProject } from './change-project';
 import { settingsChanged } from '../settings';
 import type { AppState, Thunk } from '../store';
-import { historyChanged, type History, type HistoryStep } from './history';
+import { NO_STEPS, undoStepsChanged, type UndoStep, type UndoSteps } from './undo-slice';
 
 const STEPS_KEPT = 200;
-const NONE: History = { undo: [], redo: [] };
 
-export const selectHistory = ({ history }: AppState, projectId: string): History =>
-  history.projectId === projectId ? history : NONE;
+export const selectUndoSteps = ({ undoSteps }: AppState, projectId: string): UndoSteps =>
+  undoSteps.projectId === projectId ? undoSteps : NO_STEPS;
 
 /** Changes a project's pieces as one step of undo. */
 export const changePieces =
@@ -32,18 +31,18 @@ export const changePieces =
     );
     if (outcome.ok) {
       const step = { pieces: before, place, lastUsed: getState().settings.lastUsed };
-      const undo = [...selectHistory(getState(), projectId).undo, step].slice(-STEPS_KEPT);
-      dispatch(historyChanged({ projectId, undo, redo: [] }));
+      const undo = [...selectUndoSteps(getState(), projectId).undo, step].slice(-STEPS_KEPT);
+      dispatch(undoStepsChanged({ projectId, undo, redo: [] }));
     }
     return outcome;
   };
 
 export const undoListsWithLastStep =
-  (projectId: string, lists: HistoryStep['lists']): Thunk<void> =>
+  (projectId: string, lists: UndoStep['lists']): Thunk<void> =>
   (dispatch, getState) => {
-    const history = selectHistory(getState(), projectId);
-    const undo = history.undo.map((step) => (step === history.undo.at(-1) ? { ...step, lists } : step));
-    dispatch(historyChanged({ ...history, undo }));
+    const undoSteps = selectUndoSteps(getState(), projectId);
+    const undo = undoSteps.undo.map((step) => (step === undoSteps.undo.at(-1) ? { ...step, lists } : step));
+    dispatch(undoStepsChanged({ ...undoSteps, undo }));
   };
 
 /** The earlier drawings under today's descriptions. A piece stays the same object if it can, so it is not solved again. */
@@ -57,11 +56,11 @@ const restore = (earlier: Piece[], now: Piece[]): Piece[] =>
   });
 
 /** Gives the piece that changed, if it is still there, so that the editor can show it. */
-export const stepHistory =
+export const undoOrRedo =
   (projectId: string, way: 'undo' | 'redo'): Thunk<Outcome<{ piece: Piece; place?: Place } | undefined>> =>
   (dispatch, getState) => {
-    const history = selectHistory(getState(), projectId);
-    const [step, now] = [history[way].at(-1), getState().projects[projectId]?.pieces];
+    const undoSteps = selectUndoSteps(getState(), projectId);
+    const [step, now] = [undoSteps[way].at(-1), getState().projects[projectId]?.pieces];
     if (!step || !now) return accept(undefined);
     const outcome = dispatch(
       changeProject(projectId, (project) =>
@@ -77,9 +76,9 @@ export const stepHistory =
       if (step.lastUsed !== lastUsed) dispatch(settingsChanged({ lastUsed: step.lastUsed }));
       const back = way === 'undo' ? 'redo' : 'undo';
       const steps = {
-        [way]: history[way].slice(0, -1),
+        [way]: undoSteps[way].slice(0, -1),
         [back]: [
-          ...history[back],
+          ...undoSteps[back],
           {
             ...step,
             pieces: now,
@@ -88,7 +87,7 @@ export const stepHistory =
           },
         ],
       };
-      dispatch(historyChanged({ ...history, ...steps }));
+      dispatch(undoStepsChanged({ ...undoSteps, ...steps }));
       const piece = pieces.find((each) => !now.some((was) => equal(was, each)));
       return accept(piece && { piece, place: step.place });
     });

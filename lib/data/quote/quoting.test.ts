@@ -15,7 +15,7 @@ import { setDiscount } from '@/lib/quote/terms';
 import { must, rectangle } from '@/testing/jobs';
 import { startQuote } from '@/testing/quote-store';
 
-import { stepHistory } from '../project/undo';
+import { undoOrRedo } from '../project/undo';
 import { rememberAddress } from '../sending/send-package';
 import { settingsChanged } from '../settings';
 import { deleteWorkingType, saveWorkingType } from './price-list';
@@ -197,7 +197,7 @@ test('a change is judged by content: undone or retyped, it leaves the status and
   amend({ status: 'sent' });
   draw(measureSide(side(0), 2000));
   expect(state()).toEqual(['measured', 'new']);
-  must(dispatch(stepHistory(projectId, 'undo')));
+  must(dispatch(undoOrRedo(projectId, 'undo')));
   expect(state()).toEqual(['sent', 'new']);
 
   must(dispatch(markAccepted(projectId)));
@@ -206,7 +206,7 @@ test('a change is judged by content: undone or retyped, it leaves the status and
   draw(measureSide(side(0), 2000));
   draw(deleteSide(side(1)));
   expect(state()).toEqual(['draft', 'stale']);
-  must(dispatch(stepHistory(projectId, 'undo')));
+  must(dispatch(undoOrRedo(projectId, 'undo')));
   expect(state()).toEqual(['measured', 'stale']);
   draw(measureSide(side(0), 3000));
   expect(state()).toEqual(['accepted', 'saved']);
@@ -271,7 +271,7 @@ test('saving takes today’s names and terms, unless the quote was accepted', as
   expect([save(), paper()]).toEqual([quote, accepted]);
 });
 
-test('before sending, the user hears of what is unsaved, unpriced, outrun or nameless', async () => {
+test('before sending, the user hears of what is unsaved, unpriced, out-of-date or nameless', async () => {
   const { dispatch, concerns, edit, draw, side, save } = await startQuote();
   edit(overrideQuantity('area', '2.000'));
   draw(measureSide(side(0), 2000));
@@ -279,11 +279,11 @@ test('before sending, the user hears of what is unsaved, unpriced, outrun or nam
   expect(concerns()).toEqual([
     { kind: 'unsaved', text: 'The quote is not saved. Its total is €478.24.' },
     { kind: 'unpriced', text: '45° cut has no price.' },
-    { kind: 'outrun', text: 'Area: you typed 2.00 m². The drawing now gives 1.20 m².' },
+    { kind: 'outOfDate', text: 'Area: you typed 2.00 m². The drawing now gives 1.20 m².' },
     { kind: 'no-company', text: 'The quote has no company name on it.' },
   ]);
   save();
-  expect(concerns().map(({ kind }) => kind)).toEqual(['unpriced', 'outrun', 'no-company']);
+  expect(concerns().map(({ kind }) => kind)).toEqual(['unpriced', 'outOfDate', 'no-company']);
 
   edit(overrideQuantity('area', '2.000'));
   draw(setEdge(side(1), 'plain', 100));

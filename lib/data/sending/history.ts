@@ -1,4 +1,4 @@
-import { historySchema, type HistoryEntry, type Paper } from '@/lib/model/history';
+import { historySchema, type HistoryEntry, type PaperKind } from '@/lib/model/history';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { revisionSchema, type Revision } from '@/lib/model/revision';
@@ -8,7 +8,7 @@ import { explainFault, type Documents, type Reading } from '../storage/documents
 import { historyKey, revisionPrefix } from '../storage/records';
 import type { Thunk } from '../store';
 
-export const revisionKey = (projectId: string, paper: Paper, revision: number): string =>
+export const revisionKey = (projectId: string, paper: PaperKind, revision: number): string =>
   `${revisionPrefix(projectId)}${paper}-${revision}`;
 
 /** A new entry goes first, and an updated one keeps its place. */
@@ -45,7 +45,7 @@ export const readHistory =
   };
 
 export const readRevision =
-  (projectId: string, paper: Paper, revision: number): Thunk<Promise<Outcome<Revision>>> =>
+  (projectId: string, paper: PaperKind, revision: number): Thunk<Promise<Outcome<Revision>>> =>
   async (_, __, { repository }) => {
     const stored = await repository.documents.read(revisionKey(projectId, paper, revision), revisionSchema);
     return stored.ok ? stored : refuse(explainFault(`Revision ${revision} of the ${paper}`, stored.fault));
@@ -76,6 +76,6 @@ export const storeHistory =
       );
     };
     // The project goes first, or the history could say what the stored project does not.
-    if (await repository.save()) await Promise.allSettled([repository.enqueue(move)]);
+    if (await repository.save()) await Promise.allSettled([repository.inQueue(move)]);
     return repository.save();
   };

@@ -4,7 +4,7 @@ import { must } from '@/testing/jobs';
 import { CLIENT_ADDRESS, SendingPhone } from '@/testing/sending-phone';
 
 import { namePiece, notePiece } from '../project/pieces';
-import { stepHistory } from '../project/undo';
+import { undoOrRedo } from '../project/undo';
 import { saveManualLine, saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { flushSaves } from '../storage/library';
@@ -21,7 +21,7 @@ async function mail(phone: SendingPhone, dice: number, result: SendingPhone['mai
 
 const STEPS: Record<string, (phone: SendingPhone, dice: number) => unknown> = {
   edit: (phone, dice) => phone.setLength(3000 + (dice % 3)),
-  undo: ({ dispatch, projectId }) => dispatch(stepHistory(projectId, 'undo')),
+  undo: ({ dispatch, projectId }) => dispatch(undoOrRedo(projectId, 'undo')),
   note: ({ dispatch, project }, dice) =>
     dispatch(notePiece(project.id, project.pieces[0].id, `Secret ${dice % 2}`)),
   name: ({ dispatch, project }, dice) =>

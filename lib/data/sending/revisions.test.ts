@@ -6,7 +6,7 @@ import { must } from '@/testing/jobs';
 import { startSendJob } from '@/testing/send-job';
 
 import { addPiece, deletePiece, editPiece, notePiece } from '../project/pieces';
-import { stepHistory } from '../project/undo';
+import { undoOrRedo } from '../project/undo';
 import { saveQuote } from '../quote/quoting';
 import { deleteRecord, flushSaves } from '../storage/library';
 import { migrateDeliveries } from '../storage/migrations/format-2/deliveries';
@@ -56,11 +56,11 @@ test('an edit that is undone keeps the number, but going back after a later revi
   const sendDxf = () => send({ items: ['dxf'] });
   await sendDxf();
   lengthen(1900);
-  dispatch(stepHistory(projectId, 'undo'));
+  dispatch(undoOrRedo(projectId, 'undo'));
   await sendDxf();
   lengthen(1900);
   await sendDxf();
-  dispatch(stepHistory(projectId, 'undo'));
+  dispatch(undoOrRedo(projectId, 'undo'));
   await sendDxf();
   expect((await history()).map(({ drawing }) => drawing.revision)).toEqual([3, 2, 1, 1]);
 });

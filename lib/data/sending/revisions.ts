@@ -69,7 +69,7 @@ const prepareEntry =
         client: from.client,
         parts: 'parts' in from ? from.parts : [],
       };
-      await repository.enqueue(async () => {
+      await repository.inQueue(async () => {
         required(dispatch(changeProject(projectId, (live) => stillAsRead(live, source))));
         await repository.documents.write(revisionKey(projectId, paper, number), revision);
       });

@@ -1,14 +1,13 @@
 import type { Edition } from '@/lib/documents/edition';
 import type { Parties } from '@/lib/documents/letterhead';
-import { holds, type HistoryEntry, type Item, type Paper, type Recipient } from '@/lib/model/history';
+import { holds, type HistoryEntry, type Item, type PaperKind, type Recipient } from '@/lib/model/history';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Revision } from '@/lib/model/revision';
 import type { Sketch } from '@/lib/model/sketch';
 import { blockage } from '@/lib/parts/cut-list';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
 
-import { openSketch } from '../sketch/sketches';
-import { listRows } from '../storage/library';
+import { listRows, openRecord } from '../storage/library';
 import type { AppDispatch, AppState, Thunk } from '../store';
 import { contentOfDrawing, partChanges, type DrawingContent } from './drawing-content';
 import { readHistory, readRevision } from './history';
@@ -40,7 +39,7 @@ export function partiesOf(state: AppState, projectId: string): Parties | undefin
 }
 
 /** The entry with the highest revision; among equals, the first. */
-export const latestWith = (entries: readonly HistoryEntry[], paper: Paper): HistoryEntry | undefined =>
+export const latestWith = (entries: readonly HistoryEntry[], paper: PaperKind): HistoryEntry | undefined =>
   entries
     .filter(({ items }) => holds(items, paper))
     .sort((a, b) => (b[paper]?.revision ?? 0) - (a[paper]?.revision ?? 0) || b.at.localeCompare(a.at))
@@ -49,7 +48,7 @@ export const latestWith = (entries: readonly HistoryEntry[], paper: Paper): Hist
 /** What a revision replaces for this recipient: what was sent to them, or failing that, what may have reached them. */
 export function replacedEntry(
   { history, recipient }: Pick<Source, 'history' | 'recipient'>,
-  paper: Paper,
+  paper: PaperKind,
   revision: number,
 ): HistoryEntry | undefined {
   const earlier = (...events: HistoryEntry['event'][]): HistoryEntry[] =>
@@ -104,7 +103,7 @@ export const readSource =
       const rows = items.includes('sketches') ? required(await dispatch(listRows('sketches'))) : [];
       for (const row of rows)
         if (row.projectId === projectId)
-          source.sketches.unshift(required(await dispatch(openSketch(row.id))));
+          source.sketches.unshift(required(await dispatch(openRecord('sketches', row.id))));
       if (!holds(items, 'drawing') && !holds(items, 'quote')) return source;
 
       const blocked = !again && blockage(parties.project);

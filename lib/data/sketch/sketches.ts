@@ -2,7 +2,6 @@ import { LIMITS } from '@/constants/limits';
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { sketchSchema, type Sketch } from '@/lib/model/sketch';
 
-import { openRecord } from '../storage/library';
 import { storedBytes, UNSTORABLE } from '../storage/limits';
 import { recordChanged } from '../storage/slice';
 import type { Thunk } from '../store';
@@ -24,5 +23,3 @@ export const saveSketch =
     dispatch(recordChanged({ collection: 'sketches', record: sketch }));
     return accept(sketch);
   };
-
-export const openSketch = (id: string): Thunk<Promise<Outcome<Sketch>>> => openRecord('sketches', id);

@@ -5,10 +5,9 @@ import { straight } from '@/testing/sketches';
 import { startTestStore } from '@/testing/test-store';
 
 import { saveClient } from '../library/clients';
-import { flushSaves, listRows } from '../storage/library';
+import { flushSaves, listRows, openRecord } from '../storage/library';
 import { namePiece } from '../project/pieces';
 import { createProject } from '../project/projects';
-import { openSketch } from './sketches';
 import { changeStrokes, drawToScale, dropUntouched, fileSketch, sendSketch, startSketch } from './sketching';
 import { addStroke, labelStroke } from './strokes';
 
@@ -32,7 +31,7 @@ test('lines, labels and filing are there after a restart', async () => {
   dispatch(fileSketch(id, { clientId: client.id }));
   await dispatch(flushSaves());
   const restarted = await startTestStore(stored);
-  expect(valueOf(await restarted.dispatch(openSketch(id)))).toMatchObject({
+  expect(valueOf(await restarted.dispatch(openRecord('sketches', id)))).toMatchObject({
     clientId: client.id,
     strokes: [{ ...straight(10, 10, 900, 10, '850'), source: 'laser' }],
   });

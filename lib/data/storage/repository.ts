@@ -112,14 +112,14 @@ export class Repository {
   async completeRows(): Promise<void> {
     for (const collection of ['clients', 'projects'] as const) {
       const lacking = this.pages.rows()[collection].filter(({ searchText }) => searchText === undefined);
-      for (const { id } of lacking) await this.enqueue(() => this.updateRow({ collection, id }));
+      for (const { id } of lacking) await this.inQueue(() => this.updateRow({ collection, id }));
       if (lacking.length > 0) this.store().dispatch(libraryChanged({ rows: this.pages.rows() }));
     }
   }
 
   /** One write of the manifest decides a deletion. What is left of it after a stop is finished at the next start. */
   async delete(choose: (rows: RowLists) => Outcome<RecordRef[]>): Promise<Outcome<undefined>> {
-    const outcome = await this.enqueue(async () => {
+    const outcome = await this.inQueue(async () => {
       await this.refreshRows();
       const chosen = choose(this.pages.rows());
       if (!chosen.ok) return chosen;
@@ -147,7 +147,7 @@ export class Repository {
 
   /** Records that the library lacks count as trash while `write` stores them. One write of the manifest admits them. */
   add(refs: RecordRef[], write: (ref: RecordRef) => Promise<void>): Promise<void> {
-    return this.enqueue(async () => {
+    return this.inQueue(async () => {
       const keys = new Set(refs.map(keyOf));
       const trash = this.manifest.trash.filter((ref) => !keys.has(keyOf(ref)));
       this.amendManifest({ trash: [...trash, ...refs] });
@@ -161,7 +161,7 @@ export class Repository {
 
   /** `write` stores another version of a record, which is then read afresh. */
   replace(ref: RecordRef, write: () => Promise<void>): Promise<void> {
-    return this.enqueue(async () => {
+    return this.inQueue(async () => {
       this.amendManifest({ dirty: [...this.manifest.dirty, ref] });
       await this.writeManifest();
       await write();
@@ -171,14 +171,14 @@ export class Repository {
   }
 
   /** Runs `work` between other writes. It must not wait for a save. */
-  enqueue<T>(work: () => Promise<T>): Promise<T> {
+  inQueue<T>(work: () => Promise<T>): Promise<T> {
     const turn = this.queue.then(work);
     this.queue = Promise.allSettled([turn]);
     return turn;
   }
 
   private async attempt(work: () => Promise<void>): Promise<boolean> {
-    const [{ status }] = await Promise.allSettled([this.enqueue(work)]);
+    const [{ status }] = await Promise.allSettled([this.inQueue(work)]);
     const saveFailed = status === 'rejected';
     if (this.store().getState().library.saveFailed !== saveFailed)
       this.store().dispatch(libraryChanged({ saveFailed }));

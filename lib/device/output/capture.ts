@@ -18,7 +18,7 @@ export type CaptureRequest = {
   failed: (error: Error) => void;
 };
 
-const enqueue = createQueue(30_000);
+const inQueue = createQueue(30_000);
 let host: ((request: CaptureRequest | undefined) => void) | undefined;
 let requests = 0;
 
@@ -39,7 +39,7 @@ async function decodeBase64(base64: string): Promise<Uint8Array> {
 }
 
 export const capturePng = (scene: Scene, photoUri?: string): Promise<Uint8Array> =>
-  enqueue(async () => {
+  inQueue(async () => {
     // The view is sized in points for the pixels wanted: view-shot's own sizes differ by platform.
     const zoom = pixelsPerUnit(scene) / PixelRatio.get();
     const id = ++requests;

@@ -11,10 +11,10 @@ const A4_POINTS = { short: 595, long: 842 };
 const POINTS_PER_MM = 72 / 25.4;
 
 // Two prints at once are reported to hang on Android.
-const enqueue = createQueue(90_000);
+const inQueue = createQueue(90_000);
 
 export const printPdf = ({ html, landscape, marginMm }: PrintJob): Promise<Uint8Array> =>
-  enqueue(async () => {
+  inQueue(async () => {
     const margin = Math.round(marginMm * POINTS_PER_MM);
     const { uri } = await printToFileAsync({
       html: Platform.OS === 'ios' ? forWebKit(html) : html,

@@ -52,15 +52,13 @@ describe('whatever is entered', () => {
     assert(
       property(anyRecipe(), (recipe) => {
         const piece = cook(recipe);
-        const finished = cutPiece(piece, { thicknessMm: 20 });
-        const text = JSON.stringify([finished, doubtsOf(finished)], (_, value) =>
+        const cut = cutPiece(piece, { thicknessMm: 20 });
+        const text = JSON.stringify([cut, doubtsOf(cut)], (_, value) =>
           typeof value === 'number' && !Number.isFinite(value) ? 'NaN' : value,
         );
         expect(text).not.toMatch(/NaN|Infinity|undefined/);
         expect(pieceSchema.safeParse(JSON.parse(JSON.stringify(piece))).success).toBe(true);
-        expect(finished.faults.length > 0 || (finished.outline.closed && finished.parts.length > 0)).toBe(
-          true,
-        );
+        expect(cut.faults.length > 0 || (cut.outline.closed && cut.parts.length > 0)).toBe(true);
       }),
     );
   });

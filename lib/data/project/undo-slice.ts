@@ -6,7 +6,7 @@ import type { Settings } from '@/lib/model/settings';
 import type { Project } from '@/lib/model/project';
 
 /** A project's pieces on the other side of an edit, and where in the editor that edit was made. */
-export type HistoryStep = {
+export type UndoStep = {
   pieces: Piece[];
   place?: Place;
   /** Undone with the edit, so that a typo is not offered again as a size used before. */
@@ -16,14 +16,14 @@ export type HistoryStep = {
 };
 
 /** One project's steps back and forward. Kept in memory only. */
-export type History = { projectId?: string; undo: HistoryStep[]; redo: HistoryStep[] };
+export type UndoSteps = { projectId?: string; undo: UndoStep[]; redo: UndoStep[] };
 
-const NO_HISTORY: History = { undo: [], redo: [] };
+export const NO_STEPS: UndoSteps = { undo: [], redo: [] };
 
-export const historySlice = createSlice({
-  name: 'history',
-  initialState: NO_HISTORY,
-  reducers: { historyChanged: (_, { payload }: PayloadAction<History>) => payload },
+export const undoSlice = createSlice({
+  name: 'undoSteps',
+  initialState: NO_STEPS,
+  reducers: { undoStepsChanged: (_, { payload }: PayloadAction<UndoSteps>) => payload },
 });
 
-export const { historyChanged } = historySlice.actions;
+export const { undoStepsChanged } = undoSlice.actions;
