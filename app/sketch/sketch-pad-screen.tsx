@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { RouteProps } from '@/app/routes';
-import { LaserBanner } from '@/components/laser/laser-banner';
 import { LaserIndicator } from '@/components/laser/laser-indicator';
 import { KeyCatcher } from '@/components/measure/key-catcher';
 import { NumberPad } from '@/components/measure/number-pad';
+import { PadLayout } from '@/components/measure/pad-layout';
 import { useKeypad } from '@/components/measure/use-keypad';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { Unopened } from '@/components/records/unopened';
@@ -17,7 +17,7 @@ import { Choices, type Choice } from '@/components/ui/choices';
 import { Page } from '@/components/ui/page';
 import { useLatest } from '@/components/ui/queued-events';
 import { Words } from '@/components/ui/words';
-import { size, space, tint } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import {
   changeStrokes,
   drawToScale,
@@ -83,8 +83,7 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { confirm, report } = useQuestions();
-  const { width, height } = useWindowDimensions();
-  const wide = width >= size.wide || width > height;
+
   const nameOf = useFilingName();
   const { change, undo } = useSketchEdits(sketch);
   const keypad = useKeypad<Selection>(sketch.id, { typing: {} }, ({ selected: index }, app) => {
@@ -180,35 +179,37 @@ function SketchPad({ sketch }: { sketch: Sketch }): ReactNode {
           </>
         }
       >
-        <LaserBanner />
-        <View style={[styles.fill, wide && styles.beside]}>
+        <PadLayout
+          panel={
+            <View style={styles.panel}>
+              <Choices label="Tool" choices={TOOLS} value={tool} onChoose={setTool} />
+              {keypad.pad ? (
+                <NumberPad pad={keypad.pad} typing={typing} send={keypad.send} />
+              ) : (
+                <>
+                  <KeyCatcher />
+                  <Words as="detail" style={styles.hint}>
+                    {sketch.strokes.length
+                      ? 'Drag to draw a line. Tap one to change its length.'
+                      : 'Drag across the photo to draw a line.'}
+                  </Words>
+                  <View style={styles.buttons}>
+                    <Button grow label="Save to…" onPress={() => setAsking('save')} />
+                    <Button
+                      grow
+                      label="Draw to scale"
+                      disabled={busy}
+                      onPress={() => (sketch.projectId ? void openEditor(sketch) : setAsking('draw'))}
+                    />
+                    <Button grow look="filled" label="Send" disabled={busy} onPress={() => void send()} />
+                  </View>
+                </>
+              )}
+            </View>
+          }
+        >
           <SketchCanvas sketch={sketch} tool={tool} selected={selected} onSelect={select} onTrace={draw} />
-          <View style={[styles.panel, wide ? styles.side : styles.below]}>
-            <Choices label="Tool" choices={TOOLS} value={tool} onChoose={setTool} />
-            {keypad.pad ? (
-              <NumberPad pad={keypad.pad} typing={typing} send={keypad.send} />
-            ) : (
-              <>
-                <KeyCatcher />
-                <Words as="detail" style={styles.hint}>
-                  {sketch.strokes.length
-                    ? 'Drag to draw a line. Tap one to change its length.'
-                    : 'Drag across the photo to draw a line.'}
-                </Words>
-                <View style={styles.buttons}>
-                  <Button grow label="Save to…" onPress={() => setAsking('save')} />
-                  <Button
-                    grow
-                    label="Draw to scale"
-                    disabled={busy}
-                    onPress={() => (sketch.projectId ? void openEditor(sketch) : setAsking('draw'))}
-                  />
-                  <Button grow look="filled" label="Send" disabled={busy} onPress={() => void send()} />
-                </View>
-              </>
-            )}
-          </View>
-        </View>
+        </PadLayout>
       </Page>
       {asking && (
         <FilingSheet purpose={asking} filing={sketch} onChoose={file} onClose={() => setAsking(undefined)} />
@@ -225,11 +226,7 @@ export function SketchPadScreen({ route }: RouteProps<'SketchPad'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  beside: { flexDirection: 'row' },
-  panel: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderColor: tint.rule },
-  below: { borderTopWidth: size.hairline },
-  side: { width: 380, borderLeftWidth: size.hairline },
+  panel: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   hint: { textAlign: 'center' },
   buttons: { flexDirection: 'row', gap: 6 },
 });
