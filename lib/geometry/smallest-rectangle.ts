@@ -7,6 +7,7 @@ import { moveSpan, pointAt, type Span } from './span';
 export type Rectangle = { lengthMm: number; widthMm: number; angle: number };
 
 const ARC_STEP = toRadians(2);
+const UPRIGHT = 1e-12;
 
 function halfHull(sorted: readonly Point[]): Point[] {
   const hull: Point[] = [];
@@ -19,6 +20,13 @@ function halfHull(sorted: readonly Point[]): Point[] {
     hull.push(point);
   }
   return hull.slice(0, -1);
+}
+
+function areaRoundCorners(loop: readonly Span[], angle: number): number {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const along = loop.map(({ from }) => from.x * cos + from.y * sin);
+  const across = loop.map(({ from }) => from.y * cos - from.x * sin);
+  return (Math.max(...along) - Math.min(...along)) * (Math.max(...across) - Math.min(...across));
 }
 
 /** The rectangle of least area round a loop, at any angle. One of its sides lies along the convex hull. */
@@ -39,6 +47,11 @@ export function smallestRectangle(loop: readonly Span[]): Rectangle {
       : { lengthMm: b, widthMm: a, angle: angle + Math.PI / 2 };
   };
   const upright = along(0);
-  const turned = hull.map((point, index) => along(bearing(point, around(hull, index, 1))));
+  // Turning every arc is slow, and the corners alone rule out most angles.
+  const turned = hull
+    .map((point, index) => bearing(point, around(hull, index, 1)))
+    .filter((angle) => Math.abs(Math.sin(2 * angle)) > UPRIGHT)
+    .filter((angle) => areaRoundCorners(loop, angle) <= upright.lengthMm * upright.widthMm)
+    .map(along);
   return best([upright, ...turned], ({ lengthMm, widthMm }) => -Math.round(lengthMm * widthMm)) ?? upright;
 }

@@ -11,6 +11,7 @@ import type {
   SolvedOutline,
 } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { wholeOf } from '@/lib/drawing/along';
 import { encloses } from '@/lib/geometry/contact';
 import { reverseLoop, signedArea } from '@/lib/geometry/loop';
 import { selfContact } from '@/lib/geometry/self-contact';
@@ -145,6 +146,15 @@ function cut(piece: Piece, stone: Stone): CutPiece {
   return result.faults.length > 0 ? result : { ...result, faults: auditPlaces(result) };
 }
 
+/** The material changes no shape, so the parts keep their edges. */
+function inMaterial(other: CutPiece, stone: Stone): CutPiece {
+  const parts = other.parts.map((part) => ({
+    ...part,
+    stone: part.role === 'splash' && part.side ? stoneOf(wholeOf(part.side).segment.splash, stone) : stone,
+  }));
+  return { ...other, stone, parts };
+}
+
 /** A quote prices a piece in its own material and in up to three others. */
 const STONES_REMEMBERED = 4;
 const remembered = new WeakMap<Piece, CutPiece[]>();
@@ -155,11 +165,10 @@ const remembered = new WeakMap<Piece, CutPiece[]>();
  */
 export function cutPiece(piece: Piece, projectStone: Stone): CutPiece {
   const [known, stone] = [remembered.get(piece) ?? [], stoneOf(piece, projectStone)];
-  const same = known.find(
-    (each) => each.stone.material === stone.material && each.stone.thicknessMm === stone.thicknessMm,
-  );
+  const asThick = known.filter((each) => each.stone.thicknessMm === stone.thicknessMm);
+  const same = asThick.find((each) => each.stone.material === stone.material);
   if (same) return same;
-  const fresh = cut(piece, stone);
+  const fresh = asThick.length > 0 ? inMaterial(asThick[0], stone) : cut(piece, stone);
   remembered.set(piece, [fresh, ...known].slice(0, STONES_REMEMBERED));
   return fresh;
 }

@@ -47,10 +47,10 @@ type Tally = Map<string, { work: Work; amount: number; terms: Term[] }>;
 
 function tallyOf(part: Part): Tally {
   const { role, run, box, areaMm2 } = part;
-  const [tally, stone]: [Tally, string] = [new Map(), stoneKey(part.stone)];
+  const tally: Tally = new Map();
   const count = (work: Work, amount: number, label: () => string): void => {
     const named = work.profile ?? work.name;
-    const key = `${work.kind}|${work.unit}|${named ? nameKey(named) : ''}|${stone}`;
+    const key = `${work.kind}|${work.unit}|${named ? nameKey(named) : ''}`;
     const entry = tally.get(key) ?? { work, amount: 0, terms: [] };
     entry.amount += amount;
     entry.terms.push({ amount, label });
@@ -90,21 +90,31 @@ function tallyOf(part: Part): Tally {
 
 // An edit changes one piece. The parts of the others, and every copy, keep their edges and are read from here.
 const tallies = new WeakMap<Part['edges'], Tally>();
+const stoneKeys = new WeakMap<Stone, string>();
 
 /** A row for each kind of work, stone and profile, in the order in which they first occur. */
 export function takeOff(parts: readonly Part[]): TakeOffRow[] {
-  const rows = new Map<string, TakeOffRow>();
+  const rows: TakeOffRow[] = [];
+  const rowsByStone = new Map<string, Map<string, TakeOffRow>>();
   for (const part of parts) {
+    const stone = stoneKeys.get(part.stone) ?? stoneKey(part.stone);
+    stoneKeys.set(part.stone, stone);
+    const inStone = rowsByStone.get(stone) ?? new Map<string, TakeOffRow>();
+    rowsByStone.set(stone, inStone);
     const tally = tallies.get(part.edges) ?? tallyOf(part);
     tallies.set(part.edges, tally);
     tally.forEach(({ work, amount, terms }, key) => {
-      const row = rows.get(key) ?? { ...work, key, stone: part.stone, amount: 0, sources: [] };
+      let row = inStone.get(key);
+      if (!row) {
+        row = { ...work, key: `${key}|${stone}`, stone: part.stone, amount: 0, sources: [] };
+        inStone.set(key, row);
+        rows.push(row);
+      }
       row.amount += amount;
       row.sources.push({ part, amount, terms });
-      rows.set(key, row);
     });
   }
-  return [...rows.values()];
+  return rows;
 }
 
 /** Square metres as the quote counts and shows them: "1.80", "3.352". */
