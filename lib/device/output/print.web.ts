@@ -10,6 +10,7 @@ const A4_PX = { short: 794, long: 1123 };
 const PX_PER_MM = 96 / 25.4;
 /** Keeps html2pdf's rounding down of the page height from losing a pixel. */
 const HAIR = 0.001;
+const DRAWING = /(<svg[^>]*>)([^]*?)(?=<\/svg>)/g;
 
 const enqueue = createQueue(300_000);
 
@@ -71,8 +72,11 @@ export const printPdf = ({ html, landscape, marginMm }: PrintJob): Promise<Uint8
     // html2pdf parts with its jsPDF only once that has a picture in it, so it is given a blank strip.
     const blank = Object.assign(document.createElement('canvas'), { width: 16, height: 1 });
     const pdf: Pdf = await printer.from(blank).toPdf().get('pdf');
-    const sheet: HTMLElement = await printer.from(html).toContainer().get('container');
+    // html2pdf copies and measures every element, so the drawings are empty until it has broken the pages.
+    const sheet: HTMLElement = await printer.from(html.replace(DRAWING, '$1')).toContainer().get('container');
     try {
+      const frames = sheet.querySelectorAll('svg');
+      [...html.matchAll(DRAWING)].forEach(([, , marks], index) => (frames[index].innerHTML = marks));
       const origin = sheet.getBoundingClientRect();
       paint(pdf, sheet, (y) => {
         const page = Math.floor((y - origin.y) / pageHeight);
