@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LaserIndicator } from '@/components/laser/laser-indicator';
@@ -12,6 +12,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
+import { useStable } from '@/components/ui/use-stable';
 import { Words } from '@/components/ui/words';
 import { space, tint } from '@/constants/theme';
 import { addList } from '@/lib/data/project/lists';
@@ -63,7 +64,7 @@ export function ListPage<Key extends string>({
     { at: sharedPad && rows.length === 0 ? SHARED : rows.length, typing: {} },
     (now) => (now.at === SHARED ? sharedPad?.() : listPad(latest(), now)),
   );
-  const goTo = (at: number): unknown => run(() => accept({ at, typing: {} }));
+  const goTo = useStable((at: number): unknown => run(() => accept({ at, typing: {} })));
 
   const add = async (): Promise<void> => {
     const checked = run((now) => {
@@ -76,14 +77,14 @@ export function ListPage<Key extends string>({
     if (doubted && !(await confirm('Is this as measured?', doubted, 'Add anyway'))) return;
     if (!run(saving(() => dispatch(addList(projectId, kind)))).typing.fault) navigation.goBack();
   };
-  const remove = async (at: number): Promise<void> => {
+  const remove = useStable(async (at: number): Promise<void> => {
     if (!(await confirm(`Delete ${noun} ${at + 1}?`))) return;
     run(() => {
       const kept = latest().rows.filter((_, other) => other !== at);
       latest().save(kept);
       return accept({ at: kept.length, typing: {} });
     });
-  };
+  });
 
   return (
     <Page
@@ -124,25 +125,7 @@ export function ListPage<Key extends string>({
             </View>
           ))}
           {rows.map((row, at) => (
-            <View key={at} style={[styles.row, state.at === at && styles.current]}>
-              <Entry
-                {...describe(row, at)}
-                lead={
-                  <Words as="caption" style={styles.number}>
-                    {at + 1}
-                  </Words>
-                }
-                aside={
-                  <IconButton
-                    icon="trash-2"
-                    tone="textFaint"
-                    label={`Delete ${noun} ${at + 1}`}
-                    onPress={() => void remove(at)}
-                  />
-                }
-                onPress={() => goTo(at)}
-              />
-            </View>
+<Row key={at} {...describe(row, at)} noun={noun} at={at} current={state.at === at} onOpen={goTo} onDelete={remove} />
           ))}
           <View style={[styles.row, state.at === rows.length && styles.current]}>
             <Button look="quiet" icon="plus" label={`New ${noun}`} onPress={() => goTo(rows.length)} />
@@ -153,6 +136,29 @@ export function ListPage<Key extends string>({
     </Page>
   );
 }
+
+type RowProps = {
+  title: string;
+  detail: ReactNode;
+  noun: string;
+  at: number;
+  current: boolean;
+  onOpen: (at: number) => unknown;
+  onDelete: (at: number) => unknown;
+};
+
+const Row = memo(function Row({ noun, at, current, onOpen, onDelete, ...words }: RowProps): ReactNode {
+  return (
+    <View style={[styles.row, current && styles.current]}>
+      <Entry
+        {...words}
+        lead={<Words as="caption" style={styles.number}>{at + 1}</Words>}
+        aside={<IconButton icon="trash-2" tone="textFaint" label={`Delete ${noun} ${at + 1}`} onPress={() => onDelete(at)} />}
+        onPress={() => onOpen(at)}
+      />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   panel: { gap: 6, padding: space.sm },

@@ -18,7 +18,7 @@ export const tidy = (typed: string): string =>
     // Normalising would make 251⁄2 of 25½.
     .replace(/(\p{Nd})(\p{No})/gu, '$1 $2')
     .normalize('NFKC')
-    .replace(/\p{Nd}/gu, plainDigit)
+    .replace(/(?!\d)\p{Nd}/gu, plainDigit)
     .replace(/\p{Cf}/gu, '')
     .replace(/[\u066b\u3002]/g, '.')
     .replace(/\u060c/g, ',')

@@ -45,11 +45,11 @@ const BASELINE = 0.35;
 
 export const rounded = (points: number): number => Math.round(points * 10) / 10;
 
-/** Marks with keys that follow a label or a pen from one drawing to the next, so that little has to be set again. */
+/** Marks with keys that follow a lettering or a pen from one drawing to the next, so that few nodes are made or restyled. */
 export function keyed(marks: readonly Mark[]): [key: string, mark: Mark][] {
   const seen = new Map<string, number>();
   return marks.map((mark) => {
-    const look = mark.kind === 'text' ? mark.text : `${mark.stroke} ${mark.width} ${mark.fill}`;
+    const look = mark.kind === 'text' ? `${mark.size} ${mark.tone} ${mark.bold} ${!mark.turnDeg}` : `${mark.stroke} ${mark.width} ${mark.fill}`;
     const count = (seen.get(look) ?? 0) + 1;
     seen.set(look, count);
     return [`${mark.kind} ${count} ${look}`, mark];
