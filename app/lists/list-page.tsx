@@ -125,7 +125,15 @@ export function ListPage<Key extends string>({
             </View>
           ))}
           {rows.map((row, at) => (
-<Row key={at} {...describe(row, at)} noun={noun} at={at} current={state.at === at} onOpen={goTo} onDelete={remove} />
+            <Row
+              key={at}
+              {...describe(row, at)}
+              noun={noun}
+              at={at}
+              current={state.at === at}
+              onOpen={goTo}
+              onDelete={remove}
+            />
           ))}
           <View style={[styles.row, state.at === rows.length && styles.current]}>
             <Button look="quiet" icon="plus" label={`New ${noun}`} onPress={() => goTo(rows.length)} />
@@ -152,8 +160,19 @@ const Row = memo(function Row({ noun, at, current, onOpen, onDelete, ...words }:
     <View style={[styles.row, current && styles.current]}>
       <Entry
         {...words}
-        lead={<Words as="caption" style={styles.number}>{at + 1}</Words>}
-        aside={<IconButton icon="trash-2" tone="textFaint" label={`Delete ${noun} ${at + 1}`} onPress={() => onDelete(at)} />}
+        lead={
+          <Words as="caption" style={styles.number}>
+            {at + 1}
+          </Words>
+        }
+        aside={
+          <IconButton
+            icon="trash-2"
+            tone="textFaint"
+            label={`Delete ${noun} ${at + 1}`}
+            onPress={() => onDelete(at)}
+          />
+        }
         onPress={() => onOpen(at)}
       />
     </View>

@@ -63,7 +63,9 @@ function pack(parts: Sized[], slab: Size, { order, logic, way }: Attempt, most: 
     const turned = way === 'across' && long <= slab.short;
     const blank = [turned ? short : long, turned ? long : short, index] as const;
     // The packer is slow to find that a slab is full, and nearly all of them are.
-    let taker = slabs.find((open) => open.long >= long + gap && open.short >= short + gap && open.bin.add(...blank));
+    let taker = slabs.find(
+      (open) => open.long >= long + gap && open.short >= short + gap && open.bin.add(...blank),
+    );
     if (!taker) {
       if (slabs.length === most) return undefined;
       const packer = new MaxRectsPacker(slab.long, slab.short, gap, options);

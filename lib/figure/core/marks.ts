@@ -49,7 +49,10 @@ export const rounded = (points: number): number => Math.round(points * 10) / 10;
 export function keyed(marks: readonly Mark[]): [key: string, mark: Mark][] {
   const seen = new Map<string, number>();
   return marks.map((mark) => {
-    const look = mark.kind === 'text' ? `${mark.size} ${mark.tone} ${mark.bold} ${!mark.turnDeg}` : `${mark.stroke} ${mark.width} ${mark.fill}`;
+    const look =
+      mark.kind === 'text'
+        ? `${mark.size} ${mark.tone} ${mark.bold} ${!mark.turnDeg}`
+        : `${mark.stroke} ${mark.width} ${mark.fill}`;
     const count = (seen.get(look) ?? 0) + 1;
     seen.set(look, count);
     return [`${mark.kind} ${count} ${look}`, mark];
