@@ -1,9 +1,13 @@
 // While JavaScript is busy, a phone queues touches and then delivers them with no render between.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { saveWorkingType } from '@/lib/data/quote/price-list';
+import { fitViewport } from '@/lib/figure/core/viewport';
 import { output } from '@/testing/fake-output';
-import { openStep, pause, startApp, startProject, tap, type } from '@/testing/phone-app';
+import { openStep, openTab, pause, startApp, startProject, tap, type } from '@/testing/phone-app';
+
+import { SketchCanvas } from './sketch/sketch-canvas';
 
 const EXTRAS = ['Sealing', 'Fitting'];
 let store;
@@ -66,4 +70,31 @@ test('what is unticked just before Send stays out of the message', async () => {
   await tap('Send anyway');
   await waitFor(() => expect(output.mailed).toHaveLength(1));
   expect(output.mailed[0].attachments.map((uri) => uri.slice(-3))).toEqual(['dxf']);
+});
+
+test('two taps of a batch mark both corners of a slab', async () => {
+  await tap('Go back');
+  await openStep('Slab');
+  await tap('Take photo');
+  await screen.findByText('Tap one corner of the slab.');
+  const { onTap, bounds } = screen.UNSAFE_getByType(ZoomCanvas).props;
+  const view = fitViewport(bounds, { width: 300, height: 300 }, 0);
+  act(() => [100, 200].forEach((x) => onTap({ x, y: x }, view)));
+  expect(screen.getByLabelText('Slab width')).toBeOnTheScreen();
+});
+
+test('two Undos of a batch take back two lines of a sketch', async () => {
+  await tap('Go back', 'Go back');
+  await openTab('Sketch');
+  await tap('Take photo');
+  await screen.findByText('Drag across the photo to draw a line.');
+  for (const y of [10, 20, 30])
+    act(() =>
+      screen.UNSAFE_getByType(SketchCanvas).props.onTrace(
+        [0, 100].map((x) => ({ x, y })),
+        1,
+      ),
+    );
+  await inOneBatch('Undo', 'Undo');
+  expect(Object.values(store.getState().sketches)[0].strokes).toHaveLength(1);
 });
