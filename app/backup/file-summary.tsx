@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: size.hairline,
     borderColor: tint.hairline,
   },
-  count: { minWidth: '33%' },
+  count: { minWidth: '33%', paddingRight: space.sm },
 });
