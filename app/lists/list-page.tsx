@@ -16,7 +16,7 @@ import { useStable } from '@/components/ui/use-stable';
 import { Words } from '@/components/ui/words';
 import { space, tint } from '@/constants/theme';
 import { addList } from '@/lib/data/project/lists';
-import { askForMissing, listPad, type ListedRow, type ListState, type RowList } from '@/lib/editor/list';
+import { askForMissing, listPad, type ListedRow, type ListState, type FigureList } from '@/lib/editor/list';
 import { saving, type Pad } from '@/lib/editor/typing';
 import type { ListKind } from '@/lib/model/list';
 import { accept } from '@/lib/model/outcome';
@@ -30,7 +30,7 @@ type Props<Key extends string> = {
   projectId: string;
   kind: ListKind;
   /** Asked afresh for each event, since several may come between two renders. */
-  latest: () => RowList<Key>;
+  latest: () => FigureList<Key>;
   rows: ListedRow<Key>[];
   describe: (row: ListedRow<Key>, at: number) => { title: string; detail: ReactNode };
   /** What all rows share. It is entered first, on the keypad, or opened elsewhere. */

@@ -10,7 +10,7 @@ export type ListedRow<Key extends string> = Record<Key, number> & { laser?: stri
 /** A length, unless it has its own reader. A new row starts with the last one's figure if it is `kept`. */
 type Column<Key> = { key: Key; label: string; kept?: boolean; read?: (text: string) => Outcome<number> };
 
-export type RowList<Key extends string> = {
+export type FigureList<Key extends string> = {
   /** What a row is called: "step". */
   noun: string;
   columns: Column<Key>[];
@@ -26,7 +26,7 @@ export type ListState = Typed & { at: number };
 /** The keypad has no key for a unit, so such a text came from a meter in keyboard mode. */
 const HAS_UNIT = /[^\p{N}\s.,]/u;
 
-function rowAt<Key extends string>({ columns, blank, rows }: RowList<Key>, at: number): ListedRow<Key> {
+function rowAt<Key extends string>({ columns, blank, rows }: FigureList<Key>, at: number): ListedRow<Key> {
   const last = rows.at(-1) ?? blank;
   return (
     rows[at] ?? columns.reduce((row, { key, kept }) => (kept ? { ...row, [key]: last[key] } : row), blank)
@@ -34,14 +34,17 @@ function rowAt<Key extends string>({ columns, blank, rows }: RowList<Key>, at: n
 }
 
 /** The state that asks for the first figure that a row lacks, if it lacks one. */
-export function askForMissing<Key extends string>(list: RowList<Key>, at: number): ListState | undefined {
+export function askForMissing<Key extends string>(list: FigureList<Key>, at: number): ListState | undefined {
   const label = list.columns.find(({ key }) => !rowAt(list, at)[key])?.label;
   if (!label) return undefined;
   return { at, typing: { label, fault: `Enter the ${label.toLowerCase()} of ${list.noun} ${at + 1}.` } };
 }
 
 /** A row is never made without its first figure, so Next once too often adds nothing. */
-export function listPad<Key extends string>(list: RowList<Key>, { at, typing }: ListState): Pad<ListState> {
+export function listPad<Key extends string>(
+  list: FigureList<Key>,
+  { at, typing }: ListState,
+): Pad<ListState> {
   const { noun, columns, rows, save } = list;
   const [row, missing, [first]] = [rowAt(list, at), askForMissing(list, at), columns];
   const active = columns.find(({ label }) => label === typing.label) ?? first;

@@ -1,5 +1,6 @@
 import { unaccented } from '@/lib/units/letters';
 import { tidy } from '@/lib/units/read-number';
+import { ascending } from '@/lib/units/text';
 
 import type { ClientRow, ProjectRow } from '../storage/rows';
 
@@ -54,7 +55,7 @@ export function findClients(clients: ClientRow[], query: string): ClientRow[] {
   return clients
     .map((row) => ({ row, text: textOf(row) }))
     .filter(({ text }) => matches(text))
-    .sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text))
+    .sort((a, b) => ascending(a.text, b.text))
     .map(({ row }) => row);
 }
 

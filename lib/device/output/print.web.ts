@@ -12,7 +12,7 @@ const PX_PER_MM = 96 / 25.4;
 const HAIR = 0.001;
 const DRAWING = /(<svg[^>]*>)([^]*?)(?=<\/svg>)/g;
 
-const enqueue = createQueue(300_000);
+const inQueue = createQueue(300_000);
 
 /** Turns to the page that a height on the screen falls on, and gives the way from the screen to that page. */
 type TurnTo = (y: number) => DOMMatrix;
@@ -55,7 +55,7 @@ function paint(pdf: Pdf, element: Element, turnTo: TurnTo): void {
  * page by html2canvas, copies every style of every element of the document for each canvas.
  */
 export const printPdf = ({ html, landscape, marginMm }: PrintJob): Promise<Uint8Array> =>
-  enqueue(async () => {
+  inQueue(async () => {
     const { default: html2pdf } = await import('html2pdf.js');
     const [width, height] = landscape ? [A4_PX.long, A4_PX.short] : [A4_PX.short, A4_PX.long];
     const margin = Math.round(marginMm * PX_PER_MM);
