@@ -1,4 +1,4 @@
-import { boxOf, heightOf, widthOf } from './box';
+import { boxesMeet, boxOf, boxOfSpan, heightOf, widthOf } from './box';
 import { crossings, distanceTo, encloses } from './contact';
 import { best } from './loop';
 import { advance, distance, midpoint, type Point } from './point';
@@ -15,7 +15,9 @@ export function spanAcross(loop: readonly Span[], start: Point, direction: Point
   const box = boxOf(loop);
   const ray = line(start, advance(start, direction, widthOf(box) + heightOf(box)));
   const grazed = loop.map(({ from }) => from).filter((corner) => distanceTo(ray, corner) <= SAME_MM);
-  const hits = [...grazed, ...loop.flatMap((span) => crossings(ray, span))];
+  const reach = boxOfSpan(ray);
+  const near = loop.filter((span) => boxesMeet(reach, boxOfSpan(span), SAME_MM));
+  const hits = [...grazed, ...near.flatMap((span) => crossings(ray, span))];
   const end = best(
     hits.filter((hit) => distance(hit, start) > 2 * SAME_MM),
     (hit) => -distance(hit, start),
