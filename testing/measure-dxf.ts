@@ -1,4 +1,4 @@
-import { jobDxfs, layerName, SPLASH_LAYER } from '@/lib/documents/dxf';
+import { jobDxfs, layerName } from '@/lib/documents/dxf';
 import { degreesOf } from '@/lib/drawing/drawn';
 import type { SolvedSide } from '@/lib/drawing/shapes';
 import { zeroOf } from '@/lib/drawing/station';
@@ -23,10 +23,11 @@ import type { Station } from '@/lib/model/piece';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import type { Part } from '@/lib/parts/part';
 
+import { measureSplashes } from './measure-splashes';
 import { readDxf } from './read-dxf';
 
 /** What was entered, what the file has, and how far apart they may be. */
-type Measure = [what: string, entered: number, found: number, tolerance?: number];
+export type Measure = [what: string, entered: number, found: number, tolerance?: number];
 type Entity = Span & { kind: string; id: string };
 
 /** A DXF has no names, so each entity of a top is laid back on the plan and named after the edge that it lies on. */
@@ -49,7 +50,7 @@ function topEntities(top: Part, layer: Span[], measures: Measure[]): Entity[] {
 
 /** The corners as measured are not in the file. They are taken from the app, and every cut edge is held against them. */
 function measureOutline(
-  { piece, outline: { sides, winding }, notched }: CutPiece,
+  { piece, outline: { sides, winding }, notched, sides: finished }: CutPiece,
   entities: Entity[],
 ): Measure[] {
   const measures: Measure[] = [];
@@ -81,12 +82,21 @@ function measureOutline(
   for (const { cornerIds, measuredMm } of piece.diagonals)
     measures.push(['a diagonal', measuredMm, distance(cornerAt(cornerIds[0]), cornerAt(cornerIds[1])), 3]);
 
-  for (const side of notched.edges) {
+  for (const [index, side] of notched.edges.entries()) {
     const { id, allowanceMm = 0, cornerTreatment } = side.segment;
     const outside = (point: Point): number =>
       side.sweep
         ? (distance(centreOf(side), point) - radiusOf(side)) * Math.sign(side.sweep * winding)
         : -winding * cross(towards(side.from, side.to), minus(point, side.from));
+    if (cornerTreatment?.kind === 'chamfer') {
+      // A seam may have parted it, so each leg is taken to the end that lies furthest along its side.
+      const ends = entities.flatMap((each) => (each.id === id && each.kind === 'corner' ? [each.from, each.to] : []));
+      const corner = finished[index].from;
+      for (const far of [around(finished, index, -1).from, finished[index].to]) {
+        const legs = ends.map((end) => dot(towards(corner, far), minus(end, corner)));
+        measures.push([`chamfer ${side.cornerName}`, cornerTreatment.sizeMm, Math.max(...legs)]);
+      }
+    }
     for (const entity of entities.filter((each) => each.id === id)) {
       if (entity.kind === 'side')
         for (const part of [0, 0.5, 1])
@@ -164,22 +174,14 @@ function measurePlaces({ piece, outline, notched, seams }: CutPiece, entities: E
   return [...notches, ...cutouts, ...cuts];
 }
 
-function measureUprights({ parts }: CutPiece, layers: Record<string, Span[]>[]): Measure[] {
-  return parts.flatMap((part): Measure[] => {
-    if (!part.side) return [];
-    const { dropMm = 0, backsplashHeightMm = 0 } = part.side.segment;
-    const [name, mm] = part.role === 'apron' ? [layerName(part), dropMm] : [SPLASH_LAYER, backsplashHeightMm];
-    const spans = layers.flatMap((file) => file[name] ?? []);
-    if (part.role === 'apron') return [['a drop', mm, heightOf(boxOf(spans))]];
-    // The splashes share one layer, so each size is looked for among all its lines.
-    const sizes = [mm, ...part.cutouts.flatMap(({ cutout }) => [cutout.widthMm, cutout.depthMm])];
-    return sizes.map((size) => [
-      'a splash',
-      size,
-      chordOf(best(spans, (span) => -Math.abs(chordOf(span) - size)) as Span),
+const measureDrops = ({ parts }: CutPiece, files: Record<string, Span[]>[]): Measure[] =>
+  parts
+    .filter(({ role }) => role === 'apron')
+    .map((part) => [
+      'a drop',
+      part.side?.segment.dropMm ?? 0,
+      heightOf(boxOf(files.flatMap((file) => file[layerName(part)] ?? []))),
     ]);
-  });
-}
 
 /** Writes a piece's DXF, reads it with an independent reader, and lists each entry that the file misses. */
 export function missesInDxf(cut: CutPiece): string[] {
@@ -189,7 +191,8 @@ export function missesInDxf(cut: CutPiece): string[] {
   measures.push(
     ...measureOutline(cut, entities),
     ...measurePlaces(cut, entities),
-    ...measureUprights(cut, files),
+    ...measureDrops(cut, files),
+...measureSplashes(cut, files),
   );
   return measures
     .filter(([, entered, found, tolerance = 1]) => !(Math.abs(found - entered) <= tolerance + 1e-3))
