@@ -15,6 +15,7 @@ export type StripEnd = { stopMm: number; cutMm: number; polished: boolean };
 export type Strip = SideRun & { stone: Stone; heightMm: number; left: StripEnd; right: StripEnd };
 
 const CORNER = toRadians(TOLERANCE.parallelDeg);
+const NO_STOPS = [-Infinity, Infinity];
 
 /** How far from an edge's left end a place lies that is counted from its side's first corner. */
 export function fromLeft({ edge, side }: SideRun, mm: number): number {
@@ -32,9 +33,17 @@ const measuredEnds = ({ side }: SideRun): number[] =>
   [side.from, side.to].map((end) => alongWall(wholeOf(side), end));
 
 /** A notch's cheek runs across its side, so no distance along the side falls on it. */
-export function isCheek(run: SideRun): boolean {
+function isCheek(run: SideRun): boolean {
   const [from, to] = measuredEnds(run);
   return Math.abs(to - from) < lengthOf(run.side) * Math.sin(CORNER);
+}
+
+/** A strip may run on past a cheek, in front of the next. A place on the wall is that of the one edge it was measured on. */
+export function holdsPlace(run: SideRun, mm: number, slackMm: number): boolean {
+  if (isCheek(run)) return false;
+  const [from, to] = measuredEnds(run);
+  const [first, last] = [from <= TOLERANCE.touchMm, to >= lengthOf(wholeOf(run.side)) - TOLERANCE.touchMm];
+  return (first || mm >= from - slackMm) && (last || mm <= to + slackMm);
 }
 
 function isPastStop(run: SideRun): boolean {
@@ -45,7 +54,11 @@ function isPastStop(run: SideRun): boolean {
 function stripOn(run: SideRun, onLeft: SideRun, onRight: SideRun, pieceStone: Stone): Strip | undefined {
   if (run.edge.finish !== 'backsplash' || isPastStop(run)) return undefined;
   const whole = wholeOf(run.side);
-  const stops = isCheek(run) ? [-Infinity, Infinity] : stopsOf(whole).map((mm) => fromLeft(run, mm));
+  const stops = isCheek(run)
+    ? NO_STOPS
+    : stopsOf(whole).map((mm, at) =>
+        fromLeft(run, holdsPlace(run, mm, TOLERANCE.touchMm) ? mm : NO_STOPS[at]),
+      );
   const endOf = (offMm: number, neighbour: SideRun): StripEnd => {
     const stopMm = offMm > TOLERANCE.touchMm ? offMm : 0;
     const stopped = stopMm > 0 || (wholeOf(neighbour.side) === whole && isPastStop(neighbour));

@@ -11,7 +11,7 @@ import { writeMm } from '@/lib/units/length';
 
 import { outlined, type PartCutout, type PartShape } from './part';
 import type { SideRun } from './side-runs';
-import { fromLeft, isCheek, stopsOf, stripsOf, type Strip, type StripEnd } from './splash-strips';
+import { fromLeft, holdsPlace, stopsOf, stripsOf, type Strip, type StripEnd } from './splash-strips';
 import type { Stone } from './stone';
 
 /** A strip between two of its joints or ends. */
@@ -21,7 +21,9 @@ type StripSection = Strip & { key: string };
 function placeOn(strip: Strip, mm: number): number | undefined {
   const x = fromLeft(strip, mm);
   const roomMm = Math.min(x - strip.left.cutMm, lengthOf(strip.edge) - strip.right.cutMm - x);
-  return !isCheek(strip) && roomMm >= LIMITS.minLengthMm ? x - strip.left.cutMm : undefined;
+  return holdsPlace(strip, mm, -TOLERANCE.touchMm) && roomMm >= LIMITS.minLengthMm
+    ? x - strip.left.cutMm
+    : undefined;
 }
 
 const jointAt = (mm: number): StripEnd => ({ stopMm: mm, cutMm: mm, polished: false });
