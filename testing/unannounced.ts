@@ -116,6 +116,7 @@ export function unannounced(kind: EditKind, before: CutPiece, after: CutPiece): 
     own.size > Number(mayChangeOne) ? silent.map(([key, mm]) => `${key}: ${mm} became ${now.get(key)}`) : [];
 
   const places = placesOf(after);
+  const settles = losses.some((loss) => loss.startsWith('the place of corner'));
   for (const [id, points] of placesOf(before)) {
     const [old, fresh] = [placedIn(before.piece, id), placedIn(after.piece, id)];
     const movedMm = Math.max(...points.map((point, at) => distance(point, places.get(id)?.[at] ?? point)));
@@ -134,7 +135,7 @@ export function unannounced(kind: EditKind, before: CutPiece, after: CutPiece): 
     const sameSeam = cut && recut && distance(cut.from, recut.from) + distance(cut.to, recut.to) <= 0.01;
     // In an open outline the stone can change sides, and what is placed in it goes along.
     const flipped = !after.piece.closed && before.outline.winding !== after.outline.winding;
-    if (movedMm > 1 && !follows && !offSide && !sameSeam && !flipped && !announced.includes(id))
+    if (movedMm > 1 && !settles && !follows && !offSide && !sameSeam && !flipped && !announced.includes(id))
       found.push(`${id} moved ${writeMm(movedMm)} mm`);
   }
   return found;

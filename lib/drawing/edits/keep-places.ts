@@ -24,7 +24,8 @@ import {
 import { standAt } from './cutouts';
 import { fromOtherEnd } from './notches';
 
-const MOST_SEAM_TURN_DEG = 2;
+/** A seam may turn a little with a side that is joined to the next. Where the stone keeps its shape, it may not. */
+const MOST_SEAM_TURN_DEG = { joined: 2, notched: 0.05 };
 
 const near = (a: Point, b: Point): boolean => distance(a, b) <= TOLERANCE.closingMm;
 
@@ -57,22 +58,32 @@ const sideForCutout: SideChoice = (sides, foot, old) =>
 
 /** A seam has to start on a side that took the place of its own: one with the corner that it snaps to, or else abreast of it. */
 const sideForSeam =
-  (before: SolvedSide[], after: SolvedSide[]): SideChoice =>
+  (before: SolvedSide[], after: SolvedSide[], mostTurnDeg: number): SideChoice =>
   (sides, foot, old) => {
     const replacing = sides.filter(
       (side) => !before.some((was) => !was.whole && sameEnds(side, was)) || sameEnds(side, old.whole),
     );
+    const corners = after.filter(
+      (corner) =>
+        isInsideCorner(corner) &&
+        Math.abs(alongSide(old, corner.from) - alongSide(old, foot)) <=
+          TOLERANCE.seamSnapMm + TOLERANCE.touchMm,
+    );
     const snaps = (side: SolvedSide): boolean =>
-      after.some(
-        (corner) =>
-          isInsideCorner(corner) &&
-          (corner === side || near(corner.from, side.to)) &&
-          Math.abs(alongSide(old, corner.from) - alongSide(old, foot)) <=
-            TOLERANCE.seamSnapMm + TOLERANCE.touchMm,
-      );
-    const side = replacing.find(snaps) ?? best(replacing, (each) => -pastEndsMm(each, foot));
+      corners.some((corner) => corner === side || near(corner.from, side.to));
+    // Where a notch of its side has become sides, no side beside that notch can start a seam in it or at its corners.
+    const wasNotch = ({ whole, segment }: SolvedSide): boolean => {
+      const was = sideById(before, segment.id);
+      return !whole && was?.notch !== undefined && was.whole?.segment.id === old.segment.id;
+    };
+    const abreast = best(replacing, (each) => -pastEndsMm(each, foot));
+    const inNotch =
+      abreast &&
+      after.some(wasNotch) &&
+      pastEndsMm(abreast, foot) > pastEndsMm(old, foot) + TOLERANCE.touchMm;
+    const side = replacing.find(snaps) ?? (inNotch || corners.some(wasNotch) ? undefined : abreast);
     // From a side that slants away, such as the back of a tapered notch, it would run elsewhere.
-    return side && distance(side.outward, old.outward) <= toRadians(MOST_SEAM_TURN_DEG) ? side : undefined;
+    return side && distance(side.outward, old.outward) <= toRadians(mostTurnDeg) ? side : undefined;
   };
 
 /** `edges` are those of the old outline, and `sides` those of the new one. */
@@ -172,7 +183,12 @@ export function keepPlaces(piece: Piece, redrawn: Piece, withoutId?: string): Pi
     ];
   });
   const seams = piece.seams.flatMap((seam): Seam[] => {
-    const reference = newReference(seam, before, after, sideForSeam(before, after));
+    const reference = newReference(
+      seam,
+      before,
+      after,
+      sideForSeam(before, after, MOST_SEAM_TURN_DEG[withoutId ? 'notched' : 'joined']),
+    );
     if (!reference) return [];
     return [
       unchanged(seam, reference) ?? { ...seam, ...stationAt(after, reference, stationPoint(before, seam)) },

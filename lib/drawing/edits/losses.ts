@@ -1,14 +1,16 @@
 import { TOLERANCE } from '@/constants/limits';
+import { best } from '@/lib/geometry/loop';
 import { distance } from '@/lib/geometry/point';
 import type { Piece, Station } from '@/lib/model/piece';
 import { writeDegrees } from '@/lib/units/angle';
 import { writeMm } from '@/lib/units/length';
 
-import { degreesOf } from '../drawn';
+import { degreesOf, startOf } from '../drawn';
 import { sameStretch } from '../notches/layout';
 import { notchedOutline } from '../notches/notched-outline';
 import { CUTOUT_NAMES } from '../place-cutouts';
 import type { SolvedSide } from '../shapes';
+import { solveOutline } from '../solve/solve-outline';
 import { endNames, sideById } from '../station';
 import { splashLosses } from './carry-splash';
 
@@ -69,6 +71,22 @@ function lostFromPlace(was: Placed, now: Placed | undefined, sides: SolvedSide[]
   );
 }
 
+/** Measurements that disagree a little share their miss anew once there is a corner more or less. */
+function movedCorner(before: Piece, after: Piece): string[] {
+  const [was, now] = [before, after].map(solveOutline);
+  if (!was.closed || !now.closed || was.sides.length === now.sides.length) return [];
+  const moves = was.sides.flatMap(({ segment, cornerName }) => {
+    const side = sideById(now.sides, segment.id);
+    return side ? { cornerName, mm: distance(startOf(side.segment), side.from) } : [];
+  });
+  const most = best(moves, ({ mm }) => mm);
+  return most && most.mm > TOLERANCE.auditMm / 2
+    ? [
+        `the place of corner ${most.cornerName}, which moves ${writeMm(most.mm)} mm to meet the other measurements`,
+      ]
+    : [];
+}
+
 /** What the user entered and an edit would clear or rewrite, so that it can be said first. */
 export function lossesBetween(before: Piece, after: Piece): string[] {
   const [sides, placed] = [notchedOutline(after).references, placedOn(after)];
@@ -93,5 +111,6 @@ export function lossesBetween(before: Piece, after: Piece): string[] {
       ),
     ),
     ...splashLosses(before, after),
+    ...movedCorner(before, after),
   ];
 }
