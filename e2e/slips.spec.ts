@@ -186,9 +186,9 @@ test('a double tap on Accept leaves the doubt that moves up into its place', asy
   await retype(page, 'Setback', 30);
   await tap(page, 'Go back');
   await openStep(page, 'Review');
-  await expect(button(page, 'Accept')).toHaveCount(3);
+  await expect(button(page, 'Accept')).toHaveCount(4);
   await doubleTap(button(page, 'Accept').first());
-  await expect(button(page, 'Accept')).toHaveCount(2);
+  await expect(button(page, 'Accept')).toHaveCount(3);
 });
 
 test('on its side, a small phone shows every tool and key, and the whole job on Review', async ({ page }) => {

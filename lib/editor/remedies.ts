@@ -5,7 +5,7 @@ import { suspectsOf, type Suspect } from '@/lib/drawing/checks/suspects';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { removeCheck } from '@/lib/drawing/edits/check-measure';
 import { confirmCurve } from '@/lib/drawing/edits/curve';
-import { confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
+import { confirmCutoutPlace, confirmCutoutSize } from '@/lib/drawing/edits/cutouts';
 import {
   clearAngle,
   clearSide,
@@ -16,6 +16,7 @@ import {
   removeDiagonal,
 } from '@/lib/drawing/edits/measure';
 import { onNotch } from '@/lib/drawing/edits/notches';
+import { confirmSeam } from '@/lib/drawing/edits/seams';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { lengthByStretches } from '@/lib/drawing/notches/layout';
 import { cornersByEye } from '@/lib/drawing/solve/loose-corner';
@@ -48,6 +49,8 @@ const CONFIRMATIONS: Partial<Record<Finding['kind'], (id: string) => PieceEdit>>
   'guessed-curve': confirmCurve,
   'guessed-corner': confirmCorner,
   'guessed-notch': confirmNotch,
+  'guessed-cutout': confirmCutoutPlace,
+  'guessed-seam': confirmSeam,
 };
 
 /** The edit that says "it is so". Freed corners are confirmed together, at the first of them. */

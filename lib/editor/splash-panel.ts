@@ -3,8 +3,10 @@ import { setEdge, SPLASH_RANGE } from '@/lib/drawing/edits/finishes';
 import {
   addJoint,
   addSocket,
+  confirmJoint,
   moveJoint,
   recountSocket,
+  setJoint,
   setSocket,
   setSplashStone,
   setStop,
@@ -147,11 +149,17 @@ function stopsPanel(source: SplashSource, state: SplashState): SplashPanel {
 }
 
 function jointPanel(source: SplashSource, state: SplashState, entry: WallEntry): SplashPanel {
-  const move = (place: Along): PieceEdit => moveJoint(source.wall.side.segment.id, entry.id, place);
+  const { side, splash } = source.wall;
+  const move = (place: Along): PieceEdit => moveJoint(side.segment.id, entry.id, place);
+  const recount = (place: Along): PieceEdit => setJoint(side.segment.id, entry.id, place);
   const { fields, counted } = distanceControls(source, state, [
-    { label: `${entry.name} at`, place: entry.place, move },
+    { label: `${entry.name} at`, place: entry.place, move, recount },
   ]);
-  return { pad: walking(fields), counted, entry };
+  const guess = splash.joints.some(({ id, unplaced }) => id === entry.id && unplaced) && {
+    derived: true,
+    spare: { label: 'Confirm', run: saving(() => source.save(confirmJoint(side.segment.id, entry.id))) },
+  };
+  return { pad: walking([{ ...fields[0], ...guess }]), counted, entry };
 }
 
 function socketPanel(
@@ -224,6 +232,8 @@ export const addToWall =
   ({ wall, save }: SplashSource, kind: WallEntry['kind']): SplashStep =>
   (state) => {
     const [{ id }, place] = [wall.side.segment, freePlace(wall, state.fromRight ?? false)];
-    const added = save(kind === 'joint' ? addJoint(id, place) : addSocket(id, nextSocket(wall, place)));
+    const added = save(
+      kind === 'joint' ? addJoint(id, { ...place, unplaced: true }) : addSocket(id, nextSocket(wall, place)),
+    );
     return andThen(added, (now) => selectOnWall(now?.splash[`${kind}s`].at(-1)?.id)(state));
   };

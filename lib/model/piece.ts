@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idField, pointField, sourceField } from './fields';
-import { cutoutKindField, extrasField, ownStoneSchema, sideWorkSchema } from './work';
+import { cutoutKindField, extrasField, ownStoneSchema, sideWorkSchema, unplacedField } from './work';
 
 const cornerAngleSchema = z.union([
   z.object({ degrees: z.number() }),
@@ -79,11 +79,12 @@ const cutoutSchema = stationSchema.extend({
   sized: z.boolean(),
   /** The figures that were entered, and did not come from a starting size or a drag. */
   typed: z.array(z.enum(['alongMm', 'setbackMm', 'widthMm', 'depthMm', 'radiusMm'])).optional(),
+  unplaced: unplacedField,
   /** The cut-out that a tap hole moves with. */
   tiedToId: idField.optional(),
 });
 
-const seamSchema = stationSchema.extend({ id: idField });
+const seamSchema = stationSchema.extend({ id: idField, unplaced: unplacedField });
 
 /** An edge that a notch adds, and the corner at which it starts. It holds only what differs from its side. */
 const notchEdgeSchema = sideWorkSchema

@@ -11,6 +11,9 @@ export const ownStoneSchema = z.object({
 /** Extra work, by the names of manual working types. */
 export const extrasField = z.array(z.string()).optional();
 
+/** Its distance came from a finger or a starting place, and has not been entered or confirmed since. */
+export const unplacedField = z.boolean().optional();
+
 export const cutoutKindField = z.enum(['sink', 'undermount', 'hob', 'hole']);
 
 /** A distance along a side as measured, from its first corner or from its last. */
@@ -32,7 +35,7 @@ const splashSchema = ownStoneSchema.extend({
   /** Where it stops short of the side's first corner, and of its last. */
   start: alongSchema.optional(),
   end: alongSchema.optional(),
-  joints: z.array(alongSchema.extend({ id: idField })),
+  joints: z.array(alongSchema.extend({ id: idField, unplaced: unplacedField })),
   sockets: z.array(socketSchema),
 });
 
@@ -55,4 +58,5 @@ export type Along = z.infer<typeof alongSchema>;
 export type Socket = z.infer<typeof socketSchema>;
 export type SocketNumber = (typeof SOCKET_NUMBERS)[number];
 export type Splash = z.infer<typeof splashSchema>;
+export type Joint = Splash['joints'][number];
 export type SideWork = z.infer<typeof sideWorkSchema>;

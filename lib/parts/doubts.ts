@@ -3,8 +3,10 @@ import { checkDoubts } from '@/lib/drawing/checks/check-measure';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
+import { sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';
+import type { Station } from '@/lib/model/piece';
 
 import { splashesOf, type CutPiece } from './cut-piece';
 
@@ -53,6 +55,46 @@ function startingSize({ cutout, name, centre }: PlacedCutout): Finding {
   };
 }
 
+/** A tap hole is placed with its sink, and a seam by the corner that it snaps to. */
+function guessedPlaces(cut: CutPiece): Finding[] {
+  const along = ({ sideId, alongMm }: Station): { side: string; mm: number } => ({
+    side: sideById(cut.notched.references, sideId).letter,
+    mm: alongMm,
+  });
+  const cutouts = cut.cutouts
+    .filter(({ cutout }) => cutout.unplaced && !cutout.tiedToId)
+    .map(({ cutout, name, centre }): Finding => ({
+      kind: 'guessed-cutout',
+      name,
+      ...along(cutout),
+      setbackMm: cutout.setbackMm,
+      at: centre,
+      feature: { kind: 'cutout', id: cutout.id },
+    }));
+  const seams = cut.seams
+    .filter(({ seam, corner }) => seam.unplaced && !corner)
+    .map(({ seam, from }): Finding => ({
+      kind: 'guessed-seam',
+      ...along(seam),
+      at: from,
+      feature: { kind: 'seam', id: seam.id },
+    }));
+  const walls = new Set(splashesOf(cut).flatMap(({ side }) => (side ? wholeOf(side) : [])));
+  const joints = [...walls].flatMap((wall) => {
+    const { at, feature } = guess(wall);
+    return (wall.segment.splash?.joints ?? [])
+      .filter(({ unplaced }) => unplaced)
+      .map(({ alongMm }): Finding => ({
+        kind: 'guessed-joint',
+        side: wall.letter,
+        mm: alongMm,
+        at,
+        feature,
+      }));
+  });
+  return [...cutouts, ...seams, ...joints];
+}
+
 const guessedSockets = (cut: CutPiece): Finding[] =>
   splashesOf(cut).flatMap(({ side, copy, cutouts }) => {
     if (!side || copy > 1) return [];
@@ -75,6 +117,7 @@ export const doubtsOf = (cut: CutPiece): Finding[] => [
     placed.guessed.length > 0 ? [{ kind: 'guessed-notch', ...notchLandmark(placed) }] : [],
   ),
   ...cut.cutouts.filter(({ cutout }) => !cutout.sized).map(startingSize),
+  ...guessedPlaces(cut),
   ...guessedSockets(cut),
   ...cut.outline.sides.filter(({ fixed }) => !fixed).map(guess),
 ];

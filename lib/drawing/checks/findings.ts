@@ -90,6 +90,12 @@ const DOUBTS = {
     `The curve of side ${f.name} (R${writeMm(f.radiusMm)}) has not been measured.`,
   'guessed-corner': (f: Named & { degrees: number }) =>
     `Corner ${f.name} (${degrees(f.degrees)}) is still a guess. Measure its angle, or a diagonal.`,
+  'guessed-cutout': (f: Named & Length & OnSide & { setbackMm: number }) =>
+    `The place of ${the(f.name)} (${mm(f.mm)} along side ${f.side}, set back ${mm(f.setbackMm)}) has not been measured.`,
+  'guessed-seam': (f: Length & OnSide) =>
+    `The place of the seam (${mm(f.mm)} along side ${f.side}) has not been measured.`,
+  'guessed-joint': (f: Length & OnSide) =>
+    `The joint at ${mm(f.mm)} in the back splash on side ${f.side} has not been measured.`,
   'guessed-socket': (f: Named & OnSide) =>
     `${f.name} in the back splash on side ${f.side} has a figure that has not been measured.`,
   'may-have-changed': () =>

@@ -85,7 +85,7 @@ function checked(cutout: Cutout, numbers: CutoutNumbers): Outcome<Cutout> {
   const typed = [...new Set([...(cutout.typed ?? []), ...(Object.keys(numbers) as (keyof CutoutNumbers)[])])];
   const sized =
     cutout.sized || (typed.includes('widthMm') && (cutout.kind === 'hole' || typed.includes('depthMm')));
-  const next = { ...cutout, ...numbers, typed, sized };
+  const next = { ...cutout, ...numbers, typed, sized, ...('alongMm' in numbers && { unplaced: undefined }) };
   if (next.kind === 'hole') return accept({ ...next, depthMm: next.widthMm });
   const most = Math.min(next.widthMm, next.depthMm) / 2;
   return next.oval || next.radiusMm <= most
@@ -121,13 +121,19 @@ export const setCutout = (cutoutId: string, numbers: CutoutNumbers): PieceEdit =
 export const confirmCutoutSize = (cutoutId: string): PieceEdit =>
   onCutout(cutoutId, ({ cutout }) => accept({ ...cutout, sized: true }));
 
+export const guessCutoutPlace = (cutoutId: string): PieceEdit =>
+  onCutout(cutoutId, ({ cutout }) => accept({ ...cutout, unplaced: true }));
+
+export const confirmCutoutPlace = (cutoutId: string): PieceEdit =>
+  onCutout(cutoutId, ({ cutout }) => accept({ ...cutout, unplaced: undefined }));
+
 /** By dragging: to whole millimetres, and never behind the end that it counts from. */
 export const moveCutout = (cutoutId: string, centre: Point): PieceEdit =>
   onCutout(cutoutId, ({ cutout }, sides) => {
     const { alongMm, setbackMm } = standAt(cutout, sides, cutout, centre);
     const place = { alongMm: Math.max(0, Math.round(alongMm)), setbackMm: Math.round(setbackMm) + 0 };
     const typed = cutout.typed?.filter((name) => !(name in place));
-    return andThen(checked(cutout, place), (moved) => accept({ ...moved, typed }));
+    return andThen(checked(cutout, place), (moved) => accept({ ...moved, typed, unplaced: true }));
   });
 
 /** Counts from the other end of the reference side. Nothing moves. */
@@ -141,7 +147,10 @@ export const countCutoutFrom = (cutoutId: string, fromEnd: boolean): PieceEdit =
   );
 
 export const untieHole = (holeId: string): PieceEdit =>
-  onCutout(holeId, ({ cutout }) => accept({ ...cutout, tiedToId: undefined }));
+  onCutout(holeId, ({ cutout }, _, { cutouts }) => {
+    const unplaced = cutout.unplaced ?? cutouts.find(({ id }) => id === cutout.tiedToId)?.unplaced;
+    return accept({ ...cutout, tiedToId: undefined, unplaced });
+  });
 
 /** Behind the sink's middle. Further ones stand beside the first, on either hand in turn. */
 export const addTapHole =
@@ -172,6 +181,7 @@ export const addTapHole =
       ...standAt(first, sides, first, placeAt(steps)),
       id: newId(),
       tiedToId: sinkId,
+      unplaced: undefined,
       extras: undefined,
     };
     return accept({ ...piece, cutouts: [...piece.cutouts, hole] });

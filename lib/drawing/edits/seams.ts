@@ -10,7 +10,7 @@ import type { NotchedOutline, SolvedSide } from '../shapes';
 import { isInsideCorner, stationAt, stationPoint, zeroOf } from '../station';
 import { onSide, type PieceEdit } from './change';
 
-export const addSeam = (station: Station): PieceEdit =>
+export const addSeam = (station: Omit<Seam, 'id'>): PieceEdit =>
   onSide(station.sideId, (piece, _, newId) =>
     piece.seams.length >= LIMITS.seamsPerPiece
       ? refuse(`A piece can have up to ${LIMITS.seamsPerPiece} seams.`)
@@ -56,7 +56,12 @@ const onSeam =
   };
 
 export const moveSeam = (seamId: string, mm: number): PieceEdit =>
-  onSeam(seamId, (seam) => andThen(checkLength(mm, ANY_DISTANCE), (alongMm) => accept({ ...seam, alongMm })));
+  onSeam(seamId, (seam) =>
+    andThen(checkLength(mm, ANY_DISTANCE), (alongMm) => accept({ ...seam, alongMm, unplaced: undefined })),
+  );
+
+export const confirmSeam = (seamId: string): PieceEdit =>
+  onSeam(seamId, (seam) => accept({ ...seam, unplaced: undefined }));
 
 export const countSeamFrom = (seamId: string, fromEnd: boolean): PieceEdit =>
   onSeam(seamId, (seam, { references }) =>

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import type { NewId } from '@/lib/model/fields';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
-import type { Along, OwnStone, Socket, SocketNumber, Splash } from '@/lib/model/work';
+import type { Along, Joint, OwnStone, Socket, SocketNumber, Splash } from '@/lib/model/work';
 import { ANY_DISTANCE, ANY_LENGTH, checkLength, type LengthRange } from '@/lib/units/length';
 
 import { onSide, patchSide, type PieceEdit } from './change';
@@ -45,17 +45,24 @@ export const setSplashStone = (sideId: string, patch: OwnStone): PieceEdit =>
 export const setStop = (sideId: string, stop: 'start' | 'end', place?: Along): PieceEdit =>
   onSplash(sideId, place ?? {}, () => accept({ [stop]: place }));
 
-export const addJoint = (sideId: string, place: Along): PieceEdit =>
+export const addJoint = (sideId: string, place: Omit<Joint, 'id'>): PieceEdit =>
   onSplash(sideId, place, ({ joints }, newId) =>
     joints.length < LIMITS.entriesPerSplash
       ? accept({ joints: [...joints, { ...place, id: newId() }] })
       : tooMany('joints'),
   );
 
-export const moveJoint = (sideId: string, jointId: string, place: Along): PieceEdit =>
+/** A guess stays one, as when it is counted from the other corner. */
+export const setJoint = (sideId: string, jointId: string, place: Partial<Joint>): PieceEdit =>
   onSplash(sideId, place, ({ joints }) =>
     accept({ joints: joints.map((each) => (each.id === jointId ? { ...each, ...place } : each)) }),
   );
+
+export const moveJoint = (sideId: string, jointId: string, place: Along): PieceEdit =>
+  setJoint(sideId, jointId, { ...place, unplaced: undefined });
+
+export const confirmJoint = (sideId: string, jointId: string): PieceEdit =>
+  setJoint(sideId, jointId, { unplaced: undefined });
 
 export const addSocket = (sideId: string, socket: SocketEntry): PieceEdit =>
   onSplash(sideId, socket, ({ sockets }, newId) =>

@@ -2,6 +2,7 @@ import type { PieceEdit } from '@/lib/drawing/edits/change';
 import { isSink, setCutoutExtras, setOval, setSinkKind } from '@/lib/drawing/edits/cutout-work';
 import {
   addTapHole,
+  confirmCutoutPlace,
   confirmCutoutSize,
   countCutoutFrom,
   RANGES,
@@ -90,6 +91,7 @@ export function cutoutPanel(editor: Editor, cutout: Cutout, landmark: Landmark):
   const { distance, chips } = stationControls(editor, 'Centre', cutout, {
     moveTo: (alongMm) => setCutout(id, { alongMm }),
     countFrom: (fromEnd) => countCutoutFrom(id, fromEnd),
+    confirm: cutout.unplaced && !tiedToId ? confirmCutoutPlace(id) : undefined,
   });
   const setback: EditorField = {
     ...lengthField(

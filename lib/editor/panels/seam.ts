@@ -1,4 +1,4 @@
-import { countSeamFrom, moveSeam, turnCornerSeam } from '@/lib/drawing/edits/seams';
+import { confirmSeam, countSeamFrom, moveSeam, turnCornerSeam } from '@/lib/drawing/edits/seams';
 import { sideById } from '@/lib/drawing/station';
 import type { Seam } from '@/lib/model/piece';
 import type { Landmark } from '@/lib/parts/features';
@@ -12,9 +12,10 @@ export function seamPanel(editor: Editor, seam: Seam, landmark: Landmark): Panel
   const { distance, chips } = stationControls(editor, 'Distance', seam, {
     moveTo: (mm) => moveSeam(id, mm),
     countFrom: (fromEnd) => countSeamFrom(id, fromEnd),
+    confirm: seam.unplaced ? confirmSeam(id) : undefined,
   });
   const caption = `Seam · ${alongMm === 0 ? 'at the corner of' : 'along'} side ${sideById(editor.cut.notched.references, sideId).letter}`;
-  const spare = alongMm === 0 ? { label: 'Turn', run: edit(turnCornerSeam(id)) } : undefined;
+  const spare = alongMm === 0 ? { label: 'Turn', run: edit(turnCornerSeam(id)) } : distance.spare;
   const toSide = select({ kind: 'side', id: sideId });
   return {
     pad: { fields: [{ ...distance, caption, spare }], nextLabel: 'Done', next: toSide, previous: toSide },

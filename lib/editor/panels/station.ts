@@ -41,19 +41,27 @@ function endChoices(side: SolvedSide, fromEnd: boolean, choose: (fromEnd: boolea
   return choices('Counted from', values, fromEnd, choose);
 }
 
-type StationEdits = { moveTo: (mm: number) => PieceEdit; countFrom: (fromEnd: boolean) => PieceEdit };
+type StationEdits = {
+  moveTo: (mm: number) => PieceEdit;
+  countFrom: (fromEnd: boolean) => PieceEdit;
+  /** Given while the distance is a guess. */
+  confirm?: PieceEdit;
+};
 
 /** Choosing an end just after typing the distance says where that was taken from. Otherwise nothing moves. */
 export function stationControls(
   { cut, tool }: Editor,
   label: string,
   { sideId, alongMm, fromEnd }: Station,
-  { moveTo, countFrom }: StationEdits,
+  { moveTo, countFrom, confirm }: StationEdits,
 ): { distance: EditorField; chips: Chips } {
   const typed = (typedMm?: number): EditorStep => set({ tool: { name: 'select', typedMm } });
   const keepNumber = tool.name === 'select' && tool.typedMm === alongMm ? [moveTo(alongMm)] : [];
   return {
-    distance: lengthField(label, alongMm, (mm) => chain(edit(moveTo(mm)), typed(mm)), ANY_DISTANCE),
+    distance: {
+      ...lengthField(label, alongMm, (mm) => chain(edit(moveTo(mm)), typed(mm)), ANY_DISTANCE),
+      ...(confirm && { derived: true, spare: { label: 'Confirm', run: edit(confirm) } }),
+    },
     chips: endChoices(sideById(cut.notched.references, sideId), fromEnd, (end) =>
       chain(edit(composeEdits(countFrom(end), ...keepNumber)), typed()),
     ),

@@ -1,6 +1,6 @@
 import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { isSink, setOval } from '@/lib/drawing/edits/cutout-work';
-import { addCentredCutout, addCutout, addTapHole } from '@/lib/drawing/edits/cutouts';
+import { addCentredCutout, addCutout, addTapHole, guessCutoutPlace } from '@/lib/drawing/edits/cutouts';
 import { isCircle } from '@/lib/drawing/templates';
 import type { Cutout } from '@/lib/model/piece';
 import { referenceSide } from '@/lib/parts/features';
@@ -62,7 +62,8 @@ export const cutoutTool: ToolRules<'cutout'> = {
     const complete: PieceEdit = (added, newId) => {
       const { id } = added.cutouts[piece.cutouts.length];
       const tap = tool.kind === 'sink-and-tap' ? [addTapHole(id)] : [];
-      return composeEdits(setOval(id, shape.oval ?? false), ...tap)(added, newId);
+      const guess = isCircle(piece) ? [] : [guessCutoutPlace(id)];
+      return composeEdits(setOval(id, shape.oval ?? false), ...guess, ...tap)(added, newId);
     };
     return addAndSelect('cutout', composeEdits(add, complete));
   },

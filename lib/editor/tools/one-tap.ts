@@ -17,7 +17,7 @@ export const seamTool: ToolRules<'seam'> = {
     const along = referenceAt(cut, side.id);
     return addAndSelect(
       'seam',
-      addSeam({ sideId: along.segment.id, alongMm: roundedAlong(along, at), fromEnd: false }),
+      addSeam({ sideId: along.segment.id, alongMm: roundedAlong(along, at), fromEnd: false, unplaced: true }),
     );
   },
 };
