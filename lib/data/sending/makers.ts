@@ -117,8 +117,8 @@ export const MAKERS: Record<Item, Maker> = {
     const [{ quote }, numbered] = [source, numberedQuote(source)];
     if (!quote) return;
     const { logo } = printedHeading(quote, quote.priced).company;
-    // A lost logo is no reason to hold back the quote.
-    const png = logo && (await devices.files.read(logo.uri).catch(() => undefined));
+    // A lost logo is asked about before the quote leaves, and does not hold it back.
+    const png = logo && (await devices.files.size(logo.uri)) ? await devices.files.read(logo.uri) : undefined;
     const pdf = await devices.printPdf(quoteDocument(quote, quote.priced, { logo: png, preview: !numbered }));
     await put(packageName(quote, 'pdf', `Quote ${numbered ? quoteName(numbered) : 'preview'}`), pdf);
   },

@@ -8,6 +8,7 @@ import { startSendJob } from '@/testing/send-job';
 import { saveClient } from '../library/clients';
 import { editPiece, notePiece } from '../project/pieces';
 import { smallCopyOf } from '../project/small-photos';
+import { chooseLogo } from '../quote/logo';
 import { saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { saveSketch } from '../sketch/sketches';
@@ -148,6 +149,17 @@ test('a quote with an unpriced line asks first', async () => {
   expect(await send({}, 'unpriced')).toEqual(NOT_SENT);
   expect([priced().standing, asked]).toEqual(['saved', ['unpriced']]);
   expectNothingSent();
+});
+
+test('a quote whose logo has lost its file asks first, and only until its PDF is kept', async () => {
+  const { send, dispatch, getState, project, stored, asked, expectNothingSent } = await start();
+  must(await dispatch(chooseLogo()));
+  must(dispatch(saveQuote(project().id)));
+  await stored.files.remove(getState().settings.logo.uri);
+  expect(await send({}, 'no-logo')).toEqual(NOT_SENT);
+  expect(asked).toEqual(['no-logo']);
+  expectNothingSent();
+  expect([await send(), await send({}, 'no-logo')]).toEqual([SENT, SENT]);
 });
 
 test('an open piece blocks the drawing and the quote by name, but not the photos', async () => {

@@ -109,7 +109,9 @@ const clearConcerns =
     const { projectId, recipient, route } = order;
     const draft = required(await dispatch(readSource(order)));
     if (route === 'mail' && !addressOf(draft, recipient)) throw new Error(NO_ADDRESS);
-    const concerns = dispatch(concernsOf(draft, route === 'mail' ? bytesOf(required(await pack(draft))) : 0));
+    const concerns = await dispatch(
+      concernsOf(draft, route === 'mail' ? bytesOf(required(await pack(draft))) : 0),
+    );
     // A doubt can be mended from the question itself, which may change the quote. So the answer is checked afresh.
     if (
       concerns.some(
