@@ -90,7 +90,9 @@ function measureOutline(
         : -winding * cross(towards(side.from, side.to), minus(point, side.from));
     if (cornerTreatment?.kind === 'chamfer') {
       // A seam may have parted it, so each leg is taken to the end that lies furthest along its side.
-      const ends = entities.flatMap((each) => (each.id === id && each.kind === 'corner' ? [each.from, each.to] : []));
+      const ends = entities.flatMap((each) =>
+        each.id === id && each.kind === 'corner' ? [each.from, each.to] : [],
+      );
       const corner = finished[index].from;
       for (const far of [around(finished, index, -1).from, finished[index].to]) {
         const legs = ends.map((end) => dot(towards(corner, far), minus(end, corner)));
@@ -192,7 +194,7 @@ export function missesInDxf(cut: CutPiece): string[] {
     ...measureOutline(cut, entities),
     ...measurePlaces(cut, entities),
     ...measureDrops(cut, files),
-...measureSplashes(cut, files),
+    ...measureSplashes(cut, files),
   );
   return measures
     .filter(([, entered, found, tolerance = 1]) => !(Math.abs(found - entered) <= tolerance + 1e-3))

@@ -21,7 +21,8 @@ function measureStrip({ side, run, remarks, cutouts }: Required<Part>, spans: Sp
     const [, mm = 0, way] = new RegExp(`${end} end already (\\S+) (short|long)`).exec(remarks.join()) ?? [];
     return Number(mm) * (way === 'long' ? -1 : 1);
   });
-  const onWall = (x: number): number => alongWall(wall, pointAt(run, 1 - (x - box.minX + leftMm) / lengthOf(run)));
+  const onWall = (x: number): number =>
+    alongWall(wall, pointAt(run, 1 - (x - box.minX + leftMm) / lengthOf(run)));
   const sockets = (wall.segment.splash?.sockets ?? []).flatMap((socket): Measure[] => {
     const first = 4 * (cutouts.findIndex(({ cutout }) => cutout.id === socket.id) + 1);
     if (first === 0) return [];
@@ -43,7 +44,12 @@ function measureStrip({ side, run, remarks, cutouts }: Required<Part>, spans: Sp
 function measureWall({ edges, notched }: CutPiece, wall: SolvedSide, strips: Strip[]): Measure[] {
   const { start, end, joints = [], sockets = [] } = wall.segment.splash ?? {};
   const [ends, measures] = [strips.flatMap((strip) => strip.ends), strips.flatMap((strip) => strip.measures)];
-  measures.push(['sockets', sockets.length, measures.filter(([what]) => what === 'a socket’s distance').length, 0]);
+  measures.push([
+    'sockets',
+    sockets.length,
+    measures.filter(([what]) => what === 'a socket’s distance').length,
+    0,
+  ]);
   for (const joint of joints) {
     const mm = fromFirstCorner(wall, joint);
     const [one, other] = [...ends].sort((a, b) => Math.abs(a - mm) - Math.abs(b - mm));
@@ -53,10 +59,15 @@ function measureWall({ edges, notched }: CutPiece, wall: SolvedSide, strips: Str
   const splashed = edges
     .filter(({ finish, origin }) => finish === 'backsplash' && ids.includes(origin.id))
     .map(({ from, to }) => [from, to].map((point) => alongWall(wall, point)));
-  for (const [stop, outermost] of [[start, Math.min], [end, Math.max]] as const) {
+  for (const [stop, outermost] of [
+    [start, Math.min],
+    [end, Math.max],
+  ] as const) {
     if (!stop) continue;
     const mm = fromFirstCorner(wall, stop);
-    const onStrip = splashed.some((span) => mm > Math.min(...span) + CORNER_MM && mm < Math.max(...span) - CORNER_MM);
+    const onStrip = splashed.some(
+      (span) => mm > Math.min(...span) + CORNER_MM && mm < Math.max(...span) - CORNER_MM,
+    );
     measures.push(['a stop', mm, outermost(...ends, ...(onStrip ? [] : [mm]))]);
   }
   return measures;
@@ -74,6 +85,10 @@ export function measureSplashes(cut: CutPiece, files: Record<string, Span[]>[]):
       });
   });
   return [...new Set(strips.map(({ wall }) => wall))].flatMap((wall) =>
-    measureWall(cut, wall, strips.filter((strip) => strip.wall === wall)),
+    measureWall(
+      cut,
+      wall,
+      strips.filter((strip) => strip.wall === wall),
+    ),
   );
 }

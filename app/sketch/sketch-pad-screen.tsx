@@ -18,10 +18,10 @@ import { Page } from '@/components/ui/page';
 import { useLatest } from '@/components/ui/queued-events';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
+import { dropUntouched } from '@/lib/data/project/open-project';
 import {
   changeStrokes,
   drawToScale,
-  dropUntouched,
   fileSketch,
   sendSketch,
   type Filing,

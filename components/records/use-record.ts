@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 
+import { openProject } from '@/lib/data/project/open-project';
 import { listFault, listRows, openRecord, prepareSearch } from '@/lib/data/storage/library';
 import type { Collection, Records } from '@/lib/data/storage/records';
 import type { RowLists } from '@/lib/data/storage/rows';
@@ -18,7 +19,9 @@ export function useRecord<C extends Collection>(collection: C, id: string | unde
   const wanted = record || fault ? undefined : id;
   useEffect(() => {
     if (!wanted) return;
-    void dispatch(openRecord(collection, wanted)).then((opened) => {
+    const opening =
+      collection === 'projects' ? dispatch(openProject(wanted)) : dispatch(openRecord(collection, wanted));
+    void opening.then((opened) => {
       if (!opened.ok) setFailure({ id: wanted, reason: opened.reason });
     });
   }, [dispatch, collection, wanted]);

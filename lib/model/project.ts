@@ -23,6 +23,8 @@ export const projectSchema = z.object({
   /** A fingerprint of the drawing with which the project was `sent`, so that undoing a change restores that. */
   sentDrawing: z.string().optional(),
   pieces: z.array(pieceSchema),
+  /** The empty piece that Draw to scale last added. If the app stopped before it was touched, the next opening drops it. */
+  blankPiece: pieceSchema.optional(),
   lists: listsSchema.partial().optional(),
   /** The key of each doubt that the user has accepted. A key holds the doubt's figures. */
   acceptedDoubts: z.array(z.string()).optional(),

@@ -5,9 +5,10 @@ import type { Project } from '@/lib/model/project';
 import { readText } from '@/lib/units/text';
 
 import { changeProject } from './change-project';
+import { openProject } from './open-project';
 import type { PhotoSource, PickedPhoto } from '../storage/devices';
 import { dropFile, pickPhotos, storePhoto } from '../storage/files';
-import { openRecord, refreshLibrary } from '../storage/library';
+import { refreshLibrary } from '../storage/library';
 import { overLimit } from '../storage/limits';
 import { ownerOf, projectFolder } from '../storage/records';
 import { saveSketch } from '../sketch/sketches';
@@ -86,7 +87,7 @@ export const recoverCameraPhoto =
     const picked = (await photos.recover().catch(() => [])).at(0);
     const { collection, id = '' } = ownerOf(folder) ?? {};
     if (picked && collection === 'projects') {
-      if ((await dispatch(openRecord('projects', id))).ok) await dispatch(attachPhoto(id, picked));
+      if ((await dispatch(openProject(id))).ok) await dispatch(attachPhoto(id, picked));
     } else if (picked && collection === 'sketches') {
       andThen(await dispatch(storePhoto(picked, folder)), ({ uri, ...size }) =>
         dispatch(saveSketch({ id, photoUri: uri, ...size, strokes: [], createdAt: now().toISOString() })),

@@ -2,9 +2,11 @@ import { historySchema, type HistoryEntry, type PaperKind } from '@/lib/model/hi
 import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { revisionSchema, type Revision } from '@/lib/model/revision';
+import { priceQuote } from '@/lib/quote/price-quote';
 
 import { changeProject } from '../project/change-project';
 import { explainFault, type Documents, type Reading } from '../storage/documents';
+import { openRecord } from '../storage/library';
 import { historyKey, revisionPrefix } from '../storage/records';
 import type { Thunk } from '../store';
 
@@ -78,4 +80,42 @@ export const storeHistory =
     // The project goes first, or the history could say what the stored project does not.
     if (await repository.save()) await Promise.allSettled([repository.inQueue(move)]);
     return repository.save();
+  };
+
+/**
+ * A quote that was accepted before histories were kept, and never sent, has no copy. This keeps one before it can be
+ * revised, and leaves the project as it is. If that fails, the next opening tries again.
+ */
+export const keepAcceptedQuote =
+  (projectId: string): Thunk<Promise<unknown>> =>
+  async (dispatch, getState, { repository }) => {
+    const [project, { documents }] = [getState().projects[projectId], repository];
+    if (!project?.quote) return;
+    const { acceptedAt, sentAt, number, revision, offer, total, currency } = project.quote;
+    if (!acceptedAt || sentAt || priceQuote(project, getState()).standing !== 'saved') return;
+    const client = await dispatch(openRecord('clients', project.clientId));
+    const keep = async (): Promise<void> => {
+      const stored = await readEntries(documents, projectId);
+      if (!client.ok || !stored.ok || !getState().projects[projectId]) return;
+      if ([...project.pendingHistory, ...stored.value].some(({ quote }) => quote)) return;
+      const entry: HistoryEntry = {
+        id: `accepted-${revision}`,
+        event: 'accepted',
+        at: acceptedAt,
+        recipient: 'client',
+        address: '',
+        items: ['quote'],
+        quote: { number, revision, content: offer, total, currency },
+        files: [],
+      };
+      const kept: Revision = {
+        entry,
+        project: { ...project, photos: [], pendingHistory: [] },
+        client: client.value,
+        parts: [],
+      };
+      await documents.write(revisionKey(projectId, 'quote', revision), kept);
+      await documents.write(historyKey(projectId), { entries: [...stored.value, entry] });
+    };
+    return Promise.allSettled([repository.inQueue(keep)]);
   };

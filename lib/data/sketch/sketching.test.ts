@@ -6,9 +6,10 @@ import { startTestStore } from '@/testing/test-store';
 
 import { saveClient } from '../library/clients';
 import { flushSaves, listRows, openRecord } from '../storage/library';
+import { dropUntouched, openProject } from '../project/open-project';
 import { namePiece } from '../project/pieces';
 import { createProject } from '../project/projects';
-import { changeStrokes, drawToScale, dropUntouched, fileSketch, sendSketch, startSketch } from './sketching';
+import { changeStrokes, drawToScale, fileSketch, sendSketch, startSketch } from './sketching';
 import { addStroke, labelStroke } from './strokes';
 
 function valueOf<T>(outcome: Outcome<T>): NonNullable<T> {
@@ -83,3 +84,17 @@ test('drawing to scale again opens the same piece, which is kept only if it was 
   dispatch(dropUntouched(second));
   expect(names()).toEqual(['Hearth']);
 });
+
+test.each([[[]], [['Hearth']]])(
+  'a stop while drawing to scale leaves only a piece that was touched: %j',
+  async (names) => {
+    const { stored, dispatch, client, id } = await labelledSketch();
+    const piece = valueOf(await dispatch(drawToScale(id, { clientId: client.id })));
+    for (const name of names) dispatch(namePiece(piece.projectId, piece.id, name));
+    expect(valueOf(await dispatch(openProject(piece.projectId))).pieces).toHaveLength(1);
+    await dispatch(flushSaves());
+    const restarted = await startTestStore(stored);
+    const { pieces } = valueOf(await restarted.dispatch(openProject(piece.projectId)));
+    expect(pieces.map(({ name }) => name)).toEqual(names);
+  },
+);

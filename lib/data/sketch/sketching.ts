@@ -1,18 +1,16 @@
 import { format } from 'date-fns';
-import equal from 'fast-deep-equal';
 
 import { fileName } from '@/lib/documents/file-names';
 import { sketchScene } from '@/lib/figure/sketch';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
-import type { Project } from '@/lib/model/project';
 import type { Sketch } from '@/lib/model/sketch';
 
 import { changeProject } from '../project/change-project';
+import { openProject } from '../project/open-project';
 import { addPiece } from '../project/pieces';
 import type { PhotoSource } from '../storage/devices';
 import { importPhoto } from '../storage/files';
-import { openRecord } from '../storage/library';
 import { sketchFolder } from '../storage/records';
 import { createProject } from '../project/projects';
 import { shareScene } from '../sending/outbox';
@@ -80,7 +78,7 @@ export const drawToScale =
   (sketchId: string, { projectId, clientId }: Filing): Thunk<Promise<Outcome<Piece>>> =>
   async (dispatch) => {
     const project = projectId
-      ? await dispatch(openRecord('projects', projectId))
+      ? await dispatch(openProject(projectId))
       : clientId
         ? dispatch(createProject(clientId))
         : refuse('Choose a project first.');
@@ -88,18 +86,10 @@ export const drawToScale =
       andThen(dispatch(fileSketch(sketchId, { projectId: id, clientId: owner })), (sketch) => {
         const earlier = pieces.find((piece) => piece.id === sketch.pieceId);
         if (earlier) return accept(earlier);
-        return andThen(dispatch(addPiece(id, 'freeform')), (piece) =>
-          andThen(dispatch(saveSketch({ ...sketch, pieceId: piece.id })), () => accept(piece)),
-        );
+        return andThen(dispatch(addPiece(id, 'freeform')), (piece) => {
+          dispatch(changeProject(id, (added) => accept({ ...added, blankPiece: piece })));
+          return andThen(dispatch(saveSketch({ ...sketch, pieceId: piece.id })), () => accept(piece));
+        });
       }),
     );
   };
-
-/** Removes an empty piece that is still as it was opened, since it would block the job's export. */
-export const dropUntouched = (opened: Piece): Thunk<Outcome<Project>> =>
-  changeProject(opened.projectId, (project) => {
-    const pieces = project.pieces.filter(
-      (piece) => piece.segments.length > 0 || piece.note || !equal(piece, opened),
-    );
-    return accept(pieces.length < project.pieces.length ? { ...project, pieces } : project);
-  });
