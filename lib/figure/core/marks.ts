@@ -51,7 +51,7 @@ export function keyed(marks: readonly Mark[]): [key: string, mark: Mark][] {
   return marks.map((mark) => {
     const look =
       mark.kind === 'text'
-        ? `${mark.size} ${mark.tone} ${mark.bold} ${!mark.turnDeg}`
+        ? `${mark.size} ${mark.tone} ${mark.bold} ${mark.face} ${!mark.turnDeg}`
         : `${mark.stroke} ${mark.width} ${mark.fill}`;
     const count = (seen.get(look) ?? 0) + 1;
     seen.set(look, count);
