@@ -25,7 +25,7 @@ import {
   setCutout,
 } from './cutouts';
 import { lossesBetween } from './losses';
-import { measureSide } from './measure';
+import { confirmSide, measureSide } from './measure';
 import { closeOutline, deleteSide, drawMeasured, drawTo, moveCorner, splitSide } from './outline';
 import { copyPiece, mirrorPiece, turnPiece } from './whole-piece';
 
@@ -72,6 +72,12 @@ describe('whatever is entered', () => {
         });
       }),
     );
+  });
+
+  test('confirming a side that is measured does not round it', () => {
+    const top = template('rectangle');
+    const confirmed = edited(top, measureSide(idOf(top, 0), 590.02), confirmSide(idOf(top, 0)));
+    expect(confirmed.segments[0].measuredMm).toBe(590.02);
   });
 
   test('no edit changes a measured length: it stays, or the user is told that it goes', () => {

@@ -22,7 +22,9 @@ export const measureSide = (sideId: string, mm: number, source: Source = 'manual
 /** Takes the derived length, as it is shown, for a measured one. */
 export const confirmSide = (sideId: string): PieceEdit =>
   onOutline(sideId, (piece, side, newId) =>
-    measureSide(sideId, Number(writeMm(chordOf(side))))(piece, newId),
+    side.segment.measuredMm
+      ? accept(piece)
+      : measureSide(sideId, Number(writeMm(chordOf(side))))(piece, newId),
   );
 
 export const clearSide = (sideId: string): PieceEdit =>
