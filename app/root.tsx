@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { Newsreader_600SemiBold } from '@expo-google-fonts/newsreader/600SemiBold';
 import { randomUUID } from 'expo-crypto';
@@ -53,8 +54,6 @@ function TopStrip({ strip, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, strip: { position: 'absolute', zIndex: 1 } });
-
-import Feather from '@expo/vector-icons/Feather';
 
 /** Hands the real devices to a new store, and starts reading the library. */
 export function openStore(): AppStore {

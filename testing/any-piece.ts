@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import type { Piece } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
 
-import { pieceOf } from './jobs';
 import type { JobPiece } from './job-file';
+import { pieceOf } from './jobs';
 
 type Corner = [number, number];
 

@@ -1,16 +1,16 @@
-import { changeProject } from '@/lib/data/project/change-project';
 import type { Devices } from '@/lib/data/devices';
+import { changeProject } from '@/lib/data/project/change-project';
 import { addPhotos } from '@/lib/data/project/photos';
 import type { AppStore } from '@/lib/data/store';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { priceQuote, type PricedQuote } from '@/lib/quote/price-quote';
-import { replayJob } from './replay-job';
-import type { Job } from './job-file';
 
-import { fakeStorageDevices, type FakeStorageDevices } from './fake-storage';
 import { fakeSendingDevices, type FakeSending } from './fake-sending';
+import { fakeStorageDevices, type FakeStorageDevices } from './fake-storage';
+import type { Job } from './job-file';
 import { must } from './jobs';
+import { replayJob } from './replay-job';
 import { startTestStore } from './test-store';
 
 export type JobStore = AppStore & {

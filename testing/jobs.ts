@@ -7,10 +7,10 @@ import type { NewId } from '@/lib/model/fields';
 import type { Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import { blankProject, type Project } from '@/lib/model/project';
-import { editsOf, outlineOf } from './replay-pieces';
-import type { Job, JobPiece } from './job-file';
 
 import { countingIds } from './ids';
+import type { Job, JobPiece } from './job-file';
+import { editsOf, outlineOf } from './replay-pieces';
 
 const FOLDER = join(__dirname, 'fixtures', 'jobs');
 const nextId = countingIds(1_000_000);

@@ -1,6 +1,6 @@
 import { changeProject } from '@/lib/data/project/change-project';
-import { addPiece } from '@/lib/data/project/pieces';
 import { addPhotos } from '@/lib/data/project/photos';
+import { addPiece } from '@/lib/data/project/pieces';
 import { setTitle } from '@/lib/data/project/project-info';
 import { createProject } from '@/lib/data/project/projects';
 import type { SendingDevices } from '@/lib/data/sending/devices';

@@ -1,7 +1,7 @@
+import type { Devices } from '@/lib/data/devices';
 import { editPiece } from '@/lib/data/project/pieces';
 import { saveWorkingType } from '@/lib/data/quote/price-list';
 import { editQuote, saveQuote } from '@/lib/data/quote/quoting';
-import type { Devices } from '@/lib/data/devices';
 import { quoteDocument } from '@/lib/documents/quote-document';
 import type { PieceEdit } from '@/lib/drawing/edits/change';
 import type { AppliesTo, PricedLine, Quote, WorkingType } from '@/lib/model/quote';

@@ -2,14 +2,8 @@ import { array, boolean, constantFrom, integer, nat, record, type Arbitrary } fr
 
 import { composeEdits, type PieceEdit } from '@/lib/drawing/edits/change';
 import { measureCheck, takeCheckAsDiagonal } from '@/lib/drawing/edits/check-measure';
-import { setOval } from '@/lib/drawing/edits/cutout-work';
-import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
-import { setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
-import { addJoint, addSocket, setSplashStone, setStop } from '@/lib/drawing/edits/splash';
-import { isRunFront } from '@/lib/drawing/solve/run-depths';
-import { traverseOf } from '@/lib/drawing/solve/traverse';
-import type { Along } from '@/lib/model/work';
 import { curveSide, setMajor, setRadius, setRise, straightenSide } from '@/lib/drawing/edits/curve';
+import { setOval } from '@/lib/drawing/edits/cutout-work';
 import {
   addCutout,
   addTapHole,
@@ -48,18 +42,24 @@ import {
   moveCorner,
   splitSide,
 } from '@/lib/drawing/edits/outline';
+import { setPieceStone, setQuantity } from '@/lib/drawing/edits/piece-work';
 import { notchToSides, removeNotch } from '@/lib/drawing/edits/remove-notch';
 import { addCornerSeam, addSeam, countSeamFrom, moveSeam, removeSeam } from '@/lib/drawing/edits/seams';
+import { setDrop, setProfile, setSideExtras } from '@/lib/drawing/edits/side-work';
+import { addJoint, addSocket, setSplashStone, setStop } from '@/lib/drawing/edits/splash';
 import { fitTriangle } from '@/lib/drawing/edits/triangle';
 import { mirrorPiece, turnPiece } from '@/lib/drawing/edits/whole-piece';
 import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import type { SolvedSide } from '@/lib/drawing/shapes';
+import { isRunFront } from '@/lib/drawing/solve/run-depths';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
+import { traverseOf } from '@/lib/drawing/solve/traverse';
 import { pieceFromTemplate, type Template } from '@/lib/drawing/templates';
 import { advance, distance } from '@/lib/geometry/point';
 import { chordOf, pointAt } from '@/lib/geometry/span';
 import { refuse } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
+import type { Along } from '@/lib/model/work';
 
 import { countingIds } from './ids';
 

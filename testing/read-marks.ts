@@ -1,7 +1,7 @@
 import type { Mark, TextMark } from '@/lib/figure/core/marks';
-import { rectAt, rectsOverlap, type RotatedRect } from '@/lib/figure/labels/rotated-rect';
 import { textWidth } from '@/lib/figure/core/text-fit';
 import type { Frame } from '@/lib/figure/core/viewport';
+import { rectAt, rectsOverlap, type RotatedRect } from '@/lib/figure/labels/rotated-rect';
 import { advance, toRadians, unitAt } from '@/lib/geometry/point';
 
 const textMarks = (marks: readonly Mark[]): TextMark[] => marks.filter((mark) => mark.kind === 'text');

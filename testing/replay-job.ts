@@ -1,14 +1,14 @@
-import { changeProject } from '@/lib/data/project/change-project';
 import { saveClient } from '@/lib/data/library/clients';
+import { changeProject } from '@/lib/data/project/change-project';
 import { addRectangles } from '@/lib/data/project/pieces';
 import { createProject } from '@/lib/data/project/projects';
 import type { AppDispatch } from '@/lib/data/store';
 import { stairRectangles } from '@/lib/drawing/lists';
 import { accept, andThen, type Outcome } from '@/lib/model/outcome';
 
+import type { Job } from './job-file';
 import { replayPieces } from './replay-pieces';
 import { replayPrices } from './replay-prices';
-import type { Job } from './job-file';
 
 /** Enters a job's prices, a client, the project and its pieces. Gives the project's id. */
 export function replayJob(dispatch: AppDispatch, job: Job, clientName = 'Reference client'): Outcome<string> {

@@ -2,9 +2,9 @@ import type { Devices } from '@/lib/data/devices';
 import { openLibrary } from '@/lib/data/storage/start';
 import { createAppStore, type AppStore } from '@/lib/data/store';
 
-import { fakeStorageDevices } from './fake-storage';
 import { fakeLaserDevices } from './fake-laser';
 import { fakeSendingDevices } from './fake-sending';
+import { fakeStorageDevices } from './fake-storage';
 import { countingIds } from './ids';
 
 /** The real store on devices that live in memory, ready for work. */

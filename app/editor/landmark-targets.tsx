@@ -1,10 +1,10 @@
 import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Landmark } from '@/lib/parts/features';
 import { boxOfFrame, holds } from '@/lib/figure/core/screen-spans';
 import { toScreen, type Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
+import type { Landmark } from '@/lib/parts/features';
 
 import type { Send } from './use-editor';
 

@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StoneFields } from '@/components/records/stone-fields';
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { useTypedEdits } from '@/components/records/use-typed-edits';
 import { ExtraWorkChoices, toggled } from '@/components/records/work-choices';
+import { useQuestions } from '@/components/sheets/questions';
+import { Sheet } from '@/components/sheets/sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { Entry } from '@/components/ui/entry';
-import { useQuestions } from '@/components/sheets/questions';
 import { useSinglePress } from '@/components/ui/queued-events';
 import { SavingBox } from '@/components/ui/saving-box';
-import { Sheet } from '@/components/sheets/sheet';
-import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
 import { TextBox } from '@/components/ui/text-box';
 import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/theme';

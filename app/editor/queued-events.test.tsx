@@ -4,8 +4,8 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { tint } from '@/constants/theme';
 import { findSimulator, rememberMeter } from '@/lib/data/laser/link';
-import { undoStepsChanged } from '@/lib/data/project/undo-slice';
 import { deletePiece } from '@/lib/data/project/pieces';
+import { undoStepsChanged } from '@/lib/data/project/undo-slice';
 import { settingsChanged } from '@/lib/data/settings';
 import { FRESH_SETTINGS } from '@/lib/model/settings';
 import { pause, startApp, startProject, tap } from '@/testing/phone-app';

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
-import { Button } from '@/components/ui/button';
-import { Page } from '@/components/ui/page';
 import { useAppDispatch } from '@/components/records/store-hooks';
-import { EMAIL_INPUT, TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { Unopened } from '@/components/records/unopened';
 import { useDiscardGuard, useDraft } from '@/components/records/use-draft';
 import { useRecord } from '@/components/records/use-record';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { EMAIL_INPUT, TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { CLIENT_READERS, saveClient, type ClientFields } from '@/lib/data/library/clients';
 import type { Client } from '@/lib/model/client';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { IconButton } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
-import { useRows, useSearch } from '@/components/records/use-record';
+import { SearchBox } from '@/components/ui/search-box';
 import { findClients } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 
 import { ClientEntry, NoClients, NoMatch } from './entries';
 import { RowList } from './row-list';
-import { SearchBox } from '@/components/ui/search-box';
 
 export function ClientsScreen({ navigation }: RouteProps<'Clients'>): ReactNode {
   const { rows, fault } = useRows('clients');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useAppSelector } from '@/components/records/store-hooks';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Entry } from '@/components/ui/entry';
 import { Chevron } from '@/components/ui/icon';
-import { useAppSelector } from '@/components/records/store-hooks';
 import { Words } from '@/components/ui/words';
 import { keyOf } from '@/lib/data/storage/records';
 import type { ClientRow, ProjectRow } from '@/lib/data/storage/rows';

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Page } from '@/components/ui/page';
-import { useRows, useSearch } from '@/components/records/use-record';
+import { SearchBox } from '@/components/ui/search-box';
 import { findProjects } from '@/lib/data/library/search';
 import { counted } from '@/lib/units/count';
 
 import { NoMatch, ProjectEntry } from './entries';
 import { RowList } from './row-list';
-import { SearchBox } from '@/components/ui/search-box';
 
 export const FOLDER_NAMES = { working: 'Workings', contract: 'Contracts' } as const;
 

@@ -2,22 +2,22 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useRows, useSearch } from '@/components/records/use-record';
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Chevron, Icon, type IconName } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
-import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
-import { useRows, useSearch } from '@/components/records/use-record';
+import { SearchBox } from '@/components/ui/search-box';
 import { Words } from '@/components/ui/words';
 import { space } from '@/constants/theme';
-import { refreshLibrary } from '@/lib/data/storage/library';
 import { findClients, findProjects } from '@/lib/data/library/search';
+import { refreshLibrary } from '@/lib/data/storage/library';
 
 import { ClientEntry, NoClients, NoMatch, ProjectEntry } from './entries';
 import { FOLDER_NAMES } from './folder-screen';
 import { ProjectPicture } from './project-picture';
 import { RowList } from './row-list';
-import { SearchBox } from '@/components/ui/search-box';
 
 type FolderProps = { name: string; icon: IconName; count: number; onPress: () => void };
 

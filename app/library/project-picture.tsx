@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorBoundary } from '@/components/ui/error-boundary';
-import { Icon } from '@/components/ui/icon';
 import { Thumbnail } from '@/components/canvas/thumbnail';
 import { useRecord } from '@/components/records/use-record';
+import { ErrorBoundary } from '@/components/ui/error-boundary';
+import { Icon } from '@/components/ui/icon';
 import { THUMBNAIL } from '@/lib/figure/core/thumbnail';
 
 /** A project's thumbnail. It is not redrawn behind the editor, and one that cannot be drawn leaves the list whole. */

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { StoneFields } from '@/components/records/stone-fields';
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useDeleting } from '@/components/records/use-deleting';
+import { useQuestions } from '@/components/sheets/questions';
 import { Button, IconButton } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Chevron, Icon } from '@/components/ui/icon';
 import { Pair } from '@/components/ui/pair';
 import { Picker } from '@/components/ui/picker';
-import { useQuestions } from '@/components/sheets/questions';
 import { SavingBox } from '@/components/ui/saving-box';
-import { StoneFields } from '@/components/records/stone-fields';
-import { useAppDispatch } from '@/components/records/store-hooks';
-import { useDeleting } from '@/components/records/use-deleting';
 import { changeProject } from '@/lib/data/project/change-project';
 import { setFolder, setKind, setSiteAddress, setStone, setTitle } from '@/lib/data/project/project-info';
 import type { Outcome } from '@/lib/model/outcome';

@@ -5,8 +5,8 @@ import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Chevron, Icon } from '@/components/ui/icon';
 import { Words } from '@/components/ui/words';
 import { wordFinding } from '@/lib/drawing/checks/findings';
-import { faultyPieces } from '@/lib/parts/cut-list';
 import type { Project } from '@/lib/model/project';
+import { faultyPieces } from '@/lib/parts/cut-list';
 
 /** The pieces that block the DXF, the rendering and the quote, each a tap away from its fault. */
 export function FaultyPieces({ project }: { project: Project }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useAppDispatch } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
 import { Entry } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
-import { useQuestions } from '@/components/sheets/questions';
-import { useAppDispatch } from '@/components/records/store-hooks';
 import { openPackedFile } from '@/lib/data/sending/outbox';
 import { writeBytes } from '@/lib/documents/file-names';
 import type { PackedFile } from '@/lib/model/history';

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MarksView } from '@/components/canvas/marks-view';
 import { size, tint } from '@/constants/theme';
-import { cutList, type Drawing } from '@/lib/parts/cut-list';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
+import { cutList, type Drawing } from '@/lib/parts/cut-list';
 
 const HEIGHT_PER_WIDTH = 0.64;
 /** Of the window's height, so that it is seen whole on a phone held sideways. */

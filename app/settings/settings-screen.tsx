@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackupEntries, QuotePrefixBox } from '@/app/backup/backup-entries';
+import { SettingBox } from '@/components/records/setting-box';
+import { useAppSelector } from '@/components/records/store-hooks';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Chevron, Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
-import { SettingBox } from '@/components/records/setting-box';
-import { useAppSelector } from '@/components/records/store-hooks';
 import { Pair } from '@/components/ui/pair';
 import { EMAIL_INPUT } from '@/components/ui/text-box';
 import { Words } from '@/components/ui/words';

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { NoClients, NoMatch } from '@/app/library/entries';
-import { SearchBox } from '@/components/ui/search-box';
+import { useRows, useSearch } from '@/components/records/use-record';
+import { Sheet } from '@/components/sheets/sheet';
 import { Button } from '@/components/ui/button';
 import { Entry, EntryGroup } from '@/components/ui/entry';
 import { Icon } from '@/components/ui/icon';
-import { Sheet } from '@/components/sheets/sheet';
-import { useRows, useSearch } from '@/components/records/use-record';
+import { SearchBox } from '@/components/ui/search-box';
 import { FaultText, Words } from '@/components/ui/words';
 import { findClients, findProjects } from '@/lib/data/library/search';
 import type { Filing } from '@/lib/data/sketch/sketching';

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drag } from '@/components/canvas/canvas-gestures';
-import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
-import { MarksView } from '@/components/canvas/marks-view';
 import { MarkedPhoto } from '@/components/canvas/marked-photo';
+import { MarksView } from '@/components/canvas/marks-view';
+import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { space } from '@/constants/theme';
+import type { Viewport } from '@/lib/figure/core/viewport';
 import { ontoPhoto, photoBounds, pixelAt } from '@/lib/figure/photo';
 import { sketchFigure, strokeAt, strokeMarks } from '@/lib/figure/sketch';
-import type { Viewport } from '@/lib/figure/core/viewport';
 import type { Point } from '@/lib/geometry/point';
 import type { Sketch } from '@/lib/model/sketch';
 

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowList } from '@/app/library/row-list';
-import { EmptyNote } from '@/components/ui/empty-note';
-import { Page } from '@/components/ui/page';
 import { PhotoSourceButtons } from '@/components/records/photo-source-buttons';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useRows } from '@/components/records/use-record';
+import { EmptyNote } from '@/components/ui/empty-note';
+import { Page } from '@/components/ui/page';
 import { Words } from '@/components/ui/words';
 import { size, space, tint } from '@/constants/theme';
-import type { PhotoSource } from '@/lib/data/storage/devices';
 import { startSketch } from '@/lib/data/sketch/sketching';
+import type { PhotoSource } from '@/lib/data/storage/devices';
 import type { Outcome } from '@/lib/model/outcome';
 
 import { SketchEntry } from './sketch-entries';

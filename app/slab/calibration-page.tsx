@@ -1,29 +1,29 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import type { Drag } from '@/components/canvas/canvas-gestures';
 import { MarkedPhoto } from '@/components/canvas/marked-photo';
 import { ZoomCanvas } from '@/components/canvas/zoom-canvas';
 import { NumberPad } from '@/components/measure/number-pad';
 import { PadLayout } from '@/components/measure/pad-layout';
 import { useKeypad } from '@/components/measure/use-keypad';
-import { Page } from '@/components/ui/page';
 import { useAppDispatch } from '@/components/records/store-hooks';
 import { useDraft } from '@/components/records/use-draft';
+import { Banner } from '@/components/ui/banner';
+import { Page } from '@/components/ui/page';
 import { size, space } from '@/constants/theme';
 import { calibrateSlab } from '@/lib/data/project/slabs';
 import { lengthField, saving, type Typed } from '@/lib/editor/typing';
-import { best } from '@/lib/geometry/loop';
-import { checkCorners } from '@/lib/slab/calibration';
-import { slabName } from '@/lib/slab/layout';
-import { cornersFigure } from '@/lib/figure/slab';
 import type { Viewport } from '@/lib/figure/core/viewport';
 import { ontoPhoto, photoBounds, pixelAt, pixelOnScreen } from '@/lib/figure/photo';
+import { cornersFigure } from '@/lib/figure/slab';
+import { best } from '@/lib/geometry/loop';
 import { distance, minus, plus, type Point } from '@/lib/geometry/point';
 import { refuse, type Outcome } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { isCalibrated, type SlabPhoto } from '@/lib/model/slab';
+import { checkCorners } from '@/lib/slab/calibration';
+import { slabName } from '@/lib/slab/layout';
 
 type Props = { project: Project; slab: SlabPhoto; onDone: () => void };
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RouteProps } from '@/app/routes';
+import { WithProject } from '@/components/records/with-project';
 import { EmptyNote } from '@/components/ui/empty-note';
 import { Page } from '@/components/ui/page';
-import { WithProject } from '@/components/records/with-project';
 import { isCalibrated } from '@/lib/model/slab';
 
 import { CalibrationPage } from './calibration-page';

@@ -24,9 +24,9 @@ import type { Project } from '@/lib/model/project';
 import { listedPiece } from '@/lib/parts/cut-list';
 import { wallOf, type Wall, type WallEntry } from '@/lib/parts/wall';
 
-import { UndoButtons } from '../editor/undo-buttons';
 import { SplashCanvas } from './splash-canvas';
 import { SplashPad, SplashTools } from './splash-controls';
+import { UndoButtons } from '../editor/undo-buttons';
 
 type Params = RouteProps<'Splash'>['route']['params'];
 

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { useQuestions } from '@/components/sheets/questions';
 import { useAppDispatch, useAppSelector } from '@/components/records/store-hooks';
+import { useQuestions } from '@/components/sheets/questions';
+import { Banner } from '@/components/ui/banner';
 import { refreshLibrary } from '@/lib/data/storage/library';
 import type { Single } from '@/lib/data/storage/slice';
 import { startAfresh } from '@/lib/data/storage/start';

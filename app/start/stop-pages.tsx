@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppDispatch } from '@/components/records/store-hooks';
 import { Button } from '@/components/ui/button';
 import { EmptyNote } from '@/components/ui/empty-note';
-import { useAppDispatch } from '@/components/records/store-hooks';
 import { Words } from '@/components/ui/words';
 import { space, tint } from '@/constants/theme';
 import { explainFault, type ReadFault } from '@/lib/data/storage/documents';

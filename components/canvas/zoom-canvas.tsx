@@ -20,8 +20,6 @@ import { fitViewport, toScreen, type Frame, type Viewport } from '@/lib/figure/c
 import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 
-import { IconButton } from '../ui/button';
-import { useStable } from '../ui/use-stable';
 import {
   AT_REST,
   createCanvasGestures,
@@ -29,6 +27,8 @@ import {
   type CanvasTouches,
   type Motion,
 } from './canvas-gestures';
+import { IconButton } from '../ui/button';
+import { useStable } from '../ui/use-stable';
 
 export type CanvasHandle = {
   /** Brings a point into view, if the user has zoomed or panned away from it. */

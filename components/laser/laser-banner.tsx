@@ -6,9 +6,9 @@ import { openBluetoothSettings, watchRadio } from '@/lib/data/laser/link';
 import { noticeOf } from '@/lib/data/laser/notice';
 import { noticeDismissed } from '@/lib/data/laser/slice';
 
+import { useAppDispatch, useAppSelector } from '../records/store-hooks';
 import { Banner } from '../ui/banner';
 import { IconButton } from '../ui/button';
-import { useAppDispatch, useAppSelector } from '../records/store-hooks';
 
 /** Says why the laser cannot be used or trusted. Unless `lasting`, it can be dismissed. */
 export function LaserBanner({ lasting }: { lasting?: boolean }): ReactNode {

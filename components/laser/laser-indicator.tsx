@@ -3,13 +3,13 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { space, tint } from '@/constants/theme';
 
-import { Button } from '../ui/button';
-import { Sheet } from '../sheets/sheet';
-import { useAppSelector } from '../records/store-hooks';
-import { Tap } from '../ui/tap';
-import { Words } from '../ui/words';
 import { SimulatorControls } from './simulator-controls';
 import { useSimulator } from './use-simulator';
+import { useAppSelector } from '../records/store-hooks';
+import { Sheet } from '../sheets/sheet';
+import { Button } from '../ui/button';
+import { Tap } from '../ui/tap';
+import { Words } from '../ui/words';
 
 /** A filled green dot while a meter is connected, a grey ring while not. `onPress` opens pairing. */
 export function LaserIndicator({ onPress }: { onPress: () => void }): ReactNode {

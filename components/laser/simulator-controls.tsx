@@ -3,10 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Simulator, SimulatorSwitches } from '@/lib/data/laser/devices';
 import { readLength, type LengthRange } from '@/lib/units/length';
 
-import { Button } from '../ui/button';
-import { useAppSelector } from '../records/store-hooks';
-import { TextBox } from '../ui/text-box';
 import { useSimulator } from './use-simulator';
+import { useAppSelector } from '../records/store-hooks';
+import { Button } from '../ui/button';
+import { TextBox } from '../ui/text-box';
 
 /** A real meter reaches well past the longest length that the app takes. */
 const METER_RANGE: LengthRange = { noun: 'a reading', minMm: 1, maxMm: 100_000 };

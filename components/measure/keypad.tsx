@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, tint } from '@/constants/theme';
 import type { PadEvent } from '@/lib/editor/typing';
 
+import { createRollover, type Rollover } from './rollover';
 import { Icon, type IconName } from '../ui/icon';
 import { Tap } from '../ui/tap';
 import { Words } from '../ui/words';
-import { createRollover, type Rollover } from './rollover';
 
 // Columns, top to bottom. On a short phone a row is given back to the drawing.
 const TALL = [

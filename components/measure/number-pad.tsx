@@ -7,13 +7,13 @@ import { watchReadings } from '@/lib/data/laser/link';
 import { KEEP_FOCUS } from '@/lib/device/input/touch-props';
 import { activeField, type Pad, type PadEvent, type Typing } from '@/lib/editor/typing';
 
+import { KeyCatcher } from './key-catcher';
+import { Keypad, SIGN_LABEL } from './keypad';
+import { NumberInput } from './number-input';
 import { useAppDispatch } from '../records/store-hooks';
 import { useUncovered } from '../sheets/sheet-stack';
 import { holdTouches } from '../ui/touch-hold';
 import { FaultText } from '../ui/words';
-import { KeyCatcher } from './key-catcher';
-import { Keypad, SIGN_LABEL } from './keypad';
-import { NumberInput } from './number-input';
 
 /** Calls back once for each reading that arrives while `listening`. */
 function useLaserReading(listening: boolean, onReading: (mm: number) => void): void {

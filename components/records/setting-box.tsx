@@ -3,9 +3,9 @@ import { useCallback, useRef, type ReactNode } from 'react';
 
 import { typeSetting, type TypedSetting } from '@/lib/data/settings';
 
+import { useAppDispatch, useAppSelector } from './store-hooks';
 import { SavingBox, type Committer } from '../ui/saving-box';
 import type { TextBoxProps } from '../ui/text-box';
-import { useAppDispatch, useAppSelector } from './store-hooks';
 
 type Props = Omit<TextBoxProps, 'value'> & { field: TypedSetting; draftKey?: string };
 

@@ -8,11 +8,11 @@ import { nameKey, readThickness, stoneOf, writeStone, type Stone } from '@/lib/p
 import { offeredStones } from '@/lib/quote/offered';
 import { readText } from '@/lib/units/text';
 
+import { useAppSelector } from './store-hooks';
 import { useQuestions } from '../sheets/questions';
 import { Choices } from '../ui/choices';
 import { SavingBox, type SavingBoxHandle } from '../ui/saving-box';
 import { Suggestions } from '../ui/suggestions';
-import { useAppSelector } from './store-hooks';
 
 const USUAL_THICKNESSES = [12, 20, 30, 40].map((value) => ({ value, label: `${value} mm` }));
 

@@ -5,8 +5,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { tint } from '@/constants/theme';
 import { locateFile } from '@/lib/data/storage/library';
 
-import { Icon } from '../ui/icon';
 import { useAppDispatch } from './store-hooks';
+import { Icon } from '../ui/icon';
 
 type Props = { path: string; label: string; fit?: ImageContentFit; style?: StyleProp<ViewStyle> };
 

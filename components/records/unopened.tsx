@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { keyOf, RECORD_KINDS, type RecordRef } from '@/lib/data/storage/records';
 
-import { Button } from '../ui/button';
-import { EmptyNote } from '../ui/empty-note';
-import { Page } from '../ui/page';
 import { useAppSelector } from './store-hooks';
 import { useDeleting } from './use-deleting';
 import type { Opening } from './use-record';
+import { Button } from '../ui/button';
+import { EmptyNote } from '../ui/empty-note';
+import { Page } from '../ui/page';
 
 /** Stands in for a record's page while it is being read, and says why if it cannot be. */
 export function Unopened({ collection, id, fault, retry }: RecordRef & Opening<unknown>): ReactNode {

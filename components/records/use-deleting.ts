@@ -2,8 +2,8 @@ import { deleteRecord } from '@/lib/data/storage/library';
 import { RECORD_KINDS, type Collection } from '@/lib/data/storage/records';
 import { oneLine } from '@/lib/units/text';
 
-import { useQuestions } from '../sheets/questions';
 import { useAppDispatch } from './store-hooks';
+import { useQuestions } from '../sheets/questions';
 
 const GOES_WITH: Record<Collection, string> = {
   clients: 'All of this client’s projects, photos and sketches are deleted too.',

@@ -4,8 +4,8 @@ import { useRef } from 'react';
 
 import { draftChanged } from '@/lib/data/storage/drafts';
 
-import { useQuestions } from '../sheets/questions';
 import { useAppDispatch, useAppSelector } from './store-hooks';
+import { useQuestions } from '../sheets/questions';
 
 type Draft<Fields> = {
   fields: Fields;

@@ -5,9 +5,9 @@ import { space } from '@/constants/theme';
 import { nameKey } from '@/lib/parts/stone';
 import { offeredExtras, offeredProfiles } from '@/lib/quote/offered';
 
+import { useAppSelector } from './store-hooks';
 import { Chip } from '../ui/choices';
 import { Words } from '../ui/words';
-import { useAppSelector } from './store-hooks';
 
 export const toggled = <Name,>(names: readonly Name[] = [], name: Name): Name[] =>
   names.includes(name) ? names.filter((other) => other !== name) : [...names, name];

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Outcome } from '@/lib/model/outcome';
 
-import { Button, type ButtonLook } from '../ui/button';
 import { Sheet } from './sheet';
+import { Button, type ButtonLook } from '../ui/button';
 import { Words } from '../ui/words';
 
 type Answer<T> = { label: string; value: T; look?: ButtonLook };

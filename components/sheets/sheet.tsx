@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, tint } from '@/constants/theme';
 import { watchBackKey } from '@/lib/device/input/back-key';
 
-import { IconButton } from '../ui/button';
 import { EnclosingSheet, useStackedSheet } from './sheet-stack';
+import { IconButton } from '../ui/button';
 import { Words } from '../ui/words';
 
 /** `bar` holds buttons that stay in view while the rest scrolls. */

@@ -3,10 +3,10 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { draftChanged } from '@/lib/data/storage/drafts';
 import { refuse, type Outcome } from '@/lib/model/outcome';
 
+import { TextBox, type TextBoxProps } from './text-box';
 import { useAppDispatch, useAppSelector } from '../records/store-hooks';
 import { useLeaving } from '../records/use-leaving';
 import { useQuestions } from '../sheets/questions';
-import { TextBox, type TextBoxProps } from './text-box';
 
 /** Ends the entry, and says whether it was accepted. */
 export type Committer = { commit: () => boolean };

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { IconButton } from './button';
-import { Icon } from './icon';
 import { LIMITS } from '@/constants/limits';
 import { framedInput, size, space, tint } from '@/constants/theme';
+
+import { IconButton } from './button';
+import { Icon } from './icon';
 
 type Props = { label: string; query: string; onChange: (query: string) => void };
 

@@ -13,8 +13,8 @@ import { cutList } from '@/lib/parts/cut-list';
 import { overrideQuantity } from '@/lib/quote/edits';
 import { priceQuote } from '@/lib/quote/price-quote';
 import { must } from '@/testing/jobs';
-import { wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
+import { wholeContents } from '@/testing/stored-library';
 
 import { saveClient } from './library/clients';
 import { changeProject } from './project/change-project';

@@ -9,13 +9,13 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Devices } from './devices';
+import { laserSlice } from './laser/slice';
 import { undoSlice } from './project/undo-slice';
+import { pricesSlice } from './quote/prices';
+import { settingsSlice } from './settings';
 import { draftsSlice } from './storage/drafts';
 import { Repository } from './storage/repository';
 import { librarySlice, recordChanged, recordsReducer, SINGLES } from './storage/slice';
-import { laserSlice } from './laser/slice';
-import { pricesSlice } from './quote/prices';
-import { settingsSlice } from './settings';
 
 const reducer = combineSlices(
   librarySlice,

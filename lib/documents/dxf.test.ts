@@ -10,9 +10,9 @@ import { readDxf } from '@/testing/read-dxf';
 import { projectWith } from '@/testing/shapes';
 
 import { jobDxfs, layerName } from './dxf';
+import { writeDxf } from './dxf-writer';
 
 const jobDxf = (project) => jobDxfs(project)[0].text;
-import { writeDxf } from './dxf-writer';
 
 const anyJob = fc
   .array(anySoundPiece(12), { minLength: 1, maxLength: 3 })

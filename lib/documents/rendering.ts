@@ -1,9 +1,9 @@
 import type { Scene } from '@/lib/figure/core/marks';
 import { grown } from '@/lib/figure/core/screen-spans';
 import { totalsText } from '@/lib/figure/labels/wording';
+import { elevationsOf } from '@/lib/figure/sheet/elevation';
 import { overviewFigure } from '@/lib/figure/sheet/overview';
 import { FOOT_HEIGHT, sheetFrame } from '@/lib/figure/sheet/sheet-frame';
-import { elevationsOf } from '@/lib/figure/sheet/elevation';
 import { heightOf } from '@/lib/geometry/box';
 import type { Client } from '@/lib/model/client';
 import type { Project } from '@/lib/model/project';

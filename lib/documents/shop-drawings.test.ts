@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { cutList } from '@/lib/parts/cut-list';
 import { addCentredCutout, setCutout } from '@/lib/drawing/edits/cutouts';
 import { pieceFromTemplate } from '@/lib/drawing/templates';
 import { chordOf } from '@/lib/geometry/span';
 import type { Project } from '@/lib/model/project';
+import { cutList } from '@/lib/parts/cut-list';
 import { writeMm } from '@/lib/units/length';
 import { anySoundPiece } from '@/testing/any-piece';
 import { edited, pieceOf, projectOfJob, rectangle, staircase } from '@/testing/jobs';

@@ -1,7 +1,7 @@
 import type { Mark, Scene, TextStyle } from '@/lib/figure/core/marks';
+import { boxOnScreen } from '@/lib/figure/core/screen-spans';
 import { textLine } from '@/lib/figure/core/text-fit';
 import { fitViewport } from '@/lib/figure/core/viewport';
-import { boxOnScreen } from '@/lib/figure/core/screen-spans';
 import { slabFigure } from '@/lib/figure/slab';
 import { boxOf, heightOf, widthOf } from '@/lib/geometry/box';
 import { rectangleOf } from '@/lib/geometry/loop';

@@ -7,6 +7,7 @@ import { doubtsOf } from '@/lib/parts/doubts';
 import { countingIds } from '@/testing/ids';
 import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
+import { suspectsOf } from './checks/suspects';
 import { clearSide, confirmCorner, measureDiagonal, measureSide } from './edits/measure';
 import { joinEnds, nearMissMm } from './edits/near-miss';
 import { addCornerNotch, addNotch } from './edits/notches';
@@ -14,7 +15,6 @@ import { closeOutline, drawMeasured, drawTo } from './edits/outline';
 import { fitTriangle } from './edits/triangle';
 import { copyPiece } from './edits/whole-piece';
 import { solveOutline } from './solve/solve-outline';
-import { suspectsOf } from './checks/suspects';
 import { pieceFromTemplate, setPolygonSides } from './templates';
 
 const CLOCKWISE = [0, 270, 180, 90];

@@ -1,5 +1,5 @@
-import { sizeOfPiece } from '@/lib/parts/summary';
 import { cutPiece } from '@/lib/parts/cut-piece';
+import { sizeOfPiece } from '@/lib/parts/summary';
 import { countingIds } from '@/testing/ids';
 import { must } from '@/testing/jobs';
 

@@ -1,5 +1,5 @@
-import { isChecked, offeredCheck } from '@/lib/drawing/checks/check-measure';
 import { tapePull } from '@/lib/drawing/checks/audit';
+import { isChecked, offeredCheck } from '@/lib/drawing/checks/check-measure';
 import { isMisreading, type Finding } from '@/lib/drawing/checks/findings';
 import { suspectsOf, type Suspect } from '@/lib/drawing/checks/suspects';
 import type { PieceEdit } from '@/lib/drawing/edits/change';

@@ -6,11 +6,11 @@ import { advance, toRadians, unitAt } from '@/lib/geometry/point';
 import { line } from '@/lib/geometry/span';
 import { sketchOf, straight } from '@/testing/sketches';
 
+import { fitViewport } from './core/viewport';
 import { HORIZONTAL } from './labels/label-candidates';
 import { passageThrough, rectAt } from './labels/rotated-rect';
 import { photoBounds, pixelAt, pixelOnScreen } from './photo';
 import { sketchFigure, sketchScene, strokeAt } from './sketch';
-import { fitViewport } from './core/viewport';
 
 // Four pixels to the point.
 const view = fitViewport(photoBounds(sketchOf([])), { width: 512, height: 384 }, 0);

@@ -10,8 +10,8 @@ import type { Mark } from './core/marks';
 import { createPen } from './core/pen';
 import { boxOfFrame, loopPath, spanOnScreen } from './core/screen-spans';
 import { fromScreen, toScreen, type Viewport } from './core/viewport';
-import { createLabeller } from './labels/labeller';
 import { exactly, HORIZONTAL, insideLoop } from './labels/label-candidates';
+import { createLabeller } from './labels/labeller';
 import { TEXT } from './labels/wording';
 
 const HANDLE_ARM = 56;

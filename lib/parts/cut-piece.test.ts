@@ -1,8 +1,8 @@
 import { wordFinding } from '@/lib/drawing/checks/findings';
 import { signedArea } from '@/lib/geometry/loop';
 import { lengthOf, radiusOf } from '@/lib/geometry/span';
-import { rectangle } from '@/testing/jobs';
 import { cutOf, faultsOf, L_OUTLINE as L, sizesOf } from '@/testing/cut-jobs';
+import { rectangle } from '@/testing/jobs';
 
 import { doubtsOf } from './doubts';
 

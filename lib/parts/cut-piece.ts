@@ -1,3 +1,4 @@
+import { wholeOf } from '@/lib/drawing/along';
 import { auditPlaces } from '@/lib/drawing/checks/audit-places';
 import type { Finding } from '@/lib/drawing/checks/findings';
 import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
@@ -11,7 +12,6 @@ import type {
   SolvedOutline,
 } from '@/lib/drawing/shapes';
 import { solveOutline } from '@/lib/drawing/solve/solve-outline';
-import { wholeOf } from '@/lib/drawing/along';
 import { encloses } from '@/lib/geometry/contact';
 import { reverseLoop, signedArea } from '@/lib/geometry/loop';
 import { selfContact } from '@/lib/geometry/self-contact';
@@ -19,8 +19,8 @@ import type { Span } from '@/lib/geometry/span';
 import type { Piece } from '@/lib/model/piece';
 
 import { allowanceOf, applyAllowances, asMeasured } from './allowances';
-import { treatCorners } from './corners';
 import { apronParts } from './aprons';
+import { treatCorners } from './corners';
 import { cutoutFaults } from './cutouts';
 import { withExtras } from './extras';
 import { notchThroughEdge } from './notches';

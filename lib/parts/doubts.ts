@@ -1,8 +1,8 @@
 import { wholeOf } from '@/lib/drawing/along';
 import { checkDoubts } from '@/lib/drawing/checks/check-measure';
 import type { Finding } from '@/lib/drawing/checks/findings';
-import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { notchLandmark } from '@/lib/drawing/notches/notched-outline';
+import type { PlacedCutout, SolvedSide } from '@/lib/drawing/shapes';
 import { sideById } from '@/lib/drawing/station';
 import { isCircle } from '@/lib/drawing/templates';
 import { chordOf, pointAt, radiusOf } from '@/lib/geometry/span';

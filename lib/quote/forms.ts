@@ -1,6 +1,6 @@
+import { THICKNESS_RANGE } from '@/lib/drawing/edits/piece-work';
 import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { AppliesTo, Unit, WorkingType } from '@/lib/model/quote';
-import { THICKNESS_RANGE } from '@/lib/drawing/edits/piece-work';
 import type { ShopRules } from '@/lib/model/settings';
 import { nameKey } from '@/lib/parts/stone';
 import { readLength } from '@/lib/units/length';

@@ -1,5 +1,5 @@
-import { addTypeLine, priceLine } from '@/lib/data/quote/quoting';
 import { deletePiece } from '@/lib/data/project/pieces';
+import { addTypeLine, priceLine } from '@/lib/data/quote/quoting';
 import { setEdge } from '@/lib/drawing/edits/finishes';
 import { measureSide } from '@/lib/drawing/edits/measure';
 import { setPieceStone } from '@/lib/drawing/edits/piece-work';

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { FRESH_SETTINGS } from '@/lib/model/settings';
 import bySlab from '@/testing/fixtures/quotes/quote-by-the-slab.json';
 import minimum from '@/testing/fixtures/quotes/quote-minimum.json';
 import terms from '@/testing/fixtures/quotes/quote-terms.json';
 import waste from '@/testing/fixtures/quotes/quote-waste.json';
-import { FRESH_SETTINGS } from '@/lib/model/settings';
 import { JOB_NAMES, pieceOf, projectOfJob, readJob, rectangle } from '@/testing/jobs';
 import { startQuote } from '@/testing/quote-store';
 

@@ -4,13 +4,13 @@ import type { z } from 'zod';
 import { writeBytes } from '@/lib/documents/file-names';
 import { sum } from '@/lib/geometry/loop';
 
+import { readBundle, type Bundle } from './bundle';
+import { BACKUP_LIMITS, documentEntry, fileEntry, INDEX_NAME, indexSchema, type Index } from './format';
+import { RefusalError, type Advance } from './task';
 import type { ByteSource } from '../storage/devices';
 import { MOST_DOCUMENT_BYTES, parseDocument, type Reading } from '../storage/documents';
 import { keyOf, type RecordRef } from '../storage/records';
 import { buffered, listZip, readZipEntry, ZipFault, type ZipEntry } from '../storage/zip-reader';
-import { readBundle, type Bundle } from './bundle';
-import { BACKUP_LIMITS, documentEntry, fileEntry, INDEX_NAME, indexSchema, type Index } from './format';
-import { RefusalError, type Advance } from './task';
 
 const LONGEST_QUOTED = 120;
 

@@ -7,8 +7,8 @@ import { workingTypeSchema } from '@/lib/model/quote';
 import { settingsSchema } from '@/lib/model/settings';
 import { writeCount } from '@/lib/units/length';
 
-import type { ByteSource, PickedFile } from '../storage/devices';
 import { attempt } from '../sending/outbox';
+import type { ByteSource, PickedFile } from '../storage/devices';
 import { explainFault } from '../storage/documents';
 import { listFault } from '../storage/library';
 import { limitPassedBy } from '../storage/limits';

@@ -8,6 +8,7 @@ import { Phone } from '@/testing/phone';
 import { SendingPhone } from '@/testing/sending-phone';
 import { phoneInUse, wholeContents } from '@/testing/stored-library';
 
+import { planBackup, writeBackup } from './back-up';
 import { saveClient } from '../library/clients';
 import { addPhotos } from '../project/photos';
 import { moveProject } from '../project/projects';
@@ -17,7 +18,6 @@ import { saveWorkingType } from '../quote/price-list';
 import { recordAcceptance } from '../sending/revisions';
 import { typeSetting } from '../settings';
 import { takeQuoteNumber } from '../storage/library';
-import { planBackup, writeBackup } from './back-up';
 
 type Step = (phone: SendingPhone, text: string, dice: number) => unknown;
 

@@ -2,12 +2,12 @@ import { blankProject } from '@/lib/model/project';
 import { must } from '@/testing/jobs';
 import { phoneInUse } from '@/testing/stored-library';
 
+import { saveClient } from './clients';
+import { findClients, findProjects, findSameClient } from './search';
 import { changeProject } from '../project/change-project';
 import { setSiteAddress } from '../project/project-info';
 import { listRows, prepareSearch, refreshLibrary } from '../storage/library';
 import { ROW_OF } from '../storage/rows';
-import { saveClient } from './clients';
-import { findClients, findProjects, findSameClient } from './search';
 
 const clients = ['Zoë O’Neil', 'Łukasz Großmann', 'émile Søren', 'İpek', '台面 Co'].map((name, at) => ({
   id: `c${at}`,

@@ -12,9 +12,9 @@ import library from '@/testing/fixtures/library-format-1.json';
 import { startJobStore } from '@/testing/job-store';
 import { edited, must, readJob } from '@/testing/jobs';
 
-import { migrate } from '../storage/migrations/chain';
 import { sendToEditor } from './editing';
 import { editPiece } from './pieces';
+import { migrate } from '../storage/migrations/chain';
 
 const cutOf = (piece) => cutPiece(piece, { thicknessMm: 20 });
 const guessesOf = (piece) =>

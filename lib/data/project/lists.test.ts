@@ -3,11 +3,11 @@ import { backUp, otherPhone, restore } from '@/testing/backups';
 import { must } from '@/testing/jobs';
 import { SendingPhone } from '@/testing/sending-phone';
 
+import { addList, changeList } from './lists';
+import { undoOrRedo } from './undo';
 import { createPacker } from '../sending/packer';
 import { sendPackage } from '../sending/send-package';
 import { openRecord } from '../storage/library';
-import { addList, changeList } from './lists';
-import { undoOrRedo } from './undo';
 
 const SHARED = { nosingMm: 35, jointMm: 3, treads: { polished: ['Front'], profile: 'Bullnose' } };
 const ROWS = [{ widthMm: 950, goingMm: 260, riseMm: 182 }];

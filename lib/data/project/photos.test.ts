@@ -1,10 +1,10 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import type { Phone } from '@/testing/phone';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 
-import { flushSaves } from '../storage/library';
 import { addPhotos, captionPhoto, movePhoto } from './photos';
 import { startSketch } from '../sketch/sketching';
+import { flushSaves } from '../storage/library';
 
 const photosOf = ({ store }: Phone, id: string) => store.getState().projects[id]!.photos;
 

@@ -6,12 +6,12 @@ import { readText } from '@/lib/units/text';
 
 import { changeProject } from './change-project';
 import { openProject } from './open-project';
+import { saveSketch } from '../sketch/sketches';
 import type { PhotoSource, PickedPhoto } from '../storage/devices';
 import { dropFile, pickPhotos, storePhoto } from '../storage/files';
 import { refreshLibrary } from '../storage/library';
 import { overLimit } from '../storage/limits';
 import { ownerOf, projectFolder } from '../storage/records';
-import { saveSketch } from '../sketch/sketches';
 import type { Thunk } from '../store';
 import { makeSmallCopy } from './small-photos';
 

@@ -7,10 +7,10 @@ import { anyRecipe, editFor } from '@/testing/random-pieces';
 import { startTestStore } from '@/testing/test-store';
 
 import { changeProject } from './change-project';
-import { saveClient } from '../library/clients';
-import { createProject } from './projects';
 import { addPiece, deletePiece, duplicatePiece, editPiece, namePiece, notePiece } from './pieces';
+import { createProject } from './projects';
 import { undoOrRedo } from './undo';
+import { saveClient } from '../library/clients';
 
 async function begin(template = 'rectangle') {
   const { dispatch, getState } = await startTestStore();

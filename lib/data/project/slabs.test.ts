@@ -14,10 +14,10 @@ import { textsOf } from '@/testing/read-marks';
 import { replayPieces } from '@/testing/replay-pieces';
 import { startTestStore } from '@/testing/test-store';
 
-import { saveClient } from '../library/clients';
 import { editPiece } from './pieces';
 import { createProject } from './projects';
 import { addSlab, calibrateSlab, deleteSlab, liftPart, placePart, setSlabStone } from './slabs';
+import { saveClient } from '../library/clients';
 
 const CALIBRATION: CalibrationInput = {
   corner1: { x: 1700, y: 100 },

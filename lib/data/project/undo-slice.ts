@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Place } from '@/lib/editor/state';
 import type { Piece } from '@/lib/model/piece';
-import type { Settings } from '@/lib/model/settings';
 import type { Project } from '@/lib/model/project';
+import type { Settings } from '@/lib/model/settings';
 
 /** A project's pieces on the other side of an edit, and where in the editor that edit was made. */
 export type UndoStep = {

@@ -3,8 +3,8 @@ import type { WorkingType } from '@/lib/model/quote';
 import { checkWorkingType, type Checked, type PriceEntry } from '@/lib/quote/forms';
 import { describeType } from '@/lib/quote/wording';
 
-import { listRows } from '../storage/library';
 import { pricesChanged } from './prices';
+import { listRows } from '../storage/library';
 import type { Thunk } from '../store';
 
 const PROJECTS_NAMED = 5;

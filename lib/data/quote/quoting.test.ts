@@ -1,5 +1,5 @@
-import { measureSide } from '@/lib/drawing/edits/measure';
 import { setEdge } from '@/lib/drawing/edits/finishes';
+import { measureSide } from '@/lib/drawing/edits/measure';
 import { deleteSide } from '@/lib/drawing/edits/outline';
 import {
   chooseType,

@@ -1,10 +1,10 @@
 import { must } from '@/testing/jobs';
-import { wholeContents } from '@/testing/stored-library';
 import { SendingPhone } from '@/testing/sending-phone';
+import { wholeContents } from '@/testing/stored-library';
 
-import { flushSaves } from '../storage/library';
 import { offeredAgain } from './items';
 import { recordAcceptance } from './revisions';
+import { flushSaves } from '../storage/library';
 
 const PACKAGE = { recipient: 'production', items: ['dxf', 'rendering', 'quote'], route: 'mail' } as const;
 

@@ -10,13 +10,13 @@ import { laidOutSlabs, slabDxf, slabScene } from '@/lib/documents/slab';
 import { sketchScene } from '@/lib/figure/sketch';
 import type { Item } from '@/lib/model/history';
 import type { Quote } from '@/lib/model/quote';
-import { slabName } from '@/lib/slab/layout';
 import { quoteName } from '@/lib/quote/price-quote';
+import { slabName } from '@/lib/slab/layout';
 
 import type { Devices } from '../devices';
-import { readSmallCopy } from '../project/small-photos';
 import { scenePng } from './outbox';
 import type { DrawingSource, Source } from './source';
+import { readSmallCopy } from '../project/small-photos';
 
 /** A PDF's photos are all in memory while it prints, as base64, and Android refuses a document past 20 MiB. */
 const PDF_LIMITS = { photos: 20, base64Length: 8_000_000 };

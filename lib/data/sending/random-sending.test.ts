@@ -3,13 +3,13 @@ import * as fc from 'fast-check';
 import { must } from '@/testing/jobs';
 import { CLIENT_ADDRESS, SendingPhone } from '@/testing/sending-phone';
 
+import { offeredAgain } from './items';
+import { recordAcceptance } from './revisions';
 import { namePiece, notePiece } from '../project/pieces';
 import { undoOrRedo } from '../project/undo';
 import { saveManualLine, saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { flushSaves } from '../storage/library';
-import { offeredAgain } from './items';
-import { recordAcceptance } from './revisions';
 
 const recipientOf = (dice: number) => (dice % 2 ? 'client' : 'production');
 

@@ -5,14 +5,14 @@ import { setPieceStone } from '@/lib/drawing/edits/piece-work';
 import { must } from '@/testing/jobs';
 import { startSendJob } from '@/testing/send-job';
 
+import { recordAcceptance } from './revisions';
+import { sendPackage } from './send-package';
+import { readSource } from './source';
 import { addPiece, deletePiece, editPiece, notePiece } from '../project/pieces';
 import { undoOrRedo } from '../project/undo';
 import { saveQuote } from '../quote/quoting';
 import { deleteRecord, flushSaves } from '../storage/library';
 import { migrateDeliveries } from '../storage/migrations/format-2/deliveries';
-import { recordAcceptance } from './revisions';
-import { sendPackage } from './send-package';
-import { readSource } from './source';
 
 async function start() {
   const job = await startSendJob();

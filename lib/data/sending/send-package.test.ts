@@ -5,6 +5,9 @@ import { deleteSide } from '@/lib/drawing/edits/outline';
 import { must } from '@/testing/jobs';
 import { startSendJob } from '@/testing/send-job';
 
+import { recordAcceptance } from './revisions';
+import { rememberAddress } from './send-package';
+import { readSource } from './source';
 import { saveClient } from '../library/clients';
 import { editPiece, notePiece } from '../project/pieces';
 import { smallCopyOf } from '../project/small-photos';
@@ -12,9 +15,6 @@ import { chooseLogo } from '../quote/logo';
 import { saveQuote } from '../quote/quoting';
 import { settingsChanged } from '../settings';
 import { saveSketch } from '../sketch/sketches';
-import { recordAcceptance } from './revisions';
-import { rememberAddress } from './send-package';
-import { readSource } from './source';
 
 const SENT = { ok: true, value: true };
 const NOT_SENT = { ok: true, value: false };

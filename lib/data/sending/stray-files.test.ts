@@ -1,9 +1,9 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import type { Phone } from '@/testing/phone';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 
-import { refreshLibrary } from '../storage/library';
 import { addSlab, deleteSlab } from '../project/slabs';
+import { refreshLibrary } from '../storage/library';
 
 /** Each sets a project up, and gives the work that is then cut short. */
 const CASES: Record<

@@ -1,16 +1,16 @@
 import type { Outcome } from '@/lib/model/outcome';
-import { fakeStorageDevices } from '@/testing/fake-storage';
 import { fakeSendingDevices } from '@/testing/fake-sending';
+import { fakeStorageDevices } from '@/testing/fake-storage';
 import { straight } from '@/testing/sketches';
 import { startTestStore } from '@/testing/test-store';
 
+import { changeStrokes, drawToScale, fileSketch, sendSketch, startSketch } from './sketching';
+import { addStroke, labelStroke } from './strokes';
 import { saveClient } from '../library/clients';
-import { flushSaves, listRows, openRecord } from '../storage/library';
 import { dropUntouched, openProject } from '../project/open-project';
 import { namePiece } from '../project/pieces';
 import { createProject } from '../project/projects';
-import { changeStrokes, drawToScale, fileSketch, sendSketch, startSketch } from './sketching';
-import { addStroke, labelStroke } from './strokes';
+import { flushSaves, listRows, openRecord } from '../storage/library';
 
 function valueOf<T>(outcome: Outcome<T>): NonNullable<T> {
   if (!outcome.ok) throw new Error(outcome.reason);

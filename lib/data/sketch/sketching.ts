@@ -6,15 +6,15 @@ import { accept, andThen, refuse, type Outcome } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 import type { Sketch } from '@/lib/model/sketch';
 
+import { saveSketch } from './sketches';
 import { changeProject } from '../project/change-project';
 import { openProject } from '../project/open-project';
 import { addPiece } from '../project/pieces';
+import { createProject } from '../project/projects';
+import { shareScene } from '../sending/outbox';
 import type { PhotoSource } from '../storage/devices';
 import { importPhoto } from '../storage/files';
 import { sketchFolder } from '../storage/records';
-import { createProject } from '../project/projects';
-import { shareScene } from '../sending/outbox';
-import { saveSketch } from './sketches';
 import type { Thunk } from '../store';
 
 /** Where a sketch is filed: under a project and its client, under a client alone, or nowhere. */

@@ -1,9 +1,9 @@
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 
-import { changeProject } from '../project/change-project';
 import { saveClient } from '../library/clients';
+import { changeProject } from '../project/change-project';
 import { addPhotos } from '../project/photos';
 import { setTitle } from '../project/project-info';
 import { createProject } from '../project/projects';

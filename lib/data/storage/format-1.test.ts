@@ -1,14 +1,14 @@
-import { faultyPieces } from '@/lib/parts/cut-list';
 import { sizeNotch } from '@/lib/drawing/edits/notches';
 import { notchedOutline } from '@/lib/drawing/notches/notched-outline';
 import { chordOf } from '@/lib/geometry/span';
 import { pieceSchema } from '@/lib/model/piece';
+import { faultyPieces } from '@/lib/parts/cut-list';
 import { priceQuote } from '@/lib/quote/price-quote';
 import library from '@/testing/fixtures/library-format-1.json';
 import notched from '@/testing/fixtures/notched-piece-format-1.json';
 import { edited } from '@/testing/jobs';
-import { wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
+import { wholeContents } from '@/testing/stored-library';
 
 import { takeQuoteNumber } from './library';
 import { migratePieces } from './migrations/format-2/pieces';

@@ -1,15 +1,15 @@
 import { accept } from '@/lib/model/outcome';
 import { must } from '@/testing/jobs';
-import { phoneInUse, wholeContents, type Contents, type Ids } from '@/testing/stored-library';
 import type { Phone } from '@/testing/phone';
+import { phoneInUse, wholeContents, type Contents, type Ids } from '@/testing/stored-library';
 
-import { changeProject } from '../project/change-project';
+import { deleteRecord, refreshLibrary, takeQuoteNumber } from './library';
 import { saveClient } from '../library/clients';
+import { changeProject } from '../project/change-project';
 import { addPhotos, deletePhoto } from '../project/photos';
 import { createProject } from '../project/projects';
 import { saveQuote } from '../quote/quoting';
 import { startSketch } from '../sketch/sketching';
-import { deleteRecord, refreshLibrary, takeQuoteNumber } from './library';
 
 type Work = (phone: Phone, ids: Ids) => unknown;
 

@@ -2,16 +2,16 @@ import { LIMITS } from '@/constants/limits';
 import { accept } from '@/lib/model/outcome';
 import type { Project } from '@/lib/model/project';
 import { must, piecesOfJob } from '@/testing/jobs';
-import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
+import { phoneInUse, wholeContents } from '@/testing/stored-library';
 import { startTestStore } from '@/testing/test-store';
 
-import { changeProject } from '../project/change-project';
+import { deleteRecord, flushSaves, openRecord, refreshLibrary, takeQuoteNumber } from './library';
 import { saveClient } from '../library/clients';
+import { changeProject } from '../project/change-project';
 import { setTitle } from '../project/project-info';
 import { createProject } from '../project/projects';
 import { saveSketch } from '../sketch/sketches';
-import { deleteRecord, flushSaves, openRecord, refreshLibrary, takeQuoteNumber } from './library';
 
 const times = <T>(count: number, item: T): T[] => Array.from({ length: count }, () => item);
 

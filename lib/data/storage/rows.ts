@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { clientSchema } from '@/lib/model/client';
 import { idField } from '@/lib/model/fields';
 import { projectSchema } from '@/lib/model/project';
-import { ascending, oneLine } from '@/lib/units/text';
 import { usedTypeIds } from '@/lib/quote/price-quote';
+import { ascending, oneLine } from '@/lib/units/text';
 
 import type { Collection, Records } from './records';
 

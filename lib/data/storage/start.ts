@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 import { workingTypeSchema } from '@/lib/model/quote';
 import { settingsSchema } from '@/lib/model/settings';
-import { accept, refuse, type Outcome } from '@/lib/model/outcome';
 
 import { recoverCameraPhoto } from '../project/photos';
 import { pricesChanged } from '../quote/prices';
@@ -10,9 +10,9 @@ import { settingsChanged } from '../settings';
 import type { Thunk } from '../store';
 import type { ReadFault, Reading } from './documents';
 import { draftsRead, draftsSchema } from './drafts';
-import { FRESH_MANIFEST, MANIFEST_KEY, manifestSchema } from './manifest';
-import { refreshLibrary } from './library';
 import { removeStrayFiles } from './files';
+import { refreshLibrary } from './library';
+import { FRESH_MANIFEST, MANIFEST_KEY, manifestSchema } from './manifest';
 import { libraryChanged, type Single } from './slice';
 
 /** A mail app on Android holds only a link to an attachment, so an export has to outlive its sending. */

@@ -1,9 +1,9 @@
 import type { PrintJob } from '@/lib/documents/html';
 
-import { createQueue } from './queue';
 import { POINTS_PER_PX, type Pdf } from './print-pdf.web';
 import { drawSvg } from './print-svg.web';
 import { linesOf, writeLine } from './print-words.web';
+import { createQueue } from './queue';
 
 /** Whole pixels, so that html2pdf breaks its pages exactly where they are cut here. */
 const A4_PX = { short: 794, long: 1123 };

@@ -3,11 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { saveClient } from '@/lib/data/library/clients';
-import { deleteRecord, flushSaves, openRecord } from '@/lib/data/storage/library';
-import { CAMERA_REFUSED } from '@/lib/data/storage/devices';
 import { addPhotos } from '@/lib/data/project/photos';
 import { createProject } from '@/lib/data/project/projects';
-import type { FakeStorage } from '@/testing/fake-storage';
+import { CAMERA_REFUSED } from '@/lib/data/storage/devices';
+import { deleteRecord, flushSaves, openRecord } from '@/lib/data/storage/library';
 import {
   camera,
   fakeImageManipulator as mockManipulator,
@@ -15,6 +14,7 @@ import {
   pickerResult,
   resetCamera,
 } from '@/testing/fake-picker';
+import type { FakeStorage } from '@/testing/fake-storage';
 import { must } from '@/testing/jobs';
 import { startTestStore } from '@/testing/test-store';
 

@@ -2,11 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { StorageDevices } from '@/lib/data/storage/devices';
 
-import { encodePhoto } from '../photos/encode-photo';
 import { files } from './files';
-import { pickPhoto, recoverPhotos } from '../photos/pick-photo';
 import { claimStorage, storage } from './key-store';
 import { openPickedFile } from './picked-file';
+import { encodePhoto } from '../photos/encode-photo';
+import { pickPhoto, recoverPhotos } from '../photos/pick-photo';
 
 export const storageDevices: StorageDevices = {
   storage,

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { CACHE, type FileStore } from '@/lib/data/storage/devices';
 import type { SendingDevices } from '@/lib/data/sending/devices';
+import { CACHE, type FileStore } from '@/lib/data/storage/devices';
 
 /** The app's own part of the cache, and those that the picker, the manipulator and printing fill. */
 const SWEPT = [CACHE, 'ImagePicker', 'ImageManipulator', 'Print'];

@@ -1,7 +1,7 @@
 import { createStore, get, promisifyRequest, set } from 'idb-keyval';
 
-import { CACHE, type FileStore } from '@/lib/data/storage/devices';
 import type { SendingDevices } from '@/lib/data/sending/devices';
+import { CACHE, type FileStore } from '@/lib/data/storage/devices';
 import { mimeTypeOf } from '@/lib/documents/file-names';
 
 type StoredFile = { blob: Blob; writtenAt: number };

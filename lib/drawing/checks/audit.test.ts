@@ -4,10 +4,10 @@ import { cutPiece } from '@/lib/parts/cut-piece';
 import { cutOf, L_OUTLINE } from '@/testing/cut-jobs';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 
-import { addCornerNotch } from '../edits/notches';
 import { auditOutline } from './audit';
 import { auditPlaces } from './audit-places';
 import { wordFinding } from './findings';
+import { addCornerNotch } from '../edits/notches';
 
 const drawn = pieceOf({
   outline: rectangle(3000, 600),

@@ -3,11 +3,11 @@ import { stateOfPiece } from '@/lib/parts/summary';
 import { L_OUTLINE } from '@/testing/cut-jobs';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 
+import { checkDoubts, isChecked, offeredCheck } from './check-measure';
+import { suspectsOf } from './suspects';
 import { measureCheck, takeCheckAsDiagonal } from '../edits/check-measure';
 import { measureDiagonal } from '../edits/measure';
 import { addCornerNotch } from '../edits/notches';
-import { checkDoubts, isChecked, offeredCheck } from './check-measure';
-import { suspectsOf } from './suspects';
 
 const cut = (piece) => cutPiece(piece, { thicknessMm: 20 });
 const idOf = (piece, index) => piece.segments[index].id;

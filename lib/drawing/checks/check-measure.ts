@@ -5,15 +5,15 @@ import { distance, type Point } from '@/lib/geometry/point';
 import { line, pointAt, type Span } from '@/lib/geometry/span';
 import type { Piece, Segment } from '@/lib/model/piece';
 
+import { misses, tapePull } from './audit';
+import type { Finding } from './findings';
+import { measurementsOf, SLIP_MM, slipped, triesFor } from './measurements';
 import { isSparePull } from '../edits/check-measure';
 import { diagonalBetween } from '../edits/measure';
 import { isNotchedCorner } from '../edits/notches';
 import { notchedOutline } from '../notches/notched-outline';
 import type { SolvedOutline, SolvedSide } from '../shapes';
 import { solveOutline } from '../solve/solve-outline';
-import { misses, tapePull } from './audit';
-import type { Finding } from './findings';
-import { measurementsOf, SLIP_MM, slipped, triesFor } from './measurements';
 
 type Solved = { piece: Piece; outline: SolvedOutline; faults: Finding[] };
 

@@ -6,9 +6,9 @@ import { doubtsOf } from '@/lib/parts/doubts';
 import { L_OUTLINE } from '@/testing/cut-jobs';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 
-import { measureCheck } from '../edits/check-measure';
 import { isChecked, offeredCheck } from './check-measure';
 import { suspectsOf } from './suspects';
+import { measureCheck } from '../edits/check-measure';
 
 const U_OUTLINE = [
   [0, 0],

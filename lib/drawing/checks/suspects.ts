@@ -3,11 +3,11 @@ import { minus, ORIGIN } from '@/lib/geometry/point';
 import type { Piece } from '@/lib/model/piece';
 import { checkLength, writeMm } from '@/lib/units/length';
 
-import { cornersByEye } from '../solve/loose-corner';
-import { solveOutline } from '../solve/solve-outline';
 import { tapePull } from './audit';
 import { isMisreading } from './findings';
 import { measurementsOf, slipped, triesFor, type Measurement } from './measurements';
+import { cornersByEye } from '../solve/loose-corner';
+import { solveOutline } from '../solve/solve-outline';
 
 /** `suggested` is what the other measurements make it. It `closes` a gap if nothing would be at fault with that value. */
 export type Suspect = Pick<Measurement, 'feature' | 'name' | 'value' | 'depth'> & {

@@ -7,8 +7,8 @@ import type { Piece, Segment } from '@/lib/model/piece';
 import { checkLength, type LengthRange } from '@/lib/units/length';
 
 import type { SolvedSide } from '../shapes';
-import { solveOutline } from '../solve/solve-outline';
 import { ARC_UNSHAPED, onOutline, patchSide, STRAIGHT, type PieceEdit } from './change';
+import { solveOutline } from '../solve/solve-outline';
 
 export const STARTING_SWEEP_DEG = 60;
 

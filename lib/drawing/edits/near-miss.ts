@@ -6,10 +6,10 @@ import { accept, andThen, refuse } from '@/lib/model/outcome';
 import type { Piece } from '@/lib/model/piece';
 
 import { drawnBetween, withSegments } from '../drawn';
-import { solveOutline } from '../solve/solve-outline';
-import { nearlyParallel } from '../solve/traverse';
 import type { PieceEdit } from './change';
 import { sidesAsShown } from './redraw';
+import { solveOutline } from '../solve/solve-outline';
+import { nearlyParallel } from '../solve/traverse';
 
 const wayOf = ({ from, to }: Span): Point => towards(from, to);
 

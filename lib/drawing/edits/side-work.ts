@@ -1,9 +1,9 @@
 import { andThen, refuse } from '@/lib/model/outcome';
 import { ANY_DISTANCE, checkLength, type LengthRange } from '@/lib/units/length';
 
-import { wordFinding } from '../checks/findings';
 import { onSide, patchSide, type PieceEdit } from './change';
 import { readExtras, readWorkName } from './piece-work';
+import { wordFinding } from '../checks/findings';
 
 export const DROP_RANGE: LengthRange = { ...ANY_DISTANCE, noun: 'a drop' };
 

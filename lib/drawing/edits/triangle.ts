@@ -2,8 +2,8 @@ import { advance, rotate, toRadians, towards } from '@/lib/geometry/point';
 import { accept, refuse } from '@/lib/model/outcome';
 
 import { degreesOf, drawnBetween, withSegments } from '../drawn';
-import { solveOutline } from '../solve/solve-outline';
 import type { PieceEdit } from './change';
+import { solveOutline } from '../solve/solve-outline';
 
 /** Three sides fix a triangle, so it is drawn again with the corners that they give. */
 export const fitTriangle: PieceEdit = (piece) => {

@@ -6,6 +6,7 @@ import { cutPiece } from '@/lib/parts/cut-piece';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 import { anyRecipe, cook } from '@/testing/random-pieces';
 
+import { notchedOutline } from './notched-outline';
 import { wordFinding } from '../checks/findings';
 import { curveSide } from '../edits/curve';
 import { addCutout } from '../edits/cutouts';
@@ -19,7 +20,6 @@ import { addCornerSeam, addSeam, turnCornerSeam } from '../edits/seams';
 import { addJoint, setStop } from '../edits/splash';
 import { copyPiece, mirrorPiece } from '../edits/whole-piece';
 import { solveOutline } from '../solve/solve-outline';
-import { notchedOutline } from './notched-outline';
 
 const PILLAR = { alongMm: 500, widthMm: 300, depthMm: 100 };
 

@@ -7,9 +7,9 @@ import { edited, pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 import { anyRecipe, cook } from '@/testing/random-pieces';
 import { U_CORNERS as U } from '@/testing/shapes';
 
+import { solveOutline } from './solve-outline';
 import { curveSide, setRadius, setRise } from '../edits/curve';
 import { clearSide, confirmFreeing, confirmSide, measureAngle, measureSide } from '../edits/measure';
-import { solveOutline } from './solve-outline';
 
 const L = [
   [0, 0],

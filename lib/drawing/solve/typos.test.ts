@@ -4,11 +4,11 @@ import { distance } from '@/lib/geometry/point';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
 import { U_CORNERS } from '@/testing/shapes';
 
+import { solveOutline } from './solve-outline';
 import { wordFinding } from '../checks/findings';
 import { clearAngle, confirmFreeing, measureAngle, measureDiagonal, measureSide } from '../edits/measure';
 import { drawTo, splitSide } from '../edits/outline';
 import { copyPiece, mirrorPiece, turnPiece } from '../edits/whole-piece';
-import { solveOutline } from './solve-outline';
 
 const idOf = (piece, index) => piece.segments[index].id;
 const sides = (...lengths) => lengths.map((mm, side) => ({ side, mm }));

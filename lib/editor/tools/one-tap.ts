@@ -2,10 +2,10 @@ import { measureAngle } from '@/lib/drawing/edits/measure';
 import { addCornerSeam, addSeam } from '@/lib/drawing/edits/seams';
 import { isInsideCorner, sideById } from '@/lib/drawing/station';
 
+import { addAndSelect, referenceAt, roundedAlong } from '../panels/station';
 import type { ToolRules } from '../state';
 import { edit, remove, select, selectedIn } from '../steps';
 import { chain } from '../typing';
-import { addAndSelect, referenceAt, roundedAlong } from '../panels/station';
 
 export const seamTool: ToolRules<'seam'> = {
   panel: () => ({ hint: 'Tap a side or an inside corner.' }),

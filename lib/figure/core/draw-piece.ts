@@ -3,11 +3,11 @@ import { reverseLoop } from '@/lib/geometry/loop';
 import { reverseSpan, type Span } from '@/lib/geometry/span';
 import { splashesOf, type CutPiece } from '@/lib/parts/cut-piece';
 
-import type { Labeller } from '../labels/labeller';
 import { BAND_WIDTH, drawBands, drawEdges, type MarkedEdge } from './edge-marks';
 import type { Pen } from './pen';
 import { loopPath, offsetSpan, spanOnScreen } from './screen-spans';
 import type { Viewport } from './viewport';
+import type { Labeller } from '../labels/labeller';
 
 /** A piece being drawn: with what, and through which window. */
 export type Context = { labeller: Labeller; view: Viewport; cut: CutPiece };

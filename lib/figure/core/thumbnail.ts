@@ -2,10 +2,10 @@ import { heightOf, widthOf } from '@/lib/geometry/box';
 import { best } from '@/lib/geometry/loop';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 
+import { drawPiece, extentOf } from './draw-piece';
 import type { Mark } from './marks';
 import { createPen } from './pen';
 import { boxOfFrame } from './screen-spans';
-import { drawPiece, extentOf } from './draw-piece';
 import { fitViewport, type Frame } from './viewport';
 
 export const THUMBNAIL: Frame = { width: 72, height: 52 };

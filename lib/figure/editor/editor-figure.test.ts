@@ -16,16 +16,16 @@ import { landmarksOf } from '@/lib/parts/features';
 import { anySoundPiece } from '@/testing/any-piece';
 import { countingIds } from '@/testing/ids';
 import { edited, JOB_NAMES, pieceOf, piecesOfJob, readJob, rectangle } from '@/testing/jobs';
-import { layoutFaultsOf, textsOf } from '@/testing/read-marks';
 import { anyRecipe, cook } from '@/testing/random-pieces';
+import { layoutFaultsOf, textsOf } from '@/testing/read-marks';
 import { battlement } from '@/testing/shapes';
 
-import { spanOnScreen } from '../core/screen-spans';
+import { editorFigure } from './editor-figure';
 import { extentOf } from '../core/draw-piece';
+import { spanOnScreen } from '../core/screen-spans';
 import { THUMBNAIL, thumbnailFigure } from '../core/thumbnail';
 import { fitViewport, type Viewport } from '../core/viewport';
 import { overviewFigure } from '../sheet/overview';
-import { editorFigure } from './editor-figure';
 
 const PHONE = { width: 390, height: 330 };
 const FRAMES = [{ width: 360, height: 220 }, PHONE, { width: 800, height: 700 }];

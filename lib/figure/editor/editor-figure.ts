@@ -5,16 +5,16 @@ import { chordOf } from '@/lib/geometry/span';
 import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 
-import { boxOfFrame } from '../core/screen-spans';
+import { labelFeature, writeOnLine, writeStretches } from './editor-labels';
+import { dotGrid, drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
+import { LEADERS, optionsFor } from './label-options';
+import { sameFeature } from './pick';
 import { drawPiece, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
+import { boxOfFrame } from '../core/screen-spans';
 import type { Frame, Viewport } from '../core/viewport';
 import { largestFirst, writeParts, writeSplashNumbers } from '../labels/dimensions';
 import { createLabeller, type Labelled } from '../labels/labeller';
 import { TEXT, isMeasured, isRound, sideWorkText } from '../labels/wording';
-import { LEADERS, optionsFor } from './label-options';
-import { labelFeature, writeOnLine, writeStretches } from './editor-labels';
-import { dotGrid, drawFindings, drawHandles, drawMeasurements, type Emphasis } from './editor-marks';
-import { sameFeature } from './pick';
 
 /** The zoom buttons and Validate, which lie over the canvas's lower corners. */
 const buttonsOver = ({ width, height }: Frame): Box[] => [

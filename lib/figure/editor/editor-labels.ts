@@ -8,6 +8,10 @@ import { writeDegrees } from '@/lib/units/angle';
 import { sizeText, writeMm } from '@/lib/units/length';
 import { joined } from '@/lib/units/text';
 
+import { clearanceOf, labelSelected, LEADERS, ROWS, type FeatureOptions } from './label-options';
+import { sideOnScreen, type Context } from '../core/draw-piece';
+import { outwardAt, spanOnScreen } from '../core/screen-spans';
+import { toScreen } from '../core/viewport';
 import { stationOn, setbackFrom } from '../labels/cutout-position';
 import {
   dimension,
@@ -17,7 +21,6 @@ import {
   writeRun,
   type LeaderOptions,
 } from '../labels/dimensions';
-import type { LabelText } from '../labels/labeller';
 import {
   alongside,
   aroundPoint,
@@ -26,10 +29,7 @@ import {
   inOrder,
   visibleStretch,
 } from '../labels/label-candidates';
-import { clearanceOf, labelSelected, LEADERS, ROWS, type FeatureOptions } from './label-options';
-import { outwardAt, spanOnScreen } from '../core/screen-spans';
-import { toScreen } from '../core/viewport';
-import { sideOnScreen, type Context } from '../core/draw-piece';
+import type { LabelText } from '../labels/labeller';
 import {
   angleText,
   bracketed,

@@ -4,12 +4,12 @@ import { around } from '@/lib/geometry/loop';
 import { advance, distance, type Point } from '@/lib/geometry/point';
 import { chordOf, directionAt, line, type Span } from '@/lib/geometry/span';
 
+import type { Context } from '../core/draw-piece';
 import { rounded, type PathMark } from '../core/marks';
 import type { LineStyle } from '../core/pen';
 import { spanOnScreen } from '../core/screen-spans';
-import { HORIZONTAL } from '../labels/label-candidates';
-import type { Context } from '../core/draw-piece';
 import { toScreen, type Viewport } from '../core/viewport';
+import { HORIZONTAL } from '../labels/label-candidates';
 
 export type Emphasis = { selected?: Feature; findings: readonly Finding[] };
 

@@ -4,10 +4,9 @@ import { middleOf } from '@/lib/geometry/box';
 import { nearestOn } from '@/lib/geometry/contact';
 import { pointAt } from '@/lib/geometry/span';
 
-import { outwardAt } from '../core/screen-spans';
 import type { Context } from '../core/draw-piece';
+import { outwardAt } from '../core/screen-spans';
 import { bandOf, bumpOutOf, type DimensionOptions } from '../labels/dimensions';
-import type { LabelText } from '../labels/labeller';
 import {
   inOrder,
   HORIZONTAL,
@@ -15,6 +14,7 @@ import {
   visibleStretch,
   type Candidates,
 } from '../labels/label-candidates';
+import type { LabelText } from '../labels/labeller';
 import { clamp } from '../photo';
 import { spansOf } from './editor-marks';
 

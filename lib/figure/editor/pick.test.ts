@@ -3,8 +3,8 @@ import { pointAt } from '@/lib/geometry/span';
 import { cutPiece } from '@/lib/parts/cut-piece';
 import { pieceOf, piecesOfJob, rectangle } from '@/testing/jobs';
 
-import { fitViewport, shiftViewport, toScreen } from '../core/viewport';
 import { pickFeature } from './pick';
+import { fitViewport, shiftViewport, toScreen } from '../core/viewport';
 
 const kitchen = cutPiece(piecesOfJob('parts-kitchen')[0], { thicknessMm: 20 });
 const fitted = (cut) => fitViewport(boxOf(cut.sides), { width: 360, height: 260 }, 44);

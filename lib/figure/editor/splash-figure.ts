@@ -6,6 +6,7 @@ import type { Along } from '@/lib/model/work';
 import { distanceOn, isFromRight, type Wall, type WallEntry } from '@/lib/parts/wall';
 import { writeMm } from '@/lib/units/length';
 
+import { REACH } from './pick';
 import { drawEdges } from '../core/edge-marks';
 import type { Mark } from '../core/marks';
 import { boxOfFrame, loopPath, spanOnScreen } from '../core/screen-spans';
@@ -14,7 +15,6 @@ import { dimension, writeAny, writeRun } from '../labels/dimensions';
 import { alongside, aroundPoint } from '../labels/label-candidates';
 import { createLabeller, type Labeller } from '../labels/labeller';
 import { bracketed, overallText, styleOf, TEXT } from '../labels/wording';
-import { REACH } from './pick';
 
 /** The rows of dimensions under the wall. */
 const ROWS = [7, 27, 47];

@@ -5,13 +5,6 @@ import { advance, ORIGIN, plus, times, towards } from '@/lib/geometry/point';
 import { lengthOf, line, pointAt, type Span } from '@/lib/geometry/span';
 import { splashesOf, topsOf } from '@/lib/parts/cut-piece';
 
-import { BAND_WIDTH } from '../core/edge-marks';
-import type { TextStyle } from '../core/marks';
-import type { LineStyle } from '../core/pen';
-import { holds, outwardAt, spanOnScreen } from '../core/screen-spans';
-import { sideOnScreen, type Context } from '../core/draw-piece';
-import { toScreen } from '../core/viewport';
-import type { Labeller, LabelOptions, LabelText } from './labeller';
 import {
   alongside,
   inOrder,
@@ -23,7 +16,14 @@ import {
   VERTICAL,
   type Candidates,
 } from './label-candidates';
+import type { Labeller, LabelOptions, LabelText } from './labeller';
 import { angleText, cornerText, TEXT, finishedAngle, overallText } from './wording';
+import { sideOnScreen, type Context } from '../core/draw-piece';
+import { BAND_WIDTH } from '../core/edge-marks';
+import type { TextStyle } from '../core/marks';
+import type { LineStyle } from '../core/pen';
+import { holds, outwardAt, spanOnScreen } from '../core/screen-spans';
+import { toScreen } from '../core/viewport';
 
 /** `leaders` are the lengths that a leader may have, best first. */
 export type LeaderOptions = LabelOptions & { leaders: readonly number[] };

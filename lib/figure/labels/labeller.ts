@@ -4,12 +4,12 @@ import { polygon, sum } from '@/lib/geometry/loop';
 import { advance, leftOf, rotate, times, toDegrees, towards, type Point } from '@/lib/geometry/point';
 import { line, type Span } from '@/lib/geometry/span';
 
-import type { Mark, TextMark, TextStyle } from '../core/marks';
-import { createPen, type LineStyle, type Pen } from '../core/pen';
+import type { Candidate, Candidates } from './label-candidates';
 import { createPlacer, type Overlap, type Placer } from './placer';
 import { passageThrough, type RotatedRect } from './rotated-rect';
+import type { Mark, TextMark, TextStyle } from '../core/marks';
+import { createPen, type LineStyle, type Pen } from '../core/pen';
 import { loopPath, stretchOf } from '../core/screen-spans';
-import type { Candidate, Candidates } from './label-candidates';
 import { textWidth } from '../core/text-fit';
 
 /** A label's lines, top to bottom. */

@@ -2,9 +2,9 @@ import { heightOf, middleOf, widthOf, type Box } from '@/lib/geometry/box';
 import { cross } from '@/lib/geometry/point';
 import { radiusOf, type Span } from '@/lib/geometry/span';
 
+import { HORIZONTAL, type Candidate, type Candidates } from './label-candidates';
 import { rectAt, rectOfLine, rectsOverlap, type RotatedRect } from './rotated-rect';
 import { divided, stretchesIn } from '../core/screen-spans';
-import { HORIZONTAL, type Candidate, type Candidates } from './label-candidates';
 import type { Frame } from '../core/viewport';
 
 /** What a label may lie over when nothing clear is left: dimension lines that run across it, or any line. */

@@ -9,13 +9,13 @@ import type { Treatment } from '@/lib/model/piece';
 import type { CutPiece } from '@/lib/parts/cut-piece';
 import type { Part, PartCutout } from '@/lib/parts/part';
 import { areaOf } from '@/lib/parts/take-off';
-import { counted } from '@/lib/units/count';
 import { writeDegrees } from '@/lib/units/angle';
+import { counted } from '@/lib/units/count';
 import { sizeText, writeMm } from '@/lib/units/length';
 import { joined } from '@/lib/units/text';
 
-import type { TextStyle } from '../core/marks';
 import type { LabelText } from './labeller';
+import type { TextStyle } from '../core/marks';
 
 export const TEXT = {
   measured: { size: 13, tone: 'text', bold: true },

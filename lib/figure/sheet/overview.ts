@@ -6,9 +6,11 @@ import { stoneKey, writeStone, type Stone } from '@/lib/parts/stone';
 import { writeMm } from '@/lib/units/length';
 import { joined } from '@/lib/units/text';
 
+import { drawElevation, elevationBox, type Elevation } from './elevation';
+import { layOutInRows, type RowLayout } from './rows';
+import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import type { Mark, TextStyle } from '../core/marks';
 import { boxOfFrame, spanOnScreen, viewInto } from '../core/screen-spans';
-import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import { clipText } from '../core/text-fit';
 import type { Frame, Viewport } from '../core/viewport';
 import {
@@ -20,8 +22,8 @@ import {
   writeParts,
   writeSplashNumbers,
 } from '../labels/dimensions';
-import { createLabeller, type Labeller } from '../labels/labeller';
 import { exactly, HORIZONTAL } from '../labels/label-candidates';
+import { createLabeller, type Labeller } from '../labels/labeller';
 import {
   bracketed,
   curveText,
@@ -32,8 +34,6 @@ import {
   sideWorkText,
   styleOf,
 } from '../labels/wording';
-import { drawElevation, elevationBox, type Elevation } from './elevation';
-import { layOutInRows, type RowLayout } from './rows';
 
 /** What surrounds each piece, in points. `nameGap` is from the piece down to its name. */
 type CellStyle = { margin: number; caption: number; nameGap: number; leastWidth: number; sizes: boolean };

@@ -3,14 +3,14 @@ import { line, type Span } from '@/lib/geometry/span';
 import type { EdgeKind } from '@/lib/model/piece';
 import { oneLine } from '@/lib/units/text';
 
+import { CAPTION } from './tables';
 import { drawBands, drawEdges, EDGE_NAMES } from '../core/edge-marks';
+import { rounded, type Mark, type TextStyle } from '../core/marks';
 import { createPen } from '../core/pen';
 import { boxOfFrame } from '../core/screen-spans';
-import { TEXT } from '../labels/wording';
-import { rounded, type Mark, type TextStyle } from '../core/marks';
-import { CAPTION } from './tables';
 import { textLine, textWidth, wrapText } from '../core/text-fit';
 import type { Frame } from '../core/viewport';
+import { TEXT } from '../labels/wording';
 
 /** `share` is the cell's width beside the others'. */
 export type TitleCell = { caption: string; text: string; share: number; code?: boolean };

@@ -7,9 +7,10 @@ import { topsOf, type CutPiece } from '@/lib/parts/cut-piece';
 import { writeMm } from '@/lib/units/length';
 import { joined } from '@/lib/units/text';
 
+import { ROW, stationRows, stationsOf, writeStations } from './stations';
+import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import type { Mark } from '../core/marks';
 import { fitInto, holds, outwardAt, spanOnScreen } from '../core/screen-spans';
-import { drawPiece, extentOf, keepLabelsOff, sideOnScreen, type Context } from '../core/draw-piece';
 import { datumOf, setbackFrom, stationOn, type Datum } from '../labels/cutout-position';
 import {
   bandOf,
@@ -24,8 +25,8 @@ import {
   writeRun,
   type DimensionOptions,
 } from '../labels/dimensions';
-import { createLabeller, type LabelText } from '../labels/labeller';
 import { alongside, aroundPoint, inOrder } from '../labels/label-candidates';
+import { createLabeller, type LabelText } from '../labels/labeller';
 import {
   bracketed,
   curveText,
@@ -38,7 +39,6 @@ import {
   sideWorkText,
   styleOf,
 } from '../labels/wording';
-import { ROW, stationRows, stationsOf, writeStations } from './stations';
 
 /** `complete` says that every side and corner found room for its figures, so that no table of sides is needed. */
 export type ShopFigure = { marks: Mark[]; complete: boolean };

@@ -1,10 +1,10 @@
 import { isCalibrated } from '@/lib/model/slab';
+import { partsOf } from '@/lib/parts/cut-list';
 import { priceQuote, quoteName } from '@/lib/quote/price-quote';
 import { layoutOf } from '@/lib/slab/layout';
-import { partsOf } from '@/lib/parts/cut-list';
 import libraries from '@/testing/fixtures/libraries-format-1.json';
-import { wholeContents, type Contents } from '@/testing/stored-library';
 import { Phone } from '@/testing/phone';
+import { wholeContents, type Contents } from '@/testing/stored-library';
 
 import { changeProject } from '../../project/change-project';
 import { setFolder } from '../../project/project-info';
