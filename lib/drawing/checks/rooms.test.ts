@@ -5,22 +5,13 @@ import { cutPiece } from '@/lib/parts/cut-piece';
 import { doubtsOf } from '@/lib/parts/doubts';
 import { L_OUTLINE } from '@/testing/cut-jobs';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
+import { U_CORNERS } from '@/testing/shapes';
 
 import { isChecked, offeredCheck } from './check-measure';
 import { suspectsOf } from './suspects';
 import { measureCheck } from '../edits/check-measure';
 
-const U_OUTLINE = [
-  [0, 0],
-  [3000, 0],
-  [3000, 1800],
-  [2400, 1800],
-  [2400, 600],
-  [600, 600],
-  [600, 1800],
-  [0, 1800],
-  [0, 0],
-];
+const U_OUTLINE = [...U_CORNERS, U_CORNERS[0]];
 
 const anyRoom = record({
   outline: constantFrom(rectangle(2000, 600), L_OUTLINE, U_OUTLINE),
