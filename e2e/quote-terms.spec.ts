@@ -137,7 +137,7 @@ test('in a list of 200 prices, every group and any price is a moment away', asyn
 test('accepting with an unpriced line asks first, and can be taken back', async ({ page }) => {
   await openJob(page, await startQuote({ prices: {} }));
   await tap(page, /^Quote/, 'Mark accepted');
-  await expect(page.getByRole('dialog', { name: 'Accept at €0.00?' })).toContainText('Area has no price.');
+  await expect(page.getByRole('dialog', { name: 'Accept at €0.00?' })).toContainText('Area: no price yet.');
   await tap(page, 'Accept anyway', 'Take back acceptance', 'Take it back', 'Go back');
   await expect(status(page, 'quoted')).toBeVisible();
 });

@@ -145,7 +145,7 @@ describe('an override or a choice', () => {
     const { edit, priced, paper } = await startQuote({ material: 'Carrara', priceList });
     edit(addAlternative('Nero'));
     edit(addAlternative('Onyx'));
-    expect(priced().alternatives.map(describeFlaws)).toEqual(['', 'Onyx 20 mm has no price.']);
+    expect(priced().alternatives.map(describeFlaws)).toEqual(['', 'Onyx 20 mm: no price yet.']);
     expect([paper().includes('Nero'), paper().includes('Onyx')]).toEqual([true, false]);
     edit(overrideQuantity('area', '2.000'));
     expect(describeFlaws(priced().alternatives[0])).toContain('2.00 m²');

@@ -78,14 +78,14 @@ export const writeDrawn = (line: PricedLine): string =>
   writeLineQuantity(line.uncounted ? { unit: 'm2' } : line, line.drawn ?? '0');
 
 const LACKS: Record<NonNullable<PricedLine['lacks']>, string> = {
-  price: 'has no price',
-  choice: 'has several prices, and none is chosen',
-  currency: 'has no price in the quote’s currency',
-  count: 'has a part that fits no slab, so its slabs are not counted',
+  price: 'no price yet',
+  choice: 'several prices fit, and none is chosen',
+  currency: 'no price in the quote’s currency',
+  count: 'a part fits no slab, so the slabs are not counted',
 };
 
 export const describeLack = ({ description, lacks = 'price' }: PricedLine): string =>
-  `${description} ${LACKS[lacks]}.`;
+  `${description}: ${LACKS[lacks]}.`;
 
 export function describeOutOfDate(line: PricedLine): string {
   const { description, outOfDate } = line;

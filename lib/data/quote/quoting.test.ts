@@ -278,7 +278,7 @@ test('before sending, the user hears of what is unsaved, unpriced, out-of-date o
   draw(setEdge(side(1), 'mitre45', 100));
   expect(concerns()).toEqual([
     { kind: 'unsaved', text: 'The quote is not saved. Its total is €478.24.' },
-    { kind: 'unpriced', text: '45° cut has no price.' },
+    { kind: 'unpriced', text: '45° cut: no price yet.' },
     { kind: 'outOfDate', text: 'Area: you typed 2.00 m². The drawing now gives 1.20 m².' },
     { kind: 'no-company', text: 'The quote has no company name on it.' },
   ]);
