@@ -142,9 +142,16 @@ export const countNotchFrom = (notchId: string, fromEnd: boolean, asTyped = fals
   onNotch(notchId, (piece, { notch, side, alongMm }) => {
     if (notch.kind === 'corner' || notch.fromEnd === fromEnd) return accept(piece);
     const turned = fromOtherEnd({ ...notch, alongMm }, chordOf(side));
-    return accept(
-      withNotch(piece, asTyped || turned.alongMm < LIMITS.minLengthMm ? { ...notch, fromEnd } : turned),
+    if (asTyped || turned.alongMm < LIMITS.minLengthMm)
+      return accept(withNotch(piece, { ...notch, fromEnd }));
+    const recounted = withNotch(piece, turned);
+    // With stretches, the old distance or the new one can be part of what gives the side its length.
+    const [wasMm, nowMm] = [piece, recounted].map(
+      (each) => side.segment.measuredMm ?? lengthByStretches(each, notch.sideId) ?? 0,
     );
+    return Math.abs(nowMm - wasMm) > TOLERANCE.closingMm
+      ? refuse(`Measure the whole of side ${side.letter} first, then count from its other end.`)
+      : accept(recounted);
   });
 
 export const clearStretch =

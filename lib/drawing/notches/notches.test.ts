@@ -1,6 +1,7 @@
 import { assert, boolean, constantFrom, integer, nat, property, shuffledSubarray } from 'fast-check';
 
 import { chordOf } from '@/lib/geometry/span';
+import { refuse } from '@/lib/model/outcome';
 import { pieceSchema } from '@/lib/model/piece';
 import { cutPiece } from '@/lib/parts/cut-piece';
 import { edited, pieceOf, rectangle } from '@/testing/jobs';
@@ -132,6 +133,21 @@ describe('stretches', () => {
       solveOutline(walked).sides[0].fixed,
       ...notchedOutline(walked).notches.map(({ guessed }) => guessed),
     ]).toEqual([true, [], []]);
+  });
+
+  test('neither lose nor make up a side’s length when a notch is counted from the other end', () => {
+    const [first, second] = two.notches.map(({ id }) => id);
+    const short = edited(two, stretch('A4', 1000), sizeNotch(second, { alongMm: 1800 }));
+    const refusal = refuse('Measure the whole of side A first, then count from its other end.');
+    expect(countNotchFrom(first, true)(walked)).toEqual(refusal);
+    expect(countNotchFrom(second, true)(short)).toEqual(refusal);
+    for (const edits of [
+      [countNotchFrom(second, true)],
+      [measureSide(A, 3500), countNotchFrom(first, true)],
+    ]) {
+      const turned = edited(walked, ...edits);
+      expect([lengths(turned), faults(turned)]).toEqual([lengths(walked), []]);
+    }
   });
 
   test('give way to the whole side, and are at fault if they miss it by over 3 mm', () => {
